@@ -1,0 +1,33 @@
+import { z } from 'zod'
+import { field } from '../records'
+import { preferences } from './preferences'
+
+export const email = field
+  .requiredText(254)
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, 'bad_email')
+
+export const newPassword = field.text(256).min(8, 'password_too_short')
+
+export const signUpRequest = z.object({
+  email,
+  password: newPassword,
+  locale: preferences.shape.locale.optional(),
+})
+
+export const signInRequest = z.object({ email, password: field.text(256).min(1, 'required') })
+
+export const resetRequest = z.object({ email })
+
+export const preferencesRequest = preferences.partial()
+
+export const user = preferences.extend({
+  id: field.id,
+  email: z.string(),
+  createdAt: field.instant,
+})
+
+export const sessionReply = z.object({ token: z.string(), user })
+
+export type User = z.output<typeof user>
+export type SessionReply = z.output<typeof sessionReply>

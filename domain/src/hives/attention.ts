@@ -1,0 +1,57 @@
+import { dayOf, shiftDay, startOf } from '../dates'
+import type { Flag, HiveStatus, SwarmSigns } from '../records'
+import { isLiving } from './status'
+
+export const ATTENTION_REASONS = [
+  'flag',
+  'queenless',
+  'chargedCells',
+  'overdueTask',
+  'inspectionDue',
+] as const
+
+export type AttentionReason = (typeof ATTENTION_REASONS)[number]
+
+export interface HiveFacts {
+  /** The status shown, from `hiveStatus`. */
+  status: HiveStatus
+  flag: Flag
+  establishedOn: string
+  lastInspectionAt: string | null
+  lastSwarmSigns: SwarmSigns | null
+  hasOverdueTask: boolean
+  winterRest: boolean
+}
+
+/** The earliest day, and its first instant, that still counts as recent. */
+export interface Cutoff {
+  day: string
+  instant: string
+}
+
+/** Worked out once for a whole list, so that each hive costs only a comparison of text. */
+export function cutoffFor(days: number, now: Date): Cutoff {
+  const day = shiftDay(dayOf(now), -days)
+  return { day, instant: startOf(day).toISOString() }
+}
+
+/** A hive that was never inspected counts from the day it was established. */
+export function notInspectedSince(
+  hive: Pick<HiveFacts, 'establishedOn' | 'lastInspectionAt'>,
+  cutoff: Cutoff,
+): boolean {
+  if (hive.lastInspectionAt === null) return hive.establishedOn < cutoff.day
+  return hive.lastInspectionAt < cutoff.instant
+}
+
+export function attentionReasons(hive: HiveFacts, cutoff: Cutoff): AttentionReason[] {
+  if (!isLiving(hive.status)) return []
+  const applies: Record<AttentionReason, boolean> = {
+    flag: hive.flag === 'red' || hive.flag === 'yellow',
+    queenless: hive.status === 'queenless',
+    chargedCells: hive.lastSwarmSigns === 'chargedCells',
+    overdueTask: hive.hasOverdueTask,
+    inspectionDue: !hive.winterRest && notInspectedSince(hive, cutoff),
+  }
+  return ATTENTION_REASONS.filter((reason) => applies[reason])
+}

@@ -1,0 +1,3 @@
+export * from './attention'
+export * from './names'
+export * from './status'

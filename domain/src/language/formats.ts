@@ -1,0 +1,69 @@
+import type { Locale } from 'date-fns'
+import { format } from 'date-fns/format'
+import { de } from 'date-fns/locale/de'
+import { enGB } from 'date-fns/locale/en-GB'
+import { es } from 'date-fns/locale/es'
+import { fr } from 'date-fns/locale/fr'
+import { parseISO } from 'date-fns/parseISO'
+import { fromCelsius, fromKg, type TemperatureUnit, type WeightUnit } from '../units'
+import type { Language } from './languages'
+import { formatNumber, type Digits } from './numbers'
+
+export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es }
+
+const DAY_AND_MONTH: Record<Language, string> = {
+  en: 'd MMM',
+  de: 'd. MMM',
+  fr: 'd MMM',
+  es: 'd MMM',
+}
+
+export interface FormatOptions {
+  locale: Language
+  unitWeight: WeightUnit
+  unitTemp: TemperatureUnit
+}
+
+/** A Date, an ISO instant or a `YYYY-MM-DD` day. */
+type When = Date | string
+
+export interface Formats {
+  number(value: number, digits?: Digits): string
+  /** "48.2 kg" or "106.3 lb" */
+  weight(kg: number): string
+  /** "34.6 °C" */
+  temperature(celsius: number, digits?: Digits): string
+  /** "14 May 2027" */
+  date(when: When): string
+  /** "14 May" */
+  dayAndMonth(when: When): string
+  /** "May 2027" */
+  month(when: When): string
+  /** "Saturday" */
+  weekday(when: When): string
+  /** "11:42" */
+  time(when: When): string
+}
+
+/** Writes numbers, weights and dates in a keeper's language and units. */
+export function formatsFor({ locale, unitWeight, unitTemp }: FormatOptions): Formats {
+  const spell = (when: When, pattern: string): string =>
+    format(typeof when === 'string' ? parseISO(when) : when, pattern, {
+      locale: DATE_LOCALES[locale],
+    })
+
+  return {
+    number: (value, digits) => formatNumber(value, locale, digits),
+    weight(kg) {
+      const amount = fromKg(kg, unitWeight)
+      return `${formatNumber(amount, locale, { max: Math.abs(amount) < 10 ? 2 : 1 })} ${unitWeight}`
+    },
+    temperature: (celsius, digits) =>
+      `${formatNumber(fromCelsius(celsius, unitTemp), locale, digits)} °${unitTemp}`,
+    date: (when) => spell(when, `${DAY_AND_MONTH[locale]} yyyy`),
+    dayAndMonth: (when) => spell(when, DAY_AND_MONTH[locale]),
+    month: (when) => spell(when, 'LLLL yyyy'),
+    weekday: (when) => spell(when, 'EEEE'),
+    time: (when) => spell(when, 'HH:mm'),
+  }
+}

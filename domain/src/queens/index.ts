@@ -1,0 +1,2 @@
+export * from './markColor'
+export * from './succession'

@@ -1,0 +1,76 @@
+import { z } from 'zod'
+
+export const LIMITS = {
+  name: 60,
+  line: 200,
+  note: 10_000,
+  photosPerRecord: 10,
+  firstYear: 1900,
+  lastYear: 2200,
+} as const
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u
+
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength)
+    .refine((value) => !UNSTORABLE.test(value), 'bad_text')
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return text(maxLength).trim().min(1, 'required')
+}
+
+/** An optional field is null when empty. */
+export function optional<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
+  return schema.nullable().default(null)
+}
+
+/** A list is `[]` when empty. */
+export function list<T extends z.ZodType>(item: T, maxLength: number): Filled<z.output<T>[]> {
+  return z
+    .array(item)
+    .max(maxLength)
+    .nullish()
+    .transform((items) => items ?? []) as Filled<z.output<T>[]>
+}
+
+type Filled<T> = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodType<T, T>>>,
+  z.ZodTransform<T, T | null | undefined>
+>
+
+/** Free text is `''` when empty. */
+export function freeText(maxLength: number): Filled<string> {
+  return text(maxLength)
+    .nullish()
+    .transform((value) => value ?? '')
+}
+
+function hasPlausibleYear(date: string): boolean {
+  const year = Number(date.slice(0, 4))
+  return year >= LIMITS.firstYear && year <= LIMITS.lastYear
+}
+
+export const id = z.guid().toLowerCase()
+
+/** Always spelled with milliseconds, so that instants compare as text. */
+export const instant = z.iso
+  .datetime({ abort: true })
+  .refine(hasPlausibleYear, 'bad_date')
+  .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString()))
+
+export const day = z.iso.date({ abort: true }).refine(hasPlausibleYear, 'bad_date')
+
+export const name = requiredText(LIMITS.name)
+export const line = optional(text(LIMITS.line))
+export const note = freeText(LIMITS.note)
+export const kilograms = z.number().min(0).max(1000)
+
+/** Both lists only ever gain keys when merged, so photos from two phones are all kept. */
+export const photos = {
+  photoKeys: list(id, LIMITS.photosPerRecord),
+  removedPhotoKeys: list(id, 1000),
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod'
+import { id, instant, kilograms, list, note, optional, photos } from './fields'
+
+export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
+export const SWARM_SIGNS = ['none', 'queenCups', 'chargedCells', 'swarmed'] as const
+export const HEALTH_SIGNS = [
+  'chalkbrood',
+  'sacbrood',
+  'deformedWings',
+  'dysentery',
+  'waxMoth',
+  'smallHiveBeetle',
+  'hornets',
+  'suspectedFoulbrood',
+] as const
+export const MAX_FRAMES_OF_BEES = 30
+export const MAX_FRAMES_OF_STORES = 60
+
+export type QueenSeen = (typeof QUEEN_SEEN)[number]
+export type SwarmSigns = (typeof SWARM_SIGNS)[number]
+export type HealthSign = (typeof HEALTH_SIGNS)[number]
+
+const oneToFive = z.int().min(1).max(5)
+
+/** An empty observation means "not checked". */
+export const inspectionFields = z.object({
+  hiveId: id,
+  at: instant,
+  queenSeen: optional(z.enum(QUEEN_SEEN)),
+  eggsSeen: optional(z.boolean()),
+  broodPattern: optional(oneToFive),
+  framesOfBees: optional(z.number().min(0).max(MAX_FRAMES_OF_BEES)),
+  temperament: optional(oneToFive),
+  swarmSigns: optional(z.enum(SWARM_SIGNS)),
+  framesOfStores: optional(z.number().min(0).max(MAX_FRAMES_OF_STORES)),
+  weightKg: optional(kilograms),
+  healthSigns: list(z.enum(HEALTH_SIGNS), HEALTH_SIGNS.length),
+  note,
+  ...photos,
+})

@@ -1,0 +1,30 @@
+import { z } from 'zod'
+import { day, id, LIMITS, optional, photos, requiredText, text } from './fields'
+
+export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
+export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
+export const END_REASONS = ['superseded', 'replaced', 'lost', 'died', 'swarmed'] as const
+
+export type QueenOrigin = (typeof QUEEN_ORIGINS)[number]
+export type MarkColor = (typeof MARK_COLORS)[number]
+export type EndReason = (typeof END_REASONS)[number]
+
+export const queenFields = z.object({
+  hiveId: id,
+  year: z.int().min(LIMITS.firstYear).max(LIMITS.lastYear),
+  origin: z.enum(QUEEN_ORIGINS),
+  markColor: z.enum(MARK_COLORS),
+  markNumber: optional(text(LIMITS.name)),
+  startedOn: day,
+  endedOn: optional(day),
+  endReason: optional(z.enum(END_REASONS)),
+  /** Set in place of a reason when she left with a split or a merge. */
+  movedToHiveId: optional(id),
+  ...photos,
+})
+
+export const queenObservationFields = z.object({
+  queenId: id,
+  date: day,
+  text: requiredText(LIMITS.note),
+})

@@ -1,0 +1,22 @@
+/** Parents come before their children. */
+export const RECORD_TYPES = [
+  'apiary',
+  'hive',
+  'queen',
+  'queenObservation',
+  'inspection',
+  'event',
+  'varroaCount',
+  'task',
+  'chatMessage',
+] as const
+
+export type RecordType = (typeof RECORD_TYPES)[number]
+
+export interface RecordRef {
+  type: RecordType
+  id: string
+}
+
+/** The fields of a record of any type, as sync carries them. */
+export type AnyFields = Record<string, unknown>

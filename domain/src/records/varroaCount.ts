@@ -1,0 +1,33 @@
+import { z } from 'zod'
+import { id, instant, LIMITS, list, optional } from './fields'
+
+export const SEVERITIES = ['low', 'moderate', 'high'] as const
+export const MAX_DROP_DAYS = 14
+export const MAX_MITE_POINTS = 5000
+
+export type Severity = (typeof SEVERITIES)[number]
+
+const fraction = z.number().min(0).max(1)
+const mites = z.int().min(0).max(100_000)
+
+const mitePoint = z.object({
+  x: fraction,
+  y: fraction,
+  /** Which of the count's photos the point is on. Left out, it is on the first. */
+  photo: z.int().min(0).lt(LIMITS.photosPerRecord).optional(),
+})
+
+export type MitePoint = z.output<typeof mitePoint>
+
+export const varroaCountFields = z.object({
+  hiveId: id,
+  at: instant,
+  photoKey: optional(id),
+  morePhotoKeys: list(id, LIMITS.photosPerRecord - 1),
+  points: list(mitePoint, MAX_MITE_POINTS),
+  detectedCount: optional(mites),
+  finalCount: mites,
+  days: z.int().min(1).max(MAX_DROP_DAYS),
+  perDay: z.number().min(0).max(100_000),
+  severity: z.enum(SEVERITIES),
+})

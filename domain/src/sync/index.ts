@@ -1,0 +1,5 @@
+export * from './applyChange'
+export * from './changedFields'
+export * from './contract'
+export * from './merge'
+export * from './replay'

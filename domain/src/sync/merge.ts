@@ -1,0 +1,57 @@
+import type { AnyFields } from '../records'
+
+/** A record's fields, with the time at which each was last written. */
+export interface Version {
+  fields: AnyFields
+  updatedAt: string
+  /** Holds only the fields that are older than `updatedAt`. */
+  fieldTimes?: Record<string, string> | null
+}
+
+export interface Edit {
+  fields: AnyFields
+  updatedAt: string
+}
+
+/** The stamp of a record that two phones may both create, so that it undoes nobody's edit. */
+export const BEFORE_ANY_EDIT = '1970-01-01T00:00:00.000Z'
+
+export function timeOf(version: Version, field: string): string {
+  return version.fieldTimes?.[field] ?? version.updatedAt
+}
+
+/** The later write wins, field by field. On a tie the edit wins, as the later arrival. */
+export function merge(current: Version, edit: Edit): Version {
+  const updatedAt = edit.updatedAt > current.updatedAt ? edit.updatedAt : current.updatedAt
+  const fields: AnyFields = {}
+  const fieldTimes: Record<string, string> = {}
+
+  for (const name of Object.keys(current.fields)) {
+    const editWins = name in edit.fields && edit.updatedAt >= timeOf(current, name)
+    const writtenAt = editWins ? edit.updatedAt : timeOf(current, name)
+    fields[name] = editWins ? edit.fields[name] : current.fields[name]
+    if (writtenAt < updatedAt) fieldTimes[name] = writtenAt
+  }
+
+  return {
+    fields: { ...fields, ...mergePhotos(current.fields, edit.fields) },
+    updatedAt,
+    fieldTimes: Object.keys(fieldTimes).length > 0 ? fieldTimes : null,
+  }
+}
+
+export interface PhotoLists {
+  photoKeys?: string[]
+  removedPhotoKeys?: string[]
+}
+
+/** A photo stays until some phone removes it by name, whichever edit is later. */
+function mergePhotos(current: PhotoLists, edit: PhotoLists): PhotoLists {
+  if (!current.photoKeys) return {}
+  const removed = new Set([...(current.removedPhotoKeys ?? []), ...(edit.removedPhotoKeys ?? [])])
+  const added = new Set([...current.photoKeys, ...(edit.photoKeys ?? [])])
+  return {
+    photoKeys: [...added].filter((key) => !removed.has(key)),
+    removedPhotoKeys: [...removed],
+  }
+}

@@ -1,0 +1,19 @@
+export const WEIGHT_UNITS = ['kg', 'lb'] as const
+export const TEMPERATURE_UNITS = ['C', 'F'] as const
+
+export type WeightUnit = (typeof WEIGHT_UNITS)[number]
+export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number]
+
+const KG_PER: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 }
+
+export function toKg(amount: number, unit: WeightUnit): number {
+  return amount * KG_PER[unit]
+}
+
+export function fromKg(kg: number, unit: WeightUnit): number {
+  return kg / KG_PER[unit]
+}
+
+export function fromCelsius(celsius: number, unit: TemperatureUnit): number {
+  return unit === 'C' ? celsius : celsius * 1.8 + 32
+}
