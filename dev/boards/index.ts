@@ -1,0 +1,2 @@
+export * from './drawBoard'
+export * from './drawMeadow'

@@ -1,0 +1,38 @@
+import { edit, render, valueAt, type Picture } from './picture'
+
+const SIDE = 1000
+const GREEN = 1
+const REACH = 4
+/** Smaller differences are grain, not edges. */
+const MIN_CONTRAST = 4
+const MIN_EDGE_PIXELS = 50
+/** A perfect edge scores 0.58, and one spread over nine pixels 0.11. */
+const MIN_STEEPNESS = 0.175
+
+/** How much of the strongest edges' contrast falls within a single pixel, in one direction. */
+function steepness(picture: Picture, across: number, down: number): number {
+  const along = (x: number, y: number, steps: number): number =>
+    valueAt(picture, x + steps * across, y + steps * down, GREEN)
+  let near = 0
+  let far = 0
+  let edgePixels = 0
+  for (let y = 0; y < picture.height; y++) {
+    for (let x = 0; x < picture.width; x++) {
+      const contrast = Math.abs(along(x, y, REACH + 1) - along(x, y, -REACH))
+      if (contrast < MIN_CONTRAST) continue
+      near += (along(x, y, 1) - along(x, y, 0)) ** 4
+      far += contrast ** 4
+      edgePixels += 1
+    }
+  }
+  // A spotless board has no edge to judge by, and gets the benefit of the doubt.
+  return edgePixels < MIN_EDGE_PIXELS ? 1 : (near / far) ** (1 / 4)
+}
+
+/** A shaken photo is blurred in one direction only, so both must be sharp. */
+export async function isInFocus(picture: Picture): Promise<boolean> {
+  const small = await render(
+    edit(picture).resize(SIDE, SIDE, { fit: 'inside', withoutEnlargement: true }),
+  )
+  return Math.min(steepness(small, 1, 0), steepness(small, 0, 1)) >= MIN_STEEPNESS
+}
