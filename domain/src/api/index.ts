@@ -8,3 +8,6 @@ export const errorReply = z.object({
 })
 
 export type ErrorReply = z.output<typeof errorReply>
+
+/** The body of a 202 or a 204. */
+export const emptyReply = z.literal('')

@@ -4,9 +4,10 @@ import { parseISO } from 'date-fns/parseISO'
 
 const MS_PER_DAY = 86_400_000
 
-/** The calendar day of an instant where the phone is, as `YYYY-MM-DD`. */
-export function dayOf(instant: Date | string): string {
-  return formatISO(instant, { representation: 'date' })
+/** The calendar day of an instant where the phone is, as `YYYY-MM-DD`. A day stays as it is. */
+export function dayOf(when: Date | string): string {
+  const isDay = typeof when === 'string' && !when.includes('T')
+  return isDay ? when : formatISO(when, { representation: 'date' })
 }
 
 /** The moment at which a calendar day begins where the phone is. */

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import type { AnyFields, Fields, RecordType } from '../records'
 import type { PhotoLists } from './merge'
 

@@ -17,7 +17,7 @@ export const change = z.object({
 export const syncRequest = z.object({
   cursor: field.optional(field.text(200)),
   // Each is checked on its own, so that one bad change cannot cost the batch.
-  changes: z.array(z.unknown().describe('{ type, id, updatedAt, fields }')).max(MAX_CHANGES),
+  changes: z.array(z.unknown()).describe(`Up to ${MAX_CHANGES} of { type, id, updatedAt, fields }`),
 })
 
 /** A whole record, or the marker of a deleted one. A newer server may send a type we don't know. */

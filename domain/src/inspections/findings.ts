@@ -1,0 +1,19 @@
+import { upperFirst } from 'es-toolkit/string/upperFirst'
+import { formatsFor, type FormatOptions } from '../language'
+import type { Fields } from '../records'
+import { findingPhrases } from './locales'
+
+/** "Queen seen · brood 4 of 5 · 14 frames of bees". What was not checked is not mentioned. */
+export function describeFindings(found: Fields<'inspection'>, options: FormatOptions): string {
+  const t = findingPhrases[options.locale]
+  const parts = [
+    found.queenSeen !== null && t(`queen.${found.queenSeen}`),
+    found.eggsSeen !== null && t(found.eggsSeen ? 'eggs' : 'noEggs'),
+    found.broodPattern !== null && t('brood', { count: found.broodPattern }),
+    found.framesOfBees !== null && t('bees', { count: found.framesOfBees }),
+    found.framesOfStores !== null && t('stores', { count: found.framesOfStores }),
+    found.temperament !== null && t('temperament', { count: found.temperament }),
+    found.weightKg !== null && formatsFor(options).weight(found.weightKg),
+  ]
+  return upperFirst(parts.filter(Boolean).join(' · '))
+}

@@ -1,0 +1,21 @@
+import { dayOf, shiftDay } from '../dates'
+import type { HiveEvent } from '../records'
+
+export type Treatment = Pick<HiveEvent, 'at' | 'lastDayOn' | 'withdrawalDays' | 'withdrawalEndsOn'>
+
+/** A treatment with no last day was given once. */
+export function lastDayOf(treatment: Treatment): string {
+  return treatment.lastDayOn ?? dayOf(treatment.at)
+}
+
+/** The last day on which honey must not be taken. Withdrawal counts from the treatment's last day. */
+export function withdrawalEnd(treatment: Treatment): string {
+  const { withdrawalDays, withdrawalEndsOn } = treatment
+  if (withdrawalDays === null) return withdrawalEndsOn ?? lastDayOf(treatment)
+  return shiftDay(lastDayOf(treatment), withdrawalDays)
+}
+
+/** Whether a day lies from a treatment's first day through the end of its withdrawal. */
+export function restrictsHarvestOn(treatment: Treatment, day: string): boolean {
+  return dayOf(treatment.at) <= day && day <= withdrawalEnd(treatment)
+}
