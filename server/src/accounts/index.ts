@@ -1,0 +1,2 @@
+export { requireToken } from './authenticate'
+export { accountRoutes, signInRoutes } from './routes'

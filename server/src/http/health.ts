@@ -1,0 +1,8 @@
+import type { Routes } from '../services'
+
+export const healthRoutes: Routes = async (app, { database }) => {
+  app.get('/health', async () => {
+    await database.query('select 1')
+    return { status: 'ok' }
+  })
+}

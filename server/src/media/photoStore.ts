@@ -1,0 +1,7 @@
+/** Where photos are kept. Owner ids and keys are always UUIDs. */
+export interface PhotoStore {
+  put(ownerId: string, key: string, jpeg: Buffer): Promise<void>
+  get(ownerId: string, key: string): Promise<Buffer | null>
+  remove(ownerId: string, key: string): Promise<void>
+  removeAll(ownerId: string): Promise<void>
+}

@@ -1,0 +1,52 @@
+import {
+  bigint,
+  foreignKey,
+  index,
+  jsonb,
+  primaryKey,
+  timestamp,
+  uuid,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+  type PgTableExtraConfigValue,
+  type PgTimestampBuilderInitial,
+} from 'drizzle-orm/pg-core'
+import { accounts } from '../accounts/tables'
+
+export function instant(name: string): PgTimestampBuilderInitial<string> {
+  return timestamp(name, { withTimezone: true, mode: 'date' })
+}
+
+export const recordColumns = {
+  ownerId: uuid('owner_id').notNull(),
+  id: uuid('id').notNull(),
+  /** The place of the record's last change among all of its account's changes. */
+  seq: bigint('seq', { mode: 'number' }).notNull(),
+  updatedAt: instant('updated_at').notNull(),
+  fieldTimes: jsonb('field_times'),
+}
+
+type RecordTable = Record<'ownerId' | 'id' | 'seq', ExtraConfigColumn>
+
+export function recordKeys(table: RecordTable): PgTableExtraConfigValue[] {
+  return [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.ownerId, table.seq)]
+}
+
+export function belongsToAccount(table: RecordTable): PgTableExtraConfigValue {
+  return foreignKey({ columns: [table.ownerId], foreignColumns: [accounts.id] }).onDelete('cascade')
+}
+
+export function belongsTo(
+  parent: Record<'ownerId' | 'id', AnyPgColumn>,
+  ownerId: ExtraConfigColumn,
+  parentId: ExtraConfigColumn,
+): PgTableExtraConfigValue[] {
+  return [
+    foreignKey({
+      name: `${parentId.name}_fk`,
+      columns: [ownerId, parentId],
+      foreignColumns: [parent.ownerId, parent.id],
+    }).onDelete('cascade'),
+    index().on(parentId, ownerId),
+  ]
+}

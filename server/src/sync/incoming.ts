@@ -1,0 +1,60 @@
+import { field, fieldErrors, type FieldErrors, type RecordRef } from '@broodbook/domain/records'
+import {
+  change,
+  isDeletion,
+  type Change,
+  type Refusal,
+  type RefusalCode,
+} from '@broodbook/domain/sync'
+import { sortBy } from 'es-toolkit'
+import { z } from 'zod'
+
+/** A change, with its place in the request. */
+export type Incoming = Change & { index: number }
+
+export interface Batch {
+  /** Oldest first. */
+  changes: Incoming[]
+  refused: Refusal[]
+  /** Every record that the request names, in a good change or a bad one. */
+  named: RecordRef[]
+}
+
+const label = z
+  .object({ type: z.string().max(60).catch(''), id: z.string().max(60).catch('') })
+  .catch({ type: '', id: '' })
+
+const recordRef = change.pick({ type: true, id: true })
+
+const readableChange = change.refine(
+  (read) => !isDeletion(read) || field.instant.safeParse(read.fields.deletedAt).success,
+  { path: ['deletedAt'], error: 'invalid' },
+)
+
+export function refuse(
+  { type, id, index }: Pick<Refusal, 'type' | 'id' | 'index'>,
+  code: RefusalCode,
+  fields?: FieldErrors,
+): Refusal {
+  return { type, id, code, fields, index }
+}
+
+/** Reads each change on its own. A time in the future is taken as `now`. */
+export function readBatch(sent: unknown[], now: string): Batch {
+  const changes: Incoming[] = []
+  const refused: Refusal[] = []
+  sent.forEach((value, index) => {
+    const { data, error } = readableChange.safeParse(value)
+    if (data) changes.push({ ...data, index })
+    else
+      refused.push(refuse({ ...label.parse(value), index }, 'invalid', fieldErrors(error.issues)))
+  })
+
+  return {
+    changes: sortBy(changes, ['updatedAt']).map((one) =>
+      one.updatedAt > now ? { ...one, updatedAt: now } : one,
+    ),
+    refused,
+    named: [...changes, ...refused.flatMap((one) => recordRef.safeParse(one).data ?? [])],
+  }
+}

@@ -1,0 +1,37 @@
+import { RECORD_TYPES } from '@broodbook/domain/records'
+import type { Sql } from '../database/database'
+import { upsertRecords } from '../records/statements'
+import type { Stored } from './stored'
+
+/** One account's open transaction, and the count of its changes so far. */
+export interface Ledger {
+  sql: Sql
+  ownerId: string
+  seq: number
+}
+
+export async function saveRecords(ledger: Ledger, records: Stored[]): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const rows = records
+      .filter((record) => record.type === type)
+      .map(({ id, updatedAt, fieldTimes, fields }) => ({
+        id,
+        seq: ++ledger.seq,
+        updatedAt,
+        fieldTimes,
+        ...fields,
+      }))
+    if (rows.length === 0) continue
+    await ledger.sql.query(upsertRecords(type), [ledger.ownerId, JSON.stringify(rows)])
+  }
+}
+
+export async function saveMarkers(ledger: Ledger, markers: Stored[]): Promise<void> {
+  const rows = markers.map(({ fields, ...marker }) => ({ ...marker, ...fields, seq: ++ledger.seq }))
+  await ledger.sql.query(
+    `insert into markers (owner_id, type, id, seq, updated_at, deleted_at)
+     select $1, * from jsonb_to_recordset($2)
+       as given (type text, id uuid, seq bigint, "updatedAt" timestamptz, "deletedAt" timestamptz)`,
+    [ledger.ownerId, JSON.stringify(rows)],
+  )
+}

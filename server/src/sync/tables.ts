@@ -1,0 +1,35 @@
+import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { accounts } from '../accounts/tables'
+import { instant } from '../records/columns'
+
+/** All that is kept of a deleted record, so that no phone can bring it back. */
+export const markers = pgTable(
+  'markers',
+  {
+    ownerId: uuid('owner_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    id: uuid('id').notNull(),
+    type: text('type').notNull(),
+    seq: bigint('seq', { mode: 'number' }).notNull(),
+    updatedAt: instant('updated_at').notNull(),
+    deletedAt: instant('deleted_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id, table.type] }),
+    index().on(table.ownerId, table.seq),
+  ],
+)
+
+/** One row for each sync that changed something, by which a cursor is recognised. */
+export const commits = pgTable(
+  'commits',
+  {
+    ownerId: uuid('owner_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    seq: bigint('seq', { mode: 'number' }).notNull(),
+    mark: text('mark').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.seq] })],
+)
