@@ -1,0 +1,37 @@
+import axios, { type AxiosRequestConfig } from 'axios'
+import type { z } from 'zod'
+import type { Services } from '@/core/services'
+import { ServerError, toFailure, Unreachable } from './failures'
+
+const TIMEOUT_MS = 30_000
+
+/** Calls the server and checks its reply. Throws `Unreachable` or `ServerError`. */
+export type Api = <T>(reply: z.ZodType<T>, request: AxiosRequestConfig) => Promise<T>
+
+export interface SignedIn {
+  token: string
+  /** Ends the calls under way. */
+  signal: AbortSignal
+  onUnauthorized(): void
+}
+
+export function createApi(server: Services['server'], signedIn?: SignedIn): Api {
+  const client = axios.create({
+    baseURL: server.url,
+    adapter: server.adapter,
+    timeout: TIMEOUT_MS,
+    signal: signedIn?.signal,
+    headers: signedIn && { Authorization: `Bearer ${signedIn.token}` },
+  })
+
+  return async (reply, request) => {
+    const response = await client.request(request).catch((error: unknown) => {
+      const failure = toFailure(error)
+      if (failure instanceof ServerError && failure.status === 401) signedIn?.onUnauthorized()
+      throw failure
+    })
+    const parsed = reply.safeParse(response.data)
+    if (!parsed.success) throw new Unreachable('The reply is not from a Broodbook server')
+    return parsed.data
+  }
+}

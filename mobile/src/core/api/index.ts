@@ -1,0 +1,2 @@
+export * from './api'
+export { ServerError, Unreachable } from './failures'

@@ -1,0 +1,54 @@
+import type { AnyFields, RecordRef, RecordType } from '@broodbook/domain/records'
+import { applyChange, type Edit, type Version } from '@broodbook/domain/sync'
+import type { Db } from './db'
+import { enqueue } from './enqueue'
+import { InvalidFields } from './errors'
+import { purgeRows, putVersions } from './rows'
+
+function applied(type: RecordType, current: Version | undefined, edit: Edit): Version {
+  const result = applyChange(type, current, edit)
+  if (!result.ok) throw new InvalidFields(result.errors)
+  return result.version
+}
+
+/** An edit must be later than the version it edits, or a slow clock would make it lose. */
+function laterThan(current: Version, now: string): string {
+  return now > current.updatedAt ? now : new Date(Date.parse(current.updatedAt) + 1).toISOString()
+}
+
+export async function saveNew(
+  db: Db,
+  type: RecordType,
+  records: (Edit & { id: string })[],
+): Promise<void> {
+  const created = records.map(({ id, ...edit }) => ({
+    type,
+    id,
+    ...applied(type, undefined, edit),
+  }))
+  await putVersions(db, type, created)
+  await enqueue(db, created)
+}
+
+export async function saveEdit(
+  db: Db,
+  current: RecordRef & Version,
+  fields: AnyFields,
+  now: string,
+): Promise<void> {
+  if (Object.keys(fields).length === 0) return
+  const { type, id } = current
+  const edit = { fields, updatedAt: laterThan(current, now) }
+  await putVersions(db, type, [{ id, ...applied(type, current, edit) }])
+  await enqueue(db, [{ type, id, ...edit, before: current.fields }])
+}
+
+/** The row goes at once. The outbox keeps the record, with `deletedAt`, until the server agrees. */
+export async function saveDelete(db: Db, current: RecordRef & Version, now: string): Promise<void> {
+  const { type, id } = current
+  const updatedAt = laterThan(current, now)
+  await purgeRows(db, type, [id])
+  await enqueue(db, [
+    { type, id, updatedAt, fields: { deletedAt: updatedAt }, before: current.fields },
+  ])
+}

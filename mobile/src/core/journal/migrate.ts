@@ -1,0 +1,18 @@
+import type { SqlConnection } from '@/core/services'
+import { dbOn } from './db'
+import migrations from './migrations.json'
+import { updateSyncState } from './syncState'
+import { inTransaction } from './transaction'
+
+export async function migrate(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.query('pragma user_version', [])
+  const pending = migrations.slice(Number(row?.[0]))
+  if (pending.length === 0) return
+
+  await inTransaction(connection, async () => {
+    for (const statement of pending.flat()) await connection.query(statement, [])
+    await connection.query(`pragma user_version = ${migrations.length}`, [])
+    // The older app dropped the fields and types it did not know, so they are pulled again.
+    await updateSyncState(dbOn(connection), { cursor: null })
+  })
+}

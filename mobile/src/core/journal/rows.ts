@@ -1,0 +1,55 @@
+import type { RecordOf, RecordRef, RecordType } from '@broodbook/domain/records'
+import type { Version } from '@broodbook/domain/sync'
+import { eq, inArray } from 'drizzle-orm'
+import { putRows, type Db } from './db'
+import * as tables from './tables'
+
+export const recordTables = {
+  apiary: tables.apiaries,
+  hive: tables.hives,
+  queen: tables.queens,
+  queenObservation: tables.queenObservations,
+  inspection: tables.inspections,
+  event: tables.events,
+  varroaCount: tables.varroaCounts,
+  task: tables.tasks,
+  chatMessage: tables.chatMessages,
+} satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }
+
+type Row = (typeof recordTables)[RecordType]['$inferSelect']
+
+export type VersionWithId = Version & { id: string }
+
+export function toVersion({ id, updatedAt, fieldTimes, ...fields }: Row): VersionWithId {
+  return { id, updatedAt, fieldTimes, fields }
+}
+
+export async function readVersion(db: Db, { type, id }: RecordRef): Promise<Version | undefined> {
+  const table = recordTables[type]
+  const [row] = await db.select().from(table).where(eq(table.id, id))
+  return row && toVersion(row)
+}
+
+export async function findRecord<T extends RecordType>(
+  db: Db,
+  type: T,
+  id: string,
+): Promise<RecordOf<T> | null> {
+  const version = await readVersion(db, { type, id })
+  return version ? ({ id, ...version.fields } as RecordOf<T>) : null
+}
+
+export async function putVersions(db: Db, type: RecordType, all: VersionWithId[]): Promise<void> {
+  const rows = all.map(({ id, updatedAt, fieldTimes, fields }) => ({
+    ...fields,
+    id,
+    updatedAt,
+    fieldTimes,
+  }))
+  await putRows(db, recordTables[type], rows)
+}
+
+export async function purgeRows(db: Db, type: RecordType, ids: string[]): Promise<void> {
+  const table = recordTables[type]
+  if (ids.length > 0) await db.delete(table).where(inArray(table.id, ids))
+}

@@ -1,0 +1,45 @@
+import type { AxiosAdapter } from 'axios'
+import { createContext, use, type ComponentType } from 'react'
+import type { DatePickerProps, Question } from './dialogs'
+import type { Files } from './files'
+import type { Locate } from './location'
+import type { Notifications } from './notifications'
+import type { PhotoFolder, PhotoPicker } from './photos'
+import type { Printer } from './printer'
+import type { Scanner } from './scanner'
+import type { Databases, KeyValueStore } from './storage'
+
+/** All that the app needs from the phone. An entry point builds these and hands them in. */
+export interface Services {
+  server: { url: string; adapter: AxiosAdapter }
+  /** Returns a function that stops listening. */
+  onReconnect(listener: () => void): () => void
+  databases: Databases
+  secrets: KeyValueStore
+  storage: KeyValueStore
+  newId(): string
+  /** The phone's languages, best first. */
+  languageTags: string[]
+  hideSplash(): void
+  /** Makes the system's own alerts, pickers and keyboard follow the app's theme. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void
+  confirm(question: Question): Promise<boolean>
+  DatePicker: ComponentType<DatePickerProps>
+  /** A light tap that can be felt through a glove. */
+  haptic(): void
+  locate: Locate
+  photoPicker: PhotoPicker
+  photoFolder(accountId: string): PhotoFolder
+  notifications: Notifications
+  scanner: Scanner
+  printer: Printer
+  files: Files
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('The entry point handed in no services')
+  return services
+}

@@ -1,0 +1,5 @@
+export type { Account } from './account'
+export * from './contexts'
+export * from './session'
+export * from './useJournalQuery'
+export * from './useSettings'

@@ -1,0 +1,46 @@
+import { MAX_CHANGES, type SyncRequest } from '@broodbook/domain/sync'
+import { isNull } from 'drizzle-orm'
+import { outbox, readSyncState, type Db, type OutboxEntry } from '@/core/journal'
+
+/** Small enough to get through on a weak signal, and far below what the server accepts. */
+const BATCH_CHARACTERS = 500_000
+
+export interface Batch {
+  entries: OutboxEntry[]
+  request: SyncRequest
+}
+
+/** The oldest changes that are waiting, as many as fit in one request. */
+export async function nextBatch(db: Db): Promise<Batch> {
+  const { cursor } = await readSyncState(db)
+  const waiting = await db
+    .select()
+    .from(outbox)
+    .where(isNull(outbox.refusal))
+    .orderBy(outbox.seq)
+    .limit(MAX_CHANGES)
+
+  const entries: OutboxEntry[] = []
+  let size = 0
+  for (const entry of waiting) {
+    if (size > BATCH_CHARACTERS) break
+    entries.push(entry)
+    size += JSON.stringify(entry.fields).length
+  }
+  const changes = entries.map(({ type, id, updatedAt, fields }) => ({
+    type,
+    id,
+    updatedAt,
+    fields,
+  }))
+  return { entries, request: { cursor, changes } }
+}
+
+export async function hasWaitingChanges(db: Db): Promise<boolean> {
+  const rows = await db
+    .select({ seq: outbox.seq })
+    .from(outbox)
+    .where(isNull(outbox.refusal))
+    .limit(1)
+  return rows.length > 0
+}

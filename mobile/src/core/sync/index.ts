@@ -1,0 +1,4 @@
+export * from './retrying'
+export * from './startSync'
+export * from './syncRecords'
+export * from './uploadPhotos'

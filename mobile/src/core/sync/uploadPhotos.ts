@@ -1,0 +1,45 @@
+import { photoRef } from '@broodbook/domain/media'
+import { eq, isNull } from 'drizzle-orm'
+import { ServerError, type Api } from '@/core/api'
+import { photoUploads, type Journal } from '@/core/journal'
+import type { PhotoFolder } from '@/core/services'
+
+const TIMEOUT_MS = 180_000
+
+/** Uploads the waiting photos one by one. Returns how many the server refused. */
+export async function uploadPhotos(
+  journal: Journal,
+  api: Api,
+  folder: PhotoFolder,
+): Promise<number> {
+  const waiting = await journal.read((db) =>
+    db.select().from(photoUploads).where(isNull(photoUploads.refusal)),
+  )
+  let refusals = 0
+  for (const { key } of waiting) {
+    // A photo taken on another phone is that phone's to upload.
+    const refusal = (await folder.uriOf(key)) ? await upload(api, folder, key) : null
+    const thisPhoto = eq(photoUploads.key, key)
+    await journal.write(({ db }) =>
+      refusal
+        ? db.update(photoUploads).set({ refusal }).where(thisPhoto)
+        : db.delete(photoUploads).where(thisPhoto),
+    )
+    if (refusal) refusals += 1
+  }
+  return refusals
+}
+
+/** Returns the code of the server's refusal, if it refuses. */
+async function upload(api: Api, folder: PhotoFolder, key: string): Promise<string | null> {
+  const data = new FormData()
+  data.append('key', key)
+  await folder.attach(key, data)
+  try {
+    await api(photoRef, { method: 'post', url: '/media', data, timeout: TIMEOUT_MS })
+    return null
+  } catch (error) {
+    if (error instanceof ServerError && error.isRefusal) return error.code
+    throw error
+  }
+}
