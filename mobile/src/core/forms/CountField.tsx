@@ -1,0 +1,73 @@
+import { range } from 'es-toolkit/math/range'
+import Minus from 'lucide-react-native/icons/minus'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { useCommonText, useFormats } from '@/core/i18n'
+import { corner, size, useColors } from '@/core/theme'
+import { Button, IconButton, Row, Sheet, Text, Touchable } from '@/core/ui'
+import { Choice } from './Choice'
+import { Field, type Binding, type Labelled } from './Field'
+
+interface Props extends Labelled, Binding<number | null> {
+  min?: number
+  max: number
+}
+
+/** A stepper that starts empty. Its middle opens a grid, so that any count takes two taps. */
+export function CountField({ value, onChange, min = 0, max, ...field }: Props): ReactNode {
+  const t = useCommonText()
+  const format = useFormats()
+  const { card } = useColors()
+  const [open, setOpen] = useState(false)
+  const { label } = field
+  const text = value === null ? null : format.number(value, { max: 2 })
+
+  const step = (by: number): void => onChange(Math.min(Math.max((value ?? 0) + by, min), max))
+
+  function choose(count: number | null): void {
+    setOpen(false)
+    onChange(count)
+  }
+
+  return (
+    <Field {...field}>
+      <Row gap="hair" style={{ backgroundColor: card, borderRadius: corner.m }}>
+        <IconButton icon={Minus} label={t('fewer', { label })} onPress={() => step(-1)} />
+        <Touchable
+          aria-label={`${label}: ${text ?? t('notSet')}`}
+          onPress={() => setOpen(true)}
+          style={styles.middle}
+        >
+          <Text kind="lead" tone={text === null ? 'inkQuiet' : 'ink'} centered>
+            {text ?? '?'}
+          </Text>
+        </Touchable>
+        <IconButton icon={Plus} label={t('more', { label })} onPress={() => step(1)} />
+      </Row>
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Row gap="xs" wrap>
+            {range(min, max + 1).map((count) => (
+              <Choice
+                key={count}
+                role="radio"
+                field={label}
+                label={String(count)}
+                chosen={count === value}
+                onPress={() => choose(count)}
+                style={styles.cell}
+              />
+            ))}
+          </Row>
+          <Button label={t('clear')} look="secondary" onPress={() => choose(null)} />
+        </Sheet>
+      )}
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  middle: { flex: 1, minHeight: size.touch, justifyContent: 'center', borderRadius: corner.m },
+  cell: { flexBasis: '15%', maxWidth: '19%', flexGrow: 0, paddingHorizontal: 0 },
+})

@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import type { ViewStyle } from 'react-native'
+import { corner, size, space, useColors } from '@/core/theme'
+import { Column, Icon, Text, Touchable } from '@/core/ui'
+
+/** What `form.bind(name)` gives to a field. */
+export interface Binding<Value, Chosen = Value> {
+  value: Value
+  onChange: (value: Chosen) => void
+  error?: string
+}
+
+export interface Labelled {
+  label: string
+  /** Follows the label, as in "1 patchy, 5 solid". */
+  hint?: string
+  error?: string
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: Labelled & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text kind="label" tone="inkSoft">
+        {hint ? `${label} · ${hint}` : label}
+      </Text>
+      {children}
+      {error ? (
+        <Text kind="label" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </Column>
+  )
+}
+
+/** The box that a field's value stands in. */
+export function useBoxStyle(error?: string, focused = false): ViewStyle {
+  const colors = useColors()
+  const restingEdge = focused ? colors.inkQuiet : 'transparent'
+  return {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: corner.m,
+    borderWidth: size.edge,
+    borderColor: error ? colors.danger : restingEdge,
+    backgroundColor: colors.card,
+  }
+}
+
+interface OpenerProps extends Pick<Labelled, 'label' | 'error'> {
+  text: string
+  empty: boolean
+  icon: LucideIcon
+  onPress(): void
+}
+
+/** A box that shows a value and opens a picker. */
+export function Opener({ label, error, text, empty, icon, onPress }: OpenerProps): ReactNode {
+  return (
+    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={useBoxStyle(error)}>
+      <Text tone={empty ? 'inkQuiet' : 'ink'} grow>
+        {text}
+      </Text>
+      <Icon of={icon} tone="inkQuiet" />
+    </Touchable>
+  )
+}

@@ -1,0 +1,103 @@
+import type { FieldErrors as Codes } from '@broodbook/domain/records'
+import {
+  get,
+  set,
+  useForm,
+  useFormState,
+  useWatch,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form'
+import type { z } from 'zod'
+import { ServerError } from '@/core/api'
+import { InvalidFields } from '@/core/journal'
+import type { Binding } from './Field'
+import { useFieldMessages } from './useFieldMessages'
+
+export interface FormOptions<Values, Valid> {
+  /** Built from the domain's schemas, so that a form takes only what sync will. */
+  schema: z.ZodType<Valid>
+  initial: Values
+  /** Texts for message codes that only this form uses. */
+  messages?: Record<string, string>
+}
+
+export interface Form<Values extends FieldValues> {
+  values: Values
+  bind<Name extends FieldPath<Values>>(name: Name): Binding<FieldPathValue<Values, Name>>
+  setValues(changed: Partial<Values>): void
+}
+
+export interface SchemaForm<Values extends FieldValues, Valid> extends Form<Values> {
+  /**
+   * Runs `work` if the values are valid. Field errors, from the schema, the journal or the
+   * server, are shown inline and give false. Anything else is thrown.
+   */
+  submit(work: (valid: Valid) => Promise<void>): Promise<boolean>
+}
+
+export function useSchemaForm<Values extends FieldValues, Valid>(
+  options: FormOptions<Values, Valid>,
+): SchemaForm<Values, Valid> {
+  const messages = useFieldMessages(options.messages)
+  const { control, setValue, setError, getFieldState, handleSubmit } = useForm<
+    Values,
+    unknown,
+    Valid
+  >({
+    defaultValues: options.initial as DefaultValues<Values>,
+    resolver(values) {
+      const parsed = options.schema.safeParse(values)
+      if (parsed.success) return { values: parsed.data, errors: {} }
+      const errors: FieldErrors<Values> = {}
+      for (const issue of parsed.error.issues) {
+        const path = issue.path.join('.')
+        if (!get(errors, path))
+          set(errors, path, { type: issue.code, message: messages.forIssue(issue) })
+      }
+      return { values: {}, errors }
+    },
+  })
+  const values = useWatch({ control }) as Values
+  const state = useFormState({ control })
+  const { isSubmitted } = state
+
+  const bind: Form<Values>['bind'] = (name) => ({
+    value: get(values, name),
+    onChange: (value) => setValue(name, value, { shouldValidate: isSubmitted }),
+    error: getFieldState(name, state).error?.message,
+  })
+
+  function showCodes(codes: Codes): void {
+    for (const [name, code] of Object.entries(codes)) {
+      setError(name as FieldPath<Values>, { message: messages.forCode(code) })
+    }
+  }
+
+  return {
+    values,
+    bind,
+    setValues(changed) {
+      for (const [name, value] of Object.entries(changed)) {
+        bind(name as FieldPath<Values>).onChange(value)
+      }
+    },
+    async submit(work) {
+      let done = false
+      await handleSubmit(async (valid) => {
+        try {
+          await work(valid)
+          done = true
+        } catch (error) {
+          const isAboutFields = error instanceof InvalidFields || error instanceof ServerError
+          if (!isAboutFields || !error.fields) throw error
+          showCodes(error.fields)
+        }
+      })()
+      return done
+    },
+  }
+}

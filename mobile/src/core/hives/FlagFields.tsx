@@ -1,0 +1,32 @@
+import { FLAGS, hiveFields, LIMITS, type Hive } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { ChoiceField, optionsOf, TextField, type Binding } from '@/core/forms'
+import { useTerms } from '@/core/i18n'
+import { useText } from './locales'
+
+export type HiveFlag = Pick<Hive, 'flag' | 'flagNote'>
+
+export const flagSchema = hiveFields.pick({ flag: true, flagNote: true })
+
+export function FlagFields({ value, onChange }: Binding<HiveFlag>): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  return (
+    <>
+      <ChoiceField
+        label={t('flag')}
+        options={optionsOf(FLAGS, (flag) => term(`color.${flag}`))}
+        value={value.flag}
+        onChange={(flag) => onChange({ flag, flagNote: flag === 'none' ? '' : value.flagNote })}
+      />
+      {value.flag !== 'none' && (
+        <TextField
+          label={t('flagNote')}
+          maxLength={LIMITS.line}
+          value={value.flagNote}
+          onChange={(flagNote) => onChange({ flag: value.flag, flagNote })}
+        />
+      )}
+    </>
+  )
+}

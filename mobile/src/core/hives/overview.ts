@@ -1,0 +1,86 @@
+import { hiveStatus, isLiving, nameKey, sortByName, type HiveFacts } from '@broodbook/domain/hives'
+import { currentQueen } from '@broodbook/domain/queens'
+import type { Hive, Queen } from '@broodbook/domain/records'
+import { eq, sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/sqlite-core'
+import { countBy } from 'es-toolkit/array/countBy'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { partition } from 'es-toolkit/array/partition'
+import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
+import { isOpenTask } from './openTasks'
+
+type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
+
+/** A hive with all that is worked out from its records. */
+export interface HiveSummary
+  extends
+    Omit<HiveFacts, 'hasOverdueTask'>,
+    Pick<Hive, 'id' | 'name' | 'apiaryId' | 'type' | 'flagNote'> {
+  apiaryName: string
+  queen: QueenGlance | null
+  /** From its last weighed inspection. */
+  weightKg: number | null
+  weighedAt: string | null
+  nextTaskDueAt: string | null
+  /** Two phones gave two hives of one apiary this name. */
+  nameClash: boolean
+}
+
+const latest = alias(inspections, 'latest')
+const weighed = alias(inspections, 'weighed')
+
+function newestInspection(where: SQL): SQL {
+  return sql`(select rowid from ${inspections}
+    where hive_id = ${hives.id} and ${where} order by at desc, id desc limit 1)`
+}
+
+/** Living hives first, each group by name. `which` is a condition on the hives table. */
+export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummary[]> {
+  const rows = await db
+    .select({
+      id: hives.id,
+      name: hives.name,
+      type: hives.type,
+      status: hives.status,
+      flag: hives.flag,
+      flagNote: hives.flagNote,
+      establishedOn: hives.establishedOn,
+      apiaryId: hives.apiaryId,
+      apiaryName: apiaries.name,
+      winterRest: apiaries.winterRest,
+      lastInspectionAt: latest.at,
+      lastSwarmSigns: latest.swarmSigns,
+      weightKg: weighed.weightKg,
+      weighedAt: weighed.at,
+      nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
+        where ${tasks.hiveId} = ${hives.id} and ${isOpenTask})`,
+    })
+    .from(hives)
+    .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
+    .leftJoin(latest, sql`latest.rowid = ${newestInspection(sql`true`)}`)
+    .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
+    .where(which)
+
+  const queensOf = groupBy(await readQueens(db, which), (queen) => queen.hiveId)
+  const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
+    hive.apiaryId + nameKey(hive.name)
+  const namesakes = countBy(rows, placeOf)
+
+  const summaries = rows.map((row) => ({
+    ...row,
+    status: hiveStatus(row.status, queensOf[row.id] ?? []),
+    queen: currentQueen(queensOf[row.id] ?? []),
+    winterRest: row.winterRest === true,
+    nameClash: namesakes[placeOf(row)] !== 1,
+  }))
+  return partition(sortByName(summaries), (hive) => isLiving(hive.status)).flat()
+}
+
+function readQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
+  const { id, hiveId, year, markColor, startedOn, endedOn } = queens
+  return db
+    .select({ id, hiveId, year, markColor, startedOn, endedOn })
+    .from(queens)
+    .innerJoin(hives, eq(hives.id, hiveId))
+    .where(which)
+}

@@ -1,0 +1,51 @@
+import { attentionReasons, cutoffFor, type AttentionReason } from '@broodbook/domain/hives'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { eq, sql } from 'drizzle-orm'
+import { useCallback } from 'react'
+import { hives } from '@/core/journal'
+import { useJournalQuery, usePreferences } from '@/core/session'
+import { useNow } from '@/core/time'
+import { readHiveSummaries, type HiveSummary } from './overview'
+
+/** A hive's summary, with what depends on the time of day. */
+export interface HiveView extends HiveSummary {
+  hasOverdueTask: boolean
+  reasons: AttentionReason[]
+}
+
+function useAttention(): (summaries: HiveSummary[]) => HiveView[] {
+  const now = useNow()
+  const { inspectionIntervalDays } = usePreferences()
+  return useCallback(
+    (summaries) => {
+      const cutoff = cutoffFor(inspectionIntervalDays, now)
+      const instant = now.toISOString()
+      return summaries.map((summary) => {
+        const hasOverdueTask = summary.nextTaskDueAt !== null && summary.nextTaskDueAt < instant
+        const hive = { ...summary, hasOverdueTask }
+        return { ...hive, reasons: attentionReasons(hive, cutoff) }
+      })
+    },
+    [now, inspectionIntervalDays],
+  )
+}
+
+/** Every hive, or those of one apiary. */
+export function useHives(apiaryId?: string): UseQueryResult<HiveView[]> {
+  return useJournalQuery(
+    ['hives', apiaryId],
+    (db) => readHiveSummaries(db, apiaryId ? eq(hives.apiaryId, apiaryId) : undefined),
+    { select: useAttention() },
+  )
+}
+
+export function useHive(hiveId: string): UseQueryResult<HiveView | null> {
+  const withAttention = useAttention()
+  // Its neighbours are read too, since one of them may have its name.
+  const inItsApiary = sql`${hives.apiaryId} = (select apiary_id from ${hives} where id = ${hiveId})`
+  return useJournalQuery(
+    ['hive', hiveId],
+    async (db) => (await readHiveSummaries(db, inItsApiary)).filter(({ id }) => id === hiveId),
+    { select: (found) => withAttention(found)[0] ?? null },
+  )
+}

@@ -1,0 +1,4 @@
+export * from './defineText'
+export * from './locales'
+export * from './useFailureText'
+export * from './useFormats'

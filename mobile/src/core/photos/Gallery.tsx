@@ -1,0 +1,65 @@
+import { LIMITS } from '@broodbook/domain/records'
+import { useState, type ReactNode } from 'react'
+import { Field, type Binding } from '@/core/forms'
+import { Row, useAction, useConfirmDelete } from '@/core/ui'
+import { useText } from './locales'
+import { PhotoButtons } from './PhotoButtons'
+import { PhotoViewer } from './PhotoViewer'
+import { Thumbnail } from './Thumbnail'
+
+interface Props {
+  photoKeys: string[]
+  onRemove?(key: string): void
+}
+
+/** Thumbnails that open full screen. */
+export function Gallery({ photoKeys, onRemove }: Props): ReactNode {
+  const t = useText()
+  const confirmDelete = useConfirmDelete()
+  const [opened, setOpened] = useState<string | null>(null)
+  const labelOf = (key: string): string => t('numbered', { number: photoKeys.indexOf(key) + 1 })
+
+  const remove = useAction(async (key: string) => {
+    if (!(await confirmDelete({ title: t('removeQuestion') }))) return
+    setOpened(null)
+    onRemove?.(key)
+  })
+
+  if (photoKeys.length === 0) return null
+  return (
+    <Row gap="xs" wrap>
+      {photoKeys.map((key) => (
+        <Thumbnail key={key} photoKey={key} label={labelOf(key)} onPress={() => setOpened(key)} />
+      ))}
+      {opened && (
+        <PhotoViewer
+          photoKey={opened}
+          title={labelOf(opened)}
+          onClose={() => setOpened(null)}
+          onRemove={onRemove && (() => remove.run(opened))}
+        />
+      )}
+    </Row>
+  )
+}
+
+export function PhotosField({
+  label,
+  value,
+  onChange,
+  error,
+}: Binding<string[]> & { label?: string }): ReactNode {
+  const t = useText()
+  return (
+    <Field label={label ?? t('photos')} error={error}>
+      <Gallery
+        photoKeys={value}
+        onRemove={(key) => onChange(value.filter((other) => other !== key))}
+      />
+      <PhotoButtons
+        room={LIMITS.photosPerRecord - value.length}
+        onAdd={(keys) => onChange([...value, ...keys])}
+      />
+    </Field>
+  )
+}

@@ -1,0 +1,61 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert'
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import ImageOff from 'lucide-react-native/icons/image-off'
+import type { ReactNode } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+import { useSyncMark } from '@/core/records'
+import { corner, size, space, useColors } from '@/core/theme'
+import { Icon, Touchable } from '@/core/ui'
+import { useText } from './locales'
+import { usePhotoUri } from './usePhotoUri'
+
+interface Props {
+  photoKey: string
+  label: string
+  onPress(): void
+}
+
+export function Thumbnail({ photoKey, label, onPress }: Props): ReactNode {
+  const t = useText()
+  const colors = useColors()
+  const { data: uri, isError } = usePhotoUri(photoKey)
+  const mark = useSyncMark(photoKey)
+  return (
+    <Touchable
+      aria-label={mark ? `${label}, ${t(mark)}` : label}
+      onPress={onPress}
+      style={[styles.frame, { backgroundColor: colors.raised }]}
+    >
+      {uri ? (
+        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      ) : null}
+      {isError && <Icon of={ImageOff} tone="inkQuiet" />}
+      {mark && (
+        <View style={[styles.badge, { backgroundColor: colors.card }]}>
+          {mark === 'failed' ? (
+            <Icon of={CloudAlert} tone="danger" size="iconSmall" />
+          ) : (
+            <Icon of={CloudUpload} tone="inkSoft" size="iconSmall" />
+          )}
+        </View>
+      )}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: size.thumbnail,
+    height: size.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.m,
+  },
+  badge: {
+    position: 'absolute',
+    right: space.xxs,
+    bottom: space.xxs,
+    padding: space.xxs,
+    borderRadius: corner.pill,
+  },
+})

@@ -1,0 +1,5 @@
+export * from './Gallery'
+export * from './PhotoButtons'
+export * from './schema'
+export * from './Thumbnail'
+export * from './usePhotoUri'

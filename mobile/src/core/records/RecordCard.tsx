@@ -1,0 +1,66 @@
+import type { RecordRef } from '@broodbook/domain/records'
+import type { LucideIcon } from 'lucide-react-native'
+import type { ComponentProps, ReactNode } from 'react'
+import { useFormats } from '@/core/i18n'
+import { openRecord } from '@/core/navigation'
+import { space } from '@/core/theme'
+import { Card, Chip, Column, IconTile, Row, Text } from '@/core/ui'
+import { SyncChip, useSyncMark } from './SyncChip'
+
+interface Props {
+  record: RecordRef
+  icon: LucideIcon
+  title: string
+  /** An instant or a day. */
+  when: string
+  summary?: string
+  note?: string
+  chips?: ComponentProps<typeof Chip>[]
+}
+
+/** A record in a list. A tap opens it. */
+export function RecordCard({
+  record,
+  icon,
+  title,
+  when,
+  summary,
+  note,
+  chips = [],
+}: Props): ReactNode {
+  const format = useFormats()
+  const unsent = useSyncMark(record.id)
+  return (
+    <Card onPress={() => openRecord(record)}>
+      <Row gap="m" align="flex-start">
+        <IconTile icon={icon} />
+        <Column gap="hair" grow>
+          <Row justify="space-between" gap="hair" wrap>
+            <Text kind="strong">{title}</Text>
+            <Text kind="small" tone="inkQuiet">
+              {format.day(when)}
+            </Text>
+          </Row>
+          {summary ? (
+            <Text kind="small" tone="inkSoft">
+              {summary}
+            </Text>
+          ) : null}
+          {note ? (
+            <Text kind="small" numberOfLines={3}>
+              {note}
+            </Text>
+          ) : null}
+          {(chips.length > 0 || unsent) && (
+            <Row gap="xs" style={{ paddingTop: space.xxs }} wrap>
+              {chips.map((chip) => (
+                <Chip key={chip.label} {...chip} />
+              ))}
+              <SyncChip id={record.id} />
+            </Row>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  )
+}

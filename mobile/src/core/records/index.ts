@@ -1,0 +1,2 @@
+export * from './RecordCard'
+export * from './SyncChip'

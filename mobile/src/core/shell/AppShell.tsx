@@ -1,0 +1,67 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium'
+import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold'
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold'
+import { useFonts } from 'expo-font'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useServices } from '@/core/services'
+import {
+  phonePreferences,
+  PreferencesContext,
+  SessionContext,
+  startSession,
+  useAccountPreferences,
+  usePreferences,
+  useSetting,
+  type Session,
+} from '@/core/session'
+import { TimeProvider } from '@/core/time'
+import { ErrorBoundary } from '@/core/ui'
+import { Themed } from './Themed'
+
+/** Holds the app behind the splash screen until its fonts, settings and journal are open. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices()
+  const [fontsLoaded, fontError] = useFonts({
+    Manrope_500Medium,
+    Manrope_600SemiBold,
+    Manrope_700Bold,
+  })
+  const [preferences] = useState(() => phonePreferences(services.languageTags))
+  const [session, setSession] = useState<Session | 'starting' | 'failed'>('starting')
+
+  useEffect(() => {
+    if (session === 'starting') startSession(services).then(setSession, () => setSession('failed'))
+    else if (session !== 'failed') return () => void session.state.getState().account?.close()
+  }, [services, session])
+
+  const isReady = session !== 'starting' && (fontsLoaded || fontError !== null)
+  useEffect(() => {
+    if (isReady) services.hideSplash()
+  }, [services, isReady])
+
+  if (!isReady) return null
+  return (
+    <PreferencesContext value={preferences}>
+      {session === 'failed' ? (
+        <Themed appearance="system">
+          <ErrorBoundary retry={async () => setSession('starting')} />
+        </Themed>
+      ) : (
+        <SessionContext value={session}>
+          <Personalised>{children}</Personalised>
+        </SessionContext>
+      )}
+    </PreferencesContext>
+  )
+}
+
+function Personalised({ children }: { children: ReactNode }): ReactNode {
+  const ofPhone = usePreferences()
+  return (
+    <PreferencesContext value={useAccountPreferences() ?? ofPhone}>
+      <Themed appearance={useSetting('appearance')}>
+        <TimeProvider>{children}</TimeProvider>
+      </Themed>
+    </PreferencesContext>
+  )
+}

@@ -1,0 +1,2 @@
+export * from './AccountShell'
+export * from './AppShell'

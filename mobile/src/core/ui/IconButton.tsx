@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { corner, size, useColors, type Tone } from '@/core/theme'
+import { Icon } from './Icon'
+import { Touchable } from './Touchable'
+
+interface Props {
+  icon: LucideIcon
+  /** What a screen reader says. */
+  label: string
+  onPress(): void
+  tone?: Tone
+  solid?: boolean
+  disabled?: boolean
+}
+
+export function IconButton({ icon, label, onPress, tone, solid, disabled }: Props): ReactNode {
+  const colors = useColors()
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, solid && { backgroundColor: colors.action }]}
+    >
+      <Icon of={icon} tone={solid ? 'onAction' : tone} size="iconLarge" />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.m,
+  },
+})

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { corner, space, useColors, type Status } from '@/core/theme'
+import { Icon } from './Icon'
+import { Column, Row } from './layout'
+import { Pill } from './Pill'
+import { Text } from './Text'
+
+interface Props {
+  message: string
+  status?: Status
+  icon?: LucideIcon
+  action?: { label: string; onPress(): void }
+}
+
+/** A calm line about the state of things, in the flow of a page. */
+export function Notice({ message, status, icon, action }: Props): ReactNode {
+  const backgroundColor = useColors()[status ? (`${status}Tint` as const) : 'raised']
+  const tone = status ?? 'inkSoft'
+  return (
+    <Column gap="s" style={{ backgroundColor, borderRadius: corner.m, padding: space.m }}>
+      <Row gap="gap">
+        {icon && <Icon of={icon} tone={tone} />}
+        <Text kind="label" tone={tone} aria-live="polite" grow>
+          {message}
+        </Text>
+      </Row>
+      {action && <Pill {...action} />}
+    </Column>
+  )
+}

@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { corner, size, space, useColors } from '@/core/theme'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface Props {
+  label: string
+  onPress(): void
+  selected?: boolean
+  icon?: LucideIcon
+  role?: 'button' | 'tab'
+}
+
+export function Pill({ label, onPress, selected, icon, role }: Props): ReactNode {
+  const colors = useColors()
+  const tone = selected ? 'ink' : 'inkSoft'
+  return (
+    <Touchable
+      role={role}
+      aria-selected={selected}
+      onPress={onPress}
+      style={[styles.pill, { backgroundColor: selected ? colors.selected : colors.card }]}
+    >
+      {icon && <Icon of={icon} tone={tone} size="iconSmall" />}
+      <Text kind="label" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+/** Pills from edge to edge under a header, which scroll sideways when they do not fit. */
+export function PillBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.pills}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    borderRadius: corner.pill,
+  },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.xs },
+})

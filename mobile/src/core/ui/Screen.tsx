@@ -1,0 +1,88 @@
+import { Stack } from 'expo-router'
+import { HeaderHeightContext } from 'expo-router/react-navigation'
+import { use, type ReactNode } from 'react'
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { size, space } from '@/core/theme'
+import { Row } from './layout'
+import { Text } from './Text'
+
+export interface ScreenProps {
+  title: string
+  subtitle?: string
+  /** Buttons at the end of the header. */
+  actions?: ReactNode
+  /** The main buttons, pinned above the keyboard and the home bar. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** A pushed screen, under the system's header. */
+export function Screen({ title, subtitle, actions, footer, children }: ScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets()
+  const headerHeight = use(HeaderHeightContext) ?? 0
+  // The system's header does not shorten a title of our own, so it leaves the buttons their room.
+  const maxWidth = useWindowDimensions().width - size.touch * (actions ? 4 : 2.5)
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight - bottom}
+      style={styles.fill}
+    >
+      <Stack.Screen
+        options={{
+          title,
+          headerRight: actions ? () => <Row gap="hair">{actions}</Row> : undefined,
+          headerTitle: () => (
+            <View style={{ maxWidth }}>
+              <Text kind="lead" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text kind="caption" tone="inkQuiet" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+          ),
+        }}
+      />
+      <View style={styles.fill}>{children}</View>
+      {footer ? <Footer>{footer}</Footer> : null}
+      <View style={{ height: bottom }} />
+    </KeyboardAvoidingView>
+  )
+}
+
+/** One of the five tabs, under a large title. */
+export function TabScreen({
+  title,
+  actions,
+  footer,
+  children,
+}: Omit<ScreenProps, 'subtitle'>): ReactNode {
+  const { top } = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Row gap="hair" style={[styles.tabHeader, { marginTop: top + space.s }]}>
+        <Text kind="display" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} grow>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+      <View style={styles.fill}>{children}</View>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </KeyboardAvoidingView>
+  )
+}
+
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  return <Row style={styles.footer}>{children}</Row>
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabHeader: { minHeight: size.row, paddingLeft: space.l, paddingRight: space.xxs },
+  footer: { flexWrap: 'wrap', paddingHorizontal: space.l, paddingVertical: space.gap },
+})

@@ -1,0 +1,82 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCommonText } from '@/core/i18n'
+import { durationMs, space, useColors } from '@/core/theme'
+import { IconButton } from './IconButton'
+import { Column, Row } from './layout'
+import { Text } from './Text'
+
+interface Props {
+  title: string
+  onClose(): void
+  /** False keeps a drag or a tap outside from closing it: for a wheel, or for typed text. */
+  dismissible?: boolean
+  children: ReactNode
+}
+
+/** Open while it is rendered. The system's modal keeps it above headers and gives it Back. */
+export function Sheet({ title, onClose, dismissible = true, children }: Props): ReactNode {
+  const t = useCommonText()
+  const colors = useColors()
+  const { top, bottom } = useSafeAreaInsets()
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <GestureHandlerRootView style={styles.fill}>
+          <BottomSheet
+            accessible={false}
+            onClose={onClose}
+            enablePanDownToClose={dismissible}
+            enableContentPanningGesture={dismissible}
+            topInset={top + space.xxl}
+            animationConfigs={ANIMATION}
+            backdropComponent={dismissible ? ClosingBackdrop : InertBackdrop}
+            backgroundStyle={{
+              backgroundColor: colors.page,
+              borderColor: colors.raised,
+              borderWidth: 1,
+            }}
+            handleIndicatorStyle={{ backgroundColor: colors.selected }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Row style={styles.header}>
+                <Text kind="title" role="heading" grow>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('close')} onPress={onClose} />
+              </Row>
+              <Column style={{ paddingHorizontal: space.l, paddingBottom: bottom + space.l }}>
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const ANIMATION = { duration: durationMs.slow }
+const BACKDROP = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.6, accessible: false }
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} {...BACKDROP} />
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} {...BACKDROP} pressBehavior="none" />
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingLeft: space.l, paddingRight: space.xxs },
+})

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
+import { useColors } from '@/core/theme'
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+}
+
+/** What every control is built on. It ripples on Android, and fills while pressed elsewhere. */
+export function Touchable({ style, children, role = 'button', ...rest }: Props): ReactNode {
+  const colors = useColors()
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      android_ripple={{ color: colors.pressed, foreground: true }}
+      style={[styles.clipped, rest.disabled && styles.disabled, style]}
+    >
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && Platform.OS !== 'android' && (
+            <View
+              style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: colors.pressed }]}
+            />
+          )}
+        </>
+      )}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  disabled: { opacity: 0.45 },
+  fill: { pointerEvents: 'none' },
+})

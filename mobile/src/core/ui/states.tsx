@@ -1,0 +1,40 @@
+import SearchX from 'lucide-react-native/icons/search-x'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+import { ActivityIndicator } from 'react-native'
+import { useCommonText } from '@/core/i18n'
+import { goBack } from '@/core/navigation'
+import { space, useColors } from '@/core/theme'
+import { Prompt } from './Prompt'
+
+export function Spinner(): ReactNode {
+  const t = useCommonText()
+  const { inkQuiet } = useColors()
+  return (
+    <ActivityIndicator aria-label={t('loading')} color={inkQuiet} style={{ margin: space.wide }} />
+  )
+}
+
+export function Failed({ onRetry }: { onRetry(): void }): ReactNode {
+  const t = useCommonText()
+  return (
+    <Prompt
+      icon={TriangleAlert}
+      title={t('crash.title')}
+      message={t('crash.message')}
+      action={{ label: t('retry'), look: 'secondary', onPress: onRetry }}
+    />
+  )
+}
+
+export function Gone(): ReactNode {
+  const t = useCommonText()
+  return (
+    <Prompt
+      icon={SearchX}
+      title={t('gone.title')}
+      message={t('gone.message')}
+      action={{ label: t('gone.back'), look: 'secondary', onPress: goBack }}
+    />
+  )
+}

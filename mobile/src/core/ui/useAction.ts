@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react'
+import { useFailureText } from '@/core/i18n'
+import { showToast } from './toasts'
+
+export interface Action<Args extends unknown[]> {
+  run(...args: Args): void
+  busy: boolean
+}
+
+/** Runs work for a button: once however often it is tapped meanwhile, with a toast on failure. */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+): Action<Args> {
+  const explain = useFailureText()
+  const [busy, setBusy] = useState(false)
+  // A glove can tap twice before the state has been drawn.
+  const running = useRef(false)
+
+  function run(...args: Args): void {
+    if (running.current) return
+    running.current = true
+    setBusy(true)
+    work(...args)
+      .catch((error: unknown) => showToast({ text: explain(error), failure: true }))
+      .finally(() => {
+        running.current = false
+        setBusy(false)
+      })
+  }
+  return { run, busy }
+}
