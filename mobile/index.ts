@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { randomUUID } from 'expo-crypto'
+import { getLocales } from 'expo-localization'
+import * as SplashScreen from 'expo-splash-screen'
+import type { Services } from '@/core/services'
+import { createApp } from '@/createApp'
+import { confirm } from '@/device/confirm'
+import { databases } from '@/device/databases'
+import { DatePicker } from '@/device/DatePicker'
+import { haptic, setAppearance } from '@/device/feel'
+import { files } from '@/device/files'
+import { locate } from '@/device/locate'
+import { onReconnect, serverAt } from '@/device/network'
+import { notifications } from '@/device/notifications'
+import { photoFolder } from '@/device/photoFolder'
+import { photoPicker } from '@/device/photoPicker'
+import { printer } from '@/device/printer'
+import { scanner } from '@/device/scanner'
+import { secrets } from '@/device/secrets'
+
+void SplashScreen.preventAutoHideAsync()
+
+const services: Services = {
+  server: serverAt(process.env.EXPO_PUBLIC_SERVER_URL),
+  onReconnect,
+  databases,
+  secrets,
+  storage: AsyncStorage,
+  newId: randomUUID,
+  languageTags: getLocales().map(({ languageTag }) => languageTag),
+  hideSplash: SplashScreen.hide,
+  setAppearance,
+  confirm,
+  DatePicker,
+  haptic,
+  locate,
+  photoPicker,
+  photoFolder,
+  notifications,
+  scanner,
+  printer,
+  files,
+}
+
+registerRootComponent(createApp(services, { context: require.context('./src/app') }))

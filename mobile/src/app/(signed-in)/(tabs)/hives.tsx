@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react'
+import { HiveReadings } from '@/features/devices'
+import { HivesScreen } from '@/features/hives'
+
+export { ErrorBoundary } from '@/core/ui'
+
+export default function HivesRoute(): ReactNode {
+  return <HivesScreen Readings={HiveReadings} />
+}

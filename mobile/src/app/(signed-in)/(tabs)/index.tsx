@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { Contained } from '@/core/ui'
+import { ApiariesScreen } from '@/features/apiaries'
+import { ScanButton } from '@/features/labels'
+import { ResumeRound } from '@/features/rounds'
+import { NextTaskLine, useTaskCounts } from '@/features/tasks'
+import { WeatherLine } from '@/features/weather'
+
+export { ErrorBoundary } from '@/core/ui'
+
+export default function ApiariesRoute(): ReactNode {
+  return (
+    <ApiariesScreen
+      actions={<ScanButton />}
+      notices={<ResumeRound />}
+      dueThisWeek={useTaskCounts().dueThisWeek}
+      cardLines={(apiary) => (
+        <>
+          <Contained silent>
+            <WeatherLine apiary={apiary} />
+          </Contained>
+          <NextTaskLine apiaryId={apiary.id} />
+        </>
+      )}
+    />
+  )
+}

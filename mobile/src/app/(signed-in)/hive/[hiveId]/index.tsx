@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Contained, Page } from '@/core/ui'
+import { HiveMonitoring } from '@/features/devices'
+import { AddEventButton, TreatmentNotice } from '@/features/events'
+import { HiveScreen, type HiveTab } from '@/features/hives'
+import { AddInspectionButton } from '@/features/inspections'
+import { QueenAndColony } from '@/features/queens'
+import { HiveTasks } from '@/features/tasks'
+import { Timeline } from '@/features/timeline'
+import { MiteHistory } from '@/features/varroa'
+
+export { ErrorBoundary } from '@/core/ui'
+
+export default function HiveRoute(): ReactNode {
+  const { hiveId, tab } = useLocalSearchParams<{ hiveId: string; tab?: HiveTab }>()
+  return (
+    <HiveScreen
+      hiveId={hiveId}
+      firstTab={tab}
+      timeline={(news) => (
+        <Timeline
+          hiveId={hiveId}
+          header={
+            <>
+              {news}
+              <TreatmentNotice hiveId={hiveId} />
+            </>
+          }
+        />
+      )}
+      queen={<QueenAndColony hiveId={hiveId} />}
+      monitoring={
+        <Page>
+          <Contained>
+            <HiveMonitoring hiveId={hiveId} />
+          </Contained>
+          <Contained>
+            <MiteHistory hiveId={hiveId} />
+          </Contained>
+        </Page>
+      }
+      tasks={<HiveTasks hiveId={hiveId} />}
+      footer={
+        <>
+          <AddEventButton hiveId={hiveId} />
+          <AddInspectionButton hiveId={hiveId} />
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,89 @@
+import { isLiving } from '@broodbook/domain/hives'
+import type { Apiary } from '@broodbook/domain/records'
+import { router } from 'expo-router'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import type { ReactNode } from 'react'
+import { readApiaries, useHives } from '@/core/hives'
+import { useCommonText } from '@/core/i18n'
+import { useJournalQuery } from '@/core/session'
+import { Fab, List, Loaded, Page, Prompt, SectionTitle, TabScreen } from '@/core/ui'
+import { ApiaryCard } from './ApiaryCard'
+import { Counts } from './Counts'
+import { useText } from './locales'
+
+interface Props {
+  actions?: ReactNode
+  /** Shown under the counts, such as a round to resume. */
+  notices?: ReactNode
+  dueThisWeek: number
+  /** The lines on an apiary's card. */
+  cardLines(apiary: Apiary): ReactNode
+}
+
+const addApiary = (): void => router.push('/apiary/new')
+
+export function ApiariesScreen({ actions, ...slots }: Props): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const apiaries = useJournalQuery(['apiaries'], readApiaries)
+  return (
+    <TabScreen title={common('tabs.apiaries')} actions={apiaries.data?.length ? actions : null}>
+      <Loaded query={apiaries}>
+        {(all) =>
+          all.length > 0 ? (
+            <ApiaryList apiaries={all} {...slots} />
+          ) : (
+            <Page>
+              <Prompt
+                icon={MapPin}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{ label: t('add'), onPress: addApiary }}
+              />
+            </Page>
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  )
+}
+
+function ApiaryList({
+  apiaries,
+  notices,
+  dueThisWeek,
+  cardLines,
+}: Props & { apiaries: Apiary[] }): ReactNode {
+  const t = useText()
+  return (
+    <Loaded query={useHives()}>
+      {(hives) => {
+        const living = hives.filter((hive) => isLiving(hive.status))
+        return (
+          <>
+            <List
+              items={apiaries}
+              keyOf={(apiary) => apiary.id}
+              header={
+                <>
+                  <Counts hives={living} dueThisWeek={dueThisWeek} />
+                  {notices}
+                  <SectionTitle title={t('yours')} />
+                </>
+              }
+              render={(apiary) => (
+                <ApiaryCard
+                  apiary={apiary}
+                  hives={living.filter((hive) => hive.apiaryId === apiary.id)}
+                >
+                  {cardLines(apiary)}
+                </ApiaryCard>
+              )}
+            />
+            <Fab label={t('add')} onPress={addApiary} />
+          </>
+        )
+      }}
+    </Loaded>
+  )
+}

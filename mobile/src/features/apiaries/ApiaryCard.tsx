@@ -1,0 +1,67 @@
+import type { Apiary } from '@broodbook/domain/records'
+import { router } from 'expo-router'
+import Flag from 'lucide-react-native/icons/flag'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { HiveView } from '@/core/hives'
+import { SyncChip } from '@/core/records'
+import { corner, size, space } from '@/core/theme'
+import { Card, Chip, Column, IconLine, Row, Text, Touchable } from '@/core/ui'
+import { useText } from './locales'
+
+interface Props {
+  apiary: Apiary
+  hives: HiveView[]
+  children: ReactNode
+}
+
+export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
+  const t = useText()
+  const flagged = hives.filter((hive) => hive.flag !== 'none').length
+  return (
+    <Card flush>
+      {/* The card's button lies behind the rest: a screen reader cannot reach one inside another. */}
+      <Touchable
+        aria-label={apiary.name}
+        onPress={() => router.push(`/apiary/${apiary.id}`)}
+        style={StyleSheet.absoluteFill}
+      />
+      <Row gap="xs" style={styles.head} wrap>
+        <View style={styles.name}>
+          <Text kind="lead">{apiary.name}</Text>
+        </View>
+        {flagged > 0 && (
+          <Touchable
+            onPress={() => router.navigate(`/hives?show=flagged&apiaryId=${apiary.id}`)}
+            style={styles.flagged}
+          >
+            <Chip icon={Flag} status="attention" label={t('flagged', { count: flagged })} />
+          </Touchable>
+        )}
+        <View style={styles.inert}>
+          <Chip label={t('hives', { count: hives.length })} />
+        </View>
+      </Row>
+      <Column gap="xs" align="flex-start" style={styles.lines}>
+        {apiary.winterRest && <IconLine icon={Snowflake}>{t('winterRest')}</IconLine>}
+        {children}
+        <SyncChip id={apiary.id} />
+      </Column>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { pointerEvents: 'box-none', rowGap: 0, paddingHorizontal: space.l, paddingTop: space.xxs },
+  name: {
+    pointerEvents: 'none',
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+  },
+  flagged: { minHeight: size.touch, justifyContent: 'center', borderRadius: corner.m },
+  inert: { pointerEvents: 'none' },
+  lines: { pointerEvents: 'none', paddingHorizontal: space.l, paddingBottom: space.l },
+})

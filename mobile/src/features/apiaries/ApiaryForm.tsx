@@ -1,0 +1,61 @@
+import type { Apiary } from '@broodbook/domain/records'
+import { eq } from 'drizzle-orm'
+import { router } from 'expo-router'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import type { ReactNode } from 'react'
+import { FormScreen, TextField, useEditor } from '@/core/forms'
+import { findRecord, hives } from '@/core/journal'
+import { useAccount, useJournalSnapshot } from '@/core/session'
+import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
+import { apiarySchema, apiaryValues } from './apiaryValues'
+import { useText } from './locales'
+import { LocationFields } from './LocationFields'
+
+export function EditApiaryScreen({ apiaryId }: { apiaryId: string }): ReactNode {
+  const query = useJournalSnapshot([apiaryId], (db) => findRecord(db, 'apiary', apiaryId))
+  return <Loaded query={query}>{(apiary) => <ApiaryForm apiary={apiary} />}</Loaded>
+}
+
+export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
+  const t = useText()
+  const { journal } = useAccount()
+  const editor = useEditor({
+    schema: apiarySchema,
+    initial: apiaryValues(apiary),
+    async write(writer, values) {
+      if (apiary) await writer.edit('apiary', apiary, values)
+      else await writer.create('apiary', { ...values, createdAt: new Date().toISOString() })
+    },
+  })
+
+  const remove = useAction(async ({ id, name }: Apiary) => {
+    const count = await journal.read((db) => db.$count(hives, eq(hives.apiaryId, id)))
+    if (count > 0) return showToast({ text: t('delete.blocked', { count }), failure: true })
+    editor.remove(
+      { title: t('delete.title', { name }), message: t('delete.message') },
+      (writer) => writer.remove('apiary', id),
+      () => router.dismissTo('/'),
+    )
+  })
+
+  return (
+    <FormScreen
+      title={t(apiary ? 'edit' : 'new')}
+      editor={editor}
+      deletion={apiary && { label: t('delete.action'), onPress: () => remove.run(apiary) }}
+    >
+      <TextField label={t('form.name')} autoFocus={!apiary} {...editor.bind('name')} />
+      <LocationFields form={editor} />
+      <TextField label={t('form.notes')} multiline {...editor.bind('notes')} />
+      <Card flush>
+        <ToggleRow
+          icon={Snowflake}
+          title={t('winterRest')}
+          detail={t('form.winterRest')}
+          value={editor.values.winterRest === true}
+          onChange={(winterRest) => editor.setValues({ winterRest })}
+        />
+      </Card>
+    </FormScreen>
+  )
+}

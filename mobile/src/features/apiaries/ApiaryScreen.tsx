@@ -1,0 +1,101 @@
+import { isLiving } from '@broodbook/domain/hives'
+import type { Apiary } from '@broodbook/domain/records'
+import { chunk } from 'es-toolkit/array/chunk'
+import { router } from 'expo-router'
+import Archive from 'lucide-react-native/icons/archive'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { useHives, type HiveView } from '@/core/hives'
+import { findRecord } from '@/core/journal'
+import { useJournalQuery } from '@/core/session'
+import {
+  Button,
+  IconButton,
+  List,
+  Loaded,
+  Notice,
+  Prompt,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/core/ui'
+import { HiveTiles } from './HiveTiles'
+import { useText } from './locales'
+
+interface Slots {
+  weather(apiary: Apiary): ReactNode
+  tasks: ReactNode
+  /** Beside Edit in the header. */
+  actions: ReactNode
+  /** The main button of an apiary with living hives. */
+  mainAction: ReactNode
+}
+
+export function ApiaryScreen({ apiaryId, ...slots }: Slots & { apiaryId: string }): ReactNode {
+  const apiary = useJournalQuery(['apiary', apiaryId], (db) => findRecord(db, 'apiary', apiaryId))
+  const hives = useHives(apiaryId)
+  return (
+    <Loaded query={apiary}>
+      {(found) => (
+        <Loaded query={hives}>{(all) => <Yard apiary={found} hives={all} {...slots} />}</Loaded>
+      )}
+    </Loaded>
+  )
+}
+
+function Yard({
+  apiary,
+  hives,
+  ...slots
+}: Slots & { apiary: Apiary; hives: HiveView[] }): ReactNode {
+  const t = useText()
+  const columns = useWindowDimensions().fontScale > 1.3 ? 1 : 2
+  const count = hives.filter((hive) => isLiving(hive.status)).length
+  return (
+    <Screen
+      title={apiary.name}
+      subtitle={t('hives', { count })}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t('edit')}
+            onPress={() => router.push(`/apiary/${apiary.id}/edit`)}
+          />
+          {slots.actions}
+        </>
+      }
+      footer={
+        <>
+          <Button
+            label={t('addHive')}
+            icon={Plus}
+            look={count > 0 ? 'secondary' : 'primary'}
+            grow={count === 0}
+            onPress={() => router.push(`/hive/new?apiaryId=${apiary.id}`)}
+          />
+          {count > 0 && slots.mainAction}
+        </>
+      }
+    >
+      <List
+        items={chunk(hives, columns)}
+        keyOf={(row) => row.map(({ id }) => id).join()}
+        render={(row) => <HiveTiles hives={row} columns={columns} />}
+        header={
+          <>
+            {apiary.winterRest && <Notice icon={Snowflake} message={t('winterRestNotice')} />}
+            {apiary.notes ? <Text tone="inkSoft">{apiary.notes}</Text> : null}
+            {slots.weather(apiary)}
+            <SectionTitle title={t('hivesTitle')} />
+          </>
+        }
+        empty={<Prompt icon={Archive} title={t('noHives.title')} message={t('noHives.message')} />}
+        footer={slots.tasks}
+      />
+    </Screen>
+  )
+}

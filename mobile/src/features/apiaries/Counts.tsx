@@ -1,0 +1,55 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import type { HiveView } from '@/core/hives'
+import { useFormats } from '@/core/i18n'
+import { space } from '@/core/theme'
+import { Card, Row, Text, Touchable } from '@/core/ui'
+import { useText } from './locales'
+
+export function Counts({
+  hives,
+  dueThisWeek,
+}: {
+  hives: HiveView[]
+  dueThisWeek: number
+}): ReactNode {
+  const t = useText()
+  const format = useFormats()
+  const needy = hives.filter((hive) => hive.reasons.length > 0).length
+  const counts = [
+    {
+      label: t('counts.attention'),
+      count: needy,
+      path: '/hives?show=attention',
+      urgent: needy > 0,
+    },
+    { label: t('counts.due'), count: dueThisWeek, path: '/tasks' },
+    { label: t('counts.colonies'), count: hives.length, path: '/hives?show=all' },
+  ]
+  return (
+    <Card flush>
+      <Row gap="hair" align="stretch" wrap>
+        {counts.map(({ label, count, path, urgent }) => (
+          <Touchable
+            key={path}
+            aria-label={`${label}: ${count}`}
+            onPress={() => router.navigate(path)}
+            style={styles.count}
+          >
+            <Text kind="display" tone={urgent ? 'attention' : 'ink'} centered>
+              {format.number(count)}
+            </Text>
+            <Text kind="caption" tone="inkSoft" centered>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, minWidth: '30%', paddingVertical: space.m, paddingHorizontal: space.hair },
+})

@@ -1,0 +1,3 @@
+export { ApiariesScreen } from './ApiariesScreen'
+export { ApiaryForm, EditApiaryScreen } from './ApiaryForm'
+export { ApiaryScreen } from './ApiaryScreen'

@@ -1,0 +1,46 @@
+import { dayOf, daysBetween } from '@broodbook/domain/dates'
+import type { AttentionReason } from '@broodbook/domain/hives'
+import type { ReactNode } from 'react'
+import { HiveChips, type HiveView } from '@/core/hives'
+import { useFormats, useTerms } from '@/core/i18n'
+import { useToday } from '@/core/time'
+import { Card, Column, Text } from '@/core/ui'
+import { useText } from './locales'
+
+/** Why a hive needs the keeper, in words, and chips for whatever else there is to say of it. */
+export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const format = useFormats()
+  const today = useToday()
+  const lastSeen = hive.lastInspectionAt ?? hive.establishedOn
+
+  const sentences: Record<AttentionReason, string> = {
+    flag: [term(`flag.${hive.flag}`), hive.flagNote].filter(Boolean).join(' · '),
+    queenless: t('reason.queenless'),
+    chargedCells: t('reason.chargedCells', { date: format.dayAndMonth(lastSeen) }),
+    overdueTask: t('reason.overdueTask'),
+    inspectionDue: t('reason.inspectionDue', { count: daysBetween(dayOf(lastSeen), today) }),
+  }
+  const flag = hive.reasons.includes('flag') ? 'none' : hive.flag
+
+  return (
+    <>
+      {hive.reasons.length > 0 && (
+        <Card attention>
+          <Column gap="hair">
+            <Text kind="strong" tone="attention">
+              {t('needsAttention')}
+            </Text>
+            {hive.reasons.map((reason) => (
+              <Text key={reason} kind="small" tone="inkSoft">
+                {sentences[reason]}
+              </Text>
+            ))}
+          </Column>
+        </Card>
+      )}
+      <HiveChips hive={{ ...hive, flag, reasons: [] }} />
+    </>
+  )
+}

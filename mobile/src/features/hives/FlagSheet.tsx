@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactNode } from 'react'
+import { useConfirmDiscard } from '@/core/forms'
+import { FlagFields, type HiveFlag, type HiveView } from '@/core/hives'
+import { useCommonText, useFailureText } from '@/core/i18n'
+import { useServices } from '@/core/services'
+import { useAccount } from '@/core/session'
+import { Button, Notice, Sheet } from '@/core/ui'
+import { useText } from './locales'
+
+export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const explain = useFailureText()
+  const confirmDiscard = useConfirmDiscard()
+  const { journal } = useAccount()
+  const { haptic } = useServices()
+  const [flag, setFlag] = useState<HiveFlag>({ flag: hive.flag, flagNote: hive.flagNote })
+  const edited = flag.flag !== hive.flag || flag.flagNote !== hive.flagNote
+
+  const save = useMutation({
+    mutationFn: () => journal.write((writer) => writer.update('hive', hive.id, flag)),
+    onSuccess() {
+      haptic()
+      onClose()
+    },
+  })
+
+  async function close(): Promise<void> {
+    if (!edited || (await confirmDiscard())) onClose()
+  }
+
+  return (
+    <Sheet title={t('setFlag')} dismissible={!edited} onClose={() => void close()}>
+      <FlagFields value={flag} onChange={setFlag} />
+      {save.isError && <Notice status="danger" message={explain(save.error)} />}
+      <Button label={common('save')} busy={save.isPending} onPress={save.mutate} />
+    </Sheet>
+  )
+}

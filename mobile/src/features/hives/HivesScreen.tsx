@@ -1,0 +1,119 @@
+import { router } from 'expo-router'
+import Archive from 'lucide-react-native/icons/archive'
+import Search from 'lucide-react-native/icons/search'
+import SearchX from 'lucide-react-native/icons/search-x'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import { useState, type ReactNode } from 'react'
+import { TextBox } from '@/core/forms'
+import { useHives, type HiveView } from '@/core/hives'
+import { useCommonText } from '@/core/i18n'
+import { space } from '@/core/theme'
+import { useNow } from '@/core/time'
+import { Column, Fab, IconButton, List, Loaded, Page, Prompt, TabScreen } from '@/core/ui'
+import { EVERY_HIVE, selectHives } from './filters'
+import { FilterSheet } from './FilterSheet'
+import { HiveCard, type HiveCardProps } from './HiveCard'
+import { useText } from './locales'
+import { QuickFilters } from './QuickFilters'
+import { useSelection } from './useSelection'
+
+type Slots = Pick<HiveCardProps, 'Readings'>
+
+const addHive = (): void => router.push('/hive/new')
+
+export function HivesScreen(slots: Slots): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const hives = useHives()
+  if (hives.data?.length) return <Overview hives={hives.data} {...slots} />
+  return (
+    <TabScreen title={common('tabs.hives')}>
+      <Page>
+        <Loaded query={hives}>
+          {() => (
+            <Prompt
+              icon={Archive}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('add'), onPress: addHive }}
+            />
+          )}
+        </Loaded>
+      </Page>
+    </TabScreen>
+  )
+}
+
+function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const [selection, change] = useSelection()
+  const [searching, setSearching] = useState(false)
+  const [filtering, setFiltering] = useState(false)
+  const shown = selectHives(hives, selection, useNow())
+
+  function toggleSearch(): void {
+    change({ search: '' })
+    setSearching(!searching)
+  }
+
+  return (
+    <TabScreen
+      title={common('tabs.hives')}
+      actions={
+        <>
+          <IconButton
+            icon={searching ? SearchX : Search}
+            label={t('search')}
+            onPress={toggleSearch}
+          />
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('filter.title')}
+            onPress={() => setFiltering(true)}
+          />
+        </>
+      }
+    >
+      {searching && (
+        <Column style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+          <TextBox
+            label={t('searchByName')}
+            placeholder={t('searchByName')}
+            autoFocus
+            autoCorrect={false}
+            value={selection.search}
+            onChange={(search) => change({ search })}
+          />
+        </Column>
+      )}
+      <QuickFilters hives={hives} selection={selection} onChange={change} />
+      <List
+        items={shown}
+        keyOf={(hive) => hive.id}
+        render={(hive) => <HiveCard hive={hive} Readings={Readings} />}
+        empty={
+          <Prompt
+            icon={SearchX}
+            title={t('noMatch.title')}
+            message={t('noMatch.message')}
+            action={{
+              label: t('noMatch.action'),
+              look: 'secondary',
+              onPress: () => change(EVERY_HIVE),
+            }}
+          />
+        }
+      />
+      <Fab label={t('add')} onPress={addHive} />
+      {filtering && (
+        <FilterSheet
+          filters={selection}
+          matches={shown.length}
+          onChange={change}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </TabScreen>
+  )
+}

@@ -1,0 +1,57 @@
+import { desc } from 'drizzle-orm'
+import { router } from 'expo-router'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import type { ReactNode } from 'react'
+import { readApiaries } from '@/core/hives'
+import { hives } from '@/core/journal'
+import { useJournalSnapshot } from '@/core/session'
+import { useToday } from '@/core/time'
+import { Loaded, Prompt, Screen } from '@/core/ui'
+import { HiveForm } from './HiveForm'
+import { useText } from './locales'
+
+export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
+  const today = useToday()
+  const query = useJournalSnapshot([], async (db) => {
+    // Most keepers use one type of hive throughout.
+    const [last] = await db.select().from(hives).orderBy(desc(hives.updatedAt)).limit(1)
+    return { apiaries: await readApiaries(db), type: last?.type ?? 'langstroth' }
+  })
+  return (
+    <Loaded query={query}>
+      {({ apiaries, type }) =>
+        apiaries[0] ? (
+          <HiveForm
+            apiaries={apiaries}
+            initial={{
+              name: '',
+              apiaryId: apiaryId ?? apiaries[0].id,
+              type,
+              origin: 'nucleus',
+              establishedOn: today,
+              status: 'active',
+              flag: 'none',
+              flagNote: '',
+            }}
+          />
+        ) : (
+          <NeedsApiary />
+        )
+      }
+    </Loaded>
+  )
+}
+
+function NeedsApiary(): ReactNode {
+  const t = useText()
+  return (
+    <Screen title={t('new')}>
+      <Prompt
+        icon={MapPin}
+        title={t('needsApiary.title')}
+        message={t('needsApiary.message')}
+        action={{ label: t('needsApiary.action'), onPress: () => router.replace('/apiary/new') }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,4 @@
+export { EditHiveScreen } from './EditHiveScreen'
+export { HiveScreen, type HiveTab } from './HiveScreen'
+export { HivesScreen } from './HivesScreen'
+export { NewHiveScreen } from './NewHiveScreen'

@@ -1,0 +1,66 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { hiveStatus, sameName } from '@broodbook/domain/hives'
+import { isOpen } from '@broodbook/domain/queens'
+import type { Fields, Hive, Queen } from '@broodbook/domain/records'
+import { eq } from 'drizzle-orm'
+import { isNameTaken } from '@/core/hives/queries'
+import { findRecord, InvalidFields, queens, type Db, type Writer } from '@/core/journal'
+
+function queensOf(db: Db, hiveId: string): Promise<Queen[]> {
+  return db.select().from(queens).where(eq(queens.hiveId, hiveId))
+}
+
+/** The hive as its form shows it: with the status that its queens give it. */
+export async function openHive(db: Db, hiveId: string): Promise<Hive | null> {
+  const hive = await findRecord(db, 'hive', hiveId)
+  return hive && { ...hive, status: hiveStatus(hive.status, await queensOf(db, hiveId)) }
+}
+
+export async function addHive(writer: Writer, fields: Fields<'hive'>): Promise<void> {
+  if (await isNameTaken(writer.db, fields)) throw new InvalidFields({ name: 'name_taken' })
+  await writer.create('hive', fields)
+}
+
+export async function editHive(
+  writer: Writer,
+  opened: Hive,
+  fields: Fields<'hive'>,
+): Promise<void> {
+  const keepsItsPlace = opened.apiaryId === fields.apiaryId && sameName(opened.name, fields.name)
+  if (!keepsItsPlace && (await isNameTaken(writer.db, { ...fields, id: opened.id }))) {
+    throw new InvalidFields({ name: 'name_taken' })
+  }
+  if (fields.status !== opened.status) await squareQueens(writer, opened.id, fields)
+  if (fields.apiaryId !== opened.apiaryId) await recordMove(writer, opened, fields.apiaryId)
+  await writer.edit('hive', opened, fields)
+}
+
+/** Queenless ends the open queen. Active needs one, once a hive has had any. */
+async function squareQueens(
+  writer: Writer,
+  hiveId: string,
+  { status }: Fields<'hive'>,
+): Promise<void> {
+  const all = await queensOf(writer.db, hiveId)
+  if (status === 'active' && hiveStatus(status, all) === 'queenless') {
+    throw new InvalidFields({ status: 'needs_queen' })
+  }
+  if (status !== 'queenless') return
+  for (const queen of all.filter(isOpen)) {
+    await writer.update('queen', queen.id, { endedOn: dayOf(new Date()), endReason: 'lost' })
+  }
+}
+
+/** The medicine register needs to know where a hive stood at any time. */
+async function recordMove(writer: Writer, hive: Hive, toApiaryId: string): Promise<void> {
+  await writer.create('event', {
+    hiveId: hive.id,
+    at: new Date().toISOString(),
+    kind: 'colonyChange',
+    change: 'moved',
+    fromApiaryId: hive.apiaryId,
+    fromApiaryName: (await findRecord(writer.db, 'apiary', hive.apiaryId))?.name,
+    toApiaryId,
+    toApiaryName: (await findRecord(writer.db, 'apiary', toApiaryId))?.name,
+  })
+}

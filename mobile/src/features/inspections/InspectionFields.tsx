@@ -1,0 +1,35 @@
+import Flag from 'lucide-react-native/icons/flag'
+import type { ReactNode } from 'react'
+import { TextField, WeightField, type Form } from '@/core/forms'
+import { FlagFields, type HiveFlag } from '@/core/hives'
+import { useCommonText, useTerms } from '@/core/i18n'
+import { PhotosField } from '@/core/photos'
+import { Fold } from '@/core/ui'
+import { HealthFields } from './HealthFields'
+import type { InspectionValues } from './inspectionValues'
+import { useText } from './locales'
+import { Observations } from './Observations'
+
+interface Props {
+  form: Form<InspectionValues>
+  hive: HiveFlag
+}
+
+export function InspectionFields({ form, hive }: Props): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const term = useTerms()
+  const flag = form.values.flag ?? hive
+  return (
+    <>
+      <Observations form={form} />
+      <WeightField label={t('weight')} {...form.bind('weightKg')} />
+      <TextField label={common('note')} multiline {...form.bind('note')} />
+      <PhotosField {...form.bind('photoKeys')} />
+      <HealthFields {...form.bind('healthSigns')} />
+      <Fold icon={Flag} title={t('setFlag')} detail={term(`flag.${flag.flag}`)}>
+        <FlagFields {...form.bind('flag')} value={flag} />
+      </Fold>
+    </>
+  )
+}

@@ -1,0 +1,69 @@
+import {
+  MAX_FRAMES_OF_BEES,
+  MAX_FRAMES_OF_STORES,
+  QUEEN_SEEN,
+  SWARM_SIGNS,
+} from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { CountField, OptionalChoiceField, optionsOf, type Form } from '@/core/forms'
+import { useCommonText } from '@/core/i18n'
+import { Column, Row } from '@/core/ui'
+import type { InspectionValues } from './inspectionValues'
+import { useText } from './locales'
+
+const ONE_TO_FIVE = optionsOf([1, 2, 3, 4, 5], String)
+
+/** The seven things a keeper looks for. None needs the keyboard. */
+export function Observations({ form }: { form: Form<InspectionValues> }): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  return (
+    <>
+      <OptionalChoiceField
+        label={t('queenSeen')}
+        options={optionsOf(QUEEN_SEEN, (seen) =>
+          seen === 'unknown' ? t('unknown') : common(seen),
+        )}
+        {...form.bind('queenSeen')}
+      />
+      <OptionalChoiceField
+        label={t('eggsSeen')}
+        options={optionsOf([true, false], (seen) => common(seen ? 'yes' : 'no'))}
+        {...form.bind('eggsSeen')}
+      />
+      <OptionalChoiceField
+        label={t('broodPattern')}
+        hint={t('broodScale')}
+        options={ONE_TO_FIVE}
+        {...form.bind('broodPattern')}
+      />
+      <Row align="flex-end">
+        <Column grow>
+          <CountField
+            label={t('framesOfBees')}
+            max={MAX_FRAMES_OF_BEES}
+            {...form.bind('framesOfBees')}
+          />
+        </Column>
+        <Column grow>
+          <CountField
+            label={t('framesOfStores')}
+            max={MAX_FRAMES_OF_STORES}
+            {...form.bind('framesOfStores')}
+          />
+        </Column>
+      </Row>
+      <OptionalChoiceField
+        label={t('swarmSigns')}
+        options={optionsOf(SWARM_SIGNS, (sign) => t(`swarm.${sign}`))}
+        {...form.bind('swarmSigns')}
+      />
+      <OptionalChoiceField
+        label={t('temperament')}
+        hint={t('temperamentScale')}
+        options={ONE_TO_FIVE}
+        {...form.bind('temperament')}
+      />
+    </>
+  )
+}

@@ -1,0 +1,3 @@
+export { AddInspectionButton } from './AddInspectionButton'
+export { EditInspectionScreen } from './EditInspectionScreen'
+export { NewInspectionScreen } from './NewInspectionScreen'

@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react'
+
+export const StartRoundButton: ComponentType<{ apiaryId: string }> = () => null
+export const ResumeRound: ComponentType = () => null

@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react'
+
+export const SyncBanner: ComponentType = () => null
+export const RefusalToasts: ComponentType = () => null
+export const SyncRow: ComponentType = () => null
