@@ -1,0 +1,56 @@
+import type { NewFields } from '@broodbook/domain/records'
+import type { Change } from '@broodbook/domain/sync'
+import { range } from 'es-toolkit'
+import { at, demoId, entry } from './entry'
+import type { DemoHive } from './yards'
+
+const NOTES = [
+  '',
+  'Nearly ready for a super.',
+  '',
+  'Plenty of pollen coming in.',
+  '',
+  '',
+  'Swapped two dark combs.',
+]
+
+const LAST_FINDINGS: Record<string, Partial<NewFields<'inspection'>>> = {
+  swarming: { swarmSigns: 'chargedCells', note: 'Five cells along the bottom bars.' },
+  queenless: {
+    queenSeen: 'no',
+    eggsSeen: false,
+    broodPattern: 2,
+    note: 'Only capped brood. Bees restless.',
+  },
+  mites: { healthSigns: ['deformedWings'], broodPattern: 3 },
+}
+
+/** Every twelve days through this season and the last, newest first. */
+export function inspectionsOf(hive: DemoHive, place: number): Change[] {
+  const thisSeason = hive.story === 'died' ? [] : range(hive.lastSeen, 80, 12)
+  const lastSeason = range(265, 440, 12)
+
+  return [...thisSeason, ...lastSeason].map((daysAgo, visit) => {
+    const variety = place + visit
+    const daysFromPeak = Math.abs((daysAgo < 200 ? daysAgo : daysAgo - 365) + 10)
+    const framesOfBees = Math.round(15 + (place % 4) - daysFromPeak / 10)
+    const showsItsStory = visit === 0 || (visit === 1 && hive.story === 'queenless')
+    return entry('inspection', `${hive.name} inspection ${visit}`, {
+      hiveId: demoId(hive.name),
+      at: at(-daysAgo, 11 + place / 6),
+      queenSeen: variety % 4 === 3 ? 'no' : 'yes',
+      eggsSeen: true,
+      broodPattern: 4 + ((variety + 1) % 2),
+      framesOfBees,
+      framesOfStores: 3 + (variety % 3),
+      temperament: 3 + (place % 3),
+      swarmSigns: daysFromPeak < 40 && variety % 5 === 2 ? 'queenCups' : 'none',
+      weightKg:
+        hive.apiary === 'North Field'
+          ? Math.round(140 + framesOfBees * 19 + variety * 3) / 10
+          : null,
+      note: NOTES[variety % NOTES.length],
+      ...(showsItsStory && LAST_FINDINGS[hive.story ?? '']),
+    })
+  })
+}

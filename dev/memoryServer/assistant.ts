@@ -1,0 +1,5 @@
+import type { Handlers } from './calls'
+
+export function assistantHandlers(): Handlers {
+  return {}
+}

@@ -1,0 +1,44 @@
+import '@expo/metro-runtime'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import type { Services } from '@/core/services'
+import { createApp } from '@/createApp'
+import { databases } from '@/device/databases'
+import { serverAt } from '@/device/network'
+import { SERVER_PORT } from '../ports'
+import { confirm, DatePicker } from './dialogs'
+import { files } from './files'
+import { locate, onReconnect } from './surroundings'
+import { notifications } from './notifications'
+import { photoFolder, photoPicker } from './photos'
+import { printer } from './printer'
+import { scanner } from './scanner'
+
+const nothing = (): void => undefined
+
+const services: Services = {
+  // Tests run servers of their own, and leave the address here.
+  server: serverAt(
+    localStorage.getItem('serverUrl') ?? `http://${location.hostname}:${SERVER_PORT}`,
+  ),
+  onReconnect,
+  databases,
+  secrets: AsyncStorage,
+  storage: AsyncStorage,
+  newId: () => crypto.randomUUID(),
+  languageTags: [...navigator.languages],
+  hideSplash: nothing,
+  setAppearance: nothing,
+  confirm,
+  DatePicker,
+  haptic: nothing,
+  locate,
+  photoPicker,
+  photoFolder,
+  notifications,
+  scanner,
+  printer,
+  files,
+}
+
+registerRootComponent(createApp(services, { context: require.context('../../mobile/src/app') }))

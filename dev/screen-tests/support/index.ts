@@ -1,0 +1,5 @@
+export { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
+export * from './app'
+export * from './gestures'
+export * from './phone'
+export * from './yard'

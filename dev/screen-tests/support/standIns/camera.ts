@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto'
+import { writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import type { PhotoPicker } from '@/core/services'
+
+export interface TestCamera extends PhotoPicker {
+  allowed: boolean
+}
+
+/** Gives one new photo each time. It is only a JPEG's first and last bytes. */
+export function testCamera(folder: string): TestCamera {
+  async function photos(): Promise<string[]> {
+    const path = join(folder, `${randomUUID()}.jpg`)
+    await writeFile(path, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9))
+    return [path]
+  }
+  const camera: TestCamera = {
+    allowed: true,
+    take: async () => (camera.allowed ? photos() : 'denied'),
+    choose: photos,
+    recover: async () => [],
+  }
+  return camera
+}
