@@ -1,22 +1,28 @@
-import { addDays } from 'date-fns/addDays'
+import { tz } from '@date-fns/tz'
+import type { ContextOptions } from 'date-fns'
 import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
 
 const MS_PER_DAY = 86_400_000
 
-/** The calendar day of an instant where the phone is, as `YYYY-MM-DD`. A day stays as it is. */
-export function dayOf(when: Date | string): string {
-  const isDay = typeof when === 'string' && !when.includes('T')
-  return isDay ? when : formatISO(when, { representation: 'date' })
+/** The server names the keeper's time zone. A phone names none, and gets its own. */
+export function inZone(timeZone?: string): ContextOptions<Date> {
+  return { in: timeZone ? tz(timeZone) : undefined }
 }
 
-/** The moment at which a calendar day begins where the phone is. */
-export function startOf(day: string): Date {
-  return parseISO(day)
+/** The calendar day of an instant, as `YYYY-MM-DD`. A day stays as it is. */
+export function dayOf(when: Date | string, timeZone?: string): string {
+  const isDay = typeof when === 'string' && !when.includes('T')
+  return isDay ? when : formatISO(when, { representation: 'date', ...inZone(timeZone) })
+}
+
+/** The moment at which a calendar day begins. */
+export function startOf(day: string, timeZone?: string): Date {
+  return new Date(parseISO(day, inZone(timeZone)).getTime())
 }
 
 export function shiftDay(day: string, days: number): string {
-  return dayOf(addDays(startOf(day), days))
+  return new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10)
 }
 
 export function daysBetween(earlierDay: string, laterDay: string): number {

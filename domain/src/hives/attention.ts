@@ -30,9 +30,9 @@ export interface Cutoff {
 }
 
 /** Worked out once for a whole list, so that each hive costs only a comparison of text. */
-export function cutoffFor(days: number, now: Date): Cutoff {
-  const day = shiftDay(dayOf(now), -days)
-  return { day, instant: startOf(day).toISOString() }
+export function cutoffFor(days: number, now: Date, timeZone?: string): Cutoff {
+  const day = shiftDay(dayOf(now, timeZone), -days)
+  return { day, instant: startOf(day, timeZone).toISOString() }
 }
 
 /** A hive that was never inspected counts from the day it was established. */

@@ -5,6 +5,7 @@ import { enGB } from 'date-fns/locale/en-GB'
 import { es } from 'date-fns/locale/es'
 import { fr } from 'date-fns/locale/fr'
 import { parseISO } from 'date-fns/parseISO'
+import { inZone } from '../dates'
 import { fromCelsius, fromKg, type TemperatureUnit, type WeightUnit } from '../units'
 import type { Language } from './languages'
 import { formatNumber, type Digits } from './numbers'
@@ -22,6 +23,7 @@ export interface FormatOptions {
   locale: Language
   unitWeight: WeightUnit
   unitTemp: TemperatureUnit
+  timeZone?: string
 }
 
 /** A Date, an ISO instant or a `YYYY-MM-DD` day. */
@@ -46,10 +48,12 @@ export interface Formats {
 }
 
 /** Writes numbers, weights and dates in a keeper's language and units. */
-export function formatsFor({ locale, unitWeight, unitTemp }: FormatOptions): Formats {
+export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOptions): Formats {
+  const zone = inZone(timeZone)
   const spell = (when: When, pattern: string): string =>
-    format(typeof when === 'string' ? parseISO(when) : when, pattern, {
+    format(typeof when === 'string' ? parseISO(when, zone) : when, pattern, {
       locale: DATE_LOCALES[locale],
+      ...zone,
     })
 
   return {
