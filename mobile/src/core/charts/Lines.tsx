@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import { LineChart, type DataSet } from 'react-native-gifted-charts'
+import { size, space, useColors } from '@/core/theme'
+import { stretchesOf, type Threshold, type TimeSeries } from './timeSeries'
+import type { ChartFrame } from './useChartFrame'
+
+interface Props {
+  series: TimeSeries[]
+  thresholds: Threshold[]
+  frame: ChartFrame
+  /** The value at the foot of the axis. */
+  lowest: number
+  xOf(time: number): number
+}
+
+export function Lines({ series, thresholds, frame, lowest, xOf }: Props): ReactNode {
+  const colors = useColors()
+
+  function thresholdLine({ value, status }: Threshold): DataSet {
+    return {
+      data: [0, frame.plotWidth].map((x) => ({ x, value: value - lowest })),
+      color: colors[status],
+      thickness: size.edge,
+      strokeDashArray: [space.xxs, space.xxs],
+      hideDataPoints: true,
+    }
+  }
+
+  // The library invents values for a gap, so each unbroken stretch is a line of its own.
+  function seriesLines(one: TimeSeries): DataSet[] {
+    const color = colors[one.status ?? 'action']
+    return stretchesOf(one).map((stretch) => ({
+      data: stretch.map(({ time, value }) => ({
+        x: xOf(time),
+        value: Math.max(0, value - lowest),
+      })),
+      color: one.look === 'dots' ? 'transparent' : color,
+      thickness: space.hair,
+      hideDataPoints: one.look === 'line' && stretch.length > 1,
+      dataPointsColor: color,
+      dataPointsRadius: one.look === 'line' ? space.hair : space.xxs,
+    }))
+  }
+
+  return (
+    <LineChart
+      {...frame.look}
+      dataSet={[...thresholds.map(thresholdLine), ...series.flatMap(seriesLines)]}
+      initialSpacing={0}
+      xOffset={0}
+      xScale={1}
+    />
+  )
+}

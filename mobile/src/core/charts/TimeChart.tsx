@@ -1,0 +1,123 @@
+import { minBy } from 'es-toolkit/array/minBy'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useFormats } from '@/core/i18n'
+import { space, useColors } from '@/core/theme'
+import { Column, Icon, Text } from '@/core/ui'
+import { dayTicks } from './dayTicks'
+import { Legend, type LegendEntry } from './Legend'
+import { Lines } from './Lines'
+import { useText } from './locales'
+import { Pinned } from './Pinned'
+import type { Mark, Threshold, TimeSeries } from './timeSeries'
+import { TouchArea } from './TouchArea'
+import { PLOT_HEIGHT, PLOT_TOP, useChartFrame } from './useChartFrame'
+import { useSpokenSummary } from './useSpokenSummary'
+import { valueAxis } from './valueAxis'
+
+/** Keeps a dot or a mark at either end whole. */
+const INSET = space.s
+
+interface Props {
+  /** Begins the summary that a screen reader speaks. */
+  title: string
+  /** Points and marks outside these two are left out. */
+  from: Date
+  to: Date
+  series: TimeSeries[]
+  thresholds?: Threshold[]
+  marks?: Mark[]
+  fromZero?: boolean
+  formatValue(value: number): string
+}
+
+export function TimeChart(props: Props): ReactNode {
+  const { title, thresholds = [], fromZero, formatValue } = props
+  const t = useText()
+  const colors = useColors()
+  const formats = useFormats()
+  const [touchedX, setTouchedX] = useState<number>()
+
+  const [from, to] = [props.from.getTime(), props.to.getTime()]
+  const isShown = ({ at }: { at: string }): boolean =>
+    Date.parse(at) >= from && Date.parse(at) <= to
+  const marks = props.marks?.filter(isShown) ?? []
+  const series = props.series
+    .map((one) => ({ ...one, points: one.points.filter(isShown) }))
+    .filter((one) => one.points.length > 0)
+  const points = series.flatMap((one) => one.points)
+  const values = [...points, ...thresholds].map(({ value }) => value)
+  const axis = valueAxis(fromZero ? [0, ...values] : values, 2)
+  const frame = useChartFrame(axis)
+  const summary = useSpokenSummary(title, series, formatValue)
+
+  const msPerPoint = Math.max(1, to - from) / (frame.plotWidth - INSET * 2)
+  const xOf = (when: string | number | Date): number =>
+    INSET + (new Date(when).getTime() - from) / msPerPoint
+  const touched =
+    touchedX === undefined ? undefined : minBy(points, ({ at }) => Math.abs(xOf(at) - touchedX))
+
+  const labelWidth = frame.widthOf([props.from, props.to].map(formats.dayAndMonth)) + space.l
+  const lastLabelAt = to - (labelWidth / 2 - INSET * 2) * msPerPoint
+  const ticks = dayTicks(from, lastLabelAt, Math.floor(frame.plotWidth / labelWidth))
+
+  const legend: LegendEntry[] = [
+    ...series.map(({ label, look, status }) => ({
+      label,
+      color: colors[status ?? 'action'],
+      shape: look === 'line' ? ('line' as const) : ('dot' as const),
+    })),
+    ...thresholds.map(({ label, status }) => ({
+      label,
+      color: colors[status],
+      shape: 'line' as const,
+    })),
+    ...marks,
+  ]
+
+  return (
+    <Column gap="s" accessible role="img" aria-label={summary}>
+      <Text kind="label" tone={touched ? 'ink' : 'inkQuiet'}>
+        {touched
+          ? `${formatValue(touched.value)} · ${formats.day(touched.at)} ${formats.time(touched.at)}`
+          : t('touch')}
+      </Text>
+      <View onLayout={frame.onLayout}>
+        {marks.length > 0 && (
+          <Pinned
+            left={frame.axisWidth}
+            items={marks.map(({ at, icon }) => ({
+              x: xOf(at),
+              content: <Icon of={icon} tone="inkSoft" size="iconSmall" />,
+            }))}
+          />
+        )}
+        <View>
+          {marks.map(({ at }, index) => (
+            <Upright key={index} left={frame.axisWidth + xOf(at)} color={colors.selected} />
+          ))}
+          <Lines
+            series={series}
+            thresholds={thresholds}
+            frame={frame}
+            lowest={axis.lowest}
+            xOf={xOf}
+          />
+          {touched && <Upright left={frame.axisWidth + xOf(touched.at)} color={colors.ink} />}
+        </View>
+        <Pinned
+          left={frame.axisWidth}
+          items={ticks.map((tick) => ({ x: xOf(tick), content: formats.dayAndMonth(tick) }))}
+        />
+        <TouchArea frame={frame} onTouch={setTouchedX} />
+      </View>
+      <Legend entries={uniqBy(legend, ({ label }) => label)} />
+    </Column>
+  )
+}
+
+function Upright({ left, color }: { left: number; color: string }): ReactNode {
+  const height = PLOT_TOP + PLOT_HEIGHT
+  return <View style={{ position: 'absolute', left, width: 1, height, backgroundColor: color }} />
+}

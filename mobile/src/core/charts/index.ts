@@ -1,0 +1,3 @@
+export * from './BarChart'
+export * from './TimeChart'
+export type { Mark, Threshold, TimePoint, TimeSeries } from './timeSeries'

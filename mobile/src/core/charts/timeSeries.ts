@@ -1,0 +1,61 @@
+import { chunk } from 'es-toolkit/array/chunk'
+import { meanBy } from 'es-toolkit/math/meanBy'
+import type { LucideIcon } from 'lucide-react-native'
+import type { Status } from '@/core/theme'
+
+/** The chart library slows down, and Android's canvas breaks, with many more. */
+const MOST_POINTS = 200
+
+export interface TimePoint {
+  /** An ISO instant. */
+  at: string
+  /** In the unit that the keeper reads. */
+  value: number
+}
+
+export interface TimeSeries {
+  label: string
+  /** Oldest first. */
+  points: TimePoint[]
+  /** A plain line suits a sensor. Dots suit what is recorded now and then. */
+  look: 'line' | 'dots' | 'joinedDots'
+  /** Points further apart than this are not joined. */
+  gapAfterMs?: number
+  status?: Status
+}
+
+export interface Threshold {
+  label: string
+  value: number
+  status: Status
+}
+
+/** Something that happened, such as a feed. */
+export interface Mark {
+  at: string
+  icon: LucideIcon
+  /** Its kind, for the legend. */
+  label: string
+}
+
+export interface Plotted {
+  time: number
+  value: number
+}
+
+/** The series' unbroken stretches, averaged down to as many points as a phone can draw. */
+export function stretchesOf({ points, gapAfterMs = Infinity }: TimeSeries): Plotted[][] {
+  const stretches: Plotted[][] = []
+  for (const { at, value } of points) {
+    const time = Date.parse(at)
+    const previous = stretches.at(-1)?.at(-1)
+    if (!previous || time - previous.time > gapAfterMs) stretches.push([])
+    stretches.at(-1)?.push({ time, value })
+  }
+  return stretches.map((stretch) =>
+    chunk(stretch, Math.ceil(points.length / MOST_POINTS)).map((group) => ({
+      time: meanBy(group, ({ time }) => time),
+      value: meanBy(group, ({ value }) => value),
+    })),
+  )
+}
