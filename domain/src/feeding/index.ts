@@ -1,1 +1,2 @@
 export * from './feedTypes'
+export * from './syrup'

@@ -1,1 +1,2 @@
+export * from './repeat'
 export * from './withdrawal'

@@ -19,3 +19,14 @@ export function withdrawalEnd(treatment: Treatment): string {
 export function restrictsHarvestOn(treatment: Treatment, day: string): boolean {
   return dayOf(treatment.at) <= day && day <= withdrawalEnd(treatment)
 }
+
+/** Whether the product is in the hive on a day, its first and last days included. */
+export function isGivenOn(treatment: Treatment, day: string): boolean {
+  return dayOf(treatment.at) <= day && day <= lastDayOf(treatment)
+}
+
+/** With no last day, the end hangs on the treatment's date, and is worked out on reading. */
+export function withdrawalEndToStore(treatment: Treatment): string | null {
+  if (treatment.withdrawalDays === null) return treatment.withdrawalEndsOn
+  return treatment.lastDayOn === null ? null : withdrawalEnd(treatment)
+}

@@ -1,0 +1,96 @@
+import { feedName, isKnownFeed, isSyrup, KNOWN_FEEDS } from '@broodbook/domain/feeding'
+import type { ReactNode } from 'react'
+import {
+  ChoiceField,
+  NumberField,
+  optionsOf,
+  PickerField,
+  TextField,
+  WeightField,
+} from '@/core/forms'
+import { useFormats, useTerms } from '@/core/i18n'
+import { usePreferences } from '@/core/session'
+import { useText } from './locales'
+import { UsedBefore } from './UsedBefore'
+import { eventFieldsOf } from './work'
+import { bindWork, type WorkFieldsProps } from './workForm'
+
+const BY_WEIGHT = { inLitres: false, litres: null }
+
+export function FeedingFields({ form, manyHives, saved }: WorkFieldsProps): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const format = useFormats()
+  const { feedType, amountKg } = form.values
+  const isOther = feedType !== null && !isKnownFeed(feedType)
+
+  function chooseFeed(feed: string): void {
+    form.setValues({ feedType: feed === 'other' ? '' : feed, ...(!isSyrup(feed) && BY_WEIGHT) })
+  }
+
+  return (
+    <>
+      {!saved && (
+        <UsedBefore
+          kind="feeding"
+          labelOf={(use) =>
+            `${feedName(use.feedType ?? '', term)} · ${format.weight(use.amountKg ?? 0)}`
+          }
+          isChosen={(use) => use.feedType === feedType && use.amountKg === amountKg}
+          onChoose={(use) =>
+            form.setValues({ feedType: use.feedType, amountKg: use.amountKg, ...BY_WEIGHT })
+          }
+        />
+      )}
+      <PickerField<string>
+        label={t('feed')}
+        options={[
+          ...optionsOf(KNOWN_FEEDS, (feed) => term(`feed.${feed}`)),
+          { value: 'other', label: t('otherFeed') },
+        ]}
+        value={isOther ? 'other' : feedType}
+        onChange={chooseFeed}
+      />
+      {isOther && (
+        <TextField
+          label={t('feedName')}
+          {...bindWork(form, 'feedType')}
+          onChange={(typed) => form.setValues({ feedType: typed })}
+        />
+      )}
+      <FeedAmount form={form} manyHives={manyHives} />
+    </>
+  )
+}
+
+function FeedAmount({ form, manyHives }: WorkFieldsProps): ReactNode {
+  const t = useText()
+  const format = useFormats()
+  const { unitWeight } = usePreferences()
+  const { feedType, inLitres } = form.values
+  const { amountKg } = eventFieldsOf(form.values)
+  const amount = { label: t('amount'), hint: manyHives ? t('perHive') : undefined }
+  return (
+    <>
+      {isSyrup(feedType) && (
+        <ChoiceField
+          label={t('measuredIn')}
+          options={optionsOf([false, true], (litres) => (litres ? t('litres') : unitWeight))}
+          value={inLitres}
+          onChange={(litres) =>
+            form.setValues(litres ? { inLitres: true, amountKg: null } : BY_WEIGHT)
+          }
+        />
+      )}
+      {inLitres ? (
+        <NumberField
+          {...amount}
+          unit={amountKg ? `L = ${format.weight(amountKg)}` : 'L'}
+          {...bindWork(form, 'litres')}
+        />
+      ) : (
+        <WeightField {...amount} {...bindWork(form, 'amountKg')} />
+      )}
+    </>
+  )
+}

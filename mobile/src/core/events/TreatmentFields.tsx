@@ -1,0 +1,80 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { eventFields } from '@broodbook/domain/records'
+import { repeatTreatment, withdrawalEnd } from '@broodbook/domain/treatments'
+import type { ReactNode } from 'react'
+import { DayField, NumberField, TextField } from '@/core/forms'
+import { useFormats } from '@/core/i18n'
+import { Card, Notice, ToggleRow } from '@/core/ui'
+import { LegalFields } from './LegalFields'
+import { useText } from './locales'
+import { UsedBefore } from './UsedBefore'
+import { bindWork, type WorkFieldsProps } from './workForm'
+
+export function TreatmentFields(props: WorkFieldsProps): ReactNode {
+  const { form, saved } = props
+  const t = useText()
+  const format = useFormats()
+  const { at, product, lastDayOn } = form.values
+  return (
+    <>
+      {!saved && (
+        <UsedBefore
+          kind="treatment"
+          labelOf={(use) => use.product ?? ''}
+          isChosen={(use) => use.product === product}
+          onChoose={(use) => form.setValues(repeatTreatment(use, dayOf(at)))}
+        />
+      )}
+      <TextField label={t('product')} {...bindWork(form, 'product')} />
+      <TextField label={t('dose')} {...bindWork(form, 'dose')} />
+      <TextField label={t('method')} {...bindWork(form, 'method')} />
+      <DayField
+        label={t('lastDay')}
+        hint={t('lastDayHint')}
+        {...bindWork(form, 'lastDayOn')}
+        onClear={() => form.setValues({ lastDayOn: null })}
+      />
+      {!saved && lastDayOn !== null && (
+        <Card flush>
+          <ToggleRow
+            title={t('takeOut.offer')}
+            detail={t('takeOut.detail', { date: format.date(lastDayOn) })}
+            {...bindWork(form, 'takeOutTask')}
+          />
+        </Card>
+      )}
+      <Withdrawal form={form} />
+      <LegalFields {...props} />
+    </>
+  )
+}
+
+/** A number of days, as on a product's label, or else the day on which they end. */
+function Withdrawal({ form }: WorkFieldsProps): ReactNode {
+  const t = useText()
+  const format = useFormats()
+  const { data: days } = eventFields.shape.withdrawalDays.safeParse(form.values.withdrawalDays)
+  return (
+    <>
+      <NumberField
+        label={t('withdrawal')}
+        hint={t('withdrawalHint')}
+        unit={t('days')}
+        whole
+        {...bindWork(form, 'withdrawalDays')}
+      />
+      {typeof days === 'number' && (
+        <Notice
+          message={t('noHarvestThrough', { date: format.date(withdrawalEnd(form.values)) })}
+        />
+      )}
+      {days === null && (
+        <DayField
+          label={t('withdrawalEnds')}
+          {...bindWork(form, 'withdrawalEndsOn')}
+          onClear={() => form.setValues({ withdrawalEndsOn: null })}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,54 @@
+import { sortByName } from '@broodbook/domain/hives'
+import type { Writer } from '@/core/journal'
+import { useServices } from '@/core/services'
+import { useAccount } from '@/core/session'
+import { useText } from './locales'
+import { hivesUnfitForHarvest } from './queries'
+import { addWork, type WorkedHive } from './saveWork'
+import type { Work } from './work'
+
+const MAX_NAMES = 30
+
+/** The parts of `useEditor`'s options that every form with feedings, treatments or harvests needs. */
+export interface WorkOptions {
+  messages: Record<string, string>
+  /** Asks before a harvest under treatment or withdrawal, naming the hives. Otherwise true. */
+  confirm(hives: WorkedHive[], works: Work[]): Promise<boolean>
+  /** Writes each work for each hive, and any task to take a treatment out. */
+  write(writer: Writer, hives: WorkedHive[], works: Work[]): Promise<void>
+}
+
+export function useWork(): WorkOptions {
+  const t = useText()
+  const { journal } = useAccount()
+  const { confirm } = useServices()
+
+  function namesOf(hives: WorkedHive[]): string {
+    const names = sortByName(hives)
+      .slice(0, MAX_NAMES)
+      .map(({ name }) => name)
+      .join(', ')
+    const count = hives.length - MAX_NAMES
+    return count > 0 ? t('unfit.andMore', { names, count }) : names
+  }
+
+  return {
+    messages: { before_first_day: t('beforeFirstDay'), before_last_day: t('beforeLastDay') },
+    async confirm(hives, works) {
+      const unfit = await journal.read((db) => hivesUnfitForHarvest(db, hives, works))
+      if (unfit.length === 0) return true
+      return confirm({
+        title: t('unfit.title'),
+        message: t('unfit.message', { count: unfit.length, names: namesOf(unfit) }),
+        confirmLabel: t('unfit.save'),
+        cancelLabel: t('unfit.back'),
+        destructive: true,
+      })
+    },
+    async write(writer, hives, works) {
+      for (const work of works) {
+        await addWork(writer, hives, work, t('takeOut.title', { product: work.product ?? '' }))
+      }
+    },
+  }
+}

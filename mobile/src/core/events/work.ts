@@ -1,0 +1,71 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { isSyrup, syrupKg } from '@broodbook/domain/feeding'
+import { eventFields, field, type Fields } from '@broodbook/domain/records'
+import { lastDayOf, withdrawalEndToStore } from '@broodbook/domain/treatments'
+import { omit } from 'es-toolkit/object/omit'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
+import { z } from 'zod'
+import { photoKeysSchema } from '@/core/photos/schema'
+
+export const WORK_KINDS = ['feeding', 'treatment', 'harvest'] as const
+
+export type WorkKind = (typeof WORK_KINDS)[number]
+
+/** Of the thickest syrup, this stays under the heaviest weight that a record takes. */
+const MAX_LITRES = 700
+
+const workFields = eventFields.omit({ hiveId: true }).extend({
+  kind: z.enum(WORK_KINDS),
+  photoKeys: photoKeysSchema.default([]),
+  inLitres: z.boolean().default(false),
+  litres: field.optional(z.number().min(0).max(MAX_LITRES)),
+  takeOutTask: z.boolean().default(false),
+})
+
+/** A feeding, treatment or harvest as a form holds it, for any number of hives. */
+export type Work = z.output<typeof workFields>
+
+function problemsOf(work: Work): Partial<Record<keyof Work, string | false>> {
+  if (work.kind === 'harvest') return { honeyKg: work.honeyKg === null && 'required' }
+  if (work.kind === 'feeding') {
+    const amount = work.inLitres ? 'litres' : 'amountKg'
+    return { [amount]: work[amount] === null && 'required' }
+  }
+  const typedEnd = work.withdrawalDays === null ? work.withdrawalEndsOn : null
+  return {
+    product: !work.product?.trim() && 'required',
+    lastDayOn: lastDayOf(work) < dayOf(work.at) && 'before_first_day',
+    withdrawalEndsOn: typedEnd !== null && typedEnd < lastDayOf(work) && 'before_last_day',
+  }
+}
+
+export const workSchema = workFields.superRefine((work, context) => {
+  for (const [name, message] of Object.entries(problemsOf(work))) {
+    if (message) context.addIssue({ code: 'custom', path: [name], message })
+  }
+})
+
+export function emptyWork(kind: WorkKind): Work {
+  return workFields.parse({ kind, at: new Date().toISOString() })
+}
+
+export function isBlank(work: Work): boolean {
+  return isEqual(work, { ...emptyWork(work.kind), at: work.at })
+}
+
+export function workOf(event: Fields<'event'>): Work {
+  return workFields.parse(event)
+}
+
+export function eventFieldsOf(work: Work): Omit<Fields<'event'>, 'hiveId'> {
+  const { inLitres, litres, ...fields } = omit(work, ['takeOutTask'])
+  const { feedType, product, amountKg } = fields
+  return {
+    ...fields,
+    product: product?.trim() || null,
+    feedType: feedType?.trim() || null,
+    amountKg:
+      inLitres && litres !== null && isSyrup(feedType) ? syrupKg(litres, feedType) : amountKg,
+    withdrawalEndsOn: withdrawalEndToStore(fields),
+  }
+}
