@@ -1,0 +1,7 @@
+export * from './changes'
+export * from './queries'
+export * from './TaskFields'
+export * from './TaskRow'
+export * from './taskValues'
+export * from './useDueText'
+export * from './useTick'

@@ -1,0 +1,51 @@
+import type { Task } from '@broodbook/domain/records'
+import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { isOpenTask } from '@/core/hives/openTasks'
+import { apiaries, hives, tasks, type Db } from '@/core/journal'
+
+export interface TaskPlace {
+  /** Null for a task of a whole apiary. */
+  hiveName: string | null
+  apiaryName: string
+}
+
+export type PlacedTask = Task & TaskPlace
+
+export const ofItsHive = eq(hives.id, tasks.hiveId)
+export const ofItsApiary = eq(apiaries.id, sql`coalesce(${hives.apiaryId}, ${tasks.apiaryId})`)
+
+/** One job for many hives reads H1, H2, H10. */
+const SOONEST_FIRST = [
+  asc(tasks.dueAt),
+  asc(apiaries.name),
+  sql`length(${hives.name})`,
+  asc(hives.name),
+  asc(tasks.id),
+]
+
+const NO_LIMIT = -1
+
+export function placeName({ hiveName, apiaryName }: TaskPlace): string {
+  return hiveName === null ? apiaryName : `${hiveName} · ${apiaryName}`
+}
+
+/** `which` is a condition on a task, its hive and its apiary. */
+export function readTasks(
+  db: Db,
+  which: SQL | undefined,
+  { order = SOONEST_FIRST, limit = NO_LIMIT } = {},
+): Promise<PlacedTask[]> {
+  return db
+    .select({ ...getTableColumns(tasks), hiveName: hives.name, apiaryName: apiaries.name })
+    .from(tasks)
+    .leftJoin(hives, ofItsHive)
+    .innerJoin(apiaries, ofItsApiary)
+    .where(which)
+    .orderBy(...order)
+    .limit(limit)
+}
+
+/** Soonest first. */
+export function readOpenTasksOfHive(db: Db, hiveId: string): Promise<PlacedTask[]> {
+  return readTasks(db, and(eq(tasks.hiveId, hiveId), isOpenTask))
+}
