@@ -7,6 +7,20 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "attempts" (
+	"subject" text NOT NULL,
+	"kind" text NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "attempts_subject_kind_pk" PRIMARY KEY("subject","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "reset_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -223,6 +237,7 @@ CREATE TABLE "markers" (
 	CONSTRAINT "markers_owner_id_id_type_pk" PRIMARY KEY("owner_id","id","type")
 );
 --> statement-breakpoint
+ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_uses" ADD CONSTRAINT "photo_uses_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -238,6 +253,8 @@ ALTER TABLE "tasks" ADD CONSTRAINT "apiary_id_fk" FOREIGN KEY ("owner_id","apiar
 ALTER TABLE "varroa_counts" ADD CONSTRAINT "hive_id_fk" FOREIGN KEY ("owner_id","hive_id") REFERENCES "public"."hives"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commits" ADD CONSTRAINT "commits_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "markers" ADD CONSTRAINT "markers_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attempts_ends_at_index" ON "attempts" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "reset_links_owner_id_index" ON "reset_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photo_uses_record_id_index" ON "photo_uses" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "apiaries_owner_id_seq_index" ON "apiaries" USING btree ("owner_id","seq");--> statement-breakpoint
