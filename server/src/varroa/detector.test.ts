@@ -1,5 +1,6 @@
 import { tally } from '@broodbook/dev/bench/varroa/score'
-import { drawBoard, drawMeadow, type BoardPlan } from '@broodbook/dev/boards'
+import { drawBoard, type BoardPlan } from '@broodbook/dev/boards/drawBoard'
+import { drawMeadow } from '@broodbook/dev/boards/drawMeadow'
 import sharp, { type Sharp } from 'sharp'
 import { describe, expect, it } from 'vitest'
 import { loadDetector } from './detector'

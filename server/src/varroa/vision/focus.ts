@@ -6,8 +6,6 @@ const REACH = 4
 /** Smaller differences are grain, not edges. */
 const MIN_CONTRAST = 4
 const MIN_EDGE_PIXELS = 50
-/** A perfect edge scores 0.58, and one spread over nine pixels 0.11. */
-const MIN_STEEPNESS = 0.175
 
 /** How much of the strongest edges' contrast falls within a single pixel, in one direction. */
 function steepness(picture: Picture, across: number, down: number): number {
@@ -29,10 +27,11 @@ function steepness(picture: Picture, across: number, down: number): number {
   return edgePixels < MIN_EDGE_PIXELS ? 1 : (near / far) ** (1 / 4)
 }
 
-/** A shaken photo is blurred in one direction only, so both must be sharp. */
-export async function isInFocus(picture: Picture): Promise<boolean> {
+/** A perfect edge scores 0.58, and one spread over nine pixels 0.11. */
+export async function measureFocus(picture: Picture): Promise<number> {
   const small = await render(
     edit(picture).resize(SIDE, SIDE, { fit: 'inside', withoutEnlargement: true }),
   )
-  return Math.min(steepness(small, 1, 0), steepness(small, 0, 1)) >= MIN_STEEPNESS
+  // A shaken photo is blurred in one direction only.
+  return Math.min(steepness(small, 1, 0), steepness(small, 0, 1))
 }

@@ -1,2 +1,0 @@
-export * from './drawBoard'
-export * from './drawMeadow'
