@@ -4,6 +4,7 @@ import {
   preferencesRequest,
   signInRequest,
   signUpRequest,
+  type Credentials,
   type Preferences,
   type SessionReply,
   type User,
@@ -13,7 +14,7 @@ import { Refused, type Handlers } from './calls'
 export interface MemoryAccounts {
   /** The signed-in user of each token. */
   sessions: Map<string, User>
-  signUp(given: { email: string; password: string } & Partial<Preferences>): SessionReply
+  signUp(given: Credentials & Partial<Preferences>): SessionReply
   handlers: Handlers
 }
 

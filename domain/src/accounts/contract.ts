@@ -1,11 +1,15 @@
 import { z } from 'zod'
 import { field } from '../records'
-import { preferences } from './preferences'
+import { hasThresholdsInOrder, preferences } from './preferences'
+
+// In a mail's header, these would turn one address into a list, or into a name and another address.
+const HEADER_SYNTAX = /[\p{Cc}"(),:;<>[\\\]]/u
 
 export const email = field
   .requiredText(254)
   .toLowerCase()
   .regex(z.regexes.unicodeEmail, 'bad_email')
+  .refine((address) => !HEADER_SYNTAX.test(address), 'bad_email')
 
 export const newPassword = field.text(256).min(8, 'password_too_short')
 
@@ -19,7 +23,9 @@ export const signInRequest = z.object({ email, password: field.text(256).min(1, 
 
 export const resetRequest = z.object({ email })
 
-export const preferencesRequest = preferences.partial()
+export const preferencesRequest = preferences
+  .partial()
+  .refine(hasThresholdsInOrder, { path: ['varroaHighAbove'], error: 'below_moderate' })
 
 export const user = preferences.extend({
   id: field.id,
@@ -29,5 +35,6 @@ export const user = preferences.extend({
 
 export const sessionReply = z.object({ token: z.string(), user })
 
+export type Credentials = z.output<typeof signInRequest>
 export type User = z.output<typeof user>
 export type SessionReply = z.output<typeof sessionReply>

@@ -4,7 +4,7 @@ import { TEMPERATURE_UNITS, WEIGHT_UNITS } from '../units'
 
 export const INSPECTION_INTERVAL = { min: 7, max: 60 } as const
 
-const mitesPerDay = z.number().positive().max(1000)
+const mitesPerDay = z.number().min(0.1).max(1000)
 
 /** The settings that follow an account from phone to phone. */
 export const preferences = z.object({
@@ -25,4 +25,16 @@ export const DEFAULT_PREFERENCES: Preferences = {
   inspectionIntervalDays: 14,
   varroaModerateFrom: 3,
   varroaHighAbove: 10,
+}
+
+export function hasThresholdsInOrder(given: Partial<Preferences>): boolean {
+  return (given.varroaModerateFrom ?? 0) <= (given.varroaHighAbove ?? Infinity)
+}
+
+/** Two phones can each move one threshold past the other. The later one takes the other along. */
+export function applyPreferences(held: Preferences, changed: Partial<Preferences>): Preferences {
+  const merged = { ...held, ...changed }
+  if (hasThresholdsInOrder(merged)) return merged
+  const latest = changed.varroaModerateFrom ?? merged.varroaHighAbove
+  return { ...merged, varroaModerateFrom: latest, varroaHighAbove: latest }
 }

@@ -1,7 +1,13 @@
-import { DEFAULT_PREFERENCES, type Preferences, type User } from '@broodbook/domain/accounts'
-import { hash, verify } from '@node-rs/argon2'
-import type { Sql } from '../database/database'
+import {
+  applyPreferences,
+  DEFAULT_PREFERENCES,
+  type Credentials,
+  type Preferences,
+  type User,
+} from '@broodbook/domain/accounts'
+import type { Database, Sql } from '../database/database'
 import { unauthorized } from '../http/ApiError'
+import { hashPassword } from './passwords'
 
 interface AccountRow {
   id: string
@@ -11,9 +17,9 @@ interface AccountRow {
   created_at: Date
 }
 
-export interface Credentials {
-  email: string
-  password: string
+export interface Account {
+  user: User
+  passwordHash: string
 }
 
 function toUser({ id, email, preferences, created_at }: AccountRow): User {
@@ -28,22 +34,14 @@ export async function createAccount(
   const [row] = await sql.query<AccountRow>(
     `insert into accounts (email, password_hash, preferences) values ($1, $2, $3)
      on conflict (email) do nothing returning *`,
-    [email, await hash(password), preferences],
+    [email, await hashPassword(password), preferences],
   )
   return row ? toUser(row) : null
 }
 
-/** Null for a wrong password and for an unknown address alike. */
-export async function checkCredentials(sql: Sql, given: Credentials): Promise<User | null> {
-  const [row] = await sql.query<AccountRow>('select * from accounts where email = $1', [
-    given.email,
-  ])
-  if (!row) {
-    // Takes as long as a real check, so that the timing does not tell who has an account.
-    await hash(given.password)
-    return null
-  }
-  return (await verify(row.password_hash, given.password)) ? toUser(row) : null
+export async function findByEmail(sql: Sql, email: string): Promise<Account | null> {
+  const [row] = await sql.query<AccountRow>('select * from accounts where email = $1', [email])
+  return row ? { user: toUser(row), passwordHash: row.password_hash } : null
 }
 
 export async function findUser(sql: Sql, ownerId: string): Promise<User> {
@@ -52,16 +50,18 @@ export async function findUser(sql: Sql, ownerId: string): Promise<User> {
   return toUser(row)
 }
 
-export async function changePreferences(
-  sql: Sql,
+export function changePreferences(
+  database: Database,
   ownerId: string,
   changed: Partial<Preferences>,
 ): Promise<User> {
-  await sql.query('update accounts set preferences = preferences || $2 where id = $1', [
-    ownerId,
-    changed,
-  ])
-  return findUser(sql, ownerId)
+  return database.transaction(async (sql) => {
+    await lockAccount(sql, ownerId)
+    const { id, email, createdAt, ...held } = await findUser(sql, ownerId)
+    const preferences = applyPreferences(held, changed)
+    await sql.query('update accounts set preferences = $2 where id = $1', [id, preferences])
+    return { id, email, ...preferences, createdAt }
+  })
 }
 
 /** Makes an account's transactions take turns, across every server process. */

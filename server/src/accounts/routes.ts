@@ -1,17 +1,28 @@
 import {
   preferencesRequest,
+  resetRequest,
   sessionReply,
   signInRequest,
   signUpRequest,
   user,
 } from '@broodbook/domain/accounts'
+import { describeAsOpen } from '../http/apiDocs'
 import { invalid } from '../http/ApiError'
+import { webPages } from '../pages'
 import type { Routes } from '../services'
-import { changePreferences, checkCredentials, createAccount, findUser } from './accounts'
+import { changePreferences, createAccount, findUser } from './accounts'
 import { bearerToken } from './authenticate'
+import { deleteAccount } from './deletion'
+import { requestReset } from './reset'
 import { endSession, startSession } from './sessions'
+import { signIn } from './signIn'
+import { throttleByAddress } from './throttle'
 
-export const signInRoutes: Routes = async (app, { database }) => {
+export const signInRoutes: Routes = async (app, services) => {
+  const { database } = services
+  describeAsOpen(app)
+  throttleByAddress(app, database)
+
   app.post(
     '/auth/signup',
     { schema: { body: signUpRequest, response: { 200: sessionReply } } },
@@ -26,14 +37,23 @@ export const signInRoutes: Routes = async (app, { database }) => {
     '/auth/login',
     { schema: { body: signInRequest, response: { 200: sessionReply } } },
     async ({ body }) => {
-      const found = await checkCredentials(database, body)
-      if (!found) throw invalid({ password: 'wrong_credentials' })
-      return { token: await startSession(database, found.id), user: found }
+      const session = await signIn(database, body)
+      if (!session) throw invalid({ password: 'wrong_credentials' })
+      return session
     },
   )
+
+  app.post('/auth/reset', { schema: { body: resetRequest } }, async ({ body, log }, reply) => {
+    await requestReset(services, body.email, log)
+    return reply.status(202).send()
+  })
+
+  await app.register(webPages, services)
 }
 
-export const accountRoutes: Routes = async (app, { database }) => {
+export const accountRoutes: Routes = async (app, services) => {
+  const { database } = services
+
   app.post('/auth/logout', async (request, reply) => {
     await endSession(database, bearerToken(request))
     return reply.status(204).send()
@@ -48,4 +68,9 @@ export const accountRoutes: Routes = async (app, { database }) => {
     { schema: { body: preferencesRequest, response: { 200: user } } },
     ({ ownerId, body }) => changePreferences(database, ownerId, body),
   )
+
+  app.delete('/account', async ({ ownerId }, reply) => {
+    await deleteAccount(services, ownerId)
+    return reply.status(204).send()
+  })
 }

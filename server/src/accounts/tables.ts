@@ -1,4 +1,13 @@
-import { index, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
 
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -8,14 +17,29 @@ export const accounts = pgTable('accounts', {
   createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
 })
 
-export const sessions = pgTable(
-  'sessions',
+const tokenColumns = {
+  tokenHash: text('token_hash').primaryKey(),
+  ownerId: uuid('owner_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+}
+
+export const sessions = pgTable('sessions', tokenColumns, (table) => [index().on(table.ownerId)])
+
+export const resetLinks = pgTable('reset_links', tokenColumns, (table) => [
+  index().on(table.ownerId),
+])
+
+/** What the throttles have counted. A row can be about an e-mail address that has no account. */
+export const attempts = pgTable(
+  'attempts',
   {
-    tokenHash: text('token_hash').primaryKey(),
-    ownerId: uuid('owner_id')
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
-    createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+    /** A network address or an e-mail address. */
+    subject: text('subject').notNull(),
+    kind: text('kind').notNull(),
+    count: integer('count').notNull(),
+    endsAt: timestamp('ends_at', { withTimezone: true }).notNull(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [primaryKey({ columns: [table.subject, table.kind] }), index().on(table.endsAt)],
 )

@@ -12,6 +12,12 @@ export class ApiError extends Error {
   }
 }
 
+export class Throttled extends ApiError {
+  constructor(readonly secondsToWait?: number) {
+    super(429, 'too_many_requests', 'Too many requests. Wait a little, then try again.')
+  }
+}
+
 export function invalid(fields: FieldErrors): ApiError {
   return new ApiError(422, 'invalid', 'Some fields are not valid.', fields)
 }
@@ -29,7 +35,7 @@ export function tooLarge(message: string): ApiError {
 }
 
 export function tooMany(): ApiError {
-  return new ApiError(429, 'too_many_requests', 'Too many requests. Wait a little, then try again.')
+  return new Throttled()
 }
 
 export function notConfigured(service: string): ApiError {

@@ -15,3 +15,10 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
   })
   await app.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Broodbook API' } })
 }
+
+/** Tells the OpenAPI page that the scope's routes take no token. */
+export function describeAsOpen(scope: FastifyInstance): void {
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [] }
+  })
+}

@@ -1,7 +1,7 @@
 import type { Routes } from '../services'
 
 export const healthRoutes: Routes = async (app, { database }) => {
-  app.get('/health', async () => {
+  app.get('/health', { schema: { security: [] } }, async () => {
     await database.query('select 1')
     return { status: 'ok' }
   })

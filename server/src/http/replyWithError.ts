@@ -1,21 +1,32 @@
 import type { ErrorReply } from '@broodbook/domain/api'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import { ApiError, tooLarge } from './ApiError'
+import { ApiError, Throttled, tooLarge } from './ApiError'
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+export type Failure = FastifyError | ApiError
+
+function toApiError(error: Failure): ApiError {
   if (error instanceof ApiError) return error
   if (error.statusCode === 413) return tooLarge(error.message)
   if (error.statusCode && error.statusCode < 500) return new ApiError(422, 'invalid', error.message)
   return new ApiError(500, 'internal', 'Something went wrong on the server.')
 }
 
-export function replyWithError(
-  error: FastifyError | ApiError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): FastifyReply {
+/** Logs a failure, sets the reply's status and headers, and returns what the client may know. */
+export function noteFailure(error: Failure, reply: FastifyReply): ErrorReply {
   const { status, code, message, fields } = toApiError(error)
   // Only the stack is logged: an error's other properties can hold a request's or a row's values.
-  if (status >= 500) request.log.error({ stack: error.stack }, code)
-  return reply.status(status).send({ code, message, fields } satisfies ErrorReply)
+  if (status >= 500) reply.log.error({ stack: error.stack }, code)
+  if (error instanceof Throttled && error.secondsToWait) {
+    reply.header('retry-after', error.secondsToWait)
+  }
+  reply.status(status)
+  return { code, message, fields }
+}
+
+export function replyWithError(
+  error: Failure,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  return reply.send(noteFailure(error, reply))
 }

@@ -1,0 +1,5 @@
+export const PAGES = {
+  forgotPassword: '/auth/reset/request',
+  newPassword: '/auth/reset/password',
+  deleteAccount: '/delete-account',
+} as const
