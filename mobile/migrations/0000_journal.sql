@@ -172,10 +172,12 @@ CREATE TABLE `outbox` (
 	`updated_at` text NOT NULL,
 	`fields` text NOT NULL,
 	`before` text,
-	`refusal` text
+	`refusal` text,
+	`resent` integer
 );
 --> statement-breakpoint
 CREATE INDEX `changes_of_record` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `failed_changes` ON `outbox` (`id`) WHERE refusal is not null;--> statement-breakpoint
 CREATE TABLE `photo_uploads` (
 	`key` text PRIMARY KEY NOT NULL,
 	`refusal` text
