@@ -27,6 +27,36 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "device_links" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"sealed_token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"calibration" text NOT NULL,
+	"last_reading_at" timestamp with time zone,
+	"assignments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "devices_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "devices_owner_id_external_id_unique" UNIQUE("owner_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "readings" (
+	"owner_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"minutes" double precision NOT NULL,
+	"weight_kg" double precision,
+	"temp_c" double precision,
+	"humidity_pct" double precision,
+	CONSTRAINT "readings_owner_id_device_id_at_pk" PRIMARY KEY("owner_id","device_id","at")
+);
+--> statement-breakpoint
 CREATE TABLE "photo_uses" (
 	"owner_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
@@ -237,8 +267,18 @@ CREATE TABLE "markers" (
 	CONSTRAINT "markers_owner_id_id_type_pk" PRIMARY KEY("owner_id","id","type")
 );
 --> statement-breakpoint
+CREATE TABLE "receipts" (
+	"owner_id" uuid NOT NULL,
+	"sender" uuid NOT NULL,
+	"fingerprints" text[] NOT NULL,
+	CONSTRAINT "receipts_owner_id_sender_pk" PRIMARY KEY("owner_id","sender")
+);
+--> statement-breakpoint
 ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_links" ADD CONSTRAINT "device_links_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_owner_id_device_links_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."device_links"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "readings" ADD CONSTRAINT "readings_owner_id_device_id_devices_owner_id_id_fk" FOREIGN KEY ("owner_id","device_id") REFERENCES "public"."devices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_uses" ADD CONSTRAINT "photo_uses_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "apiaries" ADD CONSTRAINT "apiaries_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +293,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "apiary_id_fk" FOREIGN KEY ("owner_id","apiar
 ALTER TABLE "varroa_counts" ADD CONSTRAINT "hive_id_fk" FOREIGN KEY ("owner_id","hive_id") REFERENCES "public"."hives"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commits" ADD CONSTRAINT "commits_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "markers" ADD CONSTRAINT "markers_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attempts_ends_at_index" ON "attempts" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "reset_links_owner_id_index" ON "reset_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
