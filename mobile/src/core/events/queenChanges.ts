@@ -1,0 +1,36 @@
+import { currentQueen, pastQueens } from '@broodbook/domain/queens'
+import type { EndReason, Queen } from '@broodbook/domain/records'
+import { eq } from 'drizzle-orm'
+import { InvalidFields, queens, type Db, type Writer } from '@/core/journal'
+
+export type QueenEnding = { endedOn: string } & (
+  { endReason: EndReason } | { movedToHiveId: string }
+)
+
+export function readQueens(db: Db, hiveId: string): Promise<Queen[]> {
+  return db.select().from(queens).where(eq(queens.hiveId, hiveId))
+}
+
+/**
+ * Ends a hive's current queen, if it has one, and returns her. A day before her arrival is refused
+ * beside the form's `dayField`. The hive's status is not written: it follows from its queens on
+ * reading, and a write could revive a hive that another phone has marked dead.
+ */
+export async function endQueen(
+  writer: Writer,
+  hiveId: string,
+  ending: QueenEnding,
+  dayField: string,
+): Promise<Queen | null> {
+  const all = await readQueens(writer.db, hiveId)
+  const current = currentQueen(all)
+  if (!current) return null
+  if (ending.endedOn < current.startedOn) throw new InvalidFields({ [dayField]: 'before_queen' })
+
+  // One whom another phone left open would otherwise become the current queen again.
+  for (const { id, endedOn, endReason } of pastQueens(all)) {
+    await writer.update('queen', id, { endedOn, endReason })
+  }
+  await writer.update('queen', current.id, ending)
+  return current
+}
