@@ -18,6 +18,8 @@ export const syncRequest = z.object({
   cursor: field.optional(field.text(200)),
   // Each is checked on its own, so that one bad change cannot cost the batch.
   changes: z.array(z.unknown()).describe(`Up to ${MAX_CHANGES} of { type, id, updatedAt, fields }`),
+  sender: field.id.optional().describe('The same on each request of one phone, to spot a repeat'),
+  fromStart: z.boolean().optional().describe('Check the cursor, but pull from the start'),
 })
 
 /** A whole record, or the marker of a deleted one. A newer server may send a type we don't know. */
@@ -36,6 +38,7 @@ export const REFUSAL_CODES = [
   'missing_parent',
   'changed_later',
   'has_hives',
+  'unknown_cursor',
 ] as const
 
 export const refusal = z.object({
@@ -68,6 +71,8 @@ export type SyncReply = z.output<typeof syncReply>
 export interface SyncRequest {
   cursor: string | null
   changes: Change[]
+  sender?: string
+  fromStart?: boolean
 }
 
 /** True of a change that deletes a record, and of the marker that it leaves. */

@@ -1,11 +1,13 @@
-import type { SyncReply } from '@broodbook/domain/sync'
+import type { SyncReply, syncRequest } from '@broodbook/domain/sync'
 import { uniqBy } from 'es-toolkit'
+import type { z } from 'zod'
 import { lockAccount } from '../accounts/accounts'
 import type { Sql } from '../database/database'
 import { addCommit, lastCommit, readCursor, writeCursor } from './cursor'
-import { readBatch } from './incoming'
+import { readBatch, withoutDeletes } from './incoming'
 import { push } from './push'
 import { PAGE_SIZE, readPage } from './reading'
+import { pushOnce } from './receipts'
 import { keyOf } from './stored'
 
 export interface Exchanged {
@@ -17,22 +19,27 @@ export interface Exchanged {
 export async function exchange(
   sql: Sql,
   ownerId: string,
-  request: { cursor: string | null; changes: unknown[] },
+  { cursor, changes, sender, fromStart }: z.output<typeof syncRequest>,
 ): Promise<Exchanged> {
   await lockAccount(sql, ownerId)
   const serverTime = new Date().toISOString()
   const before = await lastCommit(sql, ownerId)
   const ledger = { sql, ownerId, seq: before.seq }
-  const position = await readCursor(ledger, request.cursor, before)
+  const pulledTo = await readCursor(ledger, cursor, before)
+  const reset = pulledTo === null
+  const position = reset || fromStart ? 0 : pulledTo
 
-  const pushed = await push(ledger, readBatch(request.changes, serverTime))
+  const read = readBatch(changes, serverTime)
+  const batch = reset ? withoutDeletes(read) : read
+  const pushed =
+    sender && changes.length > 0 ? await pushOnce(ledger, batch, sender) : await push(ledger, batch)
   const head = pushed.changed.length > 0 ? await addCommit(ledger) : before
 
   // A phone that was up to date lacks only what it has just changed, which needs no second read.
   const page =
     position === before.seq && pushed.changed.length <= PAGE_SIZE
       ? { records: pushed.changed, position: head.seq }
-      : await readPage(sql, ownerId, position ?? 0)
+      : await readPage(sql, ownerId, position)
 
   const reply: SyncReply = {
     records: uniqBy([...page.records, ...pushed.current], keyOf),
@@ -41,7 +48,7 @@ export async function exchange(
     more: page.position < head.seq,
     progress: head.seq === 0 ? 1 : page.position / head.seq,
     serverTime,
-    ...(position === null && { reset: true }),
+    ...(reset && { reset }),
   }
   return { reply, releasedPhotos: pushed.releasedPhotos }
 }

@@ -6,13 +6,15 @@ import {
   type Refusal,
   type RefusalCode,
 } from '@broodbook/domain/sync'
-import { sortBy } from 'es-toolkit'
+import { partition, sortBy } from 'es-toolkit'
 import { z } from 'zod'
 
 /** A change, with its place in the request. */
 export type Incoming = Change & { index: number }
 
 export interface Batch {
+  /** As they came. */
+  sent: unknown[]
   /** Oldest first. */
   changes: Incoming[]
   refused: Refusal[]
@@ -51,10 +53,18 @@ export function readBatch(sent: unknown[], now: string): Batch {
   })
 
   return {
+    sent,
     changes: sortBy(changes, ['updatedAt']).map((one) =>
       one.updatedAt > now ? { ...one, updatedAt: now } : one,
     ),
     refused,
     named: [...changes, ...refused.flatMap((one) => recordRef.safeParse(one).data ?? [])],
   }
+}
+
+/** A restored database may still hold, under a deleted record, what has since been moved away. */
+export function withoutDeletes(batch: Batch): Batch {
+  const [deletes, changes] = partition(batch.changes, isDeletion)
+  const putOff = deletes.map((deletion) => refuse(deletion, 'unknown_cursor'))
+  return { ...batch, changes, refused: [...batch.refused, ...putOff] }
 }

@@ -2,13 +2,17 @@ import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-c
 import { accounts } from '../accounts/tables'
 import { instant } from '../records/columns'
 
+const owned = {
+  ownerId: uuid('owner_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+}
+
 /** All that is kept of a deleted record, so that no phone can bring it back. */
 export const markers = pgTable(
   'markers',
   {
-    ownerId: uuid('owner_id')
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    ...owned,
     id: uuid('id').notNull(),
     type: text('type').notNull(),
     seq: bigint('seq', { mode: 'number' }).notNull(),
@@ -25,11 +29,20 @@ export const markers = pgTable(
 export const commits = pgTable(
   'commits',
   {
-    ownerId: uuid('owner_id')
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    ...owned,
     seq: bigint('seq', { mode: 'number' }).notNull(),
     mark: text('mark').notNull(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.seq] })],
+)
+
+/** The changes that were taken from each phone's last request, in case its reply is lost. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    ...owned,
+    sender: uuid('sender').notNull(),
+    fingerprints: text('fingerprints').array().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.sender] })],
 )

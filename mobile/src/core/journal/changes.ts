@@ -1,6 +1,7 @@
 import type { AnyFields, RecordRef, RecordType } from '@broodbook/domain/records'
 import { applyChange, type Edit, type Version } from '@broodbook/domain/sync'
 import type { Db } from './db'
+import { dependantsOf } from './dependants'
 import { enqueue } from './enqueue'
 import { InvalidFields } from './errors'
 import { purgeRows, putVersions } from './rows'
@@ -11,9 +12,9 @@ function applied(type: RecordType, current: Version | undefined, edit: Edit): Ve
   return result.version
 }
 
-/** An edit must be later than the version it edits, or a slow clock would make it lose. */
-function laterThan(current: Version, now: string): string {
-  return now > current.updatedAt ? now : new Date(Date.parse(current.updatedAt) + 1).toISOString()
+/** A change must be later than what it changes, or a slow clock would make it lose. */
+function stampAfter(now: string, { updatedAt }: Pick<Version, 'updatedAt'>): string {
+  return now > updatedAt ? now : new Date(Date.parse(updatedAt) + 1).toISOString()
 }
 
 export async function saveNew(
@@ -36,9 +37,8 @@ export async function saveEdit(
   fields: AnyFields,
   now: string,
 ): Promise<void> {
-  if (Object.keys(fields).length === 0) return
   const { type, id } = current
-  const edit = { fields, updatedAt: laterThan(current, now) }
+  const edit = { fields, updatedAt: stampAfter(now, current) }
   await putVersions(db, type, [{ id, ...applied(type, current, edit) }])
   await enqueue(db, [{ type, id, ...edit, before: current.fields }])
 }
@@ -46,7 +46,7 @@ export async function saveEdit(
 /** The row goes at once. The outbox keeps the record, with `deletedAt`, until the server agrees. */
 export async function saveDelete(db: Db, current: RecordRef & Version, now: string): Promise<void> {
   const { type, id } = current
-  const updatedAt = laterThan(current, now)
+  const updatedAt = [current, ...(await dependantsOf(db, type, [id]))].reduce(stampAfter, now)
   await purgeRows(db, type, [id])
   await enqueue(db, [
     { type, id, updatedAt, fields: { deletedAt: updatedAt }, before: current.fields },

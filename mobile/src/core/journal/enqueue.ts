@@ -1,8 +1,15 @@
 import { photoKeysOf } from '@broodbook/domain/records'
+import { inArray, type SQL } from 'drizzle-orm'
 import { putRows, type Db } from './db'
 import { outbox, photoUploads } from './tables'
 
 export type OutboxEntry = typeof outbox.$inferSelect
+
+/** The condition that picks these entries from the outbox. */
+export function among(entries: OutboxEntry[]): SQL {
+  const seqs = entries.map(({ seq }) => seq)
+  return inArray(outbox.seq, seqs)
+}
 
 /** Queues changes for the server, along with the photos that they refer to. */
 export async function enqueue(db: Db, changes: (typeof outbox.$inferInsert)[]): Promise<void> {

@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 import type { SqlConnection } from '@/core/services'
 import { dbOn, type Db } from './db'
 import { migrate } from './migrate'
+import type { Clock } from './syncState'
 import { inTransaction } from './transaction'
 import { writerOn, type Writer } from './writer'
 
@@ -22,10 +23,11 @@ const TABLE_WRITTEN = /^(?:insert into|replace into|update|delete from) "(\w+)"/
 export async function openJournal(
   connection: SqlConnection,
   newId: () => string,
+  clock: Clock = () => Date.now(),
 ): Promise<Journal> {
   await connection.query('pragma journal_mode = wal', [])
   await connection.query('pragma synchronous = full', [])
-  await migrate(connection)
+  await migrate(connection, newId)
 
   // Statements on one connection join whichever transaction is open, so all work takes turns.
   const inTurn = pLimit(1)
@@ -46,7 +48,7 @@ export async function openJournal(
       const changed = new Set<string>()
       const db = dbNoting(TABLE_WRITTEN, changed)
       const result = await inTurn(() =>
-        inTransaction(connection, async () => work(await writerOn(db, newId))),
+        inTransaction(connection, async () => work(await writerOn(db, newId, clock))),
       )
       for (const listener of listeners) listener(changed)
       return result

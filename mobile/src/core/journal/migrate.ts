@@ -1,10 +1,10 @@
 import type { SqlConnection } from '@/core/services'
 import { dbOn } from './db'
 import migrations from './migrations.json'
-import { updateSyncState } from './syncState'
+import { readSyncState, updateSyncState } from './syncState'
 import { inTransaction } from './transaction'
 
-export async function migrate(connection: SqlConnection): Promise<void> {
+export async function migrate(connection: SqlConnection, newId: () => string): Promise<void> {
   const [row] = await connection.query('pragma user_version', [])
   const pending = migrations.slice(Number(row?.[0]))
   if (pending.length === 0) return
@@ -12,7 +12,9 @@ export async function migrate(connection: SqlConnection): Promise<void> {
   await inTransaction(connection, async () => {
     for (const statement of pending.flat()) await connection.query(statement, [])
     await connection.query(`pragma user_version = ${migrations.length}`, [])
+    const db = dbOn(connection)
+    const { sender = newId() } = await readSyncState(db)
     // The older app dropped the fields and types it did not know, so they are pulled again.
-    await updateSyncState(dbOn(connection), { cursor: null })
+    await updateSyncState(db, { sender, fromStart: true })
   })
 }

@@ -1,10 +1,21 @@
-import type { Fields, NewFields, RecordOf, RecordRef, RecordType } from '@broodbook/domain/records'
+import type {
+  AnyFields,
+  Fields,
+  NewFields,
+  RecordOf,
+  RecordRef,
+  RecordType,
+} from '@broodbook/domain/records'
 import { BEFORE_ANY_EDIT, changedFields, type Version } from '@broodbook/domain/sync'
+import { eq } from 'drizzle-orm'
 import { saveDelete, saveEdit, saveNew } from './changes'
 import type { Db } from './db'
 import { RecordGone } from './errors'
+import { readFailures } from './failures'
 import { readVersion } from './rows'
-import { readSyncState } from './syncState'
+import { sendAgain } from './sendAgain'
+import { readSyncState, type Clock } from './syncState'
+import { outbox } from './tables'
 
 /** The one way to change a record. Each call writes the row and its outbox entry. */
 export interface Writer {
@@ -25,9 +36,9 @@ export interface Writer {
   remove(type: RecordType, id: string): Promise<void>
 }
 
-export async function writerOn(db: Db, newId: () => string): Promise<Writer> {
+export async function writerOn(db: Db, newId: () => string, clock: Clock): Promise<Writer> {
   const { clockOffsetMs } = await readSyncState(db)
-  const now = new Date(Date.now() + clockOffsetMs).toISOString()
+  const now = new Date(clock() + clockOffsetMs).toISOString()
 
   async function existing(type: RecordType, id: string): Promise<RecordRef & Version> {
     const version = await readVersion(db, { type, id })
@@ -35,7 +46,15 @@ export async function writerOn(db: Db, newId: () => string): Promise<Writer> {
     return { ...version, type, id }
   }
 
-  return {
+  /** An edit may be the fix for what the server refused of the record, so that goes with it. */
+  async function change(current: RecordRef & Version, fields: AnyFields): Promise<void> {
+    if (Object.keys(fields).length === 0) return
+    await saveEdit(db, current, fields, now)
+    const failure = (await readFailures(db, current.id)).find(({ kind }) => kind !== 'deletion')
+    if (failure) await sendAgain(writer, failure, await readFailures(db))
+  }
+
+  const writer: Writer = {
     db,
     async create(type, fields) {
       const id = newId()
@@ -48,18 +67,20 @@ export async function writerOn(db: Db, newId: () => string): Promise<Writer> {
       return stamped.map(({ id }) => id)
     },
     async createOnce(type, id, fields) {
-      if (await readVersion(db, { type, id })) return
+      const isQueued = (await db.$count(outbox, eq(outbox.id, id))) > 0
+      if (isQueued || (await readVersion(db, { type, id }))) return
       await saveNew(db, type, [{ id, fields, updatedAt: BEFORE_ANY_EDIT }])
     },
     async update(type, id, fields) {
       const current = await existing(type, id)
-      await saveEdit(db, current, changedFields(type, current.fields, fields), now)
+      await change(current, changedFields(type, current.fields, fields))
     },
     async edit(type, { id, ...opened }, form) {
-      await saveEdit(db, await existing(type, id), changedFields(type, opened, form), now)
+      await change(await existing(type, id), changedFields(type, opened, form))
     },
     async remove(type, id) {
       await saveDelete(db, await existing(type, id), now)
     },
   }
+  return writer
 }

@@ -12,7 +12,7 @@ export interface Batch {
 
 /** The oldest changes that are waiting, as many as fit in one request. */
 export async function nextBatch(db: Db): Promise<Batch> {
-  const { cursor } = await readSyncState(db)
+  const { cursor, sender, fromStart } = await readSyncState(db)
   const waiting = await db
     .select()
     .from(outbox)
@@ -33,14 +33,14 @@ export async function nextBatch(db: Db): Promise<Batch> {
     updatedAt,
     fields,
   }))
-  return { entries, request: { cursor, changes } }
+  return { entries, request: { cursor, changes, sender, fromStart } }
 }
 
-export async function hasWaitingChanges(db: Db): Promise<boolean> {
+export async function hasMoreToSync(db: Db): Promise<boolean> {
   const rows = await db
     .select({ seq: outbox.seq })
     .from(outbox)
     .where(isNull(outbox.refusal))
     .limit(1)
-  return rows.length > 0
+  return rows.length > 0 || (await readSyncState(db)).fromStart
 }

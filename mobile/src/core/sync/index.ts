@@ -1,3 +1,4 @@
+export * from './remedies'
 export * from './retrying'
 export * from './startSync'
 export * from './syncRecords'

@@ -1,29 +1,62 @@
-import { BEFORE_ANY_EDIT, isDeletion, type SyncReply } from '@broodbook/domain/sync'
-import { and, eq, inArray, isNull } from 'drizzle-orm'
-import { outbox, type Db, type OutboxEntry } from '@/core/journal'
+import { isDeletion, type SyncedRecord, type SyncReply } from '@broodbook/domain/sync'
+import { and, countDistinct, eq, isNull } from 'drizzle-orm'
+import { keyBy } from 'es-toolkit/array/keyBy'
+import {
+  among,
+  dependantsOf,
+  dropFailure,
+  outbox,
+  readFailures,
+  type Db,
+  type OutboxEntry,
+} from '@/core/journal'
 
-/** Clears the sent changes from the outbox, but for those that failed. Returns how many did. */
-export async function settle(db: Db, sent: OutboxEntry[], reply: SyncReply): Promise<number> {
-  const deletedHere = deletedByThisBatch(sent, reply)
-  let failed = 0
-  for (const { index, code, fields } of reply.refused) {
-    const entry = sent[index]
-    // Nobody's work is lost with a record that the app made by itself, or that this phone deleted.
-    if (!entry || entry.updatedAt === BEFORE_ANY_EDIT || deletedHere.has(entry.id)) continue
+/** The reason given to each change of a request that the server refused as a whole. */
+export const REQUEST_REFUSED = 'request_refused'
+
+/** Clears the sent changes from the outbox, but for those that failed. */
+export async function settle(db: Db, sent: OutboxEntry[], reply: SyncReply): Promise<void> {
+  if (sent.length === 0) return
+  const markers = keyBy(reply.records.filter(isDeletion), ({ id }) => id)
+  const refusals = new Map(reply.refused.map((refusal) => [sent[refusal.index], refusal]))
+
+  for (const [entry, { code, fields }] of refusals) {
+    if (!entry || wentWithDelete(entry, markers[entry.id])) continue
     await db.update(outbox).set({ refusal: { code, fields } }).where(eq(outbox.seq, entry.seq))
-    failed += 1
   }
+  await db.delete(outbox).where(and(among(sent), isNull(outbox.refusal)))
 
-  const seqs = sent.map(({ seq }) => seq)
-  if (seqs.length > 0) {
-    await db.delete(outbox).where(and(inArray(outbox.seq, seqs), isNull(outbox.refusal)))
-  }
-  return failed
+  const accepted = sent.filter((entry) => !refusals.has(entry))
+  await dropFailuresUnder(db, accepted.filter(isDeletion))
 }
 
-/** The markers of a record and of its children all carry the `deletedAt` of the one delete. */
-function deletedByThisBatch(sent: OutboxEntry[], reply: SyncReply): Set<string> {
-  const times = new Set(sent.filter(isDeletion).map(({ fields }) => fields.deletedAt))
-  const markers = reply.records.filter(({ fields }) => times.has(fields.deletedAt))
-  return new Set(markers.map(({ id }) => id))
+/** A copy of what the server once had is no loss when the keeper deleted the record after it. */
+function wentWithDelete(entry: OutboxEntry, marker: SyncedRecord | undefined): boolean {
+  const isCopy = entry.resent === true || entry.before === null
+  return isCopy && marker !== undefined && entry.updatedAt <= marker.updatedAt
+}
+
+/** What the keeper has deleted on this phone is not theirs to rescue. */
+async function dropFailuresUnder(db: Db, deletes: OutboxEntry[]): Promise<void> {
+  const deleted = new Set(deletes.map(({ id }) => id))
+  for (const { type, id } of deletes) {
+    for (const dependant of await dependantsOf(db, type, [id])) deleted.add(dependant.id)
+  }
+  for (const failure of await readFailures(db)) {
+    if (deleted.has(failure.id)) await dropFailure(db, failure)
+  }
+}
+
+export async function failAll(db: Db, sent: OutboxEntry[]): Promise<void> {
+  const refusal = { code: REQUEST_REFUSED }
+  await db.update(outbox).set({ refusal }).where(among(sent))
+}
+
+/** How many records still have a sent change in the outbox, once it is settled. */
+export async function countFailed(db: Db, sent: OutboxEntry[]): Promise<number> {
+  const [row] = await db
+    .select({ records: countDistinct(outbox.id) })
+    .from(outbox)
+    .where(among(sent))
+  return row?.records ?? 0
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Api } from '@/core/api'
 import { outbox, photoUploads, type Journal } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
-import { hasWaitingChanges } from './batch'
+import { hasMoreToSync } from './batch'
 import { retrying } from './retrying'
 import { syncRecords } from './syncRecords'
 import { uploadPhotos } from './uploadPhotos'
@@ -12,9 +12,7 @@ export interface SyncStatus {
   running: boolean
   /** Why the last try failed, or null when it worked. */
   failure: unknown
-  /** How far a pull of several pages is, from 0 to 1. */
-  progress: number
-  /** How many changes and photos the server has refused since the app started. */
+  /** How many records and photos the server has refused since the app started. */
   refusals: number
 }
 
@@ -36,7 +34,6 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
   const status = createStore<SyncStatus>(() => ({
     running: false,
     failure: null,
-    progress: 1,
     refusals: 0,
   }))
   const countRefusals = (more: number): void =>
@@ -45,9 +42,11 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
   const requestRecords = retrying(async () => {
     status.setState({ running: true })
     try {
-      await syncRecords(journal, api, ({ progress, refusals }) => {
-        status.setState({ progress, failure: null })
-        countRefusals(refusals)
+      await syncRecords(journal, api, {
+        onRoundTrip(refusals) {
+          status.setState({ failure: null })
+          countRefusals(refusals)
+        },
       })
     } catch (failure) {
       status.setState({ failure })
@@ -64,7 +63,7 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
 
   // Sync changes the outbox too, when it clears it. That must not start another round trip.
   const requestIfWaiting = retrying(async () => {
-    if (await journal.read(hasWaitingChanges)) requestRecords()
+    if (await journal.read(hasMoreToSync)) requestRecords()
   }, signal)
 
   journal.onChange((tables) => {

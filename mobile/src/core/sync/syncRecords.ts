@@ -1,55 +1,72 @@
 import { syncReply, type SyncReply } from '@broodbook/domain/sync'
-import type { Api } from '@/core/api'
-import { updateSyncState, type Db, type Journal, type OutboxEntry } from '@/core/journal'
-import { hasWaitingChanges, nextBatch } from './batch'
+import { ServerError, type Api } from '@/core/api'
+import { updateSyncState, type Clock, type Db, type Journal } from '@/core/journal'
+import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
-import { settle } from './settle'
+import { reviewFailures } from './reviewFailures'
+import { countFailed, failAll, settle } from './settle'
 import { takeRecords } from './takeRecords'
 
 const TIMEOUT_MS = 90_000
 
-export interface RoundTrip {
-  /** How far the pull is, from 0 to 1. */
-  progress: number
-  refusals: number
+interface Options {
+  /** Hears how many records the server refused. */
+  onRoundTrip?(refusals: number): void
+  clock?: Clock
 }
 
 /** Sends the outbox and pulls what changed, a page at a time, until both are done. */
 export async function syncRecords(
   journal: Journal,
   api: Api,
-  onRoundTrip?: (trip: RoundTrip) => void,
+  { onRoundTrip, clock = Date.now }: Options = {},
 ): Promise<void> {
   let more = true
   while (more) {
-    const { entries, request } = await journal.read(nextBatch)
-    const reply = await api(syncReply, {
+    const batch = await journal.read(nextBatch)
+    const reply = await send(api, batch)
+    const receivedAt = clock()
+    // One transaction, so a sync that is cut off is simply done again.
+    const refusals = await journal.write(async ({ db }) => {
+      if (reply === 'refused') await failAll(db, batch.entries)
+      else await takeReply(db, batch, reply, receivedAt)
+      return countFailed(db, batch.entries)
+    })
+    onRoundTrip?.(refusals)
+    more = reply === 'refused' || reply.more || reply.reset || (await journal.read(hasMoreToSync))
+  }
+}
+
+async function send(api: Api, { request }: Batch): Promise<SyncReply | 'refused'> {
+  try {
+    return await api(syncReply, {
       method: 'post',
       url: '/sync',
       data: request,
       timeout: TIMEOUT_MS,
     })
-    const refusals = await journal.write(({ db }) => takeReply(db, entries, reply))
-    onRoundTrip?.({ progress: reply.progress ?? 1, refusals })
-    more = reply.more || reply.reset === true || (await journal.read(hasWaitingChanges))
+  } catch (error) {
+    const isRefusal = error instanceof ServerError && error.isRefusal
+    if (isRefusal && request.changes.length > 0) return 'refused'
+    throw error
   }
 }
 
-/** Runs in one transaction, so a sync that is cut off is simply done again. */
-async function takeReply(db: Db, sent: OutboxEntry[], reply: SyncReply): Promise<number> {
-  const clockOffsetMs = Date.parse(reply.serverTime) - Date.now()
+async function takeReply(db: Db, batch: Batch, reply: SyncReply, now: number): Promise<void> {
+  const clockOffsetMs = Date.parse(reply.serverTime) - now
   if (reply.reset) {
     await resendEverything(db)
-    await updateSyncState(db, { cursor: null, clockOffsetMs })
-    return 0
+    return updateSyncState(db, { cursor: null, clockOffsetMs })
   }
 
-  const refusals = await settle(db, sent, reply)
+  await settle(db, batch.entries, reply)
   await takeRecords(db, reply.records)
+  await reviewFailures(db, reply.records)
   await updateSyncState(db, {
     cursor: reply.cursor,
+    progress: reply.progress ?? 1,
     clockOffsetMs,
-    ...(!reply.more && { lastSyncedAt: new Date().toISOString() }),
+    ...(batch.request.fromStart && { fromStart: false }),
+    ...(!reply.more && { lastSyncedAt: new Date(now).toISOString() }),
   })
-  return refusals
 }

@@ -1,5 +1,11 @@
 import { RECORD_TYPES } from '@broodbook/domain/records'
-import { isDeletion, merge, type SyncedRecord, type Version } from '@broodbook/domain/sync'
+import {
+  isDeletion,
+  merge,
+  understood,
+  type SyncedRecord,
+  type Version,
+} from '@broodbook/domain/sync'
 import { and, inArray, isNull } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
@@ -18,10 +24,10 @@ export async function takeRecords(db: Db, records: SyncedRecord[]): Promise<void
       records.filter((record) => record.type === type),
       (record) => isDeletion(record) || changesTo(record).some(isDeletion),
     )
-    const versions = kept.map((record) => ({
-      ...changesTo(record).reduce<Version>(merge, record),
-      id: record.id,
-    }))
+    const versions = kept.flatMap((record) => {
+      const known = understood(type, record)
+      return known ? { ...changesTo(record).reduce<Version>(merge, known), id: record.id } : []
+    })
     await purgeRows(
       db,
       type,

@@ -18,7 +18,7 @@ export async function uploadPhotos(
   let refusals = 0
   for (const { key } of waiting) {
     // A photo taken on another phone is that phone's to upload.
-    const refusal = (await folder.uriOf(key)) ? await upload(api, folder, key) : null
+    const refusal = (await folder.uriOf(key)) ? await offer(api, folder, key) : null
     const thisPhoto = eq(photoUploads.key, key)
     await journal.write(({ db }) =>
       refusal
@@ -30,13 +30,17 @@ export async function uploadPhotos(
   return refusals
 }
 
-/** Returns the code of the server's refusal, if it refuses. */
-async function upload(api: Api, folder: PhotoFolder, key: string): Promise<string | null> {
+export async function uploadPhoto(api: Api, folder: PhotoFolder, key: string): Promise<void> {
   const data = new FormData()
   data.append('key', key)
   await folder.attach(key, data)
+  await api(photoRef, { method: 'post', url: '/media', data, timeout: TIMEOUT_MS })
+}
+
+/** Returns the code of the server's refusal, if it refuses. */
+async function offer(api: Api, folder: PhotoFolder, key: string): Promise<string | null> {
   try {
-    await api(photoRef, { method: 'post', url: '/media', data, timeout: TIMEOUT_MS })
+    await uploadPhoto(api, folder, key)
     return null
   } catch (error) {
     if (error instanceof ServerError && error.isRefusal) return error.code

@@ -1,0 +1,70 @@
+import { parentOf, RECORD_TYPES, type AnyFields, type RecordRef } from '@broodbook/domain/records'
+import { BEFORE_ANY_EDIT, isDeletion, merge, type Version } from '@broodbook/domain/sync'
+import { and, eq, inArray, isNotNull } from 'drizzle-orm'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import type { Db } from './db'
+import { among, type OutboxEntry } from './enqueue'
+import { purgeRows } from './rows'
+import { outbox } from './tables'
+
+/** What the server refused of one record. */
+export interface Failure extends RecordRef {
+  kind: 'creation' | 'edit' | 'deletion'
+  refusal: NonNullable<OutboxEntry['refusal']>
+  /** The whole record, as the keeper left it. */
+  fields: AnyFields
+  /** Oldest first, with those made since the refusal. */
+  entries: OutboxEntry[]
+}
+
+/** Every failure, parents first, or those of one record. */
+export async function readFailures(db: Db, recordId?: string): Promise<Failure[]> {
+  const failedIds = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(isNotNull(outbox.refusal), recordId ? eq(outbox.id, recordId) : undefined))
+  const all = await db.select().from(outbox).where(inArray(outbox.id, failedIds))
+  const groups = groupBy(sortBy(all, ['seq']), (one) => `${one.type} ${one.id} ${isDeletion(one)}`)
+  const failures = Object.values(groups).flatMap((entries) => toFailure(entries) ?? [])
+  return sortBy(failures, [({ type }) => RECORD_TYPES.indexOf(type)])
+}
+
+function toFailure(entries: OutboxEntry[]): Failure | null {
+  const first = entries.find(({ refusal }) => refusal)
+  if (!first?.refusal) return null
+  const { type, id, refusal } = first
+  return { type, id, kind: kindOf(first), refusal, fields: wholeRecord(entries), entries }
+}
+
+function kindOf(entry: OutboxEntry): Failure['kind'] {
+  if (isDeletion(entry)) return 'deletion'
+  return entry.before ? 'edit' : 'creation'
+}
+
+function wholeRecord(entries: OutboxEntry[]): AnyFields {
+  const lastKnown = entries.flatMap(({ before }) => (before ? [before] : [])).slice(-1)
+  // With one stamp for all, each is laid over the one before.
+  return [...lastKnown, ...entries.map(({ fields }) => fields)]
+    .map((fields): Version => ({ fields, updatedAt: BEFORE_ANY_EDIT }))
+    .reduce(merge).fields
+}
+
+/** Whether the record itself is missing on the server, and not just a change to it. */
+export function isOnlyHere({ kind, refusal }: Failure): boolean {
+  return kind === 'creation' || refusal.code === 'deleted'
+}
+
+/** The failures of a record's children, which cannot be saved until it is. */
+export function followersOf(parent: Failure, all: Failure[]): Failure[] {
+  if (!isOnlyHere(parent)) return []
+  return all.filter(
+    ({ type, kind, fields }) => kind !== 'deletion' && parentOf(type, fields)?.id === parent.id,
+  )
+}
+
+/** Takes a failure out of the outbox, along with a row that the server never had. */
+export async function dropFailure(db: Db, { type, id, kind, entries }: Failure): Promise<void> {
+  await db.delete(outbox).where(among(entries))
+  if (kind === 'creation') await purgeRows(db, type, [id])
+}

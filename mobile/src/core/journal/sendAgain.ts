@@ -1,0 +1,80 @@
+import {
+  LIMITS,
+  PARENT_LINKS,
+  type AnyFields,
+  type NewFields,
+  type RecordRef,
+  type RecordType,
+} from '@broodbook/domain/records'
+import { BEFORE_ANY_EDIT, type PhotoLists } from '@broodbook/domain/sync'
+import { omit } from 'es-toolkit/object/omit'
+import { enqueue } from './enqueue'
+import { dropFailure, followersOf, isOnlyHere, type Failure } from './failures'
+import { readVersion } from './rows'
+import type { Writer } from './writer'
+
+/** Queues a failure once more, under `parent` if one is given. Its children in `all` follow it. */
+export async function sendAgain(
+  writer: Writer,
+  failure: Failure,
+  all: Failure[],
+  parent?: RecordRef,
+): Promise<void> {
+  const link = parent ? linkTo(parent, failure.type) : {}
+  await dropFailure(writer.db, failure)
+  if (failure.kind === 'deletion') return deleteAgain(writer, failure)
+  if (!isOnlyHere(failure)) return editAgain(writer, failure, link)
+
+  const id = await createAgain(writer, failure, { ...failure.fields, ...link })
+  for (const child of followersOf(failure, all)) {
+    await sendAgain(writer, child, all, { type: failure.type, id })
+  }
+}
+
+function linkTo(parent: RecordRef, type: RecordType): AnyFields {
+  const links = PARENT_LINKS.filter(({ child }) => child === type)
+  return Object.fromEntries(
+    links.map((link) => [link.field, link.parent === parent.type ? parent.id : null]),
+  )
+}
+
+/** The keeper has seen the record come back, so this delete is later than what stopped the first. */
+async function deleteAgain(writer: Writer, failure: Failure): Promise<void> {
+  if (await readVersion(writer.db, failure)) await writer.remove(failure.type, failure.id)
+  else await requeue(writer, failure, {})
+}
+
+async function editAgain(writer: Writer, failure: Failure, link: AnyFields): Promise<void> {
+  await requeue(writer, failure, link)
+  if (await readVersion(writer.db, failure)) await writer.update(failure.type, failure.id, link)
+}
+
+/** Each change keeps its time, and loses the fields that the keeper has written again since. */
+async function requeue({ db }: Writer, { entries }: Failure, newest: AnyFields): Promise<void> {
+  const changes = entries.map(({ seq, refusal, ...change }, place) => {
+    const later = [...entries.slice(place + 1).map(({ fields }) => fields), newest]
+    // Photo lists add up, so a later one replaces nothing.
+    const rewritten = later.flatMap(({ photoKeys, removedPhotoKeys, ...rest }) => Object.keys(rest))
+    return { ...change, fields: omit(change.fields, rewritten) }
+  })
+  const left = changes.filter(({ fields }) => Object.keys(fields).length > 0)
+  await enqueue(db, left)
+}
+
+/** Returns the record's id, which is a new one if the old was deleted, since deletes are final. */
+async function createAgain(writer: Writer, failure: Failure, whole: AnyFields): Promise<string> {
+  const { type, refusal, entries } = failure
+  const { photoKeys }: PhotoLists = whole
+  const firstPhotos = photoKeys && { photoKeys: photoKeys.slice(0, LIMITS.photosPerRecord) }
+  const fields = { ...whole, ...firstPhotos } as NewFields<RecordType>
+  const madeByTheApp = entries.every(({ updatedAt }) => updatedAt === BEFORE_ANY_EDIT)
+
+  let { id } = failure
+  if (refusal.code === 'deleted') id = await writer.create(type, fields)
+  else if (madeByTheApp) await writer.createOnce(type, id, fields)
+  else await writer.createMany(type, [{ id, fields }])
+
+  // Two phones together can give a record more photos than one change may carry.
+  if (photoKeys) await writer.update(type, id, { photoKeys })
+  return id
+}

@@ -1,0 +1,67 @@
+import type { RecordRef } from '@broodbook/domain/records'
+import { eq } from 'drizzle-orm'
+import {
+  dropFailure,
+  followersOf,
+  photoUploads,
+  readFailures,
+  sendAgain,
+  updateSyncState,
+  type Failure,
+  type Writer,
+} from '@/core/journal'
+import { REQUEST_REFUSED } from './settle'
+
+/** Names a failure. It is read afresh, since a sync may have changed it while it was on screen. */
+export type FailureRef = Pick<Failure, 'id' | 'kind'>
+
+export function failureKey({ id, kind }: FailureRef): string {
+  return `${kind} ${id}`
+}
+
+/** Sends failures again, each with its children, and under `parent` if one is given. */
+export async function retryFailures(
+  writer: Writer,
+  refs: FailureRef[],
+  parent?: RecordRef,
+): Promise<void> {
+  const all = await readFailures(writer.db)
+  const keys = new Set(refs.map(failureKey))
+  const chosen = all.filter((failure) => keys.has(failureKey(failure)))
+  const following = new Set(chosen.flatMap((failure) => descendants(failure, all)))
+  for (const failure of chosen) {
+    if (!following.has(failure)) await sendAgain(writer, failure, all, parent)
+  }
+}
+
+function descendants(failure: Failure, all: Failure[]): Failure[] {
+  return followersOf(failure, all).flatMap((child) => [child, ...descendants(child, all)])
+}
+
+/** A new record takes along what was written in it. A mere edit takes nothing. */
+export function discardedWith(failure: Failure, all: Failure[]): Failure[] {
+  return failure.kind === 'creation' ? descendants(failure, all) : []
+}
+
+export async function discardFailure({ db }: Writer, ref: FailureRef): Promise<void> {
+  const all = await readFailures(db)
+  const discarded = all
+    .filter((failure) => failureKey(failure) === failureKey(ref))
+    .flatMap((failure) => [failure, ...discardedWith(failure, all)])
+  for (const failure of discarded) await dropFailure(db, failure)
+
+  // Such a refusal came without the server's own records, so the rows still show the changes.
+  const entries = discarded.flatMap((failure) => failure.entries)
+  if (entries.some(({ refusal }) => refusal?.code === REQUEST_REFUSED)) {
+    await updateSyncState(db, { fromStart: true })
+  }
+}
+
+export async function retryPhoto({ db }: Writer, key: string): Promise<void> {
+  await db.update(photoUploads).set({ refusal: null }).where(eq(photoUploads.key, key))
+}
+
+/** The photo stays on this phone, with its record. */
+export async function stopSendingPhoto({ db }: Writer, key: string): Promise<void> {
+  await db.delete(photoUploads).where(eq(photoUploads.key, key))
+}
