@@ -182,3 +182,45 @@ CREATE TABLE `photo_uploads` (
 	`key` text PRIMARY KEY NOT NULL,
 	`refusal` text
 );
+--> statement-breakpoint
+CREATE TABLE `device_assignments` (
+	`device_id` text NOT NULL,
+	`hive_id` text NOT NULL,
+	`from_at` text,
+	`until_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `assignments_of_hive` ON `device_assignments` (`hive_id`);--> statement-breakpoint
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`hive_id` text,
+	`calibration` text NOT NULL,
+	`last_reading_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `device_polls` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`polled_at` text NOT NULL,
+	`history_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `readings` (
+	`device_id` text NOT NULL,
+	`at` text NOT NULL,
+	`minutes` real NOT NULL,
+	`weight_kg` real,
+	`temp_c` real,
+	`humidity_pct` real,
+	PRIMARY KEY(`device_id`, `at`)
+);
+--> statement-breakpoint
+CREATE INDEX `temperatures_of_device` ON `readings` (`device_id`,`at`) WHERE temp_c is not null;--> statement-breakpoint
+CREATE TABLE `weather_cache` (
+	`apiary_id` text PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`fetched_at` text NOT NULL,
+	`hours` text NOT NULL
+);
