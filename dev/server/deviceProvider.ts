@@ -1,1 +1,88 @@
-export const demoDeviceProvider = null
+import type { DeviceProvider, FoundDevice, Measured } from '@broodbook/server/devices/provider'
+import { startOfToday } from 'date-fns'
+import { millisecondsInDay } from 'date-fns/constants'
+import { clamp, range, round, sumBy } from 'es-toolkit'
+
+const MINUTES = 30
+const STEP_MS = MINUTES * 60_000
+const ELEVEN = 11 / 24
+
+/** Days count from the midnight before the account was linked, as the demo journal's do. */
+const GAINS = [
+  { from: -90, until: -27, kg: 8.4 },
+  { from: -27, until: -14, kg: 3.8 },
+  { from: -14 + ELEVEN, until: -13.52, kg: -8.5 }, // The harvest.
+  { from: -14, until: -7, kg: 3.8 },
+  { from: -7, until: 9, kg: 8.2 },
+  { from: -5 + ELEVEN, until: -4.52, kg: 4.2 }, // A super put on.
+]
+
+/** From 0 at three in the morning to 1 at three in the afternoon. */
+function warmth(day: number): number {
+  return (1 + Math.cos((day - 15 / 24) * 2 * Math.PI)) / 2
+}
+
+function weightInFlow(day: number): number {
+  const gained = sumBy(
+    GAINS,
+    ({ from, until, kg }) => kg * clamp((day - from) / (until - from), 0, 1),
+  )
+  const foragersOut = 0.4 * warmth(day + 0.1) ** 2
+  return round(27.3 + gained - foragersOut, 2)
+}
+
+interface DemoDevice extends Omit<FoundDevice, 'lastReadingAt'> {
+  /** Null while its battery is flat. */
+  measure(day: number): Partial<Measured> | null
+}
+
+const DEVICES: DemoDevice[] = [
+  {
+    externalId: '1',
+    name: 'Scale by the gate',
+    kind: 'scale',
+    calibration: 'calibrated',
+    measure: (day) => (day > -2.3 && day < -1.7 ? null : { weightKg: weightInFlow(day) }),
+  },
+  {
+    externalId: '2',
+    name: 'New scale',
+    kind: 'scale',
+    calibration: 'needed',
+    measure: (day) => (day < -11 ? null : { weightKg: round(weightInFlow(day) * 1.4, 2) }),
+  },
+  {
+    externalId: '3',
+    name: 'Brood nest sensor',
+    kind: 'climate',
+    calibration: 'unknown',
+    measure: (day) => ({
+      tempC: round(34.3 + warmth(day) * 0.6 + Math.sin(day * 0.9) * 0.3, 2),
+      humidityPct: round(61 - warmth(day) * 6 + Math.sin(day * 0.6) * 3, 1),
+    }),
+  },
+]
+
+/** Takes any e-mail and password. Its token is the day of linking, so the story outlasts a restart. */
+export const demoDeviceProvider: DeviceProvider = {
+  signIn: async () => startOfToday().toISOString(),
+  devices: async () =>
+    DEVICES.map(({ measure, ...device }) => ({
+      ...device,
+      lastReadingAt: new Date(Date.now() - 240_000).toISOString(),
+    })),
+  async readings(linkedOn, externalId, { from, to }) {
+    const device = DEVICES.find((one) => one.externalId === externalId)
+    const first = Math.ceil(
+      Math.max(Date.parse(from), Date.now() - 90 * millisecondsInDay) / STEP_MS,
+    )
+    const last = Math.floor(Math.min(Date.parse(to), Date.now()) / STEP_MS)
+    return range(first, last + 1).flatMap((step) => {
+      const values = device?.measure((step * STEP_MS - Date.parse(linkedOn)) / millisecondsInDay)
+      const at = new Date(step * STEP_MS).toISOString()
+      return values
+        ? { at, minutes: MINUTES, weightKg: null, tempC: null, humidityPct: null, ...values }
+        : []
+    })
+  },
+}

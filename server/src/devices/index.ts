@@ -1,7 +1,3 @@
-import { z } from 'zod'
-import type { Routes } from '../services'
-
-export type DeviceProvider = object
-export const deviceRoutes: Routes = async () => undefined
-export const deviceSettings = z.object({})
-export const deviceProviderFrom: (settings: object) => DeviceProvider | null = () => null
+export type { DeviceProvider } from './provider'
+export { deviceRoutes } from './routes'
+export { deviceProviderFrom, deviceSettings } from './settings'

@@ -1,7 +1,3 @@
-import { z } from 'zod'
-import type { Routes } from '../services'
-
-export type ForecastSource = object
-export const weatherRoutes: Routes = async () => undefined
-export const weatherSettings = z.object({})
-export const forecastSourceFrom: (settings: object) => ForecastSource | null = () => null
+export type { ForecastSource } from './forecastSource'
+export { weatherRoutes } from './routes'
+export { forecastSourceFrom, weatherSettings } from './settings'

@@ -1,0 +1,4 @@
+export * from './assignments'
+export * from './contract'
+export * from './readings'
+export * from './weight'

@@ -1,0 +1,23 @@
+import { z } from 'zod'
+import { invalid, tooMany } from '../../http/ApiError'
+import type { DeviceProvider } from '../provider'
+import { beepClient, bodyOf } from './client'
+import { beepDevices } from './devices'
+import { beepReadings } from './readings'
+
+const user = z.object({ api_token: z.string().min(1) })
+
+export function beep(url: string, timeoutMs = 12_000): DeviceProvider {
+  const call = beepClient(url, timeoutMs)
+  return {
+    async signIn(credentials) {
+      const answer = await call(null, { method: 'post', url: '/login', data: credentials })
+      if (answer.data === 'email_not_verified') throw invalid({ email: 'email_not_verified' })
+      if (answer.status === 400) throw invalid({ password: 'wrong_credentials' })
+      if (answer.status === 429) throw tooMany()
+      return bodyOf(user, answer).api_token
+    },
+    devices: beepDevices(call),
+    readings: beepReadings(call),
+  }
+}

@@ -1,0 +1,48 @@
+import {
+  assignRequest,
+  device,
+  devicesReply,
+  linkRequest,
+  readingsQuery,
+  readingsReply,
+} from '@broodbook/domain/devices'
+import type { Routes } from '../services'
+import { monitoringOf } from './monitoring'
+
+/** BEEP takes 20 sign-ins a minute from this server, and one account must not use them all. */
+const LINKS_PER_MINUTE = 10
+
+const params = device.pick({ id: true })
+
+export const deviceRoutes: Routes = async (app, services) => {
+  app.post(
+    '/devices/link',
+    {
+      config: { rateLimit: { max: LINKS_PER_MINUTE } },
+      schema: { body: linkRequest, response: { 200: devicesReply } },
+    },
+    ({ ownerId, body }) => monitoringOf(ownerId, services).link(body),
+  )
+
+  app.delete('/devices/link', async ({ ownerId }, reply) => {
+    await monitoringOf(ownerId, services).unlink()
+    return reply.status(204).send()
+  })
+
+  app.get('/devices', { schema: { response: { 200: devicesReply } } }, ({ ownerId }) =>
+    monitoringOf(ownerId, services).devices(),
+  )
+
+  app.put(
+    '/devices/:id/hive',
+    { schema: { params, body: assignRequest, response: { 200: device } } },
+    ({ ownerId, params: { id }, body }) =>
+      monitoringOf(ownerId, services).assign(id, body?.hiveId ?? null),
+  )
+
+  app.get(
+    '/devices/:id/readings',
+    { schema: { params, querystring: readingsQuery, response: { 200: readingsReply } } },
+    ({ ownerId, params: { id }, query }) => monitoringOf(ownerId, services).readings(id, query),
+  )
+}
