@@ -14,11 +14,14 @@ setInterval(() => {
 
 /** Shows a reminder as a toast, while the preview is open. */
 export const notifications: Notifications = {
+  setUpChannel: async () => undefined,
   permission: async () => 'granted',
-  askPermission: async () => 'granted',
+  askPermission: async () => undefined,
+  openSettings: async () => undefined,
   scheduledIds: async () => [...planned.keys()],
   schedule: async (notification) => void planned.set(notification.id, notification),
   cancel: async (id) => void planned.delete(id),
+  clear: async () => planned.clear(),
   onTap(listener) {
     onTap = listener
     return () => (onTap = null)

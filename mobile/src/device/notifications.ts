@@ -1,8 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import Constants from 'expo-constants'
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Expo from 'expo-notifications'
-import { Platform } from 'react-native'
-import type { Notifications, Permission } from '@/core/services'
+import { Linking, Platform } from 'react-native'
+import type { Notifications } from '@/core/services'
 
 const CHANNEL = 'reminders'
+const ASKED_KEY = 'askedForNotifications'
+const ANDROID_12 = 31
+
+const restrictsAlarms = Platform.OS === 'android' && Platform.Version >= ANDROID_12
 
 // Without a handler nothing shows while the app is open, and Android shows no silent banner.
 Expo.setNotificationHandler({
@@ -14,22 +21,32 @@ Expo.setNotificationHandler({
   }),
 })
 
-function toPermission({ granted, canAskAgain }: Expo.NotificationPermissionsStatus): Permission {
-  if (granted) return 'granted'
-  return canAskAgain ? 'unasked' : 'denied'
+async function openAlarmSettings(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${Constants.expoConfig?.android?.package}`,
+  })
 }
 
 export const notifications: Notifications = {
-  permission: async () => toPermission(await Expo.getPermissionsAsync()),
-  async askPermission(name) {
-    if (Platform.OS === 'android') {
-      await Expo.setNotificationChannelAsync(CHANNEL, {
-        name,
-        importance: Expo.AndroidImportance.HIGH,
-      })
-    }
-    return (await Expo.requestPermissionsAsync()).granted ? 'granted' : 'denied'
+  async setUpChannel(name) {
+    if (Platform.OS !== 'android') return
+    await Expo.setNotificationChannelAsync(CHANNEL, {
+      name,
+      importance: Expo.AndroidImportance.HIGH,
+    })
   },
+  async permission() {
+    const { status, canAskAgain } = await Expo.getPermissionsAsync()
+    if (status === Expo.PermissionStatus.GRANTED) return 'granted'
+    // Android 13 answers the same before the first prompt as after one refusal.
+    return canAskAgain && (await AsyncStorage.getItem(ASKED_KEY)) === null ? 'unasked' : 'denied'
+  },
+  async askPermission() {
+    await Expo.requestPermissionsAsync()
+    await AsyncStorage.setItem(ASKED_KEY, 'true')
+  },
+  openSettings: () => Linking.openSettings(),
+  openAlarmSettings: restrictsAlarms ? openAlarmSettings : undefined,
   scheduledIds: async () =>
     (await Expo.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async schedule({ id, at, title, body, path }) {
@@ -40,6 +57,11 @@ export const notifications: Notifications = {
     })
   },
   cancel: (id) => Expo.cancelScheduledNotificationAsync(id),
+  async clear() {
+    await Expo.cancelAllScheduledNotificationsAsync()
+    await Expo.dismissAllNotificationsAsync()
+    Expo.clearLastNotificationResponse()
+  },
   onTap(listener) {
     function report(response: Expo.NotificationResponse | null): void {
       const path = response?.notification.request.content.data?.path

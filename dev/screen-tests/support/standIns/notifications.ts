@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import type { Notifications, Permission, PlannedNotification } from '@/core/services'
 
 export interface TestNotifications extends Notifications {
@@ -17,11 +18,15 @@ export function testNotifications(): TestNotifications {
     answer: 'granted',
     planned: new Map(),
     tap: (path) => (listener ? listener(path) : void unheard.push(path)),
+    setUpChannel: jest.fn(async () => undefined),
     permission: async () => notifications.state,
-    askPermission: async () => (notifications.state = notifications.answer),
+    askPermission: async () => void (notifications.state = notifications.answer),
+    openSettings: jest.fn(async () => undefined),
+    openAlarmSettings: Platform.OS === 'android' ? jest.fn(async () => undefined) : undefined,
     scheduledIds: async () => [...notifications.planned.keys()],
     schedule: async (planned) => void notifications.planned.set(planned.id, planned),
     cancel: async (id) => void notifications.planned.delete(id),
+    clear: async () => notifications.planned.clear(),
     onTap(next) {
       listener = next
       unheard.splice(0).forEach((path) => next(path))

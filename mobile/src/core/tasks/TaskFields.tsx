@@ -1,12 +1,10 @@
-import { REPEATS } from '@broodbook/domain/records'
+import { REPEATS, type Repeat } from '@broodbook/domain/records'
 import { remindAt, REMINDER_OFFSETS } from '@broodbook/domain/tasks'
-import BellOff from 'lucide-react-native/icons/bell-off'
 import type { ReactNode } from 'react'
 import { InstantField, optionsOf, PickerField, TextField, type Binding } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { useNow } from '@/core/time'
-import { Notice } from '@/core/ui'
 import { useText } from './locales'
+import { ReminderWarning } from './ReminderWarning'
 import type { TaskValues } from './taskValues'
 
 const REMINDERS = ['none', 'atTime', 'hourBefore', 'dayBefore'] as const
@@ -16,7 +14,9 @@ interface Props {
   /** Any form whose values include a task's. */
   form: {
     values: TaskValues
-    bind<Name extends keyof TaskValues>(name: Name): Binding<TaskValues[Name]>
+    bind(name: 'title' | 'dueAt' | 'note'): Binding<string>
+    bind(name: 'reminderOffsetMin'): Binding<number | null>
+    bind(name: 'repeat'): Binding<Repeat>
   }
   /** Stands under the title. */
   target?: ReactNode
@@ -25,7 +25,6 @@ interface Props {
 export function TaskFields({ form, target }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const now = useNow()
   const offset = form.bind('reminderOffsetMin')
   const reminderAt = remindAt(form.values)
   return (
@@ -39,9 +38,7 @@ export function TaskFields({ form, target }: Props): ReactNode {
         value={REMINDERS.find((name) => OFFSETS[name] === offset.value) ?? null}
         onChange={(name) => offset.onChange(OFFSETS[name])}
       />
-      {reminderAt !== null && reminderAt <= now.toISOString() && (
-        <Notice icon={BellOff} message={t('reminder.past')} />
-      )}
+      {reminderAt !== null && <ReminderWarning at={reminderAt} />}
       <PickerField
         label={t('repeat.label')}
         options={optionsOf(REPEATS, (repeat) => t(`repeat.${repeat}`))}

@@ -12,6 +12,11 @@ export const useText = defineText({
       hourBefore: '1 hour before',
       dayBefore: '1 day before',
       past: 'The time for this reminder has passed.',
+      denied:
+        'Reminders are off, because this phone does not allow notifications from Broodbook. Your tasks are still saved.',
+      openSettings: 'Open phone settings',
+      off: 'Reminders are switched off on this phone.',
+      switchOn: 'Switch on',
     },
     repeat: { label: 'Repeat', none: 'Does not repeat', weekly: 'Weekly', monthly: 'Monthly' },
     when: {
@@ -35,6 +40,11 @@ export const useText = defineText({
       hourBefore: '1 Stunde vorher',
       dayBefore: '1 Tag vorher',
       past: 'Der Zeitpunkt für diese Erinnerung ist vorbei.',
+      denied:
+        'Erinnerungen sind aus, weil dieses Handy keine Mitteilungen von Broodbook erlaubt. Deine Aufgaben werden trotzdem gespeichert.',
+      openSettings: 'Handy-Einstellungen öffnen',
+      off: 'Erinnerungen sind auf diesem Handy ausgeschaltet.',
+      switchOn: 'Einschalten',
     },
     repeat: {
       label: 'Wiederholung',
@@ -63,6 +73,11 @@ export const useText = defineText({
       hourBefore: '1 heure avant',
       dayBefore: '1 jour avant',
       past: 'L’heure de ce rappel est passée.',
+      denied:
+        'Les rappels sont désactivés, car ce téléphone n’autorise pas les notifications de Broodbook. Vos tâches sont quand même enregistrées.',
+      openSettings: 'Ouvrir les réglages du téléphone',
+      off: 'Les rappels sont désactivés sur ce téléphone.',
+      switchOn: 'Activer',
     },
     repeat: {
       label: 'Répétition',
@@ -91,6 +106,11 @@ export const useText = defineText({
       hourBefore: '1 hora antes',
       dayBefore: '1 día antes',
       past: 'La hora de este recordatorio ya ha pasado.',
+      denied:
+        'Los recordatorios están desactivados porque este teléfono no permite notificaciones de Broodbook. Tus tareas se guardan igualmente.',
+      openSettings: 'Abrir ajustes del teléfono',
+      off: 'Los recordatorios están desactivados en este teléfono.',
+      switchOn: 'Activar',
     },
     repeat: {
       label: 'Repetición',

@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react'
-
-export const Reminders: ComponentType = () => null
-export const ClearReminders: ComponentType = () => null
+export { ClearReminders } from './ClearReminders'
+export { Reminders } from './Reminders'
+export { ReminderSettings } from './ReminderSettings'

@@ -1,0 +1,63 @@
+import { planReminders, remindAt } from '@broodbook/domain/tasks'
+import { and, isNotNull } from 'drizzle-orm'
+import { router } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
+import { isOpenTask } from '@/core/hives'
+import { useFormats } from '@/core/i18n'
+import { tasks, type Db } from '@/core/journal'
+import { useServices } from '@/core/services'
+import { useJournalQuery, useSetting } from '@/core/session'
+import { readTasks, usePermission, type PlacedTask } from '@/core/tasks'
+import { useNow, useOnForeground } from '@/core/time'
+import { showToast } from '@/core/ui'
+import { useText } from './locales'
+import { clearAll, reconcile } from './reconcile'
+import { notificationFor } from './wording'
+
+function readTasksToRemindOf(db: Db): Promise<PlacedTask[]> {
+  return readTasks(db, and(isOpenTask, isNotNull(tasks.reminderOffsetMin)))
+}
+
+/** Keeps the phone's notifications in step with the tasks, whichever phone changed them. */
+export function Reminders(): null {
+  const t = useText()
+  const format = useFormats()
+  const now = useNow()
+  const { notifications } = useServices()
+  const isOn = useSetting('notificationsOn')
+  const permission = usePermission()
+  const openTasks = useJournalQuery(['tasksToRemindOf'], readTasksToRemindOf).data
+  const plan = planReminders(openTasks ?? [], now)
+
+  const warn = useEffectEvent(() => showToast({ text: t('failed'), failure: true }))
+
+  const ask = useEffectEvent(async () => {
+    await notifications.setUpChannel(t('channel'))
+    await notifications.askPermission()
+    await permission.refetch()
+  })
+  const mustAsk = isOn && plan.length > 0 && permission.data === 'unasked'
+  useEffect(() => {
+    if (mustAsk) ask().catch(() => warn())
+  }, [mustAsk])
+
+  const update = useEffectEvent(async () => {
+    if (!openTasks || !permission.data) return
+    if (!isOn || permission.data !== 'granted') return clearAll(notifications)
+    const times = openTasks.flatMap((task) => remindAt(task) ?? [])
+    await reconcile(notifications, {
+      channelName: t('channel'),
+      coming: plan.map((reminder) => notificationFor(reminder, { t, format })),
+      pastIds: times.filter((at) => new Date(at) <= now),
+    })
+  })
+  // The permission is read anew on each return, and a reminder that has come makes room for one more.
+  const soonest = plan[0]?.at
+  useEffect(() => {
+    update().catch(() => warn())
+  }, [openTasks, isOn, t, permission.dataUpdatedAt, soonest])
+
+  useOnForeground(() => void permission.refetch())
+  useEffect(() => notifications.onTap((path) => router.push(path)), [notifications])
+  return null
+}

@@ -1,0 +1,90 @@
+import { inconsistencies, taskFields, type Task } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { FormScreen, useEditor } from '@/core/forms'
+import { useCommonText, useTerms } from '@/core/i18n'
+import { goBack } from '@/core/navigation'
+import {
+  editTask,
+  removeTask,
+  TaskFields,
+  taskSchema,
+  useTick,
+  type TaskValues,
+} from '@/core/tasks'
+import { Button } from '@/core/ui'
+import { useText } from './locales'
+import { TargetField } from './TargetField'
+import { findTarget, idsOf, type Target, type TargetIds } from './targets'
+
+const schema = taskSchema
+  .extend(taskFields.pick({ hiveId: true, apiaryId: true }).shape)
+  .refine((task) => !inconsistencies('task', task), { path: ['hiveId'], message: 'one_target' })
+
+interface Props {
+  targets: Target[]
+  initial: TaskValues & TargetIds
+  /** Left out for a new task. */
+  task?: Task
+}
+
+export function TaskForm({ targets, initial, task }: Props): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const term = useTerms()
+  const tick = useTick()
+  const editor = useEditor({
+    schema,
+    initial,
+    async write(writer, values) {
+      if (task) await editTask(writer, task, values)
+      else await writer.create('task', values)
+      return values
+    },
+  })
+
+  const saveAndTick = (opened: Task): void =>
+    editor.save((saved) => {
+      tick({ ...opened, ...saved })
+      goBack()
+    })
+
+  function remove({ id, repeat, doneAt }: Task): void {
+    const endsSeries = repeat !== 'none' && doneAt === null
+    editor.remove(
+      { title: t('delete.title'), message: t(endsSeries ? 'delete.series' : 'delete.message') },
+      (writer) => removeTask(writer, id),
+    )
+  }
+
+  return (
+    <FormScreen
+      title={task ? term('record.task') : t('new')}
+      editor={editor}
+      deletion={task && { label: t('delete.action'), onPress: () => remove(task) }}
+      footer={
+        task && (
+          <>
+            <Button
+              label={t(task.doneAt === null ? 'markDone' : 'reopen')}
+              look="secondary"
+              onPress={() => saveAndTick(task)}
+            />
+            <Button label={common('save')} busy={editor.saving} onPress={editor.save} grow />
+          </>
+        )
+      }
+    >
+      <TaskFields
+        form={editor}
+        target={
+          <TargetField
+            targets={targets}
+            value={findTarget(targets, editor.values)}
+            onChange={(target) => editor.setValues(idsOf(target))}
+            error={editor.bind('hiveId').error}
+          />
+        }
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,90 @@
+import { dueLimits, type TaskGroup } from '@broodbook/domain/tasks'
+import { keepPreviousData } from '@tanstack/react-query'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import { useState, type ReactNode } from 'react'
+import { useJournalQuery } from '@/core/session'
+import { TaskRow, type PlacedTask } from '@/core/tasks'
+import { useNow } from '@/core/time'
+import { Button, List, Loaded, Prompt, SectionTitle } from '@/core/ui'
+import { useText } from './locales'
+import { readGroups, type GroupPage } from './queries'
+import { ReminderBanner } from './ReminderBanner'
+import { SwipeableTask } from './SwipeableTask'
+
+const FIRST_LENGTHS: Record<TaskGroup, number> = { overdue: 30, today: 30, upcoming: 30, done: 10 }
+const MORE = 100
+
+type Item = { key: string } & (
+  { kind: 'title' | 'more'; group: TaskGroup } | { kind: 'open' | 'done'; task: PlacedTask }
+)
+
+function itemsOf({ group, tasks, hasMore }: GroupPage): Item[] {
+  const kind = group === 'done' ? 'done' : 'open'
+  const rows = tasks.map((task): Item => ({ key: task.id, kind, task }))
+  const more: Item[] = hasMore ? [{ key: `more ${group}`, kind: 'more', group }] : []
+  return [{ key: group, kind: 'title', group }, ...rows, ...more]
+}
+
+interface Props {
+  /** Left out, every task is shown. */
+  hiveId?: string
+  /** Stands above the tasks, if there are any. */
+  header?: ReactNode
+  onAdd(): void
+}
+
+/** Each group is paged by itself, so that a thousand overdue tasks do not bury today's. */
+export function TaskGroups({ hiveId, header, onAdd }: Props): ReactNode {
+  const t = useText()
+  const limits = dueLimits(useNow())
+  const [lengths, setLengths] = useState(FIRST_LENGTHS)
+  const query = useJournalQuery<GroupPage[]>(
+    ['taskGroups', hiveId, limits, lengths],
+    (db) => readGroups(db, limits, lengths, hiveId),
+    { placeholderData: keepPreviousData },
+  )
+
+  function render(item: Item): ReactNode {
+    switch (item.kind) {
+      case 'title':
+        return <SectionTitle title={t(`group.${item.group}`)} />
+      case 'open':
+        return <SwipeableTask task={item.task} showPlace={!hiveId} />
+      case 'done':
+        return <TaskRow task={item.task} showPlace={!hiveId} />
+      case 'more': {
+        const longer = { ...lengths, [item.group]: lengths[item.group] + MORE }
+        return <Button label={t('showMore')} look="secondary" onPress={() => setLengths(longer)} />
+      }
+    }
+  }
+
+  return (
+    <Loaded query={query}>
+      {(pages) => (
+        <List
+          items={pages.flatMap(itemsOf)}
+          keyOf={(item) => item.key}
+          getItemType={(item) => item.kind}
+          render={render}
+          header={
+            pages.length > 0 && (
+              <>
+                {header}
+                <ReminderBanner tasks={pages.flatMap((page) => page.tasks)} />
+              </>
+            )
+          }
+          empty={
+            <Prompt
+              icon={ListChecks}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('add'), onPress: onAdd }}
+            />
+          }
+        />
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,129 @@
+import { defineText } from '@/core/i18n'
+
+export const useText = defineText({
+  en: {
+    add: 'Add task',
+    new: 'New task',
+    markDone: 'Mark done',
+    reopen: 'Reopen',
+    showMore: 'Show more',
+    noneDue: 'No tasks due',
+    group: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', done: 'Done' },
+    empty: {
+      title: 'No tasks yet',
+      message: 'Note what needs doing and when, and Broodbook can remind you.',
+    },
+    target: {
+      label: 'Hive or apiary',
+      wholeApiary: 'Whole apiary',
+      search: 'Search by name',
+      noMatch: 'No hive or apiary has that name.',
+      more: 'Search to find the rest (%{count}).',
+    },
+    needsApiary: {
+      title: 'Add an apiary first',
+      message: 'A task belongs to an apiary or to one of its hives.',
+      action: 'Add apiary',
+    },
+    delete: {
+      action: 'Delete task',
+      title: 'Delete this task?',
+      message: 'Its note and its reminder go with it.',
+      series: 'Its note and its reminder go with it, and it will not repeat again.',
+    },
+  },
+  de: {
+    add: 'Aufgabe anlegen',
+    new: 'Neue Aufgabe',
+    markDone: 'Erledigt',
+    reopen: 'Wieder öffnen',
+    showMore: 'Mehr anzeigen',
+    noneDue: 'Keine Aufgaben fällig',
+    group: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Demnächst', done: 'Erledigt' },
+    empty: {
+      title: 'Noch keine Aufgaben',
+      message: 'Notiere, was wann zu tun ist. Broodbook kann dich daran erinnern.',
+    },
+    target: {
+      label: 'Volk oder Bienenstand',
+      wholeApiary: 'Ganzer Bienenstand',
+      search: 'Nach Namen suchen',
+      noMatch: 'Kein Volk und kein Bienenstand heißt so.',
+      more: 'Den Rest (%{count}) findest du über die Suche.',
+    },
+    needsApiary: {
+      title: 'Lege zuerst einen Bienenstand an',
+      message: 'Eine Aufgabe gehört zu einem Bienenstand oder zu einem seiner Völker.',
+      action: 'Bienenstand anlegen',
+    },
+    delete: {
+      action: 'Aufgabe löschen',
+      title: 'Diese Aufgabe löschen?',
+      message: 'Ihre Notiz und ihre Erinnerung werden mit gelöscht.',
+      series:
+        'Ihre Notiz und ihre Erinnerung werden mit gelöscht, und sie wiederholt sich nicht mehr.',
+    },
+  },
+  fr: {
+    add: 'Ajouter une tâche',
+    new: 'Nouvelle tâche',
+    markDone: 'Terminer',
+    reopen: 'Rouvrir',
+    showMore: 'Afficher plus',
+    noneDue: 'Aucune tâche à faire',
+    group: { overdue: 'En retard', today: 'Aujourd’hui', upcoming: 'À venir', done: 'Terminées' },
+    empty: {
+      title: 'Pas encore de tâche',
+      message: 'Notez ce qu’il faut faire et quand. Broodbook peut vous le rappeler.',
+    },
+    target: {
+      label: 'Ruche ou rucher',
+      wholeApiary: 'Tout le rucher',
+      search: 'Rechercher par nom',
+      noMatch: 'Aucune ruche ni aucun rucher ne porte ce nom.',
+      more: 'Utilisez la recherche pour trouver le reste (%{count}).',
+    },
+    needsApiary: {
+      title: 'Ajoutez d’abord un rucher',
+      message: 'Une tâche concerne un rucher ou l’une de ses ruches.',
+      action: 'Ajouter un rucher',
+    },
+    delete: {
+      action: 'Supprimer la tâche',
+      title: 'Supprimer cette tâche ?',
+      message: 'Sa note et son rappel seront supprimés aussi.',
+      series: 'Sa note et son rappel seront supprimés aussi, et elle ne se répétera plus.',
+    },
+  },
+  es: {
+    add: 'Añadir tarea',
+    new: 'Nueva tarea',
+    markDone: 'Completar',
+    reopen: 'Reabrir',
+    showMore: 'Mostrar más',
+    noneDue: 'Sin tareas pendientes',
+    group: { overdue: 'Atrasadas', today: 'Hoy', upcoming: 'Próximas', done: 'Hechas' },
+    empty: {
+      title: 'Aún no hay tareas',
+      message: 'Anota qué hay que hacer y cuándo. Broodbook puede recordártelo.',
+    },
+    target: {
+      label: 'Colmena o colmenar',
+      wholeApiary: 'Todo el colmenar',
+      search: 'Buscar por nombre',
+      noMatch: 'No hay colmena ni colmenar con ese nombre.',
+      more: 'Usa la búsqueda para encontrar el resto (%{count}).',
+    },
+    needsApiary: {
+      title: 'Añade primero un colmenar',
+      message: 'Una tarea pertenece a un colmenar o a una de sus colmenas.',
+      action: 'Añadir colmenar',
+    },
+    delete: {
+      action: 'Eliminar tarea',
+      title: '¿Eliminar esta tarea?',
+      message: 'Su nota y su recordatorio también se eliminarán.',
+      series: 'Su nota y su recordatorio también se eliminarán, y no volverá a repetirse.',
+    },
+  },
+})

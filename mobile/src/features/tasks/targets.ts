@@ -1,0 +1,46 @@
+import { isLiving, nameKey, sortByName } from '@broodbook/domain/hives'
+import type { Task } from '@broodbook/domain/records'
+import { eq } from 'drizzle-orm'
+import { partition } from 'es-toolkit/array/partition'
+import { readApiaries } from '@/core/hives/queries'
+import { apiaries, hives, type Db } from '@/core/journal'
+import { placeName, type TaskPlace } from '@/core/tasks/queries'
+
+export type TargetIds = Pick<Task, 'hiveId' | 'apiaryId'>
+
+/** A hive or an apiary that a task can be for. */
+export interface Target extends TaskPlace {
+  id: string
+}
+
+export function idsOf(target?: Target): TargetIds {
+  const id = target?.id ?? null
+  return target?.hiveName ? { hiveId: id, apiaryId: null } : { hiveId: null, apiaryId: id }
+}
+
+export function findTarget(targets: Target[], ids: Partial<TargetIds>): Target | undefined {
+  return targets.find(({ id }) => id === (ids.hiveId ?? ids.apiaryId))
+}
+
+/** Apiaries, then living hives, then the others, each by name. */
+export async function readTargets(db: Db): Promise<Target[]> {
+  const allApiaries = await readApiaries(db)
+  const allHives = await db
+    .select({ id: hives.id, name: hives.name, status: hives.status, apiaryName: apiaries.name })
+    .from(hives)
+    .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
+    .orderBy(apiaries.name)
+  const livingFirst = partition(sortByName(allHives), (hive) => isLiving(hive.status)).flat()
+  return [
+    ...allApiaries.map(({ id, name }) => ({ id, hiveName: null, apiaryName: name })),
+    ...livingFirst.map(({ id, name, apiaryName }) => ({ id, hiveName: name, apiaryName })),
+  ]
+}
+
+/** Every word must occur, so that "h1 north" tells one H1 from the others. */
+export function searchTargets(targets: Target[], search: string): Target[] {
+  const words = nameKey(search).split(/\s+/)
+  return targets.filter((target) =>
+    words.every((word) => nameKey(placeName(target)).includes(word)),
+  )
+}
