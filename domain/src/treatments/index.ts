@@ -1,2 +1,3 @@
+export * from './miteDrop'
 export * from './repeat'
 export * from './withdrawal'

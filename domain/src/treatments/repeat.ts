@@ -18,7 +18,7 @@ const COPIED = ['product', 'dose', 'method', ...LEGAL_FIELDS] as const
 
 export type ProductUse = Treatment & Pick<HiveEvent, (typeof COPIED)[number]>
 
-function daysOfWithdrawal(treatment: Treatment): number | null {
+export function daysOfWithdrawal(treatment: Treatment): number | null {
   const { withdrawalDays, withdrawalEndsOn } = treatment
   if (withdrawalDays !== null || withdrawalEndsOn === null) return withdrawalDays
   return daysBetween(lastDayOf(treatment), withdrawalEndsOn)

@@ -17,10 +17,11 @@ import type { WorkForm } from './workForm'
 interface Props extends Binding<Work[]> {
   /** The time of the visit. */
   at: string
+  draftKey?: string
 }
 
 /** A feeding, treatment or harvest done at the same visit. Ticking one brings up its fields. */
-export function AlsoDoneField({ at, value, onChange, error }: Props): ReactNode {
+export function AlsoDoneField({ at, draftKey, value, onChange, error }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const messages = useFieldMessages(useWork().messages)
@@ -56,7 +57,7 @@ export function AlsoDoneField({ at, value, onChange, error }: Props): ReactNode 
       />
       {value.map((work) => (
         <Section key={work.kind} title={term(`eventKind.${work.kind}`)}>
-          <WorkFields form={formOf(work)} />
+          <WorkFields form={formOf(work)} draftKey={draftKey} />
         </Section>
       ))}
     </>

@@ -7,7 +7,7 @@ import { Fold } from '@/core/ui'
 import { useText } from './locales'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
-export function LegalFields({ form, manyHives, unfolded }: WorkFieldsProps): ReactNode {
+export function LegalFields({ form, manyHives, unfolded, draftKey }: WorkFieldsProps): ReactNode {
   const t = useText()
   const { quantity, batchNumber, supplierName } = form.values
   return (
@@ -35,7 +35,11 @@ export function LegalFields({ form, manyHives, unfolded }: WorkFieldsProps): Rea
         {...bindWork(form, 'purchasedOn')}
         onClear={() => form.setValues({ purchasedOn: null })}
       />
-      <PhotosField label={t('legal.proof')} {...bindWork(form, 'photoKeys')} />
+      <PhotosField
+        label={t('legal.proof')}
+        draftKey={draftKey && `${draftKey} proof`}
+        {...bindWork(form, 'photoKeys')}
+      />
     </Fold>
   )
 }

@@ -52,6 +52,11 @@ export const useText = defineText({
       save: 'Save anyway',
       back: 'Go back',
     },
+    change: {
+      split: { to: 'Bees taken to %{name}', from: 'Bees taken from %{name}' },
+      merge: { to: 'Merged into %{name}', from: 'Took in %{name}' },
+      moved: 'From %{from} to %{to}',
+    },
   },
   de: {
     alsoDone: 'Bei diesem Besuch auch erledigt',
@@ -103,6 +108,11 @@ export const useText = defineText({
       andMore: '%{names} und %{count} weitere',
       save: 'Trotzdem speichern',
       back: 'Zurück',
+    },
+    change: {
+      split: { to: 'Bienen an %{name} abgegeben', from: 'Bienen aus %{name} entnommen' },
+      merge: { to: 'In %{name} aufgegangen', from: '%{name} aufgenommen' },
+      moved: 'Von %{from} nach %{to}',
     },
   },
   fr: {
@@ -156,6 +166,11 @@ export const useText = defineText({
       save: 'Enregistrer quand même',
       back: 'Revenir',
     },
+    change: {
+      split: { to: 'Abeilles transférées dans %{name}', from: 'Abeilles prélevées dans %{name}' },
+      merge: { to: 'Réunie à %{name}', from: 'A accueilli %{name}' },
+      moved: 'De %{from} à %{to}',
+    },
   },
   es: {
     alsoDone: 'También hecho en esta visita',
@@ -207,6 +222,11 @@ export const useText = defineText({
       andMore: '%{names} y %{count} más',
       save: 'Guardar igualmente',
       back: 'Volver',
+    },
+    change: {
+      split: { to: 'Abejas pasadas a %{name}', from: 'Abejas tomadas de %{name}' },
+      merge: { to: 'Unida a %{name}', from: 'Recibió a %{name}' },
+      moved: 'De %{from} a %{to}',
     },
   },
 })

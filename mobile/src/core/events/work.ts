@@ -11,6 +11,10 @@ export const WORK_KINDS = ['feeding', 'treatment', 'harvest'] as const
 
 export type WorkKind = (typeof WORK_KINDS)[number]
 
+export function isWorkKind(kind: string | undefined): kind is WorkKind {
+  return WORK_KINDS.some((one) => one === kind)
+}
+
 /** Of the thickest syrup, this stays under the heaviest weight that a record takes. */
 const MAX_LITRES = 700
 

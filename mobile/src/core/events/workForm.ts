@@ -16,6 +16,8 @@ export interface WorkFieldsProps {
   saved?: boolean
   /** Starts with a treatment's legal fields unfolded. */
   unfolded?: boolean
+  /** The key of the form's draft, if it keeps one. */
+  draftKey?: string
 }
 
 export function bindWork<Name extends keyof Work>(form: WorkForm, name: Name): Binding<Work[Name]> {

@@ -18,6 +18,8 @@ export function Gallery({ photoKeys, onRemove }: Props): ReactNode {
   const confirmDelete = useConfirmDelete()
   const [opened, setOpened] = useState<string | null>(null)
   const labelOf = (key: string): string => t('numbered', { number: photoKeys.indexOf(key) + 1 })
+  const neighbourOf = (key: string, by: number): string | null =>
+    photoKeys.at((photoKeys.indexOf(key) + by) % photoKeys.length) ?? null
 
   const remove = useAction(async (key: string) => {
     if (!(await confirmDelete({ title: t('removeQuestion') }))) return
@@ -36,6 +38,7 @@ export function Gallery({ photoKeys, onRemove }: Props): ReactNode {
           photoKey={opened}
           title={labelOf(opened)}
           onClose={() => setOpened(null)}
+          onStep={photoKeys.length > 1 ? (by) => setOpened(neighbourOf(opened, by)) : undefined}
           onRemove={onRemove && (() => remove.run(opened))}
         />
       )}
@@ -43,12 +46,9 @@ export function Gallery({ photoKeys, onRemove }: Props): ReactNode {
   )
 }
 
-export function PhotosField({
-  label,
-  value,
-  onChange,
-  error,
-}: Binding<string[]> & { label?: string }): ReactNode {
+type FieldProps = Binding<string[]> & { label?: string; draftKey?: string }
+
+export function PhotosField({ label, value, onChange, error, draftKey }: FieldProps): ReactNode {
   const t = useText()
   return (
     <Field label={label ?? t('photos')} error={error}>
@@ -57,6 +57,7 @@ export function PhotosField({
         onRemove={(key) => onChange(value.filter((other) => other !== key))}
       />
       <PhotoButtons
+        draftKey={draftKey}
         room={LIMITS.photosPerRecord - value.length}
         onAdd={(keys) => onChange([...value, ...keys])}
       />

@@ -1,31 +1,41 @@
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Button, Notice, Row, useAction } from '@/core/ui'
 import { useText } from './locales'
+import { RecoveredPhotos } from './RecoveredPhotos'
+import { keepPhotos, noteCameraOpenFor } from './recovery'
 
 interface Props {
   /** How many more photos may be added. */
   room: number
   onAdd(keys: string[]): void
+  /** For a form with a draft, which then gets a photo taken as Android ended the app. */
+  draftKey?: string
 }
 
 /** Takes or chooses photos, and keeps them in the account's folder under new keys. */
-export function PhotoButtons({ room, onAdd }: Props): ReactNode {
+export function PhotoButtons({ room, onAdd, draftKey }: Props): ReactNode {
   const t = useText()
   const { photoPicker, newId } = useServices()
-  const { photos } = useAccount()
+  const { journal, photos } = useAccount()
   const [cameraDenied, setCameraDenied] = useState(false)
 
+  // The keeper may type on while photos are shrunk, and an older `onAdd` would undo that.
+  const latestOnAdd = useRef(onAdd)
+  useEffect(() => {
+    latestOnAdd.current = onAdd
+  })
+
   async function keep(uris: string[]): Promise<void> {
-    const added = uris.slice(0, room).map((uri) => ({ uri, key: newId() }))
-    for (const { key, uri } of added) await photos.keep(key, uri)
-    if (added.length > 0) onAdd(added.map(({ key }) => key))
+    const keys = await keepPhotos(photos, uris.slice(0, room), newId)
+    if (keys.length > 0) latestOnAdd.current(keys)
   }
 
   const take = useAction(async () => {
+    await noteCameraOpenFor(journal, draftKey ?? null)
     const taken = await photoPicker.take()
     setCameraDenied(taken === 'denied')
     if (taken !== 'denied') await keep(taken)
@@ -35,6 +45,7 @@ export function PhotoButtons({ room, onAdd }: Props): ReactNode {
   if (room <= 0) return <Notice message={t('full')} />
   return (
     <>
+      {draftKey ? <RecoveredPhotos draftKey={draftKey} onAdd={onAdd} /> : null}
       {cameraDenied && <Notice status="attention" message={t('cameraDenied')} />}
       <Row gap="xs" wrap>
         <Button

@@ -1,14 +1,12 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import Trash from 'lucide-react-native/icons/trash'
-import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
-import { Image, Modal, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Image, View } from 'react-native'
 import { ResumableZoom } from 'react-native-zoom-toolkit'
 import { useCommonText } from '@/core/i18n'
-import { space, useColors } from '@/core/theme'
-import { IconButton, Prompt, Row, Spinner, Text } from '@/core/ui'
+import { Cover, IconButton, Prompt, Spinner } from '@/core/ui'
 import { useText } from './locales'
 import { usePhotoUri } from './usePhotoUri'
 
@@ -16,36 +14,31 @@ interface Props {
   photoKey: string
   title: string
   onClose(): void
+  /** Goes to the photo before or after. */
+  onStep?(by: -1 | 1): void
   onRemove?(): void
 }
 
-export function PhotoViewer({ photoKey, title, onClose, onRemove }: Props): ReactNode {
+export function PhotoViewer({ photoKey, title, onClose, onStep, onRemove }: Props): ReactNode {
   const t = useText()
-  const common = useCommonText()
-  const { page } = useColors()
-  const { top, bottom } = useSafeAreaInsets()
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView
-        style={{ flex: 1, backgroundColor: page, paddingTop: top, paddingBottom: bottom }}
-      >
-        <Row style={{ padding: space.xxs }}>
-          <IconButton icon={X} label={common('close')} onPress={onClose} />
-          <Text kind="lead" role="heading" grow>
-            {title}
-          </Text>
+    <Cover
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          {onStep && (
+            <IconButton icon={ChevronLeft} label={t('previous')} onPress={() => onStep(-1)} />
+          )}
+          {onStep && <IconButton icon={ChevronRight} label={t('next')} onPress={() => onStep(1)} />}
           {onRemove && (
             <IconButton icon={Trash} tone="danger" label={t('remove')} onPress={onRemove} />
           )}
-        </Row>
-        <ZoomablePhoto photoKey={photoKey} title={title} />
-      </GestureHandlerRootView>
-    </Modal>
+        </>
+      }
+    >
+      <ZoomablePhoto key={photoKey} photoKey={photoKey} title={title} />
+    </Cover>
   )
 }
 

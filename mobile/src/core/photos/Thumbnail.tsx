@@ -12,7 +12,8 @@ import { usePhotoUri } from './usePhotoUri'
 interface Props {
   photoKey: string
   label: string
-  onPress(): void
+  /** Without it, the thumbnail is a small picture for the inside of a card. */
+  onPress?(): void
 }
 
 export function Thumbnail({ photoKey, label, onPress }: Props): ReactNode {
@@ -20,12 +21,13 @@ export function Thumbnail({ photoKey, label, onPress }: Props): ReactNode {
   const colors = useColors()
   const { data: uri, isError } = usePhotoUri(photoKey)
   const mark = useSyncMark(photoKey)
-  return (
-    <Touchable
-      aria-label={mark ? `${label}, ${t(mark)}` : label}
-      onPress={onPress}
-      style={[styles.frame, { backgroundColor: colors.raised }]}
-    >
+  const side = onPress ? size.thumbnail : size.row
+  const frame = {
+    'aria-label': mark ? `${label}, ${t(mark)}` : label,
+    style: [styles.frame, { width: side, height: side, backgroundColor: colors.raised }],
+  }
+  const picture = (
+    <>
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : null}
@@ -39,16 +41,26 @@ export function Thumbnail({ photoKey, label, onPress }: Props): ReactNode {
           )}
         </View>
       )}
+    </>
+  )
+  if (!onPress)
+    return (
+      <View {...frame} role="img">
+        {picture}
+      </View>
+    )
+  return (
+    <Touchable {...frame} onPress={onPress}>
+      {picture}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   frame: {
-    width: size.thumbnail,
-    height: size.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: corner.m,
   },
   badge: {

@@ -1,5 +1,7 @@
 export * from './Gallery'
 export * from './PhotoButtons'
+export * from './PhotoStrip'
+export * from './PhotoUpkeep'
 export * from './schema'
 export * from './Thumbnail'
 export * from './usePhotoUri'

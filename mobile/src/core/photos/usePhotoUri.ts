@@ -1,28 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { z } from 'zod'
-import { useAccount, type Account } from '@/core/session'
+import { useAccount } from '@/core/session'
+import { photoQuery } from './photoQuery'
 
-const TIMEOUT_MS = 120_000
+const RETRY_MS = 15_000
 
-// A Wi-Fi login page also answers 200, and must not be kept as the photo.
-const jpeg = z
-  .custom<ArrayBuffer>()
-  .transform((body) => new Uint8Array(body))
-  .refine((bytes) => bytes[0] === 0xff && bytes[1] === 0xd8)
-
-async function findOrFetch({ api, photos }: Account, key: string): Promise<string | null> {
-  const kept = await photos.uriOf(key)
-  if (kept) return kept
-  const url = `/media/${key}`
-  await photos.write(
-    key,
-    await api(jpeg, { url, responseType: 'arraybuffer', timeout: TIMEOUT_MS }),
-  )
-  return photos.uriOf(key)
-}
-
-/** Where a photo is on this phone. One taken on another phone is fetched and kept. */
+/** Keeps trying while it is on screen, since a record can reach this phone before its photo. */
 export function usePhotoUri(key: string): UseQueryResult<string | null> {
-  const account = useAccount()
-  return useQuery({ queryKey: ['photo', key], queryFn: () => findOrFetch(account, key) })
+  return useQuery({
+    ...photoQuery(useAccount(), key),
+    refetchInterval: ({ state }) => !state.data && RETRY_MS,
+  })
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react'
-
-export const AddEventButton: ComponentType<{ hiveId: string }> = () => null
-export const TreatmentNotice: ComponentType<{ hiveId: string }> = () => null
+export { AddEventButton } from './AddEventButton'
+export { EventScreen } from './EventScreen'
+export { NewEventScreen } from './NewEventScreen'
+export { TreatmentNotice } from './TreatmentNotice'

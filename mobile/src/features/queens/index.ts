@@ -1,3 +1,5 @@
-import type { ComponentType } from 'react'
-
-export const QueenAndColony: ComponentType<{ hiveId: string }> = () => null
+export { EndQueenScreen } from './EndQueenScreen'
+export { NewQueenScreen } from './NewQueenScreen'
+export { NewObservationScreen, ObservationScreen } from './ObservationScreens'
+export { QueenAndColony } from './QueenAndColony'
+export { QueenScreen } from './QueenScreen'

@@ -3,6 +3,7 @@ import type { Inspection } from '@broodbook/domain/records'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
+import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
 import { usePreferences } from '@/core/session'
 
@@ -22,6 +23,8 @@ export function InspectionEntry({ inspection }: { inspection: Inspection }): Rea
       summary={describeFindings(inspection, usePreferences())}
       note={inspection.note}
       chips={warnings.map((label) => ({ label, status: 'attention' }))}
-    />
+    >
+      <PhotoStrip photoKeys={inspection.photoKeys} />
+    </RecordCard>
   )
 }

@@ -1,28 +1,100 @@
-import { desc, eq } from 'drizzle-orm'
-import type { ReactNode } from 'react'
-import { inspections } from '@/core/journal'
+import { keepPreviousData } from '@tanstack/react-query'
+import { isSameMonth } from 'date-fns/isSameMonth'
+import { router } from 'expo-router'
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import { useState, type ReactNode } from 'react'
+import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
-import { List, Loaded } from '@/core/ui'
-import { InspectionEntry } from './InspectionEntry'
+import { Button, List, Loaded, Prompt, SectionTitle } from '@/core/ui'
+import { readEntries, type Entry, type Filter } from './entries'
+import { EntryCard } from './EntryCard'
+import { FilterPill } from './FilterPill'
+import { useText } from './locales'
+
+const PAGE = 30
+
+type Row = Entry | { type: 'month'; id: string; at: string }
+
+/** The first month has no row, since its title stands beside the filter. */
+function withMonths(entries: Entry[]): Row[] {
+  return entries.flatMap((entry, index): Row[] => {
+    const above = entries[index - 1] ?? entry
+    return isSameMonth(above.at, entry.at)
+      ? [entry]
+      : [{ type: 'month', id: entry.at, at: entry.at }, entry]
+  })
+}
 
 export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode }): ReactNode {
-  const query = useJournalQuery(['timeline', hiveId], (db) =>
-    db
-      .select()
-      .from(inspections)
-      .where(eq(inspections.hiveId, hiveId))
-      .orderBy(desc(inspections.at)),
+  const t = useText()
+  const format = useFormats()
+  const [filter, setFilter] = useState<Filter>('all')
+  const [limit, setLimit] = useState(PAGE)
+  const query = useJournalQuery(
+    ['timeline', hiveId, filter, limit],
+    // One more than is shown, which tells whether there is another page.
+    (db) => readEntries(db, { hiveId, filter, limit: limit + 1 }),
+    { placeholderData: keepPreviousData },
   )
+  const hasMore = (query.data?.length ?? 0) > limit
+  const showMore = (): void => setLimit(limit + PAGE)
+
+  function show(chosen: Filter): void {
+    setFilter(chosen)
+    setLimit(PAGE)
+  }
+
   return (
     <Loaded query={query}>
-      {(all) => (
+      {(entries) => (
         <List
-          items={all}
-          keyOf={({ id }) => id}
-          header={header}
-          render={(one) => <InspectionEntry inspection={one} />}
+          items={withMonths(entries.slice(0, limit))}
+          keyOf={({ type, id }) => `${type} ${id}`}
+          getItemType={({ type }) => type}
+          render={(row) =>
+            row.type === 'month' ? (
+              <SectionTitle title={format.month(row.at)} />
+            ) : (
+              <EntryCard entry={row} />
+            )
+          }
+          header={
+            <>
+              {header}
+              {entries[0] && (
+                <SectionTitle
+                  title={format.month(entries[0].at)}
+                  action={<FilterPill value={filter} onChange={show} />}
+                />
+              )}
+            </>
+          }
+          empty={
+            filter === 'all' ? (
+              <Nothing
+                state="empty"
+                onPress={() => router.push(`/inspection/new?hiveId=${hiveId}`)}
+              />
+            ) : (
+              <Nothing state="none" onPress={() => show('all')} />
+            )
+          }
+          footer={hasMore && <Button label={t('older')} look="plain" onPress={showMore} />}
+          onEndReached={hasMore ? showMore : undefined}
         />
       )}
     </Loaded>
+  )
+}
+
+function Nothing({ state, onPress }: { state: 'empty' | 'none'; onPress(): void }): ReactNode {
+  const t = useText()
+  return (
+    <Prompt
+      icon={ClipboardCheck}
+      title={t(`${state}.title`)}
+      message={t(`${state}.message`)}
+      action={{ label: t(`${state}.action`), look: 'secondary', onPress }}
+    />
   )
 }

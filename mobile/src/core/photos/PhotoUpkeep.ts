@@ -1,0 +1,41 @@
+import { noop } from 'es-toolkit/function/noop'
+import { throttle } from 'es-toolkit/function/throttle'
+import { useEffect } from 'react'
+import { useServices } from '@/core/services'
+import { useAccount } from '@/core/session'
+import { fetchRecentPhotos } from './fetchRecentPhotos'
+import { recoverPhotos } from './recovery'
+import { sweepPhotos } from './sweepPhotos'
+
+/** Long enough for the app to have started. */
+const SWEEP_AFTER_MS = 30_000
+const BETWEEN_FETCHES_MS = 2 * 60_000
+
+/** Looks after the photo folder. Its failures are silent, since each job comes round again. */
+export function PhotoUpkeep(): null {
+  const account = useAccount()
+  const services = useServices()
+
+  useEffect(() => {
+    recoverPhotos(account, services).catch(noop)
+    const sweep = (): void => void sweepPhotos(account.journal, account.photos).catch(noop)
+    const timer = setTimeout(sweep, SWEEP_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [account, services])
+
+  useEffect(() => {
+    const fetchSoon = throttle(
+      () => void fetchRecentPhotos(account).catch(noop),
+      BETWEEN_FETCHES_MS,
+    )
+    const stop = account.sync.status.subscribe((status, before) => {
+      if (before.running && !status.running && !status.failure) fetchSoon()
+    })
+    return () => {
+      stop()
+      fetchSoon.cancel()
+    }
+  }, [account])
+
+  return null
+}

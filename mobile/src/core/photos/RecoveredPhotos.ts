@@ -1,0 +1,25 @@
+import { noop } from 'es-toolkit/function/noop'
+import { useEffect, useEffectEvent } from 'react'
+import { readLocal, writeLocal } from '@/core/journal'
+import { useAccount, useJournalQuery } from '@/core/session'
+import { recoveredKey } from './recovery'
+
+interface Props {
+  draftKey: string
+  onAdd(keys: string[]): void
+}
+
+/** Hands a draft the photos that were recovered for it, once. */
+export function RecoveredPhotos({ draftKey, onAdd }: Props): null {
+  const { journal } = useAccount()
+  const key = recoveredKey(draftKey)
+  const { data: recovered } = useJournalQuery([key], (db) => readLocal<string[]>(db, key))
+  const add = useEffectEvent(onAdd)
+
+  useEffect(() => {
+    if (!recovered) return
+    journal.write(({ db }) => writeLocal(db, key, null)).then(() => add(recovered), noop)
+  }, [journal, key, recovered])
+
+  return null
+}

@@ -1,0 +1,41 @@
+import { and, eq, like, ne, or } from 'drizzle-orm'
+import { difference } from 'es-toolkit/array/difference'
+import {
+  localValues,
+  outbox,
+  photoUploads,
+  readLocal,
+  writeLocal,
+  type Db,
+  type Journal,
+} from '@/core/journal'
+import type { PhotoFolder } from '@/core/services'
+import { readPhotoKeys } from './references'
+
+const STRAYS = 'stray photos'
+
+/** Whether unsent work or a draft still needs a photo that no record has. */
+async function isStillNeeded(db: Db, key: string): Promise<boolean> {
+  const anywhere = `%${key}%`
+  const mentions = await Promise.all([
+    db.$count(photoUploads, eq(photoUploads.key, key)),
+    db.$count(outbox, or(like(outbox.fields, anywhere), like(outbox.before, anywhere))),
+    db.$count(localValues, and(ne(localValues.key, STRAYS), like(localValues.value, anywhere))),
+  ])
+  return mentions.some((count) => count > 0)
+}
+
+/**
+ * Removes the files that nothing refers to. Call it once in a run of the app: a file goes only if
+ * the run before found it stray too, since a photo in an open form has no record yet.
+ */
+export async function sweepPhotos(journal: Journal, folder: PhotoFolder): Promise<void> {
+  const strayBefore = new Set(await journal.read((db) => readLocal<string[]>(db, STRAYS)))
+  const strays: string[] = []
+  for (const key of difference(await folder.keys(), await journal.read(readPhotoKeys))) {
+    if (await journal.read((db) => isStillNeeded(db, key))) continue
+    if (strayBefore.has(key)) await folder.remove(key)
+    else strays.push(key)
+  }
+  await journal.write(({ db }) => writeLocal(db, STRAYS, strays))
+}

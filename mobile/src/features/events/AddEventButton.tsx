@@ -1,0 +1,44 @@
+import { EVENT_KINDS } from '@broodbook/domain/records'
+import { router } from 'expo-router'
+import Bug from 'lucide-react-native/icons/bug'
+import { useState, type ReactNode } from 'react'
+import { EVENT_ICONS } from '@/core/events'
+import { useTerms } from '@/core/i18n'
+import { Button, Card, MenuRow, Sheet } from '@/core/ui'
+import { useText } from './locales'
+
+export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const [open, setOpen] = useState(false)
+
+  function go(path: string): void {
+    setOpen(false)
+    router.push(path)
+  }
+
+  return (
+    <>
+      <Button label={t('add')} look="secondary" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('whatHappened')} onClose={() => setOpen(false)}>
+          <Card flush>
+            {EVENT_KINDS.map((kind) => (
+              <MenuRow
+                key={kind}
+                icon={EVENT_ICONS[kind]}
+                title={term(`eventKind.${kind}`)}
+                onPress={() => go(`/event/new?hiveId=${hiveId}&kind=${kind}`)}
+              />
+            ))}
+            <MenuRow
+              icon={Bug}
+              title={term('record.varroaCount')}
+              onPress={() => go(`/varroa/new?hiveId=${hiveId}`)}
+            />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  )
+}

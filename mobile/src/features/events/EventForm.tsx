@@ -1,0 +1,67 @@
+import type { HiveEvent } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { FormScreen, InstantField, TextField, type Binding, type Editor } from '@/core/forms'
+import type { PlacedHive } from '@/core/hives'
+import { useCommonText } from '@/core/i18n'
+import { PhotosField } from '@/core/photos'
+import type { Details } from './colonyChanges'
+import { useText } from './locales'
+
+/** An editor over any values that include an event's details. */
+interface DetailsEditor extends Pick<
+  Editor<Details, unknown>,
+  'values' | 'setValues' | 'saving' | 'save' | 'remove'
+> {
+  bind(name: keyof Details): { error?: string }
+}
+
+interface Props {
+  title: string
+  hive: PlacedHive
+  editor: DetailsEditor
+  /** The event being edited. */
+  event?: HiveEvent
+  /** For a treatment, whose photos are its proof of purchase. */
+  withoutPhotos?: boolean
+  children?: ReactNode
+}
+
+/** What every event has, around the fields of its kind. */
+export function EventForm({
+  title,
+  hive,
+  editor,
+  event,
+  withoutPhotos,
+  children,
+}: Props): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+
+  const bind = <Name extends keyof Details>(name: Name): Binding<Details[Name]> => ({
+    value: editor.values[name],
+    onChange: (value) => editor.setValues({ [name]: value }),
+    error: editor.bind(name).error,
+  })
+
+  function remove({ id, kind }: HiveEvent): void {
+    const consequence = kind === 'treatment' || kind === 'colonyChange' ? kind : 'message'
+    editor.remove({ title: t('delete.title'), message: t(`delete.${consequence}`) }, (writer) =>
+      writer.remove('event', id),
+    )
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={`${hive.name} · ${hive.apiaryName}`}
+      editor={editor}
+      deletion={event && { label: t('delete.action'), onPress: () => remove(event) }}
+    >
+      <InstantField label={t('when')} notFuture {...bind('at')} />
+      {children}
+      <TextField label={common('note')} multiline {...bind('note')} />
+      {!withoutPhotos && <PhotosField {...bind('photoKeys')} />}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { ChoiceField, PickerField, useEditor } from '@/core/forms'
+import { Notice } from '@/core/ui'
+import { mergeHive, type Merge } from './colonyChanges'
+import { EventForm } from './EventForm'
+import { emptyDetails, mergeSchema, type Unanswered } from './eventValues'
+import { useText } from './locales'
+import { hiveOptions, type Surroundings } from './surroundings'
+
+export function MergeForm({ hive, isQueenless, others }: Surroundings): ReactNode {
+  const t = useText()
+  const initial: Unanswered<Merge, 'otherHiveId'> = {
+    ...emptyDetails(),
+    otherHiveId: null,
+    queenGoes: false,
+  }
+  const editor = useEditor({
+    schema: mergeSchema,
+    initial,
+    messages: { before_queen: t('beforeQueen'), needs_profile: t('needsProfile') },
+    write: (writer, merge) => mergeHive(writer, hive, merge),
+  })
+  const other = others.find(({ id }) => id === editor.values.otherHiveId)
+
+  function chooseOther(otherHiveId: string): void {
+    const lacksQueen = others.some(({ id, status }) => id === otherHiveId && status === 'queenless')
+    editor.setValues({ otherHiveId, queenGoes: lacksQueen })
+  }
+
+  return (
+    <EventForm title={t('merge.title')} hive={hive} editor={editor}>
+      <PickerField
+        label={t('merge.into')}
+        options={hiveOptions(others)}
+        {...editor.bind('otherHiveId')}
+        onChange={chooseOther}
+      />
+      {other && !isQueenless && (
+        <ChoiceField
+          label={t('merge.queen')}
+          options={[
+            { value: true, label: t('merge.queenOf', { name: hive.name }) },
+            {
+              value: false,
+              label: t(other.status === 'queenless' ? 'merge.noQueen' : 'merge.queenOf', {
+                name: other.name,
+              }),
+            },
+          ]}
+          {...editor.bind('queenGoes')}
+        />
+      )}
+      <Notice message={t('merge.effect', { name: hive.name })} />
+    </EventForm>
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import type { z } from 'zod'
+import { moveHive } from '@/core/events'
+import { PickerField, TextField, useEditor } from '@/core/forms'
+import { EventForm } from './EventForm'
+import { emptyDetails, moveSchema, type Unanswered } from './eventValues'
+import { useText } from './locales'
+import { apiaryOptions, type Surroundings } from './surroundings'
+
+export function MoveForm({ hive, apiaries }: Surroundings): ReactNode {
+  const t = useText()
+  const initial: Unanswered<z.output<typeof moveSchema>, 'apiaryId'> = {
+    ...emptyDetails(),
+    apiaryId: null,
+    name: hive.name,
+  }
+  const editor = useEditor({
+    schema: moveSchema,
+    initial,
+    write: (writer, { apiaryId, name, ...details }) =>
+      moveHive(writer, hive, { apiaryId, name }, details),
+  })
+  return (
+    <EventForm title={t('moved.title')} hive={hive} editor={editor}>
+      <PickerField
+        label={t('moved.to')}
+        options={apiaryOptions(apiaries.filter(({ id }) => id !== hive.apiaryId))}
+        {...editor.bind('apiaryId')}
+      />
+      <TextField label={t('moved.name')} autoCorrect={false} {...editor.bind('name')} />
+    </EventForm>
+  )
+}

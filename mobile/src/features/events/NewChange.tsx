@@ -1,0 +1,61 @@
+import { COLONY_CHANGES, type ColonyChange } from '@broodbook/domain/records'
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { CHANGE_ICONS } from '@/core/events'
+import { useTerms } from '@/core/i18n'
+import { useJournalSnapshot } from '@/core/session'
+import { Card, Loaded, MenuRow, Page, Screen } from '@/core/ui'
+import { DeathForm } from './DeathForm'
+import { useText } from './locales'
+import { MergeForm } from './MergeForm'
+import { MoveForm } from './MoveForm'
+import { SplitForm } from './SplitForm'
+import { readSurroundings, type Surroundings } from './surroundings'
+
+const FORMS = { split: SplitForm, merge: MergeForm, moved: MoveForm, died: DeathForm }
+
+export function NewChange({ hiveId }: { hiveId: string }): ReactNode {
+  const query = useJournalSnapshot([hiveId], (db) => readSurroundings(db, hiveId))
+  const [chosen, setChosen] = useState<keyof typeof FORMS>()
+  const Form = chosen && FORMS[chosen]
+
+  function choose(change: ColonyChange): void {
+    if (change === 'requeen') router.replace(`/queen/new?hiveId=${hiveId}&requeen=1`)
+    else setChosen(change)
+  }
+
+  return (
+    <Loaded query={query}>
+      {(found) => (Form ? <Form {...found} /> : <ChangeMenu {...found} onChoose={choose} />)}
+    </Loaded>
+  )
+}
+
+type MenuProps = Surroundings & { onChoose(change: ColonyChange): void }
+
+function ChangeMenu({ hive, others, apiaries, onChoose }: MenuProps): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const obstacles: Partial<Record<ColonyChange, string | false>> = {
+    merge: others.length === 0 && t('merge.needsHive'),
+    moved: apiaries.length < 2 && t('moved.needsApiary'),
+  }
+  return (
+    <Screen title={term('eventKind.colonyChange')} subtitle={`${hive.name} · ${hive.apiaryName}`}>
+      <Page>
+        <Card flush>
+          {COLONY_CHANGES.map((change) => (
+            <MenuRow
+              key={change}
+              icon={CHANGE_ICONS[change]}
+              title={t(`${change}.title`)}
+              detail={obstacles[change] || t(`${change}.detail`)}
+              tone={obstacles[change] ? 'inkQuiet' : undefined}
+              onPress={obstacles[change] ? undefined : () => onChoose(change)}
+            />
+          ))}
+        </Card>
+      </Page>
+    </Screen>
+  )
+}

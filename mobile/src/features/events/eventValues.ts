@@ -1,0 +1,38 @@
+import { eventFields, field, hiveFields, LIMITS } from '@broodbook/domain/records'
+import { z } from 'zod'
+import { photoKeysSchema } from '@/core/photos'
+import { NEW_HIVE, type Details } from './colonyChanges'
+
+export const detailsSchema = eventFields
+  .pick({ at: true, note: true })
+  .extend({ photoKeys: photoKeysSchema })
+
+/** A photo alone is a note too. */
+export const noteSchema = detailsSchema.refine(
+  ({ note, photoKeys }) => note.trim() !== '' || photoKeys.length > 0,
+  { path: ['note'], message: 'required' },
+)
+
+export const deathSchema = detailsSchema.extend({ dropTasks: z.boolean() })
+
+export const moveSchema = detailsSchema.extend(
+  hiveFields.pick({ apiaryId: true, name: true }).shape,
+)
+
+export const mergeSchema = detailsSchema.extend({ otherHiveId: z.string(), queenGoes: z.boolean() })
+
+export const splitSchema = mergeSchema
+  .extend({ apiaryId: field.id, name: field.text(LIMITS.name).trim() })
+  .refine(({ otherHiveId, name }) => otherHiveId !== NEW_HIVE || name !== '', {
+    path: ['name'],
+    message: 'required',
+  })
+
+/** A form's values, in which the named fields start empty. */
+export type Unanswered<Values, Name extends keyof Values> = Omit<Values, Name> & {
+  [N in Name]: Values[N] | null
+}
+
+export function emptyDetails(): Details {
+  return { at: new Date().toISOString(), note: '', photoKeys: [] }
+}

@@ -1,0 +1,46 @@
+import { isLiving } from '@broodbook/domain/hives'
+import type { Apiary } from '@broodbook/domain/records'
+import { and, eq } from 'drizzle-orm'
+import { partition } from 'es-toolkit/array/partition'
+import type { Option } from '@/core/forms'
+import {
+  findPlacedHive,
+  isOpenTask,
+  readApiaries,
+  readHiveSummaries,
+  type HiveSummary,
+  type PlacedHive,
+} from '@/core/hives'
+import { tasks, type Db } from '@/core/journal'
+
+/** What a colony change has to choose from. */
+export interface Surroundings {
+  hive: PlacedHive
+  isQueenless: boolean
+  openTasks: number
+  apiaries: Apiary[]
+  /** The other living hives, those of the same apiary first. */
+  others: HiveSummary[]
+}
+
+export async function readSurroundings(db: Db, hiveId: string): Promise<Surroundings | null> {
+  const hive = await findPlacedHive(db, hiveId)
+  if (!hive) return null
+  const all = await readHiveSummaries(db)
+  const others = all.filter(({ id, status }) => id !== hiveId && isLiving(status))
+  return {
+    hive,
+    isQueenless: all.some(({ id, status }) => id === hiveId && status === 'queenless'),
+    openTasks: await db.$count(tasks, and(eq(tasks.hiveId, hiveId), isOpenTask)),
+    apiaries: await readApiaries(db),
+    others: partition(others, ({ apiaryId }) => apiaryId === hive.apiaryId).flat(),
+  }
+}
+
+export function hiveOptions(hives: HiveSummary[]): Option<string>[] {
+  return hives.map(({ id, name, apiaryName }) => ({ value: id, label: `${name} · ${apiaryName}` }))
+}
+
+export function apiaryOptions(apiaries: Apiary[]): Option<string>[] {
+  return apiaries.map(({ id, name }) => ({ value: id, label: name }))
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react'
+import { CountEntry } from './CountEntry'
+import type { Entry } from './entries'
+import { EventEntry } from './EventEntry'
+import { InspectionEntry } from './InspectionEntry'
+import { ObservationEntry, QueenEntry } from './QueenEntries'
+
+export function EntryCard({ entry }: { entry: Entry }): ReactNode {
+  if (entry.type === 'inspection') return <InspectionEntry {...entry} />
+  if (entry.type === 'event') return <EventEntry {...entry} />
+  if (entry.type === 'count') return <CountEntry {...entry} />
+  if (entry.type === 'observation') return <ObservationEntry {...entry} />
+  return <QueenEntry {...entry} />
+}

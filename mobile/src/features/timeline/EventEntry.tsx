@@ -1,0 +1,59 @@
+import { feedName } from '@broodbook/domain/feeding'
+import type { HiveEvent } from '@broodbook/domain/records'
+import { lastDayOf, withdrawalEnd } from '@broodbook/domain/treatments'
+import type { ReactNode } from 'react'
+import { CHANGE_ICONS, EVENT_ICONS, useChangeText } from '@/core/events'
+import { useFormats, useTerms } from '@/core/i18n'
+import { PhotoStrip } from '@/core/photos'
+import { RecordCard } from '@/core/records'
+import { useText } from './locales'
+
+interface Props {
+  event: HiveEvent
+  underTreatment: boolean
+}
+
+export function EventEntry({ event, underTreatment }: Props): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const { kind, change } = event
+  return (
+    <RecordCard
+      record={{ type: 'event', id: event.id }}
+      icon={change ? CHANGE_ICONS[change] : EVENT_ICONS[kind]}
+      title={term(change ? `colonyChange.${change}` : `eventKind.${kind}`)}
+      when={event.at}
+      summary={useFacts(event).filter(Boolean).join(' · ')}
+      note={event.note}
+      chips={underTreatment ? [{ label: t('unfitHarvest'), status: 'danger' }] : []}
+    >
+      <PhotoStrip photoKeys={event.photoKeys} />
+    </RecordCard>
+  )
+}
+
+function useFacts(event: HiveEvent): (string | false | null)[] {
+  const t = useText()
+  const term = useTerms()
+  const format = useFormats()
+  const describeChange = useChangeText()
+  const { kind, feedType, amountKg, honeyKg, frames, lastDayOn } = event
+
+  if (kind === 'treatment') {
+    const end = withdrawalEnd(event)
+    return [
+      event.product,
+      event.dose,
+      lastDayOn && t('until', { date: format.dayAndMonth(lastDayOn) }),
+      end > lastDayOf(event) && t('withdrawalEnds', { date: format.dayAndMonth(end) }),
+    ]
+  }
+  if (kind === 'feeding' && amountKg !== null) {
+    return [format.weight(amountKg), feedType && feedName(feedType, term)]
+  }
+  if (kind === 'harvest' && honeyKg !== null) {
+    const weight = format.weight(honeyKg)
+    return [frames === null ? weight : t('harvest', { weight, count: frames })]
+  }
+  return [describeChange(event)]
+}
