@@ -6,13 +6,12 @@ import { weatherSettings } from './weather'
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 
-const settings = z.object({
+const common = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SECRET_KEY: z.string().min(32, 'must be 32 characters or more'),
   PUBLIC_URL: webAddress,
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@host:587'),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
-  MEDIA_DIR: z.string(),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUSTED_PROXIES: z
@@ -25,12 +24,22 @@ const settings = z.object({
   ...modelSettings.shape,
 })
 
-export type Settings = z.output<typeof settings>
+const withFolder = common.extend({ MEDIA_DIR: z.string() })
+
+const withBucket = common.extend({
+  S3_URL: webAddress,
+  S3_BUCKET: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY: z.string(),
+  S3_SECRET_KEY: z.string(),
+})
+
+export type Settings = z.output<typeof withFolder | typeof withBucket>
 
 /** Throws a message that names each missing or wrong setting. An empty one counts as missing. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
-  const parsed = settings.safeParse(given)
+  const parsed = ('S3_BUCKET' in given ? withBucket : withFolder).safeParse(given)
   if (parsed.success) return parsed.data
 
   const problems = parsed.error.issues.map(({ path, message }) => {
