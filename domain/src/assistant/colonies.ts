@@ -1,0 +1,64 @@
+import { countBy } from 'es-toolkit/array/countBy'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { keyBy } from 'es-toolkit/array/keyBy'
+import { orderBy } from 'es-toolkit/array/orderBy'
+import { hiveStatus, nameKey, sortByName } from '../hives'
+import type {
+  Apiary,
+  Hive,
+  HiveEvent,
+  Inspection,
+  Queen,
+  QueenObservation,
+  VarroaCount,
+} from '../records'
+import type { DailyWeight } from './contract'
+import type { Extract } from './extract'
+
+/** A hive with its shown status and its records, newest first. */
+export interface Colony extends Hive {
+  /** Its name, with its apiary's where another hive shares it. */
+  label: string
+  apiary: Apiary | undefined
+  queens: Queen[]
+  observations: QueenObservation[]
+  inspections: Inspection[]
+  events: HiveEvent[]
+  counts: VarroaCount[]
+  weights: DailyWeight[]
+}
+
+function byHive<T extends { hiveId: string; at: string; id?: string }>(
+  all: T[],
+): Record<string, T[]> {
+  return groupBy(orderBy(all, ['at', 'id'], ['desc', 'desc']), ({ hiveId }) => hiveId)
+}
+
+export function coloniesOf({ records, weights }: Extract): Colony[] {
+  const apiaries = keyBy(records.apiary, ({ id }) => id)
+  const queensOf = groupBy(records.queen, ({ hiveId }) => hiveId)
+  const observationsOf = groupBy(records.queenObservation, ({ queenId }) => queenId)
+  const inspectionsOf = byHive(records.inspection)
+  const eventsOf = byHive(records.event)
+  const countsOf = byHive(records.varroaCount)
+  const weightsOf = byHive(weights)
+  const namesakes = countBy(records.hive, ({ name }) => nameKey(name))
+
+  return sortByName(records.hive).map((hive) => {
+    const apiary = apiaries[hive.apiaryId]
+    const queens = queensOf[hive.id] ?? []
+    const sharesName = namesakes[nameKey(hive.name)] !== 1
+    return {
+      ...hive,
+      status: hiveStatus(hive.status, queens),
+      label: sharesName && apiary ? `${hive.name} (${apiary.name})` : hive.name,
+      apiary,
+      queens,
+      observations: queens.flatMap(({ id }) => observationsOf[id] ?? []),
+      inspections: inspectionsOf[hive.id] ?? [],
+      events: eventsOf[hive.id] ?? [],
+      counts: countsOf[hive.id] ?? [],
+      weights: weightsOf[hive.id] ?? [],
+    }
+  })
+}

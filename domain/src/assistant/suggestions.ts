@@ -1,0 +1,33 @@
+import { LANGUAGES } from '../language'
+import { assistantPhrases } from './locales'
+import type { Lookup } from './lookUp'
+import { dueWithin } from './period'
+import { wordsOf } from './words'
+
+export const SUGGESTIONS = [
+  'attention',
+  'tasksDue',
+  'queenNotSeen',
+  'swarmSigns',
+  'miteLoad',
+  'lastVisit',
+  'withdrawal',
+  'weightChange',
+  'harvest',
+  'feed',
+  'queenAges',
+] as const
+
+export type Suggestion = (typeof SUGGESTIONS)[number]
+
+export function suggestedLookup(name: Suggestion, today: string): Lookup {
+  return name === 'tasksDue' ? { name, ...dueWithin(7, today) } : { name }
+}
+
+/** The suggestion that a text repeats word for word, in any language. */
+export function suggestionFor(text: string): Suggestion | undefined {
+  const said = wordsOf(text).join()
+  return SUGGESTIONS.find((name) =>
+    LANGUAGES.some((locale) => wordsOf(assistantPhrases[locale](`${name}.ask`)).join() === said),
+  )
+}
