@@ -13,6 +13,7 @@ const UNCOMPILED = [
   'react-freeze',
   'standard-navigation',
   'p-limit',
+  'uuid',
   'yocto-queue',
 ]
 

@@ -69,6 +69,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
     locate: async () => ({ lat: 52.09, lon: 5.12 }),
     photoPicker: camera,
     photoFolder: (accountId) => diskPhotoFolder(join(folder, accountId)),
+    crop: async (uri, squares) => squares.map(() => uri),
     ...overrides,
   }
 

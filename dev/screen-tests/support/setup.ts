@@ -13,6 +13,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }))
 
+// A sheet looks up its scroll view's native handle, and a test has no native views.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+
 // Node has these and Hermes does not, so code that needs one must fail here too.
 for (const name of [
   'PluralRules',

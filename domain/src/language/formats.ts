@@ -1,9 +1,11 @@
 import type { Locale } from 'date-fns'
 import { format } from 'date-fns/format'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { de } from 'date-fns/locale/de'
 import { enGB } from 'date-fns/locale/en-GB'
 import { es } from 'date-fns/locale/es'
 import { fr } from 'date-fns/locale/fr'
+import { min } from 'date-fns/min'
 import { parseISO } from 'date-fns/parseISO'
 import { inZone } from '../dates'
 import { fromCelsius, fromKg, type TemperatureUnit, type WeightUnit } from '../units'
@@ -45,6 +47,10 @@ export interface Formats {
   weekday(when: When): string
   /** "11:42" */
   time(when: When): string
+  /** "3 hours ago" */
+  ago(instant: When, now: Date): string
+  /** "58 %" */
+  percent(value: number): string
 }
 
 /** Writes numbers, weights and dates in a keeper's language and units. */
@@ -69,5 +75,12 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
     month: (when) => spell(when, 'LLLL yyyy'),
     weekday: (when) => spell(when, 'EEEE'),
     time: (when) => spell(when, 'HH:mm'),
+    ago: (instant, now) =>
+      formatDistanceStrict(min([instant, now]), now, {
+        addSuffix: true,
+        roundingMethod: 'floor',
+        locale: DATE_LOCALES[locale],
+      }),
+    percent: (value) => `${formatNumber(value, locale, { max: 0 })}\u00a0%`,
   }
 }

@@ -1,4 +1,4 @@
-const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)$/
+const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e-\d+)?$/
 
 /** Reads a number as people type it, with a point or a comma. Anything else is NaN. */
 export function parseDecimal(typed: string): number {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { size, space, textStyles, useColors } from '@/core/theme'
 import { Field, useBoxStyle, type Binding, type Labelled } from './Field'
@@ -8,6 +8,7 @@ export type TextFieldProps = Labelled &
   Omit<TextInputProps, 'value' | 'onChange'> & {
     /** Shown at the end of the box, such as a unit. */
     end?: ReactNode
+    ref?: Ref<TextInput>
   }
 
 /** The box alone, for a search or a message. Its label is only spoken. */

@@ -27,6 +27,8 @@ export interface FormOptions<Values, Valid> {
 
 export interface Form<Values extends FieldValues> {
   values: Values
+  /** For after an `await`, when `values` may be out of date. */
+  latestValues(): Values
   bind<Name extends FieldPath<Values>>(name: Name): Binding<FieldPathValue<Values, Name>>
   setValues(changed: Partial<Values>): void
 }
@@ -43,7 +45,7 @@ export function useSchemaForm<Values extends FieldValues, Valid>(
   options: FormOptions<Values, Valid>,
 ): SchemaForm<Values, Valid> {
   const messages = useFieldMessages(options.messages)
-  const { control, setValue, setError, getFieldState, handleSubmit } = useForm<
+  const { control, getValues, setValue, setError, getFieldState, handleSubmit } = useForm<
     Values,
     unknown,
     Valid
@@ -79,6 +81,7 @@ export function useSchemaForm<Values extends FieldValues, Valid>(
 
   return {
     values,
+    latestValues: getValues,
     bind,
     setValues(changed) {
       for (const [name, value] of Object.entries(changed)) {

@@ -16,6 +16,8 @@ interface Props {
   summary?: string
   note?: string
   chips?: ComponentProps<typeof Chip>[]
+  /** Drawn between the note and the chips. */
+  children?: ReactNode
 }
 
 /** A record in a list. A tap opens it. */
@@ -27,6 +29,7 @@ export function RecordCard({
   summary,
   note,
   chips = [],
+  children,
 }: Props): ReactNode {
   const format = useFormats()
   const unsent = useSyncMark(record.id)
@@ -51,6 +54,7 @@ export function RecordCard({
               {note}
             </Text>
           ) : null}
+          {children}
           {(chips.length > 0 || unsent) && (
             <Row gap="xs" style={{ paddingTop: space.xxs }} wrap>
               {chips.map((chip) => (

@@ -2,8 +2,7 @@ export const light = {
   page: '#F3EFE8',
   card: '#FFFFFF',
   raised: '#E9E3D8',
-  well: '#F8F5EF',
-  selected: '#D6CEC0',
+  selected: '#DAD2C5',
   ink: '#1B1610',
   inkSoft: '#453C30',
   inkQuiet: '#5E5446',
@@ -27,7 +26,6 @@ export const dark: Palette = {
   page: '#0B0907',
   card: '#171310',
   raised: '#29231C',
-  well: '#100D0A',
   selected: '#332C22',
   ink: '#F4EEE4',
   inkSoft: '#C4BAAB',
@@ -55,3 +53,6 @@ export const QUEEN_PAINT = {
   blue: '#3F83EE',
   none: 'transparent',
 }
+
+/** The ring around a mite, in a colour that nothing on a board has. */
+export const MITE_RING = '#0A6CFF'

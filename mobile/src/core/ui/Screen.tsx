@@ -77,7 +77,7 @@ export function TabScreen({
   )
 }
 
-function Footer({ children }: { children: ReactNode }): ReactNode {
+export function Footer({ children }: { children: ReactNode }): ReactNode {
   return <Row style={styles.footer}>{children}</Row>
 }
 

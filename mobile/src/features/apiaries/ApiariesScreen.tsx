@@ -16,6 +16,8 @@ interface Props {
   /** Shown under the counts, such as a round to resume. */
   notices?: ReactNode
   dueThisWeek: number
+  /** Shown under the cards. */
+  credit: ReactNode
   /** The lines on an apiary's card. */
   cardLines(apiary: Apiary): ReactNode
 }
@@ -53,6 +55,7 @@ function ApiaryList({
   notices,
   dueThisWeek,
   cardLines,
+  credit,
 }: Props & { apiaries: Apiary[] }): ReactNode {
   const t = useText()
   return (
@@ -71,6 +74,7 @@ function ApiaryList({
                   <SectionTitle title={t('yours')} />
                 </>
               }
+              footer={credit}
               render={(apiary) => (
                 <ApiaryCard
                   apiary={apiary}

@@ -3,6 +3,7 @@ import { hiveStatus, sameName } from '@broodbook/domain/hives'
 import { isOpen } from '@broodbook/domain/queens'
 import type { Fields, Hive, Queen } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
+import { moveHive } from '@/core/events/moveHive'
 import { isNameTaken } from '@/core/hives/queries'
 import { findRecord, InvalidFields, queens, type Db, type Writer } from '@/core/journal'
 
@@ -26,12 +27,12 @@ export async function editHive(
   opened: Hive,
   fields: Fields<'hive'>,
 ): Promise<void> {
-  const keepsItsPlace = opened.apiaryId === fields.apiaryId && sameName(opened.name, fields.name)
-  if (!keepsItsPlace && (await isNameTaken(writer.db, { ...fields, id: opened.id }))) {
+  const isRenamed = !sameName(opened.name, fields.name)
+  if (isRenamed && (await isNameTaken(writer.db, { ...fields, id: opened.id }))) {
     throw new InvalidFields({ name: 'name_taken' })
   }
   if (fields.status !== opened.status) await squareQueens(writer, opened.id, fields)
-  if (fields.apiaryId !== opened.apiaryId) await recordMove(writer, opened, fields.apiaryId)
+  if (fields.apiaryId !== opened.apiaryId) await moveHive(writer, opened, fields)
   await writer.edit('hive', opened, fields)
 }
 
@@ -49,18 +50,4 @@ async function squareQueens(
   for (const queen of all.filter(isOpen)) {
     await writer.update('queen', queen.id, { endedOn: dayOf(new Date()), endReason: 'lost' })
   }
-}
-
-/** The medicine register needs to know where a hive stood at any time. */
-async function recordMove(writer: Writer, hive: Hive, toApiaryId: string): Promise<void> {
-  await writer.create('event', {
-    hiveId: hive.id,
-    at: new Date().toISOString(),
-    kind: 'colonyChange',
-    change: 'moved',
-    fromApiaryId: hive.apiaryId,
-    fromApiaryName: (await findRecord(writer.db, 'apiary', hive.apiaryId))?.name,
-    toApiaryId,
-    toApiaryName: (await findRecord(writer.db, 'apiary', toApiaryId))?.name,
-  })
 }

@@ -4,7 +4,7 @@ import { ApiariesScreen } from '@/features/apiaries'
 import { ScanButton } from '@/features/labels'
 import { ResumeRound } from '@/features/rounds'
 import { NextTaskLine, useTaskCounts } from '@/features/tasks'
-import { WeatherLine } from '@/features/weather'
+import { WeatherCredit, WeatherLine } from '@/features/weather'
 
 export { ErrorBoundary } from '@/core/ui'
 
@@ -14,6 +14,7 @@ export default function ApiariesRoute(): ReactNode {
       actions={<ScanButton />}
       notices={<ResumeRound />}
       dueThisWeek={useTaskCounts().dueThisWeek}
+      credit={<WeatherCredit />}
       cardLines={(apiary) => (
         <>
           <Contained silent>

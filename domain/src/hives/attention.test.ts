@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest'
+import { attentionReasons, cutoffFor } from './attention'
+
+const inMay = (day, hour) => new Date(2027, 4, day, hour)
+const cutoff = cutoffFor(14, inMay(20, 7))
+
+const reasons = (given) =>
+  attentionReasons(
+    {
+      status: 'active',
+      flag: 'none',
+      establishedOn: '2025-05-01',
+      lastInspectionAt: inMay(19, 12).toISOString(),
+      lastSwarmSigns: 'none',
+      hasOverdueTask: false,
+      winterRest: false,
+      ...given,
+    },
+    cutoff,
+  )
+
+it.each([
+  [{ flag: 'red' }, ['flag']],
+  [{ flag: 'yellow' }, ['flag']],
+  [{ flag: 'green' }, []],
+  [{ status: 'queenless' }, ['queenless']],
+  [{ lastSwarmSigns: 'chargedCells' }, ['chargedCells']],
+  [{ lastSwarmSigns: 'queenCups' }, []],
+  [{ hasOverdueTask: true }, ['overdueTask']],
+])('gives %j the reasons %j', (facts, expected) => {
+  expect(reasons(facts)).toEqual(expected)
+})
+
+it('is not yet due 14 calendar days after an inspection', () => {
+  expect(reasons({ lastInspectionAt: inMay(6, 0).toISOString() })).toEqual([])
+})
+
+it('is due after 15 calendar days', () => {
+  expect(reasons({ lastInspectionAt: inMay(5, 23).toISOString() })).toEqual(['inspectionDue'])
+})
+
+it.each([
+  ['2027-05-06', []],
+  ['2027-05-05', ['inspectionDue']],
+])('counts a hive never inspected from its established date, %s', (establishedOn, expected) => {
+  expect(reasons({ lastInspectionAt: null, establishedOn })).toEqual(expected)
+})
+
+it('pauses only the inspection reason in winter rest', () => {
+  expect(reasons({ winterRest: true, lastInspectionAt: null, flag: 'red' })).toEqual(['flag'])
+})
+
+it('asks for no attention to a dead hive', () => {
+  expect(reasons({ status: 'dead', flag: 'red' })).toEqual([])
+})

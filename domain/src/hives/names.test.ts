@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest'
+import { sameName, sortByName } from './names'
+
+const sorted = (...names) => sortByName(names.map((name) => ({ name }))).map(({ name }) => name)
+
+it('takes names that differ in spaces and letter case as one', () => {
+  expect(sameName(' h1', 'H1')).toBe(true)
+})
+
+it('keeps H1 apart from H10', () => {
+  expect(sameName('H1', 'H10')).toBe(false)
+})
+
+it('sorts as people count', () => {
+  expect(sorted('H10', 'h2', 'H1')).toEqual(['H1', 'h2', 'H10'])
+})
+
+it('sorts an accented letter with its plain one', () => {
+  expect(sorted('Zinnia', 'Érable', 'Borage')).toEqual(['Borage', 'Érable', 'Zinnia'])
+})

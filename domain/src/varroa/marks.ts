@@ -1,0 +1,53 @@
+import { minBy } from 'es-toolkit/array/minBy'
+import { photoKeysOf, type VarroaCount } from '../records'
+import type { FoundMite } from '../varroaAnalysis'
+
+/** One photo of a board, with a mark on each mite. */
+export interface BoardPhoto {
+  key: string
+  marks: FoundMite[]
+  /** How many mites the detector found, if it has looked at this photo. */
+  detected?: number
+  /** As a fraction of the photo's width. */
+  miteLength?: number
+}
+
+type PhotoFields = Pick<VarroaCount, 'photoKey' | 'morePhotoKeys' | 'points'>
+
+export function boardPhotosOf(count: PhotoFields): BoardPhoto[] {
+  return photoKeysOf(count).map((key, index) => ({
+    key,
+    marks: count.points.filter(({ photo = 0 }) => photo === index).map(({ x, y }) => ({ x, y })),
+  }))
+}
+
+export function photoFieldsOf(photos: BoardPhoto[]): PhotoFields {
+  const [photoKey = null, ...morePhotoKeys] = photos.map(({ key }) => key)
+  const points = photos.flatMap(({ marks }, photo) =>
+    marks.map(({ x, y }) => (photo === 0 ? { x, y } : { x, y, photo })),
+  )
+  return { photoKey, morePhotoKeys, points }
+}
+
+export function countMarks(photos: BoardPhoto[]): number {
+  return photos.reduce((sum, { marks }) => sum + marks.length, 0)
+}
+
+type Spot = Pick<FoundMite, 'x' | 'y'>
+
+/**
+ * A tap removes the nearest mark within reach, or else adds one. `reach` is a fraction of the
+ * photo's width, and `aspect` is its width over its height.
+ */
+export function toggleMark(
+  marks: FoundMite[],
+  tap: Spot,
+  reach: number,
+  aspect: number,
+): FoundMite[] {
+  const distance = ({ x, y }: Spot): number => Math.hypot(x - tap.x, (y - tap.y) / aspect)
+  const nearest = minBy(marks, distance)
+  if (nearest && distance(nearest) <= reach) return marks.filter((mark) => mark !== nearest)
+  const isOnPhoto = [tap.x, tap.y].every((fraction) => fraction >= 0 && fraction <= 1)
+  return isOnPhoto ? [...marks, tap] : marks
+}
