@@ -1,0 +1,76 @@
+import { excerpt, type Colony, type Facts } from '@broodbook/domain/assistant'
+import type { Citation, RecordType } from '@broodbook/domain/records'
+import { groupBy, orderBy, sortBy } from 'es-toolkit'
+
+const NOTE_LENGTH = 400
+const DATES = ['at', 'date', 'dueAt', 'startedOn', 'endedOn', 'lastDayOn', 'withdrawalEndsOn']
+const WEIGHTS = ['weightKg', 'amountKg', 'honeyKg']
+/** No other field reaches the model, whatever a client sent. A dose is not among them. */
+const PLAIN = [
+  ...['apiaryName', 'status', 'flag', 'flagNote', 'year', 'origin', 'markColor', 'endReason'],
+  ...['queenSeen', 'eggsSeen', 'broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'],
+  ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
+  ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
+]
+
+export interface Evidence {
+  citation: Citation
+  /** Already in the keeper's units and time zone, so that the model converts nothing. */
+  shown: object
+}
+
+function shownFields({ formats }: Facts, record: object): [string, unknown][] {
+  return Object.entries(record).flatMap(([name, value]): [string, unknown][] => {
+    if (String(value ?? '') === '') return []
+    if (DATES.includes(name)) return [[name, formats.date(value)]]
+    if (WEIGHTS.includes(name)) return [[name.replace('Kg', ''), formats.weight(value)]]
+    if (!PLAIN.includes(name)) return []
+    return [[name, typeof value === 'string' ? excerpt(value, NOTE_LENGTH) : value]]
+  })
+}
+
+function evidence<R extends { id: string }>(
+  facts: Facts,
+  type: RecordType,
+  of: string,
+  record: R,
+): Evidence {
+  return {
+    citation: { recordType: type, recordId: record.id },
+    shown: { type, of, ...Object.fromEntries(shownFields(facts, record)) },
+  }
+}
+
+function historyOf(facts: Facts, hive: Colony): Evidence[] {
+  const dated = [
+    ...hive.inspections.map((record) => ({ type: 'inspection', at: record.at, record }) as const),
+    ...hive.events.map((record) => ({ type: 'event', at: record.at, record }) as const),
+    ...hive.counts.map((record) => ({ type: 'varroaCount', at: record.at, record }) as const),
+    ...hive.observations.map(
+      (record) => ({ type: 'queenObservation', at: record.date, record }) as const,
+    ),
+  ]
+  return orderBy(dated, ['at'], ['desc']).map(({ type, record }) =>
+    evidence(facts, type, hive.label, record),
+  )
+}
+
+/** Takes one record of each hive in turn, so that a small budget is not spent on the first hive. */
+export function evidenceOf(facts: Facts): Evidence[] {
+  const ofHives = facts.colonies.map((hive) => {
+    const history = historyOf(facts, hive)
+    return [
+      ...history.slice(0, 1),
+      evidence(facts, 'hive', hive.label, { ...hive, apiaryName: hive.apiary?.name }),
+      ...hive.queens.map((queen) => evidence(facts, 'queen', hive.label, queen)),
+      ...history.slice(1),
+    ]
+  })
+  const ofTasks = Object.values(groupBy(facts.openTasks, (task) => task.hiveId ?? '')).map(
+    (tasks) => tasks.map((task) => evidence(facts, 'task', task.label, task)),
+  )
+  const inTurns = [...ofHives, ...ofTasks].flatMap((list) =>
+    list.map((item, turn) => ({ ...item, turn })),
+  )
+  return sortBy(inTurns, ['turn'])
+}
