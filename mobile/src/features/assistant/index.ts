@@ -1,3 +1,1 @@
-import type { ComponentType } from 'react'
-
-export const AssistantScreen: ComponentType = () => null
+export { AssistantScreen } from './AssistantScreen'

@@ -4,5 +4,5 @@ import { AssistantScreen } from '@/features/assistant'
 export { ErrorBoundary } from '@/core/ui'
 
 export default function AssistantRoute(): ReactNode {
-  return <AssistantScreen />
+  return <AssistantScreen readWeights={async () => []} />
 }

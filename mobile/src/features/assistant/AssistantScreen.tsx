@@ -1,0 +1,57 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState, type ReactNode } from 'react'
+import { useCommonText } from '@/core/i18n'
+import { useAccount, useJournalQuery } from '@/core/session'
+import { IconButton, Loaded, TabScreen, useAction, useConfirmDelete } from '@/core/ui'
+import type { WeightReader } from './answers'
+import { clearChat, readChat } from './chat'
+import { Composer } from './Composer'
+import { useText } from './locales'
+import { SuggestionBar } from './Suggestions'
+import { Thread } from './Thread'
+import { useAsking } from './useAsking'
+import { Welcome } from './Welcome'
+
+const PAGE = 20
+
+export function AssistantScreen({ readWeights }: { readWeights: WeightReader }): ReactNode {
+  const common = useCommonText()
+  const asking = useAsking(readWeights)
+  const [limit, setLimit] = useState(PAGE)
+  const query = useJournalQuery(['assistant', 'chat', limit], (db) => readChat(db, limit), {
+    placeholderData: keepPreviousData,
+  })
+
+  return (
+    <TabScreen
+      title={common('tabs.assistant')}
+      actions={query.data?.messages.length ? <ClearButton /> : null}
+      footer={<Composer onSend={asking.send} />}
+    >
+      <Loaded query={query}>
+        {(chat) =>
+          chat.messages.length > 0 ? (
+            <>
+              <SuggestionBar onPick={asking.suggest} />
+              <Thread chat={chat} asking={asking} onShowEarlier={() => setLimit(limit + PAGE)} />
+            </>
+          ) : (
+            <Welcome onPick={asking.suggest} />
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  )
+}
+
+function ClearButton(): ReactNode {
+  const t = useText()
+  const { journal } = useAccount()
+  const confirmDelete = useConfirmDelete()
+  const clear = useAction(async () => {
+    const confirmed = await confirmDelete({ title: t('clear.title'), message: t('clear.message') })
+    if (confirmed) await journal.write(clearChat)
+  })
+  return <IconButton icon={Trash} label={t('clear.action')} onPress={clear.run} />
+}

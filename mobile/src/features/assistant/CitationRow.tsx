@@ -1,0 +1,26 @@
+import type { Citation } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { useFormats, useTerms } from '@/core/i18n'
+import { openRecord } from '@/core/navigation'
+import { MenuRow } from '@/core/ui'
+import type { CitedRecord } from './citedRecords'
+import { useText } from './locales'
+
+interface Props {
+  citation: Citation
+  record: CitedRecord | undefined
+}
+
+export function CitationRow({ citation: { recordType, recordId }, record }: Props): ReactNode {
+  const t = useText()
+  const formats = useFormats()
+  const kind = useTerms()(`record.${recordType}`)
+  if (!record) return <MenuRow title={t('deleted')} detail={kind} tone="inkQuiet" />
+  return (
+    <MenuRow
+      title={record.at ? `${record.place} · ${formats.day(record.at)}` : record.place}
+      detail={kind}
+      onPress={() => openRecord({ type: recordType, id: recordId })}
+    />
+  )
+}

@@ -1,0 +1,37 @@
+import { SUGGESTIONS, type Suggestion } from '@broodbook/domain/assistant'
+import { router } from 'expo-router'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import type { ReactNode } from 'react'
+import { hives } from '@/core/journal'
+import { useJournalQuery } from '@/core/session'
+import { Loaded, Page, Prompt, Section, Text } from '@/core/ui'
+import { useText } from './locales'
+import { SuggestionList } from './Suggestions'
+
+export function Welcome({ onPick }: { onPick(name: Suggestion): void }): ReactNode {
+  const t = useText()
+  const hiveCount = useJournalQuery(['assistant', 'hiveCount'], async (db) => db.$count(hives))
+  return (
+    <Page>
+      <Loaded query={hiveCount}>
+        {(count) =>
+          count > 0 ? (
+            <>
+              <Text tone="inkSoft">{t('welcome')}</Text>
+              <Section title={t('suggested')}>
+                <SuggestionList names={SUGGESTIONS} onPick={onPick} />
+              </Section>
+            </>
+          ) : (
+            <Prompt
+              icon={MessageCircle}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('empty.action'), onPress: () => router.navigate('/') }}
+            />
+          )
+        }
+      </Loaded>
+    </Page>
+  )
+}

@@ -1,0 +1,173 @@
+import { defineText } from '@/core/i18n'
+
+export const useText = defineText({
+  en: {
+    welcome: 'Every answer comes from your own journal, and shows the records behind it.',
+    suggested: 'These work with no signal',
+    question: 'Question',
+    placeholder: 'Ask about your hives',
+    send: 'Send',
+    retry: 'Retry',
+    waiting: 'Looking through your records…',
+    unanswered: 'This has not been answered yet.',
+    deleted: 'This record has been deleted',
+    more: '%{count} more',
+    earlier: 'Show earlier messages',
+    empty: {
+      title: 'Nothing to ask about yet',
+      message: 'The assistant answers from your own records. Add an apiary and a hive first.',
+      action: 'Go to Apiaries',
+    },
+    consent: {
+      title: 'Send records with your question?',
+      message:
+        'A typed question goes to your Broodbook server with up to 12 months of records and notes, for the hives you name or else for all. The server may pass them to a language model chosen by whoever runs it. Coordinates and photos are not sent. Once you agree, you will not be asked again.',
+    },
+    clear: {
+      action: 'Clear chat',
+      title: 'Delete this chat?',
+      message: 'All questions and answers go, on all your phones. Your records stay.',
+    },
+    topic: {
+      attention: 'Attention',
+      tasksDue: 'Due this week',
+      queenNotSeen: 'Queen not seen',
+      swarmSigns: 'Swarm signs',
+      miteLoad: 'Mites',
+      lastVisit: 'Last inspection',
+      withdrawal: 'Withdrawal',
+      weightChange: 'Weight',
+      harvest: 'Harvest',
+      feed: 'Feed',
+      queenAges: 'Oldest queens',
+    },
+  },
+  de: {
+    welcome: 'Jede Antwort stammt aus deinen eigenen Einträgen und zeigt, aus welchen.',
+    suggested: 'Das geht auch ohne Empfang',
+    question: 'Frage',
+    placeholder: 'Frag nach deinen Völkern',
+    send: 'Senden',
+    retry: 'Erneut versuchen',
+    waiting: 'Ich sehe deine Einträge durch …',
+    unanswered: 'Darauf gibt es noch keine Antwort.',
+    deleted: 'Dieser Eintrag wurde gelöscht',
+    more: '%{count} weitere',
+    earlier: 'Frühere Nachrichten anzeigen',
+    empty: {
+      title: 'Noch nichts zu fragen',
+      message:
+        'Der Assistent antwortet aus deinen Einträgen. Lege zuerst einen Bienenstand und ein Volk an.',
+      action: 'Zu den Bienenständen',
+    },
+    consent: {
+      title: 'Einträge mit der Frage senden?',
+      message:
+        'Eine getippte Frage geht an deinen Broodbook-Server, zusammen mit Einträgen und Notizen aus bis zu 12 Monaten: für die genannten Völker, sonst für alle. Der Server kann sie an ein Sprachmodell weitergeben, das sein Betreiber gewählt hat. Koordinaten und Fotos werden nicht gesendet. Nach deiner Zustimmung wirst du nicht mehr gefragt.',
+    },
+    clear: {
+      action: 'Chat leeren',
+      title: 'Diesen Chat löschen?',
+      message:
+        'Alle Fragen und Antworten verschwinden, auf all deinen Handys. Deine Einträge bleiben.',
+    },
+    topic: {
+      attention: 'Handlungsbedarf',
+      tasksDue: 'Diese Woche fällig',
+      queenNotSeen: 'Königin nicht gesehen',
+      swarmSigns: 'Schwarmstimmung',
+      miteLoad: 'Milben',
+      lastVisit: 'Letzte Durchsicht',
+      withdrawal: 'Wartezeit',
+      weightChange: 'Gewicht',
+      harvest: 'Ernte',
+      feed: 'Futter',
+      queenAges: 'Älteste Königinnen',
+    },
+  },
+  fr: {
+    welcome: 'Chaque réponse vient de votre propre journal et montre les fiches qui la fondent.',
+    suggested: 'Même sans réseau',
+    question: 'Question',
+    placeholder: 'Posez votre question',
+    send: 'Envoyer',
+    retry: 'Réessayer',
+    waiting: 'Recherche dans vos fiches…',
+    unanswered: 'Cette question est restée sans réponse.',
+    deleted: 'Cette fiche a été supprimée',
+    more: '%{count} de plus',
+    earlier: 'Voir les messages précédents',
+    empty: {
+      title: 'Rien à demander pour l’instant',
+      message: 'L’assistant répond à partir de vos fiches. Ajoutez d’abord un rucher et une ruche.',
+      action: 'Aller aux ruchers',
+    },
+    consent: {
+      title: 'Envoyer des fiches avec la question ?',
+      message:
+        'Une question saisie part vers votre serveur Broodbook avec jusqu’à 12 mois de fiches et de notes, pour les ruches nommées ou sinon pour toutes. Le serveur peut les transmettre à un modèle de langage choisi par son administrateur. Les coordonnées et les photos ne sont pas envoyées. Votre accord ne sera pas redemandé.',
+    },
+    clear: {
+      action: 'Effacer la conversation',
+      title: 'Supprimer cette conversation ?',
+      message:
+        'Toutes les questions et réponses disparaissent, sur tous vos téléphones. Vos fiches restent.',
+    },
+    topic: {
+      attention: 'À surveiller',
+      tasksDue: 'Cette semaine',
+      queenNotSeen: 'Reine non vue',
+      swarmSigns: 'Essaimage',
+      miteLoad: 'Varroa',
+      lastVisit: 'Dernière visite',
+      withdrawal: 'Délai d’attente',
+      weightChange: 'Poids',
+      harvest: 'Récolte',
+      feed: 'Nourrissement',
+      queenAges: 'Âge des reines',
+    },
+  },
+  es: {
+    welcome: 'Cada respuesta sale de tu propio diario y muestra los registros en que se basa.',
+    suggested: 'Funcionan sin cobertura',
+    question: 'Pregunta',
+    placeholder: 'Pregunta por tus colmenas',
+    send: 'Enviar',
+    retry: 'Reintentar',
+    waiting: 'Buscando en tus registros…',
+    unanswered: 'Esta pregunta aún no tiene respuesta.',
+    deleted: 'Este registro se ha eliminado',
+    more: '%{count} más',
+    earlier: 'Ver mensajes anteriores',
+    empty: {
+      title: 'Aún no hay nada que preguntar',
+      message:
+        'El asistente responde con tus propios registros. Añade primero un colmenar y una colmena.',
+      action: 'Ir a Colmenares',
+    },
+    consent: {
+      title: '¿Enviar registros con tu pregunta?',
+      message:
+        'Una pregunta escrita va a tu servidor de Broodbook con hasta 12 meses de registros y notas, de las colmenas que nombres o, si no, de todas. El servidor puede pasarlos a un modelo de lenguaje elegido por quien lo administra. No se envían coordenadas ni fotos. Si aceptas, no se te volverá a preguntar.',
+    },
+    clear: {
+      action: 'Vaciar el chat',
+      title: '¿Eliminar este chat?',
+      message:
+        'Se borran todas las preguntas y respuestas, en todos tus teléfonos. Tus registros se conservan.',
+    },
+    topic: {
+      attention: 'Atención',
+      tasksDue: 'Esta semana',
+      queenNotSeen: 'Reina no vista',
+      swarmSigns: 'Enjambrazón',
+      miteLoad: 'Varroa',
+      lastVisit: 'Última revisión',
+      withdrawal: 'Tiempo de espera',
+      weightChange: 'Peso',
+      harvest: 'Cosecha',
+      feed: 'Alimentación',
+      queenAges: 'Edad de las reinas',
+    },
+  },
+})

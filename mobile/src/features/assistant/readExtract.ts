@@ -1,0 +1,74 @@
+import {
+  isEverywhere,
+  MAX_SUMMARY_RECORDS,
+  scopeOf,
+  SUMMARY_DAYS,
+  type Extract,
+} from '@broodbook/domain/assistant'
+import { cutoffFor } from '@broodbook/domain/hives'
+import type { Apiary, Hive } from '@broodbook/domain/records'
+import { readHiveSummaries } from '@/core/hives/overview'
+import { readApiaries } from '@/core/hives/queries'
+import {
+  events,
+  hives,
+  inspections,
+  queenObservations,
+  queens,
+  tasks,
+  varroaCounts,
+  type Db,
+} from '@/core/journal'
+import { chooseRecords, isAmong, type Choice } from './chooseRecords'
+
+/** With the status that is shown, since the queen who decides it may have ended years ago. */
+async function readHives(db: Db): Promise<Hive[]> {
+  const statuses = new Map((await readHiveSummaries(db)).map(({ id, status }) => [id, status]))
+  return (await db.select().from(hives)).flatMap((hive) => {
+    const status = statuses.get(hive.id)
+    return status ? { ...hive, status } : []
+  })
+}
+
+async function readPlaces(db: Db, question: string): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
+  const all = { apiary: await readApiaries(db), hive: await readHives(db) }
+  const scope = scopeOf(question, all)
+  if (isEverywhere(scope)) return all
+  const hive = all.hive.filter(
+    ({ id, apiaryId }) => scope.hiveIds.includes(id) || scope.apiaryIds.includes(apiaryId),
+  )
+  const apiaryIds = new Set([...scope.apiaryIds, ...hive.map(({ apiaryId }) => apiaryId)])
+  return { apiary: all.apiary.filter(({ id }) => apiaryIds.has(id)), hive }
+}
+
+/** The last 12 months of the hives and apiaries that a question names, or else of all. */
+export async function readExtract(
+  db: Db,
+  question: string,
+  now: Date,
+  source?: Choice['source'],
+): Promise<Omit<Extract, 'weights'>> {
+  const places = await readPlaces(db, question)
+  const { ids, leftOut } = await chooseRecords(db, {
+    hiveIds: places.hive.map(({ id }) => id),
+    apiaryIds: places.apiary.map(({ id }) => id),
+    since: cutoffFor(SUMMARY_DAYS, now),
+    source,
+    room: MAX_SUMMARY_RECORDS - places.apiary.length - places.hive.length,
+  })
+  return {
+    leftOut,
+    records: {
+      ...places,
+      queen: await db.select().from(queens).where(isAmong(queens.id, ids)),
+      queenObservation: await db
+        .select()
+        .from(queenObservations)
+        .where(isAmong(queenObservations.id, ids)),
+      inspection: await db.select().from(inspections).where(isAmong(inspections.id, ids)),
+      event: await db.select().from(events).where(isAmong(events.id, ids)),
+      varroaCount: await db.select().from(varroaCounts).where(isAmong(varroaCounts.id, ids)),
+      task: await db.select().from(tasks).where(isAmong(tasks.id, ids)),
+    },
+  }
+}

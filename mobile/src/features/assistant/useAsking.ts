@@ -1,0 +1,53 @@
+import { assistantPhrases, type Answer, type Suggestion } from '@broodbook/domain/assistant'
+import { useState } from 'react'
+import { useAccount, usePreferences } from '@/core/session'
+import { useAction } from '@/core/ui'
+import { answerOnPhone, answerOnServer, type WeightReader } from './answers'
+import { saveAnswer, saveQuestion, type Question } from './chat'
+
+export type Attempt = { state: 'waiting' } | { state: 'failed'; error: unknown }
+
+export interface Asking {
+  /** The latest try at each question since the app started, by its id. */
+  attempts: Record<string, Attempt>
+  suggest(name: Suggestion): void
+  /** Resolves once the question is saved. The answer follows. */
+  send(text: string): Promise<void>
+  retry(question: Question): void
+}
+
+export function useAsking(readWeights: WeightReader): Asking {
+  const { journal, api } = useAccount()
+  const preferences = usePreferences()
+  const means = { journal, api, preferences, readWeights }
+  const [attempts, setAttempts] = useState<Asking['attempts']>({})
+
+  async function settle(question: Question, coming: Promise<Answer>): Promise<void> {
+    const note = (attempt: Attempt): void =>
+      setAttempts((all) => ({ ...all, [question.id]: attempt }))
+    note({ state: 'waiting' })
+    try {
+      const answer = await coming
+      await journal.write((writer) => saveAnswer(writer, question, answer))
+    } catch (error) {
+      note({ state: 'failed', error })
+    }
+  }
+
+  function askServer(question: Question): void {
+    void settle(question, answerOnServer(means, question.text))
+  }
+
+  const suggest = useAction(async (name: Suggestion) => {
+    const text = assistantPhrases[preferences.locale](`${name}.ask`)
+    const question = await journal.write((writer) => saveQuestion(writer, text))
+    await settle(question, answerOnPhone(means, text, name))
+  })
+
+  return {
+    attempts,
+    suggest: suggest.run,
+    send: async (text) => askServer(await journal.write((writer) => saveQuestion(writer, text))),
+    retry: askServer,
+  }
+}
