@@ -5,11 +5,14 @@ import { ClearReminders } from '@/features/reminders'
 
 export { ErrorBoundary } from '@/core/ui'
 
+const HEADERLESS = { headerShown: false, animation: 'fade' } as const
+
 export default function SignedOutLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="sign-in" options={HEADERLESS} />
+        <Stack.Screen name="sign-up" options={HEADERLESS} />
       </Stack>
       <Contained silent>
         <ClearReminders />

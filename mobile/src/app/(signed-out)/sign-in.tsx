@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { CredentialsScreen } from '@/features/account'
 
 export { ErrorBoundary } from '@/core/ui'
 
 export default function SignInRoute(): ReactNode {
-  return <CredentialsScreen mode="signIn" />
+  const { email } = useLocalSearchParams<{ email?: string }>()
+  return <CredentialsScreen mode="signIn" email={email} />
 }

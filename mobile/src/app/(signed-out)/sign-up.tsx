@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { CredentialsScreen } from '@/features/account'
 
 export { ErrorBoundary } from '@/core/ui'
 
 export default function SignUpRoute(): ReactNode {
-  return <CredentialsScreen mode="signUp" />
+  const { email } = useLocalSearchParams<{ email?: string }>()
+  return <CredentialsScreen mode="signUp" email={email} />
 }

@@ -1,6 +1,6 @@
 import { preferences, type Preferences } from '@broodbook/domain/accounts'
 import { pickBy } from 'es-toolkit/object/pickBy'
-import type { Api } from '@/core/api'
+import { ServerError, type Api } from '@/core/api'
 import { putPreferences, type SettingsStore } from './settingsStore'
 
 export function changePreferences(
@@ -10,6 +10,17 @@ export function changePreferences(
 ): void {
   const held = settings.getState().preferences[accountId]
   if (held) putPreferences(settings, accountId, { ...held, unsent: { ...held.unsent, ...changed } })
+}
+
+async function exchange(api: Api, changed: Partial<Preferences>): Promise<Preferences> {
+  if (Object.keys(changed).length === 0) return api(preferences, { url: '/account' })
+  try {
+    return await api(preferences, { method: 'patch', url: '/account', data: changed })
+  } catch (error) {
+    // A refused value would hold up every later change for good, so the server's values stand.
+    if (error instanceof ServerError && error.isRefusal) return exchange(api, {})
+    throw error
+  }
 }
 
 /** Sends the preferences changed on this phone, and takes the rest from the server. */
@@ -22,8 +33,7 @@ export async function syncPreferences(
     settings.getState().preferences[accountId]?.unsent ?? {}
 
   const sent = unsentNow()
-  const request = Object.keys(sent).length > 0 ? { method: 'patch', data: sent } : { method: 'get' }
-  const synced = await api(preferences, { url: '/account', ...request })
+  const synced = await exchange(api, sent)
 
   const changedMeanwhile = pickBy(unsentNow(), (value, name) => value !== sent[name])
   putPreferences(settings, accountId, { synced, unsent: changedMeanwhile })

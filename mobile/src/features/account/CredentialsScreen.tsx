@@ -1,27 +1,43 @@
 import { sessionReply, signInRequest, signUpRequest } from '@broodbook/domain/accounts'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
+import { View, type TextInput } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createApi } from '@/core/api'
-import { TextField, useSchemaForm } from '@/core/forms'
+import { useSchemaForm } from '@/core/forms'
 import { useServices } from '@/core/services'
 import { usePreferences, useSession } from '@/core/session'
-import { Button, Page, Screen, Text, useAction } from '@/core/ui'
+import { Button, Page, Screen, Text } from '@/core/ui'
+import { Benefits } from './Benefits'
+import { Brand } from './Brand'
+import { EmailField, PasswordField } from './fields'
 import { useText } from './locales'
+import { SubmitBar } from './SubmitBar'
+import { useSubmit } from './useSubmit'
 
 const MODES = {
   signIn: { url: '/auth/login', schema: signInRequest, other: '/sign-up' },
   signUp: { url: '/auth/signup', schema: signUpRequest, other: '/sign-in' },
 }
 
-export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }): ReactNode {
+interface Props {
+  mode: keyof typeof MODES
+  /** As typed on the screen before. */
+  email?: string
+}
+
+export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
   const t = useText()
   const { server } = useServices()
   const session = useSession()
   const { locale } = usePreferences()
+  const { top } = useSafeAreaInsets()
+  const passwordInput = useRef<TextInput>(null)
   const { url, schema, other } = MODES[mode]
-  const form = useSchemaForm({ schema, initial: { email: '', password: '' } })
+  const form = useSchemaForm({ schema, initial: { email, password: '' } })
+  const params = { email: form.values.email }
 
-  const submit = useAction(() =>
+  const submit = useSubmit(() =>
     form.submit(async (credentials) => {
       const data = { ...credentials, locale }
       await session.signIn(await createApi(server)(sessionReply, { method: 'post', url, data }))
@@ -31,29 +47,45 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }): React
   return (
     <Screen
       title="Broodbook"
-      footer={<Button label={t(`${mode}.action`)} busy={submit.busy} onPress={submit.run} grow />}
+      footer={
+        <SubmitBar
+          label={t(`${mode}.action`)}
+          submit={submit}
+          other={{
+            label: t(`${mode}.other`),
+            onPress: () => router.replace({ pathname: other, params }),
+          }}
+        />
+      }
     >
+      <View style={{ height: top }} />
       <Page>
-        <Text kind="display" role="heading">
+        <Brand />
+        <Text kind="title" role="heading">
           {t(`${mode}.title`)}
         </Text>
-        <TextField
-          label={t('email')}
-          keyboardType="email-address"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+        <EmailField
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInput.current?.focus()}
           {...form.bind('email')}
         />
-        <TextField
-          label={t('password')}
-          secureTextEntry
-          autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
+        <PasswordField
+          ref={passwordInput}
+          isNew={mode === 'signUp'}
+          returnKeyType="go"
           onSubmitEditing={submit.run}
           {...form.bind('password')}
         />
-        <Button label={t(`${mode}.other`)} look="plain" onPress={() => router.replace(other)} />
+        {mode === 'signIn' ? (
+          <Button
+            label={t('reset.link')}
+            look="plain"
+            onPress={() => router.push({ pathname: '/reset-password', params })}
+          />
+        ) : (
+          <Benefits />
+        )}
       </Page>
     </Screen>
   )

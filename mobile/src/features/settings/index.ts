@@ -1,3 +1,1 @@
-import type { ComponentType } from 'react'
-
-export const SettingsScreen: ComponentType = () => null
+export { SettingsScreen } from './SettingsScreen'

@@ -1,8 +1,21 @@
 import type { ReactNode } from 'react'
+import { Contained } from '@/core/ui'
+import { AccountRows } from '@/features/account'
 import { SettingsScreen } from '@/features/settings'
+import { SyncRow } from '@/features/sync'
 
 export { ErrorBoundary } from '@/core/ui'
 
 export default function SettingsRoute(): ReactNode {
-  return <SettingsScreen />
+  return (
+    <SettingsScreen
+      syncRow={
+        <Contained silent>
+          <SyncRow />
+        </Contained>
+      }
+      reminderRows={null}
+      accountRows={<AccountRows />}
+    />
+  )
 }

@@ -1,0 +1,72 @@
+import { DELETION_WORD, deletionWord } from '@broodbook/domain/accounts'
+import { router } from 'expo-router'
+import Share from 'lucide-react-native/icons/share'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { z } from 'zod'
+import { ServerError } from '@/core/api'
+import { TextField, useSchemaForm } from '@/core/forms'
+import { useAccount, usePreferences, useSession } from '@/core/session'
+import { Button, Card, Page, Screen, showToast, Text } from '@/core/ui'
+import { deleteAccount } from './leaving'
+import { useText } from './locales'
+import { SubmitBar } from './SubmitBar'
+import { useSubmit } from './useSubmit'
+
+export function DeleteAccountScreen(): ReactNode {
+  const t = useText()
+  const session = useSession()
+  const account = useAccount()
+  const { locale } = usePreferences()
+  const word = DELETION_WORD[locale]
+  const form = useSchemaForm({
+    schema: z.object({ confirmation: deletionWord(locale) }),
+    initial: { confirmation: '' },
+    messages: { wrong_word: t('deletion.wrongWord', { word }) },
+  })
+
+  async function deleteAndTell(): Promise<void> {
+    try {
+      await deleteAccount(session, account)
+      showToast({ text: t('deletion.done') })
+    } catch (error) {
+      if (!(error instanceof ServerError && error.status === 401)) throw error
+      // This screen has closed, and being signed out must not be taken for having been deleted.
+      showToast({ text: t('deletion.signedOut'), failure: true })
+    }
+  }
+  const submit = useSubmit(() => form.submit(deleteAndTell))
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      subtitle={account.email}
+      footer={<SubmitBar label={t('deletion.action')} look="danger" icon={Trash} submit={submit} />}
+    >
+      <Page>
+        <Card>
+          <Text kind="lead">{t('deletion.exportTitle')}</Text>
+          <Text tone="inkSoft">{t('deletion.exportWhy')}</Text>
+          <Button
+            label={t('deletion.export')}
+            look="secondary"
+            icon={Share}
+            onPress={() => router.push('/export')}
+          />
+        </Card>
+        <Card>
+          <Text kind="lead" tone="danger">
+            {t('deletion.finalTitle')}
+          </Text>
+          <Text tone="inkSoft">{t('deletion.whatGoes')}</Text>
+        </Card>
+        <TextField
+          label={t('deletion.confirm', { word })}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.bind('confirmation')}
+        />
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Import from 'lucide-react-native/icons/import'
+import Scale from 'lucide-react-native/icons/scale'
+import Share from 'lucide-react-native/icons/share'
+import type { ReactNode } from 'react'
+import { useCommonText } from '@/core/i18n'
+import { Card, MenuRow, Page, Section, TabScreen } from '@/core/ui'
+import { IntervalRow } from './IntervalRow'
+import { LanguageRow } from './LanguageRow'
+import { useText } from './locales'
+import { ThemeRow } from './ThemeRow'
+import { ThresholdsRow } from './ThresholdsRow'
+import { UnitsRow } from './UnitsRow'
+
+const LINK_ICONS = {
+  devices: Scale,
+  register: ClipboardList,
+  season: ChartColumn,
+  export: Share,
+  import: Import,
+}
+
+interface Props {
+  syncRow: ReactNode
+  reminderRows: ReactNode
+  accountRows: ReactNode
+}
+
+export function SettingsScreen({ syncRow, reminderRows, accountRows }: Props): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  return (
+    <TabScreen title={common('tabs.settings')}>
+      <Page>
+        <Card flush>{syncRow}</Card>
+        <Group title={t('groups.app')}>
+          <LanguageRow />
+          <UnitsRow />
+          <ThemeRow />
+          {reminderRows}
+        </Group>
+        <Group title={t('groups.beekeeping')}>
+          <IntervalRow />
+          <ThresholdsRow />
+          <LinkRow to="devices" />
+        </Group>
+        <Group title={t('groups.records')}>
+          <LinkRow to="register" />
+          <LinkRow to="season" />
+          <LinkRow to="export" />
+          <LinkRow to="import" />
+        </Group>
+        <Group title={t('groups.account')}>{accountRows}</Group>
+      </Page>
+    </TabScreen>
+  )
+}
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <Card flush>{children}</Card>
+    </Section>
+  )
+}
+
+function LinkRow({ to }: { to: keyof typeof LINK_ICONS }): ReactNode {
+  const t = useText()
+  return (
+    <MenuRow icon={LINK_ICONS[to]} title={t(`links.${to}`)} onPress={() => router.push(`/${to}`)} />
+  )
+}
