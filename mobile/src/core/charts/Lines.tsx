@@ -29,7 +29,7 @@ export function Lines({ series, thresholds, frame, lowest, xOf }: Props): ReactN
   // The library invents values for a gap, so each unbroken stretch is a line of its own.
   function seriesLines(one: TimeSeries): DataSet[] {
     const color = colors[one.status ?? 'action']
-    return stretchesOf(one).map((stretch) => ({
+    return stretchesOf(one.points).map((stretch) => ({
       data: stretch.map(({ time, value }) => ({
         x: xOf(time),
         value: Math.max(0, value - lowest),

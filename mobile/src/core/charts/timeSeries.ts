@@ -11,6 +11,8 @@ export interface TimePoint {
   at: string
   /** In the unit that the keeper reads. */
   value: number
+  /** It is not joined to the point before. */
+  afterGap?: boolean
 }
 
 export interface TimeSeries {
@@ -19,8 +21,6 @@ export interface TimeSeries {
   points: TimePoint[]
   /** A plain line suits a sensor. Dots suit what is recorded now and then. */
   look: 'line' | 'dots' | 'joinedDots'
-  /** Points further apart than this are not joined. */
-  gapAfterMs?: number
   status?: Status
 }
 
@@ -43,14 +43,12 @@ export interface Plotted {
   value: number
 }
 
-/** The series' unbroken stretches, averaged down to as many points as a phone can draw. */
-export function stretchesOf({ points, gapAfterMs = Infinity }: TimeSeries): Plotted[][] {
+/** The unbroken stretches, averaged down to as many points as a phone can draw. */
+export function stretchesOf(points: TimePoint[]): Plotted[][] {
   const stretches: Plotted[][] = []
-  for (const { at, value } of points) {
-    const time = Date.parse(at)
-    const previous = stretches.at(-1)?.at(-1)
-    if (!previous || time - previous.time > gapAfterMs) stretches.push([])
-    stretches.at(-1)?.push({ time, value })
+  for (const { at, value, afterGap } of points) {
+    if (afterGap || stretches.length === 0) stretches.push([])
+    stretches.at(-1)?.push({ time: Date.parse(at), value })
   }
   return stretches.map((stretch) =>
     chunk(stretch, Math.ceil(points.length / MOST_POINTS)).map((group) => ({

@@ -1,6 +1,7 @@
-import type { ComponentType } from 'react'
-import type { HiveView } from '@/core/hives'
-
-export const HiveReadings: ComponentType<{ hive: HiveView }> = () => null
-export const HiveMonitoring: ComponentType<{ hiveId: string }> = () => null
-export const DevicePolling: ComponentType = () => null
+export { AssignScreen } from './AssignScreen'
+export { DevicePolling } from './DevicePolling'
+export { DevicesScreen } from './DevicesScreen'
+export { HiveMonitoring } from './HiveMonitoring'
+export { HiveReadings } from './HiveReadings'
+export { readDailyWeights } from './latest'
+export { LinkScreen } from './LinkScreen'

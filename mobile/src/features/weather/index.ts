@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react'
-import type { Apiary } from '@broodbook/domain/records'
-
-export const WeatherPanel: ComponentType<{ apiary: Apiary }> = () => null
-export const WeatherLine: ComponentType<{ apiary: Apiary }> = () => null
+export { WeatherCredit } from './WeatherCredit'
+export { WeatherLine } from './WeatherLine'
+export { WeatherPanel } from './WeatherPanel'

@@ -1,0 +1,24 @@
+import { shown, tap } from '../../browser/device'
+import { demoId } from '../../demo/entry'
+import type { Scene } from '../scene'
+
+const monitoring = (name: string): string => `/hive/${demoId(name)}?tab=monitoring`
+
+export const scenes: Scene[] = [
+  {
+    name: 'monitoring',
+    path: monitoring('H1'),
+    async prepare(page) {
+      await shown(page, 'in 7 days').waitFor()
+      await page.getByRole('img', { name: /^Weight/ }).click()
+    },
+  },
+  { name: 'monitoring-season', path: monitoring('H1'), prepare: (page) => tap(page, '90 days') },
+  { name: 'monitoring-uncalibrated', path: monitoring('H4') },
+  { name: 'monitoring-no-scale', path: monitoring('H5') },
+  { name: 'monitoring-no-weights', path: monitoring('H10') },
+  { name: 'devices', path: '/devices' },
+  { name: 'devices-assign', path: '/devices', prepare: (page) => tap(page, /^New scale/) },
+  { name: 'devices-empty', path: '/devices', account: 'empty' },
+  { name: 'devices-link', path: '/devices/link', account: 'empty' },
+]

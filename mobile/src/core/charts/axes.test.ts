@@ -1,0 +1,44 @@
+import { range } from 'es-toolkit'
+import { expect, it } from 'vitest'
+import { dayTicks } from './dayTicks'
+import { stretchesOf } from './timeSeries'
+import { valueAxis } from './valueAxis'
+
+const point = (hour: number) => ({ at: new Date(hour * 3_600_000).toISOString(), value: hour })
+
+it.each([
+  [
+    [41.3, 48.2],
+    [40, 42, 44, 46, 48, 50],
+  ],
+  [
+    [-7, 9],
+    [-10, -5, 0, 5, 10],
+  ],
+  [
+    [35, 35],
+    [35, 35.5, 36, 36.5, 37],
+  ],
+  [[], [0, 0.5, 1, 1.5, 2]],
+])('puts %j on an axis of round numbers', (values, ticks) => {
+  expect(valueAxis(values, 2).ticks).toEqual(ticks)
+})
+
+it('labels as many midnights as fit', () => {
+  const ticks = dayTicks(new Date(2026, 5, 1, 9).getTime(), new Date(2026, 5, 8, 9).getTime(), 4)
+
+  expect(ticks.map((tick) => tick.getDate())).toEqual([2, 4, 6, 8])
+})
+
+it('breaks a line at a gap', () => {
+  const stretches = stretchesOf([point(1), point(2), { ...point(9), afterGap: true }])
+
+  expect(stretches.map((stretch) => stretch.map(({ value }) => value))).toEqual([[1, 2], [9]])
+})
+
+it('averages a long series down to 200 points', () => {
+  const [stretch] = stretchesOf(range(4000).map(point))
+
+  expect(stretch).toHaveLength(200)
+  expect(stretch?.[0]?.value).toBe(9.5)
+})

@@ -1,0 +1,104 @@
+import { isLiving, sortByName } from '@broodbook/domain/hives'
+import { field } from '@broodbook/domain/records'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { asyncNoop } from 'es-toolkit/function/asyncNoop'
+import type { ReactNode } from 'react'
+import { z } from 'zod'
+import { ServerError } from '@/core/api'
+import { FormScreen, PickerField, useLeaveGuard, useSchemaForm, type Option } from '@/core/forms'
+import { readHiveSummaries, type HiveSummary } from '@/core/hives'
+import { useTerms } from '@/core/i18n'
+import { InvalidFields } from '@/core/journal'
+import { goBack } from '@/core/navigation'
+import { useServices } from '@/core/services'
+import { useAccount, useJournalSnapshot } from '@/core/session'
+import { Button, Loaded, Text, useAction } from '@/core/ui'
+import { assign } from './actions'
+import { findDevice, type PlacedDevice } from './deviceList'
+import { useText } from './locales'
+
+const schema = z.object({ hiveId: field.id })
+
+export function AssignScreen({ deviceId }: { deviceId: string }): ReactNode {
+  const query = useJournalSnapshot([deviceId], async (db) => {
+    const device = await findDevice(db, deviceId)
+    const hives = await readHiveSummaries(db)
+    return (
+      device && {
+        device,
+        hives: hives.filter(({ id, status }) => isLiving(status) || id === device.hiveId),
+      }
+    )
+  })
+  return <Loaded query={query}>{(loaded) => <AssignForm {...loaded} />}</Loaded>
+}
+
+function toOptions(named: { id: string; name: string }[]): Option<string>[] {
+  return sortByName(uniqBy(named, ({ id }) => id)).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }))
+}
+
+function AssignForm({ device, hives }: { device: PlacedDevice; hives: HiveSummary[] }): ReactNode {
+  const t = useText()
+  const terms = useTerms()
+  const account = useAccount()
+  const { haptic } = useServices()
+  const apiaries = toOptions(hives.map((hive) => ({ id: hive.apiaryId, name: hive.apiaryName })))
+  const initial = {
+    apiaryId: device.apiary?.id ?? apiaries[0]?.value ?? null,
+    hiveId: device.hive?.id ?? null,
+  }
+  const form = useSchemaForm({ schema, initial, messages: { not_synced: t('assign.notSynced') } })
+  const liftGuard = useLeaveGuard(form.values.hiveId !== initial.hiveId, asyncNoop)
+
+  async function moveTo(hiveId: string | null): Promise<void> {
+    await assign(account, device.id, hiveId)
+    haptic()
+    liftGuard()
+    goBack()
+  }
+  function explainUnknownHive(error: unknown): never {
+    if (!(error instanceof ServerError && error.status === 404)) throw error
+    account.sync.request()
+    throw new InvalidFields({ hiveId: 'not_synced' })
+  }
+  const save = useAction(() =>
+    form.submit(({ hiveId }) => moveTo(hiveId).catch(explainUnknownHive)),
+  )
+  const takeOff = useAction(() => moveTo(null))
+
+  return (
+    <FormScreen
+      title={device.name}
+      subtitle={t(`kind.${device.kind}`)}
+      editor={{ saving: save.busy, save: save.run }}
+    >
+      {apiaries.length > 1 && (
+        <PickerField
+          label={terms('record.apiary')}
+          options={apiaries}
+          value={form.values.apiaryId}
+          onChange={(apiaryId) => form.setValues({ apiaryId, hiveId: null })}
+        />
+      )}
+      <PickerField
+        label={terms('record.hive')}
+        options={toOptions(hives.filter(({ apiaryId }) => apiaryId === form.values.apiaryId))}
+        {...form.bind('hiveId')}
+      />
+      <Text kind="small" tone="inkQuiet">
+        {t(hives.length > 0 ? 'assign.rule' : 'assign.noHives')}
+      </Text>
+      {device.hive && (
+        <Button
+          label={t('assign.takeOff', { hive: device.hive.name })}
+          look="secondary"
+          busy={takeOff.busy}
+          onPress={takeOff.run}
+        />
+      )}
+    </FormScreen>
+  )
+}

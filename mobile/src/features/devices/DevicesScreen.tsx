@@ -1,0 +1,123 @@
+import { router } from 'expo-router'
+import Archive from 'lucide-react-native/icons/archive'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Unlink from 'lucide-react-native/icons/unlink'
+import Weight from 'lucide-react-native/icons/weight'
+import type { ReactNode } from 'react'
+import { useCommonText } from '@/core/i18n'
+import { useServices } from '@/core/services'
+import { useAccount, useJournalQuery } from '@/core/session'
+import {
+  Card,
+  IconLine,
+  List,
+  Loaded,
+  MenuRow,
+  Page,
+  Prompt,
+  Screen,
+  Section,
+  showToast,
+  useAction,
+} from '@/core/ui'
+import { unlink } from './actions'
+import { DeviceCard } from './DeviceCard'
+import { readDevices, type PlacedDevice } from './deviceList'
+import { useText } from './locales'
+import { PollNotice } from './PollNotice'
+import { readLinkedEmail } from './store'
+import { usePoll } from './usePoll'
+
+export function DevicesScreen(): ReactNode {
+  const t = useText()
+  const query = useJournalQuery(['devices'], async (db) => ({
+    email: await readLinkedEmail(db),
+    devices: await readDevices(db),
+  }))
+
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={query}>
+        {({ email, devices }) =>
+          email === null ? (
+            <NotLinked />
+          ) : (
+            <List
+              items={devices}
+              keyOf={({ id }) => id}
+              render={(device) => <PlacedCard device={device} />}
+              header={<PollNotice />}
+              empty={<Prompt icon={Weight} title={t('none.title')} message={t('none.message')} />}
+              footer={<LinkedAccount email={email} />}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}
+
+function NotLinked(): ReactNode {
+  const t = useText()
+  return (
+    <Page>
+      <PollNotice />
+      <Prompt
+        icon={Weight}
+        title={t('notLinked.title')}
+        message={t('notLinked.message')}
+        action={{ label: t('link.title'), onPress: () => router.push('/devices/link') }}
+      />
+    </Page>
+  )
+}
+
+function PlacedCard({ device }: { device: PlacedDevice }): ReactNode {
+  const t = useText()
+  const { hive, apiary } = device
+  return (
+    <DeviceCard device={device}>
+      <IconLine icon={Archive}>
+        {hive && apiary ? `${hive.name} · ${apiary.name}` : t('assign.prompt')}
+      </IconLine>
+    </DeviceCard>
+  )
+}
+
+function LinkedAccount({ email }: { email: string }): ReactNode {
+  const t = useText()
+  const common = useCommonText()
+  const account = useAccount()
+  const { confirm } = useServices()
+  const { refetch } = usePoll()
+
+  const refresh = useAction(async () => {
+    const { data: problem } = await refetch({ throwOnError: true })
+    if (!problem) showToast({ text: t('upToDate') })
+  })
+  const askAndUnlink = useAction(async () => {
+    const isSure = await confirm({
+      title: t('unlink.question'),
+      message: t('unlink.message'),
+      confirmLabel: t('unlink.action'),
+      cancelLabel: common('cancel'),
+      destructive: true,
+    })
+    if (isSure) await unlink(account)
+  })
+
+  return (
+    <Section title={t('account')}>
+      <Card flush>
+        <MenuRow icon={RefreshCw} title={t('refresh')} onPress={refresh.run} />
+        <MenuRow
+          icon={Unlink}
+          tone="danger"
+          title={t('unlink.action')}
+          detail={email}
+          onPress={askAndUnlink.run}
+        />
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,82 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { startOfHour } from 'date-fns/startOfHour'
+import { subDays } from 'date-fns/subDays'
+import { partition } from 'es-toolkit/array/partition'
+import { router } from 'expo-router'
+import Link from 'lucide-react-native/icons/link'
+import { useState, type ReactNode } from 'react'
+import { useJournalQuery } from '@/core/session'
+import { useNow } from '@/core/time'
+import { Card, Column, Loaded, MenuRow, Pill, Row } from '@/core/ui'
+import { ClimateCards } from './ClimateCards'
+import { DeviceCard, needsKeeper } from './DeviceCard'
+import { readDevicesOn, type StoredDevice } from './deviceList'
+import { useText } from './locales'
+import { readMonitoring } from './monitoring'
+import { PollNotice } from './PollNotice'
+import { WeightCard } from './WeightCard'
+
+const PERIODS = [7, 30, 90]
+
+export function HiveMonitoring({ hiveId }: { hiveId: string }): ReactNode {
+  const query = useJournalQuery(['devices on', hiveId], (db) => readDevicesOn(db, hiveId))
+  return <Loaded query={query}>{(devices) => <Monitor hiveId={hiveId} devices={devices} />}</Loaded>
+}
+
+function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] }): ReactNode {
+  const t = useText()
+  const now = useNow()
+  const hasDevices = devices.length > 0
+  const [chosenDays, setDays] = useState<number>()
+  // A week holds at most one inspection, which makes no chart.
+  const days = chosenDays ?? (hasDevices ? 7 : 90)
+  const [troubled, working] = partition(devices, (device) => needsKeeper(device, now))
+  const cardOf = (device: StoredDevice): ReactNode => <DeviceCard key={device.id} device={device} />
+
+  return (
+    <Column>
+      {hasDevices && <PollNotice />}
+      {troubled.map(cardOf)}
+      <Row gap="xs" role="tablist" wrap>
+        {PERIODS.map((count) => (
+          <Pill
+            key={count}
+            role="tab"
+            label={t('days', { count })}
+            selected={count === days}
+            onPress={() => setDays(count)}
+          />
+        ))}
+      </Row>
+      <Charts hiveId={hiveId} days={days} />
+      {working.map(cardOf)}
+      {!hasDevices && (
+        <Card flush>
+          <MenuRow icon={Link} title={t('addDevice')} onPress={() => router.push('/devices')} />
+        </Card>
+      )}
+    </Column>
+  )
+}
+
+function Charts({ hiveId, days }: { hiveId: string; days: number }): ReactNode {
+  const now = useNow()
+  const since = startOfHour(subDays(now, days)).toISOString()
+  const query = useJournalQuery(
+    ['monitoring', hiveId, since],
+    (db) => readMonitoring(db, hiveId, since),
+    {
+      placeholderData: keepPreviousData,
+    },
+  )
+  return (
+    <Loaded query={query}>
+      {(monitoring) => (
+        <>
+          <WeightCard {...monitoring} />
+          <ClimateCards {...monitoring} />
+        </>
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,47 @@
+import { isOld, latestWeight } from '@broodbook/domain/devices'
+import Thermometer from 'lucide-react-native/icons/thermometer'
+import type { ReactNode } from 'react'
+import type { HiveView } from '@/core/hives'
+import { useFormats } from '@/core/i18n'
+import { useJournalQuery } from '@/core/session'
+import { useNow } from '@/core/time'
+import { Chip, Row, Text } from '@/core/ui'
+import { readLatest } from './latest'
+
+/** The end of a hive's row. All rows share one query. */
+export function HiveReadings({ hive }: { hive: HiveView }): ReactNode {
+  const formats = useFormats()
+  const now = useNow()
+  const { data } = useJournalQuery(['latest readings'], readLatest, {
+    select: ({ weights, temperatures }) => ({
+      scale: weights.get(hive.id),
+      temperature: temperatures.get(hive.id),
+    }),
+  })
+  const { scale, temperature } = data ?? {}
+
+  const { weighedAt, weightKg, lastInspectionAt } = hive
+  const weight = latestWeight(
+    weighedAt !== null && weightKg !== null ? { at: weighedAt, weightKg } : null,
+    scale ? { at: scale.at, weightKg: scale.value } : null,
+  )
+  // The row says already how old its last inspection is.
+  const aged = (text: string, at: string): string =>
+    isOld(at, now) && at !== lastInspectionAt ? `${text} · ${formats.ago(at, now)}` : text
+
+  return (
+    <Row wrap>
+      {temperature && (
+        <Chip
+          icon={Thermometer}
+          label={aged(formats.temperature(temperature.value), temperature.at)}
+        />
+      )}
+      {weight && (
+        <Text kind="small" tone="inkSoft">
+          {aged(formats.weight(weight.weightKg), weight.at)}
+        </Text>
+      )}
+    </Row>
+  )
+}

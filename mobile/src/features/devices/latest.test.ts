@@ -1,0 +1,71 @@
+import { aDevice } from '@broodbook/dev/memoryServer/devices'
+import { emptyJournal } from '@broodbook/dev/testing/journal'
+import type { Device } from '@broodbook/domain/devices'
+import { expect, it } from 'vitest'
+import { putRows } from '@/core/journal'
+import { readDailyWeights, readLatest } from './latest'
+import { readMonitoring } from './monitoring'
+import { pointsOf } from './points'
+import { putDevices } from './store'
+import { readings } from './tables'
+
+const at = (hour: number) => new Date(2026, 5, 1, hour).toISOString()
+
+/** A scale that moved from H1 to H2 at hour 30. Each reading's weight is its hour. */
+async function movedScale(calibration: Device['calibration'] = 'calibrated') {
+  const assignments = [
+    { hiveId: 'H1', from: null, until: at(30) },
+    { hiveId: 'H2', from: at(30), until: null },
+  ]
+  const scale = aDevice({ hiveId: 'H2', assignments, calibration })
+  const rows = [1, 2, 29, 30, 31].map((hour) => ({
+    deviceId: scale.id,
+    at: at(hour),
+    minutes: 60,
+    weightKg: hour,
+    tempC: hour === 2 ? 34.6 : null,
+  }))
+  const journal = await emptyJournal()
+  await journal.write(async ({ db }) => {
+    await putDevices(db, [scale])
+    await putRows(db, readings, rows)
+  })
+  return journal
+}
+
+async function weightsOf(hiveId: string) {
+  const { sources } = await (await movedScale()).read((db) => readMonitoring(db, hiveId, at(0)))
+  return sources.flatMap((source) => pointsOf(source.readings, 'weightKg'))
+}
+
+it.each([
+  ['H1', [1, 2, 29]],
+  ['H2', [30, 31]],
+])('charts for %s what the scale read there', async (hiveId, weights) => {
+  expect((await weightsOf(hiveId)).map(({ value }) => value)).toEqual(weights)
+})
+
+it('marks the day with no readings as a gap', async () => {
+  expect((await weightsOf('H1')).map(({ afterGap }) => afterGap)).toEqual([false, false, true])
+})
+
+it('gives each hive the last weight that was read there', async () => {
+  const { weights } = await (await movedScale()).read(readLatest)
+
+  expect([weights.get('H1')?.value, weights.get('H2')?.value]).toEqual([29, 31])
+})
+
+it('takes a temperature from an uncalibrated scale, but no weight', async () => {
+  const { weights, temperatures } = await (await movedScale('needed')).read(readLatest)
+
+  expect(weights.size).toBe(0)
+  expect([...temperatures]).toEqual([['H1', { at: at(2), value: 34.6 }]])
+})
+
+it('gives the last weight of each hive and day', async () => {
+  expect(await readDailyWeights(await movedScale(), new Date(at(0)))).toEqual([
+    { hiveId: 'H1', at: at(2), weightKg: 2 },
+    { hiveId: 'H1', at: at(29), weightKg: 29 },
+    { hiveId: 'H2', at: at(31), weightKg: 31 },
+  ])
+})

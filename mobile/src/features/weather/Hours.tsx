@@ -1,0 +1,107 @@
+import { dayOf } from '@broodbook/domain/dates'
+import type { RatedHour } from '@broodbook/domain/weather'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import Droplets from 'lucide-react-native/icons/droplets'
+import Umbrella from 'lucide-react-native/icons/umbrella'
+import Wind from 'lucide-react-native/icons/wind'
+import { memo, type ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useFormats } from '@/core/i18n'
+import { corner, size, space, useColors } from '@/core/theme'
+import { Column, Icon, Row, Text } from '@/core/ui'
+import { useText } from './locales'
+import { iconFor, TONES } from './look'
+import { useWording } from './useWording'
+
+const FILLS = { good: 'goodTint', fair: 'attentionTint', poor: 'well' } as const
+const UNKNOWN = '–'
+
+const MEASURES = [
+  { key: 'precipProb', icon: Umbrella, unit: '%' },
+  { key: 'windKmh', icon: Wind, unit: 'km/h' },
+  { key: 'humidityPct', icon: Droplets, unit: '%' },
+] as const
+
+export const Hours = memo(function Hours({ hours }: { hours: RatedHour[] }): ReactNode {
+  const formats = useFormats()
+  return (
+    <Row align="flex-end" style={styles.strip}>
+      <Column gap="hair" aria-hidden style={styles.units}>
+        {MEASURES.map(({ key, icon, unit }) => (
+          <Row key={key} gap="xxs">
+            <Icon of={icon} tone="inkQuiet" size="iconSmall" />
+            <Text kind="caption" tone="inkQuiet">
+              {unit}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.days}
+      >
+        {Object.entries(groupBy(hours, ({ time }) => dayOf(time))).map(([day, its]) => (
+          <Column key={day} gap="xxs">
+            <Text kind="heading" tone="inkQuiet">
+              {formats.weekday(day)}
+            </Text>
+            <Row gap="hair">
+              {its.map((hour) => (
+                <Hour key={hour.time} hour={hour} />
+              ))}
+            </Row>
+          </Column>
+        ))}
+      </ScrollView>
+    </Row>
+  )
+})
+
+function Hour({ hour }: { hour: RatedHour }): ReactNode {
+  const t = useText()
+  const colors = useColors()
+  const formats = useFormats()
+  const say = useWording()
+  const { time, tempC, rating, obstacle } = hour
+  const whole = (value: number | null): string =>
+    value === null ? UNKNOWN : formats.number(value, { max: 0 })
+  const spoken = [
+    `${formats.weekday(time)} ${formats.time(time)}`,
+    t(`rating.${rating}`),
+    obstacle && t(`obstacle.${obstacle}`),
+    tempC !== null && formats.temperature(tempC, { max: 0 }),
+    ...MEASURES.map(
+      ({ key, unit }) => hour[key] !== null && `${t(key)} ${whole(hour[key])} ${unit}`,
+    ),
+  ]
+
+  return (
+    <Column
+      gap="hair"
+      align="center"
+      accessible
+      role="img"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.hour, { backgroundColor: colors[FILLS[rating]] }]}
+    >
+      <Text kind="caption" tone="inkSoft">
+        {formats.time(time)}
+      </Text>
+      <Icon of={iconFor(obstacle)} tone={TONES[rating]} />
+      <Text kind="strong">{tempC === null ? UNKNOWN : `${say.degrees(tempC)}°`}</Text>
+      {MEASURES.map(({ key }) => (
+        <Text key={key} kind="caption" tone="inkSoft">
+          {whole(hour[key])}
+        </Text>
+      ))}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingLeft: space.l },
+  units: { paddingBottom: space.xs },
+  days: { gap: space.m, paddingRight: space.l },
+  hour: { minWidth: size.touch, padding: space.xs, borderRadius: corner.s },
+})

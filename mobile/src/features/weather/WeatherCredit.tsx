@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react'
+import { useJournalQuery } from '@/core/session'
+import { Text } from '@/core/ui'
+import { hasForecasts } from './cache'
+import { useText } from './locales'
+
+/** The data's licence asks for this on every screen that shows a forecast. */
+export function WeatherCredit(): ReactNode {
+  const t = useText()
+  const isOwed = useJournalQuery(['has forecasts'], hasForecasts).data
+  if (!isOwed) return null
+  return (
+    <Text kind="caption" tone="inkQuiet">
+      {t('credit')}
+    </Text>
+  )
+}
