@@ -29,7 +29,7 @@ export function TaskFields({ form, target }: Props): ReactNode {
   const reminderAt = remindAt(form.values)
   return (
     <>
-      <TextField label={t('title')} placeholder={t('titleExample')} {...form.bind('title')} />
+      <TextField label={t('title')} placeholder={t('titlePrompt')} {...form.bind('title')} />
       {target}
       <InstantField label={t('due')} {...form.bind('dueAt')} />
       <PickerField

@@ -3,7 +3,7 @@ import { defineText } from '@/core/i18n'
 export const useText = defineText({
   en: {
     title: 'Title',
-    titleExample: 'Add supers',
+    titlePrompt: 'What needs doing?',
     due: 'Due',
     reminder: {
       label: 'Reminder',
@@ -31,7 +31,7 @@ export const useText = defineText({
   },
   de: {
     title: 'Titel',
-    titleExample: 'Honigräume aufsetzen',
+    titlePrompt: 'Was ist zu tun?',
     due: 'Fällig',
     reminder: {
       label: 'Erinnerung',
@@ -64,7 +64,7 @@ export const useText = defineText({
   },
   fr: {
     title: 'Titre',
-    titleExample: 'Poser les hausses',
+    titlePrompt: 'Que faut-il faire ?',
     due: 'Échéance',
     reminder: {
       label: 'Rappel',
@@ -97,7 +97,7 @@ export const useText = defineText({
   },
   es: {
     title: 'Título',
-    titleExample: 'Poner alzas',
+    titlePrompt: '¿Qué hay que hacer?',
     due: 'Vence',
     reminder: {
       label: 'Recordatorio',

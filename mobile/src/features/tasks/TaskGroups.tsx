@@ -1,11 +1,13 @@
 import { dueLimits, type TaskGroup } from '@broodbook/domain/tasks'
 import { keepPreviousData } from '@tanstack/react-query'
+import { router } from 'expo-router'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useJournalQuery } from '@/core/session'
 import { TaskRow, type PlacedTask } from '@/core/tasks'
 import { useNow } from '@/core/time'
-import { Button, List, Loaded, Prompt, SectionTitle } from '@/core/ui'
+import { Button, Fab, List, Loaded, Page, Prompt, SectionTitle } from '@/core/ui'
 import { useText } from './locales'
 import { readGroups, type GroupPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
@@ -25,16 +27,11 @@ function itemsOf({ group, tasks, hasMore }: GroupPage): Item[] {
   return [{ key: group, kind: 'title', group }, ...rows, ...more]
 }
 
-interface Props {
-  /** Left out, every task is shown. */
-  hiveId?: string
-  /** Stands above the tasks, if there are any. */
-  header?: ReactNode
-  onAdd(): void
-}
-
-/** Each group is paged by itself, so that a thousand overdue tasks do not bury today's. */
-export function TaskGroups({ hiveId, header, onAdd }: Props): ReactNode {
+/**
+ * One hive's tasks, or all of them. Each group is paged by itself, so that a thousand overdue
+ * tasks do not bury today's.
+ */
+export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
   const t = useText()
   const limits = dueLimits(useNow())
   const [lengths, setLengths] = useState(FIRST_LENGTHS)
@@ -43,6 +40,10 @@ export function TaskGroups({ hiveId, header, onAdd }: Props): ReactNode {
     (db) => readGroups(db, limits, lengths, hiveId),
     { placeholderData: keepPreviousData },
   )
+  const add = {
+    label: t('add'),
+    onPress: () => router.push(hiveId ? `/task/new?hiveId=${hiveId}` : '/task/new'),
+  }
 
   function render(item: Item): ReactNode {
     switch (item.kind) {
@@ -59,31 +60,36 @@ export function TaskGroups({ hiveId, header, onAdd }: Props): ReactNode {
     }
   }
 
+  if (query.data?.length === 0) {
+    return (
+      <Page>
+        <Prompt
+          icon={ListChecks}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={add}
+        />
+      </Page>
+    )
+  }
   return (
     <Loaded query={query}>
       {(pages) => (
-        <List
-          items={pages.flatMap(itemsOf)}
-          keyOf={(item) => item.key}
-          getItemType={(item) => item.kind}
-          render={render}
-          header={
-            pages.length > 0 && (
+        <>
+          <List
+            items={pages.flatMap(itemsOf)}
+            keyOf={(item) => item.key}
+            getItemType={(item) => item.kind}
+            render={render}
+            header={
               <>
-                {header}
+                {hiveId ? <Button {...add} icon={Plus} look="secondary" /> : null}
                 <ReminderBanner tasks={pages.flatMap((page) => page.tasks)} />
               </>
-            )
-          }
-          empty={
-            <Prompt
-              icon={ListChecks}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ label: t('add'), onPress: onAdd }}
-            />
-          }
-        />
+            }
+          />
+          {!hiveId && <Fab {...add} />}
+        </>
       )}
     </Loaded>
   )
