@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, Paths } from 'expo-file-system'
+import { File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import type { Files } from '@/core/services'
 
@@ -12,7 +12,7 @@ export const files: Files = {
       name: picked.name,
       size: file.size,
       async read(offset, length) {
-        const handle = file.open()
+        const handle = file.open(FileMode.ReadOnly)
         try {
           handle.offset = offset
           return handle.readBytes(length)

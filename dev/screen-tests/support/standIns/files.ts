@@ -1,4 +1,5 @@
 import type { Files } from '@/core/services'
+import { pickedFile } from '../../../archives/pickedFile'
 
 interface TestFile {
   name: string
@@ -15,15 +16,7 @@ export function testFiles(): TestFiles {
   const files: TestFiles = {
     next: null,
     shared: [],
-    async pick() {
-      if (!files.next) return null
-      const { name, bytes } = files.next
-      return {
-        name,
-        size: bytes.length,
-        read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
-      }
-    },
+    pick: async () => files.next && pickedFile(files.next.name, files.next.bytes),
     create(name) {
       const parts: Uint8Array[] = []
       return {

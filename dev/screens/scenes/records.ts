@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import type { Page } from 'playwright-core'
+import type { Scene } from '../scene'
+
+const ARCHIVE = join(__dirname, '../../fixtures/1.0/archive.zip')
+
+const INSPECTIONS = `Apiary,Hive,Date,Queen seen,Brood pattern,Weight (kg),Weather,Notes
+North Field,H1,14/05/2024,yes,4,48.2,Sunny,Calm
+North Field,H2,14/05/2024,no,7,41.5,Sunny,
+Heather Moor,M1,21/08/2024,x,5,52.8,Windy,Nearly ready for a second super
+Heather Moor,M2,31/09/2024,yes,3,44,Rain,`
+
+const UNCLEAR = `Box,Date,Honey (Pfund)
+H1,01/08/2024,24
+H2,02/08/2024,31`
+
+function tapMainButton(page: Page): Promise<void> {
+  return page.getByRole('button').last().click()
+}
+
+async function chooseFile(page: Page, name: string, buffer: Buffer): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapMainButton(page)])
+  await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' })
+}
+
+export const scenes: Scene[] = [
+  { name: 'register', path: '/register' },
+  { name: 'register-empty', path: '/register', account: 'empty' },
+  { name: 'season', path: '/season' },
+  {
+    name: 'season-queens',
+    path: '/season',
+    prepare: (page) => page.getByRole('tab').last().click(),
+  },
+  { name: 'season-empty', path: '/season', account: 'empty' },
+  { name: 'export', path: '/export', prepare: tapMainButton },
+  { name: 'import', path: '/import' },
+  {
+    name: 'import-preview',
+    path: '/import',
+    prepare: (page) => chooseFile(page, 'Inspections 2024.csv', Buffer.from(INSPECTIONS)),
+  },
+  {
+    name: 'import-questions',
+    path: '/import',
+    prepare: (page) => chooseFile(page, 'Honey.csv', Buffer.from(UNCLEAR)),
+  },
+  {
+    name: 'import-archive',
+    path: '/import',
+    prepare: (page) => chooseFile(page, 'broodbook.zip', readFileSync(ARCHIVE)),
+  },
+]

@@ -1,0 +1,62 @@
+import { chunk } from 'es-toolkit/array/chunk'
+import { omitBy } from 'es-toolkit/object/omitBy'
+import { z } from 'zod'
+import { field, inconsistencies, RECORD_TYPES, recordSchemas, type RecordType } from '../records'
+import { countRecords, withoutOrphans, type WholeJournal } from './wholeJournal'
+
+const FORMAT = 'broodbook'
+const RECORDS_PER_PIECE = 500
+
+/** Goes up with every new field or record type, so that an older app refuses rather than drops it. */
+export const ARCHIVE_VERSION = 1
+export const JOURNAL_FILE = 'journal.json'
+export const MAX_JOURNAL_MB = 150
+
+export function photoPath(key: string): string {
+  return `photos/${key}.jpg`
+}
+
+export class UnreadableArchive extends Error {
+  constructor(readonly reason: 'foreign' | 'damaged' | 'newer' | 'tooLarge') {
+    super(`Unreadable archive: ${reason}`)
+  }
+}
+
+/** The JSON file in pieces, so that it is never held whole. Empty fields are left out. */
+export function* journalJson(journal: WholeJournal, exportedAt: string): Generator<string> {
+  yield `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}","records":{`
+  for (const [place, type] of RECORD_TYPES.entries()) {
+    yield `${place > 0 ? ',' : ''}\n"${type}":[\n`
+    for (const [index, records] of chunk<object>(journal[type], RECORDS_PER_PIECE).entries()) {
+      const lines = records.map((one) => JSON.stringify(omitBy(one, (value) => value === null)))
+      yield `${index > 0 ? ',\n' : ''}${lines.join(',\n')}`
+    }
+    yield ']'
+  }
+  yield '}}\n'
+}
+
+function archived(type: RecordType): z.ZodType {
+  const { shape } = recordSchemas[type]
+  // Photos added on two phones are all kept, so a record can hold more than one phone may add.
+  const photos = 'photoKeys' in shape ? { photoKeys: field.list(field.id, 1000) } : {}
+  const record = z
+    .strictObject({ ...shape, ...photos, id: field.id })
+    .refine((fields) => !inconsistencies(type, fields))
+  return z.array(record).refine((all) => new Set(all.map(({ id }) => id)).size === all.length)
+}
+
+const envelope = z.object({ format: z.literal(FORMAT), version: z.int(), records: z.unknown() })
+
+export function parseJournalJson(json: unknown): WholeJournal {
+  const outside = envelope.safeParse(json).data
+  if (!outside) throw new UnreadableArchive('foreign')
+  if (outside.version > ARCHIVE_VERSION) throw new UnreadableArchive('newer')
+
+  const records = z.strictObject(Object.fromEntries(RECORD_TYPES.map((t) => [t, archived(t)])))
+  const journal = records.safeParse(outside.records).data as WholeJournal | undefined
+  if (!journal || countRecords(withoutOrphans(journal)) < countRecords(journal)) {
+    throw new UnreadableArchive('damaged')
+  }
+  return journal
+}

@@ -1,0 +1,4 @@
+export * from './format'
+export * from './lineage'
+export * from './restore'
+export * from './wholeJournal'

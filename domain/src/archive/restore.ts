@@ -1,0 +1,45 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { mapValues } from 'es-toolkit/object/mapValues'
+import { RECORD_TYPES, type AnyFields, type Citation } from '../records'
+import { idIn, lineageOf } from './lineage'
+import { journalOf, type AnyRecord, type WholeJournal } from './wholeJournal'
+
+/** Maps each archived record that the journal still holds to the id that it has there. */
+function findHeld(archived: AnyRecord[], present: AnyRecord[]): Map<string, string> {
+  const unclaimed = new Set(present.map(({ id }) => id))
+  const held = new Map<string, string>()
+  for (const { id } of archived) if (unclaimed.delete(id)) held.set(id, id)
+  if (unclaimed.size === 0) return held
+
+  const copies = groupBy([...unclaimed], lineageOf)
+  for (const { id } of archived) {
+    const copy = !held.has(id) && copies[lineageOf(id)]?.pop()
+    if (copy) held.set(id, copy)
+  }
+  return held
+}
+
+function relinked(record: AnyRecord, ids: Map<string, string>): AnyRecord {
+  const follow = (id: string): string => ids.get(id) ?? id
+  return mapValues(record as AnyFields, (value, name) => {
+    if (name === 'citations') {
+      return (value as Citation[]).map((cited) => ({ ...cited, recordId: follow(cited.recordId) }))
+    }
+    const isId = name === 'id' || name.endsWith('Id')
+    return isId && typeof value === 'string' ? follow(value) : value
+  }) as AnyRecord
+}
+
+/** The archived records that the journal lacks, under new ids that their links follow. */
+export function planRestore(
+  archived: WholeJournal,
+  present: WholeJournal,
+  newId: () => string,
+): WholeJournal {
+  const ids = new Map(RECORD_TYPES.flatMap((type) => [...findHeld(archived[type], present[type])]))
+  const missing = journalOf((type) => archived[type].filter(({ id }) => !ids.has(id)))
+  for (const type of RECORD_TYPES) {
+    for (const { id } of missing[type]) ids.set(id, idIn(lineageOf(id), newId()))
+  }
+  return journalOf((type) => missing[type].map((record) => relinked(record, ids)))
+}

@@ -1,0 +1,48 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { dayOf, daysBetween } from '../dates'
+import { sortByName } from '../hives'
+import type { HiveEvent } from '../records'
+import { daysOfWithdrawal, lastDayOf, withdrawalEnd } from '../treatments'
+import { missingLegalFields, type LegalField } from './legalFields'
+import { placeRecords, type Place, type Placed, type Yards } from './whereabouts'
+
+/** A treatment with its days worked out. */
+export interface Entry extends Placed<HiveEvent> {
+  firstDayOn: string
+  lastDayOn: string
+  durationDays: number
+  missing: LegalField[]
+}
+
+/** The treatments given at one apiary, oldest first. */
+export interface RegisterPart extends Place {
+  entries: Entry[]
+}
+
+function entryOf(treatment: Placed<HiveEvent>): Entry {
+  const firstDayOn = dayOf(treatment.at)
+  const lastDayOn = lastDayOf(treatment)
+  const withdrawalDays = daysOfWithdrawal(treatment)
+  return {
+    ...treatment,
+    firstDayOn,
+    lastDayOn,
+    durationDays: daysBetween(firstDayOn, lastDayOn) + 1,
+    withdrawalDays,
+    withdrawalEndsOn: withdrawalDays === null ? null : withdrawalEnd(treatment),
+    missing: missingLegalFields(treatment),
+  }
+}
+
+export function registerOf(treatments: HiveEvent[], yards: Yards): RegisterPart[] {
+  const rank = new Map(sortByName(yards.hives).map(({ id }, index) => [id, index]))
+  const entries = sortBy(placeRecords(treatments, yards).map(entryOf), [
+    'firstDayOn',
+    ({ hiveId }) => rank.get(hiveId),
+  ])
+  const entriesAt = groupBy(entries, ({ place }) => place.id)
+  const places = uniqBy(entries, ({ place }) => place.id).map(({ place }) => place)
+  return sortByName(places).map((place) => ({ ...place, entries: entriesAt[place.id] ?? [] }))
+}

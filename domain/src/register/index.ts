@@ -1,0 +1,7 @@
+export * from './entries'
+export * from './legalFields'
+export * from './locales'
+export * from './registerCsv'
+export * from './registerHtml'
+export * from './whereabouts'
+export { REGISTER_PAPER } from './pageStyle'

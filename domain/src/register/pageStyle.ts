@@ -1,0 +1,28 @@
+/** A4 on its side, in points. */
+export const REGISTER_PAPER = { width: 842, height: 595, margin: 36 } as const
+
+export const PAGE_STYLE = `
+@page {
+  margin: ${REGISTER_PAPER.margin}pt;
+  @bottom-left { content: 'Broodbook'; font: 7.5pt sans-serif; color: #5e5446; }
+  @bottom-right { content: counter(page) ' / ' counter(pages); font: 7.5pt sans-serif; color: #5e5446; }
+}
+* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { margin: 0; color: #1b1610; font: 8.5pt/1.35 -apple-system, Roboto, Arial, sans-serif; }
+header { display: flex; justify-content: space-between; align-items: flex-start; gap: 24pt; }
+h1 { margin: 0 0 2pt; font-size: 19pt; line-height: 1.1; }
+p { margin: 0; }
+.brand { display: flex; align-items: center; gap: 5pt; font-size: 12pt; font-weight: 700; }
+.brand svg { width: 20pt; height: 20pt; fill: #33291b; }
+.blanks { display: flex; gap: 18pt; margin-top: 30pt; }
+.blanks span { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #5e5446; }
+.blanks, .quiet { color: #5e5446; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+tr, footer { break-inside: avoid; }
+th, td { padding: 4pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
+th { background: #f3efe8; font-size: 7.5pt; }
+th.apiary { padding: 14pt 0 4pt; background: none; font-size: 12pt; }
+td { border-bottom: 0.5pt solid #d8d0c2; }
+.missing { color: #854c00; font-weight: 700; }
+footer { padding-top: 10pt; }
+`

@@ -1,0 +1,92 @@
+import { a, type Given } from '@broodbook/dev/testing/records'
+import { describe, expect, it } from 'vitest'
+import { DEFAULT_PREFERENCES } from '../accounts'
+import { missingLegalFields, registerCsv, registerHtml, registerOf, type Move } from '.'
+
+const noonOn = (day: string) => new Date(`${day}T12:00`).toISOString()
+
+const north = a('apiary', { name: 'North Field' })
+const h2 = a('hive', { name: 'H2', apiaryId: north.id })
+const h10 = a('hive', { name: 'H10', apiaryId: north.id, status: 'dead' })
+
+function treatment(given: Given<'event'> = {}) {
+  return a('event', {
+    kind: 'treatment',
+    hiveId: h2.id,
+    at: noonOn('2026-08-01'),
+    product: 'Strips',
+    ...given,
+  })
+}
+
+function register(treatments: Given<'event'>[], moves: Move[] = []) {
+  return registerOf(treatments.map(treatment), { apiaries: [north], hives: [h2, h10], moves })
+}
+
+describe('entries', () => {
+  it('lists a moved hive under the apiary where it stood, even a deleted one', () => {
+    const move = {
+      hiveId: h2.id,
+      at: noonOn('2026-09-01'),
+      fromApiaryId: 'moor',
+      fromApiaryName: 'Moor',
+    }
+
+    const parts = register(
+      [{ product: 'Before' }, { product: 'After', at: noonOn('2026-12-01') }],
+      [move],
+    )
+
+    expect(parts).toMatchObject([
+      { name: 'Moor', entries: [{ product: 'Before' }] },
+      { name: 'North Field', entries: [{ product: 'After' }] },
+    ])
+  })
+
+  it('counts both the first and last day, and withdrawal from the last', () => {
+    const [part] = register([{ lastDayOn: '2026-09-12', withdrawalDays: 10 }])
+
+    expect(part?.entries).toMatchObject([{ durationDays: 43, withdrawalEndsOn: '2026-09-22' }])
+  })
+
+  it('names what the law still asks for, and takes zero days of withdrawal as given', () => {
+    const given = treatment({ withdrawalDays: 0, quantity: '2 strips', supplierName: ' ' })
+
+    expect(missingLegalFields(given)).toEqual(['supplierName', 'supplierAddress', 'photoKeys'])
+  })
+})
+
+describe('the printed register', () => {
+  const print = (treatments: Given<'event'>[]) =>
+    registerHtml(2026, register(treatments), DEFAULT_PREFERENCES)
+
+  it('puts colonies that were treated alike in one row, the dead too', () => {
+    expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('>H2, H10<')
+  })
+
+  it.each([
+    'product',
+    'dose',
+    'method',
+    'quantity',
+    'batchNumber',
+    'supplierName',
+    'supplierAddress',
+    'vet',
+  ])('prints markup in the %s as typed', (field) => {
+    expect(print([{ [field]: '<b>&' }])).toContain('>&lt;b&gt;&amp;<')
+  })
+
+  it('marks a withdrawal period that was never entered, rather than print zero', () => {
+    expect(print([{}]).match(/Period missing|0 days/g)).toEqual(['Period missing'])
+  })
+})
+
+it('writes a German CSV file in which a formula is text', () => {
+  const csv = registerCsv(register([{ product: '=2+2', withdrawalDays: 0 }]), {
+    locale: 'de',
+    unitWeight: 'kg',
+  })
+
+  expect(csv).toContain("North Field;H2;2026-08-01 12:00:00;2026-08-01;1;'=2+2;;;;;0;2026-08-01;")
+})

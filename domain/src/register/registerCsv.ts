@@ -1,0 +1,44 @@
+import type { Language } from '../language'
+import { sheetPhrases, type Heading } from '../spreadsheet/locales'
+import { csvPieces, type CsvOptions } from '../spreadsheet/writeCsv'
+import type { RegisterPart } from './entries'
+import type { LegalField } from './legalFields'
+
+const HEADINGS: Heading[] = [
+  'apiary',
+  'hive',
+  'at',
+  'lastDayOn',
+  'durationDays',
+  'product',
+  'batchNumber',
+  'quantity',
+  'dose',
+  'method',
+  'withdrawalDays',
+  'withdrawalEndsOn',
+  'supplierName',
+  'supplierAddress',
+  'purchasedOn',
+  'proof',
+  'vet',
+  'note',
+  'missing',
+]
+
+export function legalFieldName(name: LegalField, language: Language): string {
+  return sheetPhrases[language](`column.${name === 'photoKeys' ? 'proof' : name}`)
+}
+
+export function registerCsv(parts: RegisterPart[], options: CsvOptions): string {
+  const rows = parts.flatMap(({ name, entries }) =>
+    entries.map((entry) => ({
+      ...entry,
+      apiary: name,
+      hive: entry.hive.name,
+      proof: entry.photoKeys.length > 0,
+      missing: entry.missing.map((field) => legalFieldName(field, options.locale)),
+    })),
+  )
+  return [...csvPieces(HEADINGS, rows, options)].join('')
+}

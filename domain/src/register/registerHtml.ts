@@ -1,0 +1,60 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { MARK_PATH } from '../brand'
+import type { FormatOptions } from '../language'
+import type { RegisterPart } from './entries'
+import { registerPhrases } from './locales'
+import { PAGE_STYLE } from './pageStyle'
+import { paragraph, printedColumns } from './printedColumns'
+
+/** Colonies that were treated alike share a row. */
+function table({ name, entries }: RegisterPart, options: FormatOptions): string {
+  const t = registerPhrases[options.locale]
+  const columns = printedColumns(options)
+  const titles = columns.map(({ title }) => `<th>${title}</th>`)
+  const widths = columns.map(({ width }) => `<col style="width: ${width}%">`)
+  const alike = groupBy(entries, (entry) =>
+    columns.map((one) => `<td>${one.html(entry)}</td>`).join(''),
+  )
+  const rows = Object.entries(alike).map(
+    ([cells, treated]) =>
+      `<tr><td>${paragraph(treated.map(({ hive }) => hive.name).join(', '))}</td>${cells}</tr>`,
+  )
+  return `<table>
+    <colgroup><col>${widths.join('')}</colgroup>
+    <thead>
+      <tr><th class="apiary" colspan="${columns.length + 1}">${paragraph(name)}</th></tr>
+      <tr><th>${t('column.colonies')}</th>${titles.join('')}</tr>
+    </thead>
+    <tbody>${rows.join('\n')}</tbody>
+  </table>`
+}
+
+export function registerHtml(year: number, parts: RegisterPart[], options: FormatOptions): string {
+  const t = registerPhrases[options.locale]
+  const title = `${t('title')} ${year}`
+  const entries = parts.flatMap((part) => part.entries)
+  const incomplete = entries.filter(({ missing }) => missing.length > 0).length
+  const counts = [
+    t('treatments', { count: entries.length }),
+    ...(incomplete > 0 ? [t('incomplete', { count: incomplete })] : []),
+  ]
+
+  return `<!doctype html>
+<html lang="${options.locale}">
+<head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}</style></head>
+<body>
+  <header>
+    <div><h1>${title}</h1>${paragraph(counts.join(' · '), 'quiet')}</div>
+    <div class="brand">
+      <svg viewBox="0 0 100 100"><path fill-rule="evenodd" d="${MARK_PATH}"/></svg>Broodbook
+    </div>
+  </header>
+  <div class="blanks"><span>${t('blank.keeper')}</span><span>${t('blank.number')}</span></div>
+  ${parts.map((part) => table(part, options)).join('\n')}
+  <footer>
+    ${paragraph(t('law'), 'quiet')}
+    <div class="blanks"><span>${t('blank.date')}</span><span>${t('blank.signature')}</span></div>
+  </footer>
+</body>
+</html>`
+}

@@ -1,0 +1,4 @@
+export * from './compare'
+export * from './honey'
+export * from './seasons'
+export * from './winterLosses'

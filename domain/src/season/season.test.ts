@@ -1,0 +1,110 @@
+import { a } from '@broodbook/dev/testing/records'
+import { describe, expect, it } from 'vitest'
+import {
+  creditHarvests,
+  hemisphereOf,
+  seasonOf,
+  seasonOn,
+  sharesBy,
+  sharesByMonth,
+  winterLosses,
+  type Colony,
+} from '.'
+
+describe('seasons', () => {
+  it('goes by where most located apiaries stand', () => {
+    expect(hemisphereOf([{ lat: -41 }, { lat: null }, { lat: null }])).toBe('south')
+  })
+
+  it('keeps a southern summer in one season', () => {
+    const names = ['2026-12-20', '2027-02-10'].map((day) => seasonOn(day, 'south').name)
+
+    expect(names).toEqual(['2026/27', '2026/27'])
+  })
+})
+
+describe('winter losses', () => {
+  const alive: Colony = {
+    status: 'active',
+    establishedOn: '2024-05-01',
+    diedOn: [],
+    lastRecordOn: '2024-05-01',
+  }
+  const died = (day: string): Partial<Colony> => ({ status: 'dead', diedOn: [day] })
+
+  it.each<[string, 'north' | 'south', Partial<Colony>, number, number]>([
+    ['a survivor', 'north', {}, 1, 0],
+    ['a death in February', 'north', died('2026-02-10'), 1, 1],
+    ['a death in February', 'south', died('2026-02-10'), 0, 0],
+    ['a death in August', 'north', died('2026-08-10'), 1, 0],
+    ['a death in August', 'south', died('2026-08-10'), 1, 1],
+    ['a spring swarm', 'north', { establishedOn: '2026-04-20' }, 0, 0],
+    [
+      'a colony sold the summer before',
+      'north',
+      { status: 'sold', lastRecordOn: '2025-06-01' },
+      0,
+      0,
+    ],
+    [
+      'an undated death, last seen in March',
+      'north',
+      { status: 'dead', lastRecordOn: '2026-03-01' },
+      1,
+      1,
+    ],
+    ['a death in a hive that has new bees', 'north', { diedOn: ['2026-02-10'] }, 1, 1],
+  ])('counts %s in the %s', (_case, hemisphere, colony, wintered, lost) => {
+    const { winter } = seasonOf(2026, hemisphere)
+
+    expect(winterLosses([{ ...alive, ...colony }], winter)).toEqual({ wintered, lost })
+  })
+})
+
+describe('honey', () => {
+  it('credits the old queen on the day of a requeening, and the new one after', () => {
+    const apiary = a('apiary')
+    const hive = a('hive', { apiaryId: apiary.id })
+    const queens = [
+      a('queen', { hiveId: hive.id, year: 2026, startedOn: '2026-07-01' }),
+      a('queen', { hiveId: hive.id, year: 2024, endedOn: '2026-07-01' }),
+    ]
+    const harvests = [1, 2].map((day) => ({
+      hiveId: hive.id,
+      at: new Date(2026, 6, day).toISOString(),
+      kg: 10,
+    }))
+
+    const credited = creditHarvests(
+      harvests,
+      { apiaries: [apiary], hives: [hive], moves: [] },
+      queens,
+    )
+
+    expect(credited.map(({ queen }) => queen?.year)).toEqual([2024, 2026])
+  })
+
+  it('ranks by this season, and keeps what had honey only in the one before', () => {
+    const now = [
+      { hive: 'H1', kg: 8 },
+      { hive: 'H2', kg: 5 },
+      { hive: 'H2', kg: 6 },
+    ]
+
+    expect(sharesBy({ now, before: [{ hive: 'H3', kg: 20 }] }, ({ hive }) => hive)).toMatchObject([
+      { key: 'H2', now: 11 },
+      { key: 'H1', now: 8 },
+      { key: 'H3', now: 0, before: 20 },
+    ])
+  })
+
+  it('runs a southern season’s months across New Year', () => {
+    const amounts = { now: [{ day: '2027-02-10', kg: 9 }], before: [{ day: '2025-12-20', kg: 7 }] }
+
+    expect(sharesByMonth(amounts, seasonOf(2026, 'south'))).toEqual([
+      { month: 12, now: 0, before: 7 },
+      { month: 1, now: 0, before: 0 },
+      { month: 2, now: 9, before: 0 },
+    ])
+  })
+})

@@ -1,0 +1,39 @@
+import { sumBy } from 'es-toolkit/math/sumBy'
+import type { Apiary } from '../records'
+
+export type Hemisphere = 'north' | 'south'
+
+/** Both days are included. */
+export interface Period {
+  from: string
+  to: string
+}
+
+export interface Season extends Period {
+  /** The year in which it begins. */
+  year: number
+  name: string
+  /** The winter that the colonies came out of. */
+  winter: Period
+}
+
+/** Where most of the apiaries with a location stand. With none, it is the north. */
+export function hemisphereOf(apiaries: Pick<Apiary, 'lat'>[]): Hemisphere {
+  return sumBy(apiaries, ({ lat }) => Math.sign(lat ?? 0)) < 0 ? 'south' : 'north'
+}
+
+/** A season runs from midwinter to midwinter, so that one summer's honey is never split. */
+export function seasonOf(year: number, hemisphere: Hemisphere): Season {
+  if (hemisphere === 'north') {
+    const winter = { from: `${year - 1}-10-01`, to: `${year}-04-30` }
+    return { year, name: String(year), from: `${year}-01-01`, to: `${year}-12-31`, winter }
+  }
+  const name = `${year}/${String(year + 1).slice(2)}`
+  const winter = { from: `${year}-04-01`, to: `${year}-10-31` }
+  return { year, name, from: `${year}-07-01`, to: `${year + 1}-06-30`, winter }
+}
+
+export function seasonOn(day: string, hemisphere: Hemisphere): Season {
+  const season = seasonOf(Number(day.slice(0, 4)), hemisphere)
+  return day < season.from ? seasonOf(season.year - 1, hemisphere) : season
+}

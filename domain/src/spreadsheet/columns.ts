@@ -1,0 +1,76 @@
+export const SHEET_KINDS = ['inspections', 'treatments', 'feedings', 'harvests', 'hives'] as const
+
+export type SheetKind = (typeof SHEET_KINDS)[number]
+
+/** What a row says beyond its apiary, hive and time. Each is a field of the record it becomes. */
+export const DETAILS = {
+  inspections: [
+    'queenSeen',
+    'eggsSeen',
+    'broodPattern',
+    'framesOfBees',
+    'framesOfStores',
+    'temperament',
+    'swarmSigns',
+    'healthSigns',
+    'weightKg',
+    'note',
+  ],
+  treatments: [
+    'product',
+    'dose',
+    'method',
+    'quantity',
+    'lastDayOn',
+    'withdrawalDays',
+    'withdrawalEndsOn',
+    'batchNumber',
+    'supplierName',
+    'supplierAddress',
+    'purchasedOn',
+    'vet',
+    'note',
+  ],
+  feedings: ['feedType', 'amountKg', 'note'],
+  harvests: ['honeyKg', 'frames', 'note'],
+  hives: ['type', 'origin', 'establishedOn', 'status', 'flag', 'flagNote'],
+} as const
+
+export type Column =
+  'apiary' | 'hive' | 'at' | 'time' | 'durationDays' | (typeof DETAILS)[SheetKind][number]
+
+export const REQUIRED: Record<SheetKind, Column[]> = {
+  inspections: ['hive', 'at'],
+  treatments: ['hive', 'at', 'product'],
+  feedings: ['hive', 'at', 'amountKg'],
+  harvests: ['hive', 'at', 'honeyKg'],
+  hives: ['hive'],
+}
+
+export function columnsOf(kind: SheetKind): Column[] {
+  const when: Column[] = kind === 'hives' ? [] : ['at', 'time']
+  const duration: Column[] = kind === 'treatments' ? ['durationDays'] : []
+  return ['apiary', 'hive', ...when, ...DETAILS[kind], ...duration]
+}
+
+export function isWeight(column: string): boolean {
+  return column.endsWith('Kg')
+}
+
+export function isDate(column: Column): boolean {
+  return column === 'at' || column.endsWith('On')
+}
+
+const COUNTS: Column[] = [
+  'broodPattern',
+  'framesOfBees',
+  'framesOfStores',
+  'temperament',
+  'withdrawalDays',
+  'durationDays',
+  'frames',
+]
+
+export function isNumber(column: Column): boolean {
+  return isWeight(column) || COUNTS.includes(column)
+}

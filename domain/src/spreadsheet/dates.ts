@@ -1,0 +1,81 @@
+import type { Day, Month } from 'date-fns'
+import { isExists } from 'date-fns/isExists'
+import { range } from 'es-toolkit/math/range'
+import { shiftDay } from '../dates'
+import { DATE_LOCALES } from '../language'
+import { LIMITS } from '../records'
+import type { Readings } from './conventions'
+import { plain } from './fold'
+import { readTime, twoDigits } from './times'
+
+const LONGEST_DATE = 60
+const SPREADSHEET_DAY_ZERO = '1899-12-30'
+
+const WITH_TIME = /^(.*\d)(?:t|,? )(\d{1,2}[:h]\d\d.*?) ?(z|utc|[-+][01]\d(?::?[0-5]\d)?)?$/
+const NUMERIC = /^(\d{1,4})([-./ ]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/
+const COMPACT = /^(\d{4})(\d\d)(\d\d)$/
+const DAY_THEN_MONTH =
+  /^(\d{1,2})(?:st|nd|rd|th|er)?[-./ ]*(?:de |of )?([a-z]{3,})[-./, ]*(?:del? )?(\d\d|\d{4})$/
+const MONTH_THEN_DAY = /^([a-z]{3,})[-./ ]*(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d\d|\d{4})$/
+
+const locales = Object.values(DATE_LOCALES)
+const MONTHS = range(12).map((n) =>
+  locales.map(({ localize }) => plain(localize.month(n as Month))),
+)
+const WEEKDAYS = range(7).flatMap((n) =>
+  locales.map(({ localize }) => plain(localize.day(n as Day))),
+)
+
+/** The French "jui" begins two months, and so names none. */
+function monthNamed(word = ''): string | undefined {
+  const start = word.replace(/^(mrz|maerz)$/, 'marz')
+  const named = range(12).filter((n) => MONTHS[n]?.some((name) => name.startsWith(start)))
+  return named.length === 1 ? String(Number(named[0]) + 1) : undefined
+}
+
+function calendarDay(year = '', month = '', day = ''): string | undefined {
+  const century = year.length !== 2 ? 0 : year < '70' ? 2000 : 1900
+  const [y, m, d] = [century + Number(year), Number(month), Number(day)]
+  const isPlausible = y >= LIMITS.firstYear && y <= LIMITS.lastYear
+  return isPlausible && isExists(y, m - 1, d) ? `${y}-${twoDigits(m)}-${twoDigits(d)}` : undefined
+}
+
+/** A date that can mean only one day. Five digits are a spreadsheet's own count of days. */
+function clearDay(text: string): string | undefined {
+  if (/^[2-7]\d{4}$/.test(text)) return shiftDay(SPREADSHEET_DAY_ZERO, Number(text))
+  const compact = COMPACT.exec(text)
+  if (compact) return calendarDay(compact[1], compact[2], compact[3])
+  const british = DAY_THEN_MONTH.exec(text)
+  if (british) return calendarDay(british[3], monthNamed(british[2]), british[1])
+  const american = MONTH_THEN_DAY.exec(text)
+  if (american) return calendarDay(american[3], monthNamed(american[1]), american[2])
+  const [, year = '', , month, day] = NUMERIC.exec(text) ?? []
+  return year.length === 4 ? calendarDay(year, month, day) : undefined
+}
+
+function dayReadings(text: string): [order: string, day: string][] {
+  const clear = clearDay(text)
+  const [, first, separator, second, third] = NUMERIC.exec(text) ?? []
+  const readings = Object.entries({
+    dayFirst: clear ?? calendarDay(third, second, first),
+    monthFirst: clear ?? calendarDay(third, first, second),
+    yearFirst: clear ?? (separator === '-' ? calendarDay(first, second, third) : undefined),
+  }).filter((reading): reading is [string, string] => reading[1] !== undefined)
+  if (readings.length > 0) return readings
+
+  const [, weekday, rest] = /^([a-z]{2,})\.?,? (.+)$/.exec(text) ?? []
+  return weekday && rest && WEEKDAYS.some((name) => name.startsWith(weekday))
+    ? dayReadings(rest)
+    : []
+}
+
+/** Each reading is ISO 8601, with a time and a zone only where the text has them. */
+export function dateReadings(written: string): Readings<string> {
+  if (written.length > LONGEST_DATE) return {}
+  const text = plain(written).replace(/\s+/g, ' ')
+  const [, date = text, clock, zone = ''] = WITH_TIME.exec(text) ?? []
+  const time = clock && readTime(clock)
+  if (clock && !time) return {}
+  const ending = time ? `T${time}${zone.replace(/z|utc/, 'Z')}` : ''
+  return Object.fromEntries(dayReadings(date).map(([order, day]) => [order, day + ending]))
+}

@@ -1,0 +1,20 @@
+import type { Readings } from './conventions'
+import { plain } from './fold'
+
+const WITH_DECIMAL_POINT = /^[-+]?(?=\.?\d)([1-9]\d{0,2}([, '’]\d{3})+|\d*)(\.\d*)?(e[-+]?\d+)?$/
+
+/** "48.2 kg" is the amount "48.2" with the word "kg". */
+export function splitAmount(text: string): { amount: string; word?: string } {
+  const [, amount = text, word] = /^(.*\d)\s*([a-z]+\.?)$/.exec(plain(text)) ?? []
+  return { amount, word }
+}
+
+export function numberReadings(text: string): Readings<number> {
+  const point = plain(splitAmount(text).amount).replace('−', '-')
+  const comma = point.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'))
+  return Object.fromEntries(
+    Object.entries({ point, comma })
+      .filter(([, spelled]) => WITH_DECIMAL_POINT.test(spelled))
+      .map(([mark, spelled]) => [mark, Number(spelled.replace(/[, '’]/g, ''))]),
+  )
+}

@@ -1,0 +1,34 @@
+import { toKg } from '../units'
+import { isWeight, type Column } from './columns'
+import { plain } from './fold'
+
+export const SHEET_UNITS = ['kg', 'lb', 'g', 'l'] as const
+
+export type SheetUnit = (typeof SHEET_UNITS)[number]
+
+// The German Pfund and the French livre are 500 g to many keepers, so they are asked about.
+const SPELLINGS: Record<SheetUnit, RegExp> = {
+  kg: /^(kgs?|kilos?|kilogram(s|m|mes?|os?)?)$/,
+  lb: /^(lbs?|pounds?|libras?)$/,
+  g: /^(gr?|gram(s|m|mes?|os?)?)$/,
+  l: /^(l|ltr|liters?|litres?|litros?)$/,
+}
+
+export function unitNamed(text: string): SheetUnit | undefined {
+  const word = plain(text).replace(/^(in|en) |\.$/g, '')
+  return SHEET_UNITS.find((unit) => SPELLINGS[unit].test(word))
+}
+
+/** Whether a word beside a number, or in its header, is what the app measures that column in. */
+export function isMeasureOf(column: Column, word: string): boolean {
+  if (word === '') return true
+  if (isWeight(column)) return unitNamed(word) !== undefined
+  if (column.endsWith('Days')) return /^(d|days?|tage?|jours?|dias?)$/.test(word)
+  if (column.startsWith('frames'))
+    return /^(#|0\D+[36]0|frames?|waben?|cadres?|cuadros?)$/.test(word)
+  return /^(1\D+5\D*|\/5)$/.test(word)
+}
+
+export function kilogramsOf(amount: number, unit: Exclude<SheetUnit, 'l'>): number {
+  return unit === 'g' ? amount / 1000 : toKg(amount, unit)
+}

@@ -1,0 +1,59 @@
+import { lightFormat } from 'date-fns/lightFormat'
+import { chunk } from 'es-toolkit/array/chunk'
+import Papa from 'papaparse'
+import type { FormatOptions, Language } from '../language'
+import { fromKg } from '../units'
+import { isWeight } from './columns'
+import { guardFormula } from './formulas'
+import { sheetPhrases, type Heading } from './locales'
+import { wordFor } from './words'
+
+/** Without it, Excel reads UTF-8 as Windows' own encoding. */
+const BYTE_ORDER_MARK = '\ufeff'
+const ROWS_PER_PIECE = 500
+const DIGITS_A_SPREADSHEET_KEEPS = 15
+
+export type CsvRow = Partial<Record<Heading, unknown>>
+
+export type CsvOptions = Pick<FormatOptions, 'locale' | 'unitWeight'>
+
+function numberText(value: number, locale: Language): string {
+  const digits = String(Number(value.toPrecision(DIGITS_A_SPREADSHEET_KEEPS)))
+  // 1.234 could be taken for a thousand and more, and 1.2340 cannot.
+  const clear = digits.replace(/\.\d{3}$/, '$&0')
+  return locale === 'en' ? clear : clear.replace('.', ',')
+}
+
+function cellText(heading: Heading, value: unknown, options: CsvOptions): string {
+  if (value === null || value === undefined) return ''
+  if (Array.isArray(value)) return value.map((one) => cellText(heading, one, options)).join(', ')
+  if (typeof value === 'number') {
+    return numberText(isWeight(heading) ? fromKg(value, options.unitWeight) : value, options.locale)
+  }
+  const text = String(value)
+  if (heading === 'at' || heading.endsWith('At')) return lightFormat(text, 'yyyy-MM-dd HH:mm:ss')
+  return wordFor(heading, text, options.locale) ?? guardFormula(text.trim())
+}
+
+/** A CSV file in pieces, as a spreadsheet in the keeper's language expects it. */
+export function* csvPieces(
+  headings: readonly Heading[],
+  rows: CsvRow[],
+  options: CsvOptions,
+): Generator<string> {
+  const t = sheetPhrases[options.locale]
+  const delimiter = options.locale === 'en' ? ',' : ';'
+  // A spreadsheet set to another separator would split "a;=2+2" and run its second half.
+  const quotes = (cell: string): boolean => /[;\t]|,\D/.test(cell)
+  const lines = (cells: string[][]): string => `${Papa.unparse(cells, { delimiter, quotes })}\r\n`
+
+  const titles = headings.map(
+    (heading) => t(`column.${heading}`) + (isWeight(heading) ? ` (${options.unitWeight})` : ''),
+  )
+  yield BYTE_ORDER_MARK + lines([titles])
+  for (const some of chunk(rows, ROWS_PER_PIECE)) {
+    yield lines(
+      some.map((row) => headings.map((heading) => cellText(heading, row[heading], options))),
+    )
+  }
+}

@@ -1,0 +1,97 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import ImageIcon from 'lucide-react-native/icons/image'
+import ImageOff from 'lucide-react-native/icons/image-off'
+import Share from 'lucide-react-native/icons/share'
+import Table from 'lucide-react-native/icons/table'
+import { useState, type ReactNode } from 'react'
+import { useTerms } from '@/core/i18n'
+import { RecordCard } from '@/core/records'
+import { useServices } from '@/core/services'
+import { useAccount, usePreferences } from '@/core/session'
+import { useToday } from '@/core/time'
+import { Button, Card, List, MenuRow, Notice, Screen, Text, ToggleRow, useAction } from '@/core/ui'
+import { Progress, useProgress } from '@/core/ui/Progress'
+import { exportJournal, type Exported } from './exportJournal'
+import { useText } from './locales'
+
+export function ExportScreen(): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const account = useAccount()
+  const preferences = usePreferences()
+  const { files } = useServices()
+  const today = useToday()
+  const [withPhotos, setWithPhotos] = useState(true)
+  const [exported, setExported] = useState<Exported | null>(null)
+  const [fraction, onProgress] = useProgress()
+
+  const exporting = useAction(async () => {
+    setExported(null)
+    const file = files.create(`broodbook-${today}.zip`, 'application/zip')
+    setExported(await exportJournal(account, file, { ...preferences, withPhotos, onProgress }))
+    await file.share()
+  })
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        exporting.busy ? (
+          <Progress label={t('packing')} fraction={fraction} />
+        ) : (
+          <Button label={t('export')} icon={Share} onPress={exporting.run} grow />
+        )
+      }
+    >
+      <List
+        header={
+          <>
+            <Text tone="inkSoft">{t('intro')}</Text>
+            <Card flush>
+              <MenuRow icon={Table} title={t('sheets.title')} detail={t('sheets.detail')} />
+              <MenuRow
+                icon={ArchiveRestore}
+                title={t('backup.title')}
+                detail={t('backup.detail')}
+              />
+              <ToggleRow
+                icon={ImageIcon}
+                title={t('withPhotos.title')}
+                detail={t('withPhotos.detail')}
+                value={withPhotos}
+                onChange={setWithPhotos}
+              />
+            </Card>
+            {exported && <Result {...exported} />}
+          </>
+        }
+        items={exported?.missing ?? []}
+        keyOf={({ id }) => id}
+        render={(record) => (
+          <RecordCard
+            record={record}
+            icon={ImageOff}
+            title={`${record.hiveName} · ${term(`record.${record.type}`)}`}
+            when={record.when}
+            summary={t('leftOut', { count: record.count })}
+          />
+        )}
+      />
+    </Screen>
+  )
+}
+
+function Result({ records, photos, missing }: Exported): ReactNode {
+  const t = useText()
+  const counts = {
+    records: t('records', { count: records }),
+    photos: t('photos', { count: photos }),
+  }
+  return (
+    <>
+      <Notice status="good" icon={CircleCheck} message={t('done', counts)} />
+      {missing.length > 0 && <Notice status="attention" icon={ImageOff} message={t('missing')} />}
+    </>
+  )
+}

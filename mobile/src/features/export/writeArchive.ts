@@ -1,0 +1,62 @@
+import { JOURNAL_FILE, journalJson, photoPath, type WholeJournal } from '@broodbook/domain/archive'
+import {
+  csvPieces,
+  HEADINGS,
+  journalSheets,
+  sheetPhrases,
+  type CsvOptions,
+  type SheetName,
+} from '@broodbook/domain/spreadsheet'
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
+import type { OutgoingFile, PhotoFolder } from '@/core/services'
+
+export interface Packing extends CsvOptions {
+  journal: WholeJournal
+  /** The photos to include, all of which are in `photos`. */
+  photoKeys: string[]
+  photos: Pick<PhotoFolder, 'read'>
+  onProgress?(fraction: number): Promise<void>
+}
+
+function textFiles(packing: Packing): [name: string, pieces: Iterable<string>][] {
+  const t = sheetPhrases[packing.locale]
+  const sheets = journalSheets(packing.journal)
+  return [
+    [JOURNAL_FILE, journalJson(packing.journal, new Date().toISOString())],
+    ...(Object.keys(sheets) as SheetName[]).map((name): [string, Iterable<string>] => [
+      `${t(`sheet.${name}`)}.csv`,
+      csvPieces(HEADINGS[name], sheets[name], packing),
+    ]),
+  ]
+}
+
+/** Streams a zip into `file`, holding one photo or one piece of text at a time. */
+export async function writeArchive(
+  file: Pick<OutgoingFile, 'append'>,
+  packing: Packing,
+): Promise<void> {
+  const { photoKeys, photos, onProgress } = packing
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error
+    file.append(bytes)
+  })
+  const texts = textFiles(packing)
+  const total = texts.length + photoKeys.length
+
+  for (const [index, [name, pieces]] of texts.entries()) {
+    const entry = new ZipDeflate(name, { level: 1 })
+    zip.add(entry)
+    for (const piece of pieces) {
+      entry.push(strToU8(piece))
+      await onProgress?.(index / total)
+    }
+    entry.push(new Uint8Array(), true)
+  }
+  for (const [index, key] of photoKeys.entries()) {
+    const entry = new ZipPassThrough(photoPath(key))
+    zip.add(entry)
+    entry.push(await photos.read(key), true)
+    await onProgress?.((texts.length + index + 1) / total)
+  }
+  zip.end()
+}

@@ -1,0 +1,47 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
+import FolderOpen from 'lucide-react-native/icons/folder-open'
+import Table from 'lucide-react-native/icons/table'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useState, type ReactNode } from 'react'
+import { useServices } from '@/core/services'
+import { Button, Card, MenuRow, Notice, Page, Screen, Text, useAction } from '@/core/ui'
+import { useText } from './locales'
+import { openFile, type OpenedFile } from './openFile'
+import { useImportFailure } from './useImportFailure'
+
+export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): ReactNode {
+  const t = useText()
+  const { files } = useServices()
+  const explain = useImportFailure()
+  const [refusal, setRefusal] = useState<string | null>(null)
+
+  const choose = useAction(async () => {
+    setRefusal(null)
+    const file = await files.pick()
+    if (file) await openFile(file).then(onOpened, (error: unknown) => setRefusal(explain(error)))
+  })
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          label={t('choose')}
+          icon={FolderOpen}
+          busy={choose.busy}
+          onPress={choose.run}
+          grow
+        />
+      }
+    >
+      <Page>
+        {refusal && <Notice status="danger" icon={TriangleAlert} message={refusal} />}
+        <Text tone="inkSoft">{t('intro')}</Text>
+        <Card flush>
+          <MenuRow icon={Table} title={t('sheet.title')} detail={t('sheet.detail')} />
+          <MenuRow icon={ArchiveRestore} title={t('archive.title')} detail={t('archive.detail')} />
+        </Card>
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { useState, type ReactNode } from 'react'
+import { Button, Page, Prompt, Screen } from '@/core/ui'
+import { ArchivePreview } from './ArchivePreview'
+import { ChooseFile } from './ChooseFile'
+import { useText } from './locales'
+import type { OpenedFile } from './openFile'
+import { SheetPreview } from './SheetPreview'
+
+export function ImportScreen(): ReactNode {
+  const t = useText()
+  const [step, setStep] = useState<OpenedFile | { added: number } | null>(null)
+  const startOver = (): void => setStep(null)
+
+  if (!step) return <ChooseFile onOpened={setStep} />
+  const ways = { onDone: (added: number) => setStep({ added }), onCancel: startOver }
+  if ('table' in step) return <SheetPreview {...step} {...ways} />
+  if ('archive' in step) return <ArchivePreview {...step} {...ways} />
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button label={t('another')} look="secondary" onPress={startOver} grow />}
+    >
+      <Page>
+        <Prompt
+          icon={CircleCheck}
+          title={t('done.title', { count: step.added })}
+          message={t('done.message')}
+          action={{ label: t('done.action'), onPress: () => router.dismissTo('/') }}
+        />
+      </Page>
+    </Screen>
+  )
+}

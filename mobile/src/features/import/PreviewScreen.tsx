@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { useCommonText } from '@/core/i18n'
+import { useServices } from '@/core/services'
+import { Button, Screen, showToast, useAction } from '@/core/ui'
+import { Progress, useProgress } from '@/core/ui/Progress'
+import type { ReportProgress } from './addRecords'
+import { useText } from './locales'
+import { useImportFailure } from './useImportFailure'
+
+export interface PreviewProps {
+  name: string
+  onDone(added: number): void
+  onCancel(): void
+}
+
+interface Props extends PreviewProps {
+  label: string
+  ready: boolean
+  add(onProgress: ReportProgress): Promise<number>
+  children: ReactNode
+}
+
+/** The frame around what a file would add, with the button that adds it. */
+export function PreviewScreen(props: Props): ReactNode {
+  const { name, label, ready, add, onDone, onCancel, children } = props
+  const t = useText()
+  const common = useCommonText()
+  const explain = useImportFailure()
+  const { haptic } = useServices()
+  const [fraction, onProgress] = useProgress()
+
+  const adding = useAction(async () => {
+    await onProgress(0)
+    try {
+      onDone(await add(onProgress))
+      haptic()
+    } catch (error) {
+      showToast({ text: `${t('nothingAdded')} ${explain(error)}`, failure: true })
+    }
+  })
+
+  const buttons = (
+    <>
+      <Button label={common('cancel')} look="secondary" onPress={onCancel} />
+      <Button label={label} disabled={!ready} onPress={adding.run} grow />
+    </>
+  )
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={name}
+      footer={adding.busy ? <Progress label={t('adding')} fraction={fraction} /> : buttons}
+    >
+      {children}
+    </Screen>
+  )
+}

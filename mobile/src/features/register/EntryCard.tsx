@@ -1,0 +1,47 @@
+import { legalFieldName, type Entry } from '@broodbook/domain/register'
+import { router } from 'expo-router'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+import { useFormats } from '@/core/i18n'
+import { recordPath } from '@/core/navigation'
+import { usePreferences } from '@/core/session'
+import { Card, Column, IconLine, Row, Text } from '@/core/ui'
+import { useRegisterWords, useText } from './locales'
+
+export function EntryCard({ entry }: { entry: Entry }): ReactNode {
+  const t = useText()
+  const say = useRegisterWords()
+  const format = useFormats()
+  const { locale } = usePreferences()
+  const lacking = entry.missing.map((field) => legalFieldName(field, locale)).join(', ')
+  const path = recordPath({ type: 'event', id: entry.id })
+  const facts = [
+    entry.place.name,
+    say('days', { count: entry.durationDays }),
+    entry.withdrawalEndsOn && t('withdrawal', { day: format.dayAndMonth(entry.withdrawalEndsOn) }),
+  ]
+
+  return (
+    <Card
+      attention={lacking !== ''}
+      onPress={() => router.push(lacking ? `${path}?complete=1` : path)}
+    >
+      <Column gap="hair">
+        <Row justify="space-between" gap="hair" wrap>
+          <Text kind="strong">{`${entry.hive.name} · ${entry.product}`}</Text>
+          <Text kind="small" tone="inkQuiet">
+            {format.dayAndMonth(entry.firstDayOn)}
+          </Text>
+        </Row>
+        <Text kind="small" tone="inkSoft">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {lacking !== '' && (
+        <IconLine icon={TriangleAlert} tone="attention">
+          {t('missing', { fields: lacking })}
+        </IconLine>
+      )}
+    </Card>
+  )
+}

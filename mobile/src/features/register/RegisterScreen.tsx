@@ -1,0 +1,31 @@
+import { router } from 'expo-router'
+import Syringe from 'lucide-react-native/icons/syringe'
+import type { ReactNode } from 'react'
+import { useJournalQuery } from '@/core/session'
+import { Loaded, Page, Prompt, Screen } from '@/core/ui'
+import { useRegisterWords, useText } from './locales'
+import { readTreatedYears } from './queries'
+import { YearRegister } from './YearRegister'
+
+export function RegisterScreen(): ReactNode {
+  const t = useText()
+  const say = useRegisterWords()
+  const years = useJournalQuery(['register', 'years'], readTreatedYears)
+  if (years.data?.length) return <YearRegister years={years.data} />
+  return (
+    <Screen title={say('title')}>
+      <Page>
+        <Loaded query={years}>
+          {() => (
+            <Prompt
+              icon={Syringe}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('empty.action'), onPress: () => router.dismissTo('/hives') }}
+            />
+          )}
+        </Loaded>
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,52 @@
+import {
+  REGISTER_PAPER,
+  registerCsv,
+  registerHtml,
+  type RegisterPart,
+} from '@broodbook/domain/register'
+import { strToU8 } from 'fflate'
+import Share from 'lucide-react-native/icons/share'
+import type { ReactNode } from 'react'
+import { useServices } from '@/core/services'
+import { usePreferences } from '@/core/session'
+import { Button, useAction } from '@/core/ui'
+import { useRegisterWords, useText } from './locales'
+
+export function ShareButtons({ year, parts }: { year: number; parts: RegisterPart[] }): ReactNode {
+  const t = useText()
+  const say = useRegisterWords()
+  const preferences = usePreferences()
+  const { files, printer } = useServices()
+  const name = `${say('title')} ${year}`.replace(/ /g, '-')
+  const disabled = parts.length === 0
+
+  const pdf = useAction(async () => {
+    const html = registerHtml(year, parts, preferences)
+    await printer.sharePdf({ html, ...REGISTER_PAPER }, `${name}.pdf`)
+  })
+  const csv = useAction(async () => {
+    const file = files.create(`${name}.csv`, 'text/csv')
+    file.append(strToU8(registerCsv(parts, preferences)))
+    await file.share()
+  })
+
+  return (
+    <>
+      <Button
+        label={t('csv')}
+        look="secondary"
+        disabled={disabled}
+        busy={csv.busy}
+        onPress={csv.run}
+      />
+      <Button
+        label={t('pdf')}
+        icon={Share}
+        disabled={disabled}
+        busy={pdf.busy}
+        onPress={pdf.run}
+        grow
+      />
+    </>
+  )
+}

@@ -1,0 +1,85 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useState, type ReactNode } from 'react'
+import { PickerField } from '@/core/forms'
+import { useTerms } from '@/core/i18n'
+import { useJournalQuery } from '@/core/session'
+import { Card, List, Loaded, Notice, Pill, PillBar, Screen, ToggleRow } from '@/core/ui'
+import { EntryCard } from './EntryCard'
+import { useRegisterWords, useText } from './locales'
+import { readRegister } from './queries'
+import { ShareButtons } from './ShareButtons'
+
+const ALL = 'all'
+
+export function YearRegister({ years }: { years: number[] }): ReactNode {
+  const t = useText()
+  const say = useRegisterWords()
+  const term = useTerms()
+  const [chosenYear, setYear] = useState<number>()
+  const [apiaryId, setApiaryId] = useState(ALL)
+  const [onlyIncomplete, setOnlyIncomplete] = useState(false)
+
+  const year = years.find((one) => one === chosenYear) ?? Math.max(...years)
+  const register = useJournalQuery(['register', year], (db) => readRegister(db, year))
+  const apiary = register.data?.find(({ id }) => id === apiaryId)
+  const parts = apiary ? [apiary] : (register.data ?? [])
+  const entries = parts.flatMap((part) => part.entries)
+  const incomplete = entries.filter(({ missing }) => missing.length > 0)
+
+  return (
+    <Screen
+      title={say('title')}
+      subtitle={register.data && say('treatments', { count: entries.length })}
+      footer={<ShareButtons year={year} parts={parts} />}
+    >
+      <PillBar>
+        {years.map((one) => (
+          <Pill
+            key={one}
+            label={String(one)}
+            selected={one === year}
+            onPress={() => setYear(one)}
+          />
+        ))}
+      </PillBar>
+      <Loaded query={register}>
+        {(all) => (
+          <List
+            header={
+              <>
+                {all.length > 1 && (
+                  <PickerField
+                    label={term('record.apiary')}
+                    options={[
+                      { value: ALL, label: t('allApiaries') },
+                      ...all.map(({ id, name }) => ({ value: id, label: name })),
+                    ]}
+                    value={apiary?.id ?? ALL}
+                    onChange={setApiaryId}
+                  />
+                )}
+                {incomplete.length === 0 ? (
+                  <Notice status="good" icon={CircleCheck} message={t('complete')} />
+                ) : (
+                  <Card flush>
+                    <ToggleRow
+                      icon={TriangleAlert}
+                      title={t('onlyIncomplete')}
+                      detail={t('incomplete', { count: incomplete.length })}
+                      value={onlyIncomplete}
+                      onChange={setOnlyIncomplete}
+                    />
+                  </Card>
+                )}
+              </>
+            }
+            items={onlyIncomplete && incomplete.length > 0 ? incomplete : entries}
+            keyOf={({ id }) => id}
+            render={(entry) => <EntryCard entry={entry} />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { registerOf, type RegisterPart } from '@broodbook/domain/register'
+import { eq, max, min, sql } from 'drizzle-orm'
+import { eventsDuring, readYards } from '@/core/hives/yards'
+import { events, hives, type Db } from '@/core/journal'
+
+/** The years that have a treatment, newest first. */
+export async function readTreatedYears(db: Db): Promise<number[]> {
+  // A month's first and last treatments show every local year that the month reaches into.
+  const months = await db
+    .select({ first: min(events.at), last: max(events.at) })
+    .from(events)
+    .innerJoin(hives, eq(hives.id, events.hiveId))
+    .where(eq(events.kind, 'treatment'))
+    .groupBy(sql`substr(${events.at}, 1, 7)`)
+  const years = months
+    .flatMap(({ first, last }) => (first && last ? [first, last] : []))
+    .map((at) => Number(dayOf(at).slice(0, 4)))
+  return [...new Set(years)].sort((a, b) => b - a)
+}
+
+/** A treatment belongs to the year in which it was first given. */
+export async function readRegister(db: Db, year: number): Promise<RegisterPart[]> {
+  const inYear = eventsDuring('treatment', { from: `${year}-01-01`, to: `${year}-12-31` })
+  return registerOf(await db.select().from(events).where(inYear), await readYards(db))
+}
