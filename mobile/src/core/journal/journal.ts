@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 import type { SqlConnection } from '@/core/services'
 import { dbOn, type Db } from './db'
 import { migrate } from './migrate'
+import migrations from './migrations.json'
 import type { Clock } from './syncState'
 import { inTransaction } from './transaction'
 import { writerOn, type Writer } from './writer'
@@ -27,7 +28,7 @@ export async function openJournal(
 ): Promise<Journal> {
   await connection.query('pragma journal_mode = wal', [])
   await connection.query('pragma synchronous = full', [])
-  await migrate(connection, newId)
+  await migrate(connection, migrations, newId)
 
   // Statements on one connection join whichever transaction is open, so all work takes turns.
   const inTurn = pLimit(1)

@@ -1,10 +1,13 @@
 import type { SqlConnection } from '@/core/services'
 import { dbOn } from './db'
-import migrations from './migrations.json'
 import { readSyncState, updateSyncState } from './syncState'
 import { inTransaction } from './transaction'
 
-export async function migrate(connection: SqlConnection, newId: () => string): Promise<void> {
+export async function migrate(
+  connection: SqlConnection,
+  migrations: string[][],
+  newId: () => string,
+): Promise<void> {
   const [row] = await connection.query('pragma user_version', [])
   const pending = migrations.slice(Number(row?.[0]))
   if (pending.length === 0) return

@@ -1,10 +1,16 @@
 import type { Preferences } from '@broodbook/domain/accounts'
+import { once } from 'es-toolkit/function/once'
 import { createApi, type Api } from '@/core/api'
 import { openJournal, type Journal } from '@/core/journal'
 import type { PhotoFolder, Services } from '@/core/services'
 import { changePreferences, syncPreferences, type SettingsStore } from '@/core/settings'
 import { retrying, startSync, type Sync } from '@/core/sync'
 import { liveQueriesOn, type LiveQueries } from './liveQueries'
+
+export type SessionServices = Pick<
+  Services,
+  'server' | 'databases' | 'secrets' | 'storage' | 'newId' | 'photoFolder'
+>
 
 export interface Login {
   id: string
@@ -30,7 +36,7 @@ export function databaseName(accountId: string): string {
 }
 
 export async function openAccount(
-  services: Services,
+  services: SessionServices,
   settings: SettingsStore,
   { id, email, token }: Login,
   onUnauthorized: () => void,
@@ -61,9 +67,9 @@ export async function openAccount(
       changePreferences(settings, id, changed)
       requestPreferences()
     },
-    close() {
+    close: once(() => {
       closing.abort()
       return journal.close()
-    },
+    }),
   }
 }

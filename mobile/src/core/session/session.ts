@@ -1,8 +1,13 @@
 import { preferences, type SessionReply } from '@broodbook/domain/accounts'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Services } from '@/core/services'
 import { loadSettings, putPreferences, type SettingsStore } from '@/core/settings'
-import { databaseName, openAccount, type Account, type Login } from './account'
+import {
+  databaseName,
+  openAccount,
+  type Account,
+  type Login,
+  type SessionServices,
+} from './account'
 
 const LOGIN_KEY = 'login'
 
@@ -17,7 +22,7 @@ export interface Session {
 }
 
 /** Opens the last signed-in account from what is on the phone, with no call to the server. */
-export async function startSession(services: Services): Promise<Session> {
+export async function startSession(services: SessionServices): Promise<Session> {
   const settings = await loadSettings(services.storage)
   const state = createStore<{ account: Account | null }>(() => ({ account: null }))
 
@@ -42,6 +47,8 @@ export async function startSession(services: Services): Promise<Session> {
 
   async function erase(account: Account): Promise<void> {
     await signOut(account)
+    // A 401 may have signed it out a moment ago, and an open database cannot be removed.
+    await account.close()
     putPreferences(settings, account.id, undefined)
     await services.databases.remove(databaseName(account.id))
     for (const key of await account.photos.keys()) await account.photos.remove(key)

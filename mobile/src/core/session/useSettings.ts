@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES, type Preferences } from '@broodbook/domain/accounts'
+import { applyPreferences, DEFAULT_PREFERENCES, type Preferences } from '@broodbook/domain/accounts'
 import { bestLanguage } from '@broodbook/domain/language'
 import { createContext, use, useMemo } from 'react'
 import { useStore } from 'zustand'
@@ -29,5 +29,5 @@ export function useAccountPreferences(): Preferences | null {
   const { state, settings } = useSession()
   const accountId = useStore(state, ({ account }) => account?.id)
   const held = useStore(settings, ({ preferences }) => preferences[accountId ?? ''])
-  return useMemo(() => (held ? { ...held.synced, ...held.unsent } : null), [held])
+  return useMemo(() => (held ? applyPreferences(held.synced, held.unsent) : null), [held])
 }

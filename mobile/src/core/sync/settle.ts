@@ -54,6 +54,7 @@ export async function failAll(db: Db, sent: OutboxEntry[]): Promise<void> {
 
 /** How many records still have a sent change in the outbox, once it is settled. */
 export async function countFailed(db: Db, sent: OutboxEntry[]): Promise<number> {
+  if (sent.length === 0) return 0
   const [row] = await db
     .select({ records: countDistinct(outbox.id) })
     .from(outbox)

@@ -1,0 +1,90 @@
+import { startSession } from '@broodbook/server/accounts/sessions'
+import { randomUUID } from 'node:crypto'
+import { administer } from '../postgres'
+import { startServer, type TestServer } from '../testing/server'
+import { backUp } from './backup'
+import type { DeedName } from './deeds'
+import { newDiary, noteReply } from './diary'
+import { readPhoneEnding, readServerCopy, type Ending } from './ending'
+import type { Step } from './history'
+import { keeperWith } from './keeper'
+import { networkTo } from './network'
+import { newPhone } from './phone'
+
+/** A small yard, so that the phones often work on the same records. */
+const OPENING: DeedName[] = ['addApiary', 'addHive', 'addHive', 'inspect', 'addTask', 'addApiary']
+
+/** The real server, on a database that does not wait for the disk. */
+export async function startQuickServer(): Promise<TestServer> {
+  const server = await startServer()
+  await administer(`alter database ${server.databaseName} set synchronous_commit = off`)
+  return server
+}
+
+/** Without a password, since hashing one would take longer than the history. */
+async function newAccount({ services }: TestServer): Promise<{ id: string; token: string }> {
+  const id = randomUUID()
+  await services.database.query(
+    `insert into accounts (id, email, password_hash, preferences) values ($1, $2, '', '{}')`,
+    [id, `${id}@example.org`],
+  )
+  return { id, token: await startSession(services.database, id) }
+}
+
+function countingIds(): () => string {
+  let count = 0
+  return () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`
+}
+
+/** Plays a history on a new account with three phones, then lets them all sync in peace. */
+export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
+  const account = await newAccount(server)
+  const newId = countingIds()
+  const diary = newDiary()
+  const network = networkTo(server.app, account.token, (reply) => noteReply(diary, reply))
+  const perform = keeperWith(diary, newId)
+  const phones = [await newPhone(newId), await newPhone(newId), await newPhone(newId)] as const
+
+  async function syncAll(): Promise<void> {
+    for (const phone of phones) await phone.sync(network.adapter())
+  }
+
+  for (const name of OPENING) await perform(phones[0], { name, choice: 0 })
+  await syncAll()
+  let restore = await backUp(server.services.database, account.id)
+
+  async function take(step: Step): Promise<void> {
+    switch (step.step) {
+      case 'work':
+        return perform(phones[step.phone], step.deed)
+      case 'sync': {
+        const phone = phones[step.phone]
+        const work = async (): Promise<void> => {
+          if (step.meanwhile) await perform(phone, step.meanwhile)
+        }
+        return phone.sync(network.adapter(step.fault, work))
+      }
+      case 'restart in mid-sync':
+        return phones[step.phone].restartInMidSync(network.adapter(), step.afterStatements)
+      case 'set clock':
+        phones[step.phone].daysWrong = step.daysWrong
+        return
+      case 'deliver late requests':
+        return network.deliverLateRequests()
+      case 'back up':
+        restore = await backUp(server.services.database, account.id)
+        return
+      case 'restore':
+        diary.purgedSinceRestore.clear()
+        return restore()
+    }
+  }
+
+  for (const step of steps) await take(step)
+  // One round to send, one for what that sets free among the failures, and one to hear of it.
+  for (let round = 0; round < 3; round++) await syncAll()
+
+  const endings = await Promise.all(phones.map(readPhoneEnding))
+  await Promise.all(phones.map(({ journal }) => journal.close()))
+  return { steps, diary, server: await readServerCopy(network), phones: endings }
+}
