@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import type { Services } from '@/core/services'
 import { createApp } from '@/createApp'
 import { confirm } from '@/device/confirm'
+import { crop } from '@/device/crop'
 import { databases } from '@/device/databases'
 import { DatePicker } from '@/device/DatePicker'
 import { haptic, setAppearance } from '@/device/feel'
@@ -37,6 +38,7 @@ const services: Services = {
   locate,
   photoPicker,
   photoFolder,
+  crop,
   notifications,
   scanner,
   printer,

@@ -52,3 +52,14 @@ export async function signIn(
   await page.keyboard.press('Enter')
   await page.getByRole('tablist').waitFor()
 }
+
+/** Taps a button that opens the camera, the gallery or the file picker, and hands it a file. */
+export async function giveFile(
+  page: Page,
+  button: string,
+  name: string,
+  buffer: Buffer,
+): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)])
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer })
+}

@@ -6,6 +6,7 @@ import { createApp } from '@/createApp'
 import { databases } from '@/device/databases'
 import { serverAt } from '@/device/network'
 import { SERVER_PORT } from '../ports'
+import { crop } from './crop'
 import { confirm, DatePicker } from './dialogs'
 import { files } from './files'
 import { locate, onReconnect } from './surroundings'
@@ -35,6 +36,7 @@ const services: Services = {
   locate,
   photoPicker,
   photoFolder,
+  crop,
   notifications,
   scanner,
   printer,

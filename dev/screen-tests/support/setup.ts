@@ -1,5 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 import { cleanupAsync, configure } from '@testing-library/react-native'
+import { Image } from 'react-native'
 import { unlabelledControls } from './accessibility'
 import { isRunning } from './app'
 import { discardPhones } from './phone'
@@ -15,6 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // A sheet looks up its scroll view's native handle, and a test has no native views.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+
+// jest-expo's image loader is called with callbacks, and React Native now expects a promise.
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize(2000, 1500))
 
 // Node has these and Hermes does not, so code that needs one must fail here too.
 for (const name of [

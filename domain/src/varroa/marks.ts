@@ -29,6 +29,11 @@ export function photoFieldsOf(photos: BoardPhoto[]): PhotoFields {
   return { photoKey, morePhotoKeys, points }
 }
 
+/** Marked by hand or by the detector, which may have found none. */
+export function isCounted({ marks, detected }: BoardPhoto): boolean {
+  return marks.length > 0 || detected !== undefined
+}
+
 export function countMarks(photos: BoardPhoto[]): number {
   return photos.reduce((sum, { marks }) => sum + marks.length, 0)
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
+import { PhotoUpkeep } from '@/core/photos'
 import { AccountShell } from '@/core/shell'
 import { Contained, STACK_OPTIONS } from '@/core/ui'
 import { DevicePolling } from '@/features/devices'
@@ -16,7 +17,7 @@ export default function SignedInLayout(): ReactNode {
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
-      {[Reminders, DevicePolling, RefusalToasts].map((Layer, index) => (
+      {[Reminders, DevicePolling, RefusalToasts, PhotoUpkeep].map((Layer, index) => (
         <Contained key={index} silent>
           <Layer />
         </Contained>

@@ -1,3 +1,4 @@
+export type * from './crop'
 export type * from './dialogs'
 export type * from './files'
 export type * from './location'

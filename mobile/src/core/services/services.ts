@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 import { createContext, use, type ComponentType } from 'react'
+import type { Crop } from './crop'
 import type { DatePickerProps, Question } from './dialogs'
 import type { Files } from './files'
 import type { Locate } from './location'
@@ -30,6 +31,7 @@ export interface Services {
   locate: Locate
   photoPicker: PhotoPicker
   photoFolder(accountId: string): PhotoFolder
+  crop: Crop
   notifications: Notifications
   scanner: Scanner
   printer: Printer

@@ -1,20 +1,15 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { hiveStatus, sameName } from '@broodbook/domain/hives'
-import { isOpen } from '@broodbook/domain/queens'
-import type { Fields, Hive, Queen } from '@broodbook/domain/records'
-import { eq } from 'drizzle-orm'
+import type { Fields, Hive } from '@broodbook/domain/records'
 import { moveHive } from '@/core/events/moveHive'
+import { endQueen, readQueens } from '@/core/events/queenChanges'
 import { isNameTaken } from '@/core/hives/queries'
-import { findRecord, InvalidFields, queens, type Db, type Writer } from '@/core/journal'
-
-function queensOf(db: Db, hiveId: string): Promise<Queen[]> {
-  return db.select().from(queens).where(eq(queens.hiveId, hiveId))
-}
+import { findRecord, InvalidFields, type Db, type Writer } from '@/core/journal'
 
 /** The hive as its form shows it: with the status that its queens give it. */
 export async function openHive(db: Db, hiveId: string): Promise<Hive | null> {
   const hive = await findRecord(db, 'hive', hiveId)
-  return hive && { ...hive, status: hiveStatus(hive.status, await queensOf(db, hiveId)) }
+  return hive && { ...hive, status: hiveStatus(hive.status, await readQueens(db, hiveId)) }
 }
 
 export async function addHive(writer: Writer, fields: Fields<'hive'>): Promise<void> {
@@ -42,12 +37,9 @@ async function squareQueens(
   hiveId: string,
   { status }: Fields<'hive'>,
 ): Promise<void> {
-  const all = await queensOf(writer.db, hiveId)
-  if (status === 'active' && hiveStatus(status, all) === 'queenless') {
+  if (status === 'queenless') {
+    await endQueen(writer, hiveId, { endedOn: dayOf(new Date()), endReason: 'lost' }, 'status')
+  } else if (hiveStatus(status, await readQueens(writer.db, hiveId)) === 'queenless') {
     throw new InvalidFields({ status: 'needs_queen' })
-  }
-  if (status !== 'queenless') return
-  for (const queen of all.filter(isOpen)) {
-    await writer.update('queen', queen.id, { endedOn: dayOf(new Date()), endReason: 'lost' })
   }
 }

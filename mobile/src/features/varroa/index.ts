@@ -1,3 +1,2 @@
-import type { ComponentType } from 'react'
-
-export const MiteHistory: ComponentType<{ hiveId: string }> = () => null
+export { MiteHistory } from './MiteHistory'
+export { EditCountScreen, NewCountScreen } from './screens'

@@ -1,0 +1,129 @@
+import { LIMITS, MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
+import { overlapsCount } from '@broodbook/domain/treatments'
+import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
+import { useState, type ReactNode } from 'react'
+import { EVENT_ICONS, readTreatments } from '@/core/events'
+import {
+  CountField,
+  FormScreen,
+  InstantField,
+  NumberField,
+  PickerField,
+  useEditor,
+  type Option,
+} from '@/core/forms'
+import { useTerms } from '@/core/i18n'
+import { PhotoButtons } from '@/core/photos'
+import { useJournalQuery, usePreferences } from '@/core/session'
+import { Button, Column, Notice, Row, Section } from '@/core/ui'
+import { countSchema, countValues, rateOf, type CountValues } from './countValues'
+import { useText } from './locales'
+import { PhotoCard } from './PhotoCard'
+import { PhotoGuide } from './PhotoGuide'
+import { Result } from './Result'
+import { Review } from './Review'
+import { saveCount } from './saveCount'
+import { useBoard } from './useBoard'
+
+const figures = countSchema.pick({ finalCount: true, days: true })
+
+interface Props {
+  hiveId: string
+  hives: Option<string>[]
+  /** The count being edited. */
+  count?: VarroaCount
+  draft?: { key: string; found: CountValues | null }
+}
+
+export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const thresholds = usePreferences()
+  const [reviewing, setReviewing] = useState(false)
+  const texts = { flagNote: t('high.flagNote'), taskTitle: t('high.taskTitle') }
+  const editor = useEditor({
+    schema: countSchema,
+    initial: countValues(hiveId, count),
+    draft,
+    messages: { too_many_marks: t('tooManyMarks', { count: MAX_MITE_POINTS }) },
+    write: (writer, valid) => saveCount(writer, valid, { opened: count, thresholds, ...texts }),
+  })
+  const board = useBoard(editor)
+  const entered = figures.safeParse(editor.values).data
+  const photosError = editor.bind('photos').error
+
+  function confirm(photos: BoardPhoto[]): void {
+    board.setPhotos(photos)
+    editor.setValues({ isProposal: false })
+    setReviewing(false)
+  }
+
+  const remove = ({ id }: VarroaCount): void =>
+    editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>
+      writer.remove('varroaCount', id),
+    )
+
+  return (
+    <FormScreen
+      title={term('record.varroaCount')}
+      editor={{ ...editor, saving: editor.saving || board.analysing }}
+      footer={
+        editor.values.isProposal ? (
+          <Button
+            label={t('review.open', { count: countMarks(board.photos) })}
+            busy={board.analysing}
+            onPress={() => setReviewing(true)}
+            grow
+          />
+        ) : null
+      }
+      deletion={count && { label: t('delete.action'), onPress: () => remove(count) }}
+    >
+      <PickerField label={term('record.hive')} options={hives} {...editor.bind('hiveId')} />
+      <InstantField label={t('pulled')} notFuture {...editor.bind('at')} />
+      <Row align="flex-start">
+        <Column grow>
+          <CountField label={t('days')} min={1} max={MAX_DROP_DAYS} {...editor.bind('days')} />
+        </Column>
+        <Column grow>
+          <NumberField
+            label={t('total')}
+            whole
+            {...editor.bind('finalCount')}
+            onChange={(finalCount) => editor.setValues({ finalCount, isProposal: false })}
+          />
+        </Column>
+      </Row>
+      {entered && <Result form={editor} rate={rateOf(entered, thresholds, count)} />}
+      <DuringTreatment {...editor.values} />
+      <Section title={t('photos')}>
+        {photosError ? <Notice status="danger" message={photosError} /> : null}
+        {board.photos.length === 0 && <PhotoGuide />}
+        {board.photos.map((photo) => (
+          <PhotoCard key={photo.key} photo={photo} board={board} />
+        ))}
+        {!board.analysing && (
+          <PhotoButtons
+            room={LIMITS.photosPerRecord - board.photos.length}
+            draftKey={draft?.key}
+            onAdd={board.add}
+          />
+        )}
+      </Section>
+      {reviewing && (
+        <Review photos={board.photos} onConfirm={confirm} onClose={() => setReviewing(false)} />
+      )}
+    </FormScreen>
+  )
+}
+
+function DuringTreatment({ hiveId, at, days }: CountValues): ReactNode {
+  const t = useText()
+  const treatments = useJournalQuery(['treatmentsOfCount', hiveId], (db) =>
+    readTreatments(db, [hiveId]),
+  )
+  const isDuring = treatments.data?.some((treatment) =>
+    overlapsCount(treatment, { at, days: days ?? 0 }),
+  )
+  return isDuring && <Notice icon={EVENT_ICONS.treatment} message={t('duringTreatment')} />
+}

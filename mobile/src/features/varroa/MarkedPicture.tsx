@@ -1,0 +1,44 @@
+import type { BoardPhoto } from '@broodbook/domain/varroa'
+import type { ReactNode } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+import Svg, { Circle } from 'react-native-svg'
+import { MITE_RING } from '@/core/theme'
+import { miteLengthOn, type Picture } from './usePicture'
+
+const SMALLEST_RING = 0.014
+
+/** A ring's radius, as a fraction of the photo's width. */
+export function ringRadiusOn(photo: BoardPhoto): number {
+  return Math.max(miteLengthOn(photo), SMALLEST_RING)
+}
+
+/** Fills its parent's width. */
+export function MarkedPicture({
+  photo,
+  picture,
+}: {
+  photo: BoardPhoto
+  picture: Picture
+}): ReactNode {
+  const { uri, width, height } = picture
+  const radius = ringRadiusOn(photo) * width
+  return (
+    <View aria-hidden style={{ width: '100%', aspectRatio: width / height, pointerEvents: 'none' }}>
+      {/* Android would otherwise decode it at the screen's size, too coarse to zoom into. */}
+      <Image source={{ uri }} resizeMethod="none" style={StyleSheet.absoluteFill} />
+      <Svg viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
+        {photo.marks.map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x * width}
+            cy={y * height}
+            r={radius}
+            stroke={MITE_RING}
+            strokeWidth={radius / 4}
+            fill="none"
+          />
+        ))}
+      </Svg>
+    </View>
+  )
+}

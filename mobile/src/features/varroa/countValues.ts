@@ -1,0 +1,89 @@
+import {
+  MAX_MITE_POINTS,
+  varroaCountFields,
+  type Fields,
+  type VarroaCount,
+} from '@broodbook/domain/records'
+import {
+  boardPhotosOf,
+  countMarks,
+  mitesPerDay,
+  photoFieldsOf,
+  severityOf,
+  type BoardPhoto,
+  type Thresholds,
+} from '@broodbook/domain/varroa'
+import { z } from 'zod'
+
+export interface CountValues {
+  hiveId: string
+  at: string
+  days: number | null
+  photos: BoardPhoto[]
+  finalCount: number | null
+  /** The total is the detector's, and the keeper has not yet looked it over. */
+  isProposal: boolean
+  setRedFlag: boolean
+  addTask: boolean
+}
+
+export const countSchema = varroaCountFields
+  .pick({ hiveId: true, at: true, days: true, finalCount: true })
+  .extend({
+    photos: z
+      .custom<BoardPhoto[]>()
+      .refine((photos) => countMarks(photos) <= MAX_MITE_POINTS, 'too_many_marks'),
+    setRedFlag: z.boolean(),
+    addTask: z.boolean(),
+  })
+
+export type ValidCount = z.output<typeof countSchema>
+
+export function countValues(hiveId: string, count?: VarroaCount): CountValues {
+  return {
+    hiveId,
+    at: count?.at ?? new Date().toISOString(),
+    days: count?.days ?? null,
+    photos: count ? boardPhotosOf(count) : [],
+    finalCount: count?.finalCount ?? null,
+    isProposal: false,
+    setRedFlag: false,
+    addTask: false,
+  }
+}
+
+export type Rate = Pick<VarroaCount, 'perDay' | 'severity'>
+
+/** A saved count keeps its severity until its figures change, even if the thresholds have. */
+export function rateOf(
+  { finalCount, days }: Pick<VarroaCount, 'finalCount' | 'days'>,
+  thresholds: Thresholds,
+  opened?: VarroaCount,
+): Rate {
+  if (opened?.finalCount === finalCount && opened.days === days) {
+    return { perDay: opened.perDay, severity: opened.severity }
+  }
+  const perDay = mitesPerDay(finalCount, days)
+  return { perDay, severity: severityOf(perDay, thresholds) }
+}
+
+export function countFields(
+  valid: ValidCount,
+  thresholds: Thresholds,
+  opened?: VarroaCount,
+): Fields<'varroaCount'> {
+  const { hiveId, at, days, finalCount, photos } = valid
+  const detectedCount = photos.reduce(
+    (sum, { detected }) => (detected === undefined ? sum : (sum ?? 0) + detected),
+    opened?.detectedCount ?? null,
+  )
+  return {
+    hiveId,
+    at,
+    days,
+    finalCount,
+    detectedCount,
+    ...photoFieldsOf(photos),
+    ...rateOf(valid, thresholds, opened),
+  }
+}

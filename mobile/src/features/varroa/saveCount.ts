@@ -1,0 +1,30 @@
+import type { VarroaCount } from '@broodbook/domain/records'
+import type { Thresholds } from '@broodbook/domain/varroa'
+import { addDays } from 'date-fns/addDays'
+import type { Writer } from '@/core/journal'
+import { countFields, type ValidCount } from './countValues'
+
+interface Context {
+  opened?: VarroaCount
+  thresholds: Thresholds
+  flagNote: string
+  taskTitle: string
+}
+
+export async function saveCount(
+  writer: Writer,
+  valid: ValidCount,
+  context: Context,
+): Promise<void> {
+  const { opened, thresholds, flagNote, taskTitle } = context
+  const fields = countFields(valid, thresholds, opened)
+  if (opened) await writer.edit('varroaCount', opened, fields)
+  else await writer.create('varroaCount', fields)
+
+  if (fields.severity !== 'high') return
+  if (valid.setRedFlag) await writer.update('hive', valid.hiveId, { flag: 'red', flagNote })
+  if (valid.addTask) {
+    const dueAt = addDays(new Date(), 1).toISOString()
+    await writer.create('task', { hiveId: valid.hiveId, title: taskTitle, dueAt })
+  }
+}
