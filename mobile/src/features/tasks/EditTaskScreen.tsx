@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
+import { findTarget, readTargets } from '@/core/tasks'
 import { Loaded } from '@/core/ui'
-import { findTarget, readTargets } from './targets'
 import { TaskForm } from './TaskForm'
 
 export function EditTaskScreen({ taskId }: { taskId: string }): ReactNode {

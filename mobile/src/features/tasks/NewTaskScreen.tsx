@@ -2,10 +2,9 @@ import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { useJournalSnapshot } from '@/core/session'
-import { emptyTask } from '@/core/tasks'
+import { emptyTask, findTarget, idsOf, readTargets, type Target } from '@/core/tasks'
 import { Loaded, Prompt, Screen } from '@/core/ui'
 import { useText } from './locales'
-import { findTarget, idsOf, readTargets, type Target } from './targets'
 import { TaskForm } from './TaskForm'
 
 interface Props {

@@ -5,16 +5,19 @@ import { useCommonText, useTerms } from '@/core/i18n'
 import { goBack } from '@/core/navigation'
 import {
   editTask,
+  findTarget,
+  idsOf,
   removeTask,
   TaskFields,
   taskSchema,
   useTick,
+  type Target,
+  type TargetIds,
   type TaskValues,
 } from '@/core/tasks'
 import { Button } from '@/core/ui'
 import { useText } from './locales'
 import { TargetField } from './TargetField'
-import { findTarget, idsOf, type Target, type TargetIds } from './targets'
 
 const schema = taskSchema
   .extend(taskFields.pick({ hiveId: true, apiaryId: true }).shape)

@@ -13,13 +13,7 @@ export const useText = defineText({
       title: 'No tasks yet',
       message: 'Note what needs doing and when, and Broodbook can remind you.',
     },
-    target: {
-      label: 'Hive or apiary',
-      wholeApiary: 'Whole apiary',
-      search: 'Search by name',
-      noMatch: 'No hive or apiary has that name.',
-      more: 'Search to find the rest (%{count}).',
-    },
+    target: 'Hive or apiary',
     needsApiary: {
       title: 'Add an apiary first',
       message: 'A task belongs to an apiary or to one of its hives.',
@@ -44,13 +38,7 @@ export const useText = defineText({
       title: 'Noch keine Aufgaben',
       message: 'Notiere, was wann zu tun ist. Broodbook kann dich daran erinnern.',
     },
-    target: {
-      label: 'Volk oder Bienenstand',
-      wholeApiary: 'Ganzer Bienenstand',
-      search: 'Nach Namen suchen',
-      noMatch: 'Kein Volk und kein Bienenstand heißt so.',
-      more: 'Den Rest (%{count}) findest du über die Suche.',
-    },
+    target: 'Volk oder Bienenstand',
     needsApiary: {
       title: 'Lege zuerst einen Bienenstand an',
       message: 'Eine Aufgabe gehört zu einem Bienenstand oder zu einem seiner Völker.',
@@ -76,13 +64,7 @@ export const useText = defineText({
       title: 'Pas encore de tâche',
       message: 'Notez ce qu’il faut faire et quand. Broodbook peut vous le rappeler.',
     },
-    target: {
-      label: 'Ruche ou rucher',
-      wholeApiary: 'Tout le rucher',
-      search: 'Rechercher par nom',
-      noMatch: 'Aucune ruche ni aucun rucher ne porte ce nom.',
-      more: 'Utilisez la recherche pour trouver le reste (%{count}).',
-    },
+    target: 'Ruche ou rucher',
     needsApiary: {
       title: 'Ajoutez d’abord un rucher',
       message: 'Une tâche concerne un rucher ou l’une de ses ruches.',
@@ -107,13 +89,7 @@ export const useText = defineText({
       title: 'Aún no hay tareas',
       message: 'Anota qué hay que hacer y cuándo. Broodbook puede recordártelo.',
     },
-    target: {
-      label: 'Colmena o colmenar',
-      wholeApiary: 'Todo el colmenar',
-      search: 'Buscar por nombre',
-      noMatch: 'No hay colmena ni colmenar con ese nombre.',
-      more: 'Usa la búsqueda para encontrar el resto (%{count}).',
-    },
+    target: 'Colmena o colmenar',
     needsApiary: {
       title: 'Añade primero un colmenar',
       message: 'Una tarea pertenece a un colmenar o a una de sus colmenas.',

@@ -3,7 +3,6 @@ import { dueLimits } from '@broodbook/domain/tasks'
 import { beforeEach, expect, it } from 'vitest'
 import type { Journal } from '@/core/journal'
 import { countDueBefore, readGroups, readNextTasks, readOpenTasksOfApiary } from './queries'
-import { readTargets, searchTargets } from './targets'
 
 const inMay = (day: number, hour = 10) => new Date(2027, 4, day, hour).toISOString()
 const LIMITS = dueLimits(new Date(inMay(14, 12)))
@@ -74,13 +73,4 @@ it('neither shows nor counts the tasks of a deleted hive', async () => {
 
   expect(await groups()).toMatchObject([{ tasks: [{ title: 'Mow' }] }])
   expect(await journal.read((db) => countDueBefore(db, LIMITS.thisWeek))).toBe(1)
-})
-
-it('finds a hive by words from its own name and its apiary’s', async () => {
-  const orchard = await add('apiary', { name: 'Old Orchard' })
-  const wanted = await add('hive', { apiaryId: orchard.id, name: 'H1' })
-
-  expect(searchTargets(await journal.read(readTargets), 'orch h1')).toMatchObject([
-    { id: wanted.id },
-  ])
 })

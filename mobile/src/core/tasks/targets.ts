@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import { partition } from 'es-toolkit/array/partition'
 import { readApiaries } from '@/core/hives/queries'
 import { apiaries, hives, type Db } from '@/core/journal'
-import { placeName, type TaskPlace } from '@/core/tasks/queries'
+import { placeName, type TaskPlace } from './queries'
 
 export type TargetIds = Pick<Task, 'hiveId' | 'apiaryId'>
 
