@@ -4,6 +4,18 @@ import type { z } from 'zod'
 import { invalid, notFound } from './ApiError'
 import { replyWithError } from './replyWithError'
 
+/** Many clients, axios among them, name a content type for a request that has no body. */
+function readBodies(app: FastifyInstance): void {
+  const asText = { parseAs: 'string' } as const
+  const parseJson = app.getDefaultJsonParser('remove', 'remove')
+  app.addContentTypeParser<string>('application/json', asText, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  )
+  app.addContentTypeParser<string>('*', asText, (_request, body, done) =>
+    done(body === '' ? null : invalid({ body: 'invalid' })),
+  )
+}
+
 /** Checks requests against the contract's schemas, and gives every failure the contract's shape. */
 export function speakJson(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
@@ -15,14 +27,7 @@ export function speakJson(app: FastifyInstance): void {
   // Replies are checked by their types. Checking a page of records again would double its cost.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
 
-  // Many clients name JSON as the type of a request that has no body, such as a DELETE.
-  const parseJson = app.getDefaultJsonParser('remove', 'remove')
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
-  )
-
+  readBodies(app)
   app.setErrorHandler(replyWithError)
   app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply))
 }
