@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Contained } from '@/core/ui'
 import { AccountRows } from '@/features/account'
+import { ReminderSettings } from '@/features/reminders'
 import { SettingsScreen } from '@/features/settings'
 import { SyncRow } from '@/features/sync'
 
@@ -14,7 +15,11 @@ export default function SettingsRoute(): ReactNode {
           <SyncRow />
         </Contained>
       }
-      reminderRows={null}
+      reminderRows={
+        <Contained silent>
+          <ReminderSettings />
+        </Contained>
+      }
       accountRows={<AccountRows />}
     />
   )

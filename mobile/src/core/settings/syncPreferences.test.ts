@@ -1,0 +1,59 @@
+import { newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
+import { startServer } from '@broodbook/dev/testing/server'
+import { memoryStore } from '@broodbook/dev/testing/storage'
+import { DEFAULT_PREFERENCES, type Preferences } from '@broodbook/domain/accounts'
+import { getAdapter } from 'axios'
+import { noop } from 'es-toolkit'
+import { afterAll, expect, it } from 'vitest'
+import { createApi } from '@/core/api'
+import { changePreferences, loadSettings, putPreferences, syncPreferences } from '.'
+
+const server = await startServer()
+afterAll(server.stop)
+
+async function phoneOf({ id, token }: Keeper) {
+  const settings = await loadSettings(memoryStore())
+  putPreferences(settings, id, { synced: DEFAULT_PREFERENCES, unsent: {} })
+  const api = createApi(
+    { url: server.url, adapter: getAdapter('fetch') },
+    { token, signal: new AbortController().signal, onUnauthorized: noop },
+  )
+  return {
+    change: (changed: Partial<Preferences>) => changePreferences(settings, id, changed),
+    sync: () => syncPreferences(settings, id, api),
+    held: () => settings.getState().preferences[id],
+  }
+}
+
+it('leaves two phones alike when each has moved a threshold past the other’s', async () => {
+  const keeper = await newKeeper(server)
+  const [first, second] = await Promise.all([phoneOf(keeper), phoneOf(keeper)])
+  first.change({ varroaHighAbove: 5 })
+  second.change({ varroaModerateFrom: 8 })
+
+  for (const phone of [first, second, first]) await phone.sync()
+
+  const synced = { ...DEFAULT_PREFERENCES, varroaModerateFrom: 8, varroaHighAbove: 8 }
+  expect(first.held()).toEqual({ synced, unsent: {} })
+  expect(second.held()).toEqual(first.held())
+})
+
+it('keeps a change that is made during a sync', async () => {
+  const phone = await phoneOf(await newKeeper(server))
+  phone.change({ locale: 'de', unitWeight: 'lb' })
+
+  const syncing = phone.sync()
+  phone.change({ locale: 'fr' })
+  await syncing
+
+  expect(phone.held()?.unsent).toEqual({ locale: 'fr' })
+})
+
+it('goes back to the server’s value when its own is refused', async () => {
+  const phone = await phoneOf(await newKeeper(server))
+  phone.change({ inspectionIntervalDays: 90 })
+
+  await phone.sync()
+
+  expect(phone.held()).toEqual({ synced: DEFAULT_PREFERENCES, unsent: {} })
+})
