@@ -9,11 +9,18 @@ export const scenes: Scene[] = [
     name: 'monitoring',
     path: monitoring('H1'),
     async prepare(page) {
-      await shown(page, 'in 7 days').waitFor()
+      await shown(page, 'Humidity').waitFor()
       await page.getByRole('img', { name: /^Weight/ }).click()
     },
   },
-  { name: 'monitoring-season', path: monitoring('H1'), prepare: (page) => tap(page, '90 days') },
+  {
+    name: 'monitoring-season',
+    path: monitoring('H1'),
+    async prepare(page) {
+      await tap(page, '90 days')
+      await shown(page, 'in 90 days').waitFor()
+    },
+  },
   { name: 'monitoring-uncalibrated', path: monitoring('H4') },
   { name: 'monitoring-no-scale', path: monitoring('H5') },
   { name: 'monitoring-no-weights', path: monitoring('H10') },

@@ -74,15 +74,17 @@ export function BarChart(props: Props): ReactNode {
             }}
           />
         )}
-        <Bars
-          {...frame.look}
-          data={bars}
-          barWidth={barWidth}
-          initialSpacing={gap / 2}
-          barBorderTopLeftRadius={space.hair}
-          barBorderTopRightRadius={space.hair}
-          disablePress
-        />
+        <View aria-hidden style={{ pointerEvents: 'none' }}>
+          <Bars
+            {...frame.look}
+            data={bars}
+            barWidth={barWidth}
+            initialSpacing={gap / 2}
+            barBorderTopLeftRadius={space.hair}
+            barBorderTopRightRadius={space.hair}
+            disablePress
+          />
+        </View>
         <Pinned left={frame.axisWidth} items={labels} />
         <TouchArea frame={frame} onTouch={(x) => setTouched(Math.floor(x / slot))} />
       </View>

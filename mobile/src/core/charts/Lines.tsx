@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { LineChart, type DataSet } from 'react-native-gifted-charts'
 import { size, space, useColors } from '@/core/theme'
 import { stretchesOf, type Threshold, type TimeSeries } from './timeSeries'
@@ -42,13 +43,19 @@ export function Lines({ series, thresholds, frame, lowest, xOf }: Props): ReactN
     }))
   }
 
+  const lines = [...thresholds.map(thresholdLine), ...series.flatMap(seriesLines)]
   return (
-    <LineChart
-      {...frame.look}
-      dataSet={[...thresholds.map(thresholdLine), ...series.flatMap(seriesLines)]}
-      initialSpacing={0}
-      xOffset={0}
-      xScale={1}
-    />
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <LineChart
+        {...frame.look}
+        dataSet={lines}
+        // It sizes its canvas by this, even for points that have an `x`.
+        spacing={frame.plotWidth / Math.max(1, ...lines.map(({ data }) => data.length))}
+        initialSpacing={0}
+        overflowBottom={space.xxs}
+        xOffset={0}
+        xScale={1}
+      />
+    </View>
   )
 }

@@ -1,18 +1,16 @@
-import { minBy } from 'es-toolkit/array/minBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFormats } from '@/core/i18n'
 import { space, useColors } from '@/core/theme'
-import { Column, Icon, Text } from '@/core/ui'
+import { Column, Icon } from '@/core/ui'
 import { dayTicks } from './dayTicks'
 import { Legend, type LegendEntry } from './Legend'
 import { Lines } from './Lines'
-import { useText } from './locales'
 import { Pinned } from './Pinned'
 import type { Mark, Threshold, TimeSeries } from './timeSeries'
-import { TouchArea } from './TouchArea'
-import { PLOT_HEIGHT, PLOT_TOP, useChartFrame } from './useChartFrame'
+import { Upright, ValueOnTouch } from './ValueOnTouch'
+import { useChartFrame } from './useChartFrame'
 import { useSpokenSummary } from './useSpokenSummary'
 import { valueAxis } from './valueAxis'
 
@@ -34,10 +32,8 @@ interface Props {
 
 export function TimeChart(props: Props): ReactNode {
   const { title, thresholds = [], fromZero, formatValue } = props
-  const t = useText()
   const colors = useColors()
   const formats = useFormats()
-  const [touchedX, setTouchedX] = useState<number>()
 
   const [from, to] = [props.from.getTime(), props.to.getTime()]
   const isShown = ({ at }: { at: string }): boolean =>
@@ -55,8 +51,6 @@ export function TimeChart(props: Props): ReactNode {
   const msPerPoint = Math.max(1, to - from) / (frame.plotWidth - INSET * 2)
   const xOf = (when: string | number | Date): number =>
     INSET + (new Date(when).getTime() - from) / msPerPoint
-  const touched =
-    touchedX === undefined ? undefined : minBy(points, ({ at }) => Math.abs(xOf(at) - touchedX))
 
   const labelWidth = frame.widthOf([props.from, props.to].map(formats.dayAndMonth)) + space.l
   const lastLabelAt = to - (labelWidth / 2 - INSET * 2) * msPerPoint
@@ -78,22 +72,17 @@ export function TimeChart(props: Props): ReactNode {
 
   return (
     <Column gap="s" accessible role="img" aria-label={summary}>
-      <Text kind="label" tone={touched ? 'ink' : 'inkQuiet'}>
-        {touched
-          ? `${formatValue(touched.value)} · ${formats.day(touched.at)} ${formats.time(touched.at)}`
-          : t('touch')}
-      </Text>
-      <View onLayout={frame.onLayout}>
-        {marks.length > 0 && (
-          <Pinned
-            left={frame.axisWidth}
-            items={marks.map(({ at, icon }) => ({
-              x: xOf(at),
-              content: <Icon of={icon} tone="inkSoft" size="iconSmall" />,
-            }))}
-          />
-        )}
-        <View>
+      <View>
+        <ValueOnTouch points={points} frame={frame} xOf={xOf} formatValue={formatValue}>
+          {marks.length > 0 && (
+            <Pinned
+              left={frame.axisWidth}
+              items={marks.map(({ at, icon }) => ({
+                x: xOf(at),
+                content: <Icon of={icon} tone="inkSoft" size="iconSmall" />,
+              }))}
+            />
+          )}
           {marks.map(({ at }, index) => (
             <Upright key={index} left={frame.axisWidth + xOf(at)} color={colors.selected} />
           ))}
@@ -104,20 +93,13 @@ export function TimeChart(props: Props): ReactNode {
             lowest={axis.lowest}
             xOf={xOf}
           />
-          {touched && <Upright left={frame.axisWidth + xOf(touched.at)} color={colors.ink} />}
-        </View>
+        </ValueOnTouch>
         <Pinned
           left={frame.axisWidth}
           items={ticks.map((tick) => ({ x: xOf(tick), content: formats.dayAndMonth(tick) }))}
         />
-        <TouchArea frame={frame} onTouch={setTouchedX} />
       </View>
       <Legend entries={uniqBy(legend, ({ label }) => label)} />
     </Column>
   )
-}
-
-function Upright({ left, color }: { left: number; color: string }): ReactNode {
-  const height = PLOT_TOP + PLOT_HEIGHT
-  return <View style={{ position: 'absolute', left, width: 1, height, backgroundColor: color }} />
 }

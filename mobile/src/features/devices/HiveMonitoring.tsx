@@ -37,15 +37,16 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
     <Column>
       {hasDevices && <PollNotice />}
       {troubled.map(cardOf)}
-      <Row gap="xs" role="tablist" wrap>
+      <Row gap="xs" role="tablist">
         {PERIODS.map((count) => (
-          <Pill
-            key={count}
-            role="tab"
-            label={t('days', { count })}
-            selected={count === days}
-            onPress={() => setDays(count)}
-          />
+          <Column key={count} grow>
+            <Pill
+              role="tab"
+              label={t('days', { count })}
+              selected={count === days}
+              onPress={() => setDays(count)}
+            />
+          </Column>
         ))}
       </Row>
       <Charts hiveId={hiveId} days={days} />

@@ -1,13 +1,11 @@
-import { dayOf } from '@broodbook/domain/dates'
 import type { RatedHour } from '@broodbook/domain/weather'
-import { groupBy } from 'es-toolkit/array/groupBy'
 import Droplets from 'lucide-react-native/icons/droplets'
 import Umbrella from 'lucide-react-native/icons/umbrella'
 import Wind from 'lucide-react-native/icons/wind'
-import { memo, type ReactNode } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { memo, useState, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native'
 import { useFormats } from '@/core/i18n'
-import { corner, size, space, useColors } from '@/core/theme'
+import { corner, durationMs, size, space, useColors } from '@/core/theme'
 import { Column, Icon, Row, Text } from '@/core/ui'
 import { useText } from './locales'
 import { iconFor, TONES } from './look'
@@ -22,43 +20,54 @@ const MEASURES = [
   { key: 'humidityPct', icon: Droplets, unit: '%' },
 ] as const
 
-export const Hours = memo(function Hours({ hours }: { hours: RatedHour[] }): ReactNode {
+export function Hours({ hours }: { hours: RatedHour[] }): ReactNode {
   const formats = useFormats()
+  const [scrolledBy, setScrolledBy] = useState(0)
+  const firstInView = hours[scrolledBy] ?? hours[0]
+
+  function follow({ contentOffset, contentSize }: NativeScrollEvent): void {
+    setScrolledBy(Math.round((contentOffset.x / contentSize.width) * hours.length))
+  }
+
   return (
     <Row align="flex-end" style={styles.strip}>
-      <Column gap="hair" aria-hidden style={styles.units}>
-        {MEASURES.map(({ key, icon, unit }) => (
-          <Row key={key} gap="xxs">
-            <Icon of={icon} tone="inkQuiet" size="iconSmall" />
-            <Text kind="caption" tone="inkQuiet">
-              {unit}
-            </Text>
-          </Row>
-        ))}
+      <Units />
+      <Column gap="xxs" grow>
+        <Text kind="heading" tone="inkQuiet" aria-hidden>
+          {firstInView && formats.weekday(firstInView.time)}
+        </Text>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={durationMs.quick}
+          onScroll={({ nativeEvent }) => follow(nativeEvent)}
+          contentContainerStyle={styles.hours}
+        >
+          {hours.map((hour) => (
+            <Hour key={hour.time} hour={hour} />
+          ))}
+        </ScrollView>
       </Column>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.days}
-      >
-        {Object.entries(groupBy(hours, ({ time }) => dayOf(time))).map(([day, its]) => (
-          <Column key={day} gap="xxs">
-            <Text kind="heading" tone="inkQuiet">
-              {formats.weekday(day)}
-            </Text>
-            <Row gap="hair">
-              {its.map((hour) => (
-                <Hour key={hour.time} hour={hour} />
-              ))}
-            </Row>
-          </Column>
-        ))}
-      </ScrollView>
     </Row>
   )
-})
+}
 
-function Hour({ hour }: { hour: RatedHour }): ReactNode {
+function Units(): ReactNode {
+  return (
+    <Column gap="hair" aria-hidden style={styles.units}>
+      {MEASURES.map(({ key, icon, unit }) => (
+        <Row key={key} gap="xxs">
+          <Icon of={icon} tone="inkQuiet" size="iconSmall" />
+          <Text kind="caption" tone="inkQuiet">
+            {unit}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  )
+}
+
+const Hour = memo(function Hour({ hour }: { hour: RatedHour }): ReactNode {
   const t = useText()
   const colors = useColors()
   const formats = useFormats()
@@ -97,11 +106,11 @@ function Hour({ hour }: { hour: RatedHour }): ReactNode {
       ))}
     </Column>
   )
-}
+})
 
 const styles = StyleSheet.create({
   strip: { paddingLeft: space.l },
   units: { paddingBottom: space.xs },
-  days: { gap: space.m, paddingRight: space.l },
+  hours: { gap: space.hair, paddingRight: space.l },
   hour: { minWidth: size.touch, padding: space.xs, borderRadius: corner.s },
 })
