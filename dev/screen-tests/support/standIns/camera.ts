@@ -5,6 +5,9 @@ import type { PhotoPicker } from '@/core/services'
 
 export interface TestCamera extends PhotoPicker {
   allowed: boolean
+  /** As when Android ends the app: `take` never answers, and its photo waits to be recovered. */
+  outlivesApp: boolean
+  unclaimed: string[]
 }
 
 /** Gives one new photo each time. It is only a JPEG's first and last bytes. */
@@ -16,9 +19,16 @@ export function testCamera(folder: string): TestCamera {
   }
   const camera: TestCamera = {
     allowed: true,
-    take: async () => (camera.allowed ? photos() : 'denied'),
+    outlivesApp: false,
+    unclaimed: [],
+    async take() {
+      if (!camera.allowed) return 'denied'
+      if (!camera.outlivesApp) return photos()
+      camera.unclaimed = await photos()
+      return new Promise<never>(() => undefined)
+    },
     choose: photos,
-    recover: async () => [],
+    recover: async () => camera.unclaimed.splice(0),
   }
   return camera
 }

@@ -1,0 +1,249 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { inDays } from '../testing/records'
+import {
+  expectGone,
+  expectShown,
+  launch,
+  phoneWithHive,
+  pick,
+  pickDate,
+  screen,
+  tap,
+  textsInList,
+  type,
+  waitFor,
+  type Phone,
+} from './support'
+
+async function startEvent(...choices: string[]) {
+  for (const choice of ['Add event', ...choices]) await tap(choice)
+}
+
+function expectSent(phone: Phone, fields: object[]) {
+  return waitFor(() =>
+    expect(phone.server.changes.map((change) => change.fields)).toMatchObject(fields),
+  )
+}
+
+const strips = { kind: 'treatment', product: 'Strips', withdrawalDays: 10 } as const
+
+describe('a treatment', () => {
+  it('is filled in from its last use, and adds a task to take it out', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const lastYear = { at: inDays(-300), lastDayOn: dayOf(inDays(-258)), batchNumber: 'B7' }
+    await phone.add('event', { hiveId: hive.id, ...strips, ...lastYear })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Treatment', 'As last time: Strips', 'Remind me to take it out', 'Save')
+
+    await expectShown(/^Under treatment with Strips/)
+    await expectSent(phone, [
+      { batchNumber: 'B7', lastDayOn: dayOf(inDays(42)), withdrawalEndsOn: dayOf(inDays(52)) },
+      { title: 'Take out Strips', hiveId: hive.id },
+    ])
+  })
+
+  it('opens with its legal fields unfolded, to be completed', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const { id } = await phone.add('event', { hiveId: hive.id, ...strips })
+    await launch(phone, `/event/${id}?complete=1`)
+
+    await type('Batch number', 'B8')
+    await tap('Save')
+
+    await expectSent(phone, [{ batchNumber: 'B8' }])
+  })
+
+  it('marks a harvest that was entered before it', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('event', { hiveId: hive.id, kind: 'harvest', at: inDays(-2), honeyKg: 9 })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Treatment')
+    await pickDate('Date', new Date(inDays(-5)))
+    await type('Product', 'Oxalic acid')
+    await type('Withdrawal period', '3')
+    await tap('Save')
+
+    await expectShown('During treatment or withdrawal')
+  })
+})
+
+it('saves a harvest under withdrawal only when it is confirmed, and marks it', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await phone.add('event', { hiveId: hive.id, ...strips, at: inDays(-5) })
+  await launch(phone, `/hive/${hive.id}`)
+  await expectShown(/^Under withdrawal after Strips/)
+  await startEvent('Harvest')
+  await type('Honey', '11,5')
+  await type('Frames taken', '8')
+
+  phone.dialogs.answer = false
+  await tap('Save')
+  await waitFor(() => expect(phone.dialogs.asked[0]?.message).toMatch(/^H1 is under treatment/))
+  phone.dialogs.answer = true
+  await tap('Save')
+
+  await expectShown('11.5 kg from 8 frames')
+  await expectShown('During treatment or withdrawal')
+  await expectSent(phone, [{ honeyKg: 11.5 }])
+})
+
+it('converts litres of syrup by the strength that was chosen last', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await launch(phone, `/hive/${hive.id}`)
+
+  await startEvent('Feeding')
+  await pick('Feed', 'Light syrup (1:1)')
+  await tap('Measured in: Litres')
+  await type('Amount', '5')
+  await pick('Feed', 'Heavy syrup (2:1)')
+  await tap('Save')
+
+  await expectShown('6.65 kg · Heavy syrup (2:1)')
+})
+
+describe('a colony change', () => {
+  it('splits into a new hive, which its entry leads to', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Colony change', 'Split')
+    await type('Name of the new hive', 'H2')
+    await tap('Which half has the queen?: H1')
+    await tap('Save')
+    await tap('Bees taken to H2')
+    await tap('Open H2')
+
+    await expectShown('Bees taken from H1')
+  })
+
+  it('merges into the chosen hive', async () => {
+    const { phone, apiary, hive } = await phoneWithHive()
+    await phone.add('hive', { name: 'H2', apiaryId: apiary.id })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Colony change', 'Merge')
+    await pick('Receiving hive', 'H2 · North Field')
+    await tap('Save')
+
+    await expectShown('Merged into H2')
+  })
+
+  it('moves under another name when its own is taken there', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const heath = await phone.add('apiary', { name: 'Heath' })
+    await phone.add('hive', { name: 'h1', apiaryId: heath.id })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Colony change', 'Move')
+    await pick('To the apiary', 'Heath')
+    await tap('Save')
+    await expectShown('Name already used in this apiary')
+    await type('Its name there', 'H9')
+    await tap('Save')
+
+    await expectShown('From North Field to Heath')
+  })
+
+  it('offers to drop the open tasks of a colony that died', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('task', { hiveId: hive.id })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Colony change', 'Colony died', 'Delete its open task', 'Save')
+
+    await expectSent(phone, [
+      { status: 'dead' },
+      { change: 'died' },
+      { deletedAt: expect.any(String) },
+    ])
+  })
+
+  it('requeens through Replace queen', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('queen', { hiveId: hive.id })
+    await launch(phone, `/hive/${hive.id}`)
+
+    await startEvent('Colony change', 'Requeen', 'Save')
+
+    await expectShown('Requeened')
+    expect(textsInList(/^(New queen|Queen ended)$/)).toEqual([
+      'New queen',
+      'Queen ended',
+      'New queen',
+    ])
+  })
+})
+
+describe('adding a queen', () => {
+  it.each([
+    ['queenless', 'Active'],
+    ['dead', 'Dead'],
+  ] as const)('to a %s hive leaves it %s', async (status, shown) => {
+    const { phone, apiary } = await phoneWithHive()
+    const hive = await phone.add('hive', { name: 'H2', apiaryId: apiary.id, status })
+    await launch(phone, `/hive/${hive.id}?tab=queen`)
+
+    await tap('Add queen')
+    await tap('Save')
+
+    await expectShown('Current queen')
+    await expectShown(shown)
+  })
+})
+
+it('takes back the end of a queen who turns up again', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await phone.add('queen', { hiveId: hive.id, endedOn: '2025-05-01', endReason: 'lost' })
+  await launch(phone, `/hive/${hive.id}?tab=queen`)
+
+  await tap('Lost')
+  await tap('Clear End date')
+  await tap('Save')
+
+  await expectShown('Active')
+})
+
+describe('the timeline', () => {
+  it('shows every type newest first, under its month', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const hiveId = hive.id
+    const mites = { finalCount: 42, perDay: 6, severity: 'moderate' } as const
+    await phone.add('event', {
+      hiveId,
+      ...strips,
+      at: '2025-04-20T12:00:00Z',
+      lastDayOn: '2025-05-05',
+    })
+    await phone.add('varroaCount', { hiveId, ...mites, at: '2025-05-09T12:00:00Z' })
+    await phone.add('inspection', { hiveId, at: '2025-05-14T12:00:00Z' })
+    await launch(phone, `/hive/${hiveId}`)
+
+    await expectShown('42 mites in 7 days')
+    expect(
+      textsInList(/^(Inspection|6.0 a day.*|During a treatment|April 2025|Treatment)$/),
+    ).toEqual([
+      'Inspection',
+      '6.0 a day · moderate',
+      'During a treatment',
+      'April 2025',
+      'Treatment',
+    ])
+  })
+
+  it('finds by type a record from beyond its first page', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('event', { hiveId: hive.id, at: inDays(-50), note: 'Woodpecker damage' })
+    for (let day = 1; day <= 40; day++)
+      await phone.add('inspection', { hiveId: hive.id, at: inDays(-day) })
+    await launch(phone, `/hive/${hive.id}`)
+    await expectShown('Show older records')
+
+    await tap('All records')
+    await tap('Show: Notes')
+
+    await expectShown('Woodpecker damage')
+    await expectGone('Inspection')
+  })
+})

@@ -1,0 +1,81 @@
+import { a } from '@broodbook/dev/testing/records'
+import { describe, expect, it } from 'vitest'
+import {
+  overlapsCount,
+  repeatTreatment,
+  restrictsHarvestOn,
+  withdrawalEnd,
+  withdrawalEndToStore,
+} from '.'
+
+const noonOn = (day: string) => new Date(`${day}T12:00`).toISOString()
+
+const strips = a('event', {
+  kind: 'treatment',
+  at: noonOn('2026-08-01'),
+  product: 'Strips',
+  batchNumber: 'B7',
+  lastDayOn: '2026-09-12',
+  withdrawalDays: 10,
+})
+
+describe('withdrawal', () => {
+  it('counts from the last day', () => {
+    expect(withdrawalEnd(strips)).toBe('2026-09-22')
+  })
+
+  it('counts from the day itself for a treatment given once', () => {
+    expect(withdrawalEnd({ ...strips, lastDayOn: null })).toBe('2026-08-11')
+  })
+
+  it('counts in the time zone that it is given', () => {
+    const lateAtNight = { ...strips, at: '2026-08-01T23:00:00.000Z', lastDayOn: null }
+
+    expect(withdrawalEnd(lateAtNight, 'Pacific/Auckland')).toBe('2026-08-12')
+  })
+
+  it('stores no end that a change of date would make wrong', () => {
+    expect(withdrawalEndToStore({ ...strips, lastDayOn: null })).toBeNull()
+  })
+})
+
+describe('a harvest', () => {
+  it.each([
+    ['2026-07-31', false],
+    ['2026-08-01', true],
+    ['2026-09-22', true],
+    ['2026-09-23', false],
+  ])('on %s is restricted: %s', (day, restricted) => {
+    expect(restrictsHarvestOn(strips, day)).toBe(restricted)
+  })
+
+  it('is restricted by a zero-day product still in the hive', () => {
+    expect(restrictsHarvestOn({ ...strips, withdrawalDays: 0 }, '2026-09-12')).toBe(true)
+  })
+})
+
+describe('a product used again', () => {
+  it('keeps its details and lasts as long', () => {
+    expect(repeatTreatment(strips, '2027-03-01')).toMatchObject({
+      product: 'Strips',
+      batchNumber: 'B7',
+      lastDayOn: '2027-04-12',
+      withdrawalDays: 10,
+    })
+  })
+
+  it('waits as long when its withdrawal was entered as a date', () => {
+    const dated = { ...strips, withdrawalDays: null, withdrawalEndsOn: '2026-09-26' }
+
+    expect(repeatTreatment(dated, '2027-03-01').withdrawalDays).toBe(14)
+  })
+})
+
+it.each([
+  ['2026-07-31', false],
+  ['2026-08-02', true],
+  ['2026-09-19', true],
+  ['2026-09-20', false],
+])('a 7-day mite count on %s overlaps the strips: %s', (day, overlaps) => {
+  expect(overlapsCount(strips, { at: noonOn(day), days: 7 })).toBe(overlaps)
+})

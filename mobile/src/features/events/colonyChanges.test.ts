@@ -1,0 +1,167 @@
+import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
+import type { Hive } from '@broodbook/domain/records'
+import { beforeEach, describe, expect, it } from 'vitest'
+import { moveHive } from '@/core/events/moveHive'
+import { endQueen, readQueens } from '@/core/events/queenChanges'
+import { readHiveSummaries } from '@/core/hives/overview'
+import { events, tasks, type Journal } from '@/core/journal'
+import { mergeHive, NEW_HIVE, recordDeath, splitHive, type Split } from './colonyChanges'
+
+const details = { at: new Date(2026, 4, 14, 12).toISOString(), note: '', photoKeys: [] }
+
+let journal: Journal
+let hive: Hive
+
+const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+const queensOf = ({ id }: Hive) => journal.read((db) => readQueens(db, id))
+const allEvents = () => journal.read((db) => db.select().from(events))
+const addNeighbour = () => add('hive', { name: 'H2', apiaryId: hive.apiaryId })
+
+async function statuses() {
+  const summaries = await journal.read((db) => readHiveSummaries(db))
+  return Object.fromEntries(summaries.map(({ name, status }) => [name, status]))
+}
+
+beforeEach(async () => {
+  journal = await emptyJournal()
+  hive = await add('hive', { name: 'H1', apiaryId: (await add('apiary')).id })
+})
+
+describe('a split', () => {
+  function split(given: Partial<Split>) {
+    const usual = { otherHiveId: NEW_HIVE, name: 'H2', apiaryId: hive.apiaryId, queenGoes: false }
+    return journal.write((writer) => splitHive(writer, hive, { ...details, ...usual, ...given }))
+  }
+
+  it('leaves the new half queenless when the queen stays', async () => {
+    await split({ queenGoes: false })
+
+    expect(await statuses()).toEqual({ H1: 'active', H2: 'queenless' })
+  })
+
+  it('leaves the old hive queenless when a queen with no profile goes', async () => {
+    await split({ queenGoes: true })
+
+    expect(await statuses()).toEqual({ H1: 'queenless', H2: 'active' })
+  })
+
+  it('keeps a queen who goes in both histories', async () => {
+    const other = await addNeighbour()
+    await add('queen', { hiveId: hive.id, markNumber: '17' })
+
+    await split({ otherHiveId: other.id, queenGoes: true })
+
+    expect(await queensOf(hive)).toMatchObject([{ endedOn: '2026-05-14', movedToHiveId: other.id }])
+    expect(await queensOf(other)).toMatchObject([
+      { markNumber: '17', startedOn: '2026-05-14', endedOn: null },
+    ])
+  })
+
+  it('links both timelines', async () => {
+    await split({})
+
+    expect(await allEvents()).toMatchObject([
+      { hiveId: hive.id, direction: 'to', otherHiveName: 'H2' },
+      { otherHiveId: hive.id, direction: 'from', otherHiveName: 'H1' },
+    ])
+  })
+
+  it('refuses a name that the apiary has', async () => {
+    await expect(split({ name: 'h1' })).rejects.toMatchObject({ fields: { name: 'name_taken' } })
+  })
+
+  it('makes no hive when it is dated before the queen came', async () => {
+    await add('queen', { hiveId: hive.id, startedOn: '2026-06-01' })
+
+    await expect(split({ queenGoes: true })).rejects.toMatchObject({
+      fields: { at: 'before_queen' },
+    })
+    expect(await statuses()).toEqual({ H1: 'active' })
+  })
+})
+
+describe('a merge', () => {
+  async function mergeKeeping(year: number) {
+    const other = await addNeighbour()
+    await add('queen', { hiveId: hive.id, year: 2025 })
+    await add('queen', { hiveId: other.id, year: 2023 })
+    const merge = { ...details, otherHiveId: other.id, queenGoes: year === 2025 }
+    await journal.write((writer) => mergeHive(writer, hive, merge))
+    return other
+  }
+
+  it('ends this hive and its queen when the receiving queen stays', async () => {
+    await mergeKeeping(2023)
+
+    expect(await statuses()).toEqual({ H1: 'merged', H2: 'active' })
+    expect(await queensOf(hive)).toMatchObject([{ endedOn: '2026-05-14', endReason: 'replaced' }])
+  })
+
+  it('replaces the receiving queen when this one stays', async () => {
+    expect(await queensOf(await mergeKeeping(2025))).toMatchObject([
+      { year: 2023, endReason: 'replaced' },
+      { year: 2025, endedOn: null },
+    ])
+  })
+})
+
+describe('a death', () => {
+  const die = (dropTasks: boolean) =>
+    journal.write((writer) => recordDeath(writer, hive, { ...details, dropTasks }))
+
+  it('marks the hive and its queen dead', async () => {
+    await add('queen', { hiveId: hive.id })
+
+    await die(false)
+
+    expect(await statuses()).toEqual({ H1: 'dead' })
+    expect(await queensOf(hive)).toMatchObject([{ endedOn: '2026-05-14', endReason: 'died' }])
+  })
+
+  it.each([
+    [true, ['Fed']],
+    [false, ['Fed', 'Add supers']],
+  ])('drops the open tasks only if asked: %s', async (dropTasks, left) => {
+    await add('task', { hiveId: hive.id, title: 'Fed', doneAt: details.at })
+    await add('task', { hiveId: hive.id, title: 'Add supers' })
+
+    await die(dropTasks)
+
+    const all = await journal.read((db) => db.select().from(tasks))
+    expect(all.map(({ title }) => title)).toEqual(left)
+  })
+})
+
+describe('a move', () => {
+  const moveTo = (apiaryId: string) =>
+    journal.write((writer) => moveHive(writer, hive, { apiaryId, name: hive.name }))
+
+  it('records both apiaries by name', async () => {
+    await moveTo((await add('apiary', { name: 'Heath' })).id)
+
+    expect(await allEvents()).toMatchObject([
+      { fromApiaryName: 'North Field', toApiaryName: 'Heath' },
+    ])
+  })
+
+  it('is refused where " h1" stands already', async () => {
+    const heath = await add('apiary', { name: 'Heath' })
+    await add('hive', { name: ' h1', apiaryId: heath.id })
+
+    await expect(moveTo(heath.id)).rejects.toMatchObject({ fields: { name: 'name_taken' } })
+  })
+})
+
+it('does not bring back the other of two open queens when the current one ends', async () => {
+  await add('queen', { hiveId: hive.id, startedOn: '2025-06-01' })
+  await add('queen', { hiveId: hive.id, startedOn: '2025-06-09' })
+
+  await journal.write((writer) =>
+    endQueen(writer, hive.id, { endedOn: '2026-03-01', endReason: 'lost' }, 'endedOn'),
+  )
+
+  expect(await queensOf(hive)).toMatchObject([
+    { endedOn: '2025-06-09', endReason: 'replaced' },
+    { endedOn: '2026-03-01', endReason: 'lost' },
+  ])
+})
