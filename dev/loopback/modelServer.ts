@@ -1,53 +1,24 @@
-import { once } from 'node:events'
-import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
-import { json } from 'node:stream/consumers'
+import { startService, type Answered, type Service } from './service'
 
-export type Scripted = { status: number; body: unknown } | 'silence'
-
-interface ModelRequest {
-  path?: string
-  authorization?: string
-  body: { messages: { role: string; content: string }[] }
-}
+export type Scripted = Answered | 'silence'
 
 /** An OpenAI-compatible server that gives the replies in its script, in order. */
-export interface ModelServer {
-  url: string
+export interface ModelServer extends Service {
   script: Scripted[]
-  requests: ModelRequest[]
-  stop(): void
 }
 
 export function completion(content: string | object, finishReason = 'stop'): Scripted {
   const text = typeof content === 'string' ? content : JSON.stringify(content)
   const message = { role: 'assistant', content: text }
-  return {
-    status: 200,
-    body: {
-      object: 'chat.completion',
-      choices: [{ index: 0, finish_reason: finishReason, message }],
-    },
-  }
+  const choices = [{ index: 0, finish_reason: finishReason, message }]
+  return { json: { object: 'chat.completion', choices } }
 }
 
 export async function startModelServer(): Promise<ModelServer> {
   const script: Scripted[] = []
-  const requests: ModelRequest[] = []
-  const server = createServer(async (request, response) => {
-    const body = (await json(request)) as ModelRequest['body']
-    requests.push({ path: request.url, authorization: request.headers.authorization, body })
-    const next = script.shift() ?? { status: 500, body: { error: 'The script has run out' } }
-    if (next === 'silence') return
-    response.writeHead(next.status, { 'Content-Type': 'application/json' })
-    response.end(JSON.stringify(next.body))
+  const service = await startService(() => {
+    const next = script.shift() ?? { status: 500, json: { error: 'The script has run out' } }
+    return next === 'silence' ? new Promise(() => undefined) : next
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
-    script,
-    requests,
-    stop: () => server.close().closeAllConnections(),
-  }
+  return { ...service, url: `${service.url}/v1`, script }
 }

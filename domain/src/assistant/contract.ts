@@ -5,7 +5,7 @@ import { citation, field } from '../records'
 export const MAX_QUESTION_LENGTH = 1000
 export const MAX_SUMMARY_RECORDS = 5000
 export const MAX_DAILY_WEIGHTS = 20_000
-export const MAX_ASSISTANT_BYTES = 16 * 1024 * 1024
+export const MAX_ASSISTANT_BYTES = 8 * 1024 * 1024
 export const SUMMARY_DAYS = 365
 /** How long the server lets a model work on one question. */
 export const MODEL_TIMEOUT_MS = 50_000

@@ -8,9 +8,9 @@ import { answerBySearch } from './search/answerBySearch'
 import { unknownHive } from './unknownNames'
 
 export async function answer(asked: Asked, model: LanguageModel | null): Promise<Answer> {
-  const { facts, scope, places } = asked
+  const { question, facts, scope, places } = asked
   if (asksForDose(scope.otherWords)) return decline(facts, facts.t('decline.dose'))
-  const unknown = unknownHive(scope.otherWords, places)
+  const unknown = unknownHive(question, places)
   if (unknown) return declineName(facts, unknown)
   return model ? answerByModel(asked, model) : answerBySearch(asked)
 }

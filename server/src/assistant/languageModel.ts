@@ -1,10 +1,12 @@
 import { MODEL_TIMEOUT_MS } from '@broodbook/domain/assistant'
-import axios from 'axios'
+import axios, { isAxiosError } from 'axios'
 import { z } from 'zod'
 import { webAddress } from '../addresses'
-import { upstreamFailed } from '../http/ApiError'
 
 const REPLY_TOKENS = 700
+
+/** Its message is safe to log: it holds no key and none of the keeper's words. */
+export class ModelFailed extends Error {}
 
 export interface Prompt<Reply> {
   rules: string
@@ -87,9 +89,8 @@ export function languageModelFrom(settings: z.output<typeof modelSettings>): Lan
       try {
         const { data } = await client.post('/chat/completions', body, { signal })
         return prompt.reply.parse(contentOf(data))
-      } catch {
-        // The model server's own status is never passed on: its 401 would sign the keeper out.
-        throw upstreamFailed('language model')
+      } catch (error) {
+        throw new ModelFailed(isAxiosError(error) ? error.message : 'Cut-off or malformed reply')
       }
     },
   }

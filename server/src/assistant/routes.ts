@@ -5,10 +5,11 @@ import {
   MAX_SUMMARY_RECORDS,
 } from '@broodbook/domain/assistant'
 import { findUser } from '../accounts/accounts'
-import { tooLarge } from '../http/ApiError'
+import { tooLarge, upstreamFailed } from '../http/ApiError'
 import type { Routes } from '../services'
 import { answer } from './answer'
 import { readRequest } from './asked'
+import { ModelFailed } from './languageModel'
 
 export const assistantRoutes: Routes = async (app, { database, languageModel }) => {
   app.post(
@@ -17,12 +18,18 @@ export const assistantRoutes: Routes = async (app, { database, languageModel }) 
       bodyLimit: MAX_ASSISTANT_BYTES,
       schema: { body: assistantRequest, response: { 200: assistantReply } },
     },
-    async ({ ownerId, body }) => {
+    async ({ ownerId, body, log }) => {
       if (body.summary.records.length > MAX_SUMMARY_RECORDS) {
         throw tooLarge(`A summary holds at most ${MAX_SUMMARY_RECORDS} records.`)
       }
       const preferences = body.preferences ?? (await findUser(database, ownerId))
-      return answer(readRequest(body, preferences, new Date()), languageModel)
+      const asked = readRequest(body, preferences, new Date())
+      return answer(asked, languageModel).catch((error: unknown) => {
+        if (!(error instanceof ModelFailed)) throw error
+        log.warn(`The language model failed: ${error.message}`)
+        // The model server's own status is never passed on: its 401 would sign the keeper out.
+        throw upstreamFailed('language model')
+      })
     },
   )
 }

@@ -1,14 +1,31 @@
-import { wordsOf, type Places } from '@broodbook/domain/assistant'
+import {
+  isEverywhere,
+  PLACE_WORDS,
+  scopeOf,
+  typedWords,
+  wordsOf,
+  type Places,
+} from '@broodbook/domain/assistant'
+
+/** Not "I", as in "the hives I fed", and not a year. */
+const TERSE_NAME = /^(\d{1,3}|[A-HJ-Z])$/
 
 function seriesOf(word: string): string | undefined {
   return /^(\p{L}+)\d/u.exec(word)?.[1]
 }
 
-/** A word such as H99 that is built like the keeper's hive names, but is in none of them. */
-export function unknownHive(words: string[], places: Places): string | undefined {
-  const known = places.hive.flatMap(({ name }) => wordsOf(name))
-  const series = new Set(known.map(seriesOf))
-  return words
-    .find((word) => seriesOf(word) && series.has(seriesOf(word)) && !known.includes(word))
-    ?.toUpperCase()
+/** A word that reads as a hive's name, like H99 beside H1 or the 9 of "hive 9", but is none. */
+export function unknownHive(text: string, places: Places): string | undefined {
+  const known = [...places.hive, ...places.apiary].flatMap(({ name }) => wordsOf(name))
+  const series = new Set(known.map(seriesOf).filter(Boolean))
+  const { otherWords } = scopeOf(text, places)
+
+  return typedWords(text).find((typed, index, all) => {
+    const [word = ''] = wordsOf(typed)
+    const [before = ''] = wordsOf(all[index - 1] ?? '')
+    if (!otherWords.includes(word)) return false
+    if (series.has(seriesOf(word))) return !known.includes(word)
+    const isIntroduced = PLACE_WORDS.includes(before) && TERSE_NAME.test(typed)
+    return isIntroduced && isEverywhere(scopeOf(`${before} ${word}`, places))
+  })
 }

@@ -1,5 +1,6 @@
-import { dayOf } from '@broodbook/domain/dates'
+import { dayOf, shiftDay } from '@broodbook/domain/dates'
 import type { Colony } from '../colonies'
+import { SUMMARY_DAYS } from '../contract'
 import type { Facts } from '../facts'
 import { excerpt, listed, type Finding } from '../finding'
 import { isWithin, type Period } from '../period'
@@ -46,7 +47,7 @@ export function inKnownPart(
   find: (known: KnownPeriod) => Finding,
 ): Finding {
   const { knownFrom, keeper } = facts
-  const { from = knownFrom, to } = asked
+  const { from = shiftDay(facts.today, -SUMMARY_DAYS), to } = asked
   const unseen = facts.t('gap.earlier', { date: facts.formats.date(knownFrom) })
   if (to && to < knownFrom) return { heading: unseen, none: unseen, lines: [] }
 

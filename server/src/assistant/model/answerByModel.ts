@@ -1,4 +1,5 @@
 import {
+  asTyped,
   lookUp,
   PLACE_WORDS,
   wordsInNotes,
@@ -18,11 +19,11 @@ import { parametersOf, planPrompt, type Plan } from './plan'
 const noteWords = field.name.array().min(1).max(MAX_NOTE_WORDS)
 
 /** A name that the model read in the question, and that code matched to no hive or apiary. */
-function unmatchedName({ names }: Plan, { scope }: Asked): string | undefined {
-  return names
+function unmatchedName({ names }: Plan, { question, scope }: Asked): string | undefined {
+  const words = names
     .map((name) => difference(wordsOf(name), PLACE_WORDS))
-    .find((words) => words.length > 0 && isSubset(scope.otherWords, words))
-    ?.join(' ')
+    .find((name) => name.length > 0 && isSubset(scope.otherWords, name))
+  return words && asTyped(question, words).join(' ')
 }
 
 /** Null when no lookup fits the plan. */

@@ -1,4 +1,4 @@
-import { basisOf, wordsOf, type Answer } from '@broodbook/domain/assistant'
+import { basisOf, type Answer } from '@broodbook/domain/assistant'
 import type { Language } from '@broodbook/domain/language'
 import { field, LIMITS } from '@broodbook/domain/records'
 import { takeWhile } from 'es-toolkit'
@@ -73,7 +73,7 @@ export async function openAnswer(
     citations.length > 0 &&
     citations.length === new Set(refs).size &&
     storableText.safeParse(text).success &&
-    !unknownHive(wordsOf(text), places)
+    !unknownHive(text, places)
   if (!isGrounded) return { text: facts.t('decline.noRecord'), citations: [], basis }
   if (statesDose(text)) return { text: facts.t('decline.dose'), citations: [], basis }
   return { text, citations, basis: `${basis} ${facts.t('basis.byModel')}` }

@@ -1,4 +1,5 @@
 import {
+  asTyped,
   isEverywhere,
   wordsInNotes,
   wordsOf,
@@ -13,7 +14,7 @@ import { termsFor, type Cue } from './terms'
 
 export const MAX_NOTE_WORDS = 5
 
-const ASKING: Cue[] = ['filler', 'place', 'when', 'does', 'seen', 'note']
+const ASKING: Cue[] = ['filler', 'past', 'place', 'when', 'does', 'seen', 'note']
 /** These have fields of their own, so the notes alone would give half an answer. */
 const HAS_A_FIELD: Cue[] = [
   'queen',
@@ -22,6 +23,8 @@ const HAS_A_FIELD: Cue[] = [
   'swarm',
   'treatment',
   'harvest',
+  'honey',
+  'food',
   'feed',
   'weight',
   'task',
@@ -43,11 +46,6 @@ export function searchNotes(notes: Note[], words: string[]): Note[] {
   })
   index.addAll(notes.map(({ text }, id) => ({ id, text })))
   return index.search(words.join(' '), { combineWith: 'AND' }).flatMap(({ id }) => notes[id] ?? [])
-}
-
-function asTyped(question: string, words: string[]): string[] {
-  const typed = question.normalize().split(/[^\p{L}\p{N}]+/u)
-  return words.map((word) => typed.find((piece) => wordsOf(piece)[0] === word) ?? word)
 }
 
 /** Null unless the question asks about the notes, or a note holds all of its words. */
