@@ -14,7 +14,8 @@ interface Props {
 export function CitationRow({ citation: { recordType, recordId }, record }: Props): ReactNode {
   const t = useText()
   const formats = useFormats()
-  const kind = useTerms()(`record.${recordType}`)
+  const term = useTerms()
+  const kind = term(record?.kind ? `eventKind.${record.kind}` : `record.${recordType}`)
   if (!record) return <MenuRow title={t('deleted')} detail={kind} tone="inkQuiet" />
   return (
     <MenuRow

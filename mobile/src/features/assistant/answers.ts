@@ -15,6 +15,7 @@ import {
   type DailyWeight,
   type Suggestion,
 } from '@broodbook/domain/assistant'
+import type { Hive } from '@broodbook/domain/records'
 import { subDays } from 'date-fns/subDays'
 import type { Api } from '@/core/api'
 import type { Journal } from '@/core/journal'
@@ -33,8 +34,10 @@ export interface Means {
   readWeights: WeightReader
 }
 
-async function recentWeights({ journal, readWeights }: Means, now: Date): Promise<DailyWeight[]> {
-  return (await readWeights(journal, subDays(now, SUMMARY_DAYS))).slice(-MAX_DAILY_WEIGHTS)
+async function weightsOf(means: Means, hives: Hive[], now: Date): Promise<DailyWeight[]> {
+  const hiveIds = new Set(hives.map(({ id }) => id))
+  const all = await means.readWeights(means.journal, subDays(now, SUMMARY_DAYS))
+  return all.filter(({ hiveId }) => hiveIds.has(hiveId)).slice(-MAX_DAILY_WEIGHTS)
 }
 
 export async function answerOnPhone(
@@ -45,7 +48,7 @@ export async function answerOnPhone(
   const now = new Date()
   const { source } = LOOKUPS[name]
   const extract = await means.journal.read((db) => readExtract(db, question, now, source))
-  const weights = source === 'weights' ? await recentWeights(means, now) : []
+  const weights = source === 'weights' ? await weightsOf(means, extract.records.hive, now) : []
   const scope = scopeOf(question, extract.records)
   const facts = factsOf({ ...extract, weights }, scope, { ...means.preferences, now })
   return lookUp(facts, suggestedLookup(name, facts.today))
@@ -56,7 +59,7 @@ export async function answerOnServer(means: Means, question: string): Promise<An
   const extract = await means.journal.read((db) => readExtract(db, question, now))
   const data: AssistantRequest = {
     question,
-    summary: toSummary({ ...extract, weights: await recentWeights(means, now) }),
+    summary: toSummary({ ...extract, weights: await weightsOf(means, extract.records.hive, now) }),
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     preferences: means.preferences,
   }

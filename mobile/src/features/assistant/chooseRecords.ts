@@ -33,6 +33,7 @@ export interface Choice {
   hiveIds: string[]
   apiaryIds: string[]
   since: Cutoff
+  today: string
   /** Takes only the records that one lookup reads. */
   source?: keyof typeof SERIES_OF
   room: number
@@ -43,14 +44,18 @@ export function isAmong(column: SQLWrapper, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`
 }
 
-/** An open task or a reigning queen is part of the present, however old, so it has no `at`. */
-function candidates({ hiveIds, apiaryIds, since }: Choice): SQL {
+/** An open task, a reigning queen or a running treatment is never too old, so it has no `at`. */
+function candidates({ hiveIds, apiaryIds, since, today }: Choice): SQL {
   const ofHives = isAmong(sql`hive_id`, hiveIds)
   const isRecent = sql`${ofHives} and at >= ${since.instant}`
+  // Errs by a day for time zones. The lookup applies the exact rule.
+  const mayBeRunning = sql`kind = 'treatment' and (withdrawal_ends_on >= ${today} or
+    julianday(coalesce(last_day_on, at)) + coalesce(withdrawal_days, 0) + 1 >= julianday(${today}))`
   return sql`
     select id, hive_id, 'inspection' as series, at, null as due_at
       from ${inspections} where ${isRecent}
-    union all select id, hive_id, kind, at, null from ${events} where ${isRecent}
+    union all select id, hive_id, kind, iif(${mayBeRunning}, null, at), null
+      from ${events} where ${ofHives} and (at >= ${since.instant} or ${mayBeRunning})
     union all select id, hive_id, 'varroaCount', at, null
       from ${varroaCounts} where ${isRecent}
     union all select id, hive_id, 'queen', ended_on, null

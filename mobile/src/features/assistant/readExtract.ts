@@ -5,6 +5,7 @@ import {
   SUMMARY_DAYS,
   type Extract,
 } from '@broodbook/domain/assistant'
+import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import type { Apiary, Hive } from '@broodbook/domain/records'
 import { readHiveSummaries } from '@/core/hives/overview'
@@ -53,6 +54,7 @@ export async function readExtract(
     hiveIds: places.hive.map(({ id }) => id),
     apiaryIds: places.apiary.map(({ id }) => id),
     since: cutoffFor(SUMMARY_DAYS, now),
+    today: dayOf(now),
     source,
     room: MAX_SUMMARY_RECORDS - places.apiary.length - places.hive.length,
   })

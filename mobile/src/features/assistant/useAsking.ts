@@ -1,4 +1,9 @@
-import { assistantPhrases, type Answer, type Suggestion } from '@broodbook/domain/assistant'
+import {
+  assistantPhrases,
+  suggestionFor,
+  type Answer,
+  type Suggestion,
+} from '@broodbook/domain/assistant'
 import { useState } from 'react'
 import { useAccount, usePreferences } from '@/core/session'
 import { useAction } from '@/core/ui'
@@ -34,20 +39,26 @@ export function useAsking(readWeights: WeightReader): Asking {
     }
   }
 
-  function askServer(question: Question): void {
-    void settle(question, answerOnServer(means, question.text))
+  function save(text: string): Promise<Question> {
+    return journal.write((writer) => saveQuestion(writer, text))
   }
 
   const suggest = useAction(async (name: Suggestion) => {
-    const text = assistantPhrases[preferences.locale](`${name}.ask`)
-    const question = await journal.write((writer) => saveQuestion(writer, text))
-    await settle(question, answerOnPhone(means, text, name))
+    const question = await save(assistantPhrases[preferences.locale](`${name}.ask`))
+    await settle(question, answerOnPhone(means, question.text, name))
   })
 
   return {
     attempts,
     suggest: suggest.run,
-    send: async (text) => askServer(await journal.write((writer) => saveQuestion(writer, text))),
-    retry: askServer,
+    async send(text) {
+      const question = await save(text)
+      void settle(question, answerOnServer(means, text))
+    },
+    retry(question) {
+      const { text } = question
+      const name = suggestionFor(text)
+      void settle(question, name ? answerOnPhone(means, text, name) : answerOnServer(means, text))
+    },
   }
 }
