@@ -3,20 +3,30 @@ import { dayOf } from '@broodbook/domain/dates'
 import type { Apiary, Hive } from '@broodbook/domain/records'
 import { signedInPhone, type SignedInPhone } from './app'
 
-export interface PhoneWithHive {
+interface PhoneWithApiary {
   phone: SignedInPhone
   apiary: Apiary
-  hive: Hive
 }
 
-/** A signed-in phone with the apiary North Field and the hive H1, which needs no attention. */
-export async function phoneWithHive(preferences?: Partial<Preferences>): Promise<PhoneWithHive> {
+/** Established today, so that it needs no attention. */
+function addHive({ phone, apiary }: PhoneWithApiary, name: string): Promise<Hive> {
+  return phone.add('hive', { name, apiaryId: apiary.id, establishedOn: dayOf(new Date()) })
+}
+
+/** A signed-in phone with the apiary North Field and its hives. */
+export async function phoneWithYard(
+  names: string[],
+  preferences?: Partial<Preferences>,
+): Promise<PhoneWithApiary & { hives: Hive[] }> {
   const phone = await signedInPhone(preferences)
-  const apiary = await phone.add('apiary', { name: 'North Field' })
-  const hive = await phone.add('hive', {
-    name: 'H1',
-    apiaryId: apiary.id,
-    establishedOn: dayOf(new Date()),
-  })
-  return { phone, apiary, hive }
+  const yard = { phone, apiary: await phone.add('apiary', { name: 'North Field' }) }
+  return { ...yard, hives: await Promise.all(names.map((name) => addHive(yard, name))) }
+}
+
+export type PhoneWithHive = PhoneWithApiary & { hive: Hive }
+
+/** North Field with the one hive H1. */
+export async function phoneWithHive(preferences?: Partial<Preferences>): Promise<PhoneWithHive> {
+  const yard = await phoneWithYard([], preferences)
+  return { ...yard, hive: await addHive(yard, 'H1') }
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { sameName, sortByName } from './names'
+import { numberedNames, sameName, sortByName } from './names'
 
 const sorted = (...names) => sortByName(names.map((name) => ({ name }))).map(({ name }) => name)
 
@@ -17,4 +17,12 @@ it('sorts as people count', () => {
 
 it('sorts an accented letter with its plain one', () => {
   expect(sorted('Zinnia', 'Érable', 'Borage')).toEqual(['Borage', 'Érable', 'Zinnia'])
+})
+
+it.each([
+  ['H9', ['H9', 'H10']],
+  ['A-09', ['A-09', 'A-10']],
+  ['Nuc', ['Nuc 1', 'Nuc 2']],
+])('counts on from %s', (first, names) => {
+  expect(numberedNames(first, 2)).toEqual(names)
 })

@@ -21,3 +21,13 @@ export function sortByName<T extends { name: string }>(items: T[]): T[] {
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ item }) => item)
 }
+
+/** Counts on from a name: H1, H2, H3, or 08, 09, 10. A name with no number starts at 1. */
+export function numberedNames(first: string, count: number): string[] {
+  if (count === 1) return [first]
+  const [, stem = `${first} `, digits = '1'] = /^(.*?)(\d{1,9})$/.exec(first) ?? []
+  return Array.from(
+    { length: count },
+    (_name, index) => stem + String(Number(digits) + index).padStart(digits.length, '0'),
+  )
+}

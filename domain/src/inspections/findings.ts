@@ -1,5 +1,5 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst'
-import { formatsFor, type FormatOptions } from '../language'
+import { formatsFor, type FormatOptions, type Terms } from '../language'
 import type { Fields } from '../records'
 import { findingPhrases } from './locales'
 
@@ -16,4 +16,15 @@ export function describeFindings(found: Fields<'inspection'>, options: FormatOpt
     found.weightKg !== null && formatsFor(options).weight(found.weightKg),
   ]
   return upperFirst(parts.filter(Boolean).join(' · '))
+}
+
+/** The swarm signs and health signs that an inspection found. */
+export function warningsOf(
+  { swarmSigns, healthSigns }: Fields<'inspection'>,
+  term: Terms,
+): string[] {
+  return [
+    ...(swarmSigns && swarmSigns !== 'none' ? [term(`swarmSigns.${swarmSigns}`)] : []),
+    ...healthSigns.map((sign) => term(`healthSign.${sign}`)),
+  ]
 }

@@ -1,1 +1,2 @@
+export * from './asLastTime'
 export * from './findings'

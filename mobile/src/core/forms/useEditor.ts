@@ -20,6 +20,7 @@ export interface EditorOptions<Values, Valid, Saved> extends FormOptions<Values,
 }
 
 export interface Editor<Values extends FieldValues, Saved> extends Form<Values> {
+  edited: boolean
   saving: boolean
   /** Saves, then goes back unless told where to go. */
   save(then?: (saved: Saved) => void): void
@@ -85,5 +86,5 @@ export function useEditor<Values extends FieldValues, Valid, Saved>(
     },
   )
 
-  return { ...form, saving: save.busy, save: save.run, remove: remove.run }
+  return { ...form, edited, saving: save.busy, save: save.run, remove: remove.run }
 }

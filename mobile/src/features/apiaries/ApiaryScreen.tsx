@@ -28,7 +28,7 @@ import { useText } from './locales'
 interface Slots {
   weather(apiary: Apiary): ReactNode
   tasks: ReactNode
-  /** Beside Edit in the header. */
+  /** Beside Edit in the header, once the apiary has living hives. */
   actions: ReactNode
   /** The main button of an apiary with living hives. */
   mainAction: ReactNode
@@ -65,7 +65,7 @@ function Yard({
             label={t('edit')}
             onPress={() => router.push(`/apiary/${apiary.id}/edit`)}
           />
-          {slots.actions}
+          {count > 0 && slots.actions}
         </>
       }
       footer={

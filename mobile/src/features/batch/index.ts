@@ -1,3 +1,3 @@
-import type { ComponentType } from 'react'
-
-export const YardWorkButton: ComponentType<{ apiaryId: string }> = () => null
+export { BatchScreen } from './BatchScreen'
+export type { Job } from './jobs'
+export { YardWorkButton } from './YardWorkButton'

@@ -13,7 +13,8 @@ import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } fr
 import { useTerms } from '@/core/i18n'
 import { KeepRecordsSheet } from './KeepRecordsSheet'
 import { useText } from './locales'
-import { addHive, editHive } from './saveHive'
+import { addHives, editHive } from './saveHive'
+import { SeveralFields } from './SeveralFields'
 
 interface Props {
   apiaries: Apiary[]
@@ -27,11 +28,13 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
   const t = useText()
   const term = useTerms()
   const [warning, setWarning] = useState(false)
+  const [count, setCount] = useState(1)
   const editor = useEditor({
     schema: hiveFields,
     initial,
     messages: { needs_queen: t('form.needsQueen') },
-    write: (writer, fields) => (hive ? editHive(writer, hive, fields) : addHive(writer, fields)),
+    write: (writer, fields) =>
+      hive ? editHive(writer, hive, fields) : addHives(writer, fields, count),
   })
 
   function remove({ id, name, apiaryId }: Hive): void {
@@ -80,6 +83,7 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
         options={optionsOf(HIVE_STATUSES, (status) => term(`hiveStatus.${status}`))}
         {...editor.bind('status')}
       />
+      {!hive && <SeveralFields first={editor.values} value={count} onChange={setCount} />}
       {hive && warning && (
         <KeepRecordsSheet
           treatments={recentTreatments}

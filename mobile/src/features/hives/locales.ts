@@ -2,6 +2,12 @@ import { defineText } from '@/core/i18n'
 
 export const useText = defineText({
   en: {
+    several: {
+      title: 'Add several at once',
+      count: 'Number of hives',
+      names: 'Adds %{first} to %{last}.',
+      taken: 'Already used in this apiary: %{names}',
+    },
     add: 'Add hive',
     new: 'New hive',
     edit: 'Edit hive',
@@ -77,6 +83,12 @@ export const useText = defineText({
     },
   },
   de: {
+    several: {
+      title: 'Mehrere auf einmal anlegen',
+      count: 'Anzahl der Völker',
+      names: 'Legt %{first} bis %{last} an.',
+      taken: 'An diesem Stand schon vergeben: %{names}',
+    },
     add: 'Volk anlegen',
     new: 'Neues Volk',
     edit: 'Volk bearbeiten',
@@ -152,6 +164,12 @@ export const useText = defineText({
     },
   },
   fr: {
+    several: {
+      title: 'En ajouter plusieurs',
+      count: 'Nombre de ruches',
+      names: 'Ajoute %{first} à %{last}.',
+      taken: 'Déjà utilisé dans ce rucher : %{names}',
+    },
     add: 'Ajouter une ruche',
     new: 'Nouvelle ruche',
     edit: 'Modifier la ruche',
@@ -227,6 +245,12 @@ export const useText = defineText({
     },
   },
   es: {
+    several: {
+      title: 'Añadir varias a la vez',
+      count: 'Número de colmenas',
+      names: 'Añade de %{first} a %{last}.',
+      taken: 'Ya se usa en este colmenar: %{names}',
+    },
     add: 'Añadir colmena',
     new: 'Nueva colmena',
     edit: 'Editar colmena',

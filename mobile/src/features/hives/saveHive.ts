@@ -1,5 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { hiveStatus, sameName } from '@broodbook/domain/hives'
+import { hiveStatus, numberedNames, sameName } from '@broodbook/domain/hives'
 import type { Fields, Hive } from '@broodbook/domain/records'
 import { moveHive } from '@/core/events/moveHive'
 import { endQueen, readQueens } from '@/core/events/queenChanges'
@@ -12,9 +12,17 @@ export async function openHive(db: Db, hiveId: string): Promise<Hive | null> {
   return hive && { ...hive, status: hiveStatus(hive.status, await readQueens(db, hiveId)) }
 }
 
-export async function addHive(writer: Writer, fields: Fields<'hive'>): Promise<void> {
-  if (await isNameTaken(writer.db, fields)) throw new InvalidFields({ name: 'name_taken' })
-  await writer.create('hive', fields)
+/** Adds `count` hives, whose names count on from the one given. */
+export async function addHives(
+  writer: Writer,
+  fields: Fields<'hive'>,
+  count: number,
+): Promise<void> {
+  for (const name of numberedNames(fields.name, count)) {
+    const hive = { ...fields, name }
+    if (await isNameTaken(writer.db, hive)) throw new InvalidFields({ name: 'name_taken' })
+    await writer.create('hive', hive)
+  }
 }
 
 export async function editHive(

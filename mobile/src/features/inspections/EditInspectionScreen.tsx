@@ -7,8 +7,9 @@ import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { InspectionFields } from './InspectionFields'
-import { inspectionSchema, type InspectionValues } from './inspectionValues'
+import { inspectionValues } from './inspectionValues'
 import { useText } from './locales'
+import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
 
 export function EditInspectionScreen({ inspectionId }: { inspectionId: string }): ReactNode {
@@ -29,15 +30,8 @@ function EditInspection({
 }): ReactNode {
   const t = useText()
   const term = useTerms()
-  const initial: InspectionValues = { ...inspection, flag: null }
-  const editor = useEditor({
-    schema: inspectionSchema,
-    initial,
-    async write(writer, { flag, ...fields }) {
-      await writer.edit('inspection', inspection, fields)
-      if (flag) await writer.update('hive', hive.id, flag)
-    },
-  })
+  const visit = useVisit(hive, (writer, fields) => writer.edit('inspection', inspection, fields))
+  const editor = useEditor({ ...visit, initial: inspectionValues(inspection) })
 
   const remove = (): void =>
     editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>

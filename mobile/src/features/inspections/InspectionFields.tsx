@@ -1,5 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
+import { AlsoDoneField } from '@/core/events'
 import { TextField, WeightField, type Form } from '@/core/forms'
 import { FlagFields, type HiveFlag } from '@/core/hives'
 import { useCommonText, useTerms } from '@/core/i18n'
@@ -13,9 +14,10 @@ import { Observations } from './Observations'
 interface Props {
   form: Form<InspectionValues>
   hive: HiveFlag
+  draftKey?: string
 }
 
-export function InspectionFields({ form, hive }: Props): ReactNode {
+export function InspectionFields({ form, hive, draftKey }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
@@ -25,11 +27,12 @@ export function InspectionFields({ form, hive }: Props): ReactNode {
       <Observations form={form} />
       <WeightField label={t('weight')} {...form.bind('weightKg')} />
       <TextField label={common('note')} multiline {...form.bind('note')} />
-      <PhotosField {...form.bind('photoKeys')} />
+      <PhotosField draftKey={draftKey} {...form.bind('photoKeys')} />
       <HealthFields {...form.bind('healthSigns')} />
       <Fold icon={Flag} title={t('setFlag')} detail={term(`flag.${flag.flag}`)}>
         <FlagFields {...form.bind('flag')} value={flag} />
       </Fold>
+      <AlsoDoneField at={form.values.at} draftKey={draftKey} {...form.bind('alsoDone')} />
     </>
   )
 }

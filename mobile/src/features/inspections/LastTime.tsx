@@ -1,22 +1,26 @@
-import { describeFindings } from '@broodbook/domain/inspections'
+import { asLastTime, describeFindings, warningsOf } from '@broodbook/domain/inspections'
 import type { Inspection } from '@broodbook/domain/records'
+import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { useCommonText, useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
-import { Card, Column, Text } from '@/core/ui'
+import { Button, Card, Column, Text } from '@/core/ui'
 import { useText } from './locales'
 
-export function LastTime({ inspection }: { inspection: Inspection }): ReactNode {
+interface Props {
+  inspection: Inspection
+  onRepeat(findings: Partial<Inspection>): void
+}
+
+export function LastTime({ inspection, onRepeat }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const term = useTerms()
   const format = useFormats()
-  const { swarmSigns, healthSigns, note } = inspection
+  const repeatable = asLastTime(inspection)
   const findings = [
     describeFindings(inspection, usePreferences()),
-    swarmSigns !== null && swarmSigns !== 'none' && term(`swarmSigns.${swarmSigns}`),
-    ...healthSigns.map((sign) => term(`healthSign.${sign}`)),
-    note && common('quoted', { text: note }),
+    ...warningsOf(inspection, useTerms()),
+    inspection.note && common('quoted', { text: inspection.note }),
   ]
   return (
     <Card>
@@ -28,6 +32,14 @@ export function LastTime({ inspection }: { inspection: Inspection }): ReactNode 
           {findings.filter(Boolean).join(' · ') || t('nothingNoted')}
         </Text>
       </Column>
+      {Object.keys(repeatable).length > 0 && (
+        <Button
+          label={t('asLastTime')}
+          icon={Copy}
+          look="secondary"
+          onPress={() => onRepeat(repeatable)}
+        />
+      )}
     </Card>
   )
 }

@@ -1,58 +1,89 @@
 import type { Inspection } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { FormScreen, useEditor } from '@/core/forms'
-import { findPlacedHive, type PlacedHive } from '@/core/hives'
+import { findPlacedHive, type PlacedHive, type RoundStep } from '@/core/hives'
 import { readLocal } from '@/core/journal'
-import { useJournalSnapshot } from '@/core/session'
-import { Loaded, Notice } from '@/core/ui'
+import { useJournalQuery, useJournalSnapshot } from '@/core/session'
+import { readOpenTasksOfHive, TaskRow } from '@/core/tasks'
+import { Button, Loaded, Notice } from '@/core/ui'
 import { InspectionFields } from './InspectionFields'
-import {
-  draftKey,
-  emptyInspection,
-  inspectionSchema,
-  type InspectionValues,
-} from './inspectionValues'
+import { draftKey, emptyInspection, type InspectionValues } from './inspectionValues'
 import { LastTime } from './LastTime'
 import { useText } from './locales'
 import { findLastInspection } from './queries'
+import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
 
-export function NewInspectionScreen({ hiveId }: { hiveId: string }): ReactNode {
+export function NewInspectionScreen({
+  hiveId,
+  step,
+}: {
+  hiveId: string
+  step?: RoundStep
+}): ReactNode {
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
     const draft = await readLocal<InspectionValues>(db, draftKey(hiveId))
     return hive && { hive, draft, last: await findLastInspection(db, hiveId) }
   })
-  return <Loaded query={query}>{(found) => <NewInspection key={hiveId} {...found} />}</Loaded>
+  return (
+    <Loaded query={query}>
+      {(found) => <NewInspection key={hiveId} {...found} step={step} />}
+    </Loaded>
+  )
 }
 
 interface Props {
   hive: PlacedHive
   draft: InspectionValues | null
   last: Inspection | null
+  step?: RoundStep
 }
 
-function NewInspection({ hive, draft, last }: Props): ReactNode {
+function NewInspection({ hive, draft, last, step }: Props): ReactNode {
   const t = useText()
+  const visit = useVisit(hive, async (writer, fields) => {
+    const id = await writer.create('inspection', fields)
+    await step?.onWrite(writer, id)
+    return id
+  })
   const editor = useEditor({
-    schema: inspectionSchema,
+    ...visit,
     initial: emptyInspection(hive.id),
     draft: { key: draftKey(hive.id), found: draft },
-    async write(writer, { flag, ...fields }) {
-      await writer.create('inspection', fields)
-      if (flag) await writer.update('hive', hive.id, flag)
-    },
   })
   return (
     <FormScreen
       title={t('inspect', { name: hive.name })}
-      subtitle={hive.apiaryName}
+      subtitle={step ? `${step.position} · ${hive.apiaryName}` : hive.apiaryName}
       actions={<WhenPill {...editor.bind('at')} />}
       editor={editor}
+      footer={
+        step && (
+          <>
+            {step.footerButtons}
+            {/* Off while the form is empty, or a double tap would pass the next hive unseen. */}
+            <Button
+              label={step.saveLabel}
+              busy={editor.saving}
+              disabled={!editor.edited}
+              onPress={() => editor.save(step.onSaved)}
+              grow
+            />
+          </>
+        )
+      }
     >
       {draft && <Notice message={t('draftRestored')} />}
-      {last && <LastTime inspection={last} />}
-      <InspectionFields form={editor} hive={hive} />
+      {last && <LastTime inspection={last} onRepeat={editor.setValues} />}
+      <OpenTasks hiveId={hive.id} />
+      <InspectionFields form={editor} hive={hive} draftKey={draftKey(hive.id)} />
+      {step?.moreButtons}
     </FormScreen>
   )
+}
+
+function OpenTasks({ hiveId }: { hiveId: string }): ReactNode {
+  const tasks = useJournalQuery(['tasksAtVisit', hiveId], (db) => readOpenTasksOfHive(db, hiveId))
+  return tasks.data?.map((task) => <TaskRow key={task.id} task={task} />)
 }

@@ -1,19 +1,27 @@
 import { inspectionFields, type Fields } from '@broodbook/domain/records'
+import { alsoDoneSchema, type Work } from '@/core/events'
 import { flagSchema, type HiveFlag } from '@/core/hives'
 import { photoKeysSchema } from '@/core/photos'
 
 export interface InspectionValues extends Fields<'inspection'> {
   /** Null leaves the hive's flag as it is. */
   flag: HiveFlag | null
+  alsoDone: Work[]
 }
 
-export const inspectionSchema = inspectionFields.extend({
-  photoKeys: photoKeysSchema,
-  flag: flagSchema.nullable(),
-})
+export const inspectionSchema = inspectionFields
+  .extend({
+    photoKeys: photoKeysSchema,
+    flag: flagSchema.nullable(),
+  })
+  .and(alsoDoneSchema)
+
+export function inspectionValues(fields: Fields<'inspection'>): InspectionValues {
+  return { ...fields, flag: null, alsoDone: [] }
+}
 
 export function emptyInspection(hiveId: string): InspectionValues {
-  return { ...inspectionFields.parse({ hiveId, at: new Date().toISOString() }), flag: null }
+  return inspectionValues(inspectionFields.parse({ hiveId, at: new Date().toISOString() }))
 }
 
 export function draftKey(hiveId: string): string {

@@ -2,6 +2,7 @@ import { defineText } from '@/core/i18n'
 
 export const useText = defineText({
   en: {
+    asLastTime: 'As last time',
     add: 'Add inspection',
     continue: 'Continue inspection',
     inspect: 'Inspect %{name}',
@@ -34,6 +35,7 @@ export const useText = defineText({
     },
   },
   de: {
+    asLastTime: 'Wie zuletzt',
     add: 'Durchsicht',
     continue: 'Durchsicht fortsetzen',
     inspect: 'Durchsicht %{name}',
@@ -66,6 +68,7 @@ export const useText = defineText({
     },
   },
   fr: {
+    asLastTime: 'Comme avant',
     add: 'Nouvelle visite',
     continue: 'Reprendre la visite',
     inspect: 'Visite de %{name}',
@@ -98,6 +101,7 @@ export const useText = defineText({
     },
   },
   es: {
+    asLastTime: 'Igual que antes',
     add: 'Nueva revisión',
     continue: 'Continuar revisión',
     inspect: 'Revisar %{name}',

@@ -1,3 +1,2 @@
-import type { ComponentType } from 'react'
-
-export const ScanButton: ComponentType = () => null
+export { LabelsScreen } from './LabelsScreen'
+export { ScanButton } from './ScanButton'

@@ -1,4 +1,2 @@
-import type { ComponentType } from 'react'
-
-export const StartRoundButton: ComponentType<{ apiaryId: string }> = () => null
-export const ResumeRound: ComponentType = () => null
+export { ResumeRound, StartRoundButton } from './entrances'
+export { RoundScreen } from './RoundScreen'

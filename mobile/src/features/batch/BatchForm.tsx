@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { FormScreen } from '@/core/forms'
+import { HivesField, type HiveChoice } from '@/core/hives'
+import { Button } from '@/core/ui'
+import type { Job } from './jobs'
+import { useText } from './locales'
+
+interface Props {
+  job: Job
+  choice: HiveChoice
+  batch: { saving: boolean; save(): void }
+  children: ReactNode
+}
+
+export function BatchForm({ job, choice, batch, children }: Props): ReactNode {
+  const t = useText()
+  const count = choice.chosen.length
+  return (
+    <FormScreen
+      title={t(`job.${job}`)}
+      subtitle={choice.hives[0]?.apiaryName}
+      editor={batch}
+      footer={
+        <Button
+          label={t('save', { count })}
+          busy={batch.saving}
+          disabled={count === 0}
+          onPress={batch.save}
+          grow
+        />
+      }
+    >
+      <HivesField {...choice} />
+      {children}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Flag from 'lucide-react-native/icons/flag'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import Truck from 'lucide-react-native/icons/truck'
+import { useState, type ReactNode } from 'react'
+import { EVENT_ICONS } from '@/core/events'
+import { Card, IconButton, MenuRow, Sheet } from '@/core/ui'
+import { JOBS } from './jobs'
+import { useText } from './locales'
+
+const ICONS = { ...EVENT_ICONS, move: Truck, flag: Flag, task: ListChecks }
+
+export function YardWorkButton({ apiaryId }: { apiaryId: string }): ReactNode {
+  const t = useText()
+  const [open, setOpen] = useState(false)
+
+  function go(path: string): void {
+    setOpen(false)
+    router.push(`/apiary/${apiaryId}/${path}`)
+  }
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('title')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('title')} onClose={() => setOpen(false)}>
+          <Card flush>
+            {JOBS.map((job) => (
+              <MenuRow
+                key={job}
+                icon={ICONS[job]}
+                title={t(`job.${job}`)}
+                onPress={() => go(`batch?job=${job}`)}
+              />
+            ))}
+            <MenuRow icon={QrCode} title={t('labels')} onPress={() => go('labels')} />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,3 @@
+export const JOBS = ['treatment', 'feeding', 'harvest', 'move', 'flag', 'task'] as const
+
+export type Job = (typeof JOBS)[number]

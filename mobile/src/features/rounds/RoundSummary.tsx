@@ -1,0 +1,81 @@
+import { describeFindings, warningsOf } from '@broodbook/domain/inspections'
+import type { Inspection } from '@broodbook/domain/records'
+import { keyBy } from 'es-toolkit/array/keyBy'
+import type { ReactNode } from 'react'
+import { useTerms } from '@/core/i18n'
+import { useJournalQuery, usePreferences } from '@/core/session'
+import { Button, Card, Chip, List, Loaded, Row, Screen, Text } from '@/core/ui'
+import { useText } from './locales'
+import { readInspectionsOf, type RoundInYard } from './storedRound'
+
+interface Props extends RoundInYard {
+  onHive(hiveId: string): void
+  onFinish(): void
+}
+
+export function RoundSummary({ round, hives, onHive, onFinish }: Props): ReactNode {
+  const t = useText()
+  const query = useJournalQuery(['roundSummary', round], (db) => readInspectionsOf(db, round), {
+    select: (inspections) => keyBy(inspections, ({ hiveId }) => hiveId),
+  })
+  const inspected = hives.filter(({ id }) => query.data?.[id]).length
+  return (
+    <Screen
+      title={t('summary')}
+      subtitle={hives[0]?.apiaryName}
+      footer={<Button label={t('finish')} onPress={onFinish} grow />}
+    >
+      <Loaded query={query}>
+        {(byHive) => (
+          <List
+            header={
+              <Text kind="title">
+                {t('inspected', { count: inspected })} ·{' '}
+                {t('skipped', { count: hives.length - inspected })}
+              </Text>
+            }
+            items={hives}
+            keyOf={({ id }) => id}
+            render={({ id, name }) => (
+              <Outcome name={name} inspection={byHive[id]} onPress={() => onHive(id)} />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+function Outcome({
+  name,
+  inspection,
+  onPress,
+}: {
+  name: string
+  inspection?: Inspection
+  onPress(): void
+}): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const preferences = usePreferences()
+  const warnings = inspection ? warningsOf(inspection, term) : []
+  const lines = inspection ? [describeFindings(inspection, preferences), inspection.note] : []
+  return (
+    <Card attention={warnings.length > 0} onPress={onPress}>
+      <Row gap="xs" wrap>
+        <Text kind="lead" style={{ flexGrow: 1 }}>
+          {name}
+        </Text>
+        {!inspection && <Chip label={t('wasSkipped')} />}
+        {warnings.map((label) => (
+          <Chip key={label} label={label} status="attention" />
+        ))}
+      </Row>
+      {lines.filter(Boolean).map((line) => (
+        <Text key={line} kind="small" tone="inkSoft" numberOfLines={4}>
+          {line}
+        </Text>
+      ))}
+    </Card>
+  )
+}

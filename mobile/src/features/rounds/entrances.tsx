@@ -1,0 +1,42 @@
+import { router } from 'expo-router'
+import Footprints from 'lucide-react-native/icons/footprints'
+import type { ReactNode } from 'react'
+import { useFormats } from '@/core/i18n'
+import { useJournalQuery } from '@/core/session'
+import { Button, Card, MenuRow } from '@/core/ui'
+import { useText } from './locales'
+import { readRoundUnderWay } from './storedRound'
+
+const openRound = (apiaryId: string): void => router.push(`/apiary/${apiaryId}/round`)
+
+export function StartRoundButton({ apiaryId }: { apiaryId: string }): ReactNode {
+  const t = useText()
+  const underWay = useJournalQuery(['round'], readRoundUnderWay).data
+  const label = t(underWay?.round.apiaryId === apiaryId ? 'resume' : 'start')
+  return <Button label={label} icon={Footprints} onPress={() => openRound(apiaryId)} grow />
+}
+
+export function ResumeRound(): ReactNode {
+  const t = useText()
+  const format = useFormats()
+  const underWay = useJournalQuery(['round'], readRoundUnderWay).data
+  if (!underWay?.hives[0]) return null
+
+  const { round, hives } = underWay
+  const place = hives.filter(({ id }) => id in round.passed).length
+  const detail = [
+    underWay.hives[0].apiaryName,
+    t('position', { place, total: hives.length }),
+    format.day(round.startedAt),
+  ]
+  return (
+    <Card flush>
+      <MenuRow
+        icon={Footprints}
+        title={t('resume')}
+        detail={detail.join(' · ')}
+        onPress={() => openRound(round.apiaryId)}
+      />
+    </Card>
+  )
+}
