@@ -9,7 +9,7 @@ interface Limit {
   minutes: number
 }
 
-export const POSTS_BY_ADDRESS = { max: 60, minutes: 1 }
+const POSTS_BY_ADDRESS = { max: 60, minutes: 1 }
 export const WRONG_PASSWORDS: Limit = { kind: 'wrong password', max: 25, minutes: 15 }
 export const RESET_MAILS: Limit = { kind: 'reset mail', max: 5, minutes: 15 }
 

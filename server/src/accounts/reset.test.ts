@@ -1,0 +1,156 @@
+import { linkIn, newMailbox } from '@broodbook/dev/testing/api/mailbox'
+import { everythingStored } from '@broodbook/dev/testing/api/stored'
+import { clientOf, newKeeper } from '@broodbook/dev/testing/keeper'
+import { startServer } from '@broodbook/dev/testing/server'
+import { range } from 'es-toolkit'
+import { afterAll, expect, it } from 'vitest'
+import { buildServer } from '../server'
+import { signIn } from './signIn'
+
+const mailbox = newMailbox()
+const server = await startServer({ mailer: mailbox })
+afterAll(server.stop)
+const { database } = server.services
+const visitor = clientOf(server)
+
+async function mailFor(email: string) {
+  const [mail] = await Promise.all([mailbox.next(), visitor.post('/auth/reset', { email })])
+  return mail
+}
+
+async function keeperWithLink() {
+  const keeper = await newKeeper(server)
+  return { ...keeper, link: linkIn(await mailFor(keeper.email)) }
+}
+
+function choose(link: string, password = 'a new password') {
+  return visitor.post(link, new URLSearchParams({ password }))
+}
+
+async function signInStatus(email: string, password: string) {
+  return (await visitor.post('/auth/login', { email, password })).status
+}
+
+it('swaps the old password for the new one', async () => {
+  const { email, password, link } = await keeperWithLink()
+
+  await choose(link)
+
+  expect(await signInStatus(email, 'a new password')).toBe(200)
+  expect(await signInStatus(email, password)).toBe(422)
+})
+
+it('signs out every phone', async () => {
+  const { http, link } = await keeperWithLink()
+
+  await choose(link)
+
+  expect((await http.get('/account')).status).toBe(401)
+})
+
+it('gives no session to an old password that was being checked during the reset', async () => {
+  const keeper = await keeperWithLink()
+  const transaction: typeof database.transaction = (work) =>
+    choose(keeper.link).then(() => database.transaction(work))
+
+  expect(await signIn({ ...database, transaction }, keeper)).toBeNull()
+})
+
+it('lets a keeper back in who was shut out by wrong passwords', async () => {
+  const { email, link } = await keeperWithLink()
+  await Promise.all(range(26).map(() => signInStatus(email, 'a guess')))
+
+  await choose(link)
+
+  expect(await signInStatus(email, 'a new password')).toBe(200)
+})
+
+it('answers 202 to an unknown address, and sends it nothing', async () => {
+  const reply = await visitor.post('/auth/reset', { email: 'nobody@example.org' })
+  await keeperWithLink()
+
+  expect([reply.status, reply.data]).toEqual([202, ''])
+  expect(mailbox.mails.map(({ to }) => to)).not.toContain('nobody@example.org')
+})
+
+it('answers before it knows whether the address has an account', async () => {
+  const query: typeof database.query = (text, values) =>
+    text.includes('from accounts') ? new Promise(() => undefined) : database.query(text, values)
+  const app = await buildServer({ ...server.services, database: { ...database, query } })
+
+  const reply = await app.inject({
+    method: 'POST',
+    url: '/auth/reset',
+    body: { email: 'a@example.org' },
+  })
+
+  expect(reply.statusCode).toBe(202)
+})
+
+it('does not store the token', async () => {
+  const { link } = await keeperWithLink()
+
+  expect(JSON.stringify(await everythingStored(server))).not.toContain(link.split('=')[1])
+})
+
+it('does not use a link up by opening it, or by a password that is too short', async () => {
+  const { link } = await keeperWithLink()
+
+  await visitor.get(link)
+  expect((await choose(link, 'short')).data).toContain('Use 8 to 256 characters')
+
+  expect((await choose(link)).status).toBe(200)
+})
+
+it('takes a link once, also when it is sent twice at the same moment', async () => {
+  const { link } = await keeperWithLink()
+
+  const replies = await Promise.all([choose(link), choose(link)])
+
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 404])
+})
+
+it('ends the account’s other links', async () => {
+  const { email, link } = await keeperWithLink()
+
+  await choose(linkIn(await mailFor(email)))
+
+  expect((await visitor.get(link)).data).toContain('This link no longer works')
+})
+
+it.each([
+  [59, 200],
+  [61, 404],
+])('answers a link that is %i minutes old with %i', async (minutes, status) => {
+  const { link } = await keeperWithLink()
+  await database.query('update reset_links set created_at = now() - make_interval(mins => $1)', [
+    minutes,
+  ])
+
+  expect((await choose(link)).status).toBe(status)
+})
+
+it('writes the mail and its page in the account’s language', async () => {
+  const { http, email } = await newKeeper(server)
+  await http.patch('/account', { locale: 'es' })
+
+  const mail = await mailFor(email)
+
+  expect(mail.subject).toBe('Restablece tu contraseña de Broodbook')
+  expect((await visitor.get(linkIn(mail))).data).toContain('<h1>Elige una nueva contraseña</h1>')
+})
+
+it('keeps the link out of caches and referrers', async () => {
+  const { headers } = await visitor.get((await keeperWithLink()).link)
+
+  expect(headers).toMatchObject({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer' })
+})
+
+it('sends a link from the web page too, for a keeper without the app', async () => {
+  const { email } = await newKeeper(server)
+  const arriving = mailbox.next()
+
+  await visitor.post('/auth/reset/request', new URLSearchParams({ email }))
+
+  expect((await arriving).to).toBe(email)
+})
