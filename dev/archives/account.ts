@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import type { WholeJournal } from '@broodbook/domain/archive'
 import type { Journal } from '@/core/journal'
 import { readWholeJournal } from '@/core/journal/wholeJournal'
-import type { PhotoFolder } from '@/core/services'
-import { exportJournal, type ExportOptions } from '@/features/export/exportJournal'
+import type { ExportOptions } from '@/features/export/exportJournal'
 import { addRecords } from '@/features/import/addRecords'
-import { openArchive } from '@/features/import/openArchive'
-import { restoreArchive } from '@/features/import/restoreArchive'
 import { emptyJournal } from '../testing/journal'
-import { pickedFile } from './pickedFile'
+import { exportZip, restoreZip, type Photos } from './zips'
 
 export interface TestAccount {
   journal: Journal
@@ -24,7 +20,7 @@ export async function accountWith(records: Partial<WholeJournal> = {}): Promise<
   const journal = await emptyJournal()
   await journal.write((writer) => addRecords(writer, records))
   const jpegs = new Map<string, Uint8Array>()
-  const photos: Pick<PhotoFolder, 'keys' | 'read' | 'write'> = {
+  const photos: Photos = {
     keys: async () => [...jpegs.keys()],
     read: async (key) => jpegs.get(key) ?? Promise.reject(new Error(`No photo ${key}`)),
     write: async (key, jpeg) => void jpegs.set(key, jpeg),
@@ -34,23 +30,7 @@ export async function accountWith(records: Partial<WholeJournal> = {}): Promise<
     journal,
     jpegs,
     records: () => journal.read(readWholeJournal),
-    async exportZip(options) {
-      const parts: Uint8Array[] = []
-      await exportJournal(
-        { journal, photos },
-        { append: (bytes) => void parts.push(bytes.slice()) },
-        {
-          locale: 'en',
-          unitWeight: 'kg',
-          withPhotos: true,
-          ...options,
-        },
-      )
-      return Buffer.concat(parts)
-    },
-    async restore(zip) {
-      const archive = await openArchive(pickedFile('archive.zip', zip))
-      return restoreArchive(journal, { archive, photos, newId: randomUUID })
-    },
+    exportZip: (options) => exportZip(journal, photos, options),
+    restore: (zip) => restoreZip(journal, photos, zip),
   }
 }

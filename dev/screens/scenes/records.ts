@@ -11,7 +11,7 @@ North Field,H2,14/05/2024,no,7,41.5,Sunny,
 Heather Moor,M1,21/08/2024,x,5,52.8,Windy,Nearly ready for a second super
 Heather Moor,M2,31/09/2024,yes,3,44,Rain,`
 
-const UNCLEAR = `Box,Date,Honey (Pfund)
+const UNCLEAR = `Box,Date,Honey
 H1,01/08/2024,24
 H2,02/08/2024,31`
 

@@ -1,10 +1,10 @@
 /** A4 on its side, in points. */
 export const REGISTER_PAPER = { width: 842, height: 595, margin: 36 } as const
 
-export const PAGE_STYLE = `
+export const pageStyle = (footer: string): string => `
 @page {
   margin: ${REGISTER_PAPER.margin}pt;
-  @bottom-left { content: 'Broodbook'; font: 7.5pt sans-serif; color: #5e5446; }
+  @bottom-left { content: '${footer}'; font: 7.5pt sans-serif; color: #5e5446; }
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 7.5pt sans-serif; color: #5e5446; }
 }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -18,11 +18,15 @@ p { margin: 0; }
 .blanks span { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #5e5446; }
 .blanks, .quiet { color: #5e5446; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-tr, footer { break-inside: avoid; }
+tbody, footer { break-inside: avoid; }
 th, td { padding: 4pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
 th { background: #f3efe8; font-size: 7.5pt; }
 th.apiary { padding: 14pt 0 4pt; background: none; font-size: 12pt; }
-td { border-bottom: 0.5pt solid #d8d0c2; }
+tbody { border-bottom: 0.5pt solid #d8d0c2; }
+.colony { display: inline-block; max-width: 100%; }
+.colony:not(:last-child)::after { content: ','; }
+.note { padding-block: 0; }
+.note p { margin-bottom: 4pt; font-style: italic; white-space: pre-wrap; }
 .missing { color: #854c00; font-weight: 700; }
 footer { padding-top: 10pt; }
 `

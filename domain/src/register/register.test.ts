@@ -61,7 +61,7 @@ describe('the printed register', () => {
     registerHtml(2026, register(treatments), DEFAULT_PREFERENCES)
 
   it('puts colonies that were treated alike in one row, the dead too', () => {
-    expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('>H2, H10<')
+    expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('H2</p> <p class="colony">H10')
   })
 
   it.each([
@@ -73,6 +73,7 @@ describe('the printed register', () => {
     'supplierName',
     'supplierAddress',
     'vet',
+    'note',
   ])('prints markup in the %s as typed', (field) => {
     expect(print([{ [field]: '<b>&' }])).toContain('>&lt;b&gt;&amp;<')
   })

@@ -1,10 +1,17 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { MARK_PATH } from '../brand'
 import type { FormatOptions } from '../language'
-import type { RegisterPart } from './entries'
+import type { Entry, RegisterPart } from './entries'
 import { registerPhrases } from './locales'
-import { PAGE_STYLE } from './pageStyle'
-import { paragraph, printedColumns } from './printedColumns'
+import { pageStyle } from './pageStyle'
+import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
+
+/** The rest of an entry's first row, and a second row for its note. */
+function allButTheColony(entry: Entry, columns: PrintedColumn[]): string {
+  const cells = columns.map((column) => `<td>${column.html(entry)}</td>`)
+  const note = `<td class="note" colspan="${columns.length}">${paragraph(entry.note)}</td>`
+  return `${cells.join('')}</tr><tr>${note}`
+}
 
 /** Colonies that were treated alike share a row. */
 function table({ name, entries }: RegisterPart, options: FormatOptions): string {
@@ -12,20 +19,18 @@ function table({ name, entries }: RegisterPart, options: FormatOptions): string 
   const columns = printedColumns(options)
   const titles = columns.map(({ title }) => `<th>${title}</th>`)
   const widths = columns.map(({ width }) => `<col style="width: ${width}%">`)
-  const alike = groupBy(entries, (entry) =>
-    columns.map((one) => `<td>${one.html(entry)}</td>`).join(''),
-  )
-  const rows = Object.entries(alike).map(
-    ([cells, treated]) =>
-      `<tr><td>${paragraph(treated.map(({ hive }) => hive.name).join(', '))}</td>${cells}</tr>`,
-  )
+  const alike = groupBy(entries, (entry) => allButTheColony(entry, columns))
+  const rows = Object.entries(alike).map(([rest, treated]) => {
+    const colonies = treated.map(({ hive }) => paragraph(hive.name, 'colony'))
+    return `<tbody><tr><td rowspan="2">${colonies.join(' ')}</td>${rest}</tr></tbody>`
+  })
   return `<table>
     <colgroup><col>${widths.join('')}</colgroup>
     <thead>
       <tr><th class="apiary" colspan="${columns.length + 1}">${paragraph(name)}</th></tr>
       <tr><th>${t('column.colonies')}</th>${titles.join('')}</tr>
     </thead>
-    <tbody>${rows.join('\n')}</tbody>
+    ${rows.join('\n')}
   </table>`
 }
 
@@ -41,7 +46,7 @@ export function registerHtml(year: number, parts: RegisterPart[], options: Forma
 
   return `<!doctype html>
 <html lang="${options.locale}">
-<head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}</style></head>
+<head><meta charset="utf-8"><title>${title}</title><style>${pageStyle(`Broodbook · ${title}`)}</style></head>
 <body>
   <header>
     <div><h1>${title}</h1>${paragraph(counts.join(' · '), 'quiet')}</div>

@@ -1,5 +1,6 @@
 import type { Day, Month } from 'date-fns'
 import { isExists } from 'date-fns/isExists'
+import { parseISO } from 'date-fns/parseISO'
 import { range } from 'es-toolkit/math/range'
 import { shiftDay } from '../dates'
 import { DATE_LOCALES } from '../language'
@@ -69,13 +70,16 @@ function dayReadings(text: string): [order: string, day: string][] {
     : []
 }
 
-/** Each reading is ISO 8601, with a time and a zone only where the text has them. */
+/** Each reading is ISO 8601, with a time only where the text has one, and in UTC if it has a zone. */
 export function dateReadings(written: string): Readings<string> {
   if (written.length > LONGEST_DATE) return {}
   const text = plain(written).replace(/\s+/g, ' ')
   const [, date = text, clock, zone = ''] = WITH_TIME.exec(text) ?? []
   const time = clock && readTime(clock)
   if (clock && !time) return {}
-  const ending = time ? `T${time}${zone.replace(/z|utc/, 'Z')}` : ''
-  return Object.fromEntries(dayReadings(date).map(([order, day]) => [order, day + ending]))
+  const spell = (day: string): string => {
+    const local = time ? `${day}T${time}` : day
+    return zone ? parseISO(local + zone.replace(/z|utc/, 'Z')).toISOString() : local
+  }
+  return Object.fromEntries(dayReadings(date).map(([order, day]) => [order, spell(day)]))
 }

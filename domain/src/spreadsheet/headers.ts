@@ -22,7 +22,7 @@ const LONGEST_HEADER = 100
 
 /** "Weight (kg)", "Gewicht in kg" and "weightKg" are each a name with the remark "kg". */
 export function splitHeader(header: string): { name: string; remark: string } {
-  const text = plain(header.slice(0, LONGEST_HEADER).replace(/(Kg|Lbs?)\s*$/, ' $1'))
+  const text = plain(header.slice(0, LONGEST_HEADER).replace(/([a-z])(kg|lbs?)\s*$/i, '$1 $2'))
   const [, name, bracketed] = /^(.+)[([](.*)[)\]]$/.exec(text) ?? []
   if (name && bracketed) return { name: fold(name), remark: bracketed.trim() }
   const [, start = '', lastWord = ''] = /^(.+?)(?: in| en)?[\s_/,]+([a-z]+)$/.exec(text) ?? []

@@ -10,7 +10,7 @@ export function splitAmount(text: string): { amount: string; word?: string } {
 }
 
 export function numberReadings(text: string): Readings<number> {
-  const point = plain(splitAmount(text).amount).replace('−', '-')
+  const point = splitAmount(text).amount.replace('−', '-')
   const comma = point.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'))
   return Object.fromEntries(
     Object.entries({ point, comma })

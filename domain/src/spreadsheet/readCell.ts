@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { dayOf } from '../dates'
 import { isSyrup, syrupKg } from '../feeding'
 import { eventFields, field, hiveFields, inspectionFields } from '../records'
 import { isDate, isNumber, isWeight, type Column } from './columns'
@@ -79,7 +80,8 @@ export function readCell(
   if (isNumber(column)) return readNumber(column, text, file, feed)
   if (isDate(column)) {
     const when = file.dates.read(text)
-    return (column === 'at' ? when : when?.slice(0, 10)) ?? new Fault(column, 'notDate')
+    if (!when) return new Fault(column, 'notDate')
+    return column === 'at' ? when : dayOf(when)
   }
   if (column === 'time') return readTime(text) ?? new Fault(column, 'notTime')
   return readWord(column, text)

@@ -1,4 +1,4 @@
-import { shiftDay } from '../dates'
+import { dayOf, shiftDay } from '../dates'
 import type { Hive, HiveEvent, Inspection } from '../records'
 import { withdrawalEnd, withdrawalEndToStore } from '../treatments'
 import { REQUIRED, type Column, type SheetKind } from './columns'
@@ -20,7 +20,7 @@ export interface MatchedColumn {
 
 function withTreatmentDays(row: SheetRow, durationDays?: number): SheetRow | Fault {
   const { at = '', withdrawalDays = null, withdrawalEndsOn = null } = row
-  const firstDay = at.slice(0, 10)
+  const firstDay = dayOf(at)
   const lastDayOn = row.lastDayOn ?? (durationDays ? shiftDay(firstDay, durationDays - 1) : null)
   const days = { at: firstDay, lastDayOn, withdrawalDays, withdrawalEndsOn }
 
@@ -64,6 +64,6 @@ export function readRow(
     time?: string
     durationDays?: number
   }
-  if (time) row.at = `${row.at?.slice(0, 10)}T${time}`
+  if (time && row.at) row.at = `${dayOf(row.at)}T${time}`
   return kind === 'treatments' ? withTreatmentDays(row, durationDays) : row
 }

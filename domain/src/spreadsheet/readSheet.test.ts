@@ -41,6 +41,8 @@ describe('files as people save them', () => {
       'a row of units and a total': `Hive,Date,Queen,Weight,Notes\n,,-,kg,\n${ROW}\nTotal,,,48.2,`,
       'stray spaces and capitals': `${HEADER.toUpperCase()} \n Änne , 2026-05-14, YES, 48.2, "Calm, busy" `,
       'accents as macOS stores them': `${HEADER}\n${ROW.normalize('NFD')}`,
+      'more empty rows than the limit': `${HEADER}\n${ROW}${'\n,,,,'.repeat(2 * MAX_SHEET_ROWS)}`,
+      'a second column of notes': `HIVE,AT,QUEENSEEN,WEIGHTKG,Remarks,Note\n${ROW},checked`,
       'the names of the fields': `hive,at,queenSeen,weightKg,note\n${ROW}`,
       German:
         'Volk;Datum;Königin gesehen;Gewicht in kg;Notizen\nÄnne;14.05.2026;ja;48,2;Calm, busy',
@@ -87,7 +89,7 @@ describe('dates', () => {
     ['14.03.2026 9:05', '2026-03-14T09:05:00'],
     ['3/14/2026 12:30:15 AM', '2026-03-14T00:30:15'],
     ['2026-03-14T09:05:00.000Z', '2026-03-14T09:05:00.000Z'],
-    ['2026-03-14T09:05:00+02:00', '2026-03-14T09:05:00+02:00'],
+    ['2026-03-14T09:05:00+02:00', '2026-03-14T07:05:00.000Z'],
   ])('reads %s as %s', (written, at) => {
     expect(readDates([written]).rows).toEqual([{ hive: 'H1', at }])
   })
@@ -153,7 +155,7 @@ describe('numbers and units', () => {
   })
 
   it('asks about a unit that it does not know', () => {
-    expect(readOne('Honig (Pfund)', '22').waitingFor).toEqual(['Which unit is “Honig (Pfund)” in?'])
+    expect(readOne('Miel (livres)', '22').waitingFor).toEqual(['Which unit is “Miel (livres)” in?'])
   })
 
   it('weighs litres by the syrup’s strength', () => {

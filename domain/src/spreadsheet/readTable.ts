@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array/maxBy'
+import { trimEnd } from 'es-toolkit/string/trimEnd'
 import Papa from 'papaparse'
 import { dateReadings } from './dates'
 import { fold } from './fold'
@@ -51,9 +52,9 @@ function decode(bytes: Uint8Array): string {
 }
 
 function parse(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
-  // Papa Parse takes a quotation mark after a space as part of the value.
-  const spaceThenQuoted = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm')
-  return Papa.parse(text.replace(spaceThenQuoted, '$1$2'), { delimiter, newline: '\n', preview })
+  // Papa Parse does not allow for spaces around a quoted value.
+  const quotedInSpaces = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *`, 'gm')
+  return Papa.parse(text.replace(quotedInSpaces, '$1$2'), { delimiter, newline: '\n', preview })
 }
 
 /** The header has the most column names. Where none is known, it is the first of the fullest rows. */
@@ -71,9 +72,15 @@ function separatorOf(text: string): string {
   )
 }
 
+/** A spreadsheet whose columns were formatted whole saves a million rows of bare separators. */
+function withoutEmptyEnd(text: string): string {
+  const end = text.indexOf('\n', trimEnd(text, [...SEPARATORS, '\n']).length)
+  return end < 0 ? text : text.slice(0, end)
+}
+
 function filledRows(text: string): TableRow[] {
   const limit = MAX_SHEET_ROWS + ROWS_ABOVE_HEADER
-  const { data, errors } = parse(text, separatorOf(text), limit + 1)
+  const { data, errors } = parse(withoutEmptyEnd(text), separatorOf(text), limit + 1)
   if (data.length > limit) throw new UnreadableSheet('tooLarge')
   if (errors[0]) throw new UnreadableSheet('badQuotes', (errors[0].row ?? 0) + 1)
   return data
@@ -92,7 +99,8 @@ function isTotal(row: TableRow): boolean {
 }
 
 function isUnitsRow({ cells }: TableRow): boolean {
-  return cells.every((cell) => unitNamed(cell.replace(/[()[\]]/g, '')) ?? !fold(cell))
+  const words = cells.map(fold).filter(Boolean)
+  return words.length > 0 && words.every(unitNamed)
 }
 
 /** Finds the table in a CSV file, without its title, totals and repeated headers. */

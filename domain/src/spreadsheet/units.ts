@@ -2,15 +2,16 @@ import { toKg } from '../units'
 import { isWeight, type Column } from './columns'
 import { plain } from './fold'
 
-export const SHEET_UNITS = ['kg', 'lb', 'g', 'l'] as const
+export const SHEET_UNITS = ['kg', 'lb', 'g', '500 g', 'l'] as const
 
 export type SheetUnit = (typeof SHEET_UNITS)[number]
 
-// The German Pfund and the French livre are 500 g to many keepers, so they are asked about.
+// A livre is 500 g in France and a pound in Canada, so it is asked about.
 const SPELLINGS: Record<SheetUnit, RegExp> = {
   kg: /^(kgs?|kilos?|kilogram(s|m|mes?|os?)?)$/,
   lb: /^(lbs?|pounds?|libras?)$/,
   g: /^(gr?|gram(s|m|mes?|os?)?)$/,
+  '500 g': /^(pfund|pfd)$/,
   l: /^(l|ltr|liters?|litres?|litros?)$/,
 }
 
@@ -30,5 +31,6 @@ export function isMeasureOf(column: Column, word: string): boolean {
 }
 
 export function kilogramsOf(amount: number, unit: Exclude<SheetUnit, 'l'>): number {
-  return unit === 'g' ? amount / 1000 : toKg(amount, unit)
+  if (unit === 'g') return amount / 1000
+  return unit === '500 g' ? amount / 2 : toKg(amount, unit)
 }

@@ -67,7 +67,7 @@ export function ColumnChoices({ table, choices, onChange }: Props): ReactNode {
         {weights !== undefined && (
           <ChoiceField
             label={t('columns.unit')}
-            options={optionsOf(units, String)}
+            options={optionsOf(units, (one) => (one === 'l' ? t('columns.litres') : one))}
             value={unit}
             error={unit ? undefined : say('ask.unit', { column: weights })}
             onChange={(chosen) => onChange({ ...choices, unit: chosen })}

@@ -119,3 +119,21 @@ it('adds the new hives of a list, and leaves a known one as it is', async () => 
     ],
   })
 })
+
+it('keeps a hive’s rows together when only one of them names the apiary', async () => {
+  await importRows(journal, rowsOf('Apiary,Hive,Date\n,H1,2025-05-14\nGarden,H1,2025-05-21'))
+
+  expect(await held()).toMatchObject({ apiary: [{ name: 'Garden' }], hive: [{ name: 'H1' }] })
+})
+
+it('finds a hive by the apiary where it stood at the time', async () => {
+  const { id: hiveId } = await addH1In('Garden')
+  const move = { change: 'moved', fromApiaryId: randomUUID(), fromApiaryName: 'Moor' } as const
+  await journal.write((writer) =>
+    adder(writer)('event', { ...move, hiveId, kind: 'colonyChange', at: '2025-09-01T12:00:00Z' }),
+  )
+
+  await importRows(journal, rowsOf('Apiary,Hive,Date\nMoor,H1,2025-08-14'))
+
+  expect((await held()).inspection).toMatchObject([{ hiveId }])
+})

@@ -20,6 +20,7 @@ export const useText = defineText({
       title: 'Columns and units',
       kind: 'The file holds',
       unit: 'Unit in the file',
+      litres: 'litres',
       absent: 'Not in the file',
       unnamed: 'Column %{number}',
       unread: {
@@ -95,6 +96,7 @@ export const useText = defineText({
       title: 'Spalten und Einheiten',
       kind: 'Die Datei enthält',
       unit: 'Einheit in der Datei',
+      litres: 'Liter',
       absent: 'Nicht in der Datei',
       unnamed: 'Spalte %{number}',
       unread: {
@@ -172,6 +174,7 @@ export const useText = defineText({
       title: 'Colonnes et unités',
       kind: 'Le fichier contient',
       unit: 'Unité du fichier',
+      litres: 'litres',
       absent: 'Absent du fichier',
       unnamed: 'Colonne %{number}',
       unread: {
@@ -249,6 +252,7 @@ export const useText = defineText({
       title: 'Columnas y unidades',
       kind: 'El archivo contiene',
       unit: 'Unidad del archivo',
+      litres: 'litros',
       absent: 'No está en el archivo',
       unnamed: 'Columna %{number}',
       unread: {

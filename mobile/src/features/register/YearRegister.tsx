@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react'
 import { PickerField } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
-import { Card, List, Loaded, Notice, Pill, PillBar, Screen, ToggleRow } from '@/core/ui'
+import { List, Loaded, Notice, Pill, PillBar, Screen } from '@/core/ui'
 import { EntryCard } from './EntryCard'
 import { useRegisterWords, useText } from './locales'
 import { readRegister } from './queries'
@@ -26,6 +26,10 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
   const parts = apiary ? [apiary] : (register.data ?? [])
   const entries = parts.flatMap((part) => part.entries)
   const incomplete = entries.filter(({ missing }) => missing.length > 0)
+  const narrowing = {
+    label: t(onlyIncomplete ? 'showAll' : 'onlyIncomplete'),
+    onPress: () => setOnlyIncomplete(!onlyIncomplete),
+  }
 
   return (
     <Screen
@@ -62,15 +66,12 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
                 {incomplete.length === 0 ? (
                   <Notice status="good" icon={CircleCheck} message={t('complete')} />
                 ) : (
-                  <Card flush>
-                    <ToggleRow
-                      icon={TriangleAlert}
-                      title={t('onlyIncomplete')}
-                      detail={t('incomplete', { count: incomplete.length })}
-                      value={onlyIncomplete}
-                      onChange={setOnlyIncomplete}
-                    />
-                  </Card>
+                  <Notice
+                    status="attention"
+                    icon={TriangleAlert}
+                    message={t('incomplete', { count: incomplete.length })}
+                    action={incomplete.length < entries.length ? narrowing : undefined}
+                  />
                 )}
               </>
             }

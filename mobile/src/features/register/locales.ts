@@ -11,10 +11,11 @@ export const useText = defineText({
   en: {
     allApiaries: 'All apiaries',
     complete: 'Every entry has all that the law asks for.',
-    onlyIncomplete: 'Only incomplete entries',
+    onlyIncomplete: 'Show only these',
+    showAll: 'Show all',
     incomplete: {
-      one: '%{count} lacks a legal detail. Tap it to complete it.',
-      other: '%{count} lack a legal detail. Tap one to complete it.',
+      one: '%{count} entry lacks a legal detail. Tap it to complete it.',
+      other: '%{count} entries lack a legal detail. Tap one to complete it.',
     },
     withdrawal: 'withdrawal until %{day}',
     missing: 'Missing: %{fields}',
@@ -29,7 +30,8 @@ export const useText = defineText({
   de: {
     allApiaries: 'Alle Bienenstände',
     complete: 'Jeder Eintrag hat alle Pflichtangaben.',
-    onlyIncomplete: 'Nur unvollständige',
+    onlyIncomplete: 'Nur diese zeigen',
+    showAll: 'Alle zeigen',
     incomplete: {
       one: '%{count} Eintrag fehlt eine Pflichtangabe. Tippe ihn zum Ergänzen an.',
       other: '%{count} Einträgen fehlen Pflichtangaben. Tippe einen zum Ergänzen an.',
@@ -48,7 +50,8 @@ export const useText = defineText({
   fr: {
     allApiaries: 'Tous les ruchers',
     complete: 'Chaque entrée comporte toutes les mentions obligatoires.',
-    onlyIncomplete: 'Entrées incomplètes seulement',
+    onlyIncomplete: 'N’afficher que celles-ci',
+    showAll: 'Tout afficher',
     incomplete: {
       one: '%{count} entrée à compléter. Touchez-la pour l’ouvrir.',
       other: '%{count} entrées à compléter. Touchez-en une pour l’ouvrir.',
@@ -66,10 +69,11 @@ export const useText = defineText({
   es: {
     allApiaries: 'Todos los colmenares',
     complete: 'Todas las entradas tienen los datos obligatorios.',
-    onlyIncomplete: 'Solo entradas incompletas',
+    onlyIncomplete: 'Mostrar solo estas',
+    showAll: 'Mostrar todas',
     incomplete: {
-      one: 'A %{count} le falta un dato obligatorio. Tócala para completarla.',
-      other: 'A %{count} les faltan datos obligatorios. Toca una para completarla.',
+      one: 'A %{count} entrada le falta un dato obligatorio. Tócala para completarla.',
+      other: 'A %{count} entradas les faltan datos obligatorios. Toca una para completarla.',
     },
     withdrawal: 'espera hasta el %{day}',
     missing: 'Falta: %{fields}',

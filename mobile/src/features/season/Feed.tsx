@@ -18,7 +18,7 @@ export function Feed({ now, before }: Both<SeasonRecords>): ReactNode {
     <Section title={t('feed')}>
       <Card>
         <Column gap="l">
-          <Total amounts={feeds} seasonBefore={before.season.name} />
+          <Total amounts={feeds} seasons={{ now: now.season, before: before.season }} />
           {shares.length > 0 && (
             <Ranking
               shares={shares}

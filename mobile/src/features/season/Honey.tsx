@@ -31,7 +31,7 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
   return (
     <Section title={t('honey')}>
       <Card>
-        <Total amounts={harvests} seasonBefore={before.season.name} />
+        <Total amounts={harvests} seasons={{ now: now.season, before: before.season }} />
         <HoneyByMonth now={now} before={before} />
       </Card>
       {apiaries > 0 && (

@@ -1,34 +1,41 @@
-import type { Both } from '@broodbook/domain/season'
+import type { Both, Season } from '@broodbook/domain/season'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
+import { useToday } from '@/core/time'
 import { Column, Text } from '@/core/ui'
 import { useText } from './locales'
 
 interface Props {
   amounts: Both<{ kg: number }[]>
-  seasonBefore: string
+  seasons: Both<Season>
 }
 
-export function Total({ amounts, seasonBefore }: Props): ReactNode {
+export function Total({ amounts, seasons }: Props): ReactNode {
   const t = useText()
   const format = useFormats()
+  const today = useToday()
   const now = sumBy(amounts.now, ({ kg }) => kg)
   const before = sumBy(amounts.before, ({ kg }) => kg)
   const percent = Math.round((now / before - 1) * 100)
-  const change = percent > 0 ? 'more' : 'less'
+
+  function comparison(): 'nothing' | 'soFar' | 'plain' | 'more' | 'less' {
+    if (before === 0) return 'nothing'
+    // Half a season would look like a poor one beside a whole.
+    if (today <= seasons.now.to) return 'soFar'
+    if (percent === 0 || now === 0) return 'plain'
+    return percent > 0 ? 'more' : 'less'
+  }
 
   return (
     <Column gap="hair">
       <Text kind="display">{format.weight(now)}</Text>
       <Text kind="small" tone="inkSoft">
-        {before === 0
-          ? t('against.nothing', { season: seasonBefore })
-          : t(`against.${percent === 0 || now === 0 ? 'plain' : change}`, {
-              percent: format.number(Math.abs(percent)),
-              amount: format.weight(before),
-              season: seasonBefore,
-            })}
+        {t(`against.${comparison()}`, {
+          percent: format.number(Math.abs(percent)),
+          amount: format.weight(before),
+          season: seasons.before.name,
+        })}
       </Text>
     </Column>
   )
