@@ -63,6 +63,8 @@ CREATE TABLE `events` (
 );
 --> statement-breakpoint
 CREATE INDEX `events_of_hive` ON `events` (`hive_id`,`at`,`id`);--> statement-breakpoint
+CREATE INDEX `events_of_hive_by_kind` ON `events` (`hive_id`,`kind`,`at`,`id`);--> statement-breakpoint
+CREATE INDEX `events_with_photos` ON `events` (`updated_at`) WHERE photo_keys <> '[]';--> statement-breakpoint
 CREATE INDEX `events_of_kind` ON `events` (`kind`,`at`);--> statement-breakpoint
 CREATE TABLE `hives` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -100,6 +102,7 @@ CREATE TABLE `inspections` (
 );
 --> statement-breakpoint
 CREATE INDEX `inspections_of_hive` ON `inspections` (`hive_id`,`at`,`id`);--> statement-breakpoint
+CREATE INDEX `inspections_with_photos` ON `inspections` (`updated_at`) WHERE photo_keys <> '[]';--> statement-breakpoint
 CREATE INDEX `weighings_of_hive` ON `inspections` (`hive_id`,`at`,`id`) WHERE weight_kg is not null;--> statement-breakpoint
 CREATE TABLE `queen_observations` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -128,7 +131,7 @@ CREATE TABLE `queens` (
 	`removed_photo_keys` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `queens_of_hive` ON `queens` (`hive_id`);--> statement-breakpoint
+CREATE INDEX `queens_of_hive` ON `queens` (`hive_id`,`ended_on`);--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native'
 
 type Element = typeof screen.root
 
@@ -15,5 +15,7 @@ export function unlabelledControls(): string[] {
     if (type === 'TextInput') return !label
     if (type !== 'View' || !props.onClick || props.accessible === false) return false
     return !(props.role ?? props.accessibilityRole) || !(label ?? textOf(element))
-  }).map((element: Element) => `“${textOf(element)}” ${JSON.stringify(element.props.style)}`)
+  })
+    .filter((element: Element) => !isHiddenFromAccessibility(element))
+    .map((element: Element) => `“${textOf(element)}” ${JSON.stringify(element.props.style)}`)
 }

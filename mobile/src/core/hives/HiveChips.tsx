@@ -7,7 +7,7 @@ import { SyncChip, useSyncMark } from '@/core/records'
 import type { Status } from '@/core/theme'
 import { Chip, Row } from '@/core/ui'
 import { useText } from './locales'
-import type { HiveView } from './useHives'
+import type { HiveView } from './withAttention'
 
 export const FLAG_STATUS: Record<Flag, Status | undefined> = {
   none: undefined,

@@ -1,7 +1,7 @@
 import { hiveStatus, isLiving, nameKey, sortByName, type HiveFacts } from '@broodbook/domain/hives'
 import { currentQueen } from '@broodbook/domain/queens'
 import type { Hive, Queen } from '@broodbook/domain/records'
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
@@ -52,6 +52,9 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       lastSwarmSigns: latest.swarmSigns,
       weightKg: weighed.weightKg,
       weighedAt: weighed.at,
+      lastQueenEndedOn: sql<
+        string | null
+      >`(select max(ended_on) from ${queens} where ${queens.hiveId} = ${hives.id})`,
       nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and ${isOpenTask})`,
     })
@@ -61,26 +64,31 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
 
-  const queensOf = groupBy(await readQueens(db, which), (queen) => queen.hiveId)
+  const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, placeOf)
 
-  const summaries = rows.map((row) => ({
-    ...row,
-    status: hiveStatus(row.status, queensOf[row.id] ?? []),
-    queen: currentQueen(queensOf[row.id] ?? []),
-    winterRest: row.winterRest === true,
-    nameClash: namesakes[placeOf(row)] !== 1,
-  }))
+  const summaries = rows.map(({ lastQueenEndedOn, ...row }) => {
+    const open = queensOf[row.id] ?? []
+    const ended = lastQueenEndedOn ? [{ endedOn: lastQueenEndedOn }] : []
+    return {
+      ...row,
+      status: hiveStatus(row.status, [...open, ...ended]),
+      queen: currentQueen(open),
+      winterRest: row.winterRest === true,
+      nameClash: namesakes[placeOf(row)] !== 1,
+    }
+  })
   return partition(sortByName(summaries), (hive) => isLiving(hive.status)).flat()
 }
 
-function readQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
+/** Only the open ones, or the overview would slow down with each year of past queens. */
+function readOpenQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
   const { id, hiveId, year, markColor, startedOn, endedOn } = queens
   return db
     .select({ id, hiveId, year, markColor, startedOn, endedOn })
     .from(queens)
     .innerJoin(hives, eq(hives.id, hiveId))
-    .where(which)
+    .where(and(isNull(endedOn), which))
 }

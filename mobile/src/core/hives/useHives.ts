@@ -1,4 +1,3 @@
-import { attentionReasons, cutoffFor, type AttentionReason } from '@broodbook/domain/hives'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { eq, sql } from 'drizzle-orm'
 import { useCallback } from 'react'
@@ -6,26 +5,13 @@ import { hives } from '@/core/journal'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { useNow } from '@/core/time'
 import { readHiveSummaries, type HiveSummary } from './overview'
-
-/** A hive's summary, with what depends on the time of day. */
-export interface HiveView extends HiveSummary {
-  hasOverdueTask: boolean
-  reasons: AttentionReason[]
-}
+import { withAttention, type HiveView } from './withAttention'
 
 function useAttention(): (summaries: HiveSummary[]) => HiveView[] {
   const now = useNow()
   const { inspectionIntervalDays } = usePreferences()
   return useCallback(
-    (summaries) => {
-      const cutoff = cutoffFor(inspectionIntervalDays, now)
-      const instant = now.toISOString()
-      return summaries.map((summary) => {
-        const hasOverdueTask = summary.nextTaskDueAt !== null && summary.nextTaskDueAt < instant
-        const hive = { ...summary, hasOverdueTask }
-        return { ...hive, reasons: attentionReasons(hive, cutoff) }
-      })
-    },
+    (summaries) => withAttention(summaries, inspectionIntervalDays, now),
     [now, inspectionIntervalDays],
   )
 }

@@ -73,7 +73,7 @@ export const queens = sqliteTable(
     movedToHiveId: text('moved_to_hive_id'),
     ...photos,
   },
-  (table) => [index('queens_of_hive').on(table.hiveId)],
+  (table) => [index('queens_of_hive').on(table.hiveId, table.endedOn)],
 )
 
 export const queenObservations = sqliteTable(
@@ -107,6 +107,9 @@ export const inspections = sqliteTable(
   },
   (table) => [
     index('inspections_of_hive').on(table.hiveId, table.at, table.id),
+    index('inspections_with_photos')
+      .on(table.updatedAt)
+      .where(sql`photo_keys <> '[]'`),
     index('weighings_of_hive')
       .on(table.hiveId, table.at, table.id)
       .where(sql`weight_kg is not null`),
@@ -149,6 +152,10 @@ export const events = sqliteTable(
   },
   (table) => [
     index('events_of_hive').on(table.hiveId, table.at, table.id),
+    index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
+    index('events_with_photos')
+      .on(table.updatedAt)
+      .where(sql`photo_keys <> '[]'`),
     index('events_of_kind').on(table.kind, table.at),
   ],
 )
