@@ -1,11 +1,11 @@
 import type { Preferences } from '@broodbook/domain/accounts'
 import type { Device } from '@broodbook/domain/devices'
-import { screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 import { Refused } from '../memoryServer/calls'
 import { aDevice, devicesHandlers } from '../memoryServer/devices'
 import { inDays } from '../testing/records'
-import { expectGone, expectShown, launch, phoneWithHive, pick, tap, type } from './support'
+import { expectShown, launch, phoneWithHive, pick, tap, type } from './support'
 
 const SCALE = {}
 const SENSOR = { name: 'Brood sensor', kind: 'climate' } as const
@@ -125,6 +125,32 @@ describe('Monitoring', () => {
     await launch(phone, monitoring)
 
     await screen.findByRole('img', { name: /Inspection: from 31\skg on .* to 38.5\skg/ })
+  })
+
+  it('marks feeds and harvests, and no other event', async () => {
+    const { phone, hive, monitoring } = await hiveWith([SCALE])
+    const when = { hiveId: hive.id, at: inDays(-2) }
+    await phone.add('event', { ...when, kind: 'harvest', honeyKg: 9, frames: 6 })
+    await phone.add('event', { ...when, kind: 'feeding', feedType: 'fondant', amountKg: 2 })
+    await phone.add('event', { ...when, kind: 'note', note: 'Mowed' })
+    await launch(phone, monitoring)
+
+    const chart = await screen.findByRole('img', { name: /^Weight/ })
+
+    expect(chart).toHaveTextContent(/Harvest/)
+    expect(chart).toHaveTextContent(/Feeding/)
+    expect(chart).not.toHaveTextContent(/Note/)
+  })
+
+  it('shows the value under a finger', async () => {
+    const { phone, monitoring } = await hiveWith([SCALE])
+    await launch(phone, monitoring)
+    const chart = await screen.findByRole('img', { name: /^Weight/ })
+    const areas = chart.findAll(({ props }: typeof chart) => 'onResponderGrant' in props)
+
+    await fireEventAsync(areas.at(-1) ?? chart, 'responderGrant', { nativeEvent: { locationX: 0 } })
+
+    await expectShown(/^44.8\skg · /)
   })
 
   it('keeps the last readings offline', async () => {

@@ -17,6 +17,7 @@ export const scenes: Scene[] = [
     name: 'monitoring-season',
     path: monitoring('H1'),
     async prepare(page) {
+      await shown(page, 'Humidity').waitFor()
       await tap(page, '90 days')
       await shown(page, 'in 90 days').waitFor()
     },

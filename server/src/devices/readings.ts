@@ -6,17 +6,23 @@ const FETCHED = `with fetched as (
   select distinct on (at) * from json_to_recordset($3)
     as (at timestamptz, minutes float8, "weightKg" float8, "tempC" float8, "humidityPct" float8))`
 
-const REMOVE_COARSER = `${FETCHED}
-  delete from readings using fetched
-  where owner_id = $1 and device_id = $2 and readings.minutes > fetched.minutes
-    and readings.at between fetched.at - interval '24 hours' and fetched.at
-    and fetched.at < readings.at + readings.minutes * interval '1 minute'`
+const SPAN = `tstzrange(at, at + minutes * interval '1 minute')`
 
-const ADD_UNLESS_FINER_IS_STORED = `${FETCHED}
+/** No mean is longer than a day. */
+const NEAR_FETCHED = `owner_id = $1 and device_id = $2
+  and at > (select min(at) from fetched) - interval '24 hours'`
+
+const REMOVE_COARSER = `${FETCHED},
+  covered as materialized (select minutes as length, range_agg(${SPAN}) as spans from fetched group by 1)
+  delete from readings where ${NEAR_FETCHED}
+    and exists (select from covered where length < minutes and spans && ${SPAN})`
+
+const ADD_UNLESS_FINER_IS_STORED = `${FETCHED},
+  covered as materialized (
+    select minutes as length, range_agg(${SPAN}) as spans from readings where ${NEAR_FETCHED} group by 1)
   insert into readings (owner_id, device_id, at, minutes, weight_kg, temp_c, humidity_pct)
-  select $1::uuid, $2::uuid, * from fetched where not exists (
-    select from readings where owner_id = $1 and device_id = $2 and minutes < fetched.minutes
-      and at >= fetched.at and at < fetched.at + fetched.minutes * interval '1 minute')
+  select $1, $2, * from fetched
+  where not exists (select from covered where length < minutes and spans && ${SPAN})
   on conflict (owner_id, device_id, at) do update set
     weight_kg = excluded.weight_kg, temp_c = excluded.temp_c, humidity_pct = excluded.humidity_pct`
 

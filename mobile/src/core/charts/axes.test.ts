@@ -36,9 +36,11 @@ it('breaks a line at a gap', () => {
   expect(stretches.map((stretch) => stretch.map(({ value }) => value))).toEqual([[1, 2], [9]])
 })
 
-it('averages a long series down to 200 points', () => {
-  const [stretch] = stretchesOf(range(4000).map(point))
+it('averages a long series down to 200 points between its two ends', () => {
+  const values = stretchesOf(range(4000).map(point))
+    .flat()
+    .map(({ value }) => value)
 
-  expect(stretch).toHaveLength(200)
-  expect(stretch?.[0]?.value).toBe(9.5)
+  expect(values).toHaveLength(202)
+  expect([values[0], values[1], values.at(-1)]).toEqual([0, 10.5, 3999])
 })

@@ -50,10 +50,15 @@ export function stretchesOf(points: TimePoint[]): Plotted[][] {
     if (afterGap || stretches.length === 0) stretches.push([])
     stretches.at(-1)?.push({ time: Date.parse(at), value })
   }
-  return stretches.map((stretch) =>
-    chunk(stretch, Math.ceil(points.length / MOST_POINTS)).map((group) => ({
-      time: meanBy(group, ({ time }) => time),
-      value: meanBy(group, ({ value }) => value),
-    })),
-  )
+  return stretches.map((stretch) => thinned(stretch, Math.ceil(points.length / MOST_POINTS)))
+}
+
+/** Its two ends stay where they are, or a gap beside it would seem wider than it was. */
+function thinned(stretch: Plotted[], groupSize: number): Plotted[] {
+  if (stretch.length < 3) return stretch
+  const groups = [stretch.slice(0, 1), ...chunk(stretch.slice(1, -1), groupSize), stretch.slice(-1)]
+  return groups.map((group) => ({
+    time: meanBy(group, ({ time }) => time),
+    value: meanBy(group, ({ value }) => value),
+  }))
 }
