@@ -1,5 +1,6 @@
 import { startSession } from '@broodbook/server/accounts/sessions'
 import { randomUUID } from 'node:crypto'
+import { readSyncState } from '@/core/journal'
 import { administer } from '../postgres'
 import { startServer, type TestServer } from '../testing/server'
 import { backUp } from './backup'
@@ -8,11 +9,13 @@ import { newDiary, noteReply } from './diary'
 import { readPhoneEnding, readServerCopy, type Ending } from './ending'
 import type { Step } from './history'
 import { keeperWith } from './keeper'
-import { networkTo } from './network'
-import { newPhone } from './phone'
+import { networkTo, type Network } from './network'
+import { newPhone, type Phone } from './phone'
 
 /** A small yard, so that the phones often work on the same records. */
 const OPENING: DeedName[] = ['addApiary', 'addHive', 'addHive', 'inspect', 'addTask', 'addApiary']
+
+const MOST_ROUNDS = 10
 
 /** The real server, on a database that does not wait for the disk. */
 export async function startQuickServer(): Promise<TestServer> {
@@ -36,6 +39,20 @@ function countingIds(): () => string {
   return () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`
 }
 
+/** The phones sync in turn, until all of them in a row are given the same cursor. */
+async function syncUntilLevel(phones: readonly Phone[], network: Network): Promise<void> {
+  const cursors: (string | null)[] = []
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    for (const { sync, journal } of phones) {
+      await sync(network.adapter())
+      const { cursor } = await journal.read(readSyncState)
+      cursors.push(cursor)
+      if (cursors.at(-phones.length) === cursor) return
+    }
+  }
+  throw new Error('The phones never come to rest')
+}
+
 /** Plays a history on a new account with three phones, then lets them all sync in peace. */
 export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
   const account = await newAccount(server)
@@ -45,12 +62,8 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
   const perform = keeperWith(diary, newId)
   const phones = [await newPhone(newId), await newPhone(newId), await newPhone(newId)] as const
 
-  async function syncAll(): Promise<void> {
-    for (const phone of phones) await phone.sync(network.adapter())
-  }
-
   for (const name of OPENING) await perform(phones[0], { name, choice: 0 })
-  await syncAll()
+  await syncUntilLevel(phones, network)
   let restore = await backUp(server.services.database, account.id)
 
   async function take(step: Step): Promise<void> {
@@ -81,8 +94,7 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
   }
 
   for (const step of steps) await take(step)
-  // One round to send, one for what that sets free among the failures, and one to hear of it.
-  for (let round = 0; round < 3; round++) await syncAll()
+  await syncUntilLevel(phones, network)
 
   const endings = await Promise.all(phones.map(readPhoneEnding))
   await Promise.all(phones.map(({ journal }) => journal.close()))

@@ -1,5 +1,4 @@
-import type { ComponentType } from 'react'
-
-export const SyncBanner: ComponentType = () => null
-export const RefusalToasts: ComponentType = () => null
-export const SyncRow: ComponentType = () => null
+export * from './RefusalToasts'
+export * from './SyncBanner'
+export * from './SyncRow'
+export * from './SyncScreen'

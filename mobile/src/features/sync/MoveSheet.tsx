@@ -1,0 +1,27 @@
+import type { RecordRef, RecordType } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { useJournalSnapshot } from '@/core/session'
+import { TargetSheet } from '@/core/tasks'
+import { readDestinations } from './destinations'
+import { useText } from './locales'
+
+interface Props {
+  /** The type of the parent to choose. */
+  type: RecordType
+  onChoose(parent: RecordRef): void
+  onClose(): void
+}
+
+export function MoveSheet({ type, onChoose, onClose }: Props): ReactNode {
+  const t = useText()
+  const { data } = useJournalSnapshot([type], (db) => readDestinations(db, type))
+  if (!data) return null
+  return (
+    <TargetSheet
+      title={t(type === 'apiary' ? 'moveToApiary' : 'moveToHive')}
+      targets={data}
+      onChoose={({ id }) => onChoose({ type, id })}
+      onClose={onClose}
+    />
+  )
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { Card, Column, IconTile, Row, Text } from '@/core/ui'
+import { useStanding } from './useStanding'
+
+export function StandingCard(): ReactNode {
+  const standing = useStanding()
+  if (!standing) return null
+
+  return (
+    <Card>
+      <Row gap="m" align="flex-start">
+        <IconTile icon={standing.icon} />
+        <Column gap="hair" grow>
+          <Text kind="lead" tone={standing.status} aria-live="polite">
+            {standing.headline}
+          </Text>
+          {standing.waiting !== null && <Text kind="small">{standing.waiting}</Text>}
+          <Text kind="small" tone="inkQuiet">
+            {standing.lastSynced}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  )
+}

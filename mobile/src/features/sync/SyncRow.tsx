@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { MenuRow } from '@/core/ui'
+import { useText } from './locales'
+import { openSync } from './openSync'
+import { useStanding } from './useStanding'
+
+export function SyncRow(): ReactNode {
+  const t = useText()
+  const standing = useStanding()
+  return (
+    <MenuRow
+      title={t('title')}
+      detail={standing?.allIsWell ? standing.lastSynced : standing?.headline}
+      icon={standing?.icon}
+      tone={standing?.status}
+      onPress={openSync}
+    />
+  )
+}

@@ -1,0 +1,63 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { useAccount, useJournalQuery } from '@/core/session'
+import { failureKey, retryFailures } from '@/core/sync'
+import { Button, List, Loaded, Notice, Pill, Screen, SectionTitle, useAction } from '@/core/ui'
+import { FailedPhotoCard } from './FailedPhotoCard'
+import { FailedRecordCard } from './FailedRecordCard'
+import { useText } from './locales'
+import { readFailed, type Failed, type FailedRecord } from './queries'
+import { remedyFor } from './reasons'
+import { StandingCard } from './StandingCard'
+
+export function SyncScreen(): ReactNode {
+  const t = useText()
+  const { sync } = useAccount()
+  const running = useStore(sync.status, (status) => status.running)
+  const query = useJournalQuery(['syncFailures'], readFailed)
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button label={t('syncNow')} icon={RefreshCw} busy={running} onPress={sync.request} grow />
+      }
+    >
+      <Loaded query={query}>{(failed) => <Overview {...failed} />}</Loaded>
+    </Screen>
+  )
+}
+
+function keyOf(item: FailedRecord | string): string {
+  return typeof item === 'string' ? item : failureKey(item)
+}
+
+function cardFor(item: FailedRecord | string): ReactNode {
+  if (typeof item === 'string') return <FailedPhotoCard photoKey={item} />
+  // The list reuses its rows, and an open sheet must not pass to another record.
+  return <FailedRecordCard key={keyOf(item)} failure={item} />
+}
+
+function Overview({ records, photoKeys }: Failed): ReactNode {
+  const t = useText()
+  const { journal } = useAccount()
+  const items = [...records, ...photoKeys]
+  const retriable = records.filter((failure) => remedyFor(failure) === 'retry')
+  const retry = useAction(() => journal.write((writer) => retryFailures(writer, retriable)))
+  const retryAll = retriable.length > 1 && <Pill label={t('retryAll')} onPress={retry.run} />
+
+  return (
+    <List
+      items={items}
+      keyOf={keyOf}
+      render={cardFor}
+      header={
+        <>
+          <StandingCard />
+          {items.length > 0 && <SectionTitle title={t('needsYou')} action={retryAll} />}
+        </>
+      }
+      empty={<Notice message={t('howItWorks')} />}
+    />
+  )
+}

@@ -1,0 +1,74 @@
+import { describeFindings } from '@broodbook/domain/inspections'
+import type { Fields, RecordType } from '@broodbook/domain/records'
+import type { LucideIcon } from 'lucide-react-native'
+import Archive from 'lucide-react-native/icons/archive'
+import Bug from 'lucide-react-native/icons/bug'
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Crown from 'lucide-react-native/icons/crown'
+import Eye from 'lucide-react-native/icons/eye'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { EVENT_ICONS } from '@/core/events'
+import { useFormats, useTerms } from '@/core/i18n'
+import type { Failure } from '@/core/journal'
+import { usePreferences } from '@/core/session'
+import { useText } from './locales'
+
+/** Enough for a keeper to recognise a record that no other screen may show. */
+interface Description {
+  icon: LucideIcon
+  title: string
+  when?: string
+  summary?: string | null
+  note?: string
+}
+
+type AnyRecord = { [T in RecordType]: { type: T; fields: Fields<T> } }[RecordType]
+
+export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Description {
+  const t = useText()
+  const term = useTerms()
+  const format = useFormats()
+  const preferences = usePreferences()
+  const { type, fields } = failure as AnyRecord
+  const title = term(`record.${type}`)
+
+  switch (type) {
+    case 'apiary':
+      return { icon: MapPin, title, summary: fields.name, note: fields.notes }
+    case 'hive':
+      return { icon: Archive, title, summary: fields.name, note: fields.flagNote }
+    case 'queen':
+      return { icon: Crown, title: `${title} ${fields.year}`, when: fields.startedOn }
+    case 'queenObservation':
+      return { icon: Eye, title, when: fields.date, note: fields.text }
+    case 'inspection': {
+      const summary = describeFindings(fields, preferences)
+      return { icon: ClipboardCheck, title, when: fields.at, summary, note: fields.note }
+    }
+    case 'event': {
+      const { kind, at, note } = fields
+      const kg = fields.amountKg ?? fields.honeyKg
+      const summary = kg === null ? fields.product : format.weight(kg)
+      return { icon: EVENT_ICONS[kind], title: term(`eventKind.${kind}`), when: at, summary, note }
+    }
+    case 'varroaCount':
+      return {
+        icon: Bug,
+        title,
+        when: fields.at,
+        summary: t('mites', { count: fields.finalCount }),
+      }
+    case 'task':
+      return {
+        icon: ListChecks,
+        title,
+        when: fields.dueAt,
+        summary: fields.title,
+        note: fields.note,
+      }
+    case 'chatMessage':
+      return { icon: MessageCircle, title, when: fields.at, note: fields.text }
+  }
+}
