@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays'
 import { inDays } from '../testing/records'
 import {
+  control,
   expectGone,
   expectShown,
   launch,
@@ -27,6 +28,8 @@ async function withTask(repeat: 'none' | 'weekly' = 'none') {
   return { phone, apiary, task }
 }
 
+afterEach(() => jest.useRealTimers())
+
 it('completes a weekly task with its button, and shows next week’s', async () => {
   const { phone } = await withTask('weekly')
   await launch(phone, '/tasks')
@@ -47,6 +50,33 @@ it('puts a weekly task back with Undo, and hides next week’s', async () => {
 
   await expectGone('Upcoming')
   expect(textsInList(TITLES)).toEqual(['Overdue', 'Feed'])
+})
+
+it('moves the groups and the badge on at midnight', async () => {
+  const { phone, hive } = await phoneWithHive()
+  const dueAt = new Date('2027-05-15T10:00').toISOString()
+  await phone.add('task', { hiveId: hive.id, title: 'Feed', dueAt })
+  jest.useFakeTimers({
+    now: new Date('2027-05-14T23:59:59'),
+    doNotFake: [
+      'setTimeout',
+      'clearTimeout',
+      'setInterval',
+      'clearInterval',
+      'setImmediate',
+      'clearImmediate',
+      'nextTick',
+      'queueMicrotask',
+      'performance',
+    ],
+  })
+  await launch(phone, '/tasks')
+  await expectShown('Tomorrow, 10:00')
+
+  jest.setSystemTime(new Date('2027-05-15T00:00'))
+
+  await expectShown('Today')
+  expect(await control('Tasks, 1 waiting')).toBeOnTheScreen()
 })
 
 it('shows a hive’s task on its apiary’s card and screen', async () => {
