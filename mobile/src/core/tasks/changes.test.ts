@@ -61,6 +61,15 @@ it('makes one next occurrence, however often the task is undone and completed', 
   expect(await openTasks()).toMatchObject([{ id: nextTaskId(task.id) }])
 })
 
+it('makes no second next occurrence where one was restored under a new id', async () => {
+  const restored = await journal.write((writer) =>
+    adder(writer)('task', { hiveId, previousTaskId: task.id, dueAt: inMay(10).toISOString() }),
+  )
+  await complete()
+
+  expect(await openTasks()).toMatchObject([{ id: restored.id }])
+})
+
 it('skips past dates when an undone task is completed weeks later', async () => {
   await complete()
   await undo()

@@ -1,11 +1,21 @@
 import type { Fields, Task } from '@broodbook/domain/records'
-import { nextOccurrence, nextTaskId } from '@broodbook/domain/tasks'
-import { findRecord, RecordGone, type Db, type Writer } from '@/core/journal'
+import { nextOccurrence } from '@broodbook/domain/tasks'
+import { eq } from 'drizzle-orm'
+import { findRecord, RecordGone, tasks, type Db, type Writer } from '@/core/journal'
+
+/** Not found by its derived id, since tasks restored from an archive have new ids. */
+async function repeatOf(db: Db, taskId: string): Promise<Task | null> {
+  const [found] = await db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(eq(tasks.previousTaskId, taskId))
+  return found ? findRecord(db, 'task', found.id) : null
+}
 
 /** The next occurrence that an Undo left behind, which is hidden while this task is open. */
 async function hiddenRepeatOf(db: Db, taskId: string): Promise<Task | null> {
   const task = await findRecord(db, 'task', taskId)
-  const next = await findRecord(db, 'task', nextTaskId(taskId))
+  const next = await repeatOf(db, taskId)
   return task?.doneAt === null && next?.doneAt === null ? next : null
 }
 
@@ -20,15 +30,16 @@ export async function completeTask(
   if (task.doneAt !== null) return
 
   const doneAt = now.toISOString()
-  const hidden = await hiddenRepeatOf(writer.db, taskId)
-  const next = nextOccurrence(task, now)
   await writer.update('task', taskId, { doneAt })
-  if (next) {
+
+  const next = nextOccurrence(task, now)
+  const made = await repeatOf(writer.db, taskId)
+  if (next && !made) {
     const { id, ...fields } = next
     await writer.createOnce('task', id, fields)
-    if (hidden && hidden.dueAt < doneAt) await writer.update('task', id, { dueAt: next.dueAt })
-  } else if (hidden) {
-    await removeTask(writer, hidden.id)
+  } else if (made?.doneAt === null) {
+    if (!next) await removeTask(writer, made.id)
+    else if (made.dueAt < doneAt) await writer.update('task', made.id, { dueAt: next.dueAt })
   }
 }
 
@@ -47,7 +58,8 @@ export async function editTask(
   await writer.edit('task', opened, form)
   const hidden = await hiddenRepeatOf(writer.db, opened.id)
   const next = nextOccurrence({ ...opened, ...form }, now)
-  if (hidden && next) await writer.edit('task', nextOccurrence(opened, now) ?? hidden, next)
+  if (!hidden || !next) return
+  await writer.edit('task', { ...(nextOccurrence(opened, now) ?? hidden), id: hidden.id }, next)
 }
 
 /** A hidden next occurrence goes too, or it would appear in the deleted task's place. */
