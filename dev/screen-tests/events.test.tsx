@@ -28,9 +28,10 @@ function expectSent(phone: Phone, fields: object[]) {
 const strips = { kind: 'treatment', product: 'Strips', withdrawalDays: 10 } as const
 
 describe('a treatment', () => {
+  const lastYear = { at: inDays(-300), lastDayOn: dayOf(inDays(-258)), batchNumber: 'B7' }
+
   it('is filled in from its last use, and adds a task to take it out', async () => {
     const { phone, hive } = await phoneWithHive()
-    const lastYear = { at: inDays(-300), lastDayOn: dayOf(inDays(-258)), batchNumber: 'B7' }
     await phone.add('event', { hiveId: hive.id, ...strips, ...lastYear })
     await launch(phone, `/hive/${hive.id}`)
 
@@ -41,6 +42,31 @@ describe('a treatment', () => {
       { batchNumber: 'B7', lastDayOn: dayOf(inDays(42)), withdrawalEndsOn: dayOf(inDays(52)) },
       { title: 'Take out Strips', hiveId: hive.id },
     ])
+  })
+
+  it('lasts as long as its last use when it is then back-dated', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('event', { hiveId: hive.id, ...strips, ...lastYear })
+    await launch(phone, `/event/new?hiveId=${hive.id}&kind=treatment`)
+
+    await tap('As last time: Strips')
+    await pickDate('Date', new Date(inDays(-2)))
+    await tap('Save')
+
+    await expectSent(phone, [{ lastDayOn: dayOf(inDays(40)) }])
+  })
+
+  it('asks before its last use replaces what was typed', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('event', { hiveId: hive.id, ...strips, ...lastYear })
+    await launch(phone, `/event/new?hiveId=${hive.id}&kind=treatment`)
+    phone.dialogs.answer = false
+
+    await type('Dose', '2 strips')
+    await tap('As last time: Strips')
+
+    expect(phone.dialogs.asked).toMatchObject([{ title: 'Discard your changes?' }])
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('2 strips')
   })
 
   it('opens with its legal fields unfolded, to be completed', async () => {

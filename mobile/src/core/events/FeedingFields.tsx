@@ -21,7 +21,7 @@ export function FeedingFields({ form, manyHives, saved }: WorkFieldsProps): Reac
   const t = useText()
   const term = useTerms()
   const format = useFormats()
-  const { feedType, amountKg } = form.values
+  const { feedType } = form.values
   const isOther = feedType !== null && !isKnownFeed(feedType)
 
   function chooseFeed(feed: string): void {
@@ -33,13 +33,12 @@ export function FeedingFields({ form, manyHives, saved }: WorkFieldsProps): Reac
       {!saved && (
         <UsedBefore
           kind="feeding"
+          work={form.values}
           labelOf={(use) =>
             `${feedName(use.feedType ?? '', term)} · ${format.weight(use.amountKg ?? 0)}`
           }
-          isChosen={(use) => use.feedType === feedType && use.amountKg === amountKg}
-          onChoose={(use) =>
-            form.setValues({ feedType: use.feedType, amountKg: use.amountKg, ...BY_WEIGHT })
-          }
+          valuesOf={(use) => ({ feedType: use.feedType, amountKg: use.amountKg, ...BY_WEIGHT })}
+          onChoose={(values) => form.setValues(values)}
         />
       )}
       <PickerField<string>

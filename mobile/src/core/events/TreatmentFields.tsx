@@ -8,21 +8,27 @@ import { Card, Notice, ToggleRow } from '@/core/ui'
 import { LegalFields } from './LegalFields'
 import { useText } from './locales'
 import { UsedBefore } from './UsedBefore'
+import { useLastDay } from './useLastDay'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
 export function TreatmentFields(props: WorkFieldsProps): ReactNode {
   const { form, saved } = props
   const t = useText()
   const format = useFormats()
-  const { at, product, lastDayOn } = form.values
+  const lastDay = useLastDay(form)
+  const { at, lastDayOn } = form.values
   return (
     <>
       {!saved && (
         <UsedBefore
           kind="treatment"
+          work={form.values}
           labelOf={(use) => use.product ?? ''}
-          isChosen={(use) => use.product === product}
-          onChoose={(use) => form.setValues(repeatTreatment(use, dayOf(at)))}
+          valuesOf={(use) => repeatTreatment(use, dayOf(at))}
+          onChoose={(values, use) => {
+            form.setValues(values)
+            lastDay.follow(use)
+          }}
         />
       )}
       <TextField label={t('product')} {...bindWork(form, 'product')} />
@@ -32,7 +38,8 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
         label={t('lastDay')}
         hint={t('lastDayHint')}
         {...bindWork(form, 'lastDayOn')}
-        onClear={() => form.setValues({ lastDayOn: null })}
+        onChange={lastDay.set}
+        onClear={() => lastDay.set(null)}
       />
       {!saved && lastDayOn !== null && (
         <Card flush>
