@@ -1,7 +1,8 @@
 import type { Analysis } from '@broodbook/domain/varroaAnalysis'
 import { clamp, medianBy, round } from 'es-toolkit'
 import { boardVerdict } from './boardGate'
-import { confidence, type Candidate } from './candidates'
+import { sigmoid, type Candidate } from './candidates'
+import { standOutFromClutter } from './clutter'
 import { findCandidates } from './finder'
 import { judgeCandidates } from './judge'
 import type { Networks } from './networks'
@@ -13,7 +14,7 @@ import { boardColor, whiteBalance } from './whiteBalance'
 const PROOF = { mites: 3, confidence: 0.9 }
 
 function provesABoard(mites: Candidate[]): boolean {
-  return mites.filter((mite) => confidence(mite) >= PROOF.confidence).length >= PROOF.mites
+  return mites.filter((mite) => sigmoid(mite.score) >= PROOF.confidence).length >= PROOF.mites
 }
 
 function fraction(pixels: number, whole: number): number {
@@ -26,7 +27,7 @@ function toAnalysis(mites: Candidate[], { width, height }: Picture): Analysis {
   const points = mites.map((mite) => ({
     x: fraction(mite.x + 0.5, width),
     y: fraction(mite.y + 0.5, height),
-    confidence: round(confidence(mite), 3),
+    confidence: round(sigmoid(mite.score), 3),
   }))
   return { points, count: points.length, miteLength: fraction(length, width) }
 }
@@ -40,7 +41,8 @@ export async function analyzePhoto(networks: Networks, photo: Buffer): Promise<A
 
   const pyramid = pyramidOf(await whiteBalance(picture, board))
   const candidates = await findCandidates(networks.finder, pyramid)
-  const mites = agreeOnSize(await judgeCandidates(networks.judge, pyramid, candidates))
+  const judged = await judgeCandidates(networks.judge, pyramid, candidates)
+  const mites = standOutFromClutter(agreeOnSize(judged))
   if (verdict === 'doubtful' && !provesABoard(mites)) return null
   return toAnalysis(mites, picture)
 }

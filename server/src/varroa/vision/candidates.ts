@@ -7,6 +7,7 @@ export interface Candidate {
   score: number
 }
 
+const PLAUSIBLE_SCORE = -3
 /** Two mites side by side are 0.7 lengths apart. */
 const SAME_THING = 0.55
 
@@ -25,6 +26,11 @@ export function distinct(candidates: Candidate[], limit: number): Candidate[] {
   return kept
 }
 
-export function confidence({ score }: Candidate): number {
+export function isPlausible({ score }: Candidate): boolean {
+  return score > PLAUSIBLE_SCORE
+}
+
+/** Turns a score into a share from 0 to 1. */
+export function sigmoid(score: number): number {
   return 1 / (1 + Math.exp(-score))
 }

@@ -4,7 +4,9 @@ const SIDE = 1000
 const GREEN = 1
 const REACH = 4
 /** Smaller differences are grain, not edges. */
-const MIN_CONTRAST = 4
+const MIN_CONTRAST = 5
+/** JPEG leaves steps this high in even the smoothest slope. */
+const BANDING = 3
 const MIN_EDGE_PIXELS = 50
 
 /** How much of the strongest edges' contrast falls within a single pixel, in one direction. */
@@ -18,7 +20,8 @@ function steepness(picture: Picture, across: number, down: number): number {
     for (let x = 0; x < picture.width; x++) {
       const contrast = Math.abs(along(x, y, REACH + 1) - along(x, y, -REACH))
       if (contrast < MIN_CONTRAST) continue
-      near += (along(x, y, 1) - along(x, y, 0)) ** 4
+      const step = Math.abs(along(x, y, 1) - along(x, y, 0))
+      if (step > BANDING) near += step ** 4
       far += contrast ** 4
       edgePixels += 1
     }

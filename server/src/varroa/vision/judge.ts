@@ -1,33 +1,32 @@
-import { chunk } from 'es-toolkit'
-import type { Candidate } from './candidates'
+import { chunk, mean } from 'es-toolkit'
+import { isPlausible, type Candidate } from './candidates'
+import { CROP_SIDE, cropOf, otherTurns } from './crops'
 import type { Network } from './networks'
-import { toLevel, type Pyramid } from './pyramid'
-import { resample } from './resample'
+import type { Pyramid } from './pyramid'
 
-const CROP_SIDE = 32
-const CROP_MITE_LENGTH = 14
-const SHORTEST_CROPPED = 11
 const BATCH = 64
 
-/** A square around the candidate, which fills the same share of it whatever its size. */
-function cropOf(pyramid: Pyramid, { x, y, length }: Candidate): Uint8Array {
-  const level = pyramid.findLast(({ shrink }) => length / shrink >= SHORTEST_CROPPED) ?? pyramid[0]
-  const step = length / level.shrink / CROP_MITE_LENGTH
-  const reach = (step * (CROP_SIDE - 1)) / 2
-  const corner = { left: toLevel(level, x) - reach, top: toLevel(level, y) - reach }
-  return resample(level.picture, { ...corner, step, width: CROP_SIDE, height: CROP_SIDE }).pixels
+/** A mite lies any way round, so the mean of four turns is steadier than one look. */
+async function lookAgain(judge: Network, pyramid: Pyramid, seen: Candidate): Promise<Candidate> {
+  const turns = Buffer.concat(otherTurns(cropOf(pyramid, seen)))
+  const scores = await judge(turns, CROP_SIDE, CROP_SIDE)
+  return { ...seen, score: mean([seen.score, ...scores]) }
 }
 
-/** The same candidates, scored after a close look at each. */
+/** The candidates that are still plausible after a close look, with the judge's scores. */
 export async function judgeCandidates(
   judge: Network,
   pyramid: Pyramid,
   candidates: Candidate[],
 ): Promise<Candidate[]> {
-  const scores: number[] = []
+  const plausible: Candidate[] = []
   for (const batch of chunk(candidates, BATCH)) {
     const crops = Buffer.concat(batch.map((candidate) => cropOf(pyramid, candidate)))
-    scores.push(...(await judge(crops, CROP_SIDE, CROP_SIDE)))
+    const scores = await judge(crops, CROP_SIDE, CROP_SIDE)
+    const seen = batch.map((each, index) => ({ ...each, score: scores[index] ?? -Infinity }))
+    for (const candidate of seen.filter(isPlausible)) {
+      plausible.push(await lookAgain(judge, pyramid, candidate))
+    }
   }
-  return candidates.map((candidate, index) => ({ ...candidate, score: scores[index] ?? -Infinity }))
+  return plausible
 }

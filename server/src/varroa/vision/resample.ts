@@ -1,4 +1,5 @@
-import { valueAt, type Picture } from './picture'
+import type { Picture } from './picture'
+import { BOARD_GREY } from './whiteBalance'
 
 interface Grid {
   left: number
@@ -9,16 +10,22 @@ interface Grid {
   height: number
 }
 
+/** Beyond the edge lies bare board, so a mite that the edge cuts keeps its outline. */
+function read({ pixels, width, height }: Picture, x: number, y: number, channel: number): number {
+  if (x < 0 || x >= width || y < 0 || y >= height) return BOARD_GREY
+  return pixels[(y * width + x) * 3 + channel] ?? BOARD_GREY
+}
+
 function blendAt(picture: Picture, x: number, y: number, channel: number): number {
   const left = Math.floor(x)
   const top = Math.floor(y)
   const across = x - left
   const down = y - top
   return (
-    valueAt(picture, left, top, channel) * (1 - across) * (1 - down) +
-    valueAt(picture, left + 1, top, channel) * across * (1 - down) +
-    valueAt(picture, left, top + 1, channel) * (1 - across) * down +
-    valueAt(picture, left + 1, top + 1, channel) * across * down
+    read(picture, left, top, channel) * (1 - across) * (1 - down) +
+    read(picture, left + 1, top, channel) * across * (1 - down) +
+    read(picture, left, top + 1, channel) * (1 - across) * down +
+    read(picture, left + 1, top + 1, channel) * across * down
   )
 }
 

@@ -1,26 +1,34 @@
 import { maxBy, sumBy } from 'es-toolkit'
-import { confidence, type Candidate } from './candidates'
+import { sigmoid, type Candidate } from './candidates'
 
-const TOLERANCE = 0.15
+/** Differences in length are logs of ratios, so 0.15 is about 15%. */
+const AGREEMENT = 0.15
+const TOLERANCE = 0.12
 const PENALTY = 12
+const CONVINCING_SCORE = 2
 
 function misfit(candidate: Candidate, length: number): number {
   return Math.abs(Math.log(candidate.length / length))
 }
 
+function vote(voter: Candidate, length: number): number {
+  const agreement = Math.exp(-((misfit(voter, length) / AGREEMENT) ** 2))
+  return agreement * sigmoid(voter.score - CONVINCING_SCORE) ** 2
+}
+
+function agreedLength(voters: Candidate[]): number | null {
+  const support = ({ length }: Candidate): number => sumBy(voters, (voter) => vote(voter, length))
+  const winner = maxBy(voters, support)
+  if (!winner) return null
+  return sumBy(voters, (voter) => vote(voter, winner.length) * voter.length) / support(winner)
+}
+
+/** Grown mites are all of one size and debris is not, so whatever is out of step loses score. */
 export function agreeOnSize(candidates: Candidate[]): Candidate[] {
-  const likely = candidates.filter(({ score }) => score > 0)
-  const typical = maxBy(likely, ({ length }) =>
-    sumBy(
-      likely,
-      (voter) => confidence(voter) ** 4 * Math.exp(-((misfit(voter, length) / TOLERANCE) ** 2)),
-    ),
-  )
-  if (!typical) return []
-  return likely
-    .map((mite) => ({
-      ...mite,
-      score: mite.score - PENALTY * Math.max(misfit(mite, typical.length) - TOLERANCE, 0),
-    }))
-    .filter(({ score }) => score > 2)
+  const length = agreedLength(candidates)
+  if (length === null) return []
+  return candidates.map((candidate) => {
+    const excess = Math.max(misfit(candidate, length) - TOLERANCE, 0)
+    return { ...candidate, score: candidate.score - PENALTY * excess }
+  })
 }

@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit'
 import { brightness, colorAt, edit, render, type Color, type Picture } from './picture'
 
-const BOARD_GREY = 190
+export const BOARD_GREY = 190
 const SAMPLE_EVERY = 8
 const CLIPPED = 250
 /** A yellow board has little blue, and making it fully grey would turn its mites blue. */
