@@ -150,6 +150,7 @@ CREATE TABLE `tasks` (
 --> statement-breakpoint
 CREATE INDEX `tasks_of_hive` ON `tasks` (`hive_id`,`done_at`,`due_at`);--> statement-breakpoint
 CREATE INDEX `tasks_of_apiary` ON `tasks` (`apiary_id`,`done_at`,`due_at`);--> statement-breakpoint
+CREATE INDEX `repeats_of_task` ON `tasks` (`previous_task_id`);--> statement-breakpoint
 CREATE INDEX `tasks_by_state` ON `tasks` (`done_at`,`due_at`);--> statement-breakpoint
 CREATE TABLE `varroa_counts` (
 	`id` text PRIMARY KEY NOT NULL,

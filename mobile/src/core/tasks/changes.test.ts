@@ -98,6 +98,18 @@ it('ends the series when the repeat is taken off after an Undo', async () => {
   expect(await openTasks()).toEqual([])
 })
 
+it('takes the series up again when the repeat is put back', async () => {
+  await complete()
+  await undo()
+  await edit({ repeat: 'none' })
+  await complete()
+  await undo()
+  await edit({ repeat: 'monthly' })
+  await complete()
+
+  expect(await openTasks()).toMatchObject([{ dueAt: new Date(2027, 5, 3, 10).toISOString() }])
+})
+
 it('deletes a hidden next occurrence with its task', async () => {
   await complete()
   await undo()

@@ -12,11 +12,12 @@ async function repeatOf(db: Db, taskId: string): Promise<Task | null> {
   return found ? findRecord(db, 'task', found.id) : null
 }
 
-/** The next occurrence that an Undo left behind, which is hidden while this task is open. */
+/** The next occurrence that an Undo left behind, and that `isOpenTask` hides. */
 async function hiddenRepeatOf(db: Db, taskId: string): Promise<Task | null> {
   const task = await findRecord(db, 'task', taskId)
   const next = await repeatOf(db, taskId)
-  return task?.doneAt === null && next?.doneAt === null ? next : null
+  const hidesIt = task?.doneAt === null || task?.repeat === 'none'
+  return hidesIt && next?.doneAt === null ? next : null
 }
 
 /** Also makes the next occurrence of a task that repeats. */
@@ -33,13 +34,13 @@ export async function completeTask(
   await writer.update('task', taskId, { doneAt })
 
   const next = nextOccurrence(task, now)
+  if (!next) return
+  const { id, ...fields } = next
   const made = await repeatOf(writer.db, taskId)
-  if (next && !made) {
-    const { id, ...fields } = next
+  if (!made) {
     await writer.createOnce('task', id, fields)
-  } else if (made?.doneAt === null) {
-    if (!next) await removeTask(writer, made.id)
-    else if (made.dueAt < doneAt) await writer.update('task', made.id, { dueAt: next.dueAt })
+  } else if (made.doneAt === null && made.dueAt < doneAt) {
+    await writer.update('task', made.id, { dueAt: next.dueAt })
   }
 }
 

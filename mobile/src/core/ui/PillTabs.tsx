@@ -53,7 +53,13 @@ function TabButton(props: Tab & { selected: boolean; onPress(): void }): ReactNo
         <Icon of={icon} tone={selected ? 'ink' : 'inkQuiet'} />
         {waiting > 0 && (
           <View style={[styles.badge, { backgroundColor: colors.attention }]}>
-            <Text kind="caption" tone="onAction" allowFontScaling={false} centered>
+            <Text
+              kind="caption"
+              tone="onAction"
+              allowFontScaling={false}
+              numberOfLines={1}
+              centered
+            >
               {waiting > 9 ? '9+' : waiting}
             </Text>
           </View>

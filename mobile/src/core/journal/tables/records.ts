@@ -196,6 +196,7 @@ export const tasks = sqliteTable(
   (table) => [
     index('tasks_of_hive').on(table.hiveId, table.doneAt, table.dueAt),
     index('tasks_of_apiary').on(table.apiaryId, table.doneAt, table.dueAt),
+    index('repeats_of_task').on(table.previousTaskId),
     index('tasks_by_state').on(table.doneAt, table.dueAt),
   ],
 )
