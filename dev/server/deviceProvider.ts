@@ -22,6 +22,10 @@ function warmth(day: number): number {
   return (1 + Math.cos((day - 15 / 24) * 2 * Math.PI)) / 2
 }
 
+function drift(day: number): number {
+  return (Math.sin(day * 0.11) * 2 + Math.sin(day * 0.47)) / 3
+}
+
 function weightInFlow(day: number): number {
   const gained = sumBy(
     GAINS,
@@ -57,8 +61,8 @@ const DEVICES: DemoDevice[] = [
     kind: 'climate',
     calibration: 'unknown',
     measure: (day) => ({
-      tempC: round(34.3 + warmth(day) * 0.6 + Math.sin(day * 0.9) * 0.3, 2),
-      humidityPct: round(61 - warmth(day) * 6 + Math.sin(day * 0.6) * 3, 1),
+      tempC: round(34.6 + warmth(day) * 0.3 + drift(day) * 0.5, 2),
+      humidityPct: round(61 - warmth(day) * 4 + drift(day + 9) * 5, 1),
     }),
   },
 ]

@@ -1,4 +1,5 @@
 import type { Device, DevicesReply, Period, ReadingsReply } from '@broodbook/domain/devices'
+import type { FastifyRequest } from 'fastify'
 import type { Sql } from '../database/database'
 import { ApiError, notConfigured, upstreamFailed } from '../http/ApiError'
 import type { Services } from '../services'
@@ -17,7 +18,7 @@ export interface Monitoring {
   readings(deviceId: string, period: Period): Promise<ReadingsReply>
 }
 
-export function monitoringOf(ownerId: string, services: Services): Monitoring {
+export function monitoringOf({ ownerId, log }: FastifyRequest, services: Services): Monitoring {
   const { database, deviceProvider: provider, secretKey } = services
   if (!provider) throw notConfigured('device provider')
 
@@ -35,6 +36,7 @@ export function monitoringOf(ownerId: string, services: Services): Monitoring {
       return { linkedEmail: link.email, problem: null }
     } catch (error) {
       if (!(error instanceof ApiError)) throw error
+      log.warn(error.message)
       const problem = error instanceof LinkExpired ? 'link_again' : 'upstream_failed'
       return { linkedEmail: link.email, problem }
     }

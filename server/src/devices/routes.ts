@@ -21,28 +21,28 @@ export const deviceRoutes: Routes = async (app, services) => {
       config: { rateLimit: { max: LINKS_PER_MINUTE } },
       schema: { body: linkRequest, response: { 200: devicesReply } },
     },
-    ({ ownerId, body }) => monitoringOf(ownerId, services).link(body),
+    (request) => monitoringOf(request, services).link(request.body),
   )
 
-  app.delete('/devices/link', async ({ ownerId }, reply) => {
-    await monitoringOf(ownerId, services).unlink()
+  app.delete('/devices/link', async (request, reply) => {
+    await monitoringOf(request, services).unlink()
     return reply.status(204).send()
   })
 
-  app.get('/devices', { schema: { response: { 200: devicesReply } } }, ({ ownerId }) =>
-    monitoringOf(ownerId, services).devices(),
+  app.get('/devices', { schema: { response: { 200: devicesReply } } }, (request) =>
+    monitoringOf(request, services).devices(),
   )
 
   app.put(
     '/devices/:id/hive',
     { schema: { params, body: assignRequest, response: { 200: device } } },
-    ({ ownerId, params: { id }, body }) =>
-      monitoringOf(ownerId, services).assign(id, body?.hiveId ?? null),
+    (request) =>
+      monitoringOf(request, services).assign(request.params.id, request.body?.hiveId ?? null),
   )
 
   app.get(
     '/devices/:id/readings',
     { schema: { params, querystring: readingsQuery, response: { 200: readingsReply } } },
-    ({ ownerId, params: { id }, query }) => monitoringOf(ownerId, services).readings(id, query),
+    (request) => monitoringOf(request, services).readings(request.params.id, request.query),
   )
 }

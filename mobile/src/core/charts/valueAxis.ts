@@ -10,7 +10,7 @@ export interface ValueAxis {
 }
 
 /** An axis of round numbers that holds every value, and is at least `leastSpan` long. */
-export function valueAxis(values: number[], leastSpan = 1): ValueAxis {
+export function valueAxis(values: number[], leastSpan: number): ValueAxis {
   const least = values.length > 0 ? Math.min(...values) : 0
   const most = Math.max(least + leastSpan, ...values)
   const step = roundStep((most - least) / SECTIONS)

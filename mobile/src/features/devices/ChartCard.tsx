@@ -8,10 +8,12 @@ interface Props {
   title: string
   badge?: ReactNode
   latest?: { text: string; at: string } | null
+  /** Stands beside the latest value, in place of its age. */
+  origin?: string
   children: ReactNode
 }
 
-export function ChartCard({ title, badge, latest, children }: Props): ReactNode {
+export function ChartCard({ title, badge, latest, origin, children }: Props): ReactNode {
   const formats = useFormats()
   const now = useNow()
   return (
@@ -25,11 +27,9 @@ export function ChartCard({ title, badge, latest, children }: Props): ReactNode 
       {latest && (
         <Row align="baseline" wrap>
           <Text kind="title">{latest.text}</Text>
-          {isOld(latest.at, now) && (
-            <Text kind="small" tone="inkQuiet">
-              {formats.ago(latest.at, now)}
-            </Text>
-          )}
+          <Text kind="small" tone="inkQuiet">
+            {origin ?? (isOld(latest.at, now) && formats.ago(latest.at, now))}
+          </Text>
         </Row>
       )}
       {children}

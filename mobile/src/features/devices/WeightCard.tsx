@@ -61,6 +61,11 @@ export function WeightCard({ since, sources, weighings, events }: Monitoring): R
       title={t('weightKg')}
       badge={isUncalibrated && <Chip status="attention" label={t('uncalibrated.mark')} />}
       latest={latest && { text: formats.weight(latest.weightKg), at: latest.at }}
+      origin={
+        latest && weighings.includes(latest)
+          ? `${inspected.label} · ${formats.daysAgo(latest.at)}`
+          : undefined
+      }
     >
       {change && <Change {...change} />}
       {hasLines || weighings.length > 0 ? (

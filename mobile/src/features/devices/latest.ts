@@ -1,5 +1,5 @@
 import type { Weighing } from '@broodbook/domain/devices'
-import { and, desc, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
 import type { Db, Journal } from '@/core/journal'
 import type { Measure } from './points'
 import { assignments, devices, readings } from './tables'
@@ -12,7 +12,7 @@ const isCalibrated = eq(devices.calibration, 'calibrated')
 
 type ByHive = Map<string, { at: string; value: number }>
 
-async function readNewest(db: Db, measure: Measure, ofDevices?: SQL): Promise<ByHive> {
+async function readNewest(db: Db, measure: Measure, which: SQL): Promise<ByHive> {
   const newest = sql`(select ${readings.at} from ${readings}
     where ${duringAssignment} and ${readings[measure]} is not null order by ${readings.at} desc limit 1)`
   const rows = await db
@@ -25,16 +25,17 @@ async function readNewest(db: Db, measure: Measure, ofDevices?: SQL): Promise<By
     .innerJoin(devices, eq(devices.id, assignments.deviceId))
     // A cross join keeps SQLite from starting at the readings, of which there are many.
     .crossJoin(readings)
-    .where(and(ofDevices, eq(readings.deviceId, devices.id), eq(readings.at, newest)))
+    .where(and(which, eq(readings.deviceId, devices.id), eq(readings.at, newest)))
     // The last row of a hive wins: its newest, and on a tie a climate sensor's.
     .orderBy(readings.at, desc(devices.kind))
   return new Map(rows.map(({ hiveId, ...reading }) => [hiveId, reading]))
 }
 
+/** A hive keeps its last weight when its scale moves on, but not its temperature. */
 export async function readLatest(db: Db): Promise<{ weights: ByHive; temperatures: ByHive }> {
   return {
     weights: await readNewest(db, 'weightKg', isCalibrated),
-    temperatures: await readNewest(db, 'tempC'),
+    temperatures: await readNewest(db, 'tempC', isNull(assignments.until)),
   }
 }
 
