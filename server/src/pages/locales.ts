@@ -83,7 +83,7 @@ export const pageText = phrasebook({
       intro:
         'Dein Broodbook-Konto wird sofort vom Server entfernt, mit allen Einträgen, Fotos und Geräteverknüpfungen. Das lässt sich nicht rückgängig machen.',
       exportFirst:
-        'Dein Bestandsbuch musst du unter Umständen fünf Jahre aufbewahren. Exportiere dafür zuerst dein Stockbuch in den Einstellungen der App.',
+        'Dein Bestandsbuch musst du unter Umständen fünf Jahre aufbewahren. Exportiere dafür zuerst dein Stockbuch in den Optionen der App.',
       action: 'Mein Konto und meine Daten löschen',
     },
     deleted: {
@@ -138,7 +138,7 @@ export const pageText = phrasebook({
       intro:
         'Votre compte Broodbook est aussitôt effacé du serveur, avec toutes vos données, photos et liaisons d’appareils. C’est irréversible.',
       exportFirst:
-        'La loi peut vous imposer de conserver votre registre d’élevage cinq ans. Pour en garder une copie, exportez d’abord votre carnet dans les réglages de l’application.',
+        'La loi peut vous imposer de conserver votre registre des traitements cinq ans. Pour en garder une copie, exportez d’abord votre carnet dans les réglages de l’application.',
       action: 'Supprimer mon compte et mes données',
     },
     deleted: {

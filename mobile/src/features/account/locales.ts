@@ -54,7 +54,7 @@ export const useText = defineText({
     tagline: 'Das Stockbuch, das ohne Empfang auskommt',
     benefits: {
       gloves: 'Eine Durchsicht ist schnell getippt, auch mit Handschuhen',
-      offline: 'Erst auf dem Handy gespeichert, bei Empfang synchronisiert',
+      offline: 'Erst auf dem Handy gespeichert, bei Empfang abgeglichen',
       export: 'Deine Einträge kannst du jederzeit exportieren',
     },
     email: 'E-Mail',
@@ -66,7 +66,7 @@ export const useText = defineText({
     signUp: {
       title: 'Beginne dein Stockbuch',
       action: 'Registrieren',
-      other: 'Ich habe ein Konto',
+      other: 'Zur Anmeldung',
     },
     reset: {
       link: 'Passwort vergessen?',
@@ -141,7 +141,7 @@ export const useText = defineText({
       row: 'Supprimer mon compte et mes données',
       title: 'Supprimer le compte',
       exportTitle: 'Gardez d’abord une copie',
-      exportWhy: 'La loi peut vous imposer de conserver votre registre d’élevage cinq ans.',
+      exportWhy: 'La loi peut vous imposer de conserver votre registre des traitements cinq ans.',
       export: 'Exporter mon carnet',
       finalTitle: 'C’est irréversible',
       whatGoes:

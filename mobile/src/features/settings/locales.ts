@@ -70,7 +70,7 @@ export const useText = defineText({
     links: {
       devices: 'Waagen und Sensoren',
       register: 'Bestandsbuch',
-      season: 'Saisonübersicht',
+      season: 'Saisonbilanz',
       export: 'Exportieren',
       import: 'Importieren',
     },
@@ -111,7 +111,7 @@ export const useText = defineText({
     },
     links: {
       devices: 'Balances et capteurs',
-      register: 'Registre d’élevage',
+      register: 'Registre des traitements',
       season: 'Bilan de la saison',
       export: 'Exporter',
       import: 'Importer',
@@ -154,7 +154,7 @@ export const useText = defineText({
     links: {
       devices: 'Básculas y sensores',
       register: 'Registro de tratamientos',
-      season: 'Resumen de la temporada',
+      season: 'Resumen de temporada',
       export: 'Exportar',
       import: 'Importar',
     },
