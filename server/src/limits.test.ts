@@ -13,7 +13,7 @@ const keeper = await newKeeper(server)
 
 it.each([
   ['/auth/login', 1],
-  ['/assistant', 16],
+  ['/assistant', 8],
   ['/sync', 32],
 ])('refuses a body for %s above %i MiB by its stated length, unread', async (url, mib) => {
   const headers = {
