@@ -39,5 +39,6 @@ it('shows a photo taken offline on a second device, which keeps it', async () =>
   await tap(second, /^Note/)
   await tap(second, 'Photo 1')
   const photo = second.getByAltText('Photo 1')
+  await photo.waitFor()
   await expect.poll(() => photo.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBe(2000)
 })

@@ -66,7 +66,13 @@ function ZoomablePhoto({ photoKey, title }: Pick<Props, 'photoKey' | 'title'>): 
       onLayout={(event) => setRoom(event.nativeEvent.layout)}
     >
       <ResumableZoom>
-        <Image source={{ uri }} alt={title} resizeMode="contain" style={{ width, height }} />
+        <Image
+          source={{ uri }}
+          accessible
+          aria-label={title}
+          resizeMode="contain"
+          style={{ width, height }}
+        />
       </ResumableZoom>
     </View>
   )

@@ -1,5 +1,5 @@
 import { photoKeysOf } from '@broodbook/domain/records'
-import { isNotNull, ne } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import { events, inspections, queens, varroaCounts, type Db } from '@/core/journal'
@@ -13,7 +13,8 @@ export async function readPhotoKeys(db: Db): Promise<string[]> {
       db
         .select({ updatedAt: table.updatedAt, photoKeys: table.photoKeys })
         .from(table)
-        .where(ne(table.photoKeys, [])),
+        // A literal, which the partial indexes need.
+        .where(sql`${table.photoKeys} <> '[]'`),
     ),
   ])
   return uniq(orderBy(records.flat(), ['updatedAt'], ['desc']).flatMap(photoKeysOf))

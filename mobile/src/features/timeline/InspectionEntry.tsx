@@ -1,4 +1,4 @@
-import { describeFindings } from '@broodbook/domain/inspections'
+import { describeFindings, warningsOf } from '@broodbook/domain/inspections'
 import type { Inspection } from '@broodbook/domain/records'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import type { ReactNode } from 'react'
@@ -9,11 +9,6 @@ import { usePreferences } from '@/core/session'
 
 export function InspectionEntry({ inspection }: { inspection: Inspection }): ReactNode {
   const term = useTerms()
-  const { swarmSigns, healthSigns } = inspection
-  const warnings = [
-    ...(swarmSigns && swarmSigns !== 'none' ? [term(`swarmSigns.${swarmSigns}`)] : []),
-    ...healthSigns.map((sign) => term(`healthSign.${sign}`)),
-  ]
   return (
     <RecordCard
       record={{ type: 'inspection', id: inspection.id }}
@@ -22,7 +17,7 @@ export function InspectionEntry({ inspection }: { inspection: Inspection }): Rea
       when={inspection.at}
       summary={describeFindings(inspection, usePreferences())}
       note={inspection.note}
-      chips={warnings.map((label) => ({ label, status: 'attention' }))}
+      chips={warningsOf(inspection, term).map((label) => ({ label, status: 'attention' }))}
     >
       <PhotoStrip photoKeys={inspection.photoKeys} />
     </RecordCard>
