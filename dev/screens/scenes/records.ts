@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import type { Page } from 'playwright-core'
+import { tap } from '../../browser/device'
 import type { Scene } from '../scene'
 
 const ARCHIVE = join(__dirname, '../../fixtures/1.0/archive.zip')
@@ -25,7 +26,7 @@ async function chooseFile(page: Page, name: string, buffer: Buffer): Promise<voi
 }
 
 export const scenes: Scene[] = [
-  { name: 'register', path: '/register' },
+  { name: 'register', path: '/register', prepare: (page) => tap(page, /^\d{4}$/) },
   { name: 'register-empty', path: '/register', account: 'empty' },
   { name: 'season', path: '/season' },
   {

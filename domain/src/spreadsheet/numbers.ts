@@ -1,11 +1,10 @@
 import type { Readings } from './conventions'
-import { plain } from './fold'
 
-const WITH_DECIMAL_POINT = /^[-+]?(?=\.?\d)([1-9]\d{0,2}([, '’]\d{3})+|\d*)(\.\d*)?(e[-+]?\d+)?$/
+const WITH_DECIMAL_POINT = /^[-+]?(?=\.?\d)([1-9]\d{0,2}([,\s'’]\d{3})+|\d*)(\.\d*)?(e[-+]?\d+)?$/i
 
 /** "48.2 kg" is the amount "48.2" with the word "kg". */
 export function splitAmount(text: string): { amount: string; word?: string } {
-  const [, amount = text, word] = /^(.*\d)\s*([a-z]+\.?)$/.exec(plain(text)) ?? []
+  const [, amount = text, word] = /^(.*\d)\s*([a-z]+\.?)$/.exec(text.toLowerCase()) ?? []
   return { amount, word }
 }
 
@@ -15,6 +14,6 @@ export function numberReadings(text: string): Readings<number> {
   return Object.fromEntries(
     Object.entries({ point, comma })
       .filter(([, spelled]) => WITH_DECIMAL_POINT.test(spelled))
-      .map(([mark, spelled]) => [mark, Number(spelled.replace(/[, '’]/g, ''))]),
+      .map(([mark, spelled]) => [mark, Number(spelled.replace(/[,\s'’]/g, ''))]),
   )
 }

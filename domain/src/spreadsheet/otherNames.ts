@@ -39,7 +39,7 @@ export const OTHER_NAMES: Partial<Record<Column, string[]>> = {
   framesOfBees: [
     'bee frames, seams of bees, colony strength, strength',
     'waben mit bienen, bienenwaben, wabengassen, volksstärke, force, fuerza',
-    'cuadros con abejas, cuadros de abejas, marcos de abejas',
+    'cuadros con abejas, marcos de abejas',
   ],
   framesOfStores: ['stores, frames of honey, honey frames, vorräte, réserves, reservas'],
   temperament: ['temper, verhalten, douceur, comportement, carácter, mansedumbre'],
@@ -54,7 +54,9 @@ export const OTHER_NAMES: Partial<Record<Column, string[]>> = {
   ],
   dose: ['dosage, dosierung, posologie'],
   method: ['application, methode, aplicación'],
-  quantity: ['quantity used, total quantity, amount'],
+  quantity: [
+    'quantity used, verbrauchte menge, quantité utilisée, cantidad usada, total quantity, amount',
+  ],
   lastDayOn: ['end date, date finished, until, ende, bis, date de fin, fin, fecha de fin, hasta'],
   durationDays: ['days, behandlungsdauer, tage, jours, días'],
   withdrawalDays: ['withdrawal period, wartefrist, délai d’attente, periodo de supresión'],

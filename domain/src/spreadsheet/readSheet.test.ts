@@ -148,7 +148,7 @@ describe('numbers and units', () => {
 
   it.each([
     ['Weight (lbs)', '22'],
-    ['weight_lb', '22'],
+    ['weight_lb', '2.2E+01'],
     ['Weight (kg)', '22 lb'],
   ])('converts %s %s to kg', (header, cell) => {
     expect(readOne(header, cell).rows[0]?.weightKg).toBeCloseTo(9.979)
@@ -202,6 +202,7 @@ describe('rows', () => {
   it.each([
     ['Brood pattern', '3.5', 'Brood pattern: “3.5” is not a whole number.'],
     ['Frames of bees', '#DIV/0!', 'Frames of bees: “#DIV/0!” is not a number.'],
+    ['Weight', '48¹', 'Weight: “48¹” is not a number.'],
     ['Weight', '-4', 'Weight: “-4” is less than 0 kg.'],
     ['Eggs', 'few', 'Eggs seen: “few” is not one of: Yes, No.'],
     ['Eggs', 'yes?', 'Eggs seen: “yes?” is not one of: Yes, No.'],

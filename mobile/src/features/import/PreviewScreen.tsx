@@ -1,7 +1,8 @@
+import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
-import { Button, Screen, showToast, useAction } from '@/core/ui'
+import { Button, IconButton, Screen, showToast, useAction } from '@/core/ui'
 import { Progress, useProgress } from '@/core/ui/Progress'
 import type { ReportProgress } from './addRecords'
 import { useText } from './locales'
@@ -39,17 +40,20 @@ export function PreviewScreen(props: Props): ReactNode {
     }
   })
 
-  const buttons = (
-    <>
-      <Button label={common('cancel')} look="secondary" onPress={onCancel} />
-      <Button label={label} disabled={!ready} onPress={adding.run} grow />
-    </>
-  )
   return (
     <Screen
       title={t('title')}
       subtitle={name}
-      footer={adding.busy ? <Progress label={t('adding')} fraction={fraction} /> : buttons}
+      actions={
+        <IconButton icon={X} label={common('cancel')} disabled={adding.busy} onPress={onCancel} />
+      }
+      footer={
+        adding.busy ? (
+          <Progress label={t('adding')} fraction={fraction} />
+        ) : (
+          <Button label={label} disabled={!ready} onPress={adding.run} grow />
+        )
+      }
     >
       {children}
     </Screen>

@@ -33,8 +33,8 @@ export const useText = defineText({
     onlyIncomplete: 'Nur diese zeigen',
     showAll: 'Alle zeigen',
     incomplete: {
-      one: '%{count} Eintrag fehlt eine Pflichtangabe. Tippe ihn zum Ergänzen an.',
-      other: '%{count} Einträgen fehlen Pflichtangaben. Tippe einen zum Ergänzen an.',
+      one: 'Bei %{count} Eintrag fehlt eine Pflichtangabe. Tippe ihn zum Ergänzen an.',
+      other: 'Bei %{count} Einträgen fehlen Pflichtangaben. Tippe einen zum Ergänzen an.',
     },
     withdrawal: 'Wartezeit bis %{day}',
     missing: 'Es fehlt: %{fields}',
