@@ -44,7 +44,7 @@ export function AnswerView({ message, cited, onPick }: Props): ReactNode {
         <Card flush>
           <FirstFew
             items={citations}
-            atFirst={2}
+            atFirst={4}
             render={(citation, index) => (
               <CitationRow key={index} citation={citation} record={cited[citation.recordId]} />
             )}

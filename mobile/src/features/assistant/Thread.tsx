@@ -8,6 +8,7 @@ import { useText } from './locales'
 import { QuestionBubble } from './QuestionBubble'
 import { Unanswered } from './Unanswered'
 import type { Asking } from './useAsking'
+import { useFollowing } from './useFollowing'
 
 interface Props {
   chat: Chat
@@ -19,22 +20,14 @@ export function Thread({ chat, asking, onShowEarlier }: Props): ReactNode {
   const { messages, cited, hasEarlier } = chat
   const t = useText()
   const scroller = useRef<ScrollView>(null)
-  const followed = useRef('')
-  const showEnd = (): void => scroller.current?.scrollToEnd({ animated: false })
-
-  // Only news at the end moves the thread. Unfolding an answer leaves the reader where they are.
-  function followNews(): void {
-    const newestId = messages.at(-1)?.id ?? ''
-    const news = `${newestId} ${asking.attempts[newestId]?.state}`
-    if (news !== followed.current) showEnd()
-    followed.current = news
-  }
+  const lastQuestionId = messages.filter(({ role }) => role === 'user').at(-1)?.id ?? ''
+  const news = `${messages.at(-1)?.id} ${asking.attempts[lastQuestionId]?.state}`
+  const { onQuestionLayout, ...following } = useFollowing(scroller, lastQuestionId, news)
 
   return (
     <ScrollView
       ref={scroller}
-      onContentSizeChange={followNews}
-      onLayout={showEnd}
+      {...following}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
     >
@@ -43,7 +36,11 @@ export function Thread({ chat, asking, onShowEarlier }: Props): ReactNode {
         message.role === 'assistant' ? (
           <AnswerView key={message.id} message={message} cited={cited} onPick={asking.suggest} />
         ) : (
-          <Column key={message.id} gap="l">
+          <Column
+            key={message.id}
+            gap="l"
+            onLayout={(event) => onQuestionLayout(message.id, event)}
+          >
             <QuestionBubble text={message.text} />
             {messages[index + 1]?.role !== 'assistant' && (
               <Unanswered
