@@ -1,4 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { List } from '@/core/ui'
 import { inDays } from '../testing/records'
 import {
   expectGone,
@@ -258,13 +259,29 @@ describe('the timeline', () => {
     ])
   })
 
-  it('finds by type a record from beyond its first page', async () => {
+  async function launchWithTwoPages() {
     const { phone, hive } = await phoneWithHive()
     await phone.add('event', { hiveId: hive.id, at: inDays(-50), note: 'Woodpecker damage' })
     for (let day = 1; day <= 40; day++)
       await phone.add('inspection', { hiveId: hive.id, at: inDays(-day) })
     await launch(phone, `/hive/${hive.id}`)
     await expectShown('Show older records')
+  }
+
+  it('loads its next page', async () => {
+    await launchWithTwoPages()
+
+    await tap('Show older records')
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(List).props.items.at(-1).event?.note).toBe(
+        'Woodpecker damage',
+      ),
+    )
+  })
+
+  it('finds by type a record from beyond its first page', async () => {
+    await launchWithTwoPages()
 
     await tap('All records')
     await tap('Show: Notes')
