@@ -1,10 +1,9 @@
 import type { DeviceProvider, FoundDevice, Measured } from '@broodbook/server/devices/provider'
+import { rangesFor } from '@broodbook/server/devices/beep/ranges'
 import { startOfToday } from 'date-fns'
 import { millisecondsInDay } from 'date-fns/constants'
 import { clamp, range, round, sumBy } from 'es-toolkit'
 
-const MINUTES = 30
-const STEP_MS = MINUTES * 60_000
 const ELEVEN = 11 / 24
 
 /** Days count from the midnight before the account was linked, as the demo journal's do. */
@@ -75,18 +74,18 @@ export const demoDeviceProvider: DeviceProvider = {
       ...device,
       lastReadingAt: new Date(Date.now() - 240_000).toISOString(),
     })),
-  async readings(linkedOn, externalId, { from, to }) {
+  async readings(linkedOn, externalId, period) {
     const device = DEVICES.find((one) => one.externalId === externalId)
-    const first = Math.ceil(
-      Math.max(Date.parse(from), Date.now() - 90 * millisecondsInDay) / STEP_MS,
-    )
-    const last = Math.floor(Math.min(Date.parse(to), Date.now()) / STEP_MS)
-    return range(first, last + 1).flatMap((step) => {
-      const values = device?.measure((step * STEP_MS - Date.parse(linkedOn)) / millisecondsInDay)
-      const at = new Date(step * STEP_MS).toISOString()
-      return values
-        ? { at, minutes: MINUTES, weightKg: null, tempC: null, humidityPct: null, ...values }
-        : []
+    return rangesFor(period, Date.now()).flatMap(({ start, end }) => {
+      // Like BEEP, it gives longer means for a longer range.
+      const minutes = end - start > 7 * millisecondsInDay ? 360 : 30
+      return range(start, Math.min(end, Date.now()), minutes * 60_000).flatMap((time) => {
+        const values = device?.measure((time - Date.parse(linkedOn)) / millisecondsInDay)
+        const at = new Date(time).toISOString()
+        return values
+          ? { at, minutes, weightKg: null, tempC: null, humidityPct: null, ...values }
+          : []
+      })
     })
   },
 }

@@ -7,13 +7,14 @@ import Link from 'lucide-react-native/icons/link'
 import { useState, type ReactNode } from 'react'
 import { useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'
-import { Card, Column, Loaded, MenuRow, Pill, Row } from '@/core/ui'
+import { Card, Column, Loaded, MenuRow, Pill, Row, Spinner } from '@/core/ui'
 import { ClimateCards } from './ClimateCards'
 import { DeviceCard, needsKeeper } from './DeviceCard'
 import { readDevicesOn, type StoredDevice } from './deviceList'
 import { useText } from './locales'
 import { readMonitoring } from './monitoring'
 import { PollNotice } from './PollNotice'
+import { usePoll } from './usePoll'
 import { WeightCard } from './WeightCard'
 
 const PERIODS = [7, 30, 90]
@@ -26,6 +27,7 @@ export function HiveMonitoring({ hiveId }: { hiveId: string }): ReactNode {
 function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] }): ReactNode {
   const t = useText()
   const now = useNow()
+  const { isPending } = usePoll()
   const hasDevices = devices.length > 0
   const [chosenDays, setDays] = useState<number>()
   // A week holds at most one inspection, which makes no chart.
@@ -37,9 +39,9 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
     <Column>
       {hasDevices && <PollNotice />}
       {troubled.map(cardOf)}
-      <Row gap="xs" role="tablist">
+      <Row gap="xs" role="tablist" wrap>
         {PERIODS.map((count) => (
-          <Column key={count} grow>
+          <Column key={count} style={{ flexGrow: 1 }}>
             <Pill
               role="tab"
               label={t('days', { count })}
@@ -50,6 +52,7 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
         ))}
       </Row>
       <Charts hiveId={hiveId} days={days} />
+      {hasDevices && isPending && <Spinner />}
       {working.map(cardOf)}
       {!hasDevices && (
         <Card flush>

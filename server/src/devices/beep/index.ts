@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { invalid, tooMany } from '../../http/ApiError'
+import { invalid, tooMany } from '@broodbook/server/http/ApiError'
 import type { DeviceProvider } from '../provider'
 import { beepClient, bodyOf } from './client'
 import { beepDevices } from './devices'
