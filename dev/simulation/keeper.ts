@@ -43,10 +43,12 @@ export function keeperWith(
       const { id, fields } = choose(sortBy(ofType, ['id']))
       return { id, ...fields } as RecordOf<T>
     }
-    const text = (): string => TEXT_PREFIX + newId()
+    let typed = ''
+    const text = (): string => (typed = TEXT_PREFIX + newId())
     await DEEDS[name]({ writer, pick, pickFailure: () => choose(failures), newId, text })
 
     const after = await phone.readCopy()
+    if (!JSON.stringify([...after]).includes(typed)) throw new Error(`${name} was not saved`)
     noteDeed(diary, before, after)
     for (const { id } of failures) diary.troubled.add(id)
     if (name === 'discardFailed') {

@@ -20,7 +20,7 @@ export interface SyncState {
 const NEVER_SYNCED: SyncState = {
   cursor: null,
   fromStart: false,
-  progress: 1,
+  progress: 0,
   clockOffsetMs: 0,
   lastSyncedAt: null,
 }

@@ -1,5 +1,6 @@
 import { photoRef } from '@broodbook/domain/media'
 import { eq, isNull } from 'drizzle-orm'
+import { shuffle } from 'es-toolkit/array/shuffle'
 import { ServerError, type Api } from '@/core/api'
 import { photoUploads, type Journal } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
@@ -16,7 +17,8 @@ export async function uploadPhotos(
     db.select().from(photoUploads).where(isNull(photoUploads.refusal)),
   )
   let refusals = 0
-  for (const { key } of waiting) {
+  // In a fixed order, one photo that always fails would hold up all those behind it.
+  for (const { key } of shuffle(waiting)) {
     // A photo taken on another phone is that phone's to upload.
     const refusal = (await folder.uriOf(key)) ? await offer(api, folder, key) : null
     const thisPhoto = eq(photoUploads.key, key)

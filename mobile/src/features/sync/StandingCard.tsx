@@ -14,6 +14,7 @@ export function StandingCard(): ReactNode {
           <Text kind="lead" tone={standing.status} aria-live="polite">
             {standing.headline}
           </Text>
+          {standing.hindrance !== null && <Text kind="small">{standing.hindrance}</Text>}
           {standing.waiting !== null && <Text kind="small">{standing.waiting}</Text>}
           <Text kind="small" tone="inkQuiet">
             {standing.lastSynced}

@@ -29,14 +29,20 @@ export interface Standing {
   status?: Status
   allIsWell: boolean
   headline: string
+  /** Why nothing gets through, when the headline is taken by failed changes. */
+  hindrance: string | null
   waiting: string | null
   lastSynced: string
 }
 
+function hindranceOf(failure: unknown): 'full' | 'offline' | 'paused' {
+  if (isStorageFull(failure)) return 'full'
+  return failure instanceof Unreachable ? 'offline' : 'paused'
+}
+
 function conditionOf(backlog: Backlog, failure: unknown): keyof typeof LOOKS {
   if (backlog.failed > 0) return 'failed'
-  if (isStorageFull(failure)) return 'full'
-  if (failure) return failure instanceof Unreachable ? 'offline' : 'paused'
+  if (failure) return hindranceOf(failure)
   if (backlog.progress < 1) return 'fetching'
   const isLevel = backlog.waitingRecords + backlog.waitingPhotos === 0
   return isLevel && backlog.lastSyncedAt ? 'synced' : 'syncing'
@@ -61,6 +67,7 @@ export function useStanding(): Standing | null {
     ...LOOKS[condition],
     allIsWell: condition === 'synced' || condition === 'syncing',
     headline: t(`standing.${condition}`, { count: failed, percent: Math.floor(progress * 100) }),
+    hindrance: failure && failed > 0 ? t(`standing.${hindranceOf(failure)}`) : null,
     waiting: waiting.length > 0 ? t('waiting', { what: waiting.join(', ') }) : null,
     lastSynced: lastSyncedAt
       ? t('lastSynced', { day: format.daysAgo(lastSyncedAt), time: format.time(lastSyncedAt) })
