@@ -1,11 +1,10 @@
-import { keepPreviousData } from '@tanstack/react-query'
 import { isSameMonth } from 'date-fns/isSameMonth'
 import { router } from 'expo-router'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
-import { Button, List, Loaded, Prompt, SectionTitle } from '@/core/ui'
+import { Button, List, Loaded, Prompt, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries, type Entry, type Filter } from './entries'
 import { EntryCard } from './EntryCard'
 import { FilterPill } from './FilterPill'
@@ -30,11 +29,12 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
   const format = useFormats()
   const [filter, setFilter] = useState<Filter>('all')
   const [limit, setLimit] = useState(PAGE)
-  const query = useJournalQuery(
+  const query = useJournalQuery<Entry[]>(
     ['timeline', hiveId, filter, limit],
     // One more than is shown, which tells whether there is another page.
     (db) => readEntries(db, { hiveId, filter, limit: limit + 1 }),
-    { placeholderData: keepPreviousData },
+    // The list stays while its next page loads, but is never shown under another filter.
+    { placeholderData: (shown, last) => (last?.queryKey.includes(filter) ? shown : last && []) },
   )
   const hasMore = (query.data?.length ?? 0) > limit
   const showMore = (): void => setLimit(limit + PAGE)
@@ -43,6 +43,13 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
     setFilter(chosen)
     setLimit(PAGE)
   }
+
+  const nothing =
+    filter === 'all' ? (
+      <Nothing state="empty" onPress={() => router.push(`/inspection/new?hiveId=${hiveId}`)} />
+    ) : (
+      <Nothing state="none" onPress={() => show('all')} />
+    )
 
   return (
     <Loaded query={query}>
@@ -69,16 +76,7 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
               )}
             </>
           }
-          empty={
-            filter === 'all' ? (
-              <Nothing
-                state="empty"
-                onPress={() => router.push(`/inspection/new?hiveId=${hiveId}`)}
-              />
-            ) : (
-              <Nothing state="none" onPress={() => show('all')} />
-            )
-          }
+          empty={query.isPlaceholderData ? <Spinner /> : nothing}
           footer={hasMore && <Button label={t('older')} look="plain" onPress={showMore} />}
           onEndReached={hasMore ? showMore : undefined}
         />
