@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
-import { Modal, View } from 'react-native'
+import { useEffect, type ReactNode } from 'react'
+import { Keyboard, Modal, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCommonText } from '@/core/i18n'
@@ -17,6 +17,9 @@ export function Cover({ title, actions, footer, onClose, children }: Props): Rea
   const t = useCommonText()
   const { page } = useColors()
   const { top, bottom } = useSafeAreaInsets()
+
+  useEffect(() => Keyboard.dismiss(), [])
+
   return (
     <Modal
       animationType="fade"
@@ -26,6 +29,7 @@ export function Cover({ title, actions, footer, onClose, children }: Props): Rea
     >
       <GestureHandlerRootView
         style={{ flex: 1, backgroundColor: page, paddingTop: top, paddingBottom: bottom }}
+        onAccessibilityEscape={onClose}
       >
         <Row gap="hair" style={{ padding: space.xxs }}>
           <IconButton icon={X} label={t('close')} onPress={onClose} />

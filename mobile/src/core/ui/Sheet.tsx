@@ -1,15 +1,18 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCommonText } from '@/core/i18n'
-import { durationMs, space, useColors } from '@/core/theme'
+import { corner, durationMs, space, useColors } from '@/core/theme'
 import { IconButton } from './IconButton'
 import { Column, Row } from './layout'
 import { Text } from './Text'
@@ -27,24 +30,26 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props): 
   const t = useCommonText()
   const colors = useColors()
   const { top, bottom } = useSafeAreaInsets()
+  // Were this to change, the library would mount the content anew, in the middle of typing.
+  const [dragsByContent] = useState(dismissible)
+
+  useEffect(() => Keyboard.dismiss(), [])
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <GestureHandlerRootView style={styles.fill}>
+        <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
           <BottomSheet
             accessible={false}
             onClose={onClose}
             enablePanDownToClose={dismissible}
-            enableContentPanningGesture={dismissible}
+            enableContentPanningGesture={dragsByContent}
             topInset={top + space.xxl}
             animationConfigs={ANIMATION}
             backdropComponent={dismissible ? ClosingBackdrop : InertBackdrop}
-            backgroundStyle={{
-              backgroundColor: colors.page,
-              borderColor: colors.raised,
-              borderWidth: 1,
-            }}
+            backgroundComponent={Background}
+            backgroundStyle={{ backgroundColor: colors.page, borderColor: colors.raised }}
+            handleComponent={Handle}
             handleIndicatorStyle={{ backgroundColor: colors.selected }}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -76,7 +81,21 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} {...BACKDROP} pressBehavior="none" />
 }
 
+// Screen readers would announce the library's own background and handle, in English.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background]} />
+}
+
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  background: { borderRadius: corner.l, borderWidth: 1, pointerEvents: 'none' },
   header: { paddingLeft: space.l, paddingRight: space.xxs },
 })
