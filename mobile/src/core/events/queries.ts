@@ -1,7 +1,7 @@
 import { dayOf } from '@broodbook/domain/dates'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { restrictsHarvestOn, type Treatment } from '@broodbook/domain/treatments'
-import { and, desc, eq, inArray, isNotNull, max, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNotNull, max, sql, type SQL } from 'drizzle-orm'
 import { events, hives, type Db } from '@/core/journal'
 import type { Work } from './work'
 
@@ -24,12 +24,23 @@ export async function readLastUses(db: Db, kind: 'treatment' | 'feeding'): Promi
 
 export type GivenTreatment = Treatment & Pick<HiveEvent, 'id' | 'hiveId' | 'product'>
 
-export function readTreatments(db: Db, hiveIds: string[]): Promise<GivenTreatment[]> {
+/** Whether a treatment or its withdrawal may last until a day. It errs by a day, for time zones. */
+export function mayLastUntil(day: string): SQL {
+  return sql`(withdrawal_ends_on >= ${day} or
+    julianday(coalesce(last_day_on, at)) + coalesce(withdrawal_days, 0) + 1 >= julianday(${day}))`
+}
+
+/** Leaves out those that were over, withdrawal and all, before `fromDay`. */
+export function readTreatments(
+  db: Db,
+  hiveIds: string[],
+  fromDay: string,
+): Promise<GivenTreatment[]> {
   const { id, hiveId, product, at, lastDayOn, withdrawalDays, withdrawalEndsOn } = events
   return db
     .select({ id, hiveId, product, at, lastDayOn, withdrawalDays, withdrawalEndsOn })
     .from(events)
-    .where(and(inArray(hiveId, hiveIds), eq(events.kind, 'treatment')))
+    .where(and(inArray(hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)))
     .orderBy(hiveId, at, id)
 }
 
@@ -40,7 +51,8 @@ export async function hivesUnfitForHarvest<H extends { id: string }>(
   works: Work[],
 ): Promise<H[]> {
   const days = works.filter(({ kind }) => kind === 'harvest').map(({ at }) => dayOf(at))
-  if (days.length === 0) return []
+  const [firstDay] = days.sort()
+  if (!firstDay) return []
   const restricts = (treatment: Treatment): boolean =>
     days.some((day) => restrictsHarvestOn(treatment, day))
   if (works.some((work) => work.kind === 'treatment' && restricts(work))) return targets
@@ -48,6 +60,7 @@ export async function hivesUnfitForHarvest<H extends { id: string }>(
   const given = await readTreatments(
     db,
     targets.map(({ id }) => id),
+    firstDay,
   )
   const unfit = new Set(given.filter(restricts).map(({ hiveId }) => hiveId))
   return targets.filter(({ id }) => unfit.has(id))

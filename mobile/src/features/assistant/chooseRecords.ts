@@ -3,6 +3,7 @@ import { dayOf } from '@broodbook/domain/dates'
 import type { Cutoff } from '@broodbook/domain/hives'
 import type { EventKind } from '@broodbook/domain/records'
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { mayLastUntil } from '@/core/events/queries'
 import { isOpenTask } from '@/core/hives/openTasks'
 import {
   events,
@@ -48,9 +49,7 @@ export function isAmong(column: SQLWrapper, values: string[]): SQL {
 function candidates({ hiveIds, apiaryIds, since, today }: Choice): SQL {
   const ofHives = isAmong(sql`hive_id`, hiveIds)
   const isRecent = sql`${ofHives} and at >= ${since.instant}`
-  // Errs by a day for time zones. The lookup applies the exact rule.
-  const mayBeRunning = sql`kind = 'treatment' and (withdrawal_ends_on >= ${today} or
-    julianday(coalesce(last_day_on, at)) + coalesce(withdrawal_days, 0) + 1 >= julianday(${today}))`
+  const mayBeRunning = sql`kind = 'treatment' and ${mayLastUntil(today)}`
   return sql`
     select id, hive_id, 'inspection' as series, at, null as due_at
       from ${inspections} where ${isRecent}

@@ -17,8 +17,8 @@ export function TreatmentNotice({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()
   const format = useFormats()
   const today = useToday()
-  const { data: treatments = [] } = useJournalQuery(['hiveTreatments', hiveId], (db) =>
-    readTreatments(db, [hiveId]),
+  const { data: treatments = [] } = useJournalQuery(['hiveTreatments', hiveId, today], (db) =>
+    readTreatments(db, [hiveId], today),
   )
   return treatments
     .filter((treatment) => restrictsHarvestOn(treatment, today))

@@ -1,19 +1,31 @@
-import { dayOf, startOf } from '@broodbook/domain/dates'
+import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import {
   EVENT_KINDS,
+  LIMITS,
+  MAX_DROP_DAYS,
   type HiveEvent,
   type Inspection,
   type Queen,
   type QueenObservation,
   type VarroaCount,
 } from '@broodbook/domain/records'
-import { overlapsCount, restrictsHarvestOn } from '@broodbook/domain/treatments'
-import { and, desc, eq, getTableColumns } from 'drizzle-orm'
+import { overlapsCount, restrictsHarvestOn, type Treatment } from '@broodbook/domain/treatments'
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readQueens } from '@/core/events/queenChanges'
 import { readTreatments } from '@/core/events/queries'
 import {
   events,
@@ -42,39 +54,55 @@ interface Wanted {
   limit: number
 }
 
+interface Page extends Wanted {
+  /** The instant of the oldest record that can be on the page. */
+  since: string
+  treatments: Treatment[]
+}
+
+const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
+
 /** A hive's newest records, of every type or of one. */
 export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
-  const found = await Promise.all(readersFor(wanted.filter).map((read) => read(db, wanted)))
+  const since = await findPageStart(db, wanted)
+  const firstBoardIn = shiftDay(dayOf(since), -MAX_DROP_DAYS)
+  const page = {
+    ...wanted,
+    since,
+    treatments: await readTreatments(db, [wanted.hiveId], firstBoardIn),
+  }
+  const readers = [readInspections, readEvents, readCounts, readObservations, readReigns]
+  const found = await Promise.all(readers.map((read) => read(db, page)))
   return orderBy(found.flat(), ['at'], ['desc']).slice(0, wanted.limit)
 }
 
-function readersFor(filter: Filter): (typeof readEntries)[] {
-  if (filter === 'inspection') return [readInspections]
-  if (filter === 'varroaCount') return [readCounts]
-  if (filter === 'queen') return [readObservations, readReigns]
-  if (filter !== 'all') return [readEvents]
-  return [readInspections, readEvents, readCounts, readObservations, readReigns]
+function shows(filter: Filter, kind: Filter | SQLWrapper): SQL {
+  return filter === 'all' ? sql`true` : sql`${kind} = ${filter}`
 }
 
-async function readInspections(db: Db, { hiveId, limit }: Wanted): Promise<Entry[]> {
-  const rows = await db
-    .select()
-    .from(inspections)
-    .where(eq(inspections.hiveId, hiveId))
-    .orderBy(desc(inspections.at), desc(inspections.id))
-    .limit(limit)
+/** Reads only indexes, so that no table has to give a whole page of rows. */
+async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise<string> {
+  const last = await db.get<[string] | undefined>(sql`
+    select at from ${inspections} where hive_id = ${hiveId} and ${shows(filter, 'inspection')}
+    union all
+    select at from ${events} where hive_id = ${hiveId} and ${shows(filter, events.kind)}
+    union all
+    select at from ${varroaCounts} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
+    order by at desc limit 1 offset ${limit - 1}`)
+  return last?.[0] ?? THE_BEGINNING
+}
+
+function onPage({ hiveId, since, filter }: Page, kind: Filter | SQLWrapper): SQL {
+  return sql`hive_id = ${hiveId} and at >= ${since} and ${shows(filter, kind)}`
+}
+
+async function readInspections(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(inspections).where(onPage(page, 'inspection'))
   return rows.map((row) => ({ type: 'inspection', id: row.id, at: row.at, inspection: row }))
 }
 
-async function readEvents(db: Db, { hiveId, filter, limit }: Wanted): Promise<Entry[]> {
-  const kind = EVENT_KINDS.find((one) => one === filter)
-  const treatments = await readTreatments(db, [hiveId])
-  const rows = await db
-    .select()
-    .from(events)
-    .where(and(eq(events.hiveId, hiveId), kind && eq(events.kind, kind)))
-    .orderBy(desc(events.at), desc(events.id))
-    .limit(limit)
+async function readEvents(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(events).where(onPage(page, events.kind))
   return rows.map((event) => ({
     type: 'event',
     id: event.id,
@@ -82,33 +110,30 @@ async function readEvents(db: Db, { hiveId, filter, limit }: Wanted): Promise<En
     event,
     underTreatment:
       event.kind === 'harvest' &&
-      treatments.some((one) => restrictsHarvestOn(one, dayOf(event.at))),
+      page.treatments.some((one) => restrictsHarvestOn(one, dayOf(event.at))),
   }))
 }
 
-async function readCounts(db: Db, { hiveId, limit }: Wanted): Promise<Entry[]> {
-  const treatments = await readTreatments(db, [hiveId])
+async function readCounts(db: Db, page: Page): Promise<Entry[]> {
   const rows = await db
     .select(omit(getTableColumns(varroaCounts), ['points']))
     .from(varroaCounts)
-    .where(eq(varroaCounts.hiveId, hiveId))
-    .orderBy(desc(varroaCounts.at), desc(varroaCounts.id))
-    .limit(limit)
+    .where(onPage(page, 'varroaCount'))
   return rows.map((count) => ({
     type: 'count',
     id: count.id,
     at: count.at,
     count,
-    underTreatment: treatments.some((one) => overlapsCount(one, count)),
+    underTreatment: page.treatments.some((one) => overlapsCount(one, count)),
   }))
 }
 
-async function readObservations(db: Db, { hiveId, limit }: Wanted): Promise<Entry[]> {
+async function readObservations(db: Db, { hiveId, filter, limit }: Page): Promise<Entry[]> {
   const rows = await db
     .select(getTableColumns(queenObservations))
     .from(queenObservations)
     .innerJoin(queens, eq(queens.id, queenObservations.queenId))
-    .where(eq(queens.hiveId, hiveId))
+    .where(and(eq(queens.hiveId, hiveId), shows(filter, 'queen')))
     .orderBy(desc(queenObservations.date), desc(queenObservations.id))
     .limit(limit)
   return rows.map((row) => ({
@@ -120,8 +145,12 @@ async function readObservations(db: Db, { hiveId, limit }: Wanted): Promise<Entr
 }
 
 /** Newest queen first, which is the order that arrivals and ends of one day keep. */
-async function readReigns(db: Db, { hiveId }: Wanted): Promise<Entry[]> {
-  const all = await readQueens(db, hiveId)
+async function readReigns(db: Db, { hiveId, filter, since }: Page): Promise<Entry[]> {
+  const reachesPage = or(isNull(queens.endedOn), gte(queens.endedOn, dayOf(since)))
+  const all = await db
+    .select()
+    .from(queens)
+    .where(and(eq(queens.hiveId, hiveId), reachesPage, shows(filter, 'queen')))
   return compact([currentQueen(all), ...pastQueens(all)]).flatMap((queen): Entry[] => {
     const { id, startedOn, endedOn } = queen
     const arrival = { type: 'arrival', id, at: dawnOf(startedOn), queen } as const

@@ -1,3 +1,4 @@
+import { dayOf, shiftDay } from '@broodbook/domain/dates'
 import { LIMITS, MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
 import { overlapsCount } from '@broodbook/domain/treatments'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
@@ -119,8 +120,9 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
 
 function DuringTreatment({ hiveId, at, days }: CountValues): ReactNode {
   const t = useText()
-  const treatments = useJournalQuery(['treatmentsOfCount', hiveId], (db) =>
-    readTreatments(db, [hiveId]),
+  const fromDay = shiftDay(dayOf(at), -MAX_DROP_DAYS)
+  const treatments = useJournalQuery(['hiveTreatments', hiveId, fromDay], (db) =>
+    readTreatments(db, [hiveId], fromDay),
   )
   const isDuring = treatments.data?.some((treatment) =>
     overlapsCount(treatment, { at, days: days ?? 0 }),
