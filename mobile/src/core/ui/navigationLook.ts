@@ -19,4 +19,6 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // From iOS 26 a swipe anywhere would go back, even one along a chart or a task.
+  fullScreenGestureEnabled: false,
 }

@@ -45,13 +45,14 @@ const config: ToastConfig = {
 
 /** Toasts stand clear of the tab bar and of a screen's pinned buttons. */
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets()
+  const clearance = useSafeAreaInsets().bottom + size.row + space.xxl
   return (
     <Toast
       type="message"
       config={config}
       position="bottom"
-      bottomOffset={bottom + size.row + space.xxl}
+      bottomOffset={clearance}
+      keyboardOffset={clearance}
     />
   )
 }
