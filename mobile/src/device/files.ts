@@ -1,7 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, FileMode, Paths } from 'expo-file-system'
+import { File, FileMode, Paths, type FileHandle } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import type { Files } from '@/core/services'
+
+function withOpen<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
+  const handle = file.open(mode)
+  try {
+    return work(handle)
+  } finally {
+    handle.close()
+  }
+}
 
 export const files: Files = {
   async pick() {
@@ -11,22 +20,19 @@ export const files: Files = {
     return {
       name: picked.name,
       size: file.size,
-      async read(offset, length) {
-        const handle = file.open(FileMode.ReadOnly)
-        try {
+      read: async (offset, length) =>
+        withOpen(file, FileMode.ReadOnly, (handle) => {
           handle.offset = offset
           return handle.readBytes(length)
-        } finally {
-          handle.close()
-        }
-      },
+        }),
     }
   },
   create(name, mimeType) {
     const file = new File(Paths.cache, name)
     file.create({ overwrite: true })
     return {
-      append: (bytes) => file.write(bytes, { append: true }),
+      // On a full iPhone a handle throws, where appending with `file.write` would end the app.
+      append: (bytes) => withOpen(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
       share: () => shareAsync(file.uri, { mimeType }),
     }
   },

@@ -1,5 +1,6 @@
 import axios from 'axios'
-import { addNetworkStateListener } from 'expo-network'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
+import { addNetworkStateListener, type NetworkState } from 'expo-network'
 import type { Services } from '@/core/services'
 
 export function serverAt(url: string | undefined): Services['server'] {
@@ -9,8 +10,11 @@ export function serverAt(url: string | undefined): Services['server'] {
 }
 
 export function onReconnect(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener()
+  let last: NetworkState | undefined
+  const subscription = addNetworkStateListener((state) => {
+    // Android repeats the state whenever the signal's strength or speed changes.
+    if (state.isConnected && !isEqual(state, last)) listener()
+    last = state
   })
   return () => subscription.remove()
 }
