@@ -12,7 +12,8 @@ function daysWith(weather: (hour: number) => Partial<WeatherHour>, { now = 0, le
     const mild = { tempC: 20, windKmh: 8, precipProb: 0, isDay: hour % 24 >= 6 && hour % 24 <= 20 }
     return weatherHour.parse({ time: at(hour), ...mild, ...weather(hour) })
   })
-  return outlook(rateHours(rows, { lat: 0, lon: 0 }, new Date(at(now))))
+  const time = new Date(at(now))
+  return outlook(rateHours(rows, { lat: 0, lon: 0 }, time), time)
 }
 
 it('names the longest run of good hours', () => {
@@ -41,6 +42,15 @@ it('blames what spoils most of the daylight when there is no window', () => {
 
 it('offers no window once the day’s light has gone', () => {
   expect(daysWith(() => ({}), { now: 21 })[0]).toMatchObject({ window: null, obstacle: 'dark' })
+})
+
+it('begins with today where the current hour began yesterday, as in India', () => {
+  const rows = range(-1, 48).map((hour) =>
+    weatherHour.parse({ time: new Date(2026, 5, 1, hour, 30).toISOString() }),
+  )
+  const now = new Date(2026, 5, 1, 0, 15)
+
+  expect(outlook(rateHours(rows, { lat: 0, lon: 0 }, now), now)[0]?.day).toBe('2026-06-01')
 })
 
 it('runs from Monday to Sunday', () => {

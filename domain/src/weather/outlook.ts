@@ -19,9 +19,11 @@ export interface DayOutlook {
 }
 
 /** Up to seven days where the phone is. A day that the forecast only begins has no verdict. */
-export function outlook(hours: RatedHour[]): DayOutlook[] {
+export function outlook(hours: RatedHour[], now: Date): DayOutlook[] {
   return Object.entries(groupBy(hours, ({ time }) => dayOf(time)))
-    .filter(([day, its]) => its.some(({ time }) => dayOf(addHours(time, 1)) > day))
+    .filter(
+      ([day, its]) => day >= dayOf(now) && its.some(({ time }) => dayOf(addHours(time, 1)) > day),
+    )
     .slice(0, OUTLOOK_DAYS)
     .map(([day, its]) => ({ day, ...verdictOn(its), temperatures: temperaturesOf(its) }))
 }

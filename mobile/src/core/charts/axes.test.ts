@@ -36,11 +36,13 @@ it('breaks a line at a gap', () => {
   expect(stretches.map((stretch) => stretch.map(({ value }) => value))).toEqual([[1, 2], [9]])
 })
 
-it('averages a long series down to 200 points between its two ends', () => {
-  const values = stretchesOf(range(4000).map(point))
+it('draws 90 days as daily means between its two ends, however often each day was read', () => {
+  const hours = [...range(0, 83 * 24, 6), ...range(83 * 24, 90 * 24, 0.5)]
+
+  const values = stretchesOf(hours.map(point))
     .flat()
     .map(({ value }) => value)
 
-  expect(values).toHaveLength(202)
-  expect([values[0], values[1], values.at(-1)]).toEqual([0, 10.5, 3999])
+  expect(values).toHaveLength(1 + 90 + 1)
+  expect([values[0], values[1], values.at(-1)]).toEqual([0, 12, 2159.5])
 })

@@ -1,4 +1,5 @@
-import { chunk } from 'es-toolkit/array/chunk'
+import { millisecondsInDay } from 'date-fns/constants'
+import { groupBy } from 'es-toolkit/array/groupBy'
 import { meanBy } from 'es-toolkit/math/meanBy'
 import type { LucideIcon } from 'lucide-react-native'
 import type { Status } from '@/core/theme'
@@ -50,14 +51,23 @@ export function stretchesOf(points: TimePoint[]): Plotted[][] {
     if (afterGap || stretches.length === 0) stretches.push([])
     stretches.at(-1)?.push({ time: Date.parse(at), value })
   }
-  return stretches.map((stretch) => thinned(stretch, Math.ceil(points.length / MOST_POINTS)))
+  if (points.length <= MOST_POINTS) return stretches
+  const stepMs = stepFor(stretches.flat())
+  return stretches.map((stretch) => thinned(stretch, stepMs))
+}
+
+/** Means over half a day would zigzag between day and night, so a long step is whole days. */
+function stepFor(points: Plotted[]): number {
+  const stepMs = ((points.at(-1)?.time ?? 0) - (points[0]?.time ?? 0)) / MOST_POINTS
+  const days = stepMs / millisecondsInDay
+  return days > 0.25 ? Math.ceil(days) * millisecondsInDay : stepMs
 }
 
 /** Its two ends stay where they are, or a gap beside it would seem wider than it was. */
-function thinned(stretch: Plotted[], groupSize: number): Plotted[] {
+function thinned(stretch: Plotted[], stepMs: number): Plotted[] {
   if (stretch.length < 3) return stretch
-  const groups = [stretch.slice(0, 1), ...chunk(stretch.slice(1, -1), groupSize), stretch.slice(-1)]
-  return groups.map((group) => ({
+  const between = groupBy(stretch.slice(1, -1), ({ time }) => Math.floor(time / stepMs))
+  return [stretch.slice(0, 1), ...Object.values(between), stretch.slice(-1)].map((group) => ({
     time: meanBy(group, ({ time }) => time),
     value: meanBy(group, ({ value }) => value),
   }))

@@ -43,7 +43,7 @@ export function useForecast({ apiaryId, lat, lon }: Site): Forecast {
 
   const rated = useMemo(() => {
     const hours = rateHours(cached?.hours ?? [], site, now)
-    return { hours: hours.slice(0, FORECAST_HOURS), days: outlook(hours) }
+    return { hours: hours.slice(0, FORECAST_HOURS), days: outlook(hours, now) }
   }, [cached, site, now])
   return { ...rated, staleFrom, retry: refresh.retry, failure: error ?? refresh.failure }
 }

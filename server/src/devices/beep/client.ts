@@ -1,7 +1,7 @@
+import { upstreamFailed } from '@broodbook/server/http/ApiError'
 import axios, { type AxiosRequestConfig } from 'axios'
 import { LRUCache } from 'lru-cache'
 import type { z } from 'zod'
-import { upstreamFailed } from '@broodbook/server/http/ApiError'
 import { LinkExpired } from '../provider'
 
 export interface Answer {

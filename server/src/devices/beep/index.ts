@@ -1,5 +1,5 @@
-import { z } from 'zod'
 import { invalid, tooMany } from '@broodbook/server/http/ApiError'
+import { z } from 'zod'
 import type { DeviceProvider } from '../provider'
 import { beepClient, bodyOf } from './client'
 import { beepDevices } from './devices'
