@@ -2,6 +2,11 @@ import { defineText } from '@/core/i18n'
 
 export const useText = defineText({
   en: {
+    needsApiary: {
+      title: 'Add an apiary first',
+      message: 'Hives and tasks belong to an apiary.',
+      action: 'Add apiary',
+    },
     chooseAll: 'Select all',
     chooseNone: 'Select none',
     chosen: {
@@ -15,6 +20,11 @@ export const useText = defineText({
     neverInspected: 'Not inspected yet',
   },
   de: {
+    needsApiary: {
+      title: 'Lege zuerst einen Stand an',
+      message: 'Völker und Aufgaben gehören zu einem Stand.',
+      action: 'Stand anlegen',
+    },
     chooseAll: 'Alle',
     chooseNone: 'Keines',
     chosen: {
@@ -28,6 +38,11 @@ export const useText = defineText({
     neverInspected: 'Noch keine Durchsicht',
   },
   fr: {
+    needsApiary: {
+      title: 'Ajoutez d’abord un rucher',
+      message: 'Les ruches et les tâches dépendent d’un rucher.',
+      action: 'Ajouter un rucher',
+    },
     chooseAll: 'Toutes',
     chooseNone: 'Aucune',
     chosen: {
@@ -41,6 +56,11 @@ export const useText = defineText({
     neverInspected: 'Pas encore visitée',
   },
   es: {
+    needsApiary: {
+      title: 'Añade primero un colmenar',
+      message: 'Las colmenas y las tareas pertenecen a un colmenar.',
+      action: 'Añadir colmenar',
+    },
     chooseAll: 'Todas',
     chooseNone: 'Ninguna',
     chosen: {

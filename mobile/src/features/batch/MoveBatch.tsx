@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 import { moveHive } from '@/core/events'
 import { InstantField, PickerField } from '@/core/forms'
-import { readApiaries, useHives, type HiveChoice } from '@/core/hives'
+import { apiaryOptions, readApiaries, useHives, type HiveChoice } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
@@ -39,7 +39,7 @@ export function MoveBatch({ choice }: { choice: HiveChoice }): ReactNode {
     <BatchForm job="move" choice={choice} batch={batch}>
       <PickerField
         label={t('moveTo')}
-        options={others.map(({ id, name }) => ({ value: id, label: name }))}
+        options={apiaryOptions(others)}
         {...batch.bind('apiaryId')}
       />
       {apiaries.length === 1 && <Notice message={t('noOtherApiary')} />}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
 import { ChoiceField, PickerField, useEditor } from '@/core/forms'
+import { hiveOptions } from '@/core/hives'
 import { Notice } from '@/core/ui'
 import { mergeHive, type Merge } from './colonyChanges'
 import { EventForm } from './EventForm'
 import { emptyDetails, mergeSchema, type Unanswered } from './eventValues'
 import { useText } from './locales'
-import { hiveOptions, type Surroundings } from './surroundings'
+import type { Surroundings } from './surroundings'
 
 export function MergeForm({ hive, isQueenless, others }: Surroundings): ReactNode {
   const t = useText()

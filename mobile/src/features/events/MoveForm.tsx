@@ -2,10 +2,11 @@ import type { ReactNode } from 'react'
 import type { z } from 'zod'
 import { moveHive } from '@/core/events'
 import { PickerField, TextField, useEditor } from '@/core/forms'
+import { apiaryOptions } from '@/core/hives'
 import { EventForm } from './EventForm'
 import { emptyDetails, moveSchema, type Unanswered } from './eventValues'
 import { useText } from './locales'
-import { apiaryOptions, type Surroundings } from './surroundings'
+import type { Surroundings } from './surroundings'
 
 export function MoveForm({ hive, apiaries }: Surroundings): ReactNode {
   const t = useText()

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
 import { ChoiceField, PickerField, TextField, useEditor } from '@/core/forms'
+import { apiaryOptions, hiveOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { NEW_HIVE, splitHive, type Split } from './colonyChanges'
 import { EventForm } from './EventForm'
 import { emptyDetails, splitSchema, type Unanswered } from './eventValues'
 import { useText } from './locales'
-import { apiaryOptions, hiveOptions, type Surroundings } from './surroundings'
+import type { Surroundings } from './surroundings'
 
 export function SplitForm({ hive, isQueenless, apiaries, others }: Surroundings): ReactNode {
   const t = useText()

@@ -2,7 +2,6 @@ import { isLiving } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
 import { and, eq } from 'drizzle-orm'
 import { partition } from 'es-toolkit/array/partition'
-import type { Option } from '@/core/forms'
 import {
   findPlacedHive,
   isOpenTask,
@@ -35,12 +34,4 @@ export async function readSurroundings(db: Db, hiveId: string): Promise<Surround
     apiaries: await readApiaries(db),
     others: partition(others, ({ apiaryId }) => apiaryId === hive.apiaryId).flat(),
   }
-}
-
-export function hiveOptions(hives: HiveSummary[]): Option<string>[] {
-  return hives.map(({ id, name, apiaryName }) => ({ value: id, label: `${name} · ${apiaryName}` }))
-}
-
-export function apiaryOptions(apiaries: Apiary[]): Option<string>[] {
-  return apiaries.map(({ id, name }) => ({ value: id, label: name }))
 }

@@ -10,8 +10,19 @@ import { RecordCard } from '@/core/records'
 import { useServices } from '@/core/services'
 import { useAccount, usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
-import { Button, Card, List, MenuRow, Notice, Screen, Text, ToggleRow, useAction } from '@/core/ui'
-import { Progress, useProgress } from '@/core/ui/Progress'
+import {
+  Button,
+  Card,
+  List,
+  MenuRow,
+  Notice,
+  Progress,
+  Screen,
+  Text,
+  ToggleRow,
+  useAction,
+  useProgress,
+} from '@/core/ui'
 import { exportJournal, type Exported } from './exportJournal'
 import { useText } from './locales'
 

@@ -1,7 +1,7 @@
 import { FLAGS, HIVE_STATUSES } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { CountField, optionsOf, PickerField, TicksField } from '@/core/forms'
-import { readApiaries } from '@/core/hives'
+import { apiaryOptions, readApiaries } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, Row, Sheet, ToggleRow } from '@/core/ui'
@@ -26,10 +26,7 @@ export function FilterSheet({ filters, matches, onChange, onClose }: Props): Rea
     <Sheet title={t('filter.title')} onClose={onClose}>
       <PickerField
         label={term('record.apiary')}
-        options={[
-          { value: ALL, label: t('filter.allApiaries') },
-          ...apiaries.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        options={[{ value: ALL, label: t('filter.allApiaries') }, ...apiaryOptions(apiaries)]}
         value={filters.apiaryId ?? ALL}
         onChange={(id) => onChange({ apiaryId: id === ALL ? null : id })}
       />

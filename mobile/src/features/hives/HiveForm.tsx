@@ -10,6 +10,7 @@ import {
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } from '@/core/forms'
+import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { KeepRecordsSheet } from './KeepRecordsSheet'
 import { useText } from './locales'
@@ -64,7 +65,7 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
       />
       <PickerField
         label={term('record.apiary')}
-        options={apiaries.map(({ id, name }) => ({ value: id, label: name }))}
+        options={apiaryOptions(apiaries)}
         {...editor.bind('apiaryId')}
       />
       <PickerField

@@ -1,16 +1,15 @@
 import { desc } from 'drizzle-orm'
-import { router } from 'expo-router'
-import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
-import { readApiaries } from '@/core/hives'
+import { NeedsApiary, readApiaries } from '@/core/hives'
 import { hives } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
-import { Loaded, Prompt, Screen } from '@/core/ui'
+import { Loaded } from '@/core/ui'
 import { HiveForm } from './HiveForm'
 import { useText } from './locales'
 
 export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
+  const t = useText()
   const today = useToday()
   const query = useJournalSnapshot([], async (db) => {
     // Most keepers use one type of hive throughout.
@@ -35,23 +34,9 @@ export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
             }}
           />
         ) : (
-          <NeedsApiary />
+          <NeedsApiary title={t('new')} />
         )
       }
     </Loaded>
-  )
-}
-
-function NeedsApiary(): ReactNode {
-  const t = useText()
-  return (
-    <Screen title={t('new')}>
-      <Prompt
-        icon={MapPin}
-        title={t('needsApiary.title')}
-        message={t('needsApiary.message')}
-        action={{ label: t('needsApiary.action'), onPress: () => router.replace('/apiary/new') }}
-      />
-    </Screen>
   )
 }

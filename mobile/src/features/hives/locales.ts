@@ -40,11 +40,6 @@ export const useText = defineText({
       message: 'Nothing fits this search or these filters.',
       action: 'Show all hives',
     },
-    needsApiary: {
-      title: 'A hive needs a place to stand',
-      message: 'Add an apiary first.',
-      action: 'Add apiary',
-    },
     filter: {
       title: 'Filters',
       allApiaries: 'All apiaries',
@@ -120,11 +115,6 @@ export const useText = defineText({
       title: 'Kein Volk passt',
       message: 'Zu dieser Suche oder diesen Filtern gibt es nichts.',
       action: 'Alle Völker zeigen',
-    },
-    needsApiary: {
-      title: 'Ein Volk braucht einen Platz',
-      message: 'Lege zuerst einen Stand an.',
-      action: 'Stand anlegen',
     },
     filter: {
       title: 'Filter',
@@ -202,11 +192,6 @@ export const useText = defineText({
       message: 'Rien ne répond à cette recherche ou à ces filtres.',
       action: 'Voir toutes les ruches',
     },
-    needsApiary: {
-      title: 'Il faut un emplacement à la ruche',
-      message: 'Ajoutez d’abord un rucher.',
-      action: 'Ajouter un rucher',
-    },
     filter: {
       title: 'Filtres',
       allApiaries: 'Tous les ruchers',
@@ -282,11 +267,6 @@ export const useText = defineText({
       title: 'Ninguna colmena coincide',
       message: 'Nada encaja con esta búsqueda o estos filtros.',
       action: 'Ver todas las colmenas',
-    },
-    needsApiary: {
-      title: 'Una colmena necesita un lugar',
-      message: 'Añade primero un colmenar.',
-      action: 'Añadir colmenar',
     },
     filter: {
       title: 'Filtros',

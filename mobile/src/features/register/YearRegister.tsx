@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
 import { PickerField } from '@/core/forms'
+import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { List, Loaded, Notice, Pill, PillBar, Screen } from '@/core/ui'
@@ -55,10 +56,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
                 {all.length > 1 && (
                   <PickerField
                     label={term('record.apiary')}
-                    options={[
-                      { value: ALL, label: t('allApiaries') },
-                      ...all.map(({ id, name }) => ({ value: id, label: name })),
-                    ]}
+                    options={[{ value: ALL, label: t('allApiaries') }, ...apiaryOptions(all)]}
                     value={apiary?.id ?? ALL}
                     onChange={setApiaryId}
                   />

@@ -14,11 +14,6 @@ export const useText = defineText({
       message: 'Note what needs doing and when, and Broodbook can remind you.',
     },
     target: 'Hive or apiary',
-    needsApiary: {
-      title: 'Add an apiary first',
-      message: 'A task belongs to an apiary or to one of its hives.',
-      action: 'Add apiary',
-    },
     delete: {
       action: 'Delete task',
       title: 'Delete this task?',
@@ -39,11 +34,6 @@ export const useText = defineText({
       message: 'Notiere, was wann zu tun ist. Broodbook kann dich daran erinnern.',
     },
     target: 'Volk oder Bienenstand',
-    needsApiary: {
-      title: 'Lege zuerst einen Bienenstand an',
-      message: 'Eine Aufgabe gehört zu einem Bienenstand oder zu einem seiner Völker.',
-      action: 'Bienenstand anlegen',
-    },
     delete: {
       action: 'Aufgabe löschen',
       title: 'Diese Aufgabe löschen?',
@@ -65,11 +55,6 @@ export const useText = defineText({
       message: 'Notez ce qu’il faut faire et quand. Broodbook peut vous le rappeler.',
     },
     target: 'Ruche ou rucher',
-    needsApiary: {
-      title: 'Ajoutez d’abord un rucher',
-      message: 'Une tâche concerne un rucher ou l’une de ses ruches.',
-      action: 'Ajouter un rucher',
-    },
     delete: {
       action: 'Supprimer la tâche',
       title: 'Supprimer cette tâche ?',
@@ -90,11 +75,6 @@ export const useText = defineText({
       message: 'Anota qué hay que hacer y cuándo. Broodbook puede recordártelo.',
     },
     target: 'Colmena o colmenar',
-    needsApiary: {
-      title: 'Añade primero un colmenar',
-      message: 'Una tarea pertenece a un colmenar o a una de sus colmenas.',
-      action: 'Añadir colmenar',
-    },
     delete: {
       action: 'Eliminar tarea',
       title: '¿Eliminar esta tarea?',

@@ -1,7 +1,7 @@
 import { isLiving } from '@broodbook/domain/hives'
 import type { ReactNode } from 'react'
 import type { Option } from '@/core/forms'
-import { readHiveSummaries } from '@/core/hives'
+import { hiveOptions, readHiveSummaries } from '@/core/hives'
 import { findRecord, readLocal, type Db } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
@@ -9,18 +9,16 @@ import { CountForm } from './CountForm'
 import type { CountValues } from './countValues'
 
 /** The living hives, and the count's own. Null when that one has been deleted. */
-async function hiveOptions(db: Db, hiveId: string): Promise<Option<string>[] | null> {
+async function hivesToChoose(db: Db, hiveId: string): Promise<Option<string>[] | null> {
   const hives = await readHiveSummaries(db)
   if (!hives.some(({ id }) => id === hiveId)) return null
-  return hives
-    .filter(({ id, status }) => id === hiveId || isLiving(status))
-    .map(({ id, name, apiaryName }) => ({ value: id, label: `${name} · ${apiaryName}` }))
+  return hiveOptions(hives.filter(({ id, status }) => id === hiveId || isLiving(status)))
 }
 
 export function NewCountScreen({ hiveId }: { hiveId: string }): ReactNode {
   const key = `draft count ${hiveId}`
   const query = useJournalSnapshot([hiveId], async (db) => {
-    const hives = await hiveOptions(db, hiveId)
+    const hives = await hivesToChoose(db, hiveId)
     return hives && { hiveId, hives, draft: { key, found: await readLocal<CountValues>(db, key) } }
   })
   return <Loaded query={query}>{(found) => <CountForm {...found} />}</Loaded>
@@ -29,7 +27,7 @@ export function NewCountScreen({ hiveId }: { hiveId: string }): ReactNode {
 export function EditCountScreen({ countId }: { countId: string }): ReactNode {
   const query = useJournalSnapshot([countId], async (db) => {
     const count = await findRecord(db, 'varroaCount', countId)
-    const hives = count && (await hiveOptions(db, count.hiveId))
+    const hives = count && (await hivesToChoose(db, count.hiveId))
     return hives && { hiveId: count.hiveId, hives, count }
   })
   return <Loaded query={query}>{(found) => <CountForm {...found} />}</Loaded>
