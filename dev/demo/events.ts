@@ -22,6 +22,7 @@ function thymolFrom(day: number): EventFields {
     supplierAddress: '1 Example Lane',
     batchNumber: 'T-4471',
     purchasedOn: on(day - 12),
+    photoKeys: [demoId('receipt')],
   }
 }
 

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify'
 import { linkDemoDevices } from './devices'
 import { demoJournal } from './journal'
 import { DEMO_LOGIN } from './login'
+import { receiptUpload } from './receipt'
 
 /** Makes the demo account and fills its journal, unless it is there already. */
 export async function loadDemo(server: FastifyInstance): Promise<void> {
@@ -17,5 +18,6 @@ export async function loadDemo(server: FastifyInstance): Promise<void> {
     const [refusal] = reply.json<SyncReply>().refused
     if (refusal) throw new Error(`The demo journal was refused: ${JSON.stringify(refusal)}`)
   }
+  await server.inject({ method: 'POST', url: '/media', headers, body: await receiptUpload() })
   await linkDemoDevices(server, headers)
 }

@@ -71,6 +71,21 @@ describe('a new inspection', () => {
     await expectShown(/contact your bee inspector/)
   })
 
+  it('saves a feeding done at the same visit, with the visit’s time', async () => {
+    const { phone } = await newInspection()
+
+    await tap('Also done at this visit: Feeding')
+    await type('Amount', '2,5')
+    await tap('Save')
+
+    const [inspection, feeding] = await saved(phone)
+    expect(feeding.fields).toMatchObject({
+      kind: 'feeding',
+      amountKg: 2.5,
+      at: inspection.fields.at,
+    })
+  })
+
   it('survives the app being killed', async () => {
     const { phone, hive } = await newInspection()
     await type('Note', 'Half written')
