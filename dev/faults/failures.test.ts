@@ -123,6 +123,24 @@ it('keeps the rest of a refused edit when one field of it is fixed', async () =>
   expect(await yard.countUnsent()).toBe(0)
 })
 
+it('keeps an edit made in mid-sync when the refused one before it is discarded', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  await yard.write((writer) => writer.update('hive', h1.id, { name: 'Odd' }))
+  const cutOff = yard.sync({
+    async adapter(config) {
+      if (!config.data.includes('Odd')) throw new Error('Cut off')
+      await yard.write((writer) => writer.update('hive', h1.id, { flag: 'red' }))
+      return objectingTo('Odd')(config)
+    },
+  })
+  await expect(cutOff).rejects.toThrow('Cut off')
+
+  await yard.write((writer) => discardFailure(writer, { id: h1.id, kind: 'edit' }))
+  await syncBoth()
+
+  expect(await home.find('hive', h1.id)).toMatchObject({ name: 'H1', flag: 'red' })
+})
+
 describe('a delete of a hive that another phone inspected later', () => {
   async function deleteTooEarly() {
     const world = await twoPhones(server)
@@ -137,6 +155,14 @@ describe('a delete of a hive that another phone inspected later', () => {
 
     expect(await yard.find('hive', h1.id)).toEqual(h1)
     expect(failures).toMatchObject([{ kind: 'deletion', refusal: { code: 'changed_later' } }])
+  })
+
+  it('is no longer listed once the keeper deletes the hive again', async () => {
+    const { yard, h1 } = await deleteTooEarly()
+
+    await yard.write((writer) => writer.remove('hive', h1.id))
+
+    expect([await yard.failures(), await yard.countUnsent()]).toEqual([[], 1])
   })
 
   it('goes through when the keeper insists', async () => {

@@ -98,6 +98,31 @@ describe('a request that the server refuses as a whole', () => {
     expect(await home.find('hive', h1.id)).toMatchObject({ name: 'Lime' })
   })
 
+  it('keeps a move into a new apiary when both are tried again', async () => {
+    const { yard, home, h1, syncBoth } = await twoPhones(server)
+    const { id: apiaryId } = await yard.add('apiary', { name: 'Orchard' })
+    await yard.write((writer) => writer.update('hive', h1.id, { apiaryId }))
+    await yard.sync({ adapter: answering(413) })
+
+    await yard.write((writer) => retryFailures(writer, [{ id: apiaryId, kind: 'creation' }]))
+    await syncBoth()
+
+    expect(await home.find('hive', h1.id)).toMatchObject({ apiaryId })
+  })
+
+  it('puts a task back when the hive that it failed to move to is deleted', async () => {
+    const { yard, h1, h2 } = await twoPhones(server)
+    const task = await yard.add('task', { hiveId: h1.id })
+    await yard.sync()
+    await yard.write((writer) => writer.update('task', task.id, { hiveId: h2.id }))
+    await yard.sync({ adapter: answering(413) })
+
+    await yard.write((writer) => writer.remove('hive', h2.id))
+    await yard.sync()
+
+    expect(await yard.find('task', task.id)).toEqual(task)
+  })
+
   it('gives way to the server’s record when it is discarded', async () => {
     const { yard, h1, failures } = await refuseRename()
 

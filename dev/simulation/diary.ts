@@ -1,7 +1,13 @@
-import { parentOf, photoKeysOf } from '@broodbook/domain/records'
-import { isDeletion, type SyncReply } from '@broodbook/domain/sync'
+import { parentOf, photoKeysOf, type AnyFields } from '@broodbook/domain/records'
+import { isDeletion, type SyncReply, type SyncRequest } from '@broodbook/domain/sync'
 import { isEqual } from 'es-toolkit'
 import type { Copy, Held } from './copy'
+
+interface Text {
+  id: string
+  field: string
+  text: unknown
+}
 
 /** What the keeper did and saw, noted apart from the outbox so that it can judge the outbox. */
 export interface Diary {
@@ -14,7 +20,8 @@ export interface Diary {
   links: [string, string][]
   photos: [recordId: string, key: string][]
   /** Texts that the keeper saw, and replaced. No text is written twice. */
-  replaced: { id: string; field: string; text: string }[]
+  replaced: Text[]
+  sent: (Text & { updatedAt: string })[]
   /** Records with a change that failed at some time. */
   troubled: Set<string>
   everPurged: Set<string>
@@ -31,6 +38,7 @@ export function newDiary(): Diary {
     links: [],
     photos: [],
     replaced: [],
+    sent: [],
     troubled: new Set(),
     everPurged: new Set(),
     purgedSinceRestore: new Set(),
@@ -55,13 +63,20 @@ function noteSave(diary: Diary, old: Held | undefined, { type, id, fields }: Hel
   diary.saved.add(id)
   if (parent) diary.links.push([id, parent.id])
   for (const key of photoKeysOf(fields)) diary.photos.push([id, key])
-  for (const [field, text] of Object.entries(old?.fields ?? {})) {
-    const isText = typeof text === 'string' && text.startsWith(TEXT_PREFIX)
-    if (isText && text !== fields[field]) diary.replaced.push({ id, field, text })
-  }
+  const seen = textsIn(id, old?.fields ?? {})
+  diary.replaced.push(...seen.filter(({ field, text }) => text !== fields[field]))
 }
 
-export function noteReply(diary: Diary, reply: SyncReply): void {
+function textsIn(id: string, fields: AnyFields): Text[] {
+  return Object.entries(fields)
+    .filter(([, value]) => String(value).startsWith(TEXT_PREFIX))
+    .map(([field, text]) => ({ id, field, text }))
+}
+
+export function noteExchange(diary: Diary, request: SyncRequest, reply: SyncReply): void {
+  for (const { id, fields, updatedAt } of request.changes) {
+    diary.sent.push(...textsIn(id, fields).map((text) => ({ ...text, updatedAt })))
+  }
   for (const { id } of reply.records.filter(isDeletion)) {
     diary.everPurged.add(id)
     diary.purgedSinceRestore.add(id)

@@ -17,7 +17,7 @@ export interface Network {
 export function networkTo(
   app: FastifyInstance,
   token: string,
-  onReply: (reply: SyncReply) => void,
+  onExchange: (request: SyncRequest, reply: SyncReply) => void,
 ): Network {
   const late: SyncRequest[] = []
 
@@ -26,7 +26,7 @@ export function networkTo(
     const response = await app.inject({ method: 'POST', url: '/sync', headers, body })
     if (response.statusCode !== 200) throw new Error(`Sync answered ${response.body}`)
     const reply = response.json<SyncReply>()
-    onReply(reply)
+    onExchange(body, reply)
     return reply
   }
 

@@ -5,7 +5,7 @@ import { administer } from '../postgres'
 import { startServer, type TestServer } from '../testing/server'
 import { backUp } from './backup'
 import type { DeedName } from './deeds'
-import { newDiary, noteReply } from './diary'
+import { newDiary, noteExchange } from './diary'
 import { readPhoneEnding, readServerCopy, type Ending } from './ending'
 import type { Step } from './history'
 import { keeperWith } from './keeper'
@@ -58,7 +58,9 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
   const account = await newAccount(server)
   const newId = countingIds()
   const diary = newDiary()
-  const network = networkTo(server.app, account.token, (reply) => noteReply(diary, reply))
+  const network = networkTo(server.app, account.token, (...exchange) =>
+    noteExchange(diary, ...exchange),
+  )
   const perform = keeperWith(diary, newId)
   const phones = [await newPhone(newId), await newPhone(newId), await newPhone(newId)] as const
 

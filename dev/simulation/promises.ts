@@ -1,5 +1,5 @@
 import { photoKeysOf } from '@broodbook/domain/records'
-import { countBy, isEqual, union } from 'es-toolkit'
+import { countBy, groupBy, isEqual, union } from 'es-toolkit'
 import type { Failure } from '@/core/journal'
 import { REQUEST_REFUSED } from '@/core/sync'
 import type { Ending } from './ending'
@@ -47,15 +47,35 @@ function tasksRepeatedTwice({ diary, server }: Ending): string[] {
   return Object.keys(counts).filter((taskId) => counts[taskId] !== 1)
 }
 
-function undoneEdits({ steps, diary, server, phones }: Ending): string[] {
-  const had = (name: Step['step']): boolean => steps.some(({ step }) => step === name)
-  // A time in the future counts as the moment of arrival, so arriving twice makes it later.
-  if (had('set clock') && (had('restore') || had('deliver late requests'))) return []
+function had({ steps }: Ending, ...names: Step['step'][]): boolean {
+  return steps.some(({ step }) => names.includes(step))
+}
 
+function everFailed({ diary, phones }: Ending, recordId: string): boolean {
+  const listed = phones.flatMap(({ failures }) => failures)
+  return diary.troubled.has(recordId) || listed.some(({ id }) => id === recordId)
+}
+
+function wonByEarlierWrite(ending: Ending): string[] {
+  if (had(ending, 'set clock', 'restore')) return []
+  const writes = ending.diary.sent.filter(({ id }) => !everFailed(ending, id))
+  return Object.values(groupBy(writes, ({ id, field }) => id + field)).flatMap((rivals) => {
+    const winners = rivals.filter(
+      ({ id, field, text }) => ending.server.get(id)?.fields[field] === text,
+    )
+    const isLatest = winners.some((won) => rivals.every((one) => one.updatedAt <= won.updatedAt))
+    return isLatest ? [] : winners.map(({ id }) => id)
+  })
+}
+
+function undoneEdits(ending: Ending): string[] {
+  // A time in the future counts as the moment of arrival, so arriving twice makes it later.
+  if (had(ending, 'set clock') && had(ending, 'restore', 'deliver late requests')) return []
+
+  const { diary, server } = ending
   const isExcused = (id: string): boolean =>
-    diary.troubled.has(id) ||
-    phones.some(({ failures }) => failures.some((failure) => failure.id === id)) ||
-    (had('restore') && (diary.removed.has(id) || diary.everPurged.has(id)))
+    everFailed(ending, id) ||
+    (had(ending, 'restore') && (diary.removed.has(id) || diary.everPurged.has(id)))
 
   const texts = diary.replaced.filter(
     ({ id, field, text }) => server.get(id)?.fields[field] === text,
@@ -74,5 +94,6 @@ export const PROMISES: Record<string, (ending: Ending) => string[]> = {
   'nothing deleted returns': returned,
   'no hive shows two current queens': hivesWithTwoQueens,
   'no task repeats twice': tasksRepeatedTwice,
+  'the latest write to each field wins': wonByEarlierWrite,
   'no replaced text comes back, and no photo drops out': undoneEdits,
 }

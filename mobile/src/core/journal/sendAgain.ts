@@ -8,6 +8,7 @@ import {
 } from '@broodbook/domain/records'
 import { BEFORE_ANY_EDIT, type PhotoLists } from '@broodbook/domain/sync'
 import { omit } from 'es-toolkit/object/omit'
+import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
 import { dropFailure, followersOf, isOnlyHere, type Failure } from './failures'
 import { readVersion } from './rows'
@@ -50,12 +51,13 @@ async function editAgain(writer: Writer, failure: Failure, link: AnyFields): Pro
 }
 
 /** Each change keeps its time, and loses the fields that the keeper has written again since. */
-async function requeue({ db }: Writer, { entries }: Failure, newest: AnyFields): Promise<void> {
+async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): Promise<void> {
   const changes = entries.map(({ seq, refusal, ...change }, place) => {
-    const later = [...entries.slice(place + 1).map(({ fields }) => fields), newest]
+    const later = entries.slice(place + 1).map(({ fields }) => fields)
     // Photo lists add up, so a later one replaces nothing.
     const rewritten = later.flatMap(({ photoKeys, removedPhotoKeys, ...rest }) => Object.keys(rest))
-    return { ...change, fields: omit(change.fields, rewritten) }
+    const fields = omit(change.fields, rewritten)
+    return { ...change, fields: { ...fields, ...pick(link, Object.keys(fields)) } }
   })
   const left = changes.filter(({ fields }) => Object.keys(fields).length > 0)
   await enqueue(db, left)

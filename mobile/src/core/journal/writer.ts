@@ -11,7 +11,7 @@ import { eq } from 'drizzle-orm'
 import { saveDelete, saveEdit, saveNew } from './changes'
 import type { Db } from './db'
 import { RecordGone } from './errors'
-import { readFailures } from './failures'
+import { dropFailure, readFailures } from './failures'
 import { readVersion } from './rows'
 import { sendAgain } from './sendAgain'
 import { readSyncState, type Clock } from './syncState'
@@ -79,6 +79,8 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
       await change(await existing(type, id), changedFields(type, opened, form))
     },
     async remove(type, id) {
+      const refused = (await readFailures(db, id)).find(({ kind }) => kind === 'deletion')
+      if (refused) await dropFailure(db, refused)
       await saveDelete(db, await existing(type, id), now)
     },
   }

@@ -1,16 +1,14 @@
 import type { RecordRef } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import {
-  dropFailure,
   followersOf,
   photoUploads,
   readFailures,
   sendAgain,
-  updateSyncState,
   type Failure,
   type Writer,
 } from '@/core/journal'
-import { REQUEST_REFUSED } from './settle'
+import { giveUp } from './giveUp'
 
 /** Names a failure. It is read afresh, since a sync may have changed it while it was on screen. */
 export type FailureRef = Pick<Failure, 'id' | 'kind'>
@@ -48,13 +46,7 @@ export async function discardFailure({ db }: Writer, ref: FailureRef): Promise<v
   const discarded = all
     .filter((failure) => failureKey(failure) === failureKey(ref))
     .flatMap((failure) => [failure, ...discardedWith(failure, all)])
-  for (const failure of discarded) await dropFailure(db, failure)
-
-  // Such a refusal came without the server's own records, so the rows still show the changes.
-  const entries = discarded.flatMap((failure) => failure.entries)
-  if (entries.some(({ refusal }) => refusal?.code === REQUEST_REFUSED)) {
-    await updateSyncState(db, { fromStart: true })
-  }
+  for (const failure of discarded) await giveUp(db, failure)
 }
 
 export async function retryPhoto({ db }: Writer, key: string): Promise<void> {

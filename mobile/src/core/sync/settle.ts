@@ -4,15 +4,12 @@ import { keyBy } from 'es-toolkit/array/keyBy'
 import {
   among,
   dependantsOf,
-  dropFailure,
   outbox,
   readFailures,
   type Db,
   type OutboxEntry,
 } from '@/core/journal'
-
-/** The reason given to each change of a request that the server refused as a whole. */
-export const REQUEST_REFUSED = 'request_refused'
+import { giveUp, REQUEST_REFUSED } from './giveUp'
 
 /** Clears the sent changes from the outbox, but for those that failed. */
 export async function settle(db: Db, sent: OutboxEntry[], reply: SyncReply): Promise<void> {
@@ -43,7 +40,7 @@ async function dropFailuresUnder(db: Db, deletes: OutboxEntry[]): Promise<void> 
     for (const dependant of await dependantsOf(db, type, [id])) deleted.add(dependant.id)
   }
   for (const failure of await readFailures(db)) {
-    if (deleted.has(failure.id)) await dropFailure(db, failure)
+    if (deleted.has(failure.id)) await giveUp(db, failure)
   }
 }
 
