@@ -53,6 +53,10 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
 
   await app.register(async (signedIn) => {
     requireToken(signedIn, services.database)
+    // A phone's own HTTP cache would keep an account's replies past its deletion.
+    signedIn.addHook('onRequest', async (_request, reply) => {
+      reply.header('cache-control', 'no-store')
+    })
     await signedIn.register(rateLimit, {
       max: REQUESTS_PER_MINUTE,
       keyGenerator: (request) => request.ownerId,

@@ -106,3 +106,9 @@ it.each([
 
   expect([status, data.code]).toEqual([413, 'too_large'])
 })
+
+it('tells a phone’s HTTP cache not to keep a photo', async () => {
+  const { key } = (await upload(keeper, picture())).data
+
+  expect((await keeper.http.get(`/media/${key}`)).headers['cache-control']).toBe('no-store')
+})

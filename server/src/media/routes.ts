@@ -36,6 +36,6 @@ export const mediaRoutes: Routes = async (app, { database, photoStore }) => {
   app.get('/media/:key', { schema: { params: photoRef } }, async ({ ownerId, params }, reply) => {
     const jpeg = await photoStore.get(ownerId, params.key)
     if (!jpeg) throw notFound()
-    return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg)
+    return reply.type('image/jpeg').send(jpeg)
   })
 }
