@@ -43,7 +43,8 @@ export function TextBox({
 export function TextField({ hint, ...box }: TextFieldProps): ReactNode {
   return (
     <Field label={box.label} hint={hint} error={box.error}>
-      <TextBox {...box} style={box.multiline && styles.tall} />
+      {/* iOS brings a field out from under the keyboard only if the field itself cannot scroll. */}
+      <TextBox {...box} scrollEnabled={false} style={box.multiline && styles.tall} />
     </Field>
   )
 }
