@@ -28,7 +28,7 @@ export function aDevice(given: Partial<Device> = {}): Device {
   }
 }
 
-/** Ten days, hourly. A scale gains 0.48 kg a day up to 48.2 kg; a sensor stays at 34.6 °C. */
+/** Ten days, hourly. A scale gains 3.4 kg a week up to 48.2 kg; a sensor stays at 34.6 °C. */
 function readingsOf({ id, kind, lastReadingAt }: Device): Reading[] {
   if (!lastReadingAt) return []
   return range(240, -1, -1).map((hoursAgo) => ({
@@ -36,7 +36,7 @@ function readingsOf({ id, kind, lastReadingAt }: Device): Reading[] {
     at: subHours(lastReadingAt, hoursAgo).toISOString(),
     minutes: 60,
     ...(kind === 'scale'
-      ? { weightKg: 48.2 - hoursAgo * 0.02, tempC: null, humidityPct: null }
+      ? { weightKg: 48.2 - (hoursAgo / 168) * 3.4, tempC: null, humidityPct: null }
       : { weightKg: null, tempC: 34.6, humidityPct: 58 }),
   }))
 }

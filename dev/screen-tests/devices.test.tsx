@@ -103,7 +103,7 @@ describe('Monitoring', () => {
 
     await tap('30 days')
 
-    await expectShown('+4.8 kg in 10 days')
+    await expectShown('+4.9 kg in 10 days')
   })
 
   it('charts in pounds and Fahrenheit', async () => {
