@@ -201,6 +201,17 @@ describe('nothing is listed as failed', () => {
   })
 })
 
+it('lists a record saved into a hive after this same phone deleted it', async () => {
+  const { yard, h1 } = await twoPhones(server)
+  await yard.write((writer) => writer.remove('hive', h1.id))
+  await expect(yard.sync({ adapter: losingTheReply })).rejects.toThrow('Network Error')
+  const { id } = await yard.add('inspection', { hiveId: h1.id })
+
+  await yard.sync()
+
+  expect(await yard.failures()).toMatchObject([{ id }])
+})
+
 it('marks a photo that the server refuses, and uploads the next', async () => {
   const { keeper, yard, h1 } = await twoPhones(server)
   const [broken, sound] = [await yard.takePhoto(), await yard.takePhoto()]

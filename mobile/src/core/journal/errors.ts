@@ -11,6 +11,7 @@ export class RecordGone extends Error {}
 
 /** SQLite's complaint may arrive wrapped in Drizzle's error. */
 export function isStorageFull(error: unknown): boolean {
-  if (!(error instanceof Error)) return false
-  return /disk is full|no space left/i.test(error.message) || isStorageFull(error.cause)
+  if (!error) return false
+  const { message = '', cause }: Partial<Error> = error
+  return /disk is full|no space left/i.test(message) || isStorageFull(cause)
 }

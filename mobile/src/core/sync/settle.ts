@@ -33,14 +33,15 @@ function wentWithDelete(entry: OutboxEntry, marker: SyncedRecord | undefined): b
   return isCopy && marker !== undefined && entry.updatedAt <= marker.updatedAt
 }
 
-/** What the keeper has deleted on this phone is not theirs to rescue. */
+/** What the keeper wrote and then deleted on this phone needs no rescue. */
 async function dropFailuresUnder(db: Db, deletes: OutboxEntry[]): Promise<void> {
-  const deleted = new Set(deletes.map(({ id }) => id))
-  for (const { type, id } of deletes) {
-    for (const dependant of await dependantsOf(db, type, [id])) deleted.add(dependant.id)
-  }
-  for (const failure of await readFailures(db)) {
-    if (deleted.has(failure.id)) await giveUp(db, failure)
+  const failures = await readFailures(db)
+  for (const { type, id, seq } of deletes) {
+    const earlier = failures.filter(({ entries }) => entries.every((entry) => entry.seq < seq))
+    if (earlier.length === 0) continue
+    const dependants = await dependantsOf(db, type, [id])
+    const deleted = new Set([id, ...dependants.map((dependant) => dependant.id)])
+    for (const failure of earlier) if (deleted.has(failure.id)) await giveUp(db, failure)
   }
 }
 
