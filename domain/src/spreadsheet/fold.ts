@@ -1,15 +1,11 @@
-/** Lower case, without accents or full-width forms. */
+import { deburr } from 'es-toolkit/string/deburr'
+
+/** Lower case, without accents, ligatures or full-width forms. */
 export function plain(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim()
+  return deburr(text.normalize('NFKC')).toLowerCase().trim()
 }
 
-/** Only the letters and digits, so that `Queen seen?` is `queenSeen` and `Œufs` is `oeufs`. */
+/** Only the letters and digits, so that `Queen seen?` is `queenSeen`. */
 export function fold(text: string): string {
-  return plain(text)
-    .replace(/œ/g, 'oe')
-    .replace(/[^\p{L}\p{N}]/gu, '')
+  return plain(text).replace(/[^\p{L}\p{N}]/gu, '')
 }

@@ -2,9 +2,9 @@ import type { Readings } from './conventions'
 
 const WITH_DECIMAL_POINT = /^[-+]?(?=\.?\d)([1-9]\d{0,2}([,\s'’]\d{3})+|\d*)(\.\d*)?(e[-+]?\d+)?$/i
 
-/** "48.2 kg" is the amount "48.2" with the word "kg". */
+/** "48.2 kg" is the amount "48.2" with the word "kg", and "4/5" is "4" with "/5". */
 export function splitAmount(text: string): { amount: string; word?: string } {
-  const [, amount = text, word] = /^(.*\d)\s*([a-z]+\.?)$/.exec(text.toLowerCase()) ?? []
+  const [, amount = text, word] = /^(.*\d)\s*([a-z]+\.?|\/5)$/.exec(text.toLowerCase()) ?? []
   return { amount, word }
 }
 

@@ -16,6 +16,8 @@ export interface Spelling {
   dates: Settled<string>
   numbers: Settled<number>
   unit: SheetUnit
+  /** An x marks a yes, except on a record card that ticks its yeses. */
+  xMeansNo: boolean
 }
 
 export type Value = string | number | boolean | string[]
@@ -84,5 +86,5 @@ export function readCell(
     return column === 'at' ? when : dayOf(when)
   }
   if (column === 'time') return readTime(text) ?? new Fault(column, 'notTime')
-  return readWord(column, text)
+  return readWord(column, file.xMeansNo && /^x$/i.test(text) ? 'no' : text)
 }

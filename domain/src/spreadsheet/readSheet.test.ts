@@ -168,16 +168,38 @@ describe('numbers and units', () => {
     expect(readOne('Product;Dose (ml)', 'Oxalic acid;50').rows[0]?.dose).toBe('50 ml')
   })
 
-  it.each(['Stores (kg)', 'Temperament (1-10)', 'Brood'])(
+  it.each(['Stores (kg)', 'Temperament (1-10)', 'Temper (1 = calm, 5 = hot)', 'Brood'])(
     'does not guess at the column %s',
     (header) => {
       expect(readOne(header, '4').unread).toEqual([header])
     },
   )
 
-  it('keeps zero, and leaves n/a unchecked', () => {
-    expect(readOne('Frames of bees;Frames of stores', '0;n/a').rows).toEqual([
-      { hive: 'H1', at: '2026-08-01', framesOfBees: 0 },
+  it.each([
+    ['Brood pattern (1–5)', '4'],
+    ['Brutbild (1 bis 5)', '4'],
+    ['Brood pattern', '4/5'],
+  ])('reads %s %s as a score of 4', (header, cell) => {
+    expect(readOne(header, cell).rows[0]?.broodPattern).toBe(4)
+  })
+
+  it('keeps zero', () => {
+    expect(readOne('Frames of bees', '0').rows[0]?.framesOfBees).toBe(0)
+  })
+
+  it('leaves n/a unchecked', () => {
+    expect(readOne('Frames of bees', 'n/a').rows).toEqual([{ hive: 'H1', at: '2026-08-01' }])
+  })
+})
+
+describe('ticks and crosses', () => {
+  it('takes an x for yes in a file with no ticks', () => {
+    expect(readOne('Queen;Eggs', 'x;').rows[0]?.queenSeen).toBe('yes')
+  })
+
+  it.each(['x', 'X', '✗'])('takes %s for no beside a tick', (cross) => {
+    expect(readOne('Queen;Eggs', `${cross};✓`).rows).toMatchObject([
+      { queenSeen: 'no', eggsSeen: true },
     ])
   })
 })

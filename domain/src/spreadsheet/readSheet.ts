@@ -10,6 +10,7 @@ import { numberReadings } from './numbers'
 import { Fault, type Problem } from './problems'
 import { readRow, type MatchedColumn, type SheetRow } from './readRow'
 import type { Table } from './readTable'
+import { isTick } from './words'
 
 export interface Question {
   about: 'dates' | 'numbers'
@@ -84,7 +85,9 @@ export function readSheet(table: Table, choices: Choices, locale: Language): She
   const sheet: Sheet = { rows: [], problems: [], questions, waitingFor }
   if (!choices.unit || waitingFor.length > 0) return sheet
 
-  const spelling = { ...settled, unit: choices.unit }
+  const sightings = cellsOf((column) => column === 'queenSeen' || column === 'eggsSeen')
+  const xMeansNo = sightings.some(({ text }) => isTick(text))
+  const spelling = { ...settled, unit: choices.unit, xMeansNo }
   for (const { line, cells } of table.rows) {
     const read =
       cells.length > table.width

@@ -27,7 +27,8 @@ export function isMeasureOf(column: Column, word: string): boolean {
   if (column.endsWith('Days')) return /^(d|days?|tage?|jours?|dias?)$/.test(word)
   if (column.startsWith('frames'))
     return /^(#|0\D+[36]0|frames?|waben?|cadres?|cuadros?)$/.test(word)
-  return /^(1\D+5\D*|\/5)$/.test(word)
+  // "1 = calm, 5 = fierce" runs against the app's scale, so one in words is left to the keeper.
+  return /^(1(\W+| (to|bis|a|al) )5|\/5)$/.test(word)
 }
 
 export function kilogramsOf(amount: number, unit: Exclude<SheetUnit, 'l'>): number {

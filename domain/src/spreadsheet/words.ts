@@ -44,7 +44,8 @@ export function wordFor(column: Heading, value: string, language: Language): str
 }
 
 const YES = 'y j s x 1 ✓ ✔ ✅ true wahr vrai verdadero seen present gesehen vu vue vus vista vistos'
-const NO = 'n 0 false falsch faux falso none notSeen absent keine nichtGesehen nonVue noVista'
+const NO =
+  'n 0 ✗ ✘ ❌ false falsch faux falso none notSeen absent keine nichtGesehen nonVue noVista'
 
 const OTHER_WORDS: Partial<Record<Heading, Words>> = {
   queenSeen: {
@@ -66,6 +67,10 @@ const OTHER_WORDS: Partial<Record<Heading, Words>> = {
   },
   origin: { nucleus: 'nuc', purchased: 'bought kauf achetée compra' },
   status: { active: 'alive lebt vivante viva', dead: 'died lost tot mort baja', merged: 'united' },
+}
+
+export function isTick(word: string): boolean {
+  return /^[✓✔✅]/.test(word)
 }
 
 /** A tick has no letters, and stands for itself. "Yes?" is not yes. */
