@@ -54,6 +54,7 @@ export const assistantPhrases = phrasebook({
       noInspection: 'No inspection since %{date}: %{names}.',
       noCount: 'No mite count since %{date}: %{names}.',
       noQueen: 'No current queen found: %{names}.',
+      notWeighed: 'No two weights to compare: %{names}.',
     },
     queenNotSeen: {
       ask: 'Which hives had no queen seen in the last two inspections?',
@@ -140,6 +141,10 @@ export const assistantPhrases = phrasebook({
       scale: 'on the scale, without sudden steps',
       byHand: 'between inspections',
     },
+    weightLoss: {
+      heading: 'Weight lost %{period}, most first:',
+      none: 'I found no loss of weight %{period}.',
+    },
     notes: {
       heading: 'Notes with %{sought}:',
       none: 'No matching record: I found no note with %{sought}.',
@@ -200,6 +205,7 @@ export const assistantPhrases = phrasebook({
       noInspection: 'Keine Durchsicht seit dem %{date}: %{names}.',
       noCount: 'Keine Milbenzählung seit dem %{date}: %{names}.',
       noQueen: 'Keine aktuelle Königin gefunden: %{names}.',
+      notWeighed: 'Keine zwei Gewichte zum Vergleichen: %{names}.',
     },
     queenNotSeen: {
       ask: 'Bei welchen Völkern wurde in den letzten zwei Durchsichten keine Königin gesehen?',
@@ -292,6 +298,10 @@ export const assistantPhrases = phrasebook({
       scale: 'auf der Waage, ohne plötzliche Sprünge',
       byHand: 'zwischen Durchsichten',
     },
+    weightLoss: {
+      heading: 'Gewichtsverlust %{period}, der größte zuerst:',
+      none: 'Ich habe %{period} keinen Gewichtsverlust gefunden.',
+    },
     notes: {
       heading: 'Notizen mit %{sought}:',
       none: 'Kein passender Eintrag: Ich habe keine Notiz mit %{sought} gefunden.',
@@ -351,6 +361,7 @@ export const assistantPhrases = phrasebook({
       noInspection: 'Aucune visite depuis le %{date} : %{names}.',
       noCount: 'Aucun comptage depuis le %{date} : %{names}.',
       noQueen: 'Aucune reine actuelle trouvée : %{names}.',
+      notWeighed: 'Pas deux pesées à comparer : %{names}.',
     },
     queenNotSeen: {
       ask: 'Dans quelles ruches la reine n’a-t-elle pas été vue aux deux dernières visites ?',
@@ -440,6 +451,10 @@ export const assistantPhrases = phrasebook({
       scale: 'sur la balance, hors sauts brusques',
       byHand: 'entre deux visites',
     },
+    weightLoss: {
+      heading: 'Perte de poids %{period}, la plus forte d’abord :',
+      none: 'Je n’ai trouvé aucune perte de poids %{period}.',
+    },
     notes: {
       heading: 'Notes contenant %{sought} :',
       none: 'Aucune fiche correspondante : je n’ai trouvé aucune note contenant %{sought}.',
@@ -499,6 +514,7 @@ export const assistantPhrases = phrasebook({
       noInspection: 'Sin revisión desde el %{date}: %{names}.',
       noCount: 'Sin conteo de varroa desde el %{date}: %{names}.',
       noQueen: 'Sin reina actual encontrada: %{names}.',
+      notWeighed: 'Sin dos pesos que comparar: %{names}.',
     },
     queenNotSeen: {
       ask: '¿En qué colmenas no se vio la reina en las dos últimas revisiones?',
@@ -590,6 +606,10 @@ export const assistantPhrases = phrasebook({
       none: 'No he encontrado dos pesos que comparar %{period}.',
       scale: 'en la báscula, sin saltos bruscos',
       byHand: 'entre revisiones',
+    },
+    weightLoss: {
+      heading: 'Pérdida de peso %{period}, de mayor a menor:',
+      none: 'No he encontrado ninguna pérdida de peso %{period}.',
     },
     notes: {
       heading: 'Notas con %{sought}:',

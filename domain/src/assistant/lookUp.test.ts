@@ -140,3 +140,13 @@ it('compares weighed inspections where there is no scale', () => {
     '• H1: -9 kg · from 10 May 2027 to 20 May 2027',
   )
 })
+
+it('names a hive that was not weighed when it finds no loss of weight', () => {
+  const { summary, add, h1 } = aSummary()
+  add('inspection', { hiveId: h1, at: noon('05-10'), weightKg: 40 })
+  add('inspection', { hiveId: h1, at: noon('05-20'), weightKg: 44 })
+
+  expect(ask(summary, { name: 'weightLoss' }).text).toBe(
+    'I found no loss of weight since 2 May 2027.\nNo two weights to compare: H10.',
+  )
+})

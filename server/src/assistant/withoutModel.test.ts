@@ -53,6 +53,20 @@ it('does not bring H10 into a question about H1', async () => {
   expect(await cited('What happened in H1 last time?')).toEqual([lastOfH1])
 })
 
+it.each(['Which hives are losing weight?', '¿Qué colmenas están perdiendo peso?'])(
+  'cites no hive that gained for “%s”',
+  async (question) => {
+    const yard = aSummary()
+    const weigh = (hiveId: string, day: number, weightKg: number) =>
+      yard.add('inspection', { hiveId, at: inDays(day), weightKg })
+    const falling = [weigh(yard.h10, -9, 40), weigh(yard.h10, -2, 38)]
+    weigh(yard.h1, -9, 40)
+    weigh(yard.h1, -2, 44)
+
+    expect(await cited(question, { summary: yard.summary })).toEqual(falling)
+  },
+)
+
 it('finds a word in the notes', async () => {
   expect(await cited('Where did I see wasps?')).toEqual([lastOfH10])
 })
@@ -102,7 +116,7 @@ it('answers in the account’s language when the request names none', async () =
   )
 })
 
-it('passes over records that are broken or deleted, and a time zone that it does not know', async () => {
+it('passes over records that are broken or deleted', async () => {
   const inspection = (fields: object) => ({
     type: 'inspection',
     id: crypto.randomUUID(),
@@ -115,10 +129,13 @@ it('passes over records that are broken or deleted, and a time zone that it does
     inspection({ at: 'soon' }),
     inspection({ at: inDays(0), deletedAt: inDays(0) }),
   ]
-  const request = {
-    summary: { records: [...broken, ...summary.records] },
-    timeZone: 'Mars/Olympus',
-  }
+  const request = { summary: { records: [...broken, ...summary.records] } }
+
+  expect(await cited('When did I last inspect H1?', request)).toEqual([lastOfH1])
+})
+
+it('answers in spite of a time zone that it does not know', async () => {
+  const request = { timeZone: 'Mars/Olympus' }
 
   expect(await cited('When did I last inspect H1?', request)).toEqual([lastOfH1])
 })

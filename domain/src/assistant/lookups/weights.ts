@@ -4,7 +4,7 @@ import type { Colony } from '../colonies'
 import type { Facts } from '../facts'
 import { cite, dotted, type Finding, type Line } from '../finding'
 import { lastDays, type Period } from '../period'
-import { describePeriod, inKnownPart, type KnownPeriod } from './wording'
+import { describePeriod, gap, inKnownPart, type KnownPeriod } from './wording'
 
 const USUAL_DAYS = 30
 
@@ -43,24 +43,42 @@ function byHand({ label, inspections }: Colony, { covers }: KnownPeriod): Change
   }
 }
 
-function describe(facts: Facts, change: Change): string {
+function changeOf(hive: Colony, known: KnownPeriod): Change | null {
+  return onScale(hive, known) ?? byHand(hive, known)
+}
+
+function lineOf(facts: Facts, change: Change): Line {
   const amount = (change.kg > 0 ? '+' : '') + facts.formats.weight(change.kg)
-  return dotted(amount, describePeriod(facts, change), facts.t(`weightChange.${change.method}`))
+  const method = facts.t(`weightChange.${change.method}`)
+  return { ...change, text: dotted(amount, describePeriod(facts, change), method) }
+}
+
+function periodOrUsual({ today }: Facts, asked: Period): Period {
+  return asked.from || asked.to ? asked : lastDays(USUAL_DAYS, today)
 }
 
 export function weightChange(facts: Facts, asked: Period): Finding {
-  const period = asked.from || asked.to ? asked : lastDays(USUAL_DAYS, facts.today)
-  return inKnownPart(facts, period, (known) => {
-    const changes = facts.current.flatMap(
-      (hive) => onScale(hive, known) ?? byHand(hive, known) ?? [],
-    )
+  const { t, current } = facts
+  return inKnownPart(facts, periodOrUsual(facts, asked), (known) => {
+    const changes = current.flatMap((hive) => changeOf(hive, known) ?? [])
     return {
-      heading: facts.t('weightChange.heading', { period: known.period }),
-      none: facts.t('weightChange.none', { period: known.period }),
-      lines: orderBy(changes, ['kg'], ['desc']).map((change) => ({
-        ...change,
-        text: describe(facts, change),
-      })),
+      heading: t('weightChange.heading', { period: known.period }),
+      none: t('weightChange.none', { period: known.period }),
+      lines: orderBy(changes, ['kg'], ['desc']).map((change) => lineOf(facts, change)),
+    }
+  })
+}
+
+export function weightLoss(facts: Facts, asked: Period): Finding {
+  const { t, current } = facts
+  return inKnownPart(facts, periodOrUsual(facts, asked), (known) => {
+    const losses = current.flatMap((hive) => changeOf(hive, known) ?? []).filter(({ kg }) => kg < 0)
+    const unweighed = current.filter((hive) => !changeOf(hive, known))
+    return {
+      heading: t('weightLoss.heading', { period: known.period }),
+      none: t('weightLoss.none', { period: known.period }),
+      lines: orderBy(losses, ['kg'], ['asc']).map((loss) => lineOf(facts, loss)),
+      remarks: gap(facts, 'notWeighed', unweighed),
     }
   })
 }

@@ -14,6 +14,7 @@ type Gap =
   | 'noInspection'
   | 'noCount'
   | 'noQueen'
+  | 'notWeighed'
 
 /** Names the hives that the records say nothing about, so that silence is not taken for "no". */
 export function gap(facts: Facts, kind: Gap, hives: Colony[]): string[] {

@@ -73,7 +73,13 @@ const ABOUT_THE_PAST: Topic[] = [
   {
     name: 'weightChange',
     needs: ['weight', 'change'],
-    allows: ['how', 'amount'],
+    allows: ['how', 'amount', 'loss'],
+    qualifiers: PAST,
+  },
+  {
+    name: 'weightLoss',
+    needs: ['weight', 'loss'],
+    allows: ['how', 'amount', 'most'],
     qualifiers: PAST,
   },
 ]
