@@ -7,7 +7,7 @@ export interface Candidate {
   score: number
 }
 
-const PLAUSIBLE_SCORE = -3
+const PLAUSIBLE_SCORE = -4
 /** Two mites side by side are 0.7 lengths apart. */
 const SAME_THING = 0.55
 

@@ -1,15 +1,17 @@
-import { sumBy } from 'es-toolkit'
+import { clamp, sumBy } from 'es-toolkit'
 import { isPlausible, sigmoid, type Candidate } from './candidates'
 
-const SURE_SCORE = 2
-const USUAL_BAR = 0.45
-const LOWEST_BAR = -0.5
-const CLUTTER_WEIGHT = 0.8
+const SURE_SCORE = 1
+const MISS_SCORE = -1
+const USUAL_BAR = -0.5
+const LOWEST_BAR = -0.75
+const HIGHEST_BAR = 2.5
+const CLUTTER_WEIGHT = 1
 
 /** The constants keep a photo with next to nothing on it near the usual bar. */
 function nearMissesPerMite(candidates: Candidate[]): number {
   const sure = sumBy(candidates, ({ score }) => sigmoid(2 * (score - SURE_SCORE)))
-  const nearMisses = candidates.filter(isPlausible).filter(({ score }) => score < 0).length
+  const nearMisses = candidates.filter(isPlausible).filter(({ score }) => score < MISS_SCORE).length
   return (nearMisses + 3) / (sure + 1)
 }
 
@@ -19,7 +21,7 @@ function nearMissesPerMite(candidates: Candidate[]): number {
  */
 export function standOutFromClutter(candidates: Candidate[]): Candidate[] {
   const clutter = CLUTTER_WEIGHT * Math.log(nearMissesPerMite(candidates))
-  const bar = Math.max(USUAL_BAR + clutter, LOWEST_BAR)
+  const bar = clamp(USUAL_BAR + clutter, LOWEST_BAR, HIGHEST_BAR)
   return candidates
     .filter(({ score }) => score > bar)
     .map((mite) => ({ ...mite, score: mite.score - bar }))

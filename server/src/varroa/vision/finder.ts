@@ -9,7 +9,7 @@ const PLANES = { score: 0, offsetX: 1, offsetY: 2, logLength: 3 }
 const NEIGHBORS = [-1, 0, 1]
 
 const MIN_SCORE = -3
-const MAX_CANDIDATES = 2000
+const MAX_CANDIDATES = 1500
 /** Anything shorter is seen better on the level before. */
 const SHORTEST_WHEN_HALVED = 8
 

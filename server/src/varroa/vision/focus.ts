@@ -7,7 +7,7 @@ const REACH = 4
 const MIN_CONTRAST = 5
 /** JPEG leaves steps this high in even the smoothest slope. */
 const BANDING = 3
-const MIN_EDGE_PIXELS = 50
+const MIN_EDGE_PIXELS = 25
 
 /** How much of the strongest edges' contrast falls within a single pixel, in one direction. */
 function steepness(picture: Picture, across: number, down: number): number {
@@ -16,8 +16,9 @@ function steepness(picture: Picture, across: number, down: number): number {
   let near = 0
   let far = 0
   let edgePixels = 0
-  for (let y = 0; y < picture.height; y++) {
-    for (let x = 0; x < picture.width; x++) {
+  // Every second line is enough, but along a line no pixel may be skipped.
+  for (let y = 0; y < picture.height; y += 1 + across) {
+    for (let x = 0; x < picture.width; x += 1 + down) {
       const contrast = Math.abs(along(x, y, REACH + 1) - along(x, y, -REACH))
       if (contrast < MIN_CONTRAST) continue
       const step = Math.abs(along(x, y, 1) - along(x, y, 0))

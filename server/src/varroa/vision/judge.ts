@@ -4,7 +4,8 @@ import { CROP_SIDE, cropOf, otherTurns } from './crops'
 import type { Network } from './networks'
 import type { Pyramid } from './pyramid'
 
-const BATCH = 64
+const MITE_SCORE = 1
+const BATCH = 128
 
 /** A mite lies any way round, so the mean of four turns is steadier than one look. */
 async function lookAgain(judge: Network, pyramid: Pyramid, seen: Candidate): Promise<Candidate> {
@@ -27,6 +28,8 @@ export async function judgeCandidates(
     for (const candidate of seen.filter(isPlausible)) {
       plausible.push(await lookAgain(judge, pyramid, candidate))
     }
+    // The finder's best come first, so after a whole batch of debris the rest is debris too.
+    if (seen.every(({ score }) => score < MITE_SCORE)) break
   }
   return plausible
 }

@@ -3,7 +3,7 @@ import { sigmoid, type Candidate } from './candidates'
 
 /** Differences in length are logs of ratios, so 0.15 is about 15%. */
 const AGREEMENT = 0.15
-const TOLERANCE = 0.12
+const TOLERANCE = 0.08
 const PENALTY = 12
 const CONVINCING_SCORE = 2
 
