@@ -9,9 +9,9 @@ it('counts a so-so spot among clear mites', () => {
 })
 
 it('does not count a so-so spot among look-alikes', () => {
-  expect(standOutFromClutter([...spots(1, 1.5), ...spots(60, -1)])).toEqual([])
+  expect(standOutFromClutter([...spots(1, 1.5), ...spots(60, -2)])).toEqual([])
 })
 
 it('counts one clear mite among look-alikes', () => {
-  expect(standOutFromClutter([...spots(1, 5), ...spots(60, -1)])).toHaveLength(1)
+  expect(standOutFromClutter([...spots(1, 5), ...spots(60, -2)])).toHaveLength(1)
 })
