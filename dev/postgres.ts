@@ -10,9 +10,13 @@ export function urlOf(database: string): string {
   return url.href
 }
 
-export async function administer(sql: string, values?: unknown[]): Promise<unknown[]> {
+export async function administer(
+  sql: string,
+  values?: unknown[],
+  database = 'postgres',
+): Promise<unknown[]> {
   const client = new pg.Client({
-    connectionString: urlOf('postgres'),
+    connectionString: urlOf(database),
     connectionTimeoutMillis: 10_000,
   })
   await client.connect().catch((error: NodeJS.ErrnoException) => {

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { migrate } from '@broodbook/server/database/migrate'
 import type { Services } from '@broodbook/server/services'
 import type { FastifyInstance } from 'fastify'
-import { createDatabase, dropDatabase, urlOf } from '../postgres'
+import { administer, createDatabase, dropDatabase, urlOf } from '../postgres'
 import { serverForPreview } from '../server/forPreview'
 import { standIns } from '../server/standIns'
 
@@ -19,10 +19,14 @@ export interface TestServer {
 }
 
 /** The real server on a loopback port, with a database and a photo folder of its own. */
-export async function startServer(overrides: Partial<Services> = {}): Promise<TestServer> {
+export async function startServer(
+  overrides: Partial<Services> = {},
+  dump?: string,
+): Promise<TestServer> {
   const databaseName = `broodbook_test_${randomUUID().slice(0, 8)}`
   const databaseUrl = urlOf(databaseName)
   await createDatabase(databaseName)
+  if (dump) await administer(dump, undefined, databaseName)
   await migrate(databaseUrl)
 
   const mediaDir = await mkdtemp(join(tmpdir(), 'broodbook-media-'))
