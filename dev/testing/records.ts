@@ -66,3 +66,8 @@ export function inDays(days: number): string {
   date.setDate(date.getDate() + days)
   return date.toISOString()
 }
+
+/** The instant of a time such as `2027-05-14T12:00`, in whatever zone the test runs. */
+export function localTime(time: string): string {
+  return new Date(time).toISOString()
+}

@@ -39,10 +39,6 @@ export function cite(recordType: RecordType, ...records: { id: string }[]): Cita
   return records.map(({ id }) => ({ recordType, recordId: id }))
 }
 
-export function dotted(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ')
-}
-
 /** On one line, and cut between characters, never inside an emoji. */
 export function excerpt(text: string, length: number): string {
   const characters = [...text.replace(/\s+/g, ' ').trim()]

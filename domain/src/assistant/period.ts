@@ -1,14 +1,7 @@
-import { shiftDay } from '../dates'
+import { shiftDay, type DayRange } from '../dates'
 
-/** Days, both included. An end that is left out is open. */
-export interface Period {
-  from?: string
-  to?: string
-}
-
-export function isWithin(day: string, { from = day, to = day }: Period): boolean {
-  return from <= day && day <= to
-}
+/** The days that a question is about. It may leave either end open. */
+export type Period = Partial<DayRange>
 
 export function lastDays(days: number, today: string): Period {
   return { from: shiftDay(today, -days) }

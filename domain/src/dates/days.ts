@@ -16,6 +16,10 @@ export function dayOf(when: Date | string, timeZone?: string): string {
   return isDay ? when : formatISO(when, { representation: 'date', ...inZone(timeZone) })
 }
 
+export function yearOf(day: string): number {
+  return Number(day.slice(0, 4))
+}
+
 /** The moment at which a calendar day begins. */
 export function startOf(day: string, timeZone?: string): Date {
   return new Date(parseISO(day, inZone(timeZone)).getTime())

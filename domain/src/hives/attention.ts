@@ -2,7 +2,7 @@ import { dayOf, shiftDay, startOf } from '../dates'
 import type { Flag, HiveStatus, SwarmSigns } from '../records'
 import { isLiving } from './status'
 
-export const ATTENTION_REASONS = [
+const ATTENTION_REASONS = [
   'flag',
   'queenless',
   'chargedCells',

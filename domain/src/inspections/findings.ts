@@ -1,5 +1,5 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst'
-import { formatsFor, type FormatOptions, type Terms } from '../language'
+import { dotted, formatsFor, type FormatOptions, type Terms } from '../language'
 import type { Fields } from '../records'
 import { findingPhrases } from './locales'
 
@@ -15,7 +15,7 @@ export function describeFindings(found: Fields<'inspection'>, options: FormatOpt
     found.temperament !== null && t('temperament', { count: found.temperament }),
     found.weightKg !== null && formatsFor(options).weight(found.weightKg),
   ]
-  return upperFirst(parts.filter(Boolean).join(' · '))
+  return upperFirst(dotted(...parts))
 }
 
 /** The swarm signs and health signs that an inspection found. */

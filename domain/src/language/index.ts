@@ -1,3 +1,4 @@
+export * from './dotted'
 export * from './formats'
 export * from './languages'
 export * from './numbers'

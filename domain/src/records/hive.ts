@@ -6,8 +6,6 @@ export const HIVE_ORIGINS = ['swarm', 'package', 'split', 'nucleus', 'purchased'
 export const HIVE_STATUSES = ['active', 'queenless', 'dead', 'sold', 'merged'] as const
 export const FLAGS = ['none', 'red', 'yellow', 'green', 'blue'] as const
 
-export type HiveType = (typeof HIVE_TYPES)[number]
-export type HiveOrigin = (typeof HIVE_ORIGINS)[number]
 export type HiveStatus = (typeof HIVE_STATUSES)[number]
 export type Flag = (typeof FLAGS)[number]
 

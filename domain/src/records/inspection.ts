@@ -16,7 +16,6 @@ export const HEALTH_SIGNS = [
 export const MAX_FRAMES_OF_BEES = 30
 export const MAX_FRAMES_OF_STORES = 60
 
-export type QueenSeen = (typeof QUEEN_SEEN)[number]
 export type SwarmSigns = (typeof SWARM_SIGNS)[number]
 export type HealthSign = (typeof HEALTH_SIGNS)[number]
 

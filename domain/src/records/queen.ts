@@ -5,7 +5,6 @@ export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure']
 export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
 export const END_REASONS = ['superseded', 'replaced', 'lost', 'died', 'swarmed'] as const
 
-export type QueenOrigin = (typeof QUEEN_ORIGINS)[number]
 export type MarkColor = (typeof MARK_COLORS)[number]
 export type EndReason = (typeof END_REASONS)[number]
 

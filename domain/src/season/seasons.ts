@@ -1,20 +1,15 @@
 import { sumBy } from 'es-toolkit/math/sumBy'
+import { wholeYear, yearOf, type DayRange } from '../dates'
 import type { Apiary } from '../records'
 
 export type Hemisphere = 'north' | 'south'
 
-/** Both days are included. */
-export interface Period {
-  from: string
-  to: string
-}
-
-export interface Season extends Period {
+export interface Season extends DayRange {
   /** The year in which it begins. */
   year: number
   name: string
   /** The winter that the colonies came out of. */
-  winter: Period
+  winter: DayRange
 }
 
 /** Where most of the apiaries with a location stand. With none, it is the north. */
@@ -26,7 +21,7 @@ export function hemisphereOf(apiaries: Pick<Apiary, 'lat'>[]): Hemisphere {
 export function seasonOf(year: number, hemisphere: Hemisphere): Season {
   if (hemisphere === 'north') {
     const winter = { from: `${year - 1}-10-01`, to: `${year}-04-30` }
-    return { year, name: String(year), from: `${year}-01-01`, to: `${year}-12-31`, winter }
+    return { year, name: String(year), ...wholeYear(year), winter }
   }
   const name = `${year}/${String(year + 1).slice(2)}`
   const winter = { from: `${year}-04-01`, to: `${year}-10-31` }
@@ -34,6 +29,6 @@ export function seasonOf(year: number, hemisphere: Hemisphere): Season {
 }
 
 export function seasonOn(day: string, hemisphere: Hemisphere): Season {
-  const season = seasonOf(Number(day.slice(0, 4)), hemisphere)
+  const season = seasonOf(yearOf(day), hemisphere)
   return day < season.from ? seasonOf(season.year - 1, hemisphere) : season
 }

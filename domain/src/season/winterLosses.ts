@@ -1,6 +1,6 @@
+import { isWithin, type DayRange } from '../dates'
 import { isLiving } from '../hives'
 import type { Hive } from '../records'
-import type { Period } from './seasons'
 
 export interface Colony extends Pick<Hive, 'status' | 'establishedOn'> {
   /** The days of its "died" events, oldest first. A hive that was given new bees can have several. */
@@ -25,8 +25,8 @@ function wasThereOn(colony: Colony, day: string): boolean {
 }
 
 /** Of the colonies that were there when winter began, those that died before it ended. */
-export function winterLosses(colonies: Colony[], { from, to }: Period): WinterLosses {
-  const wintered = colonies.filter((colony) => wasThereOn(colony, from))
-  const lost = wintered.filter((colony) => deaths(colony).some((day) => from <= day && day <= to))
+export function winterLosses(colonies: Colony[], winter: DayRange): WinterLosses {
+  const wintered = colonies.filter((colony) => wasThereOn(colony, winter.from))
+  const lost = wintered.filter((colony) => deaths(colony).some((day) => isWithin(day, winter)))
   return { wintered: wintered.length, lost: lost.length }
 }

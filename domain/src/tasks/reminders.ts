@@ -7,7 +7,7 @@ import type { Task } from '../records'
 export const REMINDER_OFFSETS = { atTime: 0, hourBefore: 60, dayBefore: 1440 } as const
 
 /** iOS holds 64 waiting notifications, and silently drops the rest. */
-export const MAX_REMINDERS = 60
+const MAX_REMINDERS = 60
 
 type Timed = Pick<Task, 'dueAt' | 'reminderOffsetMin'>
 

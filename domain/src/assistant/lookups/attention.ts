@@ -4,11 +4,12 @@ import {
   type AttentionReason,
   type Cutoff,
 } from '@broodbook/domain/hives'
+import { dotted } from '@broodbook/domain/language'
 import type { Task } from '@broodbook/domain/records'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Colony } from '../colonies'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding, type Line } from '../finding'
+import { cite, type Finding, type Line } from '../finding'
 import { overdueTasks } from './tasks'
 import { quoted } from './wording'
 

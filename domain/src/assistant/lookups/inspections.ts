@@ -1,8 +1,9 @@
 import { describeFindings } from '@broodbook/domain/inspections'
+import { dotted } from '@broodbook/domain/language'
 import type { Inspection } from '@broodbook/domain/records'
 import type { Colony } from '../colonies'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding, type Line } from '../finding'
+import { cite, type Finding, type Line } from '../finding'
 import { gap, quoted } from './wording'
 
 export const MAX_LOOK_BACK = 20

@@ -1,8 +1,9 @@
+import { dotted } from '@broodbook/domain/language'
 import { SEVERITIES, type Severity } from '@broodbook/domain/records'
 import { mitesPerDay, severityOf } from '@broodbook/domain/varroa'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding } from '../finding'
+import { cite, type Finding } from '../finding'
 import { gap } from './wording'
 
 function latestCounts(

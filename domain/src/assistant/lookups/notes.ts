@@ -1,9 +1,10 @@
+import { dotted } from '@broodbook/domain/language'
 import type { RecordType } from '@broodbook/domain/records'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Colony } from '../colonies'
 import type { Answer } from '../contract'
 import type { Facts } from '../facts'
-import { cite, dotted, excerpt, toAnswer } from '../finding'
+import { cite, excerpt, toAnswer } from '../finding'
 import { wordsOf } from '../words'
 import { quoted } from './wording'
 

@@ -1,7 +1,8 @@
+import { dotted } from '@broodbook/domain/language'
 import { currentQueen } from '@broodbook/domain/queens'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding } from '../finding'
+import { cite, type Finding } from '../finding'
 import { gap } from './wording'
 
 export function queenAges(facts: Facts): Finding {

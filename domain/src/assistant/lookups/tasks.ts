@@ -1,9 +1,10 @@
-import { dayOf } from '@broodbook/domain/dates'
+import { dayOf, isWithin } from '@broodbook/domain/dates'
+import { dotted } from '@broodbook/domain/language'
 import type { Task } from '@broodbook/domain/records'
 import { taskGroup } from '@broodbook/domain/tasks'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding, type Line } from '../finding'
-import { isWithin, type Period } from '../period'
+import { cite, type Finding, type Line } from '../finding'
+import type { Period } from '../period'
 import { describePeriod } from './wording'
 
 function isOverdue({ keeper }: Facts, task: Task): boolean {

@@ -1,7 +1,8 @@
+import { dotted } from '@broodbook/domain/language'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding } from '../finding'
+import { cite, type Finding } from '../finding'
 import type { Period } from '../period'
 import { inKnownPart } from './wording'
 

@@ -1,9 +1,10 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { dotted } from '@broodbook/domain/language'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { lastDayOf, restrictsHarvestOn, withdrawalEnd } from '@broodbook/domain/treatments'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding, type Line } from '../finding'
+import { cite, type Finding, type Line } from '../finding'
 import type { Period } from '../period'
 import { describePeriod, inKnownPart } from './wording'
 

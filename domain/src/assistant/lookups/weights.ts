@@ -1,8 +1,9 @@
 import { weightChange as changeOnScale } from '@broodbook/domain/devices'
+import { dotted } from '@broodbook/domain/language'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Colony } from '../colonies'
 import type { Facts } from '../facts'
-import { cite, dotted, type Finding, type Line } from '../finding'
+import { cite, type Finding, type Line } from '../finding'
 import { lastDays, type Period } from '../period'
 import { describePeriod, gap, inKnownPart, type KnownPeriod } from './wording'
 

@@ -1,9 +1,9 @@
-import { dayOf, shiftDay } from '@broodbook/domain/dates'
+import { dayOf, isWithin, shiftDay } from '@broodbook/domain/dates'
 import type { Colony } from '../colonies'
 import { SUMMARY_DAYS } from '../contract'
 import type { Facts } from '../facts'
 import { excerpt, listed, type Finding } from '../finding'
-import { isWithin, type Period } from '../period'
+import type { Period } from '../period'
 
 const QUOTE_LENGTH = 160
 

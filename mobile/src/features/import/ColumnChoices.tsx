@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import {
   columnsOf,
   isWeight,
@@ -55,7 +56,7 @@ export function ColumnChoices({ table, choices, onChange }: Props): ReactNode {
       <Fold
         icon={Columns}
         title={t('columns.title')}
-        detail={[say(`sheet.${kind}`), weights !== undefined && unit].filter(Boolean).join(' · ')}
+        detail={dotted(say(`sheet.${kind}`), weights !== undefined && unit)}
         startOpen={!unit || columnsOf(kind).some(isLacking)}
       >
         <PickerField

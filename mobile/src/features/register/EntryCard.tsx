@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import { legalFieldName, type Entry } from '@broodbook/domain/register'
 import { router } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -34,7 +35,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
           </Text>
         </Row>
         <Text kind="small" tone="inkSoft">
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(...facts)}
         </Text>
       </Column>
       {lacking !== '' && (

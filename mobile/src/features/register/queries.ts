@@ -1,4 +1,4 @@
-import { dayOf } from '@broodbook/domain/dates'
+import { dayOf, wholeYear, yearOf } from '@broodbook/domain/dates'
 import { registerOf, type RegisterPart } from '@broodbook/domain/register'
 import { eq, max, min, sql } from 'drizzle-orm'
 import { eventsDuring, readYards } from '@/core/hives/yards'
@@ -15,12 +15,12 @@ export async function readTreatedYears(db: Db): Promise<number[]> {
     .groupBy(sql`substr(${events.at}, 1, 7)`)
   const years = months
     .flatMap(({ first, last }) => (first && last ? [first, last] : []))
-    .map((at) => Number(dayOf(at).slice(0, 4)))
+    .map((at) => yearOf(dayOf(at)))
   return [...new Set(years)].sort((a, b) => b - a)
 }
 
 /** A treatment belongs to the year in which it was first given. */
 export async function readRegister(db: Db, year: number): Promise<RegisterPart[]> {
-  const inYear = eventsDuring('treatment', { from: `${year}-01-01`, to: `${year}-12-31` })
+  const inYear = eventsDuring('treatment', wholeYear(year))
   return registerOf(await db.select().from(events).where(inYear), await readYards(db))
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import type { Apiary } from '@broodbook/domain/records'
 import { upperFirst } from 'es-toolkit/string/upperFirst'
 import { router } from 'expo-router'
@@ -67,7 +68,7 @@ function Panel(site: Site): ReactNode {
       <Touchable aria-expanded={showsWeek} onPress={() => setShowsWeek(!showsWeek)}>
         <MenuRow
           title={upperFirst(say.advice(today, later))}
-          detail={[formats.day(today.day), say.temperatures(today)].filter(Boolean).join(' · ')}
+          detail={dotted(formats.day(today.day), say.temperatures(today))}
           tone={today.window ? TONES[today.rating] : 'ink'}
           end={
             <Row gap="hair">

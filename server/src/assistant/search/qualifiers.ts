@@ -5,7 +5,7 @@ import {
   type Lookup,
   type Period,
 } from '@broodbook/domain/assistant'
-import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
+import { dayOf, shiftDay, startOf, wholeYear, yearOf } from '@broodbook/domain/dates'
 import { LIMITS } from '@broodbook/domain/records'
 import { subMonths } from 'date-fns'
 import type { Cue } from './terms'
@@ -16,12 +16,7 @@ export interface Qualifier {
   read(today: string, number: number): Omit<Lookup, 'name'> | null
 }
 
-const yearOf = (day: string): number => Number(day.slice(0, 4))
 const firstOfMonth = (day: string): string => `${day.slice(0, 7)}-01`
-
-function wholeYear(year: number): Period | null {
-  return year < LIMITS.firstYear ? null : { from: `${year}-01-01`, to: `${year}-12-31` }
-}
 
 function monthBefore(today: string): Period {
   const to = shiftDay(firstOfMonth(today), -1)
@@ -31,9 +26,9 @@ function monthBefore(today: string): Period {
 export const UNQUALIFIED: Qualifier = { needs: [], read: () => ({}) }
 
 export const PAST: Qualifier[] = [
-  { needs: ['this', 'year'], read: (today) => ({ from: `${yearOf(today)}-01-01` }) },
+  { needs: ['this', 'year'], read: (today) => ({ from: wholeYear(yearOf(today)).from }) },
   { needs: ['last', 'year'], read: (today) => wholeYear(yearOf(today) - 1) },
-  { needs: ['number'], read: (_today, year) => wholeYear(year) },
+  { needs: ['number'], read: (_today, year) => (year < LIMITS.firstYear ? null : wholeYear(year)) },
   { needs: ['this', 'month'], read: (today) => ({ from: firstOfMonth(today) }) },
   { needs: ['last', 'month'], read: monthBefore },
   { needs: ['this', 'week'], read: (today) => lastDays(7, today) },
