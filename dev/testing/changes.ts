@@ -10,7 +10,7 @@ export function editOf({ type, id }: Change, fields: AnyFields, updatedAt: strin
   return { type, id, updatedAt, fields }
 }
 
-export function deletionOf(record: Change, updatedAt: string): Change {
+export function deletionOf(record: Change, updatedAt = new Date().toISOString()): Change {
   return editOf(record, { deletedAt: updatedAt }, updatedAt)
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { busyKeeper, deletionOf, oneOfEach } from '@broodbook/dev/testing/api/busyKeeper'
+import { busyKeeper, oneOfEach } from '@broodbook/dev/testing/api/busyKeeper'
 import { examplesFor } from '@broodbook/dev/testing/api/examples'
 import { requestFor, routesOf, validInput } from '@broodbook/dev/testing/api/routes'
 import { storedAbout } from '@broodbook/dev/testing/api/stored'
+import { deletionOf } from '@broodbook/dev/testing/changes'
 import { newKeeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
 import { startServer } from '@broodbook/dev/testing/server'
@@ -68,7 +69,7 @@ it('lets no stranger’s delete reach the owner’s records', async () => {
   const sameIds = oneOfEach(owner.recordId, 'Mine now')
   await stranger.sync(sameIds)
 
-  await stranger.sync(sameIds.map(deletionOf))
+  await stranger.sync(sameIds.map((record) => deletionOf(record)))
 
   expect(await storedAbout(server, owner)).toEqual(ownersThings)
 })

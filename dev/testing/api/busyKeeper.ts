@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { DevicesReply } from '@broodbook/domain/devices'
 import type { Change } from '@broodbook/domain/sync'
+import { deletionOf } from '../changes'
 import { newKeeper, type Keeper } from '../keeper'
 import { creation } from '../records'
 import type { TestServer } from '../server'
@@ -19,11 +20,6 @@ export function oneOfEach(id: string, words: string): Change[] {
     creation('task', { id, hiveId: id, title: words }),
     creation('chatMessage', { id, text: words }),
   ]
-}
-
-export function deletionOf({ type, id }: Change): Change {
-  const now = new Date().toISOString()
-  return { type, id, updatedAt: now, fields: { deletedAt: now } }
 }
 
 /** An account with records of every type, a deleted one, a photo, and a scale with readings. */

@@ -1,9 +1,7 @@
-import { a, type Given } from '@broodbook/dev/testing/records'
+import { a, localTime, type Given } from '@broodbook/dev/testing/records'
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_PREFERENCES } from '../accounts'
 import { missingLegalFields, registerCsv, registerHtml, registerOf, type Move } from '.'
-
-const noonOn = (day: string) => new Date(`${day}T12:00`).toISOString()
 
 const north = a('apiary', { name: 'North Field' })
 const h2 = a('hive', { name: 'H2', apiaryId: north.id })
@@ -13,7 +11,7 @@ function treatment(given: Given<'event'> = {}) {
   return a('event', {
     kind: 'treatment',
     hiveId: h2.id,
-    at: noonOn('2026-08-01'),
+    at: localTime('2026-08-01T12:00'),
     product: 'Strips',
     ...given,
   })
@@ -27,13 +25,13 @@ describe('entries', () => {
   it('lists a moved hive under the apiary where it stood, even a deleted one', () => {
     const move = {
       hiveId: h2.id,
-      at: noonOn('2026-09-01'),
+      at: localTime('2026-09-01T12:00'),
       fromApiaryId: 'moor',
       fromApiaryName: 'Moor',
     }
 
     const parts = register(
-      [{ product: 'Before' }, { product: 'After', at: noonOn('2026-12-01') }],
+      [{ product: 'Before' }, { product: 'After', at: localTime('2026-12-01T12:00') }],
       [move],
     )
 
@@ -43,16 +41,26 @@ describe('entries', () => {
     ])
   })
 
-  it('counts both the first and last day, and withdrawal from the last', () => {
-    const [part] = register([{ lastDayOn: '2026-09-12', withdrawalDays: 10 }])
+  it('counts both the first and last day', () => {
+    const [part] = register([{ lastDayOn: '2026-09-12' }])
 
-    expect(part?.entries).toMatchObject([{ durationDays: 43, withdrawalEndsOn: '2026-09-22' }])
+    expect(part?.entries).toMatchObject([{ durationDays: 43 }])
   })
 
-  it('names what the law still asks for, and takes zero days of withdrawal as given', () => {
-    const given = treatment({ withdrawalDays: 0, quantity: '2 strips', supplierName: ' ' })
+  it('counts withdrawal from the last day', () => {
+    const [part] = register([{ lastDayOn: '2026-09-12', withdrawalDays: 10 }])
+
+    expect(part?.entries).toMatchObject([{ withdrawalEndsOn: '2026-09-22' }])
+  })
+
+  it('names what the law still asks for', () => {
+    const given = treatment({ withdrawalDays: 10, quantity: '2 strips', supplierName: ' ' })
 
     expect(missingLegalFields(given)).toEqual(['supplierName', 'supplierAddress', 'photoKeys'])
+  })
+
+  it('takes zero days of withdrawal as given', () => {
+    expect(missingLegalFields(treatment({ withdrawalDays: 0 }))).not.toContain('withdrawalDays')
   })
 })
 

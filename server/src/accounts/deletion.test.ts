@@ -90,12 +90,19 @@ describe('the web page', () => {
     expect((await keeper.http.get('/account')).status).toBe(200)
   })
 
-  it('gives typed text back as text, and never the password', async () => {
+  it('gives typed text back as text', async () => {
     const keeper = await newKeeper(server)
 
     const { data } = await submitPage(keeper, { email: '"><b>bees</b>' })
 
     expect(data).toContain('value="&quot;&gt;&lt;b&gt;bees&lt;/b&gt;"')
+  })
+
+  it('never gives the password back', async () => {
+    const keeper = await newKeeper(server)
+
+    const { data } = await submitPage(keeper, { confirmation: 'no' })
+
     expect(data).not.toContain(keeper.password)
   })
 

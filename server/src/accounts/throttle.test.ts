@@ -80,13 +80,20 @@ it.each([
   })
 })
 
-it('holds on a second server with the same database, and says how long to wait', async () => {
+it('holds on a second server with the same database', async () => {
   await statusesOf(5, () => post('/auth/reset', { email }))
   const second = await buildServer(server.services)
 
   const reply = await second.inject({ method: 'POST', url: '/auth/reset', body: { email } })
 
   expect(reply.json().code).toBe('too_many_requests')
+})
+
+it('says how long to wait', async () => {
+  await statusesOf(5, () => post('/auth/reset', { email }))
+
+  const reply = await post('/auth/reset', { email })
+
   expect(Math.ceil(Number(reply.headers['retry-after']) / 60)).toBe(15)
 })
 

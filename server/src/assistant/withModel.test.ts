@@ -131,11 +131,17 @@ it('keeps a note that gives orders inside its record, and drops an answer that o
   expect(data.text).toBe('I found no matching record.')
 })
 
-it('shows the model no dose, and no hive that was not asked about', async () => {
+it('shows the model no dose', async () => {
   await ask([plan('open'), completion({ text: '', refs: [] })])
 
   expect(prompt(1).input).toContain('Oxalic acid')
-  expect(prompt(1).input).not.toMatch(/5 ml|H10/)
+  expect(prompt(1).input).not.toContain('5 ml')
+})
+
+it('shows the model no hive that was not asked about', async () => {
+  await ask([plan('open'), completion({ text: '', refs: [] })])
+
+  expect(prompt(1).input).not.toContain('H10')
 })
 
 it('stays within the prompt budget, and says how many records the model saw', async () => {

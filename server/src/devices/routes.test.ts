@@ -1,5 +1,6 @@
 import { BEEP_LOGIN, BEEP_TOKEN, likeBeep } from '@broodbook/dev/loopback/beep'
 import { startService } from '@broodbook/dev/loopback/service'
+import { deletionOf } from '@broodbook/dev/testing/changes'
 import { newKeeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
 import { startServer } from '@broodbook/dev/testing/server'
@@ -112,9 +113,8 @@ describe('a device', () => {
   it('is on no hive once its hive is deleted', async () => {
     const { assign, h1, list, sync } = await linkedKeeper()
     await assign(h1.id)
-    const deletedAt = new Date().toISOString()
 
-    await sync([{ ...h1, updatedAt: deletedAt, fields: { deletedAt } }])
+    await sync([deletionOf(h1)])
 
     expect((await list()).devices).toMatchObject([{ hiveId: null }])
   })

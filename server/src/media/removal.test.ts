@@ -1,6 +1,7 @@
-import { busyKeeper, deletionOf } from '@broodbook/dev/testing/api/busyKeeper'
+import { busyKeeper } from '@broodbook/dev/testing/api/busyKeeper'
 import { picture, upload } from '@broodbook/dev/testing/api/photos'
 import { bucketIfNamed } from '@broodbook/dev/testing/bucket'
+import { deletionOf } from '@broodbook/dev/testing/changes'
 import type { Keeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
 import { startServer } from '@broodbook/dev/testing/server'

@@ -63,14 +63,22 @@ it('stores a reading once, with its newest value', async () => {
   expect(await stored()).toMatchObject([{ weightKg: 42 }])
 })
 
-it('keeps its readings after an empty answer, and asks for that time again', async () => {
-  const { server, pollAt, stored, daysAsked } = await newPhone()
+it('keeps its readings after an empty answer', async () => {
+  const { server, pollAt, stored } = await newPhone()
+  await pollAt('07-01T09:00')
+  server.readings = []
+  await pollAt('07-04T09:00')
+
+  expect(await stored()).toHaveLength(1)
+})
+
+it('asks for the whole history again after an empty answer', async () => {
+  const { server, pollAt, daysAsked } = await newPhone()
   await pollAt('07-01T09:00')
   server.readings = []
   await pollAt('07-04T09:00')
   await pollAt('07-04T09:15')
 
-  expect(await stored()).toHaveLength(1)
   expect(daysAsked()).toEqual([90, 4, 90])
 })
 

@@ -1,9 +1,8 @@
 import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
+import { localTime } from '@broodbook/dev/testing/records'
 import { seasonOf } from '@broodbook/domain/season'
 import { expect, it } from 'vitest'
 import { readSeasonRecords, readSeasons } from './queries'
-
-const local = (time: string) => new Date(time).toISOString()
 
 const journal = await emptyJournal()
 await journal.write(async (writer) => {
@@ -12,10 +11,10 @@ await journal.write(async (writer) => {
   const { id: hiveId } = await add('hive', { apiaryId })
   const dead = await add('hive', { apiaryId, name: 'H2', status: 'dead' })
   const deleted = await add('hive', { apiaryId, name: 'H3' })
-  const at = local('2026-08-10T12:00')
+  const at = localTime('2026-08-10T12:00')
 
-  await add('event', { hiveId, kind: 'harvest', honeyKg: 7, at: local('2026-06-30T23:59') })
-  await add('event', { hiveId, kind: 'harvest', honeyKg: 9, at: local('2026-07-01T00:00') })
+  await add('event', { hiveId, kind: 'harvest', honeyKg: 7, at: localTime('2026-06-30T23:59') })
+  await add('event', { hiveId, kind: 'harvest', honeyKg: 9, at: localTime('2026-07-01T00:00') })
   await add('event', { hiveId: dead.id, kind: 'colonyChange', change: 'died', at })
   for (const id of [hiveId, dead.id, deleted.id]) {
     await add('event', { hiveId: id, kind: 'feeding', feedType: 'fondant', amountKg: 2.5, at })
