@@ -18,7 +18,7 @@ export function recordPath({ type, id }: RecordRef): string {
 }
 
 export function openRecord(record: RecordRef): void {
-  router.push(recordPath(record))
+  router.navigate(recordPath(record))
 }
 
 export function goBack(): void {
