@@ -15,13 +15,13 @@ it.each([
     [-7, 9],
     [-10, -5, 0, 5, 10],
   ],
-  [
-    [35, 35],
-    [35, 35.5, 36, 36.5, 37],
-  ],
   [[], [0, 0.5, 1, 1.5, 2]],
 ])('puts %j on an axis of round numbers', (values, ticks) => {
   expect(valueAxis(values, 2).ticks).toEqual(ticks)
+})
+
+it('leaves room below a lone value', () => {
+  expect(valueAxis([88.5], 2).ticks).toEqual([88, 88.5, 89, 89.5, 90, 90.5])
 })
 
 it('labels as many midnights as fit', () => {

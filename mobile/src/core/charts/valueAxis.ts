@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math/range'
 
 const SECTIONS = 4
+const STEPS_BELOW = 0.25
 
 export interface ValueAxis {
   lowest: number
@@ -14,7 +15,8 @@ export function valueAxis(values: number[], leastSpan: number): ValueAxis {
   const least = values.length > 0 ? Math.min(...values) : 0
   const most = Math.max(least + leastSpan, ...values)
   const step = roundStep((most - least) / SECTIONS)
-  const first = Math.floor(least / step)
+  // A dot on the foot of the axis would be cut in half. That is no reason to go below zero.
+  const first = Math.max(Math.floor(least / step - STEPS_BELOW), least < 0 ? -Infinity : 0)
   const last = Math.ceil(most / step)
   return {
     lowest: first * step,
