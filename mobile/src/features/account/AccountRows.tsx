@@ -47,7 +47,7 @@ export function AccountRows(): ReactNode {
         icon={Trash}
         tone="danger"
         title={t('deletion.row')}
-        onPress={() => router.push('/delete-account')}
+        onPress={() => router.navigate('/delete-account')}
       />
     </>
   )

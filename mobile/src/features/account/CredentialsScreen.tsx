@@ -81,7 +81,7 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
           <Button
             label={t('reset.link')}
             look="plain"
-            onPress={() => router.push({ pathname: '/reset-password', params })}
+            onPress={() => router.navigate({ pathname: '/reset-password', params })}
           />
         ) : (
           <Benefits />

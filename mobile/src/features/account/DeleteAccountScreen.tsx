@@ -51,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
             label={t('deletion.export')}
             look="secondary"
             icon={Share}
-            onPress={() => router.push('/export')}
+            onPress={() => router.navigate('/export')}
           />
         </Card>
         <Card>

@@ -38,7 +38,7 @@ export function DeviceCard({
   const silent = isSilent(device, now)
 
   return (
-    <Card attention={needsKeeper(device, now)} onPress={() => router.push(`/devices/${id}`)}>
+    <Card attention={needsKeeper(device, now)} onPress={() => router.navigate(`/devices/${id}`)}>
       <Row gap="m">
         <Row gap="m" align="flex-start" grow>
           <IconTile icon={isScale ? Weight : Thermometer} />

@@ -66,7 +66,7 @@ function NotLinked(): ReactNode {
         icon={Weight}
         title={t('notLinked.title')}
         message={t('notLinked.message')}
-        action={{ label: t('link.title'), onPress: () => router.push('/devices/link') }}
+        action={{ label: t('link.title'), onPress: () => router.navigate('/devices/link') }}
       />
     </Page>
   )

@@ -56,7 +56,7 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
       {working.map(cardOf)}
       {!hasDevices && (
         <Card flush>
-          <MenuRow icon={Link} title={t('addDevice')} onPress={() => router.push('/devices')} />
+          <MenuRow icon={Link} title={t('addDevice')} onPress={() => router.navigate('/devices')} />
         </Card>
       )}
     </Column>

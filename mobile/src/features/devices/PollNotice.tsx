@@ -16,7 +16,7 @@ export function PollNotice(): ReactNode {
 
   if (!error && !problem) return null
   if (!error && problem === 'link_again') {
-    const action = { label: t('link.again'), onPress: () => router.push('/devices/link') }
+    const action = { label: t('link.again'), onPress: () => router.navigate('/devices/link') }
     return <Notice status="attention" icon={Unlink} message={t('link.expired')} action={action} />
   }
   return (

@@ -25,7 +25,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   return (
     <Card
       attention={lacking !== ''}
-      onPress={() => router.push(lacking ? `${path}?complete=1` : path)}
+      onPress={() => router.navigate(lacking ? `${path}?complete=1` : path)}
     >
       <Column gap="hair">
         <Row justify="space-between" gap="hair" wrap>

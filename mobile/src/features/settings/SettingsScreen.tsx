@@ -69,6 +69,10 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 function LinkRow({ to }: { to: keyof typeof LINK_ICONS }): ReactNode {
   const t = useText()
   return (
-    <MenuRow icon={LINK_ICONS[to]} title={t(`links.${to}`)} onPress={() => router.push(`/${to}`)} />
+    <MenuRow
+      icon={LINK_ICONS[to]}
+      title={t(`links.${to}`)}
+      onPress={() => router.navigate(`/${to}`)}
+    />
   )
 }

@@ -40,7 +40,7 @@ export function WeatherPanel({ apiary: { id, lat, lon } }: { apiary: Apiary }): 
     <Notice
       icon={MapPin}
       message={t('noLocation')}
-      action={{ label: t('setLocation'), onPress: () => router.push(`/apiary/${id}/edit`) }}
+      action={{ label: t('setLocation'), onPress: () => router.navigate(`/apiary/${id}/edit`) }}
     />
   )
 }
