@@ -1,4 +1,7 @@
+import { fireEvent } from '@testing-library/react-native'
 import {
+  act,
+  control,
   expectGone,
   expectShown,
   goBack,
@@ -84,6 +87,20 @@ describe('a new inspection', () => {
       amountKg: 2.5,
       at: inspection.fields.at,
     })
+  })
+
+  it('opens once when its button is tapped twice', async () => {
+    const { phone, hive } = await phoneWithHive()
+    await launch(phone, `/hive/${hive.id}`)
+    const button = await control('Add inspection')
+
+    await act(async () => {
+      fireEvent.press(button)
+      fireEvent.press(button)
+    })
+    await tap('Save')
+
+    await expectShown('Add inspection')
   })
 
   it('survives the app being killed', async () => {

@@ -22,7 +22,7 @@ interface Props {
   cardLines(apiary: Apiary): ReactNode
 }
 
-const addApiary = (): void => router.push('/apiary/new')
+const addApiary = (): void => router.navigate('/apiary/new')
 
 export function ApiariesScreen({ actions, ...slots }: Props): ReactNode {
   const t = useText()

@@ -24,7 +24,7 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
       {/* The card's button lies behind the rest: a screen reader cannot reach one inside another. */}
       <Touchable
         aria-label={apiary.name}
-        onPress={() => router.push(`/apiary/${apiary.id}`)}
+        onPress={() => router.navigate(`/apiary/${apiary.id}`)}
         style={StyleSheet.absoluteFill}
       />
       <Row gap="xs" style={styles.head} wrap>
@@ -39,7 +39,7 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
             <Chip icon={Flag} status="attention" label={t('flagged', { count: flagged })} />
           </Touchable>
         )}
-        <View style={styles.inert}>
+        <View style={styles.count}>
           <Chip label={t('hives', { count: hives.length })} />
         </View>
       </Row>
@@ -59,9 +59,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     minHeight: size.touch,
+    paddingVertical: space.gap,
     justifyContent: 'center',
   },
   flagged: { minHeight: size.touch, justifyContent: 'center', borderRadius: corner.m },
-  inert: { pointerEvents: 'none' },
+  count: { pointerEvents: 'none', paddingVertical: space.xs },
   lines: { pointerEvents: 'none', paddingHorizontal: space.l, paddingBottom: space.l },
 })

@@ -25,6 +25,9 @@ import {
 import { HiveTiles } from './HiveTiles'
 import { useText } from './locales'
 
+/** On less, a chip would break in the middle of a word. */
+const WIDTH_FOR_TWO_TILES = 330
+
 interface Slots {
   weather(apiary: Apiary): ReactNode
   tasks: ReactNode
@@ -52,7 +55,8 @@ function Yard({
   ...slots
 }: Slots & { apiary: Apiary; hives: HiveView[] }): ReactNode {
   const t = useText()
-  const columns = useWindowDimensions().fontScale > 1.3 ? 1 : 2
+  const { width, fontScale } = useWindowDimensions()
+  const columns = width / fontScale < WIDTH_FOR_TWO_TILES ? 1 : 2
   const count = hives.filter((hive) => isLiving(hive.status)).length
   return (
     <Screen
@@ -63,7 +67,7 @@ function Yard({
           <IconButton
             icon={Pencil}
             label={t('edit')}
-            onPress={() => router.push(`/apiary/${apiary.id}/edit`)}
+            onPress={() => router.navigate(`/apiary/${apiary.id}/edit`)}
           />
           {count > 0 && slots.actions}
         </>
@@ -75,7 +79,7 @@ function Yard({
             icon={Plus}
             look={count > 0 ? 'secondary' : 'primary'}
             grow={count === 0}
-            onPress={() => router.push(`/hive/new?apiaryId=${apiary.id}`)}
+            onPress={() => router.navigate(`/hive/new?apiaryId=${apiary.id}`)}
           />
           {count > 0 && slots.mainAction}
         </>

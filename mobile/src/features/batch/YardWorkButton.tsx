@@ -18,7 +18,7 @@ export function YardWorkButton({ apiaryId }: { apiaryId: string }): ReactNode {
 
   function go(path: string): void {
     setOpen(false)
-    router.push(`/apiary/${apiaryId}/${path}`)
+    router.navigate(`/apiary/${apiaryId}/${path}`)
   }
 
   return (

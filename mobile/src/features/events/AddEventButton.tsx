@@ -14,7 +14,7 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
 
   function go(path: string): void {
     setOpen(false)
-    router.push(path)
+    router.navigate(path)
   }
 
   return (

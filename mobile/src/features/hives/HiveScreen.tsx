@@ -47,7 +47,7 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
           <IconButton
             icon={Pencil}
             label={t('edit')}
-            onPress={() => router.push(`/hive/${hive.id}/edit`)}
+            onPress={() => router.navigate(`/hive/${hive.id}/edit`)}
           />
         </>
       }

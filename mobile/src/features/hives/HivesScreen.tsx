@@ -19,7 +19,7 @@ import { useSelection } from './useSelection'
 
 type Slots = Pick<HiveCardProps, 'Readings'>
 
-const addHive = (): void => router.push('/hive/new')
+const addHive = (): void => router.navigate('/hive/new')
 
 export function HivesScreen(slots: Slots): ReactNode {
   const t = useText()

@@ -16,7 +16,7 @@ export function AddInspectionButton({ hiveId }: { hiveId: string }): ReactNode {
     <Button
       label={t(hasDraft ? 'continue' : 'add')}
       icon={hasDraft ? Pencil : Plus}
-      onPress={() => router.push(`/inspection/new?hiveId=${hiveId}`)}
+      onPress={() => router.navigate(`/inspection/new?hiveId=${hiveId}`)}
       grow
     />
   )

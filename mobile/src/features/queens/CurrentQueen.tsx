@@ -44,13 +44,13 @@ export function CurrentQueen({ queen }: { queen: Queen }): ReactNode {
         <Button
           label={t('replace')}
           look="secondary"
-          onPress={() => router.push(`/queen/new?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(`/queen/new?hiveId=${hiveId}`)}
           grow
         />
         <Button
           label={t('end')}
           look="secondary"
-          onPress={() => router.push(`/queen/end?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(`/queen/end?hiveId=${hiveId}`)}
           grow
         />
       </Row>

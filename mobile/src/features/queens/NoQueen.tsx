@@ -25,7 +25,7 @@ export function NoQueen({ hive, past }: Colony): ReactNode {
           label={t('add')}
           icon={Plus}
           look="secondary"
-          onPress={() => router.push(`/queen/new?hiveId=${hive.id}`)}
+          onPress={() => router.navigate(`/queen/new?hiveId=${hive.id}`)}
         />
       </Column>
     </Card>

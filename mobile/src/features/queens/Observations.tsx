@@ -36,7 +36,7 @@ export function Observations({ queenId }: { queenId: string }): ReactNode {
         label={t('observation.add')}
         icon={Plus}
         look="secondary"
-        onPress={() => router.push(`/queen-observation/new?queenId=${queenId}`)}
+        onPress={() => router.navigate(`/queen-observation/new?queenId=${queenId}`)}
       />
     </Section>
   )

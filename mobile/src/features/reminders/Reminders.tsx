@@ -58,6 +58,6 @@ export function Reminders(): null {
   }, [openTasks, isOn, t, permission.dataUpdatedAt, soonest])
 
   useOnForeground(() => void permission.refetch())
-  useEffect(() => notifications.onTap((path) => router.push(path)), [notifications])
+  useEffect(() => notifications.onTap((path) => router.navigate(path)), [notifications])
   return null
 }

@@ -7,7 +7,7 @@ import { Button, Card, MenuRow } from '@/core/ui'
 import { useText } from './locales'
 import { readRoundUnderWay } from './storedRound'
 
-const openRound = (apiaryId: string): void => router.push(`/apiary/${apiaryId}/round`)
+const openRound = (apiaryId: string): void => router.navigate(`/apiary/${apiaryId}/round`)
 
 export function StartRoundButton({ apiaryId }: { apiaryId: string }): ReactNode {
   const t = useText()

@@ -22,7 +22,7 @@ export function ApiaryTasks({ apiaryId }: { apiaryId: string }): ReactNode {
     (db) => readOpenTasksOfApiary(db, apiaryId, length),
     { placeholderData: keepPreviousData },
   )
-  const addTask = (): void => router.push(`/task/new?apiaryId=${apiaryId}`)
+  const addTask = (): void => router.navigate(`/task/new?apiaryId=${apiaryId}`)
   const showMore = (): void => setLength(length + PAGE_LENGTH)
 
   return (

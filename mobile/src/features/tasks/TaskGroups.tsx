@@ -42,7 +42,7 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
   )
   const add = {
     label: t('add'),
-    onPress: () => router.push(hiveId ? `/task/new?hiveId=${hiveId}` : '/task/new'),
+    onPress: () => router.navigate(hiveId ? `/task/new?hiveId=${hiveId}` : '/task/new'),
   }
 
   function render(item: Item): ReactNode {

@@ -46,7 +46,7 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
 
   const nothing =
     filter === 'all' ? (
-      <Nothing state="empty" onPress={() => router.push(`/inspection/new?hiveId=${hiveId}`)} />
+      <Nothing state="empty" onPress={() => router.navigate(`/inspection/new?hiveId=${hiveId}`)} />
     ) : (
       <Nothing state="none" onPress={() => show('all')} />
     )

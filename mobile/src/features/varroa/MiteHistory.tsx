@@ -29,7 +29,7 @@ export function MiteHistory({ hiveId }: { hiveId: string }): ReactNode {
           label={t('history.add')}
           icon={Bug}
           look="secondary"
-          onPress={() => router.push(`/varroa/new?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(`/varroa/new?hiveId=${hiveId}`)}
         />
       </Card>
     </Section>
