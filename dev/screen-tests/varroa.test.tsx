@@ -58,6 +58,17 @@ describe('a new count', () => {
     await expectShown('Review 6 mites')
   })
 
+  it('keeps a typed total when a photo is added', async () => {
+    const { phone } = await newCountOfSevenDays()
+    await type('Mites', '42')
+
+    await tap('Take photo')
+    await expectShown('Mark by hand')
+    await tap('Save')
+
+    expect(await saved(phone)).toMatchObject([{ fields: { finalCount: 42, detectedCount: null } }])
+  })
+
   it('asks for another photo when no board is seen', async () => {
     const { phone } = await newCountOfSevenDays()
     phone.server.handlers['POST /varroa/analyze'] = () => {

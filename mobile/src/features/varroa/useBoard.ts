@@ -58,9 +58,11 @@ export function useBoard(form: Form<CountValues>): Board {
     photos: form.values.photos,
     setPhotos,
     add(keys) {
-      const added = keys.map((key) => ({ key, marks: [] }))
-      form.setValues({ photos: [...form.latestValues().photos, ...added] })
-      analyse(keys)
+      const { photos, finalCount } = form.latestValues()
+      form.setValues({ photos: [...photos, ...keys.map((key) => ({ key, marks: [] }))] })
+      // An analysis would replace a typed total, so then it waits to be asked for.
+      const isTyped = finalCount !== null && !photos.some(isCounted)
+      if (!isTyped) analyse(keys)
     },
     remove(photo) {
       const photos = form.latestValues().photos.filter(({ key }) => key !== photo.key)
