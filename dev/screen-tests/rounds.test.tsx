@@ -1,6 +1,9 @@
+import { findRecord } from '@/core/journal'
 import { labelCode } from '@/features/labels/labelCode'
-import { inDays } from '../testing/records'
+import { deletionOf } from '../testing/changes'
+import { creation, inDays } from '../testing/records'
 import {
+  act,
   expectGone,
   expectShown,
   launch,
@@ -103,4 +106,39 @@ it('starts afresh once it is finished', async () => {
 
   await expectShown('Start round')
   await expectGone('Resume round')
+})
+
+describe('when another phone deletes a hive', () => {
+  async function deleteElsewhere(phone, hive) {
+    const accept = phone.server.handlers['POST /sync']
+    phone.server.handlers['POST /sync'] = (call) => {
+      phone.server.handlers['POST /sync'] = accept
+      return { ...accept(call), records: [deletionOf(creation('hive', hive), inDays(0))] }
+    }
+    await act(async () => phone.reconnect())
+    await waitFor(async () =>
+      expect(await phone.read((db) => findRecord(db, 'hive', hive.id))).toBeNull(),
+    )
+  }
+
+  it('passes over it', async () => {
+    const { phone, hives } = await startRound()
+    await tap('Queen seen: Yes')
+
+    await deleteElsewhere(phone, hives[1])
+    await tap(/^Save and go/)
+
+    await expectShown('Inspect H10')
+  })
+
+  it('still saves what was being entered for it, even with a flag', async () => {
+    const { phone, hives } = await startRound()
+    for (const name of ['Queen seen: Yes', 'Set flag', 'Flag: Red']) await tap(name)
+
+    await deleteElsewhere(phone, hives[0])
+    await tap('Save and go to H2')
+    await expectShown('Inspect H2')
+
+    expect(await saved(phone)).toMatchObject([{ fields: { queenSeen: 'yes' } }])
+  })
 })

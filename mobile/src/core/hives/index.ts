@@ -1,4 +1,5 @@
 export * from './FlagFields'
+export * from './flagHive'
 export * from './HiveChips'
 export * from './HivesField'
 export * from './LastInspected'

@@ -13,5 +13,5 @@ export interface RoundStep {
   moreButtons: ReactNode
   /** Runs in the inspection's transaction, so that a round never forgets a saved hive. */
   onWrite(writer: Writer, inspectionId: string): Promise<void>
-  onSaved(inspectionId: string): void
+  onSaved(): void
 }

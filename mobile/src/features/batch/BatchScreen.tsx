@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import {
   FlagFields,
+  flagHive,
   flagSchema,
   readLivingHives,
   useHiveChoice,
@@ -36,7 +37,7 @@ function FlagBatch({ choice }: { choice: HiveChoice }): ReactNode {
     schema: flagSchema,
     initial,
     async write(writer, flag) {
-      for (const { id } of choice.chosen) await writer.update('hive', id, flag)
+      for (const { id } of choice.chosen) await flagHive(writer, id, flag)
     },
   })
   return (

@@ -45,7 +45,6 @@ function NewInspection({ hive, draft, last, step }: Props): ReactNode {
   const visit = useVisit(hive, async (writer, fields) => {
     const id = await writer.create('inspection', fields)
     await step?.onWrite(writer, id)
-    return id
   })
   const editor = useEditor({
     ...visit,

@@ -1,25 +1,24 @@
 import type { Fields } from '@broodbook/domain/records'
 import { useWork, worksOfVisit } from '@/core/events'
 import type { EditorOptions } from '@/core/forms'
-import type { PlacedHive } from '@/core/hives'
+import { flagHive, type PlacedHive } from '@/core/hives'
 import type { Writer } from '@/core/journal'
 import { inspectionSchema, type InspectionValues } from './inspectionValues'
 
 /** Saves an inspection together with the flag and the work of the same visit. */
-export function useVisit<Saved>(
+export function useVisit(
   hive: PlacedHive,
-  writeInspection: (writer: Writer, fields: Fields<'inspection'>) => Promise<Saved>,
-): Omit<EditorOptions<InspectionValues, InspectionValues, Saved>, 'initial'> {
+  writeInspection: (writer: Writer, fields: Fields<'inspection'>) => Promise<void>,
+): Omit<EditorOptions<InspectionValues, InspectionValues, void>, 'initial'> {
   const work = useWork()
   return {
     schema: inspectionSchema,
     confirm: (values) => work.confirm([hive], worksOfVisit(values)),
     async write(writer, values) {
       const { flag, alsoDone, ...fields } = values
-      const saved = await writeInspection(writer, fields)
+      await writeInspection(writer, fields)
       await work.write(writer, [hive], worksOfVisit(values))
-      if (flag) await writer.update('hive', hive.id, flag)
-      return saved
+      if (flag) await flagHive(writer, hive.id, flag)
     },
   }
 }

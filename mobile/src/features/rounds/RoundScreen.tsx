@@ -1,5 +1,5 @@
 import { currentHive, jumpTo, pass, skipTheRest, type Round } from '@broodbook/domain/rounds'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import type { RoundStep } from '@/core/hives'
 import { goBack, openRecord } from '@/core/navigation'
 import { useAccount, useJournalSnapshot } from '@/core/session'
@@ -15,18 +15,26 @@ interface Slots {
 
 export function RoundScreen({ apiaryId, ...slots }: Slots & { apiaryId: string }): ReactNode {
   const query = useJournalSnapshot([apiaryId], (db) => resumeOrStart(db, apiaryId))
-  return <Loaded query={query}>{(found) => <Walk {...found} {...slots} />}</Loaded>
+  return (
+    <Loaded query={query}>
+      {(found) => <Walk {...found} {...slots} reload={query.refetch} />}
+    </Loaded>
+  )
 }
 
-function Walk({ round: opened, hives, ...slots }: Slots & RoundInYard): ReactNode {
+interface WalkProps extends Slots, RoundInYard {
+  /** Called only between hives, so that a sync never takes away a form that is in use. */
+  reload(): Promise<unknown>
+}
+
+function Walk({ round, hives, reload, ...slots }: WalkProps): ReactNode {
   const t = useText()
   const { journal } = useAccount()
-  const [round, setRound] = useState(opened)
   const hive = currentHive(round, hives)
 
   const go = useAction(async (next: Round | null) => {
     await journal.write(({ db }) => storeRound(db, next))
-    if (next) setRound(next)
+    if (next) await reload()
     else goBack()
   })
 
@@ -58,6 +66,6 @@ function Walk({ round: opened, hives, ...slots }: Slots & RoundInYard): ReactNod
       <Button label={t('end')} look="plain" onPress={() => go.run(skipTheRest(round, hives))} />
     ),
     onWrite: ({ db }, inspectionId) => storeRound(db, pass(round, hive.id, inspectionId)),
-    onSaved: (inspectionId) => setRound(pass(round, hive.id, inspectionId)),
+    onSaved: () => void reload(),
   })
 }

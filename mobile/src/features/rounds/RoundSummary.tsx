@@ -29,7 +29,7 @@ export function RoundSummary({ round, hives, onHive, onFinish }: Props): ReactNo
         {(byHive) => (
           <List
             header={
-              <Text kind="title">
+              <Text kind="lead">
                 {t('inspected', { count: inspected })} ·{' '}
                 {t('skipped', { count: hives.length - inspected })}
               </Text>

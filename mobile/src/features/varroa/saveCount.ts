@@ -1,6 +1,7 @@
 import type { VarroaCount } from '@broodbook/domain/records'
 import type { Thresholds } from '@broodbook/domain/varroa'
 import { addDays } from 'date-fns/addDays'
+import { flagHive } from '@/core/hives/flagHive'
 import type { Writer } from '@/core/journal'
 import { countFields, type ValidCount } from './countValues'
 
@@ -22,7 +23,7 @@ export async function saveCount(
   else await writer.create('varroaCount', fields)
 
   if (fields.severity !== 'high') return
-  if (valid.setRedFlag) await writer.update('hive', valid.hiveId, { flag: 'red', flagNote })
+  if (valid.setRedFlag) await flagHive(writer, valid.hiveId, { flag: 'red', flagNote })
   if (valid.addTask) {
     const dueAt = addDays(new Date(), 1).toISOString()
     await writer.create('task', { hiveId: valid.hiveId, title: taskTitle, dueAt })

@@ -1,0 +1,7 @@
+import { findRecord, type Writer } from '@/core/journal'
+import type { HiveFlag } from './FlagFields'
+
+/** A hive that another phone has deleted is passed over, so that the rest of the save is kept. */
+export async function flagHive(writer: Writer, hiveId: string, flag: HiveFlag): Promise<void> {
+  if (await findRecord(writer.db, 'hive', hiveId)) await writer.update('hive', hiveId, flag)
+}
