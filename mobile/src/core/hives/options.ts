@@ -2,8 +2,13 @@ import type { Apiary } from '@broodbook/domain/records'
 import type { Option } from '@/core/forms'
 import type { HiveSummary } from './overview'
 
+/** Two apiaries may each have an H1. */
+export function fullName({ name, apiaryName }: Pick<HiveSummary, 'name' | 'apiaryName'>): string {
+  return `${name} · ${apiaryName}`
+}
+
 export function hiveOptions(hives: HiveSummary[]): Option<string>[] {
-  return hives.map(({ id, name, apiaryName }) => ({ value: id, label: `${name} · ${apiaryName}` }))
+  return hives.map((hive) => ({ value: hive.id, label: fullName(hive) }))
 }
 
 export function apiaryOptions(apiaries: Pick<Apiary, 'id' | 'name'>[]): Option<string>[] {

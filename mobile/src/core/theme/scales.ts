@@ -29,7 +29,7 @@ export const size = {
   thumbnail: 88,
 } as const
 
-export const typeface = {
+const typeface = {
   medium: 'Manrope_500Medium',
   semibold: 'Manrope_600SemiBold',
   bold: 'Manrope_700Bold',
@@ -53,4 +53,4 @@ export const textStyles = {
   },
 } as const
 
-export const durationMs = { quick: 110, usual: 170, slow: 240 } as const
+export const durationMs = { quick: 110, slow: 240 } as const

@@ -6,7 +6,6 @@ import { Touchable } from './Touchable'
 interface Props {
   children: ReactNode
   onPress?(): void
-  onLongPress?(): void
   /** The amber edge, only for what needs the keeper. */
   attention?: boolean
   /** Makes the card a checkbox. */
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function Card(props: Props): ReactNode {
-  const { children, onPress, onLongPress, attention, checked, flush, grow } = props
+  const { children, onPress, attention, checked, flush, grow } = props
   const colors = useColors()
   const style = [
     flush ? styles.flush : styles.padded,
@@ -35,7 +34,6 @@ export function Card(props: Props): ReactNode {
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={style}
     >
       {children}

@@ -1,7 +1,7 @@
 import type { HiveEvent } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { FormScreen, InstantField, TextField, type Binding, type Editor } from '@/core/forms'
-import type { PlacedHive } from '@/core/hives'
+import { fullName, type PlacedHive } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
 import type { Details } from './colonyChanges'
@@ -54,7 +54,7 @@ export function EventForm({
   return (
     <FormScreen
       title={title}
-      subtitle={`${hive.name} · ${hive.apiaryName}`}
+      subtitle={fullName(hive)}
       editor={editor}
       deletion={event && { label: t('delete.action'), onPress: () => remove(event) }}
     >

@@ -2,6 +2,7 @@ import { COLONY_CHANGES, type ColonyChange } from '@broodbook/domain/records'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { CHANGE_ICONS } from '@/core/events'
+import { fullName } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, MenuRow, Page, Screen } from '@/core/ui'
@@ -41,7 +42,7 @@ function ChangeMenu({ hive, others, apiaries, onChoose }: MenuProps): ReactNode 
     moved: apiaries.length < 2 && t('moved.needsApiary'),
   }
   return (
-    <Screen title={term('eventKind.colonyChange')} subtitle={`${hive.name} · ${hive.apiaryName}`}>
+    <Screen title={term('eventKind.colonyChange')} subtitle={fullName(hive)}>
       <Page>
         <Card flush>
           {COLONY_CHANGES.map((change) => (

@@ -1,7 +1,7 @@
 import type { Inspection } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { FormScreen, useEditor } from '@/core/forms'
-import { findPlacedHive, type PlacedHive } from '@/core/hives'
+import { findPlacedHive, fullName, type PlacedHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
@@ -41,7 +41,7 @@ function EditInspection({
   return (
     <FormScreen
       title={term('record.inspection')}
-      subtitle={`${hive.name} · ${hive.apiaryName}`}
+      subtitle={fullName(hive)}
       actions={<WhenPill {...editor.bind('at')} />}
       editor={editor}
       deletion={{ label: t('delete.action'), onPress: remove }}

@@ -3,6 +3,7 @@ import type { Queen } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { endQueen } from '@/core/events'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
+import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded, Notice } from '@/core/ui'
@@ -27,7 +28,7 @@ function EndQueen({ hive }: Colony): ReactNode {
     write: (writer, ending) => endQueen(writer, hive.id, ending, 'endedOn'),
   })
   return (
-    <FormScreen title={t('end')} subtitle={`${hive.name} · ${hive.apiaryName}`} editor={editor}>
+    <FormScreen title={t('end')} subtitle={fullName(hive)} editor={editor}>
       <ReasonField {...editor.bind('endReason')} />
       <DayField label={t('endedOn')} notFuture {...editor.bind('endedOn')} />
       {isLiving(hive.status) && <Notice message={t('willBeQueenless', { name: hive.name })} />}

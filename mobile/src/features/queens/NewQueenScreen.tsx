@@ -2,6 +2,7 @@ import { startOf } from '@broodbook/domain/dates'
 import type { ReactNode } from 'react'
 import { endQueen } from '@/core/events'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
+import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded, Section, SectionTitle } from '@/core/ui'
@@ -38,11 +39,7 @@ function NewQueen({ hive, current, asEvent }: Props & Colony): ReactNode {
     },
   })
   return (
-    <FormScreen
-      title={t(current ? 'replace' : 'add')}
-      subtitle={`${hive.name} · ${hive.apiaryName}`}
-      editor={editor}
-    >
+    <FormScreen title={t(current ? 'replace' : 'add')} subtitle={fullName(hive)} editor={editor}>
       {current && (
         <>
           <Section title={t('leaving', { year: current.year })}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
+import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Section } from '@/core/ui'
 import { useText } from './locales'
@@ -36,7 +37,7 @@ function QueenProfile({ queen, hive, current }: QueenInColony): ReactNode {
   return (
     <FormScreen
       title={t('named', { year: queen.year })}
-      subtitle={`${hive.name} · ${hive.apiaryName}`}
+      subtitle={fullName(hive)}
       editor={editor}
       deletion={{ label: t('delete.action'), onPress: remove }}
     >
