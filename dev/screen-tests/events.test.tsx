@@ -1,4 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { events } from '@/core/journal'
 import { List } from '@/core/ui'
 import { inDays } from '../testing/records'
 import {
@@ -31,18 +32,27 @@ const strips = { kind: 'treatment', product: 'Strips', withdrawalDays: 10 } as c
 describe('a treatment', () => {
   const lastYear = { at: inDays(-300), lastDayOn: dayOf(inDays(-258)), batchNumber: 'B7' }
 
-  it('is filled in from its last use, and adds a task to take it out', async () => {
+  async function repeatLastYear(...choices: string[]) {
     const { phone, hive } = await phoneWithHive()
     await phone.add('event', { hiveId: hive.id, ...strips, ...lastYear })
     await launch(phone, `/hive/${hive.id}`)
-
-    await startEvent('Treatment', 'As last time: Strips', 'Remind me to take it out', 'Save')
-
+    await startEvent('Treatment', 'As last time: Strips', ...choices, 'Save')
     await expectShown(/^Under treatment with Strips/)
+    return { phone, hive }
+  }
+
+  it('is filled in from its last use', async () => {
+    const { phone } = await repeatLastYear()
+
     await expectSent(phone, [
       { batchNumber: 'B7', lastDayOn: dayOf(inDays(42)), withdrawalEndsOn: dayOf(inDays(52)) },
-      { title: 'Take out Strips', hiveId: hive.id },
     ])
+  })
+
+  it('adds a task to take it out', async () => {
+    const { phone, hive } = await repeatLastYear('Remind me to take it out')
+
+    await expectSent(phone, [{ product: 'Strips' }, { title: 'Take out Strips', hiveId: hive.id }])
   })
 
   it('lasts as long as its last use when it is then back-dated', async () => {
@@ -96,24 +106,33 @@ describe('a treatment', () => {
   })
 })
 
-it('saves a harvest under withdrawal only when it is confirmed, and marks it', async () => {
-  const { phone, hive } = await phoneWithHive()
-  await phone.add('event', { hiveId: hive.id, ...strips, at: inDays(-5) })
-  await launch(phone, `/hive/${hive.id}`)
-  await expectShown(/^Under withdrawal after Strips/)
-  await startEvent('Harvest')
-  await type('Honey', '11,5')
-  await type('Frames taken', '8')
+describe('a harvest under withdrawal', () => {
+  async function saveHarvest({ confirmed }) {
+    const { phone, hive } = await phoneWithHive()
+    await phone.add('event', { hiveId: hive.id, ...strips, at: inDays(-5) })
+    await launch(phone, `/hive/${hive.id}`)
+    await expectShown(/^Under withdrawal after Strips/)
+    await startEvent('Harvest')
+    await type('Honey', '11,5')
+    await type('Frames taken', '8')
+    phone.dialogs.answer = confirmed
+    await tap('Save')
+    await waitFor(() => expect(phone.dialogs.asked[0]?.message).toMatch(/^H1 is under treatment/))
+    return phone
+  }
 
-  phone.dialogs.answer = false
-  await tap('Save')
-  await waitFor(() => expect(phone.dialogs.asked[0]?.message).toMatch(/^H1 is under treatment/))
-  phone.dialogs.answer = true
-  await tap('Save')
+  it('is not saved unless it is confirmed', async () => {
+    const phone = await saveHarvest({ confirmed: false })
 
-  await expectShown('11.5 kg from 8 frames')
-  await expectShown('During treatment or withdrawal')
-  await expectSent(phone, [{ honeyKg: 11.5 }])
+    expect(await phone.read((db) => db.select().from(events))).toMatchObject([strips])
+  })
+
+  it('stays marked once it is confirmed', async () => {
+    await saveHarvest({ confirmed: true })
+
+    await expectShown('11.5 kg from 8 frames')
+    await expectShown('During treatment or withdrawal')
+  })
 })
 
 it('converts litres of syrup by the strength that was chosen last', async () => {

@@ -8,6 +8,7 @@ import {
   phoneWithHive,
   pick,
   pickDate,
+  saved,
   signedInPhone,
   tap,
   textsInList,
@@ -123,22 +124,26 @@ it('asks for an apiary before the first task', async () => {
   await expectShown('Add an apiary first')
 })
 
-it('sends nothing for an unchanged task, and only the date for a new date', async () => {
+it('sends nothing for an unchanged task', async () => {
+  const { phone } = await withTask('weekly')
+  await launch(phone, '/tasks')
+
+  await tap('Feed')
+  await tap('Save')
+
+  expect(await saved(phone)).toEqual([])
+})
+
+it('sends only the date when that is changed', async () => {
   const { phone, task } = await withTask('weekly')
   const later = addDays(task.dueAt, 5)
   await launch(phone, '/tasks')
-  await tap('Feed')
-  await tap('Save')
 
   await tap('Feed')
   await pickDate('Date', later)
   await tap('Save')
 
-  await waitFor(() =>
-    expect(phone.server.changes.map(({ fields }) => fields)).toEqual([
-      { dueAt: later.toISOString() },
-    ]),
-  )
+  expect((await saved(phone)).map(({ fields }) => fields)).toEqual([{ dueAt: later.toISOString() }])
 })
 
 it('keeps what was typed when a task is marked done in its form', async () => {
