@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     justifyContent: 'center',
     paddingHorizontal: space.gap,
+    paddingVertical: space.s,
     borderRadius: corner.m,
   },
 })

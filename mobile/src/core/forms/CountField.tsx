@@ -68,6 +68,6 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
 }
 
 const styles = StyleSheet.create({
-  middle: { flex: 1, minHeight: size.touch, justifyContent: 'center', borderRadius: corner.m },
-  cell: { flexBasis: '15%', maxWidth: '19%', flexGrow: 0, paddingHorizontal: 0 },
+  middle: { flex: 1, minHeight: size.button, justifyContent: 'center', borderRadius: corner.m },
+  cell: { flexBasis: '17%', maxWidth: '19%', paddingHorizontal: 0 },
 })

@@ -66,7 +66,11 @@ interface OpenerProps extends Pick<Labelled, 'label' | 'error'> {
 /** A box that shows a value and opens a picker. */
 export function Opener({ label, error, text, empty, icon, onPress }: OpenerProps): ReactNode {
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={useBoxStyle(error)}>
+    <Touchable
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      style={[useBoxStyle(error), { flexGrow: 1 }]}
+    >
       <Text tone={empty ? 'inkQuiet' : 'ink'} grow>
         {text}
       </Text>

@@ -12,9 +12,13 @@ interface Props {
   selected?: boolean
   icon?: LucideIcon
   role?: 'button' | 'tab'
+  /** Keeps to the room that a header leaves beside its title. */
+  inHeader?: boolean
 }
 
-export function Pill({ label, onPress, selected, icon, role }: Props): ReactNode {
+const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.1 }
+
+export function Pill({ label, onPress, selected, icon, role, inHeader }: Props): ReactNode {
   const colors = useColors()
   const tone = selected ? 'ink' : 'inkSoft'
   return (
@@ -22,10 +26,14 @@ export function Pill({ label, onPress, selected, icon, role }: Props): ReactNode
       role={role}
       aria-selected={selected}
       onPress={onPress}
-      style={[styles.pill, { backgroundColor: selected ? colors.selected : colors.card }]}
+      style={[
+        styles.pill,
+        inHeader && styles.inHeader,
+        { backgroundColor: selected ? colors.selected : colors.card },
+      ]}
     >
       {icon && <Icon of={icon} tone={tone} size="iconSmall" />}
-      <Text kind="label" tone={tone}>
+      <Text kind="label" tone={tone} {...(inHeader && HEADER_TEXT)}>
         {label}
       </Text>
     </Touchable>
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     borderRadius: corner.pill,
   },
+  inHeader: { maxWidth: size.touch * 2.75 },
   bar: { flexGrow: 0, flexShrink: 0 },
   pills: { gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.xs },
 })

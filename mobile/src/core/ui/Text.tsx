@@ -24,7 +24,7 @@ export function Text({
       {...rest}
       style={[
         textStyles[kind],
-        { color: colors[tone], flexShrink: 1 },
+        { color: colors[tone], flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

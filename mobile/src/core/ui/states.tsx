@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
@@ -30,11 +31,15 @@ export function Failed({ onRetry }: { onRetry(): void }): ReactNode {
 export function Gone(): ReactNode {
   const t = useCommonText()
   return (
-    <Prompt
-      icon={SearchX}
-      title={t('gone.title')}
-      message={t('gone.message')}
-      action={{ label: t('gone.back'), look: 'secondary', onPress: goBack }}
-    />
+    <>
+      {/* The header would keep the buttons of the record that has gone. */}
+      <Stack.Screen options={{ headerRight: undefined }} />
+      <Prompt
+        icon={SearchX}
+        title={t('gone.title')}
+        message={t('gone.message')}
+        action={{ label: t('gone.back'), look: 'secondary', onPress: goBack }}
+      />
+    </>
   )
 }

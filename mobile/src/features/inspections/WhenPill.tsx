@@ -14,6 +14,7 @@ export function WhenPill(at: Binding<string>): ReactNode {
   return (
     <>
       <Pill
+        inHeader
         icon={Clock}
         label={`${format.day(at.value)} ${format.time(at.value)}`}
         onPress={() => setOpen(true)}
