@@ -27,8 +27,7 @@ function nextAnswer(worker: ChildProcess): Promise<Answer> {
 // ONNX Runtime blocks the thread that calls it, and a fault in it would end the whole server.
 async function startWorker(): Promise<ChildProcess> {
   const worker = fork(new URL('worker.ts', import.meta.url), {
-    cwd: new URL('.', import.meta.url),
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', import.meta.resolve('tsx')],
     serialization: 'advanced',
   })
   await nextAnswer(worker)
