@@ -141,6 +141,10 @@ export const assistantPhrases = phrasebook({
       scale: 'on the scale, without sudden steps',
       byHand: 'between inspections',
     },
+    weightGain: {
+      heading: 'Weight gained %{period}, most first:',
+      none: 'I found no gain in weight %{period}.',
+    },
     weightLoss: {
       heading: 'Weight lost %{period}, most first:',
       none: 'I found no loss of weight %{period}.',
@@ -298,6 +302,10 @@ export const assistantPhrases = phrasebook({
       scale: 'auf der Waage, ohne plötzliche Sprünge',
       byHand: 'zwischen Durchsichten',
     },
+    weightGain: {
+      heading: 'Gewichtszunahme %{period}, die größte zuerst:',
+      none: 'Ich habe %{period} keine Gewichtszunahme gefunden.',
+    },
     weightLoss: {
       heading: 'Gewichtsverlust %{period}, der größte zuerst:',
       none: 'Ich habe %{period} keinen Gewichtsverlust gefunden.',
@@ -450,6 +458,10 @@ export const assistantPhrases = phrasebook({
       none: 'Je n’ai pas trouvé deux pesées à comparer %{period}.',
       scale: 'sur la balance, hors sauts brusques',
       byHand: 'entre deux visites',
+    },
+    weightGain: {
+      heading: 'Prise de poids %{period}, la plus forte d’abord :',
+      none: 'Je n’ai trouvé aucune prise de poids %{period}.',
     },
     weightLoss: {
       heading: 'Perte de poids %{period}, la plus forte d’abord :',
@@ -606,6 +618,10 @@ export const assistantPhrases = phrasebook({
       none: 'No he encontrado dos pesos que comparar %{period}.',
       scale: 'en la báscula, sin saltos bruscos',
       byHand: 'entre revisiones',
+    },
+    weightGain: {
+      heading: 'Aumento de peso %{period}, de mayor a menor:',
+      none: 'No he encontrado ningún aumento de peso %{period}.',
     },
     weightLoss: {
       heading: 'Pérdida de peso %{period}, de mayor a menor:',

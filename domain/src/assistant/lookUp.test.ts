@@ -150,3 +150,11 @@ it('names a hive that was not weighed when it finds no loss of weight', () => {
     'I found no loss of weight since 2 May 2027.\nNo two weights to compare: H10.',
   )
 })
+
+it('does not cite a hive that lost weight among those that gained', () => {
+  const { summary, add, h1 } = aSummary()
+  add('inspection', { hiveId: h1, at: noon('05-10'), weightKg: 40 })
+  add('inspection', { hiveId: h1, at: noon('05-20'), weightKg: 38 })
+
+  expect(ask(summary, { name: 'weightGain' }).citations).toEqual([])
+})

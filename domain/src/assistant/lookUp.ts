@@ -8,7 +8,7 @@ import { queenAges } from './lookups/queens'
 import { tasksDue, tasksOverdue } from './lookups/tasks'
 import { feed, harvest } from './lookups/totals'
 import { treatments, withdrawal } from './lookups/treatments'
-import { weightChange, weightLoss } from './lookups/weights'
+import { weightChange, weightGain, weightLoss } from './lookups/weights'
 import type { Period } from './period'
 
 interface Parameters extends Period {
@@ -38,6 +38,7 @@ export const LOOKUPS = {
   feed: { source: 'feedings', find: feed },
   queenAges: { source: 'queens', find: queenAges },
   weightChange: { source: 'weights', find: weightChange },
+  weightGain: { source: 'weights', find: weightGain },
   weightLoss: { source: 'weights', find: weightLoss },
 } satisfies Record<string, Definition>
 

@@ -70,16 +70,30 @@ export function weightChange(facts: Facts, asked: Period): Finding {
   })
 }
 
-export function weightLoss(facts: Facts, asked: Period): Finding {
+const SIGNS = { weightGain: 1, weightLoss: -1 }
+
+function changedOneWay(facts: Facts, asked: Period, name: keyof typeof SIGNS): Finding {
   const { t, current } = facts
   return inKnownPart(facts, periodOrUsual(facts, asked), (known) => {
-    const losses = current.flatMap((hive) => changeOf(hive, known) ?? []).filter(({ kg }) => kg < 0)
+    const changes = current
+      .flatMap((hive) => changeOf(hive, known) ?? [])
+      .filter(({ kg }) => Math.sign(kg) === SIGNS[name])
     const unweighed = current.filter((hive) => !changeOf(hive, known))
     return {
-      heading: t('weightLoss.heading', { period: known.period }),
-      none: t('weightLoss.none', { period: known.period }),
-      lines: orderBy(losses, ['kg'], ['asc']).map((loss) => lineOf(facts, loss)),
+      heading: t(`${name}.heading`, { period: known.period }),
+      none: t(`${name}.none`, { period: known.period }),
+      lines: orderBy(changes, [({ kg }) => Math.abs(kg)], ['desc']).map((one) =>
+        lineOf(facts, one),
+      ),
       remarks: gap(facts, 'notWeighed', unweighed),
     }
   })
+}
+
+export function weightGain(facts: Facts, asked: Period): Finding {
+  return changedOneWay(facts, asked, 'weightGain')
+}
+
+export function weightLoss(facts: Facts, asked: Period): Finding {
+  return changedOneWay(facts, asked, 'weightLoss')
 }

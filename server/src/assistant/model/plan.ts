@@ -20,6 +20,7 @@ const PURPOSES: Record<LookupName | 'notes' | 'open' | 'advice' | 'unclear', str
   feed: 'feed given in a period',
   queenAges: 'current queens by age',
   weightChange: 'weight gained or lost in a period',
+  weightGain: 'hives that gained weight in a period',
   weightLoss: 'hives that lost weight in a period',
   notes: 'notes that hold all of `words`',
   open: 'any other question about the journal, such as the opposite of a lookup',
@@ -27,7 +28,15 @@ const PURPOSES: Record<LookupName | 'notes' | 'open' | 'advice' | 'unclear', str
   unclear: 'is not about the journal, or names a hive in order to leave it out',
 }
 
-const TAKES_PERIOD = ['tasksDue', 'treatments', 'harvest', 'feed', 'weightChange', 'weightLoss']
+const TAKES_PERIOD = [
+  'tasksDue',
+  'treatments',
+  'harvest',
+  'feed',
+  'weightChange',
+  'weightGain',
+  'weightLoss',
+]
 
 // Flat, and with nothing optional, since model servers enforce little else.
 const plan = z.object({

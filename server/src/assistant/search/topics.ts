@@ -73,7 +73,19 @@ const ABOUT_THE_PAST: Topic[] = [
   {
     name: 'weightChange',
     needs: ['weight', 'change'],
-    allows: ['how', 'amount', 'loss'],
+    allows: ['how', 'amount'],
+    qualifiers: PAST,
+  },
+  {
+    name: 'weightChange',
+    needs: ['weight', 'gain', 'loss'],
+    allows: ['how', 'amount'],
+    qualifiers: PAST,
+  },
+  {
+    name: 'weightGain',
+    needs: ['weight', 'gain'],
+    allows: ['how', 'amount', 'most', 'change'],
     qualifiers: PAST,
   },
   {
