@@ -224,3 +224,18 @@ it('marks a photo that the server refuses, and uploads the next', async () => {
   expect(left).toEqual([{ key: broken, refusal: 'invalid' }])
   expect((await keeper.http.get(`/media/${sound}`)).status).toBe(200)
 })
+
+it('lists an edit whole whose record was deleted while its form was open', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  const opened = await yard.add('inspection', { hiveId: h1.id, broodPattern: 4 })
+  await syncBoth()
+  await home.write((writer) => writer.remove('inspection', opened.id))
+  await syncBoth()
+
+  await yard.write((writer) => writer.edit('inspection', opened, { note: 'Typed meanwhile' }))
+  await syncBoth()
+
+  expect(await yard.failures()).toMatchObject([
+    { refusal: { code: 'deleted' }, fields: { broodPattern: 4, note: 'Typed meanwhile' } },
+  ])
+})

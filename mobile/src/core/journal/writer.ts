@@ -1,15 +1,18 @@
-import type {
-  AnyFields,
-  Fields,
-  NewFields,
-  RecordOf,
-  RecordRef,
-  RecordType,
+import {
+  fieldNames,
+  type AnyFields,
+  type Fields,
+  type NewFields,
+  type RecordOf,
+  type RecordRef,
+  type RecordType,
 } from '@broodbook/domain/records'
 import { BEFORE_ANY_EDIT, changedFields, type Version } from '@broodbook/domain/sync'
 import { eq } from 'drizzle-orm'
+import { pick } from 'es-toolkit/object/pick'
 import { saveDelete, saveEdit, saveNew } from './changes'
 import type { Db } from './db'
+import { enqueue } from './enqueue'
 import { RecordGone } from './errors'
 import { dropFailure, readFailures } from './failures'
 import { readVersion } from './rows'
@@ -76,7 +79,20 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
       await change(current, changedFields(type, current.fields, fields))
     },
     async edit(type, { id, ...opened }, form) {
-      await change(await existing(type, id), changedFields(type, opened, form))
+      const fields = changedFields(type, opened, form)
+      const version = await readVersion(db, { type, id })
+      if (version) return change({ ...version, type, id }, fields)
+      if (Object.keys(fields).length === 0) return
+      // Another phone deleted it meanwhile. The server's refusal lists the edit, to be saved as new.
+      await enqueue(db, [
+        {
+          type,
+          id,
+          updatedAt: now,
+          fields,
+          before: pick<AnyFields, string>(opened, fieldNames(type)),
+        },
+      ])
     },
     async remove(type, id) {
       const refused = (await readFailures(db, id)).find(({ kind }) => kind === 'deletion')
