@@ -10,6 +10,7 @@ import {
   saved,
   tap,
   type,
+  waitFor,
 } from './support'
 
 async function newCountOfSevenDays() {
@@ -46,6 +47,22 @@ describe('a new count', () => {
     expect(await saved(phone)).toMatchObject([
       { fields: { detectedCount: 3, finalCount: 2, points } },
     ])
+  })
+
+  it('keeps a total that is typed while a photo is being analysed', async () => {
+    const { phone } = await newCountOfSevenDays()
+    const analyse = phone.server.handlers['POST /varroa/analyze']
+    const held = []
+    phone.server.handlers['POST /varroa/analyze'] = (call) =>
+      new Promise((resolve) => held.push(() => resolve(analyse(call))))
+    await tap('Take photo')
+    await waitFor(() => expect(held).toHaveLength(1))
+
+    await type('Mites', '42')
+    held[0]()
+
+    await expectShown('3 mites marked')
+    await expectShown('6.0 mites a day')
   })
 
   it('adds up several photos', async () => {

@@ -40,10 +40,15 @@ export function useBoard(form: Form<CountValues>): Board {
 
   const analysis = useMutation({
     mutationFn: (key: string) => findMites(account, key),
-    onSuccess({ points, count, miteLength }, key) {
+    onMutate: () => ({ totalBefore: form.latestValues().finalCount }),
+    onSuccess({ points, count, miteLength }, key, { totalBefore }) {
+      const latest = form.latestValues()
       const found: BoardPhoto = { key, marks: points, detected: count, miteLength }
+      const photos = latest.photos.map((photo) => (photo.key === key ? found : photo))
+      const wasTypedMeanwhile = latest.finalCount !== totalBefore
+      if (wasTypedMeanwhile) return form.setValues({ photos })
       form.setValues({ isProposal: true })
-      setPhotos(form.latestValues().photos.map((photo) => (photo.key === key ? found : photo)))
+      setPhotos(photos)
     },
   })
 
