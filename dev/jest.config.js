@@ -41,5 +41,5 @@ function project(platform) {
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  workerIdleMemoryLimit: '700MB',
 }

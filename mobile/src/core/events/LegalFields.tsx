@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import { LEGAL_FIELDS } from '@broodbook/domain/treatments'
 import Scale from 'lucide-react-native/icons/scale'
 import type { ReactNode } from 'react'
@@ -14,9 +15,7 @@ export function LegalFields({ form, manyHives, unfolded, draftKey }: WorkFieldsP
     <Fold
       icon={Scale}
       title={t('legal.title')}
-      detail={
-        [quantity, batchNumber, supplierName].filter(Boolean).join(' · ') || t('legal.detail')
-      }
+      detail={dotted(quantity, batchNumber, supplierName) || t('legal.detail')}
       startOpen={unfolded}
       forceOpen={LEGAL_FIELDS.some((name) => form.bind(name).error)}
     >

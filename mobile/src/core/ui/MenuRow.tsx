@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { StyleSheet, Switch, View } from 'react-native'
-import { size, space, useColors, type Tone } from '@/core/theme'
+import { light, size, space, useColors, type Tone } from '@/core/theme'
 import { Icon } from './Icon'
 import { Column } from './layout'
 import { Text } from './Text'
@@ -58,7 +58,11 @@ export function ToggleRow({ value, onChange, ...row }: ToggleProps): ReactNode {
         {...row}
         end={
           <View aria-hidden style={styles.inert}>
-            <Switch value={value} trackColor={{ true: colors.good, false: colors.selected }} />
+            <Switch
+              value={value}
+              thumbColor={light.card}
+              trackColor={{ true: colors.good, false: colors.selected }}
+            />
           </View>
         }
       />

@@ -1,5 +1,6 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import type { AttentionReason } from '@broodbook/domain/hives'
+import { dotted } from '@broodbook/domain/language'
 import type { ReactNode } from 'react'
 import { HiveChips, type HiveView } from '@/core/hives'
 import { useFormats, useTerms } from '@/core/i18n'
@@ -16,7 +17,7 @@ export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {
   const lastSeen = hive.lastInspectionAt ?? hive.establishedOn
 
   const sentences: Record<AttentionReason, string> = {
-    flag: [term(`flag.${hive.flag}`), hive.flagNote].filter(Boolean).join(' · '),
+    flag: dotted(term(`flag.${hive.flag}`), hive.flagNote),
     queenless: t('reason.queenless'),
     chargedCells: t('reason.chargedCells', { date: format.dayAndMonth(lastSeen) }),
     overdueTask: t('reason.overdueTask'),

@@ -1,4 +1,5 @@
 import { asLastTime, describeFindings, warningsOf } from '@broodbook/domain/inspections'
+import { dotted } from '@broodbook/domain/language'
 import type { Inspection } from '@broodbook/domain/records'
 import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
@@ -29,7 +30,7 @@ export function LastTime({ inspection, onRepeat }: Props): ReactNode {
           {t('lastTime', { when: format.daysAgo(inspection.at) })}
         </Text>
         <Text kind="small" numberOfLines={6}>
-          {findings.filter(Boolean).join(' · ') || t('nothingNoted')}
+          {dotted(...findings) || t('nothingNoted')}
         </Text>
       </Column>
       {Object.keys(repeatable).length > 0 && (

@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import { photoKeysOf } from '@broodbook/domain/records'
 import CloudAlert from 'lucide-react-native/icons/cloud-alert'
 import type { ReactNode } from 'react'
@@ -23,7 +24,7 @@ export function FailedRecordCard({ failure }: { failure: FailedRecord }): ReactN
         <Column gap="hair" grow>
           <Text kind="strong">{failure.place ? `${title} · ${failure.place}` : title}</Text>
           <Text kind="small" tone="inkSoft">
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Text>
           {note ? (
             <Text kind="small" numberOfLines={6} selectable>

@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import { taskGroup } from '@broodbook/domain/tasks'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import type { ReactNode } from 'react'
@@ -21,7 +22,7 @@ export function NextTaskLine({ apiaryId }: { apiaryId: string }): ReactNode {
   const isOverdue = taskGroup({ ...task, doneAt: null }, now) === 'overdue'
   return (
     <IconLine icon={CalendarClock} tone={isOverdue ? 'attention' : undefined}>
-      {[task.title, task.hiveName, dueText(task.dueAt)].filter(Boolean).join(' · ')}
+      {dotted(task.title, task.hiveName, dueText(task.dueAt))}
     </IconLine>
   )
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import type { Queen, QueenObservation } from '@broodbook/domain/records'
 import Crown from 'lucide-react-native/icons/crown'
 import Eye from 'lucide-react-native/icons/eye'
@@ -31,7 +32,7 @@ export function QueenEntry({ type, at, queen }: Props): ReactNode {
       icon={Crown}
       title={t(`queen.${type}`)}
       when={at}
-      summary={facts[type].filter(Boolean).join(' · ')}
+      summary={dotted(...facts[type])}
     >
       <QueenMark queen={queen} />
       {type === 'arrival' && <PhotoStrip photoKeys={queen.photoKeys} />}
