@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
-import typescript from 'typescript-eslint'
+import { configs as typescript } from 'typescript-eslint'
 
 const tests = ['**/*.test.ts', '**/*.test.tsx']
 
@@ -36,7 +36,7 @@ export default defineConfig(
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],
-    extends: [typescript.configs.strict],
+    extends: [typescript.strict],
     rules: {
       // TypeScript checks imports itself, and knows the workspaces' paths.
       'import/no-unresolved': 'off',
