@@ -212,6 +212,20 @@ it('lists a record saved into a hive after this same phone deleted it', async ()
   expect(await yard.failures()).toMatchObject([{ id }])
 })
 
+it('lists a refused move into a hive that both phones deleted', async () => {
+  const { yard, home, h1, h2, syncBoth } = await twoPhones(server)
+  const { id } = await yard.add('task', { hiveId: h1.id })
+  await syncBoth()
+  await home.write((writer) => writer.remove('hive', h2.id))
+  await home.sync()
+  await yard.write((writer) => writer.update('task', id, { hiveId: h2.id }))
+  await yard.write((writer) => writer.remove('hive', h2.id))
+
+  await yard.sync()
+
+  expect(await yard.failures()).toMatchObject([{ id }])
+})
+
 it('marks a photo that the server refuses, and uploads the next', async () => {
   const { keeper, yard, h1 } = await twoPhones(server)
   const [broken, sound] = [await yard.takePhoto(), await yard.takePhoto()]

@@ -24,7 +24,7 @@ export async function settle(db: Db, sent: OutboxEntry[], reply: SyncReply): Pro
   await db.delete(outbox).where(and(among(sent), isNull(outbox.refusal)))
 
   const accepted = sent.filter((entry) => !refusals.has(entry))
-  await dropFailuresUnder(db, accepted.filter(isDeletion))
+  await dropFailuresUnder(db, accepted.filter(isDeletion), reply.records)
 }
 
 /** A copy of what the server once had is no loss when the keeper deleted the record after it. */
@@ -33,9 +33,17 @@ function wentWithDelete(entry: OutboxEntry, marker: SyncedRecord | undefined): b
   return isCopy && marker !== undefined && entry.updatedAt <= marker.updatedAt
 }
 
-/** What the keeper wrote and then deleted on this phone needs no rescue. */
-async function dropFailuresUnder(db: Db, deletes: OutboxEntry[]): Promise<void> {
-  const failures = await readFailures(db)
+/**
+ * What the keeper wrote and then deleted on this phone needs no rescue. A record that the server
+ * still holds, because its move was refused, shows again and so stays listed.
+ */
+async function dropFailuresUnder(
+  db: Db,
+  deletes: OutboxEntry[],
+  pulled: SyncedRecord[],
+): Promise<void> {
+  const stillHeld = new Set(pulled.filter((record) => !isDeletion(record)).map(({ id }) => id))
+  const failures = (await readFailures(db)).filter(({ id }) => !stillHeld.has(id))
   for (const { type, id, seq } of deletes) {
     const earlier = failures.filter(({ entries }) => entries.every((entry) => entry.seq < seq))
     if (earlier.length === 0) continue
