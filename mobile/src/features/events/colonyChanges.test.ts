@@ -1,5 +1,6 @@
 import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
 import type { Hive } from '@broodbook/domain/records'
+import { sortBy } from 'es-toolkit'
 import { beforeEach, describe, expect, it } from 'vitest'
 import { moveHive } from '@/core/events/moveHive'
 import { endQueen, readQueens } from '@/core/events/queenChanges'
@@ -13,7 +14,8 @@ let journal: Journal
 let hive: Hive
 
 const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
-const queensOf = ({ id }: Hive) => journal.read((db) => readQueens(db, id))
+const queensOf = async ({ id }: Hive) =>
+  sortBy(await journal.read((db) => readQueens(db, id)), ['year'])
 const allEvents = () => journal.read((db) => db.select().from(events))
 const addNeighbour = () => add('hive', { name: 'H2', apiaryId: hive.apiaryId })
 
