@@ -27,7 +27,7 @@ function nextAnswer(worker: ChildProcess): Promise<Answer> {
 // ONNX Runtime blocks the thread that calls it, and a fault in it would end the whole server.
 async function startWorker(): Promise<ChildProcess> {
   const worker = fork(new URL('worker.ts', import.meta.url), {
-    execArgv: ['--import', import.meta.resolve('tsx')],
+    execArgv: ['--import', 'tsx'],
     serialization: 'advanced',
   })
   await nextAnswer(worker)
