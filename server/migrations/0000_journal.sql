@@ -298,21 +298,21 @@ CREATE INDEX "attempts_ends_at_index" ON "attempts" USING btree ("ends_at");--> 
 CREATE INDEX "reset_links_owner_id_index" ON "reset_links" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photo_uses_record_id_index" ON "photo_uses" USING btree ("record_id");--> statement-breakpoint
-CREATE INDEX "apiaries_owner_id_seq_index" ON "apiaries" USING btree ("owner_id","seq");--> statement-breakpoint
-CREATE INDEX "chat_messages_owner_id_seq_index" ON "chat_messages" USING btree ("owner_id","seq");--> statement-breakpoint
-CREATE INDEX "events_owner_id_seq_index" ON "events" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "apiaries_owner_id_seq_index" ON "apiaries" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
+CREATE INDEX "chat_messages_owner_id_seq_index" ON "chat_messages" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
+CREATE INDEX "events_owner_id_seq_index" ON "events" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "events_hive_id_owner_id_index" ON "events" USING btree ("hive_id","owner_id");--> statement-breakpoint
-CREATE INDEX "hives_owner_id_seq_index" ON "hives" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "hives_owner_id_seq_index" ON "hives" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "hives_apiary_id_owner_id_index" ON "hives" USING btree ("apiary_id","owner_id");--> statement-breakpoint
-CREATE INDEX "inspections_owner_id_seq_index" ON "inspections" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "inspections_owner_id_seq_index" ON "inspections" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "inspections_hive_id_owner_id_index" ON "inspections" USING btree ("hive_id","owner_id");--> statement-breakpoint
-CREATE INDEX "queens_owner_id_seq_index" ON "queens" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "queens_owner_id_seq_index" ON "queens" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "queens_hive_id_owner_id_index" ON "queens" USING btree ("hive_id","owner_id");--> statement-breakpoint
-CREATE INDEX "queen_observations_owner_id_seq_index" ON "queen_observations" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "queen_observations_owner_id_seq_index" ON "queen_observations" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "queen_observations_queen_id_owner_id_index" ON "queen_observations" USING btree ("queen_id","owner_id");--> statement-breakpoint
-CREATE INDEX "tasks_owner_id_seq_index" ON "tasks" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "tasks_owner_id_seq_index" ON "tasks" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "tasks_hive_id_owner_id_index" ON "tasks" USING btree ("hive_id","owner_id");--> statement-breakpoint
 CREATE INDEX "tasks_apiary_id_owner_id_index" ON "tasks" USING btree ("apiary_id","owner_id");--> statement-breakpoint
-CREATE INDEX "varroa_counts_owner_id_seq_index" ON "varroa_counts" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "varroa_counts_owner_id_seq_index" ON "varroa_counts" USING btree ("owner_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "varroa_counts_hive_id_owner_id_index" ON "varroa_counts" USING btree ("hive_id","owner_id");--> statement-breakpoint
-CREATE INDEX "markers_owner_id_seq_index" ON "markers" USING btree ("owner_id","seq");
+CREATE INDEX "markers_owner_id_seq_index" ON "markers" USING btree ("owner_id","seq") WHERE seq > 0;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import {
   bigint,
   foreignKey,
@@ -28,8 +29,18 @@ export const recordColumns = {
 
 type RecordTable = Record<'ownerId' | 'id' | 'seq', ExtraConfigColumn>
 
+/**
+ * Every row has `seq > 0`. The condition keeps the index to the queries that repeat it, since
+ * PostgreSQL takes a new account for a tiny one, and would search all of it here to find one id.
+ */
+export function changesIndex(table: RecordTable): PgTableExtraConfigValue {
+  return index()
+    .on(table.ownerId, table.seq)
+    .where(sql`seq > 0`)
+}
+
 export function recordKeys(table: RecordTable): PgTableExtraConfigValue[] {
-  return [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.ownerId, table.seq)]
+  return [primaryKey({ columns: [table.ownerId, table.id] }), changesIndex(table)]
 }
 
 export function belongsToAccount(table: RecordTable): PgTableExtraConfigValue {

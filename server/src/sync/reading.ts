@@ -1,4 +1,4 @@
-import { RECORD_TYPES, type RecordRef } from '@broodbook/domain/records'
+import { RECORD_TYPES, type RecordRef, type RecordType } from '@broodbook/domain/records'
 import type { Sql } from '../database/database'
 import { asIso, selectRecords } from '../records/statements'
 import { keyOf, type Held, type Stored } from './stored'
@@ -11,23 +11,29 @@ const SELECT_MARKERS = `select type, id, seq, ${asIso('updated_at')} as "updated
     json_build_object('deletedAt', ${asIso('deleted_at')}) as fields, null::jsonb as "fieldTimes"
   from markers`
 
+/** One look at the primary key for each id, where `id = any(…)` may search the whole account. */
+function selectByIds(type: RecordType): string {
+  return `select found.* from unnest($2::uuid[]) as wanted, lateral (
+      ${selectRecords(type)} where owner_id = $1 and id = wanted
+      union all
+      ${SELECT_MARKERS} where owner_id = $1 and id = wanted and type = '${type}'
+      limit 1
+    ) as found`
+}
+
 export async function readRecords(sql: Sql, ownerId: string, refs: RecordRef[]): Promise<Held> {
   const held: Held = new Map()
   for (const type of RECORD_TYPES) {
     const ids = new Set(refs.filter((ref) => ref.type === type).map((ref) => ref.id))
     if (ids.size === 0) continue
-    const rows = await sql.query<Row>(
-      `${selectRecords(type)} where owner_id = $1 and id = any($2)
-       union all
-       ${SELECT_MARKERS} where owner_id = $1 and id = any($2) and type = '${type}'`,
-      [ownerId, [...ids]],
-    )
+    const rows = await sql.query<Row>(selectByIds(type), [ownerId, [...ids]])
     for (const { seq, ...record } of rows) held.set(keyOf(record), record)
   }
   return held
 }
 
-const NEXT_CHANGED = `where owner_id = $1 and seq > $2 order by seq limit ${PAGE_SIZE}`
+// `seq > 0` is the condition of `changesIndex`.
+const NEXT_CHANGED = `where owner_id = $1 and seq > 0 and seq > $2 order by seq limit ${PAGE_SIZE}`
 
 const SELECT_PAGE = `${[...RECORD_TYPES.map(selectRecords), SELECT_MARKERS]
   .map((select) => `(${select} ${NEXT_CHANGED})`)

@@ -1,6 +1,6 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { bigint, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { accounts } from '../accounts/tables'
-import { instant } from '../records/columns'
+import { changesIndex, instant } from '../records/columns'
 
 const owned = {
   ownerId: uuid('owner_id')
@@ -19,10 +19,7 @@ export const markers = pgTable(
     updatedAt: instant('updated_at').notNull(),
     deletedAt: instant('deleted_at').notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.ownerId, table.id, table.type] }),
-    index().on(table.ownerId, table.seq),
-  ],
+  (table) => [primaryKey({ columns: [table.ownerId, table.id, table.type] }), changesIndex(table)],
 )
 
 /** One row for each sync that changed something, by which a cursor is recognised. */
