@@ -1,3 +1,4 @@
+import { yearOf } from '@broodbook/domain/dates'
 import { markColorOf } from '@broodbook/domain/queens'
 import type { NewFields } from '@broodbook/domain/records'
 import type { Change } from '@broodbook/domain/sync'
@@ -12,7 +13,7 @@ const ENDINGS: Record<string, Partial<NewFields<'queen'>>> = {
 
 export function queensOf(hive: DemoHive, place: number): Change[] {
   function queen(name: string, startedOn: string, more?: Partial<NewFields<'queen'>>): Change {
-    const year = Number(startedOn.slice(0, 4))
+    const year = yearOf(startedOn)
     return entry('queen', `${hive.name} ${name}`, {
       hiveId: demoId(hive.name),
       year,

@@ -1,3 +1,4 @@
+import { yearOf } from '@broodbook/domain/dates'
 import { markColorOf } from '@broodbook/domain/queens'
 import {
   END_REASONS,
@@ -36,7 +37,7 @@ export const queenSchema = queenFields
 export function newQueen(hiveId: string, today: string, isReplacing: boolean): QueenValues {
   return {
     hiveId,
-    year: Number(today.slice(0, 4)),
+    year: yearOf(today),
     origin: 'purchased',
     markColor: null,
     markNumber: null,
