@@ -7,7 +7,7 @@ import type { Task } from '../records'
 import { coloniesOf, type Colony } from './colonies'
 import { SUMMARY_DAYS, type LeftOut } from './contract'
 import type { Extract } from './extract'
-import { assistantPhrases } from './locales'
+import { assistantPhrases } from './phrases'
 import { isEverywhere, type Scope } from './scope'
 
 export interface Keeper extends Preferences {

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../language'
-import { assistantPhrases } from './locales'
 import type { Lookup } from './lookUp'
 import { dueWithin } from './period'
+import { assistantPhrases } from './phrases'
 import { wordsOf } from './words'
 
 export const SUGGESTIONS = [

@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst'
 import { dotted, formatsFor, type FormatOptions, type Terms } from '../language'
 import type { Fields } from '../records'
-import { findingPhrases } from './locales'
+import { findingPhrases } from './phrases'
 
 /** "Queen seen · brood 4 of 5 · 14 frames of bees". What was not checked is not mentioned. */
 export function describeFindings(found: Fields<'inspection'>, options: FormatOptions): string {

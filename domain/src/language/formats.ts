@@ -1,25 +1,11 @@
-import type { Locale } from 'date-fns'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
-import { de } from 'date-fns/locale/de'
-import { enGB } from 'date-fns/locale/en-GB'
-import { es } from 'date-fns/locale/es'
-import { fr } from 'date-fns/locale/fr'
 import { min } from 'date-fns/min'
 import { parseISO } from 'date-fns/parseISO'
 import { inZone } from '../dates'
 import { fromCelsius, fromKg, type TemperatureUnit, type WeightUnit } from '../units'
-import type { Language } from './languages'
+import { conventionsOf, type Language } from './languages'
 import { formatNumber, type Digits } from './numbers'
-
-export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es }
-
-const DAY_AND_MONTH: Record<Language, string> = {
-  en: 'd MMM',
-  de: 'd. MMM',
-  fr: 'd MMM',
-  es: 'd MMM',
-}
 
 export interface FormatOptions {
   locale: Language
@@ -56,9 +42,10 @@ export interface Formats {
 /** Writes numbers, weights and dates in a keeper's language and units. */
 export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOptions): Formats {
   const zone = inZone(timeZone)
+  const { dates, dayAndMonth } = conventionsOf(locale)
   const spell = (when: When, pattern: string): string =>
     format(typeof when === 'string' ? parseISO(when, zone) : when, pattern, {
-      locale: DATE_LOCALES[locale],
+      locale: dates,
       ...zone,
     })
 
@@ -70,8 +57,8 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
     },
     temperature: (celsius, digits) =>
       `${formatNumber(fromCelsius(celsius, unitTemp), locale, digits)} °${unitTemp}`,
-    date: (when) => spell(when, `${DAY_AND_MONTH[locale]} yyyy`),
-    dayAndMonth: (when) => spell(when, DAY_AND_MONTH[locale]),
+    date: (when) => spell(when, `${dayAndMonth} yyyy`),
+    dayAndMonth: (when) => spell(when, dayAndMonth),
     month: (when) => spell(when, 'LLLL yyyy'),
     weekday: (when) => spell(when, 'EEEE'),
     time: (when) => spell(when, 'HH:mm'),
@@ -79,7 +66,7 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
       formatDistanceStrict(min([instant, now]), now, {
         addSuffix: true,
         roundingMethod: 'floor',
-        locale: DATE_LOCALES[locale],
+        locale: dates,
       }),
     percent: (value) => `${formatNumber(value, locale, { max: 0 })}\u00a0%`,
   }

@@ -1,6 +1,12 @@
-export const LANGUAGES = ['en', 'de', 'fr', 'es'] as const
+import { PHRASES, type Conventions, type Language } from '../locales'
 
-export type Language = (typeof LANGUAGES)[number]
+export type { Language }
+
+export const LANGUAGES = Object.keys(PHRASES) as Language[]
+
+export function conventionsOf(language: Language): Conventions {
+  return PHRASES[language].conventions
+}
 
 /** The first of a person's language tags, such as `de-AT`, that Broodbook speaks. */
 export function bestLanguage(tags: string[]): Language {

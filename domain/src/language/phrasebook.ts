@@ -1,11 +1,8 @@
+import { mapValues } from 'es-toolkit/object/mapValues'
 import { I18n } from 'i18n-js'
-import type { Language } from './languages'
+import { conventionsOf, type Language } from './languages'
 import { formatNumber } from './numbers'
-
-interface Plural {
-  one: string
-  other: string
-}
+import type { Plural } from './translation'
 
 /** The dotted paths to a dictionary's phrases, such as `form.title`. */
 export type PhraseKey<Phrases> = {
@@ -20,25 +17,30 @@ export type Translate<Phrases> = (key: PhraseKey<Phrases>, values?: PhraseValues
 
 export type Phrasebook<Phrases> = Record<Language, Translate<Phrases>>
 
-/** English sets the keys, and the type check fails for a language that lacks one. */
-export type Dictionaries<Phrases> = { en: Phrases } & Record<Language, NoInfer<Phrases>>
-
-/** Phrases take `%{name}` placeholders. A `count` value chooses between `one` and `other`. */
-export function phrasebook<Phrases extends object>(
-  dictionaries: Dictionaries<Phrases>,
-): Phrasebook<Phrases> {
-  const i18n = new I18n(dictionaries)
-  i18n.pluralization.register('fr', (_i18n, count) => [Math.abs(count) < 2 ? 'one' : 'other'])
+function translator<Phrases extends object>(
+  phrases: Phrases,
+  locale: Language,
+): Translate<Phrases> {
+  const i18n = new I18n({ [locale]: phrases }, { locale })
+  const { pluralForm } = conventionsOf(locale)
+  i18n.pluralization.register(locale, (_i18n, count) => [pluralForm(Math.abs(count)), 'other'])
   // One pass, so that a `%{…}` in a keeper's own words stays as typed.
   i18n.interpolate = (_i18n, phrase, values) =>
     phrase.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => {
       const value: unknown = values[name]
       const isCount = name === 'count' && typeof value === 'number'
-      return isCount ? formatNumber(value, values.locale as Language) : String(value)
+      return isCount ? formatNumber(value, locale) : String(value)
     })
+  return (key, values) => i18n.t(key, values)
+}
 
-  function speaking(locale: Language): Translate<Phrases> {
-    return (key, values) => i18n.t(key, { ...values, locale })
-  }
-  return { en: speaking('en'), de: speaking('de'), fr: speaking('fr'), es: speaking('es') }
+/**
+ * One area's phrases in every language. They take `%{name}` placeholders, and a `count` value
+ * chooses the plural form.
+ */
+export function phrasebook<Area extends string, Areas extends Record<Area, object>>(
+  languages: Record<Language, Areas>,
+  area: Area,
+): Phrasebook<Areas[Area]> {
+  return mapValues(languages, (areas, language) => translator(areas[area], language))
 }

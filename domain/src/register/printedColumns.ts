@@ -2,7 +2,7 @@ import { escape } from 'es-toolkit/string/escape'
 import { formatsFor, type FormatOptions } from '../language'
 import type { Entry } from './entries'
 import type { LegalField } from './legalFields'
-import { registerPhrases } from './locales'
+import { registerPhrases } from './phrases'
 
 export interface PrintedColumn {
   title: string

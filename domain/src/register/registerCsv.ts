@@ -1,5 +1,5 @@
 import type { Language } from '../language'
-import { sheetPhrases, type Heading } from '../spreadsheet/locales'
+import { sheetPhrases, type Heading } from '../spreadsheet/phrases'
 import { csvPieces, type CsvOptions } from '../spreadsheet/writeCsv'
 import type { RegisterPart } from './entries'
 import type { LegalField } from './legalFields'

@@ -2,8 +2,8 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { MARK_PATH } from '../brand'
 import type { FormatOptions } from '../language'
 import type { Entry, RegisterPart } from './entries'
-import { registerPhrases } from './locales'
 import { pageStyle } from './pageStyle'
+import { registerPhrases } from './phrases'
 import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
 
 /** The rest of an entry's first row, and a second row for its note. */

@@ -3,7 +3,7 @@ import { isExists } from 'date-fns/isExists'
 import { parseISO } from 'date-fns/parseISO'
 import { range } from 'es-toolkit/math/range'
 import { shiftDay } from '../dates'
-import { DATE_LOCALES } from '../language'
+import { conventionsOf, LANGUAGES } from '../language'
 import { LIMITS } from '../records'
 import type { Readings } from './conventions'
 import { plain } from './fold'
@@ -19,7 +19,7 @@ const DAY_THEN_MONTH =
   /^(\d{1,2})(?:st|nd|rd|th|er)?[-./ ]*(?:de |of )?([a-z]{3,})[-./, ]*(?:del? )?(\d\d|\d{4})$/
 const MONTH_THEN_DAY = /^([a-z]{3,})[-./ ]*(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d\d|\d{4})$/
 
-const locales = Object.values(DATE_LOCALES)
+const locales = LANGUAGES.map((language) => conventionsOf(language).dates)
 const MONTHS = range(12).map((n) =>
   locales.map(({ localize }) => plain(localize.month(n as Month))),
 )

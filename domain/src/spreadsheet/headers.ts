@@ -11,8 +11,8 @@ import {
   type SheetKind,
 } from './columns'
 import { fold, plain } from './fold'
-import { sheetPhrases } from './locales'
 import { OTHER_NAMES } from './otherNames'
+import { sheetPhrases } from './phrases'
 import { isMeasureOf, unitNamed } from './units'
 
 /** The place in the file of each column that is read. */

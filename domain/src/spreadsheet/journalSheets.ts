@@ -4,7 +4,7 @@ import { photoPath, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
 import { photoKeysOf, type EventKind } from '../records'
 import { DETAILS } from './columns'
-import type { Heading, SheetName } from './locales'
+import type { Heading, SheetName } from './phrases'
 import type { CsvRow } from './writeCsv'
 
 const PLACE = ['apiary', 'hive'] as const

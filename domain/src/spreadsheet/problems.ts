@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Language } from '../language'
 import { isWeight, type Column } from './columns'
-import { sheetPhrases, type Cause } from './locales'
+import { sheetPhrases, type Cause } from './phrases'
 import { MAX_SHEET_MB, MAX_SHEET_ROWS, type UnreadableSheet } from './readTable'
 import { wordsIn } from './words'
 

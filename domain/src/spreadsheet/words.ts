@@ -3,7 +3,7 @@ import { KNOWN_FEEDS } from '../feeding'
 import { LANGUAGES, terms, type Language } from '../language'
 import * as records from '../records'
 import { fold } from './fold'
-import { sheetPhrases, type Heading } from './locales'
+import { sheetPhrases, type Heading } from './phrases'
 
 type Words = Record<string, string>
 

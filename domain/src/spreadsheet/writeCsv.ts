@@ -5,7 +5,7 @@ import type { FormatOptions, Language } from '../language'
 import { fromKg } from '../units'
 import { isWeight } from './columns'
 import { guardFormula } from './formulas'
-import { sheetPhrases, type Heading } from './locales'
+import { sheetPhrases, type Heading } from './phrases'
 import { wordFor } from './words'
 
 /** Without it, Excel reads UTF-8 as Windows' own encoding. */

@@ -1,6 +1,13 @@
-const DOSE_WORD = /^(dose[sr]?|dosages?|dosing|dosis|dosier\w+|dosifi\w+|posologi[ae])$/
-const MEASURE =
-  /\d\s*(%|(ml|cc|mg|g|oz|gram\w*|millilit\w+|mililitros?|strips?|streifen|lanières?|tiras?)(?!\p{L}))/iu
+import { PHRASES, type Phrases } from '../locales'
+
+/** A pattern for one of the list's words, in any language. */
+function anyOf(list: keyof Phrases['doses']): string {
+  const words = Object.values(PHRASES).flatMap(({ doses }) => doses[list].split(' '))
+  return words.join('|').replaceAll('*', String.raw`\p{L}*`)
+}
+
+const DOSE_WORD = new RegExp(`^(${anyOf('asking')})$`, 'u')
+const MEASURE = new RegExp(String.raw`\d\s*(%|(${anyOf('measures')})(?!\p{L}))`, 'iu')
 
 export function asksForDose(words: string[]): boolean {
   return words.some((word) => DOSE_WORD.test(word))

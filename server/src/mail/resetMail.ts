@@ -1,7 +1,7 @@
 import type { User } from '@broodbook/domain/accounts'
 import { html } from '../pages/html'
 import type { Mail } from '.'
-import { mailText } from './locales'
+import { mailText } from './phrases'
 
 // Mail programs drop style sheets, so each element carries its own style.
 const PAGE = 'margin:0;padding:32px 16px;background:#F3EFE8;color:#1B1610'

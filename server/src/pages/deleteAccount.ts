@@ -7,9 +7,9 @@ import type { Routes } from '../services'
 import { field, typed, type FieldName, type FormState } from './fields'
 import { html } from './html'
 import { browserLanguage, sendPage, type Page } from './layout'
-import { pageText } from './locales'
 import { notice } from './notice'
 import { PAGES } from './paths'
+import { pageText } from './phrases'
 
 const body = z.object({ email: typed, password: typed, confirmation: typed })
 

@@ -1,8 +1,7 @@
-import { DELETION_WORD } from '@broodbook/domain/accounts'
-import type { Language } from '@broodbook/domain/language'
+import { conventionsOf, type Language } from '@broodbook/domain/language'
 import { z } from 'zod'
 import { html, type Html } from './html'
-import { pageText } from './locales'
+import { pageText } from './phrases'
 
 const INPUTS = {
   email: { name: 'email', type: 'email', autocomplete: 'email' },
@@ -26,7 +25,7 @@ export interface FormState {
 export function field(which: FieldName, { language, kept, wrong }: FormState): Html {
   const t = pageText[language]
   const { name, type, autocomplete } = INPUTS[which]
-  const word = DELETION_WORD[language]
+  const word = conventionsOf(language).deletionWord
   const isWrong = which === wrong
   return html`<div class="field">
     <label for="${name}">${t(`${which}.label`, { word })}</label>

@@ -5,9 +5,9 @@ import type { Routes } from '../services'
 import { field, typed, type FormState } from './fields'
 import { html } from './html'
 import { browserLanguage, sendPage, type Page } from './layout'
-import { pageText } from './locales'
 import { notice } from './notice'
 import { PAGES } from './paths'
+import { pageText } from './phrases'
 
 function form(state: FormState): Page {
   const t = pageText[state.language]

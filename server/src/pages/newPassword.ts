@@ -6,9 +6,9 @@ import type { Routes } from '../services'
 import { field, typed, type FieldName } from './fields'
 import { html } from './html'
 import { browserLanguage, sendPage, type Page } from './layout'
-import { pageText } from './locales'
 import { notice } from './notice'
 import { PAGES } from './paths'
+import { pageText } from './phrases'
 
 const querystring = z.object({ token: typed })
 

@@ -1,6 +1,6 @@
 import type { Language, PhraseValues } from '@broodbook/domain/language'
 import type { Page } from './layout'
-import { pageText } from './locales'
+import { pageText } from './phrases'
 
 type Subject =
   'forgot' | 'sent' | 'choose' | 'changed' | 'expired' | 'delete' | 'deleted' | 'tooMany' | 'failed'

@@ -4,10 +4,10 @@ import { BarChart as Bars } from 'react-native-gifted-charts'
 import { corner, space, useColors } from '@/core/theme'
 import { Column, Text } from '@/core/ui'
 import { Legend } from './Legend'
-import { useText } from './locales'
 import { Pinned } from './Pinned'
 import { TouchArea } from './TouchArea'
 import { PLOT_HEIGHT, PLOT_TOP, useChartFrame } from './useChartFrame'
+import { useText } from './useText'
 import { valueAxis } from './valueAxis'
 
 export interface BarSeries {

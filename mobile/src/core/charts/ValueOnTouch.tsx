@@ -4,10 +4,10 @@ import { View } from 'react-native'
 import { useFormats } from '@/core/i18n'
 import { space, useColors } from '@/core/theme'
 import { Text } from '@/core/ui'
-import { useText } from './locales'
 import type { TimePoint } from './timeSeries'
 import { TouchArea } from './TouchArea'
 import { PLOT_HEIGHT, type ChartFrame } from './useChartFrame'
+import { useText } from './useText'
 
 interface Props {
   points: TimePoint[]

@@ -1,6 +1,6 @@
 import { useFormats } from '@/core/i18n'
-import { useText } from './locales'
 import type { TimePoint, TimeSeries } from './timeSeries'
+import { useText } from './useText'
 
 /** What a screen reader says in place of a time chart. */
 export function useSpokenSummary(

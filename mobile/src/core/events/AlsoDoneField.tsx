@@ -8,7 +8,7 @@ import {
 } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { Section, useAction } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 import { useWork } from './useWork'
 import { emptyWork, isBlank, WORK_KINDS, workSchema, type Work, type WorkKind } from './work'
 import { WorkFields } from './WorkFields'

@@ -10,8 +10,8 @@ import {
 } from '@/core/forms'
 import { useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
-import { useText } from './locales'
 import { UsedBefore } from './UsedBefore'
+import { useText } from './useText'
 import { eventFieldsOf } from './work'
 import { bindWork, type WorkFieldsProps } from './workForm'
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { NumberField, WeightField } from '@/core/forms'
-import { useText } from './locales'
+import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
 export function HarvestFields({ form, manyHives }: WorkFieldsProps): ReactNode {

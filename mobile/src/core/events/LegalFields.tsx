@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { DayField, TextField } from '@/core/forms'
 import { PhotosField } from '@/core/photos'
 import { Fold } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
 export function LegalFields({ form, manyHives, unfolded, draftKey }: WorkFieldsProps): ReactNode {

@@ -6,9 +6,9 @@ import { DayField, NumberField, TextField } from '@/core/forms'
 import { useFormats } from '@/core/i18n'
 import { Card, Notice, ToggleRow } from '@/core/ui'
 import { LegalFields } from './LegalFields'
-import { useText } from './locales'
 import { UsedBefore } from './UsedBefore'
 import { useLastDay } from './useLastDay'
+import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
 export function TreatmentFields(props: WorkFieldsProps): ReactNode {

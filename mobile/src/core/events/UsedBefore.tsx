@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { ChoiceField, useConfirmDiscard } from '@/core/forms'
 import { useJournalSnapshot } from '@/core/session'
 import { useAction } from '@/core/ui'
-import { useText } from './locales'
 import { readLastUses } from './queries'
+import { useText } from './useText'
 import { emptyWork, type Work } from './work'
 
 interface Props {

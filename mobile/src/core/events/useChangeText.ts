@@ -1,5 +1,5 @@
 import type { HiveEvent } from '@broodbook/domain/records'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Names the other hive or the apiaries of a colony change. Empty where there are none. */
 export function useChangeText(): (event: HiveEvent) => string {

@@ -1,7 +1,7 @@
 import { messageCode } from '@broodbook/domain/records'
 import type { z } from 'zod'
 import { useFormats } from '@/core/i18n'
-import { isKnownCode, useCodeText } from './locales'
+import { isKnownCode, useCodeText } from './useCodeText'
 
 export interface FieldMessages {
   forCode(code: string): string

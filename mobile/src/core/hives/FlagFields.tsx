@@ -2,7 +2,7 @@ import { FLAGS, hiveFields, LIMITS, type Hive } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { ChoiceField, optionsOf, TextField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export type HiveFlag = Pick<Hive, 'flag' | 'flagNote'>
 

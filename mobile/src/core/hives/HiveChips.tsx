@@ -6,7 +6,7 @@ import { useTerms } from '@/core/i18n'
 import { SyncChip, useSyncMark } from '@/core/records'
 import type { Status } from '@/core/theme'
 import { Chip, Row } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 import type { HiveView } from './withAttention'
 
 export const FLAG_STATUS: Record<Flag, Status | undefined> = {

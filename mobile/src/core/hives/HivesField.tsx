@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react'
 import { Field, Opener } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { Button, Card, Cover, Icon, List, Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import type { HiveChoice } from './useHiveChoice'
+import { useText } from './useText'
 
 export function HivesField({ hives, value, onChange }: HiveChoice): ReactNode {
   const t = useText()

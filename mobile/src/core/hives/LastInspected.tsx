@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function LastInspected({ at }: { at: string | null }): ReactNode {
   const t = useText()

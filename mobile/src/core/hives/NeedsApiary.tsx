@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { Prompt, Screen } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** In place of a form, while the journal has no apiary for its record. */
 export function NeedsApiary({ title }: { title: string }): ReactNode {

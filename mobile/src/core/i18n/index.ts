@@ -1,4 +1,4 @@
 export * from './defineText'
-export * from './locales'
+export * from './useCommonText'
 export * from './useFailureText'
 export * from './useFormats'

@@ -1,7 +1,7 @@
 import { useCallback } from 'react'
 import { ServerError, Unreachable } from '@/core/api'
 import { InvalidFields, isStorageFull, RecordGone } from '@/core/journal'
-import { useCommonText } from './locales'
+import { useCommonText } from './useCommonText'
 
 /** Puts anything that was thrown into plain words. */
 export function useFailureText(): (error: unknown) => string {

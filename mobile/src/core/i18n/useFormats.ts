@@ -3,7 +3,7 @@ import { formatsFor, terms, type Formats, type Terms } from '@broodbook/domain/l
 import { useMemo } from 'react'
 import { usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
-import { useCommonText } from './locales'
+import { useCommonText } from './useCommonText'
 
 export interface ScreenFormats extends Formats {
   /** "Today", "Tomorrow", "14 May", or "14 May 2025" in another year. */

@@ -2,10 +2,10 @@ import { LIMITS } from '@broodbook/domain/records'
 import { useState, type ReactNode } from 'react'
 import { Field, type Binding } from '@/core/forms'
 import { Row, useAction, useConfirmDelete } from '@/core/ui'
-import { useText } from './locales'
 import { PhotoButtons } from './PhotoButtons'
 import { PhotoViewer } from './PhotoViewer'
 import { Thumbnail } from './Thumbnail'
+import { useText } from './useText'
 
 interface Props {
   photoKeys: string[]

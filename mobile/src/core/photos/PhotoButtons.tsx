@@ -4,9 +4,9 @@ import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Button, Notice, Row, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { RecoveredPhotos } from './RecoveredPhotos'
 import { keepPhotos, noteCameraOpenFor } from './recovery'
+import { useText } from './useText'
 
 interface Props {
   /** How many more photos may be added. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { space } from '@/core/theme'
 import { Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import { Thumbnail } from './Thumbnail'
+import { useText } from './useText'
 
 const SHOWN = 3
 

@@ -7,8 +7,8 @@ import { Image, View } from 'react-native'
 import { ResumableZoom } from 'react-native-zoom-toolkit'
 import { useCommonText } from '@/core/i18n'
 import { Cover, IconButton, Prompt, Spinner } from '@/core/ui'
-import { useText } from './locales'
 import { usePhotoUri } from './usePhotoUri'
+import { useText } from './useText'
 
 interface Props {
   photoKey: string

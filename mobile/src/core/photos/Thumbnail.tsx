@@ -6,8 +6,8 @@ import { Image, StyleSheet, View } from 'react-native'
 import { useSyncMark } from '@/core/records'
 import { corner, size, space, useColors } from '@/core/theme'
 import { Icon, Touchable } from '@/core/ui'
-import { useText } from './locales'
 import { usePhotoUri } from './usePhotoUri'
+import { useText } from './useText'
 
 interface Props {
   photoKey: string

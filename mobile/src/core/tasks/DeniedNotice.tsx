@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { useSetting } from '@/core/session'
 import { Notice, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { usePermission } from './usePermission'
+import { useText } from './useText'
 
 /** Shows only while the keeper wants reminders and the phone forbids them. */
 export function DeniedNotice(): ReactNode {

@@ -4,7 +4,7 @@ import { useSession, useSetting } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Notice } from '@/core/ui'
 import { DeniedNotice } from './DeniedNotice'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Says why a reminder at this instant would not come. */
 export function ReminderWarning({ at }: { at: string }): ReactNode {

@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import { useState, type ReactNode } from 'react'
 import { TextBox } from '@/core/forms'
 import { Card, MenuRow, Notice, Sheet } from '@/core/ui'
-import { useText } from './locales'
 import { searchTargets, type Target } from './targets'
+import { useText } from './useText'
 
 const FEW = 8
 const MOST_SHOWN = 40

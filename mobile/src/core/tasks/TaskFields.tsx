@@ -3,9 +3,9 @@ import { remindAt, REMINDER_OFFSETS } from '@broodbook/domain/tasks'
 import type { ReactNode } from 'react'
 import { InstantField, optionsOf, PickerField, TextField, type Binding } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { useText } from './locales'
 import { ReminderWarning } from './ReminderWarning'
 import type { TaskValues } from './taskValues'
+import { useText } from './useText'
 
 const REMINDERS = ['none', 'atTime', 'hourBefore', 'dayBefore'] as const
 const OFFSETS = { none: null, ...REMINDER_OFFSETS }

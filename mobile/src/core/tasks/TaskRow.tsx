@@ -12,9 +12,9 @@ import { SyncChip } from '@/core/records'
 import { size, space } from '@/core/theme'
 import { useNow } from '@/core/time'
 import { Card, Icon, IconLine, Row, Text, Touchable } from '@/core/ui'
-import { useText } from './locales'
 import { placeName, type PlacedTask } from './queries'
 import { useDueText } from './useDueText'
+import { useText } from './useText'
 import { useTick } from './useTick'
 
 export interface TaskRowProps {

@@ -1,7 +1,7 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import { useFormats } from '@/core/i18n'
 import { useNow } from '@/core/time'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const DAYS_IN_WEEK = 7
 

@@ -4,7 +4,7 @@ import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { showToast, useAction } from '@/core/ui'
 import { completeTask, reopenTask } from './changes'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Completes an open task and offers Undo, or reopens one that is done. */
 export function useTick(): (task: Task) => void {

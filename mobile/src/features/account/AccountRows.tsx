@@ -7,7 +7,7 @@ import { useServices } from '@/core/services'
 import { useAccount, useSession } from '@/core/session'
 import { MenuRow, useAction } from '@/core/ui'
 import { readUnsentWork, signOut, type UnsentWork } from './leaving'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function AccountRows(): ReactNode {
   const t = useText()

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { space } from '@/core/theme'
 import { Column, IconLine } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function Benefits(): ReactNode {
   const t = useText()

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { space } from '@/core/theme'
 import { Column, Logo, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function Brand(): ReactNode {
   const t = useText()

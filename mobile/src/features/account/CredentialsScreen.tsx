@@ -11,9 +11,9 @@ import { Button, Page, Screen, Text } from '@/core/ui'
 import { Benefits } from './Benefits'
 import { Brand } from './Brand'
 import { EmailField, PasswordField } from './fields'
-import { useText } from './locales'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
+import { useText } from './useText'
 
 const MODES = {
   signIn: { url: '/auth/login', schema: signInRequest, other: '/sign-up' },

@@ -1,4 +1,5 @@
-import { DELETION_WORD, deletionWord } from '@broodbook/domain/accounts'
+import { deletionWord } from '@broodbook/domain/accounts'
+import { conventionsOf } from '@broodbook/domain/language'
 import { router } from 'expo-router'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
@@ -9,16 +10,16 @@ import { TextField, useSchemaForm } from '@/core/forms'
 import { useAccount, usePreferences, useSession } from '@/core/session'
 import { Button, Card, Page, Screen, showToast, Text } from '@/core/ui'
 import { deleteAccount } from './leaving'
-import { useText } from './locales'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
+import { useText } from './useText'
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useText()
   const session = useSession()
   const account = useAccount()
   const { locale } = usePreferences()
-  const word = DELETION_WORD[locale]
+  const word = conventionsOf(locale).deletionWord
   const form = useSchemaForm({
     schema: z.object({ confirmation: deletionWord(locale) }),
     initial: { confirmation: '' },

@@ -8,9 +8,9 @@ import { goBack } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { Page, Prompt, Screen, Text } from '@/core/ui'
 import { EmailField } from './fields'
-import { useText } from './locales'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
+import { useText } from './useText'
 
 export function ResetScreen({ email = '' }: { email?: string }): ReactNode {
   const t = useText()

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { TextField, type TextFieldProps } from '@/core/forms'
 import { space } from '@/core/theme'
 import { IconButton } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 type Props = Omit<TextFieldProps, 'label'>
 

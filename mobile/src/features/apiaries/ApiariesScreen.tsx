@@ -9,7 +9,7 @@ import { useJournalQuery } from '@/core/session'
 import { Fab, List, Loaded, Page, Prompt, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
 import { Counts } from './Counts'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   actions?: ReactNode

@@ -8,7 +8,7 @@ import type { HiveView } from '@/core/hives'
 import { SyncChip } from '@/core/records'
 import { corner, size, space } from '@/core/theme'
 import { Card, Chip, Column, IconLine, Row, Text, Touchable } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   apiary: Apiary

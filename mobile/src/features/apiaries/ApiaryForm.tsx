@@ -8,8 +8,8 @@ import { findRecord, hives } from '@/core/journal'
 import { useAccount, useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
 import { apiarySchema, apiaryValues } from './apiaryValues'
-import { useText } from './locales'
 import { LocationFields } from './LocationFields'
+import { useText } from './useText'
 
 export function EditApiaryScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   const query = useJournalSnapshot([apiaryId], (db) => findRecord(db, 'apiary', apiaryId))

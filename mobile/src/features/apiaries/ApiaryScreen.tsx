@@ -23,7 +23,7 @@ import {
   Text,
 } from '@/core/ui'
 import { HiveTiles } from './HiveTiles'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** On less, a chip would break in the middle of a word. */
 const WIDTH_FOR_TWO_TILES = 330

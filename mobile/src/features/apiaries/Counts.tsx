@@ -5,7 +5,7 @@ import type { HiveView } from '@/core/hives'
 import { useFormats } from '@/core/i18n'
 import { space } from '@/core/theme'
 import { Card, Row, Text, Touchable } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function Counts({
   hives,

@@ -6,7 +6,7 @@ import { TextField, type Form } from '@/core/forms'
 import { useServices } from '@/core/services'
 import { Button, Column, Notice, Row, useAction } from '@/core/ui'
 import type { ApiaryValues } from './apiaryValues'
-import { useText } from './locales'
+import { useText } from './useText'
 
 // The number pads of iOS have no minus sign.
 const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'

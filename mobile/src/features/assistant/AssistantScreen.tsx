@@ -7,10 +7,10 @@ import { IconButton, Loaded, TabScreen, useAction, useConfirmDelete } from '@/co
 import type { WeightReader } from './answers'
 import { clearChat, readChat } from './chat'
 import { Composer } from './Composer'
-import { useText } from './locales'
 import { SuggestionBar } from './Suggestions'
 import { Thread } from './Thread'
 import { useAsking } from './useAsking'
+import { useText } from './useText'
 import { Welcome } from './Welcome'
 
 const PAGE = 20

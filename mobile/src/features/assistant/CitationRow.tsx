@@ -4,7 +4,7 @@ import { useFormats, useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import { MenuRow } from '@/core/ui'
 import type { CitedRecord } from './citedRecords'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   citation: Citation

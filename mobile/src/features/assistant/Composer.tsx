@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { TextBox } from '@/core/forms'
 import { Column, IconButton, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { useConsent } from './useConsent'
+import { useText } from './useText'
 
 export function Composer({ onSend }: { onSend(text: string): Promise<void> }): ReactNode {
   const t = useText()

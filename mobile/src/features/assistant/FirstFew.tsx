@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactNode } from 'react'
 import { Button } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const STEP = 50
 

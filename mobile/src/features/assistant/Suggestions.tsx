@@ -14,7 +14,7 @@ import Wind from 'lucide-react-native/icons/wind'
 import type { ReactNode } from 'react'
 import { usePreferences } from '@/core/session'
 import { Card, MenuRow, Pill, PillBar } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const ICONS: Record<Suggestion, LucideIcon> = {
   attention: Flag,

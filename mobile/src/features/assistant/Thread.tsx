@@ -4,11 +4,11 @@ import { space } from '@/core/theme'
 import { Button, Column } from '@/core/ui'
 import { AnswerView } from './AnswerView'
 import type { Chat } from './chat'
-import { useText } from './locales'
 import { QuestionBubble } from './QuestionBubble'
 import { Unanswered } from './Unanswered'
 import type { Asking } from './useAsking'
 import { useFollowing } from './useFollowing'
+import { useText } from './useText'
 
 interface Props {
   chat: Chat

@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native'
 import { useFailureText } from '@/core/i18n'
 import { useColors } from '@/core/theme'
 import { Notice, Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import type { Attempt } from './useAsking'
+import { useText } from './useText'
 
 interface Props {
   /** Missing when the app was closed before the answer came. */

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { hives } from '@/core/journal'
 import { useJournalQuery } from '@/core/session'
 import { Loaded, Page, Prompt, Section, Text } from '@/core/ui'
-import { useText } from './locales'
 import { SuggestionList } from './Suggestions'
+import { useText } from './useText'
 
 export function Welcome({ onPick }: { onPick(name: Suggestion): void }): ReactNode {
   const t = useText()

@@ -2,7 +2,7 @@ import { useCommonText } from '@/core/i18n'
 import { readLocal, writeLocal } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const CONSENT = 'assistant.consent'
 

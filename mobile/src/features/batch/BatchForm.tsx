@@ -3,7 +3,7 @@ import { FormScreen } from '@/core/forms'
 import { HivesField, type HiveChoice } from '@/core/hives'
 import { Button } from '@/core/ui'
 import type { Job } from './jobs'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   job: Job

@@ -9,8 +9,8 @@ import { apiaryOptions, readApiaries, useHives, type HiveChoice } from '@/core/h
 import { useJournalQuery } from '@/core/session'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
-import { useText } from './locales'
 import { useBatch } from './useBatch'
+import { useText } from './useText'
 
 const moveSchema = z.object({ apiaryId: field.id, at: field.instant })
 

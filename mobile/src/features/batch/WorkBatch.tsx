@@ -14,9 +14,9 @@ import type { HiveChoice } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
-import { useText } from './locales'
 import { shareOf } from './shares'
 import { useBatch } from './useBatch'
+import { useText } from './useText'
 
 type Values = Work & { inTotal: boolean }
 

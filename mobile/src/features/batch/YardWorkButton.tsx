@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react'
 import { EVENT_ICONS } from '@/core/events'
 import { Card, IconButton, MenuRow, Sheet } from '@/core/ui'
 import { JOBS } from './jobs'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const ICONS = { ...EVENT_ICONS, move: Truck, flag: Flag, task: ListChecks }
 

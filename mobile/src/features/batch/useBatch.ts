@@ -6,8 +6,8 @@ import type { OutboxEntry } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
 import { showToast, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { changesMadeBy, undo } from './undo'
+import { useText } from './useText'
 
 export interface Batch<Values extends FieldValues> extends Form<Values> {
   saving: boolean

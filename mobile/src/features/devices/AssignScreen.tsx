@@ -15,7 +15,7 @@ import { useAccount, useJournalSnapshot } from '@/core/session'
 import { Button, Loaded, Text, useAction } from '@/core/ui'
 import { assign } from './actions'
 import { findDevice, type PlacedDevice } from './deviceList'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const schema = z.object({ hiveId: field.id })
 

@@ -7,9 +7,9 @@ import { usePreferences } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Text } from '@/core/ui'
 import { ChartCard } from './ChartCard'
-import { useText } from './locales'
 import type { Monitoring } from './monitoring'
 import { converted, pointsOf } from './points'
+import { useText } from './useText'
 
 /** Each device has charts of its own, since one may hang in the brood nest and another outside. */
 export function ClimateCards({ since, sources }: Monitoring): ReactNode {

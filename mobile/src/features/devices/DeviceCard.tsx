@@ -11,7 +11,7 @@ import { useFormats } from '@/core/i18n'
 import { useNow } from '@/core/time'
 import { Card, Chip, Column, Icon, IconTile, Row, Text } from '@/core/ui'
 import type { StoredDevice } from './deviceList'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const BADGES = {
   calibrated: { status: 'good', icon: Check },

@@ -23,10 +23,10 @@ import {
 import { unlink } from './actions'
 import { DeviceCard } from './DeviceCard'
 import { readDevices, type PlacedDevice } from './deviceList'
-import { useText } from './locales'
 import { PollNotice } from './PollNotice'
 import { readLinkedEmail } from './store'
 import { usePoll } from './usePoll'
+import { useText } from './useText'
 
 export function DevicesScreen(): ReactNode {
   const t = useText()

@@ -11,10 +11,10 @@ import { Card, Column, Loaded, MenuRow, Pill, Row, Spinner } from '@/core/ui'
 import { ClimateCards } from './ClimateCards'
 import { DeviceCard, needsKeeper } from './DeviceCard'
 import { readDevicesOn, type StoredDevice } from './deviceList'
-import { useText } from './locales'
 import { readMonitoring } from './monitoring'
 import { PollNotice } from './PollNotice'
 import { usePoll } from './usePoll'
+import { useText } from './useText'
 import { WeightCard } from './WeightCard'
 
 const PERIODS = [7, 30, 90]

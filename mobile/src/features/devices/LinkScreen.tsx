@@ -6,7 +6,7 @@ import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
 import { Button, Page, Screen, Text, useAction } from '@/core/ui'
 import { link } from './actions'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function LinkScreen(): ReactNode {
   const t = useText()

@@ -4,8 +4,8 @@ import Unlink from 'lucide-react-native/icons/unlink'
 import type { ReactNode } from 'react'
 import { useCommonText, useFailureText } from '@/core/i18n'
 import { Notice } from '@/core/ui'
-import { useText } from './locales'
 import { usePoll } from './usePoll'
+import { useText } from './useText'
 
 /** Says why no new readings are coming. */
 export function PollNotice(): ReactNode {

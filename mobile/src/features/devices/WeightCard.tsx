@@ -16,9 +16,9 @@ import { usePreferences } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Chip, Text } from '@/core/ui'
 import { ChartCard } from './ChartCard'
-import { useText } from './locales'
 import type { Monitoring, Source } from './monitoring'
 import { converted, pointsOf } from './points'
+import { useText } from './useText'
 
 /** Those of the calibrated scale that read last. Conclusions are drawn from no other. */
 function trustedWeighings(scales: Source[]): Weighing[] {

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react'
 import { EVENT_ICONS } from '@/core/events'
 import { useTerms } from '@/core/i18n'
 import { Button, Card, MenuRow, Sheet } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()

@@ -4,8 +4,8 @@ import { Card, Notice, ToggleRow } from '@/core/ui'
 import { recordDeath } from './colonyChanges'
 import { EventForm } from './EventForm'
 import { deathSchema, emptyDetails } from './eventValues'
-import { useText } from './locales'
 import type { Surroundings } from './surroundings'
+import { useText } from './useText'
 
 export function DeathForm({ hive, openTasks }: Surroundings): ReactNode {
   const t = useText()

@@ -5,7 +5,7 @@ import { fullName, type PlacedHive } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
 import type { Details } from './colonyChanges'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** An editor over any values that include an event's details. */
 interface DetailsEditor extends Pick<

@@ -5,8 +5,8 @@ import { Notice } from '@/core/ui'
 import { mergeHive, type Merge } from './colonyChanges'
 import { EventForm } from './EventForm'
 import { emptyDetails, mergeSchema, type Unanswered } from './eventValues'
-import { useText } from './locales'
 import type { Surroundings } from './surroundings'
+import { useText } from './useText'
 
 export function MergeForm({ hive, isQueenless, others }: Surroundings): ReactNode {
   const t = useText()

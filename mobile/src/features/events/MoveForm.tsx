@@ -5,8 +5,8 @@ import { PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { EventForm } from './EventForm'
 import { emptyDetails, moveSchema, type Unanswered } from './eventValues'
-import { useText } from './locales'
 import type { Surroundings } from './surroundings'
+import { useText } from './useText'
 
 export function MoveForm({ hive, apiaries }: Surroundings): ReactNode {
   const t = useText()

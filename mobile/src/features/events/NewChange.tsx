@@ -7,11 +7,11 @@ import { useTerms } from '@/core/i18n'
 import { useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, MenuRow, Page, Screen } from '@/core/ui'
 import { DeathForm } from './DeathForm'
-import { useText } from './locales'
 import { MergeForm } from './MergeForm'
 import { MoveForm } from './MoveForm'
 import { SplitForm } from './SplitForm'
 import { readSurroundings, type Surroundings } from './surroundings'
+import { useText } from './useText'
 
 const FORMS = { split: SplitForm, merge: MergeForm, moved: MoveForm, died: DeathForm }
 

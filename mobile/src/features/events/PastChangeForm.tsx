@@ -9,7 +9,7 @@ import { openRecord } from '@/core/navigation'
 import { Card, MenuRow } from '@/core/ui'
 import { EventForm } from './EventForm'
 import { detailsSchema } from './eventValues'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   hive: PlacedHive

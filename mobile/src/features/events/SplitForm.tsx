@@ -5,8 +5,8 @@ import { useTerms } from '@/core/i18n'
 import { NEW_HIVE, splitHive, type Split } from './colonyChanges'
 import { EventForm } from './EventForm'
 import { emptyDetails, splitSchema, type Unanswered } from './eventValues'
-import { useText } from './locales'
 import type { Surroundings } from './surroundings'
+import { useText } from './useText'
 
 export function SplitForm({ hive, isQueenless, apiaries, others }: Surroundings): ReactNode {
   const t = useText()

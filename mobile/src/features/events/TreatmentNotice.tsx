@@ -10,7 +10,7 @@ import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Notice } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Says so while a hive is under treatment or withdrawal. */
 export function TreatmentNotice({ hiveId }: { hiveId: string }): ReactNode {

@@ -24,7 +24,7 @@ import {
   useProgress,
 } from '@/core/ui'
 import { exportJournal, type Exported } from './exportJournal'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function ExportScreen(): ReactNode {
   const t = useText()

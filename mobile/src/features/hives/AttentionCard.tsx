@@ -6,7 +6,7 @@ import { HiveChips, type HiveView } from '@/core/hives'
 import { useFormats, useTerms } from '@/core/i18n'
 import { useToday } from '@/core/time'
 import { Card, Column, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Why a hive needs the keeper, in words, and chips for whatever else there is to say of it. */
 export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {

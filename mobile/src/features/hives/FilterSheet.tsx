@@ -6,7 +6,7 @@ import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, Row, Sheet, ToggleRow } from '@/core/ui'
 import { NO_FILTERS, type Filters } from './filters'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const ALL = 'all'
 const MOST_DAYS = 90

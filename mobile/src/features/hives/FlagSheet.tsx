@@ -6,7 +6,7 @@ import { useCommonText, useFailureText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Button, Notice, Sheet } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }): ReactNode {
   const t = useText()

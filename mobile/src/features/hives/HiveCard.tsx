@@ -2,7 +2,7 @@ import { memo, type ComponentType, type ReactNode } from 'react'
 import { HiveChips, LastInspected, QueenMark, type HiveView } from '@/core/hives'
 import { openRecord } from '@/core/navigation'
 import { Card, Contained, Row, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export interface HiveCardProps {
   hive: HiveView

@@ -13,9 +13,9 @@ import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } fr
 import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { KeepRecordsSheet } from './KeepRecordsSheet'
-import { useText } from './locales'
 import { addHives, editHive } from './saveHive'
 import { SeveralFields } from './SeveralFields'
+import { useText } from './useText'
 
 interface Props {
   apiaries: Apiary[]

@@ -7,7 +7,7 @@ import { useTerms } from '@/core/i18n'
 import { Contained, IconButton, Loaded, Pill, PillBar, Screen } from '@/core/ui'
 import { AttentionCard } from './AttentionCard'
 import { FlagSheet } from './FlagSheet'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const TABS = ['timeline', 'queen', 'monitoring', 'tasks'] as const
 

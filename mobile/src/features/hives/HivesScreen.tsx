@@ -13,9 +13,9 @@ import { Column, Fab, IconButton, List, Loaded, Page, Prompt, TabScreen } from '
 import { EVERY_HIVE, selectHives } from './filters'
 import { FilterSheet } from './FilterSheet'
 import { HiveCard, type HiveCardProps } from './HiveCard'
-import { useText } from './locales'
 import { QuickFilters } from './QuickFilters'
 import { useSelection } from './useSelection'
+import { useText } from './useText'
 
 type Slots = Pick<HiveCardProps, 'Readings'>
 

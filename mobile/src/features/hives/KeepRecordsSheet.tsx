@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { Button, Sheet, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   treatments: number

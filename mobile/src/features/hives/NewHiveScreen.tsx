@@ -6,7 +6,7 @@ import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded } from '@/core/ui'
 import { HiveForm } from './HiveForm'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
   const t = useText()

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/hives'
 import { Pill, PillBar } from '@/core/ui'
 import { countFilters, NO_FILTERS, type Selection } from './filters'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   hives: HiveView[]

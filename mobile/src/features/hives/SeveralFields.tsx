@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { CountField, type Binding } from '@/core/forms'
 import { useHives } from '@/core/hives'
 import { Fold, Notice } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const MOST_AT_ONCE = 100
 

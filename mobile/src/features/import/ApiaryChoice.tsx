@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { optionsOf, PickerField } from '@/core/forms'
 import { readApiaries } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** No apiary has this name, since names are trimmed. */
 const BY_HIVE_NAME = ' '

@@ -6,11 +6,11 @@ import { readSyncState } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { Loaded, Notice, Page, Section } from '@/core/ui'
-import { useText } from './locales'
 import type { Archive } from './openArchive'
 import { PreviewScreen, type PreviewProps } from './PreviewScreen'
 import { previewRestore, restoreArchive } from './restoreArchive'
 import { Tally } from './Tally'
+import { useText } from './useText'
 
 export function ArchivePreview({
   archive,

@@ -5,9 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { Button, Card, MenuRow, Notice, Page, Screen, Text, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { openFile, type OpenedFile } from './openFile'
 import { useImportFailure } from './useImportFailure'
+import { useText } from './useText'
 
 export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): ReactNode {
   const t = useText()

@@ -18,7 +18,7 @@ import type { ReactNode } from 'react'
 import { ChoiceField, optionsOf, PickerField } from '@/core/forms'
 import { usePreferences } from '@/core/session'
 import { Fold, Notice } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const NOT_IN_FILE = 'none'
 

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react'
 import { Button, Page, Prompt, Screen } from '@/core/ui'
 import { ArchivePreview } from './ArchivePreview'
 import { ChooseFile } from './ChooseFile'
-import { useText } from './locales'
 import type { OpenedFile } from './openFile'
 import { SheetPreview } from './SheetPreview'
+import { useText } from './useText'
 
 export function ImportScreen(): ReactNode {
   const t = useText()

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Section } from '@/core/ui'
-import { useText } from './locales'
 import { SampleRow } from './SampleRow'
 import { Tally } from './Tally'
+import { useText } from './useText'
 
 const NAMES_SHOWN = 12
 

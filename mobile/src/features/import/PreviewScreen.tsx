@@ -4,8 +4,8 @@ import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { Button, IconButton, Progress, Screen, showToast, useAction, useProgress } from '@/core/ui'
 import type { ReportProgress } from './addRecords'
-import { useText } from './locales'
 import { useImportFailure } from './useImportFailure'
+import { useText } from './useText'
 
 export interface PreviewProps {
   name: string

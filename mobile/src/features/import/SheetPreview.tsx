@@ -14,9 +14,9 @@ import { Card, List, Loaded, Notice, SectionTitle, Text } from '@/core/ui'
 import { ApiaryChoice } from './ApiaryChoice'
 import { ColumnChoices } from './ColumnChoices'
 import { importRows, previewRows } from './importRows'
-import { useText } from './locales'
 import { PlanSummary } from './PlanSummary'
 import { PreviewScreen, type PreviewProps } from './PreviewScreen'
+import { useText } from './useText'
 
 export function SheetPreview({ table, ...frame }: PreviewProps & { table: Table }): ReactNode {
   const t = useText()

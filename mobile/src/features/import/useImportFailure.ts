@@ -2,7 +2,7 @@ import { MAX_JOURNAL_MB, UnreadableArchive } from '@broodbook/domain/archive'
 import { describeRefusal, UnreadableSheet } from '@broodbook/domain/spreadsheet'
 import { useFailureText } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Puts into words why a file could not be read or added. */
 export function useImportFailure(): (error: unknown) => string {

@@ -6,7 +6,7 @@ import { readLocal } from '@/core/journal'
 import { useJournalQuery } from '@/core/session'
 import { Button } from '@/core/ui'
 import { draftKey } from './inspectionValues'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function AddInspectionButton({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()

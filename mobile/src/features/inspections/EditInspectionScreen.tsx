@@ -8,7 +8,7 @@ import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { InspectionFields } from './InspectionFields'
 import { inspectionValues } from './inspectionValues'
-import { useText } from './locales'
+import { useText } from './useText'
 import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { optionsOf, TicksField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { Fold, Notice } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function HealthFields(signs: Binding<HealthSign[]>): ReactNode {
   const t = useText()

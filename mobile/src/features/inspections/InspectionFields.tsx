@@ -8,8 +8,8 @@ import { PhotosField } from '@/core/photos'
 import { Fold } from '@/core/ui'
 import { HealthFields } from './HealthFields'
 import type { InspectionValues } from './inspectionValues'
-import { useText } from './locales'
 import { Observations } from './Observations'
+import { useText } from './useText'
 
 interface Props {
   form: Form<InspectionValues>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { useCommonText, useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Button, Card, Column, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   inspection: Inspection

@@ -9,7 +9,7 @@ import { CountField, OptionalChoiceField, optionsOf, type Form } from '@/core/fo
 import { useCommonText } from '@/core/i18n'
 import { Column, Row } from '@/core/ui'
 import type { InspectionValues } from './inspectionValues'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const ONE_TO_FIVE = optionsOf([1, 2, 3, 4, 5], String)
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { InstantField, type Binding } from '@/core/forms'
 import { useCommonText, useFormats } from '@/core/i18n'
 import { Button, Pill, Sheet } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** The time is nearly always now, so it takes no room in the form. */
 export function WhenPill(at: Binding<string>): ReactNode {

@@ -6,7 +6,7 @@ import { useServices } from '@/core/services'
 import { useJournalSnapshot } from '@/core/session'
 import { Button, Loaded, Page, Screen, Text, useAction } from '@/core/ui'
 import { labelSheet, PAPERS, type Paper } from './labelSheet'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function LabelsScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   const query = useJournalSnapshot([apiaryId], (db) => readLivingHives(db, apiaryId))

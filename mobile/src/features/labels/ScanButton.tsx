@@ -5,7 +5,7 @@ import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Column, Cover, IconButton, Notice, showToast, useAction } from '@/core/ui'
 import { readLabel } from './labelCode'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const openHive = (id: string): void => openRecord({ type: 'hive', id })
 

@@ -10,8 +10,8 @@ import { Gallery } from '@/core/photos'
 import { SyncChip } from '@/core/records'
 import { Button, Card, Column, Icon, IconTile, Row, Text } from '@/core/ui'
 import { Fact } from './Fact'
-import { useText } from './locales'
 import { Observations } from './Observations'
+import { useText } from './useText'
 
 export function CurrentQueen({ queen }: { queen: Queen }): ReactNode {
   const t = useText()

@@ -7,10 +7,10 @@ import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded, Notice } from '@/core/ui'
-import { useText } from './locales'
 import { endingSchema } from './queenValues'
 import { findColony, type Colony } from './queries'
 import { ReasonField } from './ReasonField'
+import { useText } from './useText'
 
 /** Ends the current queen with no replacement. */
 export function EndQueenScreen({ hiveId }: { hiveId: string }): ReactNode {

@@ -6,11 +6,11 @@ import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded, Section, SectionTitle } from '@/core/ui'
-import { useText } from './locales'
 import { QueenFields } from './QueenFields'
 import { newQueen, queenSchema } from './queenValues'
 import { findColony, type Colony } from './queries'
 import { ReasonField } from './ReasonField'
+import { useText } from './useText'
 
 interface Props {
   /** Also records a requeening, for a keeper who came by way of Add event. */

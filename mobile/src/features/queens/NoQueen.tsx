@@ -2,8 +2,8 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { Button, Card, Column, Text } from '@/core/ui'
-import { useText } from './locales'
 import type { Colony } from './queries'
+import { useText } from './useText'
 
 export function NoQueen({ hive, past }: Colony): ReactNode {
   const t = useText()

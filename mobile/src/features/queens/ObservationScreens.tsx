@@ -6,8 +6,8 @@ import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded } from '@/core/ui'
-import { useText } from './locales'
 import { findQueen, type QueenInColony } from './queries'
+import { useText } from './useText'
 
 export function NewObservationScreen({ queenId }: { queenId: string }): ReactNode {
   const query = useJournalSnapshot([queenId], (db) => findQueen(db, queenId))

@@ -6,8 +6,8 @@ import { openRecord } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, Column, Loaded, Section, Text } from '@/core/ui'
-import { useText } from './locales'
 import { readObservations } from './queries'
+import { useText } from './useText'
 
 export function Observations({ queenId }: { queenId: string }): ReactNode {
   const t = useText()

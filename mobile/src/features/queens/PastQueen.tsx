@@ -5,7 +5,7 @@ import { QueenMark } from '@/core/hives'
 import { useFormats, useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import { MenuRow } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function PastQueen({ queen }: { queen: Queen }): ReactNode {
   const t = useText()

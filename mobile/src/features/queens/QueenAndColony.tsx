@@ -5,10 +5,10 @@ import { useJournalQuery } from '@/core/session'
 import { Card, Column, Loaded, Page, Section } from '@/core/ui'
 import { CurrentQueen } from './CurrentQueen'
 import { Fact } from './Fact'
-import { useText } from './locales'
 import { NoQueen } from './NoQueen'
 import { PastQueen } from './PastQueen'
 import { findColony } from './queries'
+import { useText } from './useText'
 
 export function QueenAndColony({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()

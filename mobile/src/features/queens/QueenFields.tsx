@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { DayField, NumberField, optionsOf, PickerField, TextField, type Form } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
-import { useText } from './locales'
 import { suggestedColor, type QueenValues } from './queenValues'
+import { useText } from './useText'
 
 export function QueenFields({ form }: { form: Form<QueenValues> }): ReactNode {
   const t = useText()

@@ -3,12 +3,12 @@ import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Section } from '@/core/ui'
-import { useText } from './locales'
 import { Observations } from './Observations'
 import { QueenFields } from './QueenFields'
 import { queenSchema, type QueenValues } from './queenValues'
 import { findQueen, type QueenInColony } from './queries'
 import { ReasonField } from './ReasonField'
+import { useText } from './useText'
 
 const NOT_ENDED = { endedOn: null, endReason: null, movedToHiveId: null }
 

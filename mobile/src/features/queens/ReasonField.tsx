@@ -2,7 +2,7 @@ import { END_REASONS, type EndReason } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { optionsOf, PickerField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function ReasonField(reason: Binding<EndReason | null, EndReason>): ReactNode {
   const t = useText()

@@ -7,7 +7,7 @@ import { useFormats } from '@/core/i18n'
 import { recordPath } from '@/core/navigation'
 import { usePreferences } from '@/core/session'
 import { Card, Column, IconLine, Row, Text } from '@/core/ui'
-import { useRegisterWords, useText } from './locales'
+import { useRegisterWords, useText } from './useText'
 
 export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   const t = useText()

@@ -3,8 +3,8 @@ import Syringe from 'lucide-react-native/icons/syringe'
 import type { ReactNode } from 'react'
 import { useJournalQuery } from '@/core/session'
 import { Loaded, Page, Prompt, Screen } from '@/core/ui'
-import { useRegisterWords, useText } from './locales'
 import { readTreatedYears } from './queries'
+import { useRegisterWords, useText } from './useText'
 import { YearRegister } from './YearRegister'
 
 export function RegisterScreen(): ReactNode {

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { usePreferences } from '@/core/session'
 import { Button, useAction } from '@/core/ui'
-import { useRegisterWords, useText } from './locales'
+import { useRegisterWords, useText } from './useText'
 
 export function ShareButtons({ year, parts }: { year: number; parts: RegisterPart[] }): ReactNode {
   const t = useText()

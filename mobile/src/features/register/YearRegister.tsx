@@ -7,9 +7,9 @@ import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { List, Loaded, Notice, Pill, PillBar, Screen } from '@/core/ui'
 import { EntryCard } from './EntryCard'
-import { useRegisterWords, useText } from './locales'
 import { readRegister } from './queries'
 import { ShareButtons } from './ShareButtons'
+import { useRegisterWords, useText } from './useText'
 
 const ALL = 'all'
 

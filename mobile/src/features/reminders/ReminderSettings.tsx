@@ -6,7 +6,7 @@ import { useServices } from '@/core/services'
 import { useSession, useSetting } from '@/core/session'
 import { usePermission } from '@/core/tasks'
 import { MenuRow, ToggleRow, useAction } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Rows for a `<Card flush>`. */
 export function ReminderSettings(): ReactNode {

@@ -10,8 +10,8 @@ import { useJournalQuery, useSetting } from '@/core/session'
 import { readTasks, usePermission, type PlacedTask } from '@/core/tasks'
 import { useNow, useOnForeground } from '@/core/time'
 import { showToast } from '@/core/ui'
-import { useText } from './locales'
 import { clearAll, reconcile } from './reconcile'
+import { useText } from './useText'
 import { notificationFor } from './wording'
 
 function readTasksToRemindOf(db: Db): Promise<PlacedTask[]> {

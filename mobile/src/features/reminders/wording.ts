@@ -4,7 +4,7 @@ import type { Reminder } from '@broodbook/domain/tasks'
 import { recordPath } from '@/core/navigation'
 import type { PlannedNotification } from '@/core/services'
 import { placeName, type PlacedTask } from '@/core/tasks'
-import type { useText } from './locales'
+import type { useText } from './useText'
 
 const TASKS_NAMED = 3
 

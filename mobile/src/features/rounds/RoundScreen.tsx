@@ -4,9 +4,9 @@ import type { RoundStep } from '@/core/hives'
 import { goBack, openRecord } from '@/core/navigation'
 import { useAccount, useJournalSnapshot } from '@/core/session'
 import { Button, Loaded, useAction } from '@/core/ui'
-import { useText } from './locales'
 import { RoundSummary } from './RoundSummary'
 import { resumeOrStart, storeRound, type RoundInYard } from './storedRound'
+import { useText } from './useText'
 
 interface Slots {
   inspection(step: RoundStep): ReactNode

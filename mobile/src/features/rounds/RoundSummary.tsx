@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, Card, Chip, List, Loaded, Row, Screen, Text } from '@/core/ui'
-import { useText } from './locales'
 import { readInspectionsOf, type RoundInYard } from './storedRound'
+import { useText } from './useText'
 
 interface Props extends RoundInYard {
   onHive(hiveId: string): void

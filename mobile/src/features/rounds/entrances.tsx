@@ -4,8 +4,8 @@ import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, MenuRow } from '@/core/ui'
-import { useText } from './locales'
 import { readRoundUnderWay } from './storedRound'
+import { useText } from './useText'
 
 const openRound = (apiaryId: string): void => router.navigate(`/apiary/${apiaryId}/round`)
 

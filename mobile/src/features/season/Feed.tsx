@@ -4,10 +4,10 @@ import { sharesBy, type Both } from '@broodbook/domain/season'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
 import { Card, Column, Section } from '@/core/ui'
-import { useText } from './locales'
 import type { SeasonRecords } from './queries'
 import { Ranking } from './Ranking'
 import { Total } from './Total'
+import { useText } from './useText'
 
 export function Feed({ now, before }: Both<SeasonRecords>): ReactNode {
   const t = useText()

@@ -2,10 +2,10 @@ import { sharesBy, type Both, type CreditedHarvest, type Share } from '@broodboo
 import { useState, type ReactNode } from 'react'
 import { Card, Pill, Row, Section } from '@/core/ui'
 import { HoneyByMonth } from './HoneyByMonth'
-import { useText } from './locales'
 import type { SeasonRecords } from './queries'
 import { Ranking } from './Ranking'
 import { Total } from './Total'
+import { useText } from './useText'
 
 const GROUPINGS = ['place', 'hive', 'queen'] as const
 

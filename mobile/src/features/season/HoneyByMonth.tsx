@@ -1,4 +1,4 @@
-import { DATE_LOCALES } from '@broodbook/domain/language'
+import { conventionsOf } from '@broodbook/domain/language'
 import { sharesByMonth, type Both } from '@broodbook/domain/season'
 import { fromKg, toKg } from '@broodbook/domain/units'
 import type { Month } from 'date-fns'
@@ -7,14 +7,14 @@ import { BarChart } from '@/core/charts'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { SectionTitle } from '@/core/ui'
-import { useText } from './locales'
 import type { SeasonRecords } from './queries'
+import { useText } from './useText'
 
 export function HoneyByMonth({ now, before }: Both<SeasonRecords>): ReactNode {
   const t = useText()
   const format = useFormats()
   const { locale, unitWeight } = usePreferences()
-  const { localize } = DATE_LOCALES[locale]
+  const { localize } = conventionsOf(locale).dates
   const months = sharesByMonth({ now: now.harvests, before: before.harvests }, now.season)
   const valuesOf = (when: 'now' | 'before'): number[] =>
     months.map((month) => fromKg(month[when], unitWeight))

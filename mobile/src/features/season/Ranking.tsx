@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { Button, Column, Row, Text } from '@/core/ui'
 import { BarPair } from './BarPair'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const AT_FIRST = 5
 const MORE_EACH_TIME = 25

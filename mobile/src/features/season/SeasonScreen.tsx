@@ -8,8 +8,8 @@ import { useToday } from '@/core/time'
 import { Loaded, Page, Pill, PillBar, Prompt, Screen } from '@/core/ui'
 import { Feed } from './Feed'
 import { Honey } from './Honey'
-import { useText } from './locales'
 import { readSeasonRecords, readSeasons } from './queries'
+import { useText } from './useText'
 import { Winter } from './Winter'
 
 export function SeasonScreen(): ReactNode {

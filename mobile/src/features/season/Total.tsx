@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { useToday } from '@/core/time'
 import { Column, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   amounts: Both<{ kg: number }[]>

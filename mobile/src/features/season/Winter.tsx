@@ -4,8 +4,8 @@ import { useFormats } from '@/core/i18n'
 import { useToday } from '@/core/time'
 import { Card, Column, Section, Text } from '@/core/ui'
 import { BarPair } from './BarPair'
-import { useText } from './locales'
 import type { SeasonRecords } from './queries'
+import { useText } from './useText'
 
 function percentLost({ losses }: SeasonRecords): number {
   return losses.wintered > 0 ? Math.round((losses.lost / losses.wintered) * 100) : 0

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react'
 import { CountField } from '@/core/forms'
 import { useAccount, usePreferences } from '@/core/session'
 import { Text } from '@/core/ui'
-import { useText } from './locales'
 import { SheetRow } from './SheetRow'
+import { useText } from './useText'
 
 const USUAL_DAYS = DEFAULT_PREFERENCES.inspectionIntervalDays
 

@@ -1,28 +1,20 @@
-import { LANGUAGES, type Language } from '@broodbook/domain/language'
+import { conventionsOf, LANGUAGES } from '@broodbook/domain/language'
 import Languages from 'lucide-react-native/icons/languages'
 import type { ReactNode } from 'react'
 import { ChoiceField, optionsOf } from '@/core/forms'
 import { useAccount, usePreferences } from '@/core/session'
-import { useText } from './locales'
 import { SheetRow } from './SheetRow'
-
-// Each in its own words, so that a keeper finds the way back from a language they cannot read.
-const NAMES: Record<Language, string> = {
-  en: 'English',
-  de: 'Deutsch',
-  fr: 'Français',
-  es: 'Español',
-}
+import { useText } from './useText'
 
 export function LanguageRow(): ReactNode {
   const t = useText()
   const { locale } = usePreferences()
   const { changePreferences } = useAccount()
   return (
-    <SheetRow icon={Languages} title={t('language.title')} detail={NAMES[locale]}>
+    <SheetRow icon={Languages} title={t('language.title')} detail={conventionsOf(locale).name}>
       <ChoiceField
         label={t('language.label')}
-        options={optionsOf(LANGUAGES, (language) => NAMES[language])}
+        options={optionsOf(LANGUAGES, (language) => conventionsOf(language).name)}
         value={locale}
         onChange={(chosen) => changePreferences({ locale: chosen })}
       />

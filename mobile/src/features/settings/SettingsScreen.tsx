@@ -9,10 +9,10 @@ import { useCommonText } from '@/core/i18n'
 import { Card, MenuRow, Page, Section, TabScreen } from '@/core/ui'
 import { IntervalRow } from './IntervalRow'
 import { LanguageRow } from './LanguageRow'
-import { useText } from './locales'
 import { ThemeRow } from './ThemeRow'
 import { ThresholdsRow } from './ThresholdsRow'
 import { UnitsRow } from './UnitsRow'
+import { useText } from './useText'
 
 const LINK_ICONS = {
   devices: Scale,

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { ChoiceField, optionsOf } from '@/core/forms'
 import { useSession, useSetting } from '@/core/session'
 import { APPEARANCES } from '@/core/settings'
-import { useText } from './locales'
 import { SheetRow } from './SheetRow'
+import { useText } from './useText'
 
 export function ThemeRow(): ReactNode {
   const t = useText()

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { MenuRow } from '@/core/ui'
-import { useText } from './locales'
 import { ThresholdsSheet } from './ThresholdsSheet'
+import { useText } from './useText'
 
 export function ThresholdsRow(): ReactNode {
   const t = useText()

@@ -7,7 +7,7 @@ import { NumberField, useConfirmDiscard, useSchemaForm } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { useAccount, usePreferences } from '@/core/session'
 import { Button, Sheet, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 type Values = Record<keyof Thresholds, number | null>
 

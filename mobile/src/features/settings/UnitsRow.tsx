@@ -3,8 +3,8 @@ import Ruler from 'lucide-react-native/icons/ruler'
 import type { ReactNode } from 'react'
 import { ChoiceField, optionsOf } from '@/core/forms'
 import { useAccount, usePreferences } from '@/core/session'
-import { useText } from './locales'
 import { SheetRow } from './SheetRow'
+import { useText } from './useText'
 
 export function UnitsRow(): ReactNode {
   const t = useText()

@@ -4,7 +4,7 @@ import { PhotoStrip } from '@/core/photos'
 import { useAccount } from '@/core/session'
 import { retryPhoto, stopSendingPhoto } from '@/core/sync'
 import { Button, Card, Column, Row, Text, useAction } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function FailedPhotoCard({ photoKey }: { photoKey: string }): ReactNode {
   const t = useText()

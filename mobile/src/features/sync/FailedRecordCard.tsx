@@ -4,11 +4,11 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { Card, Column, IconLine, IconTile, Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import type { FailedRecord } from './queries'
 import { reasonFor } from './reasons'
 import { Remedies } from './Remedies'
 import { useDescription } from './useDescription'
+import { useText } from './useText'
 
 export function FailedRecordCard({ failure }: { failure: FailedRecord }): ReactNode {
   const t = useText()

@@ -4,7 +4,7 @@ import { useJournalSnapshot } from '@/core/session'
 import { TargetSheet } from '@/core/tasks'
 import { Notice, Sheet } from '@/core/ui'
 import { readDestinations } from './destinations'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   /** The type of the parent to choose. */

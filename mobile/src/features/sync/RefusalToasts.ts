@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
 import { useAccount } from '@/core/session'
 import { showToast } from '@/core/ui'
-import { useText } from './locales'
 import { openSync } from './openSync'
+import { useText } from './useText'
 
 export function RefusalToasts(): null {
   const t = useText()

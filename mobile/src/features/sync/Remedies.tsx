@@ -6,10 +6,10 @@ import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { discardFailure, retryFailures } from '@/core/sync'
 import { Button, Row, useAction, useConfirmDelete } from '@/core/ui'
-import { useText } from './locales'
 import { MoveSheet } from './MoveSheet'
 import type { FailedRecord } from './queries'
 import { remedyFor } from './reasons'
+import { useText } from './useText'
 
 export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
   const t = useText()

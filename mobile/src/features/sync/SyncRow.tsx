@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { MenuRow } from '@/core/ui'
-import { useText } from './locales'
 import { openSync } from './openSync'
 import { useStanding } from './useStanding'
+import { useText } from './useText'
 
 export function SyncRow(): ReactNode {
   const t = useText()

@@ -6,10 +6,10 @@ import { failureKey, retryFailures } from '@/core/sync'
 import { Button, List, Loaded, Notice, Pill, Screen, SectionTitle, useAction } from '@/core/ui'
 import { FailedPhotoCard } from './FailedPhotoCard'
 import { FailedRecordCard } from './FailedRecordCard'
-import { useText } from './locales'
 import { readFailed, type Failed, type FailedRecord } from './queries'
 import { remedyFor } from './reasons'
 import { StandingCard } from './StandingCard'
+import { useText } from './useText'
 
 export function SyncScreen(): ReactNode {
   const t = useText()

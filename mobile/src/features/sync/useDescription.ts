@@ -13,7 +13,7 @@ import { EVENT_ICONS } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
 import type { Failure } from '@/core/journal'
 import { usePreferences } from '@/core/session'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** Enough for a keeper to recognise a record that no other screen may show. */
 interface Description {

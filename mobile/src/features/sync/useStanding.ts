@@ -10,8 +10,8 @@ import { useFormats } from '@/core/i18n'
 import { isStorageFull } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
 import type { Status } from '@/core/theme'
-import { useText } from './locales'
 import { readBacklog, type Backlog } from './queries'
+import { useText } from './useText'
 
 const LOOKS = {
   failed: { icon: CloudAlert, status: 'danger' },

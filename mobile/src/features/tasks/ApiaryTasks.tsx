@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { Button, Loaded, Pill, Section, Text } from '@/core/ui'
-import { useText } from './locales'
 import { readOpenTasksOfApiary, type TaskPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
 import { SwipeableTask } from './SwipeableTask'
+import { useText } from './useText'
 
 const PAGE_LENGTH = 10
 

@@ -3,8 +3,8 @@ import { NeedsApiary } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { emptyTask, findTarget, idsOf, readTargets, type Target } from '@/core/tasks'
 import { Loaded } from '@/core/ui'
-import { useText } from './locales'
 import { TaskForm } from './TaskForm'
+import { useText } from './useText'
 
 interface Props {
   hiveId?: string

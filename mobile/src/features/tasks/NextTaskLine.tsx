@@ -6,8 +6,8 @@ import { useJournalQuery } from '@/core/session'
 import { useDueText } from '@/core/tasks'
 import { useNow } from '@/core/time'
 import { IconLine } from '@/core/ui'
-import { useText } from './locales'
 import { readNextTasks } from './queries'
+import { useText } from './useText'
 
 /** All cards share one query. */
 export function NextTaskLine({ apiaryId }: { apiaryId: string }): ReactNode {

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native'
 import { Field, Opener, type Binding } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { placeName, TargetSheet, type Target } from '@/core/tasks'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props extends Binding<Target | undefined, Target> {
   targets: Target[]

@@ -16,8 +16,8 @@ import {
   type TaskValues,
 } from '@/core/tasks'
 import { Button } from '@/core/ui'
-import { useText } from './locales'
 import { TargetField } from './TargetField'
+import { useText } from './useText'
 
 const schema = taskSchema
   .extend(taskFields.pick({ hiveId: true, apiaryId: true }).shape)

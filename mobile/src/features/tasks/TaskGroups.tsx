@@ -8,10 +8,10 @@ import { useJournalQuery } from '@/core/session'
 import { TaskRow, type PlacedTask } from '@/core/tasks'
 import { useNow } from '@/core/time'
 import { Button, Fab, List, Loaded, Page, Prompt, SectionTitle } from '@/core/ui'
-import { useText } from './locales'
 import { readGroups, type GroupPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
 import { SwipeableTask } from './SwipeableTask'
+import { useText } from './useText'
 
 const FIRST_LENGTHS: Record<TaskGroup, number> = { overdue: 30, today: 30, upcoming: 30, done: 10 }
 const MORE = 100

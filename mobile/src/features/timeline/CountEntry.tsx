@@ -3,7 +3,7 @@ import Bug from 'lucide-react-native/icons/bug'
 import type { ReactNode } from 'react'
 import { useFormats, useTerms } from '@/core/i18n'
 import { RecordCard, SEVERITY_STATUS } from '@/core/records'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   count: Omit<VarroaCount, 'points'>

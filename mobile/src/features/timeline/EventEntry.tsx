@@ -6,7 +6,7 @@ import { CHANGE_ICONS, EVENT_ICONS, useChangeText } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   event: HiveEvent

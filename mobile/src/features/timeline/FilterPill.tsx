@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { ChoiceField, optionsOf, type Binding } from '@/core/forms'
 import { Pill, Sheet } from '@/core/ui'
 import { FILTERS, type Filter } from './entries'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function FilterPill({ value, onChange }: Binding<Filter>): ReactNode {
   const t = useText()

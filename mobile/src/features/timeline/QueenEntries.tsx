@@ -7,7 +7,7 @@ import { QueenMark } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
-import { useText } from './locales'
+import { useText } from './useText'
 
 interface Props {
   type: 'arrival' | 'end'

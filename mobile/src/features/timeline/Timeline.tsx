@@ -8,7 +8,7 @@ import { Button, List, Loaded, Prompt, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries, type Entry, type Filter } from './entries'
 import { EntryCard } from './EntryCard'
 import { FilterPill } from './FilterPill'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const PAGE = 30
 

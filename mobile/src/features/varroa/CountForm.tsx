@@ -18,13 +18,13 @@ import { PhotoButtons } from '@/core/photos'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, Column, Notice, Row, Section } from '@/core/ui'
 import { countSchema, countValues, rateOf, type CountValues } from './countValues'
-import { useText } from './locales'
 import { PhotoCard } from './PhotoCard'
 import { PhotoGuide } from './PhotoGuide'
 import { Result } from './Result'
 import { Review } from './Review'
 import { saveCount } from './saveCount'
 import { useBoard } from './useBoard'
+import { useText } from './useText'
 
 const figures = countSchema.pick({ finalCount: true, days: true })
 

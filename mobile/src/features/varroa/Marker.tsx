@@ -7,9 +7,9 @@ import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-tool
 import { useCommonText } from '@/core/i18n'
 import { space } from '@/core/theme'
 import { Button, Cover, IconButton, Text } from '@/core/ui'
-import { useText } from './locales'
 import { MarkedPicture, ringRadiusOn } from './MarkedPicture'
 import type { Picture } from './usePicture'
+import { useText } from './useText'
 
 const MOST_ZOOM = 12
 

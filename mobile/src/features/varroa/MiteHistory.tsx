@@ -9,8 +9,8 @@ import { SEVERITY_STATUS } from '@/core/records'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Button, Card, Chip, Loaded, Row, Section, Text } from '@/core/ui'
-import { useText } from './locales'
 import { readMitesSince, type MiteYear } from './queries'
+import { useText } from './useText'
 
 export function MiteHistory({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()

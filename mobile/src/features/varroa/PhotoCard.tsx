@@ -19,11 +19,11 @@ import {
   useAction,
   useConfirmDelete,
 } from '@/core/ui'
-import { useText } from './locales'
 import { MarkedPicture } from './MarkedPicture'
 import { Marker } from './Marker'
 import type { Board } from './useBoard'
 import { usePicture } from './usePicture'
+import { useText } from './useText'
 
 export function PhotoCard({ photo, board }: { photo: BoardPhoto; board: Board }): ReactNode {
   const t = useText()

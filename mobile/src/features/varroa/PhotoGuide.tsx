@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera'
 import type { ReactNode } from 'react'
 import { Card, Column, IconTile, Row, Text } from '@/core/ui'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** A board in four quarters, with a camera over each. */
 export function PhotoGuide(): ReactNode {

@@ -6,7 +6,7 @@ import { useFormats, useTerms } from '@/core/i18n'
 import { SEVERITY_STATUS } from '@/core/records'
 import { Card, Chip, Row, Text, ToggleRow } from '@/core/ui'
 import type { CountValues, Rate } from './countValues'
-import { useText } from './locales'
+import { useText } from './useText'
 
 export function Result({ form, rate }: { form: Form<CountValues>; rate: Rate }): ReactNode {
   const t = useText()

@@ -5,8 +5,8 @@ import { xor } from 'es-toolkit/array/xor'
 import { range } from 'es-toolkit/math/range'
 import { useState, type ReactNode } from 'react'
 import { Button, Column, Cover, List, Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import { MiteCrop } from './MiteCrop'
+import { useText } from './useText'
 
 const COLUMNS = 4
 

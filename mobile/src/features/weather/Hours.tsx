@@ -7,8 +7,8 @@ import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native'
 import { useFormats } from '@/core/i18n'
 import { corner, durationMs, size, space, useColors } from '@/core/theme'
 import { Column, Icon, Row, Text } from '@/core/ui'
-import { useText } from './locales'
 import { iconFor, TONES } from './look'
+import { useText } from './useText'
 import { useWording } from './useWording'
 
 const FILLS = { good: 'goodTint', fair: 'attentionTint', poor: 'well' } as const

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useJournalQuery } from '@/core/session'
 import { Text } from '@/core/ui'
 import { hasForecasts } from './cache'
-import { useText } from './locales'
+import { useText } from './useText'
 
 /** The data's licence asks for this on every screen that shows a forecast. */
 export function WeatherCredit(): ReactNode {

@@ -8,9 +8,9 @@ import { useFormats } from '@/core/i18n'
 import { useNow } from '@/core/time'
 import { IconLine, Text } from '@/core/ui'
 import type { Site } from './cache'
-import { useText } from './locales'
 import { iconFor, TONES } from './look'
 import { useForecast } from './useForecast'
+import { useText } from './useText'
 import { useWording } from './useWording'
 
 export function WeatherLine({ apiary: { id, lat, lon } }: { apiary: Apiary }): ReactNode {

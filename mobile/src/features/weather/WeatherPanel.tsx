@@ -27,9 +27,9 @@ import {
 import type { Site } from './cache'
 import { Days } from './Days'
 import { Hours } from './Hours'
-import { useText } from './locales'
 import { TONES } from './look'
 import { useForecast } from './useForecast'
+import { useText } from './useText'
 import { useWording } from './useWording'
 import { WeatherCredit } from './WeatherCredit'
 

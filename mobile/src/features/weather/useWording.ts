@@ -2,7 +2,7 @@ import { fromCelsius } from '@broodbook/domain/units'
 import { bestDay, type DayOutlook } from '@broodbook/domain/weather'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
-import { useText } from './locales'
+import { useText } from './useText'
 
 const WHOLE = { max: 0 }
 

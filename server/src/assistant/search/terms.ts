@@ -1,18 +1,18 @@
 import { PLACE_WORDS, wordsOf } from '@broodbook/domain/assistant'
 import type { Language } from '@broodbook/domain/language'
-import { VOCABULARY, type Idea } from './locales'
+import { PHRASES, type Phrases } from '@broodbook/server/locales/index'
 
 /** Stands in a query for any number. */
 export const NUMBER = 'anynumber'
 /** Stands in a query for the name of a hive or an apiary. */
 export const NAME = 'hive'
 
-export type Cue = Idea | 'number' | 'place'
+export type Cue = keyof Phrases['vocabulary'] | 'number' | 'place'
 
 export function termsFor(language: Language, ...cues: Cue[]): string[] {
   return cues.flatMap((cue) => {
     if (cue === 'number') return [NUMBER]
     if (cue === 'place') return [...PLACE_WORDS, ...termsFor(language, 'which')]
-    return wordsOf(VOCABULARY[language][cue])
+    return wordsOf(PHRASES[language].vocabulary[cue])
   })
 }

@@ -1,0 +1,32 @@
+export const register = {
+  title: 'Medicine register',
+  treatments: { one: '%{count} treatment', other: '%{count} treatments' },
+  incomplete: { one: '%{count} incomplete', other: '%{count} incomplete' },
+  days: { one: '%{count} day', other: '%{count} days' },
+  until: 'until %{day}',
+  photoKept: 'Photo on file',
+  column: {
+    colonies: 'Colonies treated',
+    given: 'First given, duration',
+    product: 'Product, batch number',
+    quantity: 'Quantity per colony, dose, method',
+    withdrawal: 'Withdrawal period',
+    supplier: 'Supplier, address',
+    purchase: 'Proof, purchase date',
+    vet: 'Prescribing vet',
+  },
+  lacks: {
+    quantity: 'Quantity missing',
+    withdrawalDays: 'Period missing',
+    supplierName: 'Supplier missing',
+    supplierAddress: 'Address missing',
+    photoKeys: 'Proof missing',
+  },
+  blank: {
+    keeper: 'Beekeeper’s name and address',
+    number: 'Registration number',
+    date: 'Place and date',
+    signature: 'Signature',
+  },
+  law: 'Record of veterinary medicines under Regulation (EU) 2019/6, article 108. Keep it, with the proofs of purchase, for at least five years.',
+}

@@ -1,0 +1,6 @@
+export * from './assistant'
+export * from './conventions'
+export * from './findings'
+export * from './register'
+export * from './sheets'
+export * from './terms'

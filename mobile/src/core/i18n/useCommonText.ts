@@ -1,0 +1,3 @@
+import { defineText } from './defineText'
+
+export const useCommonText = defineText('common')

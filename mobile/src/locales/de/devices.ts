@@ -1,0 +1,61 @@
+import type { Phrases } from '../phrases'
+
+export const devices: Phrases['devices'] = {
+  title: 'Geräte',
+  account: 'BEEP-Konto',
+  refresh: 'Nach neuen Geräten suchen',
+  upToDate: 'Die Geräte sind auf dem neuesten Stand',
+  providerDown: 'BEEP antwortet nicht. Das sind die letzten Messwerte.',
+  notLinked: {
+    title: 'Waagen und Sensoren verbinden',
+    message: 'Mit einem BEEP-Konto zeigt jedes Volk laufend Gewicht, Temperatur und Luftfeuchte.',
+  },
+  none: {
+    title: 'Keine Geräte gefunden',
+    message: 'Leg in BEEP ein Gerät an und such dann erneut.',
+  },
+  link: {
+    title: 'BEEP-Konto verbinden',
+    message: 'Dein BEEP-Passwort wird einmal zum Verbinden gebraucht und nie gespeichert.',
+    email: 'E-Mail bei BEEP',
+    password: 'Passwort bei BEEP',
+    action: 'Verbinden',
+    notVerified: 'Bestätige diese Adresse zuerst mit der E-Mail von BEEP',
+    expired: 'BEEP hat die Verbindung beendet. Verbinde dich neu, um Messwerte zu erhalten.',
+    again: 'Neu verbinden',
+  },
+  unlink: {
+    action: 'Trennen',
+    question: 'BEEP-Konto trennen?',
+    message: 'Seine Geräte und ihre Messwerte werden aus Broodbook entfernt. Bei BEEP bleiben sie.',
+  },
+  assign: {
+    prompt: 'Volk auswählen',
+    rule: 'Das erste Volk eines Geräts erhält alle bisherigen Messwerte. Zieht es um, bleiben frühere Werte dort, wo sie gemessen wurden.',
+    noHives: 'Leg zuerst unter „Völker“ ein Volk an.',
+    notSynced: 'Dieses Volk ist noch nicht auf dem Server. Versuch es nach dem Abgleich erneut.',
+    takeOff: 'Von %{hive} abnehmen',
+  },
+  kind: { scale: 'Stockwaage', climate: 'Klimasensor' },
+  calibration: {
+    calibrated: 'Kalibriert',
+    needed: 'Kalibrierung nötig',
+    unknown: 'Kalibrierung unbekannt',
+  },
+  uncalibrated: {
+    mark: 'Unkalibriert',
+    title: 'Gewicht, unkalibriert',
+    advice: 'Die Werte dieser Waage können falsch sein. Kalibriere sie in BEEP.',
+  },
+  lastReading: 'Letzter Messwert %{age}',
+  noReading: 'Noch kein Messwert',
+  silent: 'Kein Signal: Batterie prüfen',
+  addDevice: 'Waage oder Sensor hinzufügen',
+  days: { one: '1 Tag', other: '%{count} Tage' },
+  weightKg: 'Gewicht',
+  tempC: 'Temperatur',
+  humidityPct: 'Luftfeuchte',
+  change: { one: '%{change} an einem Tag', other: '%{change} in %{count} Tagen' },
+  withoutSteps: 'ohne plötzliche Sprünge',
+  noWeights: 'Keine Gewichte in diesem Zeitraum. Trag bei der nächsten Durchsicht eines ein.',
+}

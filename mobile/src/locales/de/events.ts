@@ -1,0 +1,58 @@
+import type { Phrases } from '../phrases'
+
+export const events: Phrases['events'] = {
+  add: 'Ereignis',
+  whatHappened: 'Was gibt es einzutragen?',
+  when: 'Wann',
+  open: '%{name} öffnen',
+  underTreatment:
+    'Bis %{lastDay} in Behandlung mit %{product}. Keine Ernte bis einschließlich %{end}.',
+  underWithdrawal: 'Wartezeit nach %{product}. Keine Ernte bis einschließlich %{end}.',
+  beforeQueen: 'Da war die aktuelle Königin noch nicht im Volk',
+  needsProfile:
+    'Das andere Volk führt Königinnenprofile. Trage diese Königin zuerst bei ihrem Volk ein.',
+  split: {
+    title: 'Teilen',
+    detail: 'Ein Teil des Volkes wird zum Ableger',
+    into: 'Die Bienen kommen in',
+    newHive: 'Ein neues Volk',
+    name: 'Name des neuen Volkes',
+    queen: 'Welcher Teil hat die Königin?',
+    otherHalf: 'Der Ableger',
+  },
+  merge: {
+    title: 'Vereinigen',
+    detail: 'Dieses Volk kommt zu einem anderen',
+    needsHive: 'Braucht ein zweites lebendes Volk',
+    into: 'Aufnehmendes Volk',
+    queen: 'Welche Königin bleibt?',
+    queenOf: 'Königin von %{name}',
+    noQueen: 'Keine',
+    effect: '%{name} gilt dann als vereinigt und behält seinen Verlauf.',
+  },
+  requeen: { title: 'Umweiseln', detail: 'Eine neue Königin übernimmt' },
+  moved: {
+    title: 'Umstellen',
+    detail: 'Das Volk kommt an einen anderen Stand',
+    needsApiary: 'Braucht einen zweiten Bienenstand',
+    to: 'Zum Bienenstand',
+    name: 'Sein Name dort',
+  },
+  died: {
+    title: 'Volk eingegangen',
+    detail: 'Schließt das Volk ab, der Verlauf bleibt',
+    effect: '%{name} und seine Königin gelten dann als eingegangen. Der Verlauf bleibt.',
+    dropTasks: {
+      one: 'Seine offene Aufgabe löschen',
+      other: 'Seine %{count} offenen Aufgaben löschen',
+    },
+  },
+  delete: {
+    action: 'Ereignis löschen',
+    title: 'Dieses Ereignis löschen?',
+    message: 'Notiz und Fotos werden mit gelöscht.',
+    treatment: 'Es verschwindet auch aus dem Bestandsbuch, das du fünf Jahre aufbewahren musst.',
+    colonyChange:
+      'Nur dieser Eintrag wird gelöscht. Völker und Königinnen bleiben, wie sie jetzt sind.',
+  },
+}

@@ -1,0 +1,20 @@
+import type { Phrases } from '../phrases'
+
+export const hiveParts: Phrases['hiveParts'] = {
+  needsApiary: {
+    title: 'Lege zuerst einen Stand an',
+    message: 'Völker und Aufgaben gehören zu einem Stand.',
+    action: 'Stand anlegen',
+  },
+  chooseAll: 'Alle',
+  chooseNone: 'Keines',
+  chosen: {
+    all: { one: '%{count} Volk', other: 'Alle %{count} Völker' },
+    some: '%{count} von %{total} Völkern',
+  },
+  flag: 'Markierung',
+  flagNote: 'Wofür?',
+  nameClash: 'Name doppelt vergeben',
+  inspected: 'Durchsicht %{when}',
+  neverInspected: 'Noch keine Durchsicht',
+}

@@ -1,0 +1,78 @@
+import type { Phrases } from '../phrases'
+
+export const hives: Phrases['hives'] = {
+  several: {
+    title: 'Mehrere auf einmal anlegen',
+    count: 'Anzahl der Völker',
+    names: 'Legt %{first} bis %{last} an.',
+    taken: 'An diesem Stand schon vergeben: %{names}',
+  },
+  add: 'Volk anlegen',
+  new: 'Neues Volk',
+  edit: 'Volk bearbeiten',
+  setFlag: 'Markieren',
+  search: 'Suchen',
+  searchByName: 'Nach Namen suchen',
+  all: 'Alle %{count}',
+  needAttention: 'Brauchen dich %{count}',
+  needsAttention: 'Braucht dich',
+  queenNotRecorded: 'Königin nicht erfasst',
+  sort: { name: 'Nach Name', lastInspection: 'Nach Durchsicht' },
+  tab: {
+    timeline: 'Verlauf',
+    queen: 'Königin & Volk',
+    monitoring: 'Messwerte',
+    tasks: 'Aufgaben',
+  },
+  reason: {
+    queenless: 'Das Volk hat keine Königin',
+    chargedCells: 'Bestiftete Schwarmzellen am %{date}',
+    overdueTask: 'Eine Aufgabe ist überfällig',
+    inspectionDue: 'Seit %{count} Tagen keine Durchsicht',
+  },
+  empty: {
+    title: 'Noch keine Völker',
+    message: 'Lege ein Volk an. Hier siehst du dann, wo du gebraucht wirst.',
+  },
+  noMatch: {
+    title: 'Kein Volk passt',
+    message: 'Zu dieser Suche oder diesen Filtern gibt es nichts.',
+    action: 'Alle Völker zeigen',
+  },
+  filter: {
+    title: 'Filter',
+    allApiaries: 'Alle Stände',
+    flag: 'Markierung',
+    notInspected: 'Ohne Durchsicht seit mehr als (Tage)',
+    overdueTask: 'Mit überfälliger Aufgabe',
+    clear: 'Zurücksetzen',
+    active: { one: '%{count} Filter', other: '%{count} Filter' },
+    show: { one: '%{count} Volk zeigen', other: '%{count} Völker zeigen' },
+  },
+  form: {
+    name: 'Name',
+    type: 'Beutentyp',
+    origin: 'Herkunft des Volks',
+    established: 'Besteht seit',
+    status: 'Status',
+    needsQueen:
+      'Die letzte Königin ist nicht mehr da. Wähle Weisellos und trage unter Königin & Volk eine neue ein.',
+  },
+  delete: {
+    action: 'Volk löschen',
+    title: '%{name} löschen?',
+    message:
+      'Durchsichten, Ereignisse, Königinnen, Milbenzählungen, Aufgaben und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  },
+  keep: {
+    title: 'Bestandsbuch erhalten?',
+    dead: 'Als eingegangen führen',
+    sold: 'Als verkauft führen',
+    delete: 'Trotzdem löschen',
+    message: {
+      one: 'Dieses Volk hat eine Behandlung aus den letzten fünf Jahren, die du womöglich nachweisen musst. Ein eingegangenes oder verkauftes Volk behält seinen Verlauf und zählt nicht mehr mit.',
+      other:
+        'Dieses Volk hat %{count} Behandlungen aus den letzten fünf Jahren, die du womöglich nachweisen musst. Ein eingegangenes oder verkauftes Volk behält seinen Verlauf und zählt nicht mehr mit.',
+    },
+  },
+}

@@ -1,0 +1,35 @@
+import type { Phrases } from '../phrases'
+
+export const inspections: Phrases['inspections'] = {
+  asLastTime: 'Wie zuletzt',
+  add: 'Durchsicht',
+  continue: 'Durchsicht fortsetzen',
+  inspect: 'Durchsicht %{name}',
+  when: 'Datum und Uhrzeit',
+  inspected: 'Durchgesehen',
+  lastTime: 'Zuletzt · %{when}',
+  nothingNoted: 'Es wurde nichts notiert.',
+  draftRestored: 'Deine angefangene Durchsicht ist wieder da.',
+  queenSeen: 'Königin gesehen',
+  unknown: 'Unklar',
+  eggsSeen: 'Stifte gesehen',
+  broodPattern: 'Brutbild',
+  broodScale: '1 lückig, 5 geschlossen',
+  framesOfBees: 'Besetzte Waben',
+  framesOfStores: 'Futterwaben',
+  swarmSigns: 'Schwarmstimmung',
+  swarm: { none: 'Keine', queenCups: 'Näpfchen', chargedCells: 'Zellen', swarmed: 'Schwarm' },
+  temperament: 'Sanftmut',
+  temperamentScale: '1 stechlustig, 5 sanft',
+  weight: 'Stockgewicht',
+  setFlag: 'Markieren',
+  health: 'Krankheitszeichen',
+  healthSeen: 'Gesehen',
+  foulbrood:
+    'Faulbrut ist anzeigepflichtig. Schließe die Beute, bringe nichts vom Stand weg und wende dich an das Veterinäramt oder den Bienensachverständigen.',
+  delete: {
+    action: 'Durchsicht löschen',
+    title: 'Diese Durchsicht löschen?',
+    message: 'Notiz und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  },
+}

@@ -1,0 +1,55 @@
+import type { Phrases } from '../phrases'
+
+export const queens: Phrases['queens'] = {
+  current: 'Aktuelle Königin',
+  past: 'Frühere Königinnen',
+  named: 'Königin %{year}',
+  colony: 'Volk',
+  status: 'Status',
+  established: 'Gegründet',
+  add: 'Königin eintragen',
+  replace: 'Umweiseln',
+  end: 'Königin austragen',
+  leaving: 'Die Königin %{year} geht',
+  arriving: 'Die neue Königin',
+  year: 'Jahrgang',
+  origin: 'Herkunft',
+  markColor: 'Zeichenfarbe',
+  suggested: 'Jahresfarbe: %{color}',
+  markNumber: 'Zeichennummer',
+  startedOn: 'Im Volk seit',
+  herEnd: 'Ihr Abgang',
+  ended: 'Ausgetragen',
+  movedAway: 'In ein anderes Volk gewechselt',
+  reason: 'Grund',
+  chooseReason: 'Wähle einen Grund',
+  endedOn: 'Enddatum',
+  clearIfBack: 'leeren, falls sie wieder auftaucht',
+  beforeArrival: 'Da war sie noch nicht im Volk',
+  willBeQueenless: '%{name} gilt als weisellos, bis du eine Königin einträgst.',
+  queenless: {
+    title: 'Keine Königin',
+    message: 'Trage sie ein, sobald sie zugesetzt ist oder legt. Dann ist das Volk wieder aktiv.',
+  },
+  unrecorded: {
+    title: 'Königin nicht erfasst',
+    message: 'Lege ihr Profil an, um Alter, Zeichnung, Fotos und Beobachtungen festzuhalten.',
+  },
+  gone: {
+    title: 'Keine aktuelle Königin',
+    message: 'Dieses Volk wird nicht mehr geführt. Eine neue Königin ändert seinen Status nicht.',
+  },
+  delete: {
+    action: 'Königin löschen',
+    title: 'Diese Königin löschen?',
+    message:
+      'Ihre Beobachtungen und Fotos werden mit gelöscht. Um sie zu behalten, trage sie aus oder weisle um.',
+  },
+  observation: {
+    list: 'Beobachtungen',
+    add: 'Beobachtung eintragen',
+    text: 'Was hast du gesehen?',
+    delete: 'Beobachtung löschen',
+    deleteTitle: 'Diese Beobachtung löschen?',
+  },
+}

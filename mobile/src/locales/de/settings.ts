@@ -1,0 +1,39 @@
+import type { Phrases } from '../phrases'
+
+export const settings: Phrases['settings'] = {
+  groups: { app: 'App', beekeeping: 'Imkerei', records: 'Deine Einträge', account: 'Konto' },
+  language: { title: 'Sprache', label: 'App und E-Mails' },
+  units: { title: 'Einheiten', weight: 'Gewicht', temperature: 'Temperatur' },
+  theme: {
+    title: 'Darstellung',
+    label: 'Auf diesem Handy',
+    system: 'Automatisch',
+    light: 'Hell',
+    dark: 'Dunkel',
+  },
+  interval: {
+    title: 'Abstand der Durchsichten',
+    detail: 'Alle %{count} Tage',
+    explanation:
+      'Ein Volk braucht Aufmerksamkeit, wenn seine letzte Durchsicht mehr als %{count} Tage zurückliegt.',
+    label: 'Tage',
+    hint: '%{min} bis %{max}',
+  },
+  thresholds: {
+    title: 'Varroa-Schwellen',
+    detail: 'Mittel ab %{moderate}, hoch über %{high} pro Tag',
+    explanation:
+      'Wie viel natürlichen Milbenfall ein Volk verträgt, hängt von Jahreszeit und Region ab. Voreingestellt sind %{moderate} und %{high}.',
+    moderate: 'Mittel ab',
+    high: 'Hoch über',
+    unit: 'Milben pro Tag',
+    belowModerate: 'Darf nicht unter der mittleren Schwelle liegen',
+  },
+  links: {
+    devices: 'Waagen und Sensoren',
+    register: 'Bestandsbuch',
+    season: 'Saisonbilanz',
+    export: 'Exportieren',
+    import: 'Importieren',
+  },
+}

@@ -1,0 +1,71 @@
+import type { Phrases } from '../phrases'
+
+export const sync: Phrases['sync'] = {
+  title: 'Abgleich',
+  syncNow: 'Jetzt abgleichen',
+  howItWorks:
+    'Alles wird zuerst auf diesem Handy gespeichert und von selbst gesendet, sobald Broodbook offen ist und Empfang hat.',
+  standing: {
+    failed: {
+      one: '%{count} Änderung nicht abgeglichen',
+      other: '%{count} Änderungen nicht abgeglichen',
+    },
+    full: 'Das Handy ist zu voll für den Abgleich',
+    offline: 'Offline · auf dem Handy gespeichert',
+    paused: 'Abgleich pausiert, neuer Versuch folgt',
+    fetching: 'Deine Einträge werden geladen · %{percent} %',
+    syncing: 'Abgleich läuft',
+    synced: 'Alles ist abgeglichen',
+  },
+  waiting: 'Noch zu senden: %{what}',
+  records: { one: '%{count} Eintrag', other: '%{count} Einträge' },
+  photos: { one: '%{count} Foto', other: '%{count} Fotos' },
+  mites: { one: '%{count} Milbe', other: '%{count} Milben' },
+  lastSynced: 'Letzter Abgleich: %{day}, %{time}',
+  neverSynced: 'Noch nicht abgeglichen',
+  refused: {
+    one: 'Der Server hat eine Änderung abgelehnt. Sie bleibt auf diesem Handy.',
+    other: 'Der Server hat %{count} Änderungen abgelehnt. Sie bleiben auf diesem Handy.',
+  },
+  review: 'Ansehen',
+  needsYou: 'Du entscheidest',
+  reason: {
+    changedLater: 'Nicht gelöscht: Auf einem anderen Handy wurde seither daran gearbeitet.',
+    hasHives: 'Nicht gelöscht: Dort stehen noch Völker.',
+    notDeleted: 'Nicht gelöscht: Der Server hat das abgelehnt.',
+    apiaryGone: 'Den Bienenstand dazu gibt es nicht mehr.',
+    hiveGone: 'Das Volk dazu gibt es nicht mehr.',
+    queenGone: 'Die Königin dazu gibt es nicht mehr.',
+    deleted: 'Hier geändert, aber auf einem anderen Handy gelöscht.',
+    invalid: 'Der Server hat eine der Angaben abgelehnt.',
+    parentUnsent: 'Der übergeordnete Eintrag fehlt auf dem Server.',
+    other: 'Der Server hat das abgelehnt.',
+  },
+  retryAll: 'Alle erneut senden',
+  nowhere: 'Es gibt noch kein Ziel. Lege zuerst an, wozu der Eintrag gehört.',
+  fix: 'Korrigieren',
+  keep: 'Behalten',
+  deleteAnyway: 'Trotzdem löschen',
+  saveAsNew: 'Neu anlegen',
+  moveToHive: 'Anderem Volk zuordnen',
+  moveToApiary: 'Anderem Stand zuordnen',
+  insist: {
+    title: 'Trotzdem löschen?',
+    message: 'Was auf dem anderen Handy dazukam, wird mit gelöscht.',
+  },
+  discard: {
+    action: 'Verwerfen',
+    title: 'Diese Änderung verwerfen?',
+    message: 'Es gibt sie nur auf diesem Handy, und sie lässt sich nicht zurückholen.',
+    withOthers: {
+      one: 'Der Eintrag dazu wird mit verworfen. Das lässt sich nicht rückgängig machen.',
+      other:
+        'Die %{count} Einträge dazu werden mit verworfen. Das lässt sich nicht rückgängig machen.',
+    },
+  },
+  photo: {
+    title: 'Foto',
+    reason: 'Der Server hat es abgelehnt, darum liegt es nur auf diesem Handy.',
+    keep: 'Nicht senden',
+  },
+}

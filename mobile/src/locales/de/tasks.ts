@@ -1,0 +1,23 @@
+import type { Phrases } from '../phrases'
+
+export const tasks: Phrases['tasks'] = {
+  add: 'Aufgabe anlegen',
+  new: 'Neue Aufgabe',
+  markDone: 'Erledigt',
+  reopen: 'Wieder öffnen',
+  showMore: 'Mehr anzeigen',
+  noneDue: 'Keine Aufgaben fällig',
+  group: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Demnächst', done: 'Erledigt' },
+  empty: {
+    title: 'Noch keine Aufgaben',
+    message: 'Notiere, was wann zu tun ist. Broodbook kann dich daran erinnern.',
+  },
+  target: 'Volk oder Bienenstand',
+  delete: {
+    action: 'Aufgabe löschen',
+    title: 'Diese Aufgabe löschen?',
+    message: 'Ihre Notiz und ihre Erinnerung werden mit gelöscht.',
+    series:
+      'Ihre Notiz und ihre Erinnerung werden mit gelöscht, und sie wiederholt sich nicht mehr.',
+  },
+}

@@ -1,0 +1,43 @@
+import type { Phrases } from '../phrases'
+
+export const timeline: Phrases['timeline'] = {
+  show: 'Anzeigen',
+  filter: {
+    all: 'Alle Einträge',
+    inspection: 'Durchsichten',
+    treatment: 'Behandlungen',
+    feeding: 'Fütterungen',
+    harvest: 'Ernten',
+    note: 'Notizen',
+    colonyChange: 'Veränderungen',
+    varroaCount: 'Milbenzählungen',
+    queen: 'Königinnen',
+  },
+  filterTitle: 'Verlauf filtern',
+  older: 'Ältere Einträge anzeigen',
+  empty: {
+    title: 'Noch keine Einträge',
+    message:
+      'Aus Durchsichten, Behandlungen, Ernten und Königinnen entsteht hier die Geschichte des Volkes.',
+    action: 'Jetzt durchsehen',
+  },
+  none: {
+    title: 'Davon gibt es noch nichts',
+    message: 'Dieses Volk hat keinen Eintrag dieser Art.',
+    action: 'Alle Einträge anzeigen',
+  },
+  until: 'bis %{date}',
+  withdrawalEnds: 'Wartezeit bis %{date}',
+  harvest: { one: '%{weight} aus %{count} Wabe', other: '%{weight} aus %{count} Waben' },
+  unfitHarvest: 'In Behandlung oder Wartezeit',
+  mites: { one: '%{count} Milbe', other: '%{count} Milben' },
+  drop: { one: '%{mites} an %{count} Tag', other: '%{mites} in %{count} Tagen' },
+  rate: '%{rate} pro Tag · %{severity}',
+  duringTreatment: 'Während einer Behandlung',
+  queen: {
+    arrival: 'Neue Königin',
+    end: 'Königin ausgetragen',
+    number: 'Nr. %{number}',
+    moved: 'In ein anderes Volk gewechselt',
+  },
+}

@@ -1,0 +1,61 @@
+import type { Phrases } from '../phrases'
+
+export const varroa: Phrases['varroa'] = {
+  pulled: 'Einlage gezogen',
+  days: 'Tage',
+  total: 'Milben',
+  photos: 'Fotos der Bodeneinlage',
+  perDay: '%{rate} Milben pro Tag',
+  marked: { one: '%{count} Milbe markiert', other: '%{count} Milben markiert' },
+  proposal:
+    'Das ist ein Vorschlag. Gemüll kann wie Milben aussehen, prüfe sie also vor dem Speichern.',
+  duringTreatment: 'Während einer Behandlung gezählt. Dann fallen weit mehr Milben als sonst.',
+  noBoard: 'Keine Einlage erkannt – bitte bei gleichmäßigem Licht neu aufnehmen',
+  tooManyMarks:
+    'Eine Zählung fasst höchstens %{count} Markierungen. Entferne ein Foto und tippe die Summe ein.',
+  guide: {
+    title: 'Ein Foto je Viertel',
+    message:
+      'Nah von oben, bei gleichmäßigem Licht. Die Fotos werden addiert. Du kannst die Zahl der Milben auch eintippen.',
+  },
+  photo: {
+    uncounted: 'Keine Milben markiert',
+    find: 'Milben suchen',
+    mark: 'Selbst markieren',
+    correct: 'Korrigieren',
+    open: 'Foto öffnen',
+    remove: 'Foto entfernen',
+    removeQuestion: 'Dieses Foto samt Markierungen entfernen?',
+    missing: 'Dieses Foto ist noch nicht auf diesem Handy.',
+  },
+  marker: {
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    hint: 'Tippe auf eine Milbe, um sie zu markieren, oder auf einen Ring, um ihn zu entfernen.',
+  },
+  review: {
+    title: 'Sind das Milben?',
+    hint: 'Eine Milbe ist ein glattes, rotbraunes Oval. Tippe auf alles andere. Die unsichersten stehen vorn.',
+    mite: 'Milbe %{number}',
+    open: { one: '%{count} Milbe prüfen', other: '%{count} Milben prüfen' },
+    confirm: { one: '%{count} Milbe bestätigen', other: '%{count} Milben bestätigen' },
+  },
+  high: {
+    flag: 'Rot markieren',
+    task: 'Aufgabe für morgen anlegen',
+    flagNote: 'Hoher Milbenfall',
+    taskTitle: 'Über eine Varroabehandlung entscheiden',
+  },
+  history: {
+    title: 'Milbenfall · 12 Monate',
+    series: 'Milben pro Tag',
+    add: 'Milben zählen',
+    empty:
+      'Keine Zählung im letzten Jahr. Schiebe für ein paar Tage die Bodeneinlage ein und zähle, was gefallen ist.',
+  },
+  delete: {
+    action: 'Zählung löschen',
+    title: 'Diese Milbenzählung löschen?',
+    message: 'Ihre Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+  },
+}

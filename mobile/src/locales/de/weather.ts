@@ -1,0 +1,38 @@
+import type { Phrases } from '../phrases'
+
+export const weather: Phrases['weather'] = {
+  noLocation: 'Gib einen Standort an, um zu sehen, wann das Wetter für eine Durchsicht passt.',
+  setLocation: 'Standort angeben',
+  notConfigured: 'Wetter ist auf deinem Server nicht eingerichtet. Frag, wer ihn betreibt.',
+  age: 'Vorhersage %{age} abgerufen',
+  credit: 'Bewertet nach Daten von Open-Meteo.com, CC BY 4.0',
+  days: { one: '1 Tag', other: '%{count} Tage' },
+  span: '%{low} bis %{high}',
+  goodWindow: 'gut zum Öffnen %{hours}',
+  fairWindow: 'mäßig %{hours}, %{reason}',
+  bestTomorrow: 'am besten morgen',
+  bestOn: 'am besten am %{day}',
+  precipProb: 'Regenrisiko',
+  windKmh: 'Wind',
+  humidityPct: 'Luftfeuchte',
+  rating: { good: 'gut', fair: 'mäßig', poor: 'schlecht' },
+  obstacle: {
+    dark: 'zu dunkel',
+    rain: 'Regen wahrscheinlich',
+    cold: 'zu kalt',
+    windy: 'zu windig',
+    veryHot: 'zu heiß',
+    unknown: 'Vorhersage unvollständig',
+    showers: 'Schauer möglich',
+    cool: 'kühl',
+    breezy: 'etwas windig',
+    hot: 'heiß',
+  },
+  line: {
+    noLocation: 'Für das Wetter fehlt der Standort',
+    loading: 'Vorhersage wird geladen',
+    offline: 'Offline keine Vorhersage',
+    failed: 'Keine Vorhersage',
+    age: '%{age} abgerufen',
+  },
+}

@@ -1,0 +1,41 @@
+export const assistant = {
+  welcome: 'Every answer comes from your own journal, and shows the records behind it.',
+  suggested: 'These work with no signal',
+  question: 'Question',
+  placeholder: 'Ask a question',
+  send: 'Send',
+  retry: 'Retry',
+  waiting: 'Looking through your records…',
+  unanswered: 'This has not been answered yet.',
+  deleted: 'This record has been deleted',
+  more: '%{count} more',
+  earlier: 'Show earlier messages',
+  empty: {
+    title: 'Nothing to ask about yet',
+    message: 'The assistant answers from your own records. Add an apiary and a hive first.',
+    action: 'Go to Apiaries',
+  },
+  consent: {
+    title: 'Send records with your question?',
+    message:
+      'A typed question goes to your Broodbook server with up to 12 months of records and notes, for the hives you name or else for all. The server may pass them to a language model chosen by whoever runs it. Coordinates and photos are not sent. Once you agree, you will not be asked again.',
+  },
+  clear: {
+    action: 'Clear chat',
+    title: 'Delete this chat?',
+    message: 'All questions and answers go, on all your phones. Your records stay.',
+  },
+  topic: {
+    attention: 'Attention',
+    tasksDue: 'Due this week',
+    queenNotSeen: 'Queen not seen',
+    swarmSigns: 'Swarm signs',
+    miteLoad: 'Mites',
+    lastVisit: 'Last inspection',
+    withdrawal: 'Withdrawal',
+    weightChange: 'Weight',
+    harvest: 'Harvest',
+    feed: 'Feed',
+    queenAges: 'Oldest queens',
+  },
+}

@@ -1,0 +1,23 @@
+export const batch = {
+  title: 'Many hives at once',
+  labels: 'Print labels',
+  when: 'When',
+  job: {
+    treatment: 'Treat',
+    feeding: 'Feed',
+    harvest: 'Harvest',
+    move: 'Move',
+    flag: 'Set flag',
+    task: 'Add a task to each',
+  },
+  save: { one: 'Save for %{count} hive', other: 'Save for %{count} hives' },
+  saved: { one: 'Saved for %{count} hive', other: 'Saved for %{count} hives' },
+  doseIsEach: 'Dose and quantity are for each hive.',
+  amountIs: 'The amount is',
+  forEach: 'For each hive',
+  inTotal: 'In total',
+  eachAndTotal: '%{each} for each hive, %{total} in total.',
+  moveTo: 'To apiary',
+  noOtherApiary: 'Add another apiary first.',
+  clashes: 'Name already used there: %{names}. Rename these hives, or leave them out.',
+}

@@ -1,0 +1,52 @@
+export const events = {
+  add: 'Add event',
+  whatHappened: 'What happened?',
+  when: 'When',
+  open: 'Open %{name}',
+  underTreatment:
+    'Under treatment with %{product} until %{lastDay}. No harvest up to and including %{end}.',
+  underWithdrawal: 'Under withdrawal after %{product}. No harvest up to and including %{end}.',
+  beforeQueen: 'This is before the current queen came to the hive',
+  needsProfile: 'The other hive keeps queen profiles. Add this queen under Queen & Colony first.',
+  split: {
+    title: 'Split',
+    detail: 'Part of the colony starts another hive',
+    into: 'The bees go to',
+    newHive: 'A new hive',
+    name: 'Name of the new hive',
+    queen: 'Which half has the queen?',
+    otherHalf: 'The new half',
+  },
+  merge: {
+    title: 'Merge',
+    detail: 'This colony joins another',
+    needsHive: 'Needs a second living hive',
+    into: 'Receiving hive',
+    queen: 'Which queen stays?',
+    queenOf: 'Queen of %{name}',
+    noQueen: 'None',
+    effect: '%{name} will be marked as merged, and keeps its history.',
+  },
+  requeen: { title: 'Requeen', detail: 'A new queen takes over' },
+  moved: {
+    title: 'Move',
+    detail: 'The hive goes to another apiary',
+    needsApiary: 'Needs a second apiary',
+    to: 'To the apiary',
+    name: 'Its name there',
+  },
+  died: {
+    title: 'Colony died',
+    detail: 'Closes the hive and keeps its history',
+    effect: '%{name} and its queen will be marked as dead. Their history stays.',
+    dropTasks: { one: 'Delete its open task', other: 'Delete its %{count} open tasks' },
+  },
+  delete: {
+    action: 'Delete event',
+    title: 'Delete this event?',
+    message: 'Its note and photos go with it.',
+    treatment:
+      'It also leaves the medicine register, which the law asks you to keep for five years.',
+    colonyChange: 'Only this entry goes. The hives and their queens stay as they are now.',
+  },
+}

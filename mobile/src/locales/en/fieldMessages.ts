@@ -1,0 +1,20 @@
+/** Keyed by the message codes of the domain's schemas and of the server. */
+export const fieldMessages = {
+  required: 'Fill this in',
+  invalid: 'Check this value',
+  not_a_number: 'Enter a number, such as 12.5',
+  not_whole: 'Enter a whole number',
+  too_big: 'This is too large',
+  too_small: 'This is too small',
+  at_most: 'At most %{limit}',
+  at_least: 'At least %{limit}',
+  too_long: 'At most %{limit} characters',
+  bad_text: 'This holds a character that cannot be saved. Type it again.',
+  bad_date: 'Check the year',
+  one_target: 'Choose a hive or an apiary',
+  name_taken: 'Name already used in this apiary',
+  bad_email: 'Enter an e-mail address, such as name@example.org',
+  email_taken: 'This address already has an account. Sign in instead.',
+  password_too_short: 'Use 8 characters or more',
+  wrong_credentials: 'The e-mail or password is wrong',
+}

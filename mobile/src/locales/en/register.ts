@@ -1,0 +1,19 @@
+export const register = {
+  allApiaries: 'All apiaries',
+  complete: 'Every entry has all that the law asks for.',
+  onlyIncomplete: 'Show only these',
+  showAll: 'Show all',
+  incomplete: {
+    one: '%{count} entry lacks a legal detail. Tap it to complete it.',
+    other: '%{count} entries lack a legal detail. Tap one to complete it.',
+  },
+  withdrawal: 'withdrawal until %{day}',
+  missing: 'Missing: %{fields}',
+  csv: 'CSV',
+  pdf: 'Share PDF',
+  empty: {
+    title: 'No treatments yet',
+    message: 'Record a treatment on a hive, and it appears here, ready for the bee inspector.',
+    action: 'Choose a hive',
+  },
+}

@@ -1,0 +1,36 @@
+export const season = {
+  title: 'Season summary',
+  honey: 'Honey',
+  byMonth: 'By month, in %{unit}',
+  by: {
+    place: 'By apiary',
+    hive: 'By hive',
+    queen: 'By queen',
+  },
+  queen: '%{year} queen',
+  noQueen: 'Queen not recorded',
+  showMore: 'Show more',
+  against: {
+    more: '%{percent}% more than the %{amount} of %{season}',
+    less: '%{percent}% less than the %{amount} of %{season}',
+    plain: '%{amount} in %{season}',
+    soFar: 'so far, against %{amount} in all of %{season}',
+    nothing: 'None recorded in %{season}',
+  },
+  feed: 'Feed given',
+  unnamedFeed: 'Feed not named',
+  winter: {
+    title: 'Lost over winter',
+    lost: { one: '%{lost} of %{count} colony', other: '%{lost} of %{count} colonies' },
+    share: '%{percent}% of those that went into winter',
+    shareSoFar: '%{percent}% so far, with winter not yet over',
+    before: 'The winter before: %{lost} of %{count} (%{percent}%)',
+    none: 'No colony went into this winter.',
+    rule: 'Winter is %{from} to %{to}, by the hemisphere of your apiaries. Record a loss as the colony change “Died”, so that it has a date.',
+  },
+  empty: {
+    title: 'No season to sum up yet',
+    message: 'Record a harvest or a feeding on a hive, and the totals appear here.',
+    action: 'Choose a hive',
+  },
+}

@@ -1,0 +1,36 @@
+export const settings = {
+  groups: { app: 'App', beekeeping: 'Beekeeping', records: 'Your records', account: 'Account' },
+  language: { title: 'Language', label: 'App and e-mails' },
+  units: { title: 'Units', weight: 'Weight', temperature: 'Temperature' },
+  theme: {
+    title: 'Theme',
+    label: 'On this phone',
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  interval: {
+    title: 'Inspection interval',
+    detail: 'Every %{count} days',
+    explanation: 'A hive needs attention when its last inspection is more than %{count} days old.',
+    label: 'Days',
+    hint: '%{min} to %{max}',
+  },
+  thresholds: {
+    title: 'Varroa thresholds',
+    detail: 'Moderate from %{moderate}, high above %{high} a day',
+    explanation:
+      'How much natural mite drop a colony bears depends on season and region. Broodbook starts with %{moderate} and %{high}.',
+    moderate: 'Moderate from',
+    high: 'High above',
+    unit: 'mites a day',
+    belowModerate: 'This cannot be below the moderate threshold',
+  },
+  links: {
+    devices: 'Scales and sensors',
+    register: 'Medicine register',
+    season: 'Season summary',
+    export: 'Export',
+    import: 'Import',
+  },
+}

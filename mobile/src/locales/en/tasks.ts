@@ -1,0 +1,20 @@
+export const tasks = {
+  add: 'Add task',
+  new: 'New task',
+  markDone: 'Mark done',
+  reopen: 'Reopen',
+  showMore: 'Show more',
+  noneDue: 'No tasks due',
+  group: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', done: 'Done' },
+  empty: {
+    title: 'No tasks yet',
+    message: 'Note what needs doing and when, and Broodbook can remind you.',
+  },
+  target: 'Hive or apiary',
+  delete: {
+    action: 'Delete task',
+    title: 'Delete this task?',
+    message: 'Its note and its reminder go with it.',
+    series: 'Its note and its reminder go with it, and it will not repeat again.',
+  },
+}

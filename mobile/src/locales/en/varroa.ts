@@ -1,0 +1,57 @@
+export const varroa = {
+  pulled: 'Board taken out',
+  days: 'Drop days',
+  total: 'Mites',
+  photos: 'Photos of the board',
+  perDay: '%{rate} mites a day',
+  marked: { one: '%{count} mite marked', other: '%{count} mites marked' },
+  proposal: 'This is a proposal. Specks can pass for mites, so look them over before you save.',
+  duringTreatment: 'Counted during a treatment, when far more mites fall than usual.',
+  noBoard: 'No board detected — retake in even light',
+  tooManyMarks: 'A count holds at most %{count} marks. Remove a photo and type the total.',
+  guide: {
+    title: 'One photo for each quarter',
+    message:
+      'From close above, in even light. The photos are added up. You can also just type the number of mites.',
+  },
+  photo: {
+    uncounted: 'No mites marked',
+    find: 'Find mites',
+    mark: 'Mark by hand',
+    correct: 'Correct the marks',
+    open: 'Open the photo',
+    remove: 'Remove photo',
+    removeQuestion: 'Remove this photo and its marks?',
+    missing: 'This photo is not on this phone yet.',
+  },
+  marker: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    hint: 'Tap a mite to mark it, or a ring to remove it.',
+  },
+  review: {
+    title: 'Are these mites?',
+    hint: 'A mite is a smooth, red-brown oval. Tap anything else. The least certain come first.',
+    mite: 'Mite %{number}',
+    open: { one: 'Review %{count} mite', other: 'Review %{count} mites' },
+    confirm: { one: 'Confirm %{count} mite', other: 'Confirm %{count} mites' },
+  },
+  high: {
+    flag: 'Set a red flag',
+    task: 'Add a task for tomorrow',
+    flagNote: 'High mite drop',
+    taskTitle: 'Decide on a varroa treatment',
+  },
+  history: {
+    title: 'Mite drop · 12 months',
+    series: 'Mites a day',
+    add: 'Count mites',
+    empty:
+      'No count in the last year. Slide a board under the hive for a few days, then count what fell.',
+  },
+  delete: {
+    action: 'Delete count',
+    title: 'Delete this mite count?',
+    message: 'Its photos go with it. This cannot be undone.',
+  },
+}

@@ -1,0 +1,44 @@
+import type { Phrases } from '../phrases'
+
+export const apiaries: Phrases['apiaries'] = {
+  add: 'Añadir colmenar',
+  new: 'Nuevo colmenar',
+  edit: 'Editar colmenar',
+  yours: 'Tus colmenares',
+  addHive: 'Colmena',
+  hivesTitle: 'Colmenas',
+  hives: { one: '%{count} colmena', other: '%{count} colmenas' },
+  flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
+  winterRest: 'Invernada',
+  winterRestNotice: 'Invernada: aquí no toca ninguna revisión.',
+  counts: { attention: 'Por atender', due: 'Esta semana', colonies: 'Colonias' },
+  empty: {
+    title: 'Añade tu primer colmenar',
+    message: 'Un colmenar es el lugar donde están tus colmenas, como el jardín o un huerto.',
+  },
+  noHives: {
+    title: 'Aún no hay colmenas aquí',
+    message: 'Añade una colmena para empezar su historial.',
+  },
+  form: {
+    name: 'Nombre',
+    lat: 'Latitud',
+    lon: 'Longitud',
+    notes: 'Notas',
+    winterRest: 'Mientras tanto no toca ninguna revisión.',
+  },
+  location: {
+    use: 'Usar mi ubicación',
+    denied: 'La ubicación no está permitida. Puedes escribir o pegar las coordenadas.',
+    unavailable: 'El teléfono no encuentra su posición. Reinténtalo o escribe las coordenadas.',
+  },
+  delete: {
+    action: 'Eliminar colmenar',
+    title: '¿Eliminar %{name}?',
+    message: 'También se eliminarán sus notas y tareas. No se puede deshacer.',
+    blocked: {
+      one: 'Este colmenar aún tiene una colmena. Trasládala o elimínala primero.',
+      other: 'Este colmenar aún tiene %{count} colmenas. Trasládalas o elimínalas primero.',
+    },
+  },
+}

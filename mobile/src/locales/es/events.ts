@@ -1,0 +1,57 @@
+import type { Phrases } from '../phrases'
+
+export const events: Phrases['events'] = {
+  add: 'Evento',
+  whatHappened: '¿Qué ha pasado?',
+  when: 'Cuándo',
+  open: 'Abrir %{name}',
+  underTreatment:
+    'En tratamiento con %{product} hasta el %{lastDay}. Sin cosecha hasta el %{end}, incluido.',
+  underWithdrawal: 'En tiempo de espera tras %{product}. Sin cosecha hasta el %{end}, incluido.',
+  beforeQueen: 'Es anterior a la llegada de la reina actual',
+  needsProfile: 'La otra colmena lleva fichas de reina. Crea primero la ficha de esta reina.',
+  split: {
+    title: 'Dividir',
+    detail: 'Parte de la colonia forma otra colmena',
+    into: 'Las abejas van a',
+    newHive: 'Una colmena nueva',
+    name: 'Nombre de la nueva colmena',
+    queen: '¿Qué mitad tiene la reina?',
+    otherHalf: 'La nueva mitad',
+  },
+  merge: {
+    title: 'Fusionar',
+    detail: 'Esta colonia se une a otra',
+    needsHive: 'Hace falta otra colmena viva',
+    into: 'Colmena receptora',
+    queen: '¿Qué reina se queda?',
+    queenOf: 'Reina de %{name}',
+    noQueen: 'Ninguna',
+    effect: '%{name} quedará como fusionada y conservará su historial.',
+  },
+  requeen: { title: 'Cambiar la reina', detail: 'Entra una nueva reina' },
+  moved: {
+    title: 'Trasladar',
+    detail: 'La colmena va a otro colmenar',
+    needsApiary: 'Hace falta otro colmenar',
+    to: 'Al colmenar',
+    name: 'Su nombre allí',
+  },
+  died: {
+    title: 'Colonia muerta',
+    detail: 'Cierra la colmena y conserva su historial',
+    effect: '%{name} y su reina quedarán como muertas. Su historial se conserva.',
+    dropTasks: {
+      one: 'Eliminar su tarea pendiente',
+      other: 'Eliminar sus %{count} tareas pendientes',
+    },
+  },
+  delete: {
+    action: 'Eliminar evento',
+    title: '¿Eliminar este evento?',
+    message: 'Su nota y sus fotos se eliminan con él.',
+    treatment:
+      'También desaparece del registro de tratamientos, que la ley pide guardar cinco años.',
+    colonyChange: 'Solo se elimina esta entrada. Las colmenas y sus reinas quedan como están.',
+  },
+}

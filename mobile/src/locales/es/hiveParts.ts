@@ -1,0 +1,20 @@
+import type { Phrases } from '../phrases'
+
+export const hiveParts: Phrases['hiveParts'] = {
+  needsApiary: {
+    title: 'Añade primero un colmenar',
+    message: 'Las colmenas y las tareas pertenecen a un colmenar.',
+    action: 'Añadir colmenar',
+  },
+  chooseAll: 'Todas',
+  chooseNone: 'Ninguna',
+  chosen: {
+    all: { one: '%{count} colmena', other: 'Las %{count} colmenas' },
+    some: '%{count} de %{total} colmenas',
+  },
+  flag: 'Marca',
+  flagNote: '¿Para qué?',
+  nameClash: 'Nombre repetido',
+  inspected: 'Revisada %{when}',
+  neverInspected: 'Aún sin revisar',
+}

@@ -1,0 +1,77 @@
+import type { Phrases } from '../phrases'
+
+export const hives: Phrases['hives'] = {
+  several: {
+    title: 'Añadir varias a la vez',
+    count: 'Número de colmenas',
+    names: 'Añade de %{first} a %{last}.',
+    taken: 'Ya se usa en este colmenar: %{names}',
+  },
+  add: 'Añadir colmena',
+  new: 'Nueva colmena',
+  edit: 'Editar colmena',
+  setFlag: 'Poner marca',
+  search: 'Buscar',
+  searchByName: 'Buscar por nombre',
+  all: 'Todas %{count}',
+  needAttention: 'Por atender %{count}',
+  needsAttention: 'Necesita atención',
+  queenNotRecorded: 'Reina sin registrar',
+  sort: { name: 'Por nombre', lastInspection: 'Por última revisión' },
+  tab: {
+    timeline: 'Historial',
+    queen: 'Reina y colonia',
+    monitoring: 'Mediciones',
+    tasks: 'Tareas',
+  },
+  reason: {
+    queenless: 'La colonia no tiene reina',
+    chargedCells: 'Realeras con cría el %{date}',
+    overdueTask: 'Hay una tarea atrasada',
+    inspectionDue: '%{count} días sin revisión',
+  },
+  empty: {
+    title: 'Aún no hay colmenas',
+    message: 'Añade una colmena y aparecerá aquí con lo que necesite tu atención.',
+  },
+  noMatch: {
+    title: 'Ninguna colmena coincide',
+    message: 'Nada encaja con esta búsqueda o estos filtros.',
+    action: 'Ver todas las colmenas',
+  },
+  filter: {
+    title: 'Filtros',
+    allApiaries: 'Todos los colmenares',
+    flag: 'Marca',
+    notInspected: 'Sin revisar desde hace más de (días)',
+    overdueTask: 'Con tarea atrasada',
+    clear: 'Quitar filtros',
+    active: { one: '%{count} filtro', other: '%{count} filtros' },
+    show: { one: 'Ver %{count} colmena', other: 'Ver %{count} colmenas' },
+  },
+  form: {
+    name: 'Nombre',
+    type: 'Tipo de colmena',
+    origin: 'Origen de la colonia',
+    established: 'Instalada el',
+    status: 'Estado',
+    needsQueen: 'Su última reina ya no está. Elige Huérfana y añade una reina en Reina y colonia.',
+  },
+  delete: {
+    action: 'Eliminar colmena',
+    title: '¿Eliminar %{name}?',
+    message:
+      'También se eliminarán sus revisiones, eventos, reinas, conteos, tareas y fotos. No se puede deshacer.',
+  },
+  keep: {
+    title: '¿Conservar sus tratamientos?',
+    dead: 'Marcar como muerta',
+    sold: 'Marcar como vendida',
+    delete: 'Eliminar de todos modos',
+    message: {
+      one: 'Esta colmena tiene un tratamiento de los últimos cinco años, que la ley puede exigirte conservar. Una colmena muerta o vendida mantiene su historial y deja de contarse.',
+      other:
+        'Esta colmena tiene %{count} tratamientos de los últimos cinco años, que la ley puede exigirte conservar. Una colmena muerta o vendida mantiene su historial y deja de contarse.',
+    },
+  },
+}

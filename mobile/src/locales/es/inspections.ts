@@ -1,0 +1,35 @@
+import type { Phrases } from '../phrases'
+
+export const inspections: Phrases['inspections'] = {
+  asLastTime: 'Igual que antes',
+  add: 'Nueva revisión',
+  continue: 'Continuar revisión',
+  inspect: 'Revisar %{name}',
+  when: 'Fecha y hora',
+  inspected: 'Revisada',
+  lastTime: 'Última vez · %{when}',
+  nothingNoted: 'No se anotó nada.',
+  draftRestored: 'Tu revisión sin terminar está como la dejaste.',
+  queenSeen: 'Reina vista',
+  unknown: 'No sé',
+  eggsSeen: 'Huevos vistos',
+  broodPattern: 'Patrón de cría',
+  broodScale: '1 salteada, 5 compacta',
+  framesOfBees: 'Cuadros de abejas',
+  framesOfStores: 'Cuadros de reservas',
+  swarmSigns: 'Signos de enjambrazón',
+  swarm: { none: 'No', queenCups: 'Cúpulas', chargedCells: 'Realeras', swarmed: 'Enjambró' },
+  temperament: 'Temperamento',
+  temperamentScale: '1 agresiva, 5 mansa',
+  weight: 'Peso de la colmena',
+  setFlag: 'Poner marca',
+  health: 'Signos sanitarios',
+  healthSeen: 'Visto',
+  foulbrood:
+    'La loque debe declararse. Cierra la colmena, no saques nada de este colmenar y avisa a los servicios veterinarios.',
+  delete: {
+    action: 'Eliminar revisión',
+    title: '¿Eliminar esta revisión?',
+    message: 'También se eliminarán su nota y sus fotos. No se puede deshacer.',
+  },
+}

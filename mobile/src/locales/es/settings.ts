@@ -1,0 +1,44 @@
+import type { Phrases } from '../phrases'
+
+export const settings: Phrases['settings'] = {
+  groups: {
+    app: 'Aplicación',
+    beekeeping: 'Apicultura',
+    records: 'Tus registros',
+    account: 'Cuenta',
+  },
+  language: { title: 'Idioma', label: 'Aplicación y correos' },
+  units: { title: 'Unidades', weight: 'Peso', temperature: 'Temperatura' },
+  theme: {
+    title: 'Tema',
+    label: 'En este teléfono',
+    system: 'Automático',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  interval: {
+    title: 'Intervalo de revisión',
+    detail: 'Cada %{count} días',
+    explanation:
+      'Una colmena necesita atención cuando han pasado más de %{count} días desde su última revisión.',
+    label: 'Días',
+    hint: 'de %{min} a %{max}',
+  },
+  thresholds: {
+    title: 'Umbrales de varroa',
+    detail: 'Caída moderada desde %{moderate}, alta con más de %{high} al día',
+    explanation:
+      'La caída natural que tolera una colonia depende de la época y de la región. Los umbrales iniciales son %{moderate} y %{high}.',
+    moderate: 'Moderada desde',
+    high: 'Alta con más de',
+    unit: 'ácaros al día',
+    belowModerate: 'No puede ser menor que el umbral moderado',
+  },
+  links: {
+    devices: 'Básculas y sensores',
+    register: 'Registro de tratamientos',
+    season: 'Resumen de temporada',
+    export: 'Exportar',
+    import: 'Importar',
+  },
+}

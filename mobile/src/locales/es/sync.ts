@@ -1,0 +1,70 @@
+import type { Phrases } from '../phrases'
+
+export const sync: Phrases['sync'] = {
+  title: 'Sincronización',
+  syncNow: 'Sincronizar ahora',
+  howItWorks:
+    'Todo se guarda primero en este teléfono y se envía solo cuando Broodbook está abierto y hay cobertura.',
+  standing: {
+    failed: {
+      one: '%{count} cambio no se pudo sincronizar',
+      other: '%{count} cambios no se pudieron sincronizar',
+    },
+    full: 'No queda espacio para sincronizar',
+    offline: 'Sin conexión · se guarda en el teléfono',
+    paused: 'Sincronización en pausa; se reintentará',
+    fetching: 'Descargando tu cuaderno · %{percent} %',
+    syncing: 'Sincronizando',
+    synced: 'Todo está sincronizado',
+  },
+  waiting: 'Falta por enviar: %{what}',
+  records: { one: '%{count} registro', other: '%{count} registros' },
+  photos: { one: '%{count} foto', other: '%{count} fotos' },
+  mites: { one: '%{count} ácaro', other: '%{count} ácaros' },
+  lastSynced: 'Última sincronización: %{day}, %{time}',
+  neverSynced: 'Aún sin sincronizar',
+  refused: {
+    one: 'El servidor rechazó un cambio. Sigue en este teléfono.',
+    other: 'El servidor rechazó %{count} cambios. Siguen en este teléfono.',
+  },
+  review: 'Revisar',
+  needsYou: 'Tú decides',
+  reason: {
+    changedLater: 'No se eliminó: después hubo cambios en otro teléfono.',
+    hasHives: 'No se eliminó: todavía tiene colmenas.',
+    notDeleted: 'No se eliminó: el servidor no lo aceptó.',
+    apiaryGone: 'Su colmenar ya no está en el cuaderno.',
+    hiveGone: 'Su colmena ya no está en el cuaderno.',
+    queenGone: 'Su reina ya no está en el cuaderno.',
+    deleted: 'Se cambió aquí, pero se eliminó en otro teléfono.',
+    invalid: 'El servidor no aceptó uno de sus valores.',
+    parentUnsent: 'El registro del que depende falta en el servidor.',
+    other: 'El servidor no lo aceptó.',
+  },
+  retryAll: 'Reintentar todo',
+  nowhere: 'Aún no hay adónde moverlo. Crea primero el destino y vuelve aquí.',
+  fix: 'Corregir',
+  keep: 'Conservar',
+  deleteAnyway: 'Eliminar igualmente',
+  saveAsNew: 'Crear de nuevo',
+  moveToHive: 'Mover a otra colmena',
+  moveToApiary: 'Mover a otro colmenar',
+  insist: {
+    title: '¿Eliminar igualmente?',
+    message: 'También se eliminará lo que se añadió en el otro teléfono.',
+  },
+  discard: {
+    action: 'Descartar',
+    title: '¿Descartar este cambio?',
+    message: 'Solo existe en este teléfono y no se podrá recuperar.',
+    withOthers: {
+      one: 'También se descarta el registro que contiene. No se podrán recuperar.',
+      other: 'También se descartan los %{count} registros que contiene. No se podrán recuperar.',
+    },
+  },
+  photo: {
+    title: 'Foto',
+    reason: 'El servidor no la aceptó, así que solo está en este teléfono.',
+    keep: 'No enviar',
+  },
+}

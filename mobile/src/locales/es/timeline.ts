@@ -1,0 +1,42 @@
+import type { Phrases } from '../phrases'
+
+export const timeline: Phrases['timeline'] = {
+  show: 'Mostrar',
+  filter: {
+    all: 'Todo',
+    inspection: 'Revisiones',
+    treatment: 'Tratamientos',
+    feeding: 'Alimentaciones',
+    harvest: 'Cosechas',
+    note: 'Notas',
+    colonyChange: 'Cambios',
+    varroaCount: 'Recuentos de varroa',
+    queen: 'Reinas',
+  },
+  filterTitle: 'Filtrar el historial',
+  older: 'Mostrar registros anteriores',
+  empty: {
+    title: 'Aún no hay registros',
+    message: 'Revisiones, tratamientos, cosechas y reinas formarán la historia de esta colonia.',
+    action: 'Revisarla ahora',
+  },
+  none: {
+    title: 'Nada de este tipo',
+    message: 'Esta colmena no tiene registros de ese tipo.',
+    action: 'Mostrar todo',
+  },
+  until: 'hasta el %{date}',
+  withdrawalEnds: 'espera hasta el %{date}',
+  harvest: { one: '%{weight} de %{count} cuadro', other: '%{weight} de %{count} cuadros' },
+  unfitHarvest: 'Durante tratamiento o espera',
+  mites: { one: '%{count} ácaro', other: '%{count} ácaros' },
+  drop: { one: '%{mites} en %{count} día', other: '%{mites} en %{count} días' },
+  rate: '%{rate} al día · %{severity}',
+  duringTreatment: 'Durante un tratamiento',
+  queen: {
+    arrival: 'Nueva reina',
+    end: 'Baja de la reina',
+    number: 'n.º %{number}',
+    moved: 'Pasó a otra colmena',
+  },
+}

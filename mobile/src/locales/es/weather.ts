@@ -1,0 +1,38 @@
+import type { Phrases } from '../phrases'
+
+export const weather: Phrases['weather'] = {
+  noLocation: 'Indica una ubicación para ver cuándo el tiempo permite abrir las colmenas.',
+  setLocation: 'Indicar ubicación',
+  notConfigured: 'El tiempo no está configurado en tu servidor. Pregunta a quien lo administra.',
+  age: 'Previsión recibida %{age}',
+  credit: 'Valorado con datos de Open-Meteo.com, CC BY 4.0',
+  days: { one: '1 día', other: '%{count} días' },
+  span: '%{low} a %{high}',
+  goodWindow: 'bueno para abrir %{hours}',
+  fairWindow: 'regular %{hours}, %{reason}',
+  bestTomorrow: 'mejor mañana',
+  bestOn: 'mejor el %{day}',
+  precipProb: 'probabilidad de lluvia',
+  windKmh: 'viento',
+  humidityPct: 'humedad',
+  rating: { good: 'bueno', fair: 'regular', poor: 'malo' },
+  obstacle: {
+    dark: 'sin luz',
+    rain: 'lluvia probable',
+    cold: 'demasiado frío',
+    windy: 'demasiado viento',
+    veryHot: 'demasiado calor',
+    unknown: 'previsión incompleta',
+    showers: 'posibles chubascos',
+    cool: 'fresco',
+    breezy: 'algo de viento',
+    hot: 'calor',
+  },
+  line: {
+    noLocation: 'Indica una ubicación para ver el tiempo',
+    loading: 'Cargando la previsión',
+    offline: 'Sin conexión no hay previsión',
+    failed: 'Sin previsión',
+    age: 'actualizado %{age}',
+  },
+}

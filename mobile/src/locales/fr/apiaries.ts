@@ -1,0 +1,44 @@
+import type { Phrases } from '../phrases'
+
+export const apiaries: Phrases['apiaries'] = {
+  add: 'Ajouter un rucher',
+  new: 'Nouveau rucher',
+  edit: 'Modifier le rucher',
+  yours: 'Vos ruchers',
+  addHive: 'Ruche',
+  hivesTitle: 'Ruches',
+  hives: { one: '%{count} ruche', other: '%{count} ruches' },
+  flagged: { one: '%{count} signalée', other: '%{count} signalées' },
+  winterRest: 'Hivernage',
+  winterRestNotice: 'Hivernage : aucune visite n’est attendue ici.',
+  counts: { attention: 'À surveiller', due: 'Cette semaine', colonies: 'Colonies' },
+  empty: {
+    title: 'Ajoutez votre premier rucher',
+    message: 'Un rucher est un lieu où se trouvent vos ruches, comme le jardin ou un verger.',
+  },
+  noHives: {
+    title: 'Pas encore de ruche ici',
+    message: 'Ajoutez une ruche pour commencer son suivi.',
+  },
+  form: {
+    name: 'Nom',
+    lat: 'Latitude',
+    lon: 'Longitude',
+    notes: 'Notes',
+    winterRest: 'Aucune visite n’est attendue pendant ce temps.',
+  },
+  location: {
+    use: 'Utiliser ma position',
+    denied: 'La localisation n’est pas autorisée. Vous pouvez saisir ou coller les coordonnées.',
+    unavailable: 'Le téléphone ne trouve pas sa position. Réessayez ou saisissez les coordonnées.',
+  },
+  delete: {
+    action: 'Supprimer le rucher',
+    title: 'Supprimer %{name} ?',
+    message: 'Ses notes et ses tâches seront aussi supprimées. C’est irréversible.',
+    blocked: {
+      one: 'Ce rucher a encore une ruche. Déplacez-la ou supprimez-la d’abord.',
+      other: 'Ce rucher a encore %{count} ruches. Déplacez-les ou supprimez-les d’abord.',
+    },
+  },
+}

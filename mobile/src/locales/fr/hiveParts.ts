@@ -1,0 +1,20 @@
+import type { Phrases } from '../phrases'
+
+export const hiveParts: Phrases['hiveParts'] = {
+  needsApiary: {
+    title: 'Ajoutez d’abord un rucher',
+    message: 'Les ruches et les tâches dépendent d’un rucher.',
+    action: 'Ajouter un rucher',
+  },
+  chooseAll: 'Toutes',
+  chooseNone: 'Aucune',
+  chosen: {
+    all: { one: '%{count} ruche', other: 'Les %{count} ruches' },
+    some: '%{count} sur %{total} ruches',
+  },
+  flag: 'Repère',
+  flagNote: 'Pour quoi ?',
+  nameClash: 'Nom en double',
+  inspected: 'Visitée %{when}',
+  neverInspected: 'Pas encore visitée',
+}

@@ -1,0 +1,78 @@
+import type { Phrases } from '../phrases'
+
+export const hives: Phrases['hives'] = {
+  several: {
+    title: 'En ajouter plusieurs',
+    count: 'Nombre de ruches',
+    names: 'Ajoute %{first} à %{last}.',
+    taken: 'Déjà utilisé dans ce rucher : %{names}',
+  },
+  add: 'Ajouter une ruche',
+  new: 'Nouvelle ruche',
+  edit: 'Modifier la ruche',
+  setFlag: 'Poser un repère',
+  search: 'Rechercher',
+  searchByName: 'Rechercher par nom',
+  all: 'Toutes %{count}',
+  needAttention: 'À surveiller %{count}',
+  needsAttention: 'À surveiller',
+  queenNotRecorded: 'Reine non renseignée',
+  sort: { name: 'Par nom', lastInspection: 'Par dernière visite' },
+  tab: {
+    timeline: 'Historique',
+    queen: 'Reine et colonie',
+    monitoring: 'Mesures',
+    tasks: 'Tâches',
+  },
+  reason: {
+    queenless: 'La colonie n’a pas de reine',
+    chargedCells: 'Cellules royales occupées le %{date}',
+    overdueTask: 'Une tâche est en retard',
+    inspectionDue: 'Aucune visite depuis %{count} jours',
+  },
+  empty: {
+    title: 'Pas encore de ruche',
+    message: 'Ajoutez une ruche : elle apparaîtra ici avec ce qui demande votre attention.',
+  },
+  noMatch: {
+    title: 'Aucune ruche ne correspond',
+    message: 'Rien ne répond à cette recherche ou à ces filtres.',
+    action: 'Voir toutes les ruches',
+  },
+  filter: {
+    title: 'Filtres',
+    allApiaries: 'Tous les ruchers',
+    flag: 'Repère',
+    notInspected: 'Sans visite depuis plus de (jours)',
+    overdueTask: 'Avec une tâche en retard',
+    clear: 'Réinitialiser',
+    active: { one: '%{count} filtre', other: '%{count} filtres' },
+    show: { one: 'Voir %{count} ruche', other: 'Voir %{count} ruches' },
+  },
+  form: {
+    name: 'Nom',
+    type: 'Type de ruche',
+    origin: 'Origine de la colonie',
+    established: 'Installée le',
+    status: 'État',
+    needsQueen:
+      'Sa dernière reine n’est plus là. Choisissez Orpheline, puis ajoutez une reine dans Reine et colonie.',
+  },
+  delete: {
+    action: 'Supprimer la ruche',
+    title: 'Supprimer %{name} ?',
+    message:
+      'Ses visites, événements, reines, comptages, tâches et photos seront aussi supprimés. C’est irréversible.',
+  },
+  keep: {
+    title: 'Garder son registre de soins ?',
+    dead: 'Marquer comme morte',
+    sold: 'Marquer comme vendue',
+    delete: 'Supprimer quand même',
+    message: {
+      one: 'Cette ruche a un traitement de moins de cinq ans, que la loi peut vous demander de conserver. Une ruche morte ou vendue garde son historique et n’est plus comptée.',
+      other:
+        'Cette ruche a %{count} traitements de moins de cinq ans, que la loi peut vous demander de conserver. Une ruche morte ou vendue garde son historique et n’est plus comptée.',
+    },
+  },
+}

@@ -1,0 +1,35 @@
+import type { Phrases } from '../phrases'
+
+export const inspections: Phrases['inspections'] = {
+  asLastTime: 'Comme avant',
+  add: 'Nouvelle visite',
+  continue: 'Reprendre la visite',
+  inspect: 'Visite de %{name}',
+  when: 'Date et heure',
+  inspected: 'Visitée',
+  lastTime: 'Dernière visite · %{when}',
+  nothingNoted: 'Rien n’a été noté.',
+  draftRestored: 'Votre visite inachevée est là, telle que vous l’avez laissée.',
+  queenSeen: 'Reine vue',
+  unknown: 'Incertain',
+  eggsSeen: 'Œufs vus',
+  broodPattern: 'Couvain',
+  broodScale: '1 en mosaïque, 5 compact',
+  framesOfBees: 'Cadres d’abeilles',
+  framesOfStores: 'Cadres de réserves',
+  swarmSigns: 'Signes d’essaimage',
+  swarm: { none: 'Aucun', queenCups: 'Amusettes', chargedCells: 'Cellules', swarmed: 'Essaimé' },
+  temperament: 'Douceur',
+  temperamentScale: '1 agressive, 5 calme',
+  weight: 'Poids de la ruche',
+  setFlag: 'Poser un repère',
+  health: 'Signes sanitaires',
+  healthSeen: 'Observé',
+  foulbrood:
+    'La loque doit être déclarée. Refermez la ruche, ne sortez rien de ce rucher et contactez les services vétérinaires.',
+  delete: {
+    action: 'Supprimer la visite',
+    title: 'Supprimer cette visite ?',
+    message: 'Sa note et ses photos seront aussi supprimées. C’est irréversible.',
+  },
+}

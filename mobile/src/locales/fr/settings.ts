@@ -1,0 +1,44 @@
+import type { Phrases } from '../phrases'
+
+export const settings: Phrases['settings'] = {
+  groups: {
+    app: 'Application',
+    beekeeping: 'Apiculture',
+    records: 'Vos données',
+    account: 'Compte',
+  },
+  language: { title: 'Langue', label: 'Application et e-mails' },
+  units: { title: 'Unités', weight: 'Poids', temperature: 'Température' },
+  theme: {
+    title: 'Thème',
+    label: 'Sur ce téléphone',
+    system: 'Automatique',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  interval: {
+    title: 'Intervalle des visites',
+    detail: 'Tous les %{count} jours',
+    explanation:
+      'Une ruche est à surveiller quand sa dernière visite date de plus de %{count} jours.',
+    label: 'Jours',
+    hint: 'de %{min} à %{max}',
+  },
+  thresholds: {
+    title: 'Seuils de varroa',
+    detail: 'Chute modérée dès %{moderate}, forte au-delà de %{high} par jour',
+    explanation:
+      'La chute naturelle qu’une colonie tolère dépend de la saison et de la région. Les seuils de départ sont %{moderate} et %{high}.',
+    moderate: 'Modérée dès',
+    high: 'Forte au-delà de',
+    unit: 'varroas par jour',
+    belowModerate: 'Ne peut pas être inférieur au seuil modéré',
+  },
+  links: {
+    devices: 'Balances et capteurs',
+    register: 'Registre des traitements',
+    season: 'Bilan de la saison',
+    export: 'Exporter',
+    import: 'Importer',
+  },
+}

@@ -1,0 +1,70 @@
+import type { Phrases } from '../phrases'
+
+export const sync: Phrases['sync'] = {
+  title: 'Synchronisation',
+  syncNow: 'Synchroniser',
+  howItWorks:
+    'Tout est d’abord enregistré sur ce téléphone, puis envoyé automatiquement dès que Broodbook est ouvert et a du réseau.',
+  standing: {
+    failed: {
+      one: '%{count} modification non synchronisée',
+      other: '%{count} modifications non synchronisées',
+    },
+    full: 'Téléphone trop plein pour synchroniser',
+    offline: 'Hors ligne · enregistré sur ce téléphone',
+    paused: 'Synchro en pause, nouvel essai à venir',
+    fetching: 'Chargement de votre carnet · %{percent} %',
+    syncing: 'Synchro en cours',
+    synced: 'Tout est synchronisé',
+  },
+  waiting: 'Reste à envoyer : %{what}',
+  records: { one: '%{count} fiche', other: '%{count} fiches' },
+  photos: { one: '%{count} photo', other: '%{count} photos' },
+  mites: { one: '%{count} varroa', other: '%{count} varroas' },
+  lastSynced: 'Dernière synchro : %{day}, %{time}',
+  neverSynced: 'Pas encore synchronisé',
+  refused: {
+    one: 'Le serveur a refusé une modification. Elle reste sur ce téléphone.',
+    other: 'Le serveur a refusé %{count} modifications. Elles restent sur ce téléphone.',
+  },
+  review: 'Voir',
+  needsYou: 'À vous de décider',
+  reason: {
+    changedLater: 'Suppression refusée : un autre téléphone y a écrit depuis.',
+    hasHives: 'Suppression refusée : il y reste des ruches.',
+    notDeleted: 'Suppression refusée par le serveur.',
+    apiaryGone: 'Son rucher n’est plus dans le carnet.',
+    hiveGone: 'Sa ruche n’est plus dans le carnet.',
+    queenGone: 'Sa reine n’est plus dans le carnet.',
+    deleted: 'Fiche modifiée ici, mais supprimée sur un autre téléphone.',
+    invalid: 'Le serveur a refusé l’une de ses valeurs.',
+    parentUnsent: 'La fiche dont elle dépend manque sur le serveur.',
+    other: 'Le serveur a refusé cette fiche.',
+  },
+  retryAll: 'Tout réessayer',
+  nowhere: 'Aucune destination pour l’instant. Créez-en une, puis revenez ici.',
+  fix: 'Corriger',
+  keep: 'Conserver',
+  deleteAnyway: 'Supprimer quand même',
+  saveAsNew: 'Recréer',
+  moveToHive: 'Changer de ruche',
+  moveToApiary: 'Changer de rucher',
+  insist: {
+    title: 'Supprimer quand même ?',
+    message: 'Ce que l’autre téléphone a ajouté sera aussi supprimé.',
+  },
+  discard: {
+    action: 'Abandonner',
+    title: 'Abandonner cette modification ?',
+    message: 'Elle n’existe que sur ce téléphone et ne pourra pas être récupérée.',
+    withOthers: {
+      one: 'La fiche qui en dépend sera aussi perdue, définitivement.',
+      other: 'Les %{count} fiches qui en dépendent seront aussi perdues, définitivement.',
+    },
+  },
+  photo: {
+    title: 'Photo',
+    reason: 'Le serveur l’a refusée : elle n’est que sur ce téléphone.',
+    keep: 'Ne pas envoyer',
+  },
+}

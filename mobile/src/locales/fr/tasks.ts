@@ -1,0 +1,22 @@
+import type { Phrases } from '../phrases'
+
+export const tasks: Phrases['tasks'] = {
+  add: 'Ajouter une tâche',
+  new: 'Nouvelle tâche',
+  markDone: 'Terminer',
+  reopen: 'Rouvrir',
+  showMore: 'Afficher plus',
+  noneDue: 'Aucune tâche à faire',
+  group: { overdue: 'En retard', today: 'Aujourd’hui', upcoming: 'À venir', done: 'Terminées' },
+  empty: {
+    title: 'Pas encore de tâche',
+    message: 'Notez ce qu’il faut faire et quand. Broodbook peut vous le rappeler.',
+  },
+  target: 'Ruche ou rucher',
+  delete: {
+    action: 'Supprimer la tâche',
+    title: 'Supprimer cette tâche ?',
+    message: 'Sa note et son rappel seront supprimés aussi.',
+    series: 'Sa note et son rappel seront supprimés aussi, et elle ne se répétera plus.',
+  },
+}

@@ -1,0 +1,42 @@
+import type { Phrases } from '../phrases'
+
+export const timeline: Phrases['timeline'] = {
+  show: 'Afficher',
+  filter: {
+    all: 'Tout',
+    inspection: 'Visites',
+    treatment: 'Traitements',
+    feeding: 'Nourrissements',
+    harvest: 'Récoltes',
+    note: 'Notes',
+    colonyChange: 'Changements',
+    varroaCount: 'Comptages de varroas',
+    queen: 'Reines',
+  },
+  filterTitle: 'Filtrer l’historique',
+  older: 'Afficher les plus anciens',
+  empty: {
+    title: 'Rien pour l’instant',
+    message: 'Visites, traitements, récoltes et reines formeront l’histoire de cette colonie.',
+    action: 'Faire une visite',
+  },
+  none: {
+    title: 'Rien de ce type',
+    message: 'Cette ruche n’a aucun enregistrement de ce type.',
+    action: 'Tout afficher',
+  },
+  until: 'jusqu’au %{date}',
+  withdrawalEnds: 'attente jusqu’au %{date}',
+  harvest: { one: '%{weight} sur %{count} cadre', other: '%{weight} sur %{count} cadres' },
+  unfitHarvest: 'Pendant traitement ou attente',
+  mites: { one: '%{count} varroa', other: '%{count} varroas' },
+  drop: { one: '%{mites} en %{count} jour', other: '%{mites} en %{count} jours' },
+  rate: '%{rate} par jour · %{severity}',
+  duringTreatment: 'Pendant un traitement',
+  queen: {
+    arrival: 'Nouvelle reine',
+    end: 'Fin de la reine',
+    number: 'n° %{number}',
+    moved: 'Partie dans une autre ruche',
+  },
+}

@@ -1,0 +1,38 @@
+import type { Phrases } from '../phrases'
+
+export const weather: Phrases['weather'] = {
+  noLocation: 'Indiquez une position pour savoir quand la météo permet d’ouvrir les ruches.',
+  setLocation: 'Indiquer la position',
+  notConfigured: 'La météo n’est pas configurée sur votre serveur. Contactez son responsable.',
+  age: 'Prévisions reçues %{age}',
+  credit: 'Évalué d’après la météo d’Open-Meteo.com, CC BY 4.0',
+  days: { one: '%{count} jour', other: '%{count} jours' },
+  span: '%{low} à %{high}',
+  goodWindow: 'bon pour ouvrir %{hours}',
+  fairWindow: 'passable %{hours}, %{reason}',
+  bestTomorrow: 'plutôt demain',
+  bestOn: 'plutôt %{day}',
+  precipProb: 'risque de pluie',
+  windKmh: 'vent',
+  humidityPct: 'humidité',
+  rating: { good: 'bon', fair: 'passable', poor: 'mauvais' },
+  obstacle: {
+    dark: 'trop sombre',
+    rain: 'pluie probable',
+    cold: 'trop froid',
+    windy: 'trop de vent',
+    veryHot: 'trop chaud',
+    unknown: 'prévisions incomplètes',
+    showers: 'averses possibles',
+    cool: 'frais',
+    breezy: 'un peu de vent',
+    hot: 'chaud',
+  },
+  line: {
+    noLocation: 'Indiquez une position pour la météo',
+    loading: 'Chargement des prévisions',
+    offline: 'Pas de prévisions hors ligne',
+    failed: 'Pas de prévisions',
+    age: 'mis à jour %{age}',
+  },
+}

@@ -1,0 +1,4 @@
+export * from './doses'
+export * from './mail'
+export * from './pages'
+export * from './vocabulary'
