@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { Description } from './description'
 import { instant, name, note, optional } from './fields'
 
 export const latitude = z.number().min(-90).max(90)
@@ -12,3 +13,16 @@ export const apiaryFields = z.object({
   createdAt: instant,
   winterRest: optional(z.boolean()),
 })
+
+export const apiaryDescription = {
+  schema: apiaryFields,
+  parents: {},
+  dateField: 'createdAt',
+  mergeGroups: [['lat', 'lon']],
+  // An apiary's notes often say how to find it.
+  keptFromAssistant: ['lat', 'lon', 'notes'],
+  inconsistencies({ lat, lon }) {
+    if ((lat === null) === (lon === null)) return null
+    return { [lat === null ? 'lat' : 'lon']: 'required' }
+  },
+} satisfies Description<typeof apiaryFields>

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { day, id, instant, kilograms, line, note, optional, photos } from './fields'
+import type { Description } from './description'
+import { day, instant, kilograms, line, link, note, optional, photos } from './fields'
 
 export const EVENT_KINDS = ['treatment', 'feeding', 'harvest', 'note', 'colonyChange'] as const
 export const COLONY_CHANGES = ['split', 'merge', 'requeen', 'moved', 'died'] as const
@@ -28,19 +29,19 @@ const harvest = { honeyKg: optional(kilograms), frames: optional(z.int().min(0).
 
 const colonyChange = {
   change: optional(z.enum(COLONY_CHANGES)),
-  otherHiveId: optional(id),
+  otherHiveId: optional(link),
   otherHiveName: line,
   /** Whether the bees of a split or merge went to the other hive, or came from it. */
   direction: optional(z.enum(['to', 'from'])),
-  fromApiaryId: optional(id),
+  fromApiaryId: optional(link),
   fromApiaryName: line,
-  toApiaryId: optional(id),
+  toApiaryId: optional(link),
   toApiaryName: line,
 }
 
 /** An event leaves the fields of the other kinds empty. */
 export const eventFields = z.object({
-  hiveId: id,
+  hiveId: link,
   at: instant,
   kind: z.enum(EVENT_KINDS),
   note,
@@ -50,3 +51,23 @@ export const eventFields = z.object({
   ...harvest,
   ...colonyChange,
 })
+
+const NEEDED_BY_KIND: Record<EventKind, keyof typeof eventFields.shape> = {
+  treatment: 'product',
+  feeding: 'amountKg',
+  harvest: 'honeyKg',
+  note: 'note',
+  colonyChange: 'change',
+}
+
+export const eventDescription = {
+  schema: eventFields,
+  parents: { hiveId: 'hive' },
+  dateField: 'at',
+  mergeGroups: [['lastDayOn', 'withdrawalDays', 'withdrawalEndsOn']],
+  keptFromAssistant: ['dose', 'quantity', 'supplierName', 'supplierAddress', 'vet', 'batchNumber'],
+  inconsistencies(event) {
+    const needed = NEEDED_BY_KIND[event.kind]
+    return event[needed] === null ? { [needed]: 'required' } : null
+  },
+} satisfies Description<typeof eventFields>

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { kindOf, ofKind } from './fieldKinds'
 
 export const LIMITS = {
   name: 60,
@@ -25,16 +26,17 @@ export function requiredText(maxLength: number): z.ZodString {
 
 /** An optional field is null when empty. */
 export function optional<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
-  return schema.nullable().default(null)
+  return ofKind(kindOf(schema), schema.nullable().default(null))
 }
 
 /** A list is `[]` when empty. */
 export function list<T extends z.ZodType>(item: T, maxLength: number): Filled<z.output<T>[]> {
-  return z
+  const filled = z
     .array(item)
     .max(maxLength)
     .nullish()
     .transform((items) => items ?? []) as Filled<z.output<T>[]>
+  return ofKind(kindOf(item), filled)
 }
 
 type Filled<T> = z.ZodPipe<
@@ -54,23 +56,36 @@ function hasPlausibleYear(date: string): boolean {
   return year >= LIMITS.firstYear && year <= LIMITS.lastYear
 }
 
+/** A record's field says what its id is for, by being a `link`, a `group` or a `photo`. */
 export const id = z.guid().toLowerCase()
 
-/** Always spelled with milliseconds, so that instants compare as text. */
-export const instant = z.iso
-  .datetime({ abort: true })
-  .refine(hasPlausibleYear, 'bad_date')
-  .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString()))
+/** The id of another record. A restore gives records new ids, and links follow them. */
+export const link = ofKind('link', id)
 
-export const day = z.iso.date({ abort: true }).refine(hasPlausibleYear, 'bad_date')
+/** An id that records share to show that they belong together. A restore keeps it. */
+export const group = ofKind('group', id)
+
+/** The key of a photo. Its file is uploaded, exported and kept while a record holds the key. */
+export const photo = ofKind('photo', id)
+
+/** Always spelled with milliseconds, so that instants compare as text. */
+export const instant = ofKind(
+  'instant',
+  z.iso
+    .datetime({ abort: true })
+    .refine(hasPlausibleYear, 'bad_date')
+    .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString())),
+)
+
+export const day = ofKind('day', z.iso.date({ abort: true }).refine(hasPlausibleYear, 'bad_date'))
 
 export const name = requiredText(LIMITS.name)
 export const line = optional(text(LIMITS.line))
 export const note = freeText(LIMITS.note)
-export const kilograms = z.number().min(0).max(1000)
+export const kilograms = ofKind('weight', z.number().min(0).max(1000))
 
 /** Both lists only ever gain keys when merged, so photos from two phones are all kept. */
 export const photos = {
-  photoKeys: list(id, LIMITS.photosPerRecord),
-  removedPhotoKeys: list(id, 1000),
+  photoKeys: list(photo, LIMITS.photosPerRecord),
+  removedPhotoKeys: list(ofKind('removedPhoto', id), 1000),
 }

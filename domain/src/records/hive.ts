@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { day, freeText, id, LIMITS, name } from './fields'
+import type { Description } from './description'
+import { day, freeText, LIMITS, link, name } from './fields'
 
 export const HIVE_TYPES = ['langstroth', 'dadant', 'warre', 'topBar', 'other'] as const
 export const HIVE_ORIGINS = ['swarm', 'package', 'split', 'nucleus', 'purchased'] as const
@@ -10,7 +11,7 @@ export type HiveStatus = (typeof HIVE_STATUSES)[number]
 export type Flag = (typeof FLAGS)[number]
 
 export const hiveFields = z.object({
-  apiaryId: id,
+  apiaryId: link,
   name,
   type: z.enum(HIVE_TYPES),
   origin: z.enum(HIVE_ORIGINS),
@@ -19,3 +20,11 @@ export const hiveFields = z.object({
   flag: z.enum(FLAGS).default('none'),
   flagNote: freeText(LIMITS.line),
 })
+
+export const hiveDescription = {
+  schema: hiveFields,
+  parents: { apiaryId: 'apiary' },
+  dateField: 'establishedOn',
+  mergeGroups: [['flag', 'flagNote']],
+  keptFromAssistant: [],
+} satisfies Description<typeof hiveFields>

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { id, instant, kilograms, list, note, optional, photos } from './fields'
+import type { Description } from './description'
+import { instant, kilograms, link, list, note, optional, photos } from './fields'
 
 export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
 export const SWARM_SIGNS = ['none', 'queenCups', 'chargedCells', 'swarmed'] as const
@@ -23,7 +24,7 @@ const oneToFive = z.int().min(1).max(5)
 
 /** An empty observation means "not checked". */
 export const inspectionFields = z.object({
-  hiveId: id,
+  hiveId: link,
   at: instant,
   queenSeen: optional(z.enum(QUEEN_SEEN)),
   eggsSeen: optional(z.boolean()),
@@ -37,3 +38,11 @@ export const inspectionFields = z.object({
   note,
   ...photos,
 })
+
+export const inspectionDescription = {
+  schema: inspectionFields,
+  parents: { hiveId: 'hive' },
+  dateField: 'at',
+  mergeGroups: [],
+  keptFromAssistant: [],
+} satisfies Description<typeof inspectionFields>

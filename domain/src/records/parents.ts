@@ -1,4 +1,5 @@
-import type { AnyFields, RecordRef, RecordType } from './recordTypes'
+import { descriptionOf } from './descriptions'
+import { RECORD_TYPES, type AnyFields, type RecordRef, type RecordType } from './recordTypes'
 
 export interface ParentLink {
   child: RecordType
@@ -6,17 +7,11 @@ export interface ParentLink {
   parent: RecordType
 }
 
-/** A record needs its parent, and is deleted with it. */
-export const PARENT_LINKS: ParentLink[] = [
-  { child: 'hive', field: 'apiaryId', parent: 'apiary' },
-  { child: 'queen', field: 'hiveId', parent: 'hive' },
-  { child: 'queenObservation', field: 'queenId', parent: 'queen' },
-  { child: 'inspection', field: 'hiveId', parent: 'hive' },
-  { child: 'event', field: 'hiveId', parent: 'hive' },
-  { child: 'varroaCount', field: 'hiveId', parent: 'hive' },
-  { child: 'task', field: 'hiveId', parent: 'hive' },
-  { child: 'task', field: 'apiaryId', parent: 'apiary' },
-]
+export const PARENT_LINKS: ParentLink[] = RECORD_TYPES.flatMap((child) =>
+  Object.entries(descriptionOf(child).parents).flatMap(([field, parent]) =>
+    parent ? { child, field, parent } : [],
+  ),
+)
 
 export function parentOf(type: RecordType, fields: AnyFields): RecordRef | null {
   for (const link of PARENT_LINKS) {

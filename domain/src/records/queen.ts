@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { day, id, LIMITS, optional, photos, requiredText, text } from './fields'
+import type { Description } from './description'
+import { day, LIMITS, link, optional, photos, requiredText, text } from './fields'
 
 export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
 export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
@@ -9,7 +10,7 @@ export type MarkColor = (typeof MARK_COLORS)[number]
 export type EndReason = (typeof END_REASONS)[number]
 
 export const queenFields = z.object({
-  hiveId: id,
+  hiveId: link,
   year: z.int().min(LIMITS.firstYear).max(LIMITS.lastYear),
   origin: z.enum(QUEEN_ORIGINS),
   markColor: z.enum(MARK_COLORS),
@@ -18,12 +19,28 @@ export const queenFields = z.object({
   endedOn: optional(day),
   endReason: optional(z.enum(END_REASONS)),
   /** Set in place of a reason when she left with a split or a merge. */
-  movedToHiveId: optional(id),
+  movedToHiveId: optional(link),
   ...photos,
 })
 
+export const queenDescription = {
+  schema: queenFields,
+  parents: { hiveId: 'hive' },
+  dateField: 'startedOn',
+  mergeGroups: [['endedOn', 'endReason', 'movedToHiveId']],
+  keptFromAssistant: [],
+} satisfies Description<typeof queenFields>
+
 export const queenObservationFields = z.object({
-  queenId: id,
+  queenId: link,
   date: day,
   text: requiredText(LIMITS.note),
 })
+
+export const queenObservationDescription = {
+  schema: queenObservationFields,
+  parents: { queenId: 'queen' },
+  dateField: 'date',
+  mergeGroups: [],
+  keptFromAssistant: [],
+} satisfies Description<typeof queenObservationFields>

@@ -1,13 +1,14 @@
 import { z } from 'zod'
-import { id, instant, LIMITS, note, optional, requiredText } from './fields'
+import type { Description } from './description'
+import { instant, LIMITS, link, note, optional, requiredText } from './fields'
 
 export const REPEATS = ['none', 'weekly', 'monthly'] as const
 
 export type Repeat = (typeof REPEATS)[number]
 
 export const taskFields = z.object({
-  hiveId: optional(id),
-  apiaryId: optional(id),
+  hiveId: optional(link),
+  apiaryId: optional(link),
   title: requiredText(LIMITS.line),
   note,
   dueAt: instant,
@@ -17,5 +18,16 @@ export const taskFields = z.object({
   /** When a repeating series was first due, so that "monthly from the 31st" survives February. */
   firstDueAt: optional(instant),
   /** The occurrence whose completion made this one. */
-  previousTaskId: optional(id),
+  previousTaskId: optional(link),
 })
+
+export const taskDescription = {
+  schema: taskFields,
+  parents: { hiveId: 'hive', apiaryId: 'apiary' },
+  dateField: 'dueAt',
+  mergeGroups: [['hiveId', 'apiaryId']],
+  keptFromAssistant: [],
+  inconsistencies({ hiveId, apiaryId }) {
+    return (hiveId === null) === (apiaryId === null) ? { hiveId: 'one_target' } : null
+  },
+} satisfies Description<typeof taskFields>

@@ -1,7 +1,7 @@
 import type { z } from 'zod'
+import { recordSchemas } from './descriptions'
 import { fieldErrors, messageCode, type FieldErrors } from './fieldErrors'
 import type { AnyFields, RecordType } from './recordTypes'
-import { recordSchemas } from './schemas'
 
 export type Validated = { ok: true; fields: AnyFields } | { ok: false; errors: FieldErrors }
 

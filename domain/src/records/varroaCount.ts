@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { id, instant, LIMITS, list, optional } from './fields'
+import type { Description } from './description'
+import { instant, LIMITS, link, list, optional, photo } from './fields'
 
 export const SEVERITIES = ['low', 'moderate', 'high'] as const
 export const MAX_DROP_DAYS = 14
@@ -20,10 +21,10 @@ const mitePoint = z.object({
 export type MitePoint = z.output<typeof mitePoint>
 
 export const varroaCountFields = z.object({
-  hiveId: id,
+  hiveId: link,
   at: instant,
-  photoKey: optional(id),
-  morePhotoKeys: list(id, LIMITS.photosPerRecord - 1),
+  photoKey: optional(photo),
+  morePhotoKeys: list(photo, LIMITS.photosPerRecord - 1),
   points: list(mitePoint, MAX_MITE_POINTS),
   detectedCount: optional(mites),
   finalCount: mites,
@@ -31,3 +32,22 @@ export const varroaCountFields = z.object({
   perDay: z.number().min(0).max(100_000),
   severity: z.enum(SEVERITIES),
 })
+
+export const varroaCountDescription = {
+  schema: varroaCountFields,
+  parents: { hiveId: 'hive' },
+  dateField: 'at',
+  mergeGroups: [
+    [
+      'photoKey',
+      'morePhotoKeys',
+      'points',
+      'detectedCount',
+      'finalCount',
+      'days',
+      'perDay',
+      'severity',
+    ],
+  ],
+  keptFromAssistant: ['points'],
+} satisfies Description<typeof varroaCountFields>

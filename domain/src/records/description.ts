@@ -1,0 +1,21 @@
+import type { z } from 'zod'
+import type { FieldErrors } from './fieldErrors'
+import type { RecordType } from './recordTypes'
+
+type FieldOf<Schema extends z.ZodObject> = keyof Schema['shape'] & string
+
+/** All that sync, export and the other shared code know of a record type. */
+export interface Description<Schema extends z.ZodObject = z.ZodObject> {
+  /** Built from the parts in `fields.ts`, which say what is a photo, a link, a date or a weight. */
+  schema: Schema
+  /** A record needs its parent, and is deleted with it. Of several, it has the first that is set. */
+  parents: Partial<Record<FieldOf<Schema>, RecordType>>
+  /** The day or instant that a keeper would date the record by. */
+  dateField: FieldOf<Schema>
+  /** Fields that make one value, so that an edit of one sends them all. */
+  mergeGroups: FieldOf<Schema>[][]
+  /** What a question to the assistant never sends. Photos need not be listed. */
+  keptFromAssistant: FieldOf<Schema>[]
+  /** What is wrong between the fields of a whole record, each of which is valid alone. */
+  inconsistencies?(fields: z.output<Schema>): FieldErrors | null
+}
