@@ -12,7 +12,8 @@ const inputOutput = { regex: '^(node:|react|expo|axios|pg$)', message: 'domain d
 const routes = { regex: '^@/app/', message: 'Go to a route by its path.' }
 const features = { regex: '^@/features/', message: 'Only routes join features.' }
 const insides = { regex: '^@/features/[^/]+/', message: 'Use a feature through its index.ts.' }
-const parentFolder = { group: ['../*'], message: 'A feature is an island: use @/core.' }
+const coreInsides = { regex: '^@/core/[^/]+/', message: 'Use a core folder through its index.ts.' }
+const parentFolder = { group: ['../*'], message: 'Reach what is shared through @/core.' }
 const device = {
   regex: '^(@/device/|expo-(?!router|status-bar|font))',
   message: 'index.ts hands the device in: take it from useServices().',
@@ -22,6 +23,8 @@ const barrels = {
   allowTypeImports: true,
   message: 'Import the one icon or function, to keep the phone bundle small.',
 }
+
+const anywhereOnPhone = [server, coreInsides, barrels]
 
 function forbid(files, patterns) {
   return {
@@ -59,9 +62,16 @@ export default defineConfig(
   },
   forbid(['domain/src/**'], [server, mobile, inputOutput, barrels]),
   forbid(['server/src/**'], [mobile]),
-  forbid(['mobile/src/device/**'], [server, routes, features, barrels]),
-  forbid(['mobile/src/core/**'], [server, routes, features, device, barrels]),
-  forbid(['mobile/src/app/**'], [server, insides, device, barrels]),
-  forbid(['mobile/src/features/**'], [server, routes, features, device, barrels]),
-  forbid(['mobile/src/features/*/*'], [server, routes, features, device, barrels, parentFolder]),
+  forbid(['mobile/index.ts', 'mobile/src/**'], anywhereOnPhone),
+  forbid(['mobile/src/device/**'], [...anywhereOnPhone, routes, features]),
+  forbid(['mobile/src/app/**'], [...anywhereOnPhone, insides, device]),
+  forbid(['mobile/src/{core,features}/**'], [...anywhereOnPhone, routes, features, device]),
+  forbid(
+    ['mobile/src/{core,features}/*/*'],
+    [...anywhereOnPhone, routes, features, device, parentFolder],
+  ),
+  {
+    files: ['mobile/src/**/*.test.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [coreInsides] }] },
+  },
 )

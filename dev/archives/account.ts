@@ -1,6 +1,5 @@
 import type { WholeJournal } from '@broodbook/domain/archive'
-import type { Journal } from '@/core/journal'
-import { readWholeJournal } from '@/core/journal/wholeJournal'
+import { readWholeJournal, type Journal } from '@/core/journal'
 import type { ExportOptions } from '@/features/export/exportJournal'
 import { addRecords } from '@/features/import/addRecords'
 import { emptyJournal } from '../testing/journal'

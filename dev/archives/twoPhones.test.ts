@@ -1,5 +1,5 @@
 import { afterAll, expect, it } from 'vitest'
-import { readWholeJournal } from '@/core/journal/wholeJournal'
+import { readWholeJournal } from '@/core/journal'
 import { twoPhones } from '../faults/phones'
 import { startServer } from '../testing/server'
 import { exportZip, restoreZip } from './zips'

@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { afterAll, expect, it } from 'vitest'
-import { readHiveSummaries } from '@/core/hives/overview'
+import { completeTask, readHiveSummaries } from '@/core/data'
 import { tasks } from '@/core/journal'
-import { completeTask } from '@/core/tasks/changes'
 import { startServer } from '../testing/server'
 import { twoPhones, type Phone } from './phones'
 

@@ -1,11 +1,9 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { parentOf, type RecordOf, type RecordType } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
-import { moveHive } from '@/core/events/moveHive'
-import { endQueen } from '@/core/events/queenChanges'
+import { completeTask, editTask, endQueen, moveHive, removeTask, reopenTask } from '@/core/data'
 import { hives, type Failure, type Writer } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
-import { completeTask, editTask, removeTask, reopenTask } from '@/core/tasks/changes'
 import { NEW_HIVE, splitHive } from '@/features/events/colonyChanges'
 import { adder } from '../testing/journal'
 

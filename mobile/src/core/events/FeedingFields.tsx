@@ -1,5 +1,6 @@
 import { feedName, isKnownFeed, isSyrup, KNOWN_FEEDS } from '@broodbook/domain/feeding'
 import type { ReactNode } from 'react'
+import { eventFieldsOf } from '@/core/data'
 import {
   ChoiceField,
   NumberField,
@@ -12,7 +13,6 @@ import { useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { UsedBefore } from './UsedBefore'
 import { useText } from './useText'
-import { eventFieldsOf } from './work'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
 const BY_WEIGHT = { inLitres: false, litres: null }

@@ -2,12 +2,11 @@ import type { HiveEvent } from '@broodbook/domain/records'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import type { ReactNode } from 'react'
+import { emptyWork, readLastUses, type Work } from '@/core/data'
 import { ChoiceField, useConfirmDiscard } from '@/core/forms'
 import { useJournalSnapshot } from '@/core/session'
 import { useAction } from '@/core/ui'
-import { readLastUses } from './queries'
 import { useText } from './useText'
-import { emptyWork, type Work } from './work'
 
 interface Props {
   kind: 'treatment' | 'feeding'

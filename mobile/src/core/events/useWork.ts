@@ -1,11 +1,9 @@
 import { sortByName } from '@broodbook/domain/hives'
+import { addWork, hivesUnfitForHarvest, type Work, type WorkedHive } from '@/core/data'
 import type { Writer } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
-import { hivesUnfitForHarvest } from './queries'
-import { addWork, type WorkedHive } from './saveWork'
 import { useText } from './useText'
-import type { Work } from './work'
 
 const MAX_NAMES = 30
 

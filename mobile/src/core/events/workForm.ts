@@ -1,5 +1,5 @@
+import type { Work } from '@/core/data'
 import type { Binding } from '@/core/forms'
-import type { Work } from './work'
 
 /** An editor over `Work`, or over values that extend it, is one. */
 export interface WorkForm {

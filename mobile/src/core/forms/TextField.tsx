@@ -57,8 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   tall: { minHeight: size.touch * 2, textAlignVertical: 'top' },
 })

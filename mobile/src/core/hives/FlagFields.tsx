@@ -1,12 +1,9 @@
-import { FLAGS, hiveFields, LIMITS, type Hive } from '@broodbook/domain/records'
+import { FLAGS, LIMITS } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import type { HiveFlag } from '@/core/data'
 import { ChoiceField, optionsOf, TextField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { useText } from './useText'
-
-export type HiveFlag = Pick<Hive, 'flag' | 'flagNote'>
-
-export const flagSchema = hiveFields.pick({ flag: true, flagNote: true })
 
 export function FlagFields({ value, onChange }: Binding<HiveFlag>): ReactNode {
   const t = useText()

@@ -2,12 +2,12 @@ import { isLiving } from '@broodbook/domain/hives'
 import type { Flag } from '@broodbook/domain/records'
 import FlagIcon from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
+import type { HiveView } from '@/core/data'
 import { useTerms } from '@/core/i18n'
 import { SyncChip, useSyncMark } from '@/core/records'
 import type { Status } from '@/core/theme'
 import { Chip, Row } from '@/core/ui'
 import { useText } from './useText'
-import type { HiveView } from './withAttention'
 
 export const FLAG_STATUS: Record<Flag, Status | undefined> = {
   none: undefined,

@@ -1,6 +1,6 @@
 import type { Apiary } from '@broodbook/domain/records'
+import type { HiveSummary } from '@/core/data'
 import type { Option } from '@/core/forms'
-import type { HiveSummary } from './overview'
 
 /** Two apiaries may each have an H1. */
 export function fullName({ name, apiaryName }: Pick<HiveSummary, 'name' | 'apiaryName'>): string {

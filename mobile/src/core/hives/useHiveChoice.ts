@@ -1,6 +1,6 @@
 import { useState } from 'react'
+import type { HiveSummary } from '@/core/data'
 import type { Binding } from '@/core/forms'
-import type { HiveSummary } from './overview'
 
 export interface HiveChoice extends Binding<string[]> {
   hives: HiveSummary[]

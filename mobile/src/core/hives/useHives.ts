@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { eq, sql } from 'drizzle-orm'
 import { useCallback } from 'react'
+import { readHiveSummaries, withAttention, type HiveSummary, type HiveView } from '@/core/data'
 import { hives } from '@/core/journal'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { useNow } from '@/core/time'
-import { readHiveSummaries, type HiveSummary } from './overview'
-import { withAttention, type HiveView } from './withAttention'
 
 function useAttention(): (summaries: HiveSummary[]) => HiveView[] {
   const now = useNow()

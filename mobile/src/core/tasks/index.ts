@@ -1,6 +1,4 @@
-export * from './changes'
 export * from './DeniedNotice'
-export * from './queries'
 export * from './targets'
 export * from './TargetSheet'
 export * from './TaskFields'

@@ -1,6 +1,6 @@
 import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
 import { expect, it } from 'vitest'
-import { placeName } from './queries'
+import { placeName } from '@/core/data'
 import { readTargets, searchTargets } from './targets'
 
 async function found(search: string) {

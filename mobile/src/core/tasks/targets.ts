@@ -2,9 +2,8 @@ import { isLiving, nameKey, sortByName } from '@broodbook/domain/hives'
 import type { Task } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import { partition } from 'es-toolkit/array/partition'
-import { readApiaries } from '@/core/hives/queries'
+import { placeName, readApiaries, type TaskPlace } from '@/core/data'
 import { apiaries, hives, type Db } from '@/core/journal'
-import { placeName, type TaskPlace } from './queries'
 
 export type TargetIds = Pick<Task, 'hiveId' | 'apiaryId'>
 

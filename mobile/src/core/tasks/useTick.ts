@@ -1,9 +1,9 @@
 import type { Task } from '@broodbook/domain/records'
+import { completeTask, reopenTask } from '@/core/data'
 import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { showToast, useAction } from '@/core/ui'
-import { completeTask, reopenTask } from './changes'
 import { useText } from './useText'
 
 /** Completes an open task and offers Undo, or reopens one that is done. */

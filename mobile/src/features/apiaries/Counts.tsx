@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { HiveView } from '@/core/hives'
+import type { HiveView } from '@/core/data'
 import { useFormats } from '@/core/i18n'
 import { space } from '@/core/theme'
 import { Card, Row, Text, Touchable } from '@/core/ui'

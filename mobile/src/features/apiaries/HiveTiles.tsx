@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { HiveChips, LastInspected, QueenMark, type HiveView } from '@/core/hives'
+import type { HiveView } from '@/core/data'
+import { HiveChips, LastInspected, QueenMark } from '@/core/hives'
 import { openRecord } from '@/core/navigation'
 import { Card, Column, Row, Text } from '@/core/ui'
 

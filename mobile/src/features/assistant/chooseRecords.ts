@@ -3,8 +3,7 @@ import { dayOf } from '@broodbook/domain/dates'
 import type { Cutoff } from '@broodbook/domain/hives'
 import type { EventKind } from '@broodbook/domain/records'
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
-import { mayLastUntil } from '@/core/events/queries'
-import { isOpenTask } from '@/core/hives/openTasks'
+import { isOpenTask, mayLastUntil } from '@/core/data'
 import {
   events,
   inspections,

@@ -8,8 +8,7 @@ import {
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import type { Apiary, Hive } from '@broodbook/domain/records'
-import { readHiveSummaries } from '@/core/hives/overview'
-import { readApiaries } from '@/core/hives/queries'
+import { readApiaries, readHiveSummaries } from '@/core/data'
 import {
   events,
   hives,

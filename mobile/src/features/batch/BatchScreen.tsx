@@ -1,14 +1,6 @@
 import type { ReactNode } from 'react'
-import {
-  FlagFields,
-  flagHive,
-  flagSchema,
-  readLivingHives,
-  useHiveChoice,
-  type HiveChoice,
-  type HiveFlag,
-  type HiveSummary,
-} from '@/core/hives'
+import { flagHive, flagSchema, readLivingHives, type HiveFlag, type HiveSummary } from '@/core/data'
+import { FlagFields, useHiveChoice, type HiveChoice } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
 import { emptyTask, TaskFields, taskSchema } from '@/core/tasks'
 import { Loaded } from '@/core/ui'

@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react'
 import { z } from 'zod'
-import {
-  emptyWork,
-  eventFieldsOf,
-  useWork,
-  WorkFields,
-  workSchema,
-  type Work,
-  type WorkKind,
-} from '@/core/events'
+import { emptyWork, eventFieldsOf, workSchema, type Work, type WorkKind } from '@/core/data'
+import { useWork, WorkFields } from '@/core/events'
 import { ChoiceField, InstantField, optionsOf, TextField } from '@/core/forms'
 import type { HiveChoice } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { emptyWork } from '@/core/events/work'
+import { emptyWork } from '@/core/data'
 import { shareOf } from './shares'
 
 const sharesOf = (total) =>

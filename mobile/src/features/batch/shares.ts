@@ -1,4 +1,4 @@
-import type { Work } from '@/core/events/work'
+import type { Work } from '@/core/data'
 
 /** One hive's even share of a total. Whole frames that are left over go to the first hives. */
 export function shareOf(total: Work, index: number, hives: number): Work {

@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form'
+import type { HiveSummary } from '@/core/data'
 import { useEditor, type EditorOptions, type Form } from '@/core/forms'
-import type { HiveSummary } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import type { OutboxEntry } from '@/core/journal'
 import { goBack } from '@/core/navigation'

@@ -1,7 +1,7 @@
 import { isOld, latestWeight } from '@broodbook/domain/devices'
 import Thermometer from 'lucide-react-native/icons/thermometer'
 import type { ReactNode } from 'react'
-import type { HiveView } from '@/core/hives'
+import type { HiveView } from '@/core/data'
 import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'

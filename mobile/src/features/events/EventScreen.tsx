@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import { isWorkKind } from '@/core/events'
-import { findPlacedHive } from '@/core/hives'
+import { findPlacedHive, isWorkKind } from '@/core/data'
 import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'

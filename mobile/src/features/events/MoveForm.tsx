@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import type { z } from 'zod'
-import { moveHive } from '@/core/events'
+import { moveHive } from '@/core/data'
 import { PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { EventForm } from './EventForm'

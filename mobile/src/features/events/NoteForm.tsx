@@ -1,7 +1,7 @@
 import type { HiveEvent } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import type { PlacedHive } from '@/core/data'
 import { useEditor } from '@/core/forms'
-import type { PlacedHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { EventForm } from './EventForm'
 import { emptyDetails, noteSchema } from './eventValues'

@@ -5,7 +5,8 @@ import {
   withdrawalEnd,
 } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
-import { EVENT_ICONS, readTreatments } from '@/core/events'
+import { readTreatments } from '@/core/data'
+import { EVENT_ICONS } from '@/core/events'
 import { useFormats } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'

@@ -4,14 +4,13 @@ import type { ReactNode } from 'react'
 import {
   editWork,
   emptyWork,
-  useWork,
-  WorkFields,
   workOf,
   workSchema,
+  type PlacedHive,
   type WorkKind,
-} from '@/core/events'
+} from '@/core/data'
+import { useWork, WorkFields } from '@/core/events'
 import { useEditor } from '@/core/forms'
-import type { PlacedHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { EventForm } from './EventForm'
 

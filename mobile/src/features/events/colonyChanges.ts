@@ -3,8 +3,7 @@ import { hiveStatus, isLiving } from '@broodbook/domain/hives'
 import { LIMITS, type EndReason, type Hive, type HiveEvent } from '@broodbook/domain/records'
 import { and, eq, isNull } from 'drizzle-orm'
 import { pick } from 'es-toolkit/object/pick'
-import { endQueen, readQueens } from '@/core/events/queenChanges'
-import { isNameTaken } from '@/core/hives/queries'
+import { endQueen, isNameTaken, readQueens } from '@/core/data'
 import { findRecord, InvalidFields, tasks, type Writer } from '@/core/journal'
 
 export type Details = Pick<HiveEvent, 'at' | 'note' | 'photoKeys'>

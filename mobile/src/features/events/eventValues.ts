@@ -1,6 +1,6 @@
 import { eventFields, field, hiveFields, LIMITS } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { photoKeysSchema } from '@/core/photos'
+import { photoKeysSchema } from '@/core/data'
 import { NEW_HIVE, type Details } from './colonyChanges'
 
 export const detailsSchema = eventFields

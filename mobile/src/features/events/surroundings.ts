@@ -9,7 +9,7 @@ import {
   readHiveSummaries,
   type HiveSummary,
   type PlacedHive,
-} from '@/core/hives'
+} from '@/core/data'
 import { tasks, type Db } from '@/core/journal'
 
 /** What a colony change has to choose from. */

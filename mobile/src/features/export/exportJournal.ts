@@ -1,6 +1,5 @@
 import { countRecords, photoKeysIn } from '@broodbook/domain/archive'
-import type { Journal } from '@/core/journal'
-import { readWholeJournal } from '@/core/journal/wholeJournal'
+import { readWholeJournal, type Journal } from '@/core/journal'
 import type { OutgoingFile, PhotoFolder } from '@/core/services'
 import { missingPhotos, type MissingPhotos } from './missingPhotos'
 import { writeArchive, type Packing } from './writeArchive'

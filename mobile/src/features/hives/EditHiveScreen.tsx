@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { readApiaries } from '@/core/hives'
+import { readApiaries } from '@/core/data'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { HiveForm } from './HiveForm'

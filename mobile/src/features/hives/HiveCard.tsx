@@ -1,5 +1,6 @@
 import { memo, type ComponentType, type ReactNode } from 'react'
-import { HiveChips, LastInspected, QueenMark, type HiveView } from '@/core/hives'
+import type { HiveView } from '@/core/data'
+import { HiveChips, LastInspected, QueenMark } from '@/core/hives'
 import { openRecord } from '@/core/navigation'
 import { Card, Contained, Row, Text } from '@/core/ui'
 import { useText } from './useText'

@@ -1,6 +1,7 @@
 import { desc } from 'drizzle-orm'
 import type { ReactNode } from 'react'
-import { NeedsApiary, readApiaries } from '@/core/hives'
+import { readApiaries } from '@/core/data'
+import { NeedsApiary } from '@/core/hives'
 import { hives } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'

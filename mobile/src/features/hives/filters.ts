@@ -1,7 +1,7 @@
 import { cutoffFor, isLiving, nameKey, notInspectedSince } from '@broodbook/domain/hives'
 import type { Flag, HiveStatus } from '@broodbook/domain/records'
 import { sortBy } from 'es-toolkit/array/sortBy'
-import type { HiveView } from '@/core/hives'
+import type { HiveView } from '@/core/data'
 
 export interface Filters {
   apiaryId: string | null

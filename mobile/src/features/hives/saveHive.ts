@@ -1,9 +1,7 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { hiveStatus, numberedNames, sameName } from '@broodbook/domain/hives'
 import type { Fields, Hive } from '@broodbook/domain/records'
-import { moveHive } from '@/core/events/moveHive'
-import { endQueen, readQueens } from '@/core/events/queenChanges'
-import { isNameTaken } from '@/core/hives/queries'
+import { endQueen, isNameTaken, moveHive, readQueens } from '@/core/data'
 import { findRecord, InvalidFields, type Db, type Writer } from '@/core/journal'
 
 /** The hive as its form shows it: with the status that its queens give it. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
+import { readApiaries } from '@/core/data'
 import { optionsOf, PickerField } from '@/core/forms'
-import { readApiaries } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
 import { useText } from './useText'
 

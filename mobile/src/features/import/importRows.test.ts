@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
 import { readSheet, readTable, suggestChoices } from '@broodbook/domain/spreadsheet'
 import { beforeEach, expect, it } from 'vitest'
-import { outbox, type Journal } from '@/core/journal'
-import { readWholeJournal } from '@/core/journal/wholeJournal'
+import { outbox, readWholeJournal, type Journal } from '@/core/journal'
 import { importRows, previewRows } from './importRows'
 
 const FEEDINGS = `Apiary,Hive,Date,Feed,Amount

@@ -8,7 +8,7 @@ import {
   type SheetKind,
 } from '@broodbook/domain/spreadsheet'
 import { eq } from 'drizzle-orm'
-import { readYards } from '@/core/hives/yards'
+import { readYards } from '@/core/data'
 import { events, inspections, type Db, type Journal } from '@/core/journal'
 import { addRecords, type ReportProgress } from './addRecords'
 

@@ -5,8 +5,7 @@ import {
   type WholeJournal,
 } from '@broodbook/domain/archive'
 import { union } from 'es-toolkit/array/union'
-import { photoUploads, putRows, type Db, type Journal } from '@/core/journal'
-import { readWholeJournal } from '@/core/journal/wholeJournal'
+import { photoUploads, putRows, readWholeJournal, type Db, type Journal } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
 import { addRecords, type ReportProgress } from './addRecords'
 import type { Archive } from './openArchive'

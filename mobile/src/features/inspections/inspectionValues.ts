@@ -1,7 +1,6 @@
 import { inspectionFields, type Fields } from '@broodbook/domain/records'
-import { alsoDoneSchema, type Work } from '@/core/events'
-import { flagSchema, type HiveFlag } from '@/core/hives'
-import { photoKeysSchema } from '@/core/photos'
+import { flagSchema, photoKeysSchema, type HiveFlag, type Work } from '@/core/data'
+import { alsoDoneSchema } from './alsoDone'
 
 export interface InspectionValues extends Fields<'inspection'> {
   /** Null leaves the hive's flag as it is. */

@@ -1,8 +1,9 @@
 import type { Fields } from '@broodbook/domain/records'
-import { useWork, worksOfVisit } from '@/core/events'
+import { flagHive, type PlacedHive } from '@/core/data'
+import { useWork } from '@/core/events'
 import type { EditorOptions } from '@/core/forms'
-import { flagHive, type PlacedHive } from '@/core/hives'
 import type { Writer } from '@/core/journal'
+import { worksOfVisit } from './alsoDone'
 import { inspectionSchema, type InspectionValues } from './inspectionValues'
 
 /** Saves an inspection together with the flag and the work of the same visit. */

@@ -1,7 +1,7 @@
 import { isLiving } from '@broodbook/domain/hives'
 import type { Queen } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { endQueen } from '@/core/events'
+import { endQueen } from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'

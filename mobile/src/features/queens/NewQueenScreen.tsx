@@ -1,6 +1,6 @@
 import { startOf } from '@broodbook/domain/dates'
 import type { ReactNode } from 'react'
-import { endQueen } from '@/core/events'
+import { endQueen } from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'

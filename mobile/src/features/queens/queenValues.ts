@@ -8,7 +8,7 @@ import {
   type MarkColor,
 } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { photoKeysSchema } from '@/core/photos'
+import { photoKeysSchema } from '@/core/data'
 
 export const endingSchema = z.object({ endedOn: field.day, endReason: z.enum(END_REASONS) })
 

@@ -2,8 +2,7 @@ import { hiveStatus } from '@broodbook/domain/hives'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import type { Queen, QueenObservation } from '@broodbook/domain/records'
 import { desc, eq } from 'drizzle-orm'
-import { readQueens } from '@/core/events'
-import { findPlacedHive, type PlacedHive } from '@/core/hives'
+import { findPlacedHive, readQueens, type PlacedHive } from '@/core/data'
 import { findRecord, queenObservations, type Db } from '@/core/journal'
 
 export interface Colony {

@@ -1,7 +1,7 @@
 import { dayOf, wholeYear, yearOf } from '@broodbook/domain/dates'
 import { registerOf, type RegisterPart } from '@broodbook/domain/register'
 import { eq, max, min, sql } from 'drizzle-orm'
-import { eventsDuring, readYards } from '@/core/hives/yards'
+import { eventsDuring, readYards } from '@/core/data'
 import { events, hives, type Db } from '@/core/journal'
 
 /** The years that have a treatment, newest first. */

@@ -1,9 +1,9 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import type { Formats } from '@broodbook/domain/language'
 import type { Reminder } from '@broodbook/domain/tasks'
+import { placeName, type PlacedTask } from '@/core/data'
 import { recordPath } from '@/core/navigation'
 import type { PlannedNotification } from '@/core/services'
-import { placeName, type PlacedTask } from '@/core/tasks'
 import type { useText } from './useText'
 
 const TASKS_NAMED = 3

@@ -1,7 +1,7 @@
 import type { Inspection } from '@broodbook/domain/records'
 import type { Round } from '@broodbook/domain/rounds'
 import { inArray } from 'drizzle-orm'
-import { readLivingHives, type HiveSummary } from '@/core/hives'
+import { readLivingHives, type HiveSummary } from '@/core/data'
 import { inspections, readLocal, writeLocal, type Db } from '@/core/journal'
 
 const KEY = 'round'

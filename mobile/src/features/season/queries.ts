@@ -12,7 +12,7 @@ import {
 } from '@broodbook/domain/season'
 import { eq, inArray, min, or, sql } from 'drizzle-orm'
 import { range } from 'es-toolkit/math/range'
-import { eventsDuring, readYards } from '@/core/hives/yards'
+import { eventsDuring, readYards } from '@/core/data'
 import { apiaries, events, hives, queens, type Db } from '@/core/journal'
 import { isDeath, readColonies } from './colonies'
 

@@ -1,5 +1,5 @@
 import type { RecordType } from '@broodbook/domain/records'
-import { readApiaries, readHiveSummaries } from '@/core/hives'
+import { readApiaries, readHiveSummaries } from '@/core/data'
 import type { Db } from '@/core/journal'
 import type { Target } from '@/core/tasks'
 

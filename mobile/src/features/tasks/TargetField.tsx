@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
+import { placeName } from '@/core/data'
 import { Field, Opener, type Binding } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { placeName, TargetSheet, type Target } from '@/core/tasks'
+import { TargetSheet, type Target } from '@/core/tasks'
 import { useText } from './useText'
 
 interface Props extends Binding<Target | undefined, Target> {

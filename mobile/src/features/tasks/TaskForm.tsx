@@ -1,13 +1,12 @@
 import { inconsistencies, taskFields, type Task } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import { editTask, removeTask } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import { useCommonText, useTerms } from '@/core/i18n'
 import { goBack } from '@/core/navigation'
 import {
-  editTask,
   findTarget,
   idsOf,
-  removeTask,
   TaskFields,
   taskSchema,
   useTick,

@@ -1,8 +1,7 @@
 import { TASK_GROUPS, type DueLimits, type TaskGroup } from '@broodbook/domain/tasks'
 import { and, count, desc, eq, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm'
-import { isOpenTask } from '@/core/hives/openTasks'
+import { isOpenTask, ofItsApiary, ofItsHive, readTasks, type PlacedTask } from '@/core/data'
 import { apiaries, hives, tasks, type Db } from '@/core/journal'
-import { ofItsApiary, ofItsHive, readTasks, type PlacedTask } from '@/core/tasks/queries'
 
 export interface TaskPage {
   tasks: PlacedTask[]

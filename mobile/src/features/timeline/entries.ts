@@ -26,7 +26,7 @@ import {
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readTreatments } from '@/core/events/queries'
+import { readTreatments } from '@/core/data'
 import {
   events,
   inspections,

@@ -3,7 +3,8 @@ import { LIMITS, MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@brood
 import { overlapsCount } from '@broodbook/domain/treatments'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
 import { useState, type ReactNode } from 'react'
-import { EVENT_ICONS, readTreatments } from '@/core/events'
+import { readTreatments } from '@/core/data'
+import { EVENT_ICONS } from '@/core/events'
 import {
   CountField,
   FormScreen,

@@ -1,7 +1,7 @@
 import type { VarroaCount } from '@broodbook/domain/records'
 import type { Thresholds } from '@broodbook/domain/varroa'
 import { addDays } from 'date-fns/addDays'
-import { flagHive } from '@/core/hives/flagHive'
+import { flagHive } from '@/core/data'
 import type { Writer } from '@/core/journal'
 import { countFields, type ValidCount } from './countValues'
 

@@ -23,6 +23,7 @@ export const inspections: Phrases['inspections'] = {
   temperamentScale: '1 stechlustig, 5 sanft',
   weight: 'Stockgewicht',
   setFlag: 'Markieren',
+  alsoDone: 'Bei diesem Besuch auch erledigt',
   health: 'Krankheitszeichen',
   healthSeen: 'Gesehen',
   foulbrood:

@@ -1,7 +1,6 @@
 import type { Phrases } from '../phrases'
 
 export const work: Phrases['work'] = {
-  alsoDone: 'Bei diesem Besuch auch erledigt',
   usedBefore: 'Wie beim letzten Mal',
   perHive: 'je Volk',
   product: 'Mittel',

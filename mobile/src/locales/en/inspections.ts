@@ -21,6 +21,7 @@ export const inspections = {
   temperamentScale: '1 fierce, 5 calm',
   weight: 'Hive weight',
   setFlag: 'Set flag',
+  alsoDone: 'Also done at this visit',
   health: 'Health signs',
   healthSeen: 'Seen',
   foulbrood:

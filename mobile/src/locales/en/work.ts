@@ -1,5 +1,4 @@
 export const work = {
-  alsoDone: 'Also done at this visit',
   usedBefore: 'As last time',
   perHive: 'for each hive',
   product: 'Product',

@@ -23,6 +23,7 @@ export const inspections: Phrases['inspections'] = {
   temperamentScale: '1 agresiva, 5 mansa',
   weight: 'Peso de la colmena',
   setFlag: 'Poner marca',
+  alsoDone: 'También hecho en esta visita',
   health: 'Signos sanitarios',
   healthSeen: 'Visto',
   foulbrood:

@@ -1,7 +1,6 @@
 import type { Phrases } from '../phrases'
 
 export const work: Phrases['work'] = {
-  alsoDone: 'También hecho en esta visita',
   usedBefore: 'Como la última vez',
   perHive: 'por colmena',
   product: 'Producto',

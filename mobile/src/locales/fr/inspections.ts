@@ -23,6 +23,7 @@ export const inspections: Phrases['inspections'] = {
   temperamentScale: '1 agressive, 5 calme',
   weight: 'Poids de la ruche',
   setFlag: 'Poser un repère',
+  alsoDone: 'Également fait lors de cette visite',
   health: 'Signes sanitaires',
   healthSeen: 'Observé',
   foulbrood:

@@ -1,7 +1,6 @@
 import type { Phrases } from '../phrases'
 
 export const work: Phrases['work'] = {
-  alsoDone: 'Également fait lors de cette visite',
   usedBefore: 'Comme la dernière fois',
   perHive: 'par ruche',
   product: 'Produit',

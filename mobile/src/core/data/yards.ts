@@ -3,7 +3,7 @@ import type { EventKind } from '@broodbook/domain/records'
 import type { Yards } from '@broodbook/domain/register'
 import { and, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm'
 import { apiaries, events, hives, type Db } from '@/core/journal'
-import { readApiaries } from './queries'
+import { readApiaries } from './hives'
 
 export async function readYards(db: Db): Promise<Yards> {
   const { hiveId, at, fromApiaryId, fromApiaryName } = events

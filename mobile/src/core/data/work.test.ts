@@ -3,8 +3,7 @@ import { a } from '@broodbook/dev/testing/records'
 import { fieldErrors } from '@broodbook/domain/records'
 import { expect, it } from 'vitest'
 import { tasks } from '@/core/journal'
-import { alsoDoneSchema } from './alsoDone'
-import { hivesUnfitForHarvest, readLastUses } from './queries'
+import { hivesUnfitForHarvest, readLastUses } from './events'
 import { addWork } from './saveWork'
 import { emptyWork, workSchema, type Work } from './work'
 
@@ -21,12 +20,6 @@ it.each([
   [{ ...emptyWork('feeding'), inLitres: true }, { litres: 'required' }],
 ])('names the field that is wrong, case %#', (work, errors) => {
   expect(fieldErrors(workSchema.safeParse(work).error?.issues ?? [])).toEqual(errors)
-})
-
-it('checks a treatment done at a visit against the day of the visit', () => {
-  const visit = { at: new Date(2026, 9, 1).toISOString(), alsoDone: [strips] }
-
-  expect(alsoDoneSchema.safeParse(visit).success).toBe(false)
 })
 
 it('makes one task for the apiary to take a treatment out of many hives', async () => {

@@ -1,7 +1,7 @@
 import type { Task } from '@broodbook/domain/records'
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
-import { isOpenTask } from '@/core/hives/openTasks'
 import { apiaries, hives, tasks, type Db } from '@/core/journal'
+import { isOpenTask } from './openTasks'
 
 export interface TaskPlace {
   /** Null for a task of a whole apiary. */

@@ -4,8 +4,8 @@ import { BEFORE_ANY_EDIT } from '@broodbook/domain/sync'
 import { nextTaskId } from '@broodbook/domain/tasks'
 import { beforeEach, expect, it } from 'vitest'
 import { outbox, type Journal } from '@/core/journal'
-import { completeTask, editTask, removeTask, reopenTask } from './changes'
-import { readOpenTasksOfHive } from './queries'
+import { completeTask, editTask, removeTask, reopenTask } from './taskChanges'
+import { readOpenTasksOfHive } from './tasks'
 
 const inMay = (day: number) => new Date(2027, 4, day, 10)
 

@@ -1,6 +1,6 @@
 import type { Hive, NewFields } from '@broodbook/domain/records'
-import { isNameTaken } from '@/core/hives/queries'
 import { findRecord, InvalidFields, type Writer } from '@/core/journal'
+import { isNameTaken } from './hives'
 
 /**
  * Moves a hive, under the name that it is to have there. The event holds both apiaries' names,

@@ -5,7 +5,7 @@ import { lastDayOf, withdrawalEndToStore } from '@broodbook/domain/treatments'
 import { omit } from 'es-toolkit/object/omit'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { z } from 'zod'
-import { photoKeysSchema } from '@/core/photos/schema'
+import { photoKeysSchema } from './photoKeys'
 
 export const WORK_KINDS = ['feeding', 'treatment', 'harvest'] as const
 

@@ -1,6 +1,6 @@
 import { field } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { workSchema, type Work } from './work'
+import { workSchema, type Work } from '@/core/data'
 
 interface Visit {
   at: string

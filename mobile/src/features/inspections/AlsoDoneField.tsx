@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react'
+import { emptyWork, isBlank, WORK_KINDS, workSchema, type Work, type WorkKind } from '@/core/data'
+import { useWork, WorkFields, type WorkForm } from '@/core/events'
 import {
   optionsOf,
   TicksField,
@@ -9,10 +11,6 @@ import {
 import { useTerms } from '@/core/i18n'
 import { Section, useAction } from '@/core/ui'
 import { useText } from './useText'
-import { useWork } from './useWork'
-import { emptyWork, isBlank, WORK_KINDS, workSchema, type Work, type WorkKind } from './work'
-import { WorkFields } from './WorkFields'
-import type { WorkForm } from './workForm'
 
 interface Props extends Binding<Work[]> {
   /** The time of the visit. */
