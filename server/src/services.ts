@@ -1,12 +1,12 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
-import type { LanguageModel } from './assistant'
+import type { LanguageModel } from './assistant/languageModel'
 import type { Database } from './database/database'
-import type { DeviceProvider } from './devices'
+import type { DeviceProvider } from './devices/provider'
 import type { LogStream } from './http/logging'
 import type { Mailer } from './mail'
 import type { PhotoStore } from './media/photoStore'
 import type { MiteDetector } from './varroa/detector'
-import type { ForecastSource } from './weather'
+import type { ForecastSource } from './weather/forecastSource'
 
 /** All that the server needs from outside. An entry point builds these and hands them in. */
 export interface Services {

@@ -5,47 +5,41 @@ import {
   type Preferences,
   type User,
 } from '@broodbook/domain/accounts'
+import { eq } from 'drizzle-orm'
 import type { Database, Sql } from '../database/database'
 import { unauthorized } from '../http/ApiError'
 import { hashPassword } from './passwords'
-
-interface AccountRow {
-  id: string
-  email: string
-  password_hash: string
-  preferences: Partial<Preferences>
-  created_at: Date
-}
+import { accounts } from './tables'
 
 export interface Account {
   user: User
   passwordHash: string
 }
 
-function toUser({ id, email, preferences, created_at }: AccountRow): User {
-  return { id, email, ...DEFAULT_PREFERENCES, ...preferences, createdAt: created_at.toISOString() }
+function toUser({ id, email, preferences, createdAt }: typeof accounts.$inferSelect): User {
+  return { id, email, ...DEFAULT_PREFERENCES, ...preferences, createdAt: createdAt.toISOString() }
 }
 
 /** Null when the address already has an account. */
 export async function createAccount(
-  sql: Sql,
+  { orm }: Sql,
   { email, password, ...preferences }: Credentials & Partial<Preferences>,
 ): Promise<User | null> {
-  const [row] = await sql.query<AccountRow>(
-    `insert into accounts (email, password_hash, preferences) values ($1, $2, $3)
-     on conflict (email) do nothing returning *`,
-    [email, await hashPassword(password), preferences],
-  )
+  const [row] = await orm
+    .insert(accounts)
+    .values({ email, passwordHash: await hashPassword(password), preferences })
+    .onConflictDoNothing({ target: accounts.email })
+    .returning()
   return row ? toUser(row) : null
 }
 
-export async function findByEmail(sql: Sql, email: string): Promise<Account | null> {
-  const [row] = await sql.query<AccountRow>('select * from accounts where email = $1', [email])
-  return row ? { user: toUser(row), passwordHash: row.password_hash } : null
+export async function findByEmail({ orm }: Sql, email: string): Promise<Account | null> {
+  const [row] = await orm.select().from(accounts).where(eq(accounts.email, email))
+  return row ? { user: toUser(row), passwordHash: row.passwordHash } : null
 }
 
-export async function findUser(sql: Sql, ownerId: string): Promise<User> {
-  const [row] = await sql.query<AccountRow>('select * from accounts where id = $1', [ownerId])
+export async function findUser({ orm }: Sql, ownerId: string): Promise<User> {
+  const [row] = await orm.select().from(accounts).where(eq(accounts.id, ownerId))
   if (!row) throw unauthorized()
   return toUser(row)
 }
@@ -59,13 +53,17 @@ export function changePreferences(
     await lockAccount(sql, ownerId)
     const { id, email, createdAt, ...held } = await findUser(sql, ownerId)
     const preferences = applyPreferences(held, changed)
-    await sql.query('update accounts set preferences = $2 where id = $1', [id, preferences])
+    await sql.orm.update(accounts).set({ preferences }).where(eq(accounts.id, id))
     return { id, email, ...preferences, createdAt }
   })
 }
 
 /** Makes an account's transactions take turns, across every server process. */
-export async function lockAccount(sql: Sql, ownerId: string): Promise<void> {
-  const rows = await sql.query('select from accounts where id = $1 for no key update', [ownerId])
+export async function lockAccount({ orm }: Sql, ownerId: string): Promise<void> {
+  const rows = await orm
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.id, ownerId))
+    .for('no key update')
   if (rows.length === 0) throw unauthorized()
 }

@@ -1,16 +1,15 @@
+import { eq } from 'drizzle-orm'
 import type { Services } from '../services'
+import { accounts, attempts } from './tables'
 
 /** Every table of an account's cascades from its row. */
 export function deleteAccount(
   { database, photoStore }: Pick<Services, 'database' | 'photoStore'>,
   ownerId: string,
 ): Promise<void> {
-  return database.transaction(async (sql) => {
-    await sql.query(
-      `with deleted as (delete from accounts where id = $1 returning email)
-       delete from attempts using deleted where subject = deleted.email`,
-      [ownerId],
-    )
+  return database.transaction(async ({ orm }) => {
+    const [deleted] = await orm.delete(accounts).where(eq(accounts.id, ownerId)).returning()
+    if (deleted) await orm.delete(attempts).where(eq(attempts.subject, deleted.email))
     // Before the commit: if photos are left over, so is the account, and its keeper can try again.
     await photoStore.removeAll(ownerId)
   })

@@ -4,7 +4,6 @@ import { clientOf, newKeeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { range } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
-import { buildServer } from '../server'
 import { signIn } from './signIn'
 
 const mailbox = newMailbox()
@@ -74,17 +73,12 @@ it('answers 202 to an unknown address, and sends it nothing', async () => {
 })
 
 it('answers before it knows whether the address has an account', async () => {
-  const query: typeof database.query = (text, values) =>
-    text.includes('from accounts') ? new Promise(() => undefined) : database.query(text, values)
-  const app = await buildServer({ ...server.services, database: { ...database, query } })
-
-  const reply = await app.inject({
-    method: 'POST',
-    url: '/auth/reset',
-    body: { email: 'a@example.org' },
+  const reply = await database.transaction(async (sql) => {
+    await sql.query('lock table accounts')
+    return visitor.post('/auth/reset', { email: 'a@example.org' })
   })
 
-  expect(reply.statusCode).toBe(202)
+  expect(reply.status).toBe(202)
 })
 
 it('does not store the token', async () => {

@@ -1,4 +1,5 @@
 import type { User } from '@broodbook/domain/accounts'
+import { and, eq, gt, lte, sql as expression } from 'drizzle-orm'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Database, Sql } from '../database/database'
 import { resetMail } from '../mail/resetMail'
@@ -6,8 +7,11 @@ import { PAGES } from '../pages/paths'
 import type { Services } from '../services'
 import { findByEmail, findUser, lockAccount } from './accounts'
 import { hashPassword } from './passwords'
+import { accounts, resetLinks, sessions } from './tables'
 import { countAttempt, forgetAttempts, RESET_MAILS, WRONG_PASSWORDS } from './throttle'
 import { hashToken, newToken } from './tokens'
+
+const AN_HOUR_AGO = expression`now() - interval '1 hour'`
 
 /** Returns before the address is looked up, so neither reply nor timing tells if it is known. */
 export async function requestReset(
@@ -29,21 +33,19 @@ async function sendResetLink(
   const account = await findByEmail(database, email)
   if (!account) return
   const token = newToken()
-  await database.query(`delete from reset_links where created_at <= now() - interval '1 hour'`)
-  await database.query('insert into reset_links (token_hash, owner_id) values ($1, $2)', [
-    hashToken(token),
-    account.user.id,
-  ])
+  await database.orm.delete(resetLinks).where(lte(resetLinks.createdAt, AN_HOUR_AGO))
+  await database.orm
+    .insert(resetLinks)
+    .values({ tokenHash: hashToken(token), ownerId: account.user.id })
   await mailer.send(resetMail(account.user, `${publicUrl}${PAGES.newPassword}?token=${token}`))
 }
 
 /** Null for a link that is unknown, used or more than an hour old. */
 export async function userOfResetLink(sql: Sql, token: string): Promise<User | null> {
-  const [link] = await sql.query<{ ownerId: string }>(
-    `select owner_id as "ownerId" from reset_links
-     where token_hash = $1 and created_at > now() - interval '1 hour'`,
-    [hashToken(token)],
-  )
+  const [link] = await sql.orm
+    .select()
+    .from(resetLinks)
+    .where(and(eq(resetLinks.tokenHash, hashToken(token)), gt(resetLinks.createdAt, AN_HOUR_AGO)))
   return link ? findUser(sql, link.ownerId) : null
 }
 
@@ -57,9 +59,9 @@ export async function resetPassword(
   return database.transaction(async (sql) => {
     await lockAccount(sql, id)
     if (!(await userOfResetLink(sql, token))) return false
-    await sql.query('update accounts set password_hash = $2 where id = $1', [id, passwordHash])
-    await sql.query('delete from reset_links where owner_id = $1', [id])
-    await sql.query('delete from sessions where owner_id = $1', [id])
+    await sql.orm.update(accounts).set({ passwordHash }).where(eq(accounts.id, id))
+    await sql.orm.delete(resetLinks).where(eq(resetLinks.ownerId, id))
+    await sql.orm.delete(sessions).where(eq(sessions.ownerId, id))
     await forgetAttempts(sql, WRONG_PASSWORDS, email)
     return true
   })

@@ -1,8 +1,10 @@
 import type { Credentials, SessionReply } from '@broodbook/domain/accounts'
+import { and, eq } from 'drizzle-orm'
 import type { Database, Sql } from '../database/database'
 import { findByEmail, type Account } from './accounts'
 import { hashPassword, isPasswordOf } from './passwords'
 import { startSession } from './sessions'
+import { accounts } from './tables'
 import { countAttempt, forgetAttempts, WRONG_PASSWORDS } from './throttle'
 
 /** Null for a wrong password and for an unknown address alike. */
@@ -29,10 +31,11 @@ export async function signIn(database: Database, given: Credentials): Promise<Se
   const { user, passwordHash } = account
   return database.transaction(async (sql) => {
     // If the password was reset during the check, the old one must not start a session after all.
-    const [unchanged] = await sql.query(
-      'select from accounts where id = $1 and password_hash = $2 for share',
-      [user.id, passwordHash],
-    )
+    const [unchanged] = await sql.orm
+      .select({ id: accounts.id })
+      .from(accounts)
+      .where(and(eq(accounts.id, user.id), eq(accounts.passwordHash, passwordHash)))
+      .for('share')
     return unchanged ? { token: await startSession(sql, user.id), user } : null
   })
 }

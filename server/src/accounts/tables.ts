@@ -1,3 +1,4 @@
+import type { Preferences } from '@broodbook/domain/accounts'
 import {
   index,
   integer,
@@ -13,7 +14,7 @@ export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey().defaultRandom(),
   email: text('email').notNull().unique(),
   passwordHash: text('password_hash').notNull(),
-  preferences: jsonb('preferences').notNull(),
+  preferences: jsonb('preferences').$type<Partial<Preferences>>().notNull(),
   createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
 })
 

@@ -1,7 +1,9 @@
 import { normalizeIP } from '@fastify/rate-limit'
+import { and, eq, inArray, lte, sql } from 'drizzle-orm'
 import type { FastifyInstance } from 'fastify'
 import type { Sql } from '../database/database'
 import { Throttled } from '../http/ApiError'
+import { attempts } from './tables'
 
 interface Limit {
   kind: string
@@ -14,35 +16,42 @@ export const WRONG_PASSWORDS: Limit = { kind: 'wrong password', max: 25, minutes
 export const RESET_MAILS: Limit = { kind: 'reset mail', max: 5, minutes: 15 }
 
 /** Counts in PostgreSQL, so that a limit holds across server processes. Throws once it is passed. */
-export async function countAttempt(sql: Sql, limit: Limit, subject: string): Promise<void> {
-  await clearOldAttempts(sql)
-  const [counted] = await sql.query<{ count: number; secondsLeft: number }>(
-    `insert into attempts (subject, kind, count, ends_at)
-     values ($1, $2, 1, now() + make_interval(mins => $3))
-     on conflict (subject, kind) do update set count = attempts.count + 1
-     returning count, greatest(1, ceil(extract(epoch from ends_at - now())))::int as "secondsLeft"`,
-    [subject, limit.kind, limit.minutes],
-  )
+export async function countAttempt(database: Sql, limit: Limit, subject: string): Promise<void> {
+  await clearOldAttempts(database)
+  const endsAt = sql`now() + make_interval(mins => ${limit.minutes})`
+  const secondsLeft = sql`greatest(1, ceil(extract(epoch from ${attempts.endsAt} - now())))`
+  const [counted] = await database.orm
+    .insert(attempts)
+    .values({ subject, kind: limit.kind, count: 1, endsAt })
+    .onConflictDoUpdate({
+      target: [attempts.subject, attempts.kind],
+      set: { count: sql`${attempts.count} + 1` },
+    })
+    .returning({ count: attempts.count, secondsLeft: secondsLeft.mapWith(Number) })
   if (counted && counted.count > limit.max) throw new Throttled(counted.secondsLeft)
 }
 
-export async function forgetAttempts(sql: Sql, limit: Limit, subject: string): Promise<void> {
-  await sql.query('delete from attempts where subject = $1 and kind = $2', [subject, limit.kind])
+export async function forgetAttempts({ orm }: Sql, limit: Limit, subject: string): Promise<void> {
+  await orm
+    .delete(attempts)
+    .where(and(eq(attempts.subject, subject), eq(attempts.kind, limit.kind)))
 }
 
-async function clearOldAttempts(sql: Sql): Promise<void> {
+async function clearOldAttempts({ orm }: Sql): Promise<void> {
   // Two requests that waited for each other's rows could deadlock.
-  await sql.query(
-    `delete from attempts where (subject, kind) in
-     (select subject, kind from attempts where ends_at <= now() for update skip locked)`,
-  )
+  const old = orm
+    .select({ subject: attempts.subject, kind: attempts.kind })
+    .from(attempts)
+    .where(lte(attempts.endsAt, sql`now()`))
+    .for('update', { skipLocked: true })
+  await orm.delete(attempts).where(inArray(sql`(${attempts.subject}, ${attempts.kind})`, old))
 }
 
 /** Limits each POST of the scope by network address, before its body is read. */
-export function throttleByAddress(scope: FastifyInstance, sql: Sql): void {
+export function throttleByAddress(scope: FastifyInstance, database: Sql): void {
   scope.addHook('onRequest', async ({ method, routeOptions, ip }) => {
     if (method !== 'POST') return
     const limit = { ...POSTS_BY_ADDRESS, kind: `POST ${routeOptions.url}` }
-    await countAttempt(sql, limit, normalizeIP(ip))
+    await countAttempt(database, limit, normalizeIP(ip))
   })
 }

@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto'
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
-import { ApiError } from '../http/ApiError'
+import { DatabaseUnavailable, queryFailure } from './failures'
 
 export interface Sql {
-  /** Values go in `values`, never in `text`, which is prepared once for each connection. */
+  /** For ordinary queries. Transactions start from `Database`. */
+  orm: Omit<NodePgDatabase, 'transaction'>
+  /** For bulk statements. `text` is prepared once for each connection, so it holds no values. */
   query<Row extends object>(text: string, values?: unknown[]): Promise<Row[]>
 }
 
@@ -12,21 +15,14 @@ export interface Database extends Sql {
   close(): Promise<void>
 }
 
-/** PostgreSQL's classes for a lost connection, a lack of resources and a shutdown. */
-const OUTAGE = /^(08|53|57)/
-
-function unavailable(): never {
-  throw new ApiError(503, 'database_unavailable', 'The database is not answering. Try again soon.')
-}
-
 function sqlOn(client: pg.PoolClient): Sql {
   return {
+    orm: drizzle(client),
     async query(text, values) {
       try {
         return (await client.query({ name: hash('sha1', text), text, values })).rows
       } catch (error) {
-        if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '')) throw error
-        return unavailable()
+        throw queryFailure(error)
       }
     },
   }
@@ -39,7 +35,9 @@ export function openDatabase(url: string): Database {
   pool.on('connect', (client) => client.on('error', () => undefined))
 
   async function withConnection<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const client = await pool.connect().catch(unavailable)
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailable(error)
+    })
     try {
       return await work(sqlOn(client))
     } finally {
@@ -48,6 +46,7 @@ export function openDatabase(url: string): Database {
   }
 
   return {
+    orm: drizzle(pool),
     query: (text, values) => withConnection((sql) => sql.query(text, values)),
     transaction: (work) => withConnection((sql) => inTransaction(sql, work)),
     close: () => pool.end(),

@@ -1,67 +1,106 @@
 import { reassign, type Device } from '@broodbook/domain/devices'
+import { and, eq, notInArray, sql } from 'drizzle-orm'
+import { uniqBy } from 'es-toolkit'
 import type { Sql } from '../database/database'
 import { notFound } from '../http/ApiError'
+import { hive } from '../records/tables'
 import { lockLink } from './links'
 import type { FoundDevice } from './provider'
+import { devices } from './tables'
 
-type Row = Omit<Device, 'lastReadingAt'> & { lastReadingAt: Date | null }
+const LAST_ASSIGNMENT = sql`${devices.assignments} -> -1`
 
-export async function listDevices(sql: Sql, ownerId: string, onlyId?: string): Promise<Device[]> {
-  const rows = await sql.query<Row>(
-    `select d.id, external_id as "externalId", d.name, kind, calibration, assignments,
-       last_reading_at as "lastReadingAt", hives.id as "hiveId"
-     from devices d left join hives on hives.owner_id = d.owner_id
-       and hives.id = (assignments -> -1 ->> 'hiveId')::uuid and assignments -> -1 ->> 'until' is null
-     where d.owner_id = $1 and ($2::uuid is null or d.id = $2) order by d.name, external_id`,
-    [ownerId, onlyId],
-  )
+const IS_ITS_HIVE_NOW = and(
+  eq(hive.ownerId, devices.ownerId),
+  eq(hive.id, sql`(${LAST_ASSIGNMENT} ->> 'hiveId')::uuid`),
+  sql`${LAST_ASSIGNMENT} ->> 'until' is null`,
+)
+
+export async function listDevices(
+  { orm }: Sql,
+  ownerId: string,
+  onlyId?: string,
+): Promise<Device[]> {
+  const { id, externalId, name, kind, calibration, assignments, lastReadingAt } = devices
+  const rows = await orm
+    .select({
+      id,
+      externalId,
+      name,
+      kind,
+      calibration,
+      assignments,
+      lastReadingAt,
+      hiveId: hive.id,
+    })
+    .from(devices)
+    .leftJoin(hive, IS_ITS_HIVE_NOW)
+    .where(and(eq(devices.ownerId, ownerId), onlyId ? eq(id, onlyId) : undefined))
+    .orderBy(name, externalId)
   return rows.map((row) => ({ ...row, lastReadingAt: row.lastReadingAt?.toISOString() ?? null }))
 }
 
-export async function findDevice(sql: Sql, ownerId: string, id: string): Promise<Device> {
-  const [device] = await listDevices(sql, ownerId, id)
+export async function findDevice(database: Sql, ownerId: string, id: string): Promise<Device> {
+  const [device] = await listDevices(database, ownerId, id)
   if (!device) throw notFound()
   return device
 }
 
 /** A device that the provider no longer lists stays if it was ever on a hive, for its readings. */
-export async function saveDevices(sql: Sql, ownerId: string, found: FoundDevice[]): Promise<void> {
-  await sql.query(
-    `delete from devices where owner_id = $1 and assignments = '[]' and external_id <> all($2)`,
-    [ownerId, found.map(({ externalId }) => externalId)],
-  )
-  await sql.query(
-    `insert into devices (owner_id, external_id, name, kind, calibration, last_reading_at)
-     select distinct on ("externalId") $1::uuid, * from json_to_recordset($2)
-       as ("externalId" text, name text, kind text, calibration text, "lastReadingAt" timestamptz)
-     on conflict (owner_id, external_id) do update set
-       name = excluded.name,
-       kind = case devices.kind when 'scale' then 'scale' else excluded.kind end,
-       calibration = excluded.calibration,
-       last_reading_at = greatest(devices.last_reading_at, excluded.last_reading_at)`,
-    [ownerId, JSON.stringify(found)],
-  )
+export async function saveDevices(
+  { orm }: Sql,
+  ownerId: string,
+  found: FoundDevice[],
+): Promise<void> {
+  const listed = found.map(({ externalId }) => externalId)
+  await orm
+    .delete(devices)
+    .where(
+      and(
+        eq(devices.ownerId, ownerId),
+        eq(devices.assignments, []),
+        notInArray(devices.externalId, listed),
+      ),
+    )
+  if (found.length === 0) return
+
+  const rows = uniqBy(found, ({ externalId }) => externalId).map((device) => ({
+    ...device,
+    ownerId,
+    lastReadingAt: device.lastReadingAt ? new Date(device.lastReadingAt) : null,
+  }))
+  await orm
+    .insert(devices)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [devices.ownerId, devices.externalId],
+      set: {
+        name: sql`excluded.name`,
+        kind: sql`case ${devices.kind} when 'scale' then 'scale' else excluded.kind end`,
+        calibration: sql`excluded.calibration`,
+        lastReadingAt: sql`greatest(${devices.lastReadingAt}, excluded.last_reading_at)`,
+      },
+    })
 }
 
 export async function assignDevice(
-  sql: Sql,
+  transaction: Sql,
   ownerId: string,
   id: string,
   hiveId: string | null,
 ): Promise<Device> {
-  await lockLink(sql, ownerId)
-  const device = await findDevice(sql, ownerId, id)
-  const hives = await sql.query('select from hives where owner_id = $1 and id = $2', [
-    ownerId,
-    hiveId,
-  ])
-  if (hiveId !== null && hives.length === 0) throw notFound()
+  const { orm } = transaction
+  await lockLink(transaction, ownerId)
+  const device = await findDevice(transaction, ownerId, id)
+  if (hiveId !== null) {
+    const hives = await orm.$count(hive, and(eq(hive.ownerId, ownerId), eq(hive.id, hiveId)))
+    if (hives === 0) throw notFound()
+  }
 
   const assignments = reassign(device.assignments, hiveId, new Date().toISOString())
-  await sql.query('update devices set assignments = $3 where owner_id = $1 and id = $2', [
-    ownerId,
-    id,
-    JSON.stringify(assignments),
-  ])
+  await orm
+    .update(devices)
+    .set({ assignments })
+    .where(and(eq(devices.ownerId, ownerId), eq(devices.id, id)))
   return { ...device, hiveId, assignments }
 }

@@ -1,35 +1,32 @@
+import { eq } from 'drizzle-orm'
 import type { Sql } from '../database/database'
+import { deviceLinks } from './tables'
 
-export interface Link {
-  email: string
-  sealedToken: string
-}
+export type Link = Omit<typeof deviceLinks.$inferSelect, 'ownerId'>
 
-export async function findLink(sql: Sql, ownerId: string): Promise<Link | undefined> {
-  const [link] = await sql.query<Link>(
-    'select email, sealed_token as "sealedToken" from device_links where owner_id = $1',
-    [ownerId],
-  )
+export async function findLink({ orm }: Sql, ownerId: string): Promise<Link | undefined> {
+  const [link] = await orm.select().from(deviceLinks).where(eq(deviceLinks.ownerId, ownerId))
   return link
 }
 
-export async function saveLink(sql: Sql, ownerId: string, link: Link): Promise<void> {
-  await sql.query(
-    `insert into device_links (owner_id, email, sealed_token) values ($1, $2, $3)
-     on conflict (owner_id) do update set email = $2, sealed_token = $3`,
-    [ownerId, link.email, link.sealedToken],
-  )
+export async function saveLink({ orm }: Sql, ownerId: string, link: Link): Promise<void> {
+  await orm
+    .insert(deviceLinks)
+    .values({ ...link, ownerId })
+    .onConflictDoUpdate({ target: deviceLinks.ownerId, set: link })
 }
 
 /** Its devices and their readings go with it. */
-export async function removeLink(sql: Sql, ownerId: string): Promise<void> {
-  await sql.query('delete from device_links where owner_id = $1', [ownerId])
+export async function removeLink({ orm }: Sql, ownerId: string): Promise<void> {
+  await orm.delete(deviceLinks).where(eq(deviceLinks.ownerId, ownerId))
 }
 
 /** Makes a transaction the only one to change the account's devices. False if it has no link. */
-export async function lockLink(sql: Sql, ownerId: string): Promise<boolean> {
-  const found = await sql.query('select from device_links where owner_id = $1 for update', [
-    ownerId,
-  ])
+export async function lockLink({ orm }: Sql, ownerId: string): Promise<boolean> {
+  const found = await orm
+    .select()
+    .from(deviceLinks)
+    .where(eq(deviceLinks.ownerId, ownerId))
+    .for('update')
   return found.length > 0
 }

@@ -1,6 +1,9 @@
 import type { Period, Reading } from '@broodbook/domain/devices'
+import { and, between, eq, getTableColumns } from 'drizzle-orm'
+import { omit } from 'es-toolkit'
 import type { Sql } from '../database/database'
 import type { Measured } from './provider'
+import { readings } from './tables'
 
 const FETCHED = `with fetched as (
   select distinct on (at) * from json_to_recordset($3)
@@ -46,16 +49,21 @@ export async function saveReadings(
 }
 
 export async function listReadings(
-  sql: Sql,
+  { orm }: Sql,
   ownerId: string,
   deviceId: string,
   { from, to }: Period,
 ): Promise<Reading[]> {
-  const rows = await sql.query<Omit<Reading, 'at'> & { at: Date }>(
-    `select device_id as "deviceId", at, minutes,
-       weight_kg as "weightKg", temp_c as "tempC", humidity_pct as "humidityPct"
-     from readings where owner_id = $1 and device_id = $2 and at between $3 and $4 order by at`,
-    [ownerId, deviceId, from, to],
-  )
+  const rows = await orm
+    .select(omit(getTableColumns(readings), ['ownerId']))
+    .from(readings)
+    .where(
+      and(
+        eq(readings.ownerId, ownerId),
+        eq(readings.deviceId, deviceId),
+        between(readings.at, new Date(from), new Date(to)),
+      ),
+    )
+    .orderBy(readings.at)
   return rows.map((row) => ({ ...row, at: row.at.toISOString() }))
 }

@@ -1,3 +1,4 @@
+import type { Device } from '@broodbook/domain/devices'
 import {
   doublePrecision,
   foreignKey,
@@ -28,11 +29,11 @@ export const devices = pgTable(
     id: uuid('id').notNull().defaultRandom(),
     externalId: text('external_id').notNull(),
     name: text('name').notNull(),
-    kind: text('kind').notNull(),
-    calibration: text('calibration').notNull(),
+    kind: text('kind').$type<Device['kind']>().notNull(),
+    calibration: text('calibration').$type<Device['calibration']>().notNull(),
     lastReadingAt: instant('last_reading_at'),
     /** These name hives with no foreign key, since a device outlives a hive that is deleted. */
-    assignments: jsonb('assignments').notNull().default([]),
+    assignments: jsonb('assignments').$type<Device['assignments']>().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),

@@ -1,8 +1,10 @@
 import type { ErrorReply } from '@broodbook/domain/api'
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import type { FastifyReply, FastifyRequest } from 'fastify'
+import { withoutQueryValues } from '../database/failures'
 import { ApiError, Throttled, tooLarge } from './ApiError'
 
-export type Failure = FastifyError | ApiError
+/** Fastify's own errors have a `statusCode`. */
+export type Failure = Error & { statusCode?: number }
 
 function toApiError(error: Failure): ApiError {
   if (error instanceof ApiError) return error
@@ -12,7 +14,8 @@ function toApiError(error: Failure): ApiError {
 }
 
 /** Logs a failure, sets the reply's status and headers, and returns what the client may know. */
-export function noteFailure(error: Failure, reply: FastifyReply): ErrorReply {
+export function noteFailure(thrown: Failure, reply: FastifyReply): ErrorReply {
+  const error = withoutQueryValues(thrown)
   const { status, code, message, fields } = toApiError(error)
   // Only the stack is logged: an error's other properties can hold a request's or a row's values.
   if (status >= 500) reply.log.error({ stack: error.stack }, code)

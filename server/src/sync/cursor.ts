@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto'
+import { and, desc, eq } from 'drizzle-orm'
 import type { Sql } from '../database/database'
 import type { Ledger } from './saving'
+import { commits } from './tables'
 
 /** An account's count of changes after one sync. The mark tells it from one made since a restore. */
 export interface Commit {
@@ -26,27 +28,26 @@ export async function readCursor(
   if (cursor === writeCursor(head.seq, head)) return head.seq
 
   const [, position, seq, mark] = CURSOR.exec(cursor) ?? []
-  const issued = await sql.query(
-    'select from commits where owner_id = $1 and seq = $2 and mark = $3 and seq >= $4',
-    [ownerId, seq, mark, position],
+  if (!mark || Number(position) > Number(seq)) return null
+  const issued = await sql.orm.$count(
+    commits,
+    and(eq(commits.ownerId, ownerId), eq(commits.seq, Number(seq)), eq(commits.mark, mark)),
   )
-  return issued.length > 0 ? Number(position) : null
+  return issued > 0 ? Number(position) : null
 }
 
-export async function lastCommit(sql: Sql, ownerId: string): Promise<Commit> {
-  const [last] = await sql.query<{ seq: string; mark: string }>(
-    'select seq, mark from commits where owner_id = $1 order by seq desc limit 1',
-    [ownerId],
-  )
-  return last ? { seq: Number(last.seq), mark: last.mark } : EMPTY
+export async function lastCommit({ orm }: Sql, ownerId: string): Promise<Commit> {
+  const [last] = await orm
+    .select({ seq: commits.seq, mark: commits.mark })
+    .from(commits)
+    .where(eq(commits.ownerId, ownerId))
+    .orderBy(desc(commits.seq))
+    .limit(1)
+  return last ?? EMPTY
 }
 
 export async function addCommit({ sql, ownerId, seq }: Ledger): Promise<Commit> {
   const mark = randomBytes(8).toString('hex')
-  await sql.query('insert into commits (owner_id, seq, mark) values ($1, $2, $3)', [
-    ownerId,
-    seq,
-    mark,
-  ])
+  await sql.orm.insert(commits).values({ ownerId, seq, mark })
   return { seq, mark }
 }
