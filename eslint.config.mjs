@@ -9,7 +9,7 @@ const dev = { regex: '^@broodbook/dev', message: 'Only tests import dev.' }
 const server = { regex: '^@broodbook/server', message: 'Share code through domain.' }
 const mobile = { regex: '^(@broodbook/mobile|@/)', message: 'Share code through domain.' }
 const inputOutput = { regex: '^(node:|react|expo|axios|pg$)', message: 'domain does no I/O.' }
-const routes = { regex: '^@/app/', message: 'Go to a route by its path.' }
+const routes = { regex: '^@/app/', message: 'Use routes from @/core/navigation.' }
 const features = { regex: '^@/features/', message: 'Only routes join features.' }
 const insides = { regex: '^@/features/[^/]+/', message: 'Use a feature through its index.ts.' }
 const coreInsides = { regex: '^@/core/[^/]+/', message: 'Use a core folder through its index.ts.' }
@@ -22,6 +22,13 @@ const barrels = {
   regex: '^(lucide-react-native|date-fns|date-fns/locale|es-toolkit)$',
   allowTypeImports: true,
   message: 'Import the one icon or function, to keep the phone bundle small.',
+}
+
+// The type check would take a misspelled '/inspection/nwe' for an inspection with that id.
+const spelledPath = {
+  selector:
+    'CallExpression[callee.object.name="router"] > :matches(TemplateLiteral, [value=type(string)])',
+  message: routes.message,
 }
 
 const anywhereOnPhone = [server, coreInsides, barrels]
@@ -70,6 +77,10 @@ export default defineConfig(
     ['mobile/src/{core,features}/*/*'],
     [...anywhereOnPhone, routes, features, device, parentFolder],
   ),
+  {
+    files: ['mobile/src/**'],
+    rules: { 'no-restricted-syntax': ['error', spelledPath] },
+  },
   {
     files: ['mobile/src/**/*.test.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [coreInsides] }] },

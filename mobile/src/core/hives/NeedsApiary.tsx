@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
+import { routes } from '@/core/navigation'
 import { Prompt, Screen } from '@/core/ui'
 import { useText } from './useText'
 
@@ -13,7 +14,7 @@ export function NeedsApiary({ title }: { title: string }): ReactNode {
         icon={MapPin}
         title={t('needsApiary.title')}
         message={t('needsApiary.message')}
-        action={{ label: t('needsApiary.action'), onPress: () => router.replace('/apiary/new') }}
+        action={{ label: t('needsApiary.action'), onPress: () => router.replace(routes.newApiary) }}
       />
     </Screen>
   )

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { useAccount, useSession } from '@/core/session'
 import { MenuRow, useAction } from '@/core/ui'
@@ -47,7 +48,7 @@ export function AccountRows(): ReactNode {
         icon={Trash}
         tone="danger"
         title={t('deletion.row')}
-        onPress={() => router.navigate('/delete-account')}
+        onPress={() => router.navigate(routes.deleteAccount)}
       />
     </>
   )

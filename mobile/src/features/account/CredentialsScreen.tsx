@@ -5,6 +5,7 @@ import { View, type TextInput } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createApi } from '@/core/api'
 import { useSchemaForm } from '@/core/forms'
+import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { usePreferences, useSession } from '@/core/session'
 import { Button, Page, Screen, Text } from '@/core/ui'
@@ -16,8 +17,8 @@ import { useSubmit } from './useSubmit'
 import { useText } from './useText'
 
 const MODES = {
-  signIn: { url: '/auth/login', schema: signInRequest, other: '/sign-up' },
-  signUp: { url: '/auth/signup', schema: signUpRequest, other: '/sign-in' },
+  signIn: { url: '/auth/login', schema: signInRequest, other: routes.signUp },
+  signUp: { url: '/auth/signup', schema: signUpRequest, other: routes.signIn },
 }
 
 interface Props {
@@ -35,7 +36,6 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
   const passwordInput = useRef<TextInput>(null)
   const { url, schema, other } = MODES[mode]
   const form = useSchemaForm({ schema, initial: { email, password: '' } })
-  const params = { email: form.values.email }
 
   const submit = useSubmit(() =>
     form.submit(async (credentials) => {
@@ -53,7 +53,7 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
           submit={submit}
           other={{
             label: t(`${mode}.other`),
-            onPress: () => router.replace({ pathname: other, params }),
+            onPress: () => router.replace(other(form.values.email)),
           }}
         />
       }
@@ -81,7 +81,7 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
           <Button
             label={t('reset.link')}
             look="plain"
-            onPress={() => router.navigate({ pathname: '/reset-password', params })}
+            onPress={() => router.navigate(routes.resetPassword(form.values.email))}
           />
         ) : (
           <Benefits />

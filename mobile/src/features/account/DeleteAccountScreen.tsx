@@ -7,6 +7,7 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 import { ServerError } from '@/core/api'
 import { TextField, useSchemaForm } from '@/core/forms'
+import { routes } from '@/core/navigation'
 import { useAccount, usePreferences, useSession } from '@/core/session'
 import { Button, Card, Page, Screen, showToast, Text } from '@/core/ui'
 import { deleteAccount } from './leaving'
@@ -52,7 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
             label={t('deletion.export')}
             look="secondary"
             icon={Share}
-            onPress={() => router.navigate('/export')}
+            onPress={() => router.navigate(routes.export)}
           />
         </Card>
         <Card>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react'
 import { readApiaries } from '@/core/data'
 import { useHives } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Fab, List, Loaded, Page, Prompt, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
@@ -23,7 +24,7 @@ interface Props {
   cardLines(apiary: Apiary): ReactNode
 }
 
-const addApiary = (): void => router.navigate('/apiary/new')
+const addApiary = (): void => router.navigate(routes.newApiary)
 
 export function ApiariesScreen({ actions, ...slots }: Props): ReactNode {
   const t = useText()

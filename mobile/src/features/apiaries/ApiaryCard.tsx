@@ -5,6 +5,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { HiveView } from '@/core/data'
+import { routes } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { corner, size, space } from '@/core/theme'
 import { Card, Chip, Column, IconLine, Row, Text, Touchable } from '@/core/ui'
@@ -24,7 +25,7 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
       {/* The card's button lies behind the rest: a screen reader cannot reach one inside another. */}
       <Touchable
         aria-label={apiary.name}
-        onPress={() => router.navigate(`/apiary/${apiary.id}`)}
+        onPress={() => router.navigate(routes.apiary(apiary.id))}
         style={StyleSheet.absoluteFill}
       />
       <Row gap="xs" style={styles.head} wrap>
@@ -33,7 +34,7 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
         </View>
         {flagged > 0 && (
           <Touchable
-            onPress={() => router.navigate(`/hives?show=flagged&apiaryId=${apiary.id}`)}
+            onPress={() => router.navigate(routes.hives({ show: 'flagged', apiaryId: apiary.id }))}
             style={styles.flagged}
           >
             <Chip icon={Flag} status="attention" label={t('flagged', { count: flagged })} />

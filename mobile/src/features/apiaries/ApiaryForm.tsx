@@ -5,6 +5,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import { FormScreen, TextField, useEditor } from '@/core/forms'
 import { findRecord, hives } from '@/core/journal'
+import { routes } from '@/core/navigation'
 import { useAccount, useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
 import { apiarySchema, apiaryValues } from './apiaryValues'
@@ -34,7 +35,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
     editor.remove(
       { title: t('delete.title', { name }), message: t('delete.message') },
       (writer) => writer.remove('apiary', id),
-      () => router.dismissTo('/'),
+      () => router.dismissTo(routes.home),
     )
   })
 

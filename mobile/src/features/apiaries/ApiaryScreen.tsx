@@ -11,6 +11,7 @@ import { useWindowDimensions } from 'react-native'
 import type { HiveView } from '@/core/data'
 import { useHives } from '@/core/hives'
 import { findRecord } from '@/core/journal'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import {
   Button,
@@ -68,7 +69,7 @@ function Yard({
           <IconButton
             icon={Pencil}
             label={t('edit')}
-            onPress={() => router.navigate(`/apiary/${apiary.id}/edit`)}
+            onPress={() => router.navigate(routes.editApiary(apiary.id))}
           />
           {count > 0 && slots.actions}
         </>
@@ -80,7 +81,7 @@ function Yard({
             icon={Plus}
             look={count > 0 ? 'secondary' : 'primary'}
             grow={count === 0}
-            onPress={() => router.navigate(`/hive/new?apiaryId=${apiary.id}`)}
+            onPress={() => router.navigate(routes.newHive(apiary.id))}
           />
           {count > 0 && slots.mainAction}
         </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type { HiveView } from '@/core/data'
 import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { space } from '@/core/theme'
 import { Card, Row, Text, Touchable } from '@/core/ui'
 import { useText } from './useText'
@@ -21,20 +22,20 @@ export function Counts({
     {
       label: t('counts.attention'),
       count: needy,
-      path: '/hives?show=attention',
+      route: routes.hives({ show: 'attention' }),
       urgent: needy > 0,
     },
-    { label: t('counts.due'), count: dueThisWeek, path: '/tasks' },
-    { label: t('counts.colonies'), count: hives.length, path: '/hives?show=all' },
+    { label: t('counts.due'), count: dueThisWeek, route: routes.tasks },
+    { label: t('counts.colonies'), count: hives.length, route: routes.hives({ show: 'all' }) },
   ]
   return (
     <Card flush>
       <Row gap="hair" align="stretch" wrap>
-        {counts.map(({ label, count, path, urgent }) => (
+        {counts.map(({ label, count, route, urgent }) => (
           <Touchable
-            key={path}
+            key={label}
             aria-label={`${label}: ${count}`}
-            onPress={() => router.navigate(path)}
+            onPress={() => router.navigate(route)}
             style={styles.count}
           >
             <Text kind="display" tone={urgent ? 'attention' : 'ink'} centered>

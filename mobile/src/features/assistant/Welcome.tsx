@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 import { hives } from '@/core/journal'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Loaded, Page, Prompt, Section, Text } from '@/core/ui'
 import { SuggestionList } from './Suggestions'
@@ -27,7 +28,7 @@ export function Welcome({ onPick }: { onPick(name: Suggestion): void }): ReactNo
               icon={MessageCircle}
               title={t('empty.title')}
               message={t('empty.message')}
-              action={{ label: t('empty.action'), onPress: () => router.navigate('/') }}
+              action={{ label: t('empty.action'), onPress: () => router.navigate(routes.home) }}
             />
           )
         }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, type Href } from 'expo-router'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Flag from 'lucide-react-native/icons/flag'
 import ListChecks from 'lucide-react-native/icons/list-checks'
@@ -6,6 +6,7 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import Truck from 'lucide-react-native/icons/truck'
 import { useState, type ReactNode } from 'react'
 import { EVENT_ICONS } from '@/core/events'
+import { routes } from '@/core/navigation'
 import { Card, IconButton, MenuRow, Sheet } from '@/core/ui'
 import { JOBS } from './jobs'
 import { useText } from './useText'
@@ -16,9 +17,9 @@ export function YardWorkButton({ apiaryId }: { apiaryId: string }): ReactNode {
   const t = useText()
   const [open, setOpen] = useState(false)
 
-  function go(path: string): void {
+  function go(route: Href): void {
     setOpen(false)
-    router.navigate(`/apiary/${apiaryId}/${path}`)
+    router.navigate(route)
   }
 
   return (
@@ -32,10 +33,14 @@ export function YardWorkButton({ apiaryId }: { apiaryId: string }): ReactNode {
                 key={job}
                 icon={ICONS[job]}
                 title={t(`job.${job}`)}
-                onPress={() => go(`batch?job=${job}`)}
+                onPress={() => go(routes.batch(apiaryId, job))}
               />
             ))}
-            <MenuRow icon={QrCode} title={t('labels')} onPress={() => go('labels')} />
+            <MenuRow
+              icon={QrCode}
+              title={t('labels')}
+              onPress={() => go(routes.labels(apiaryId))}
+            />
           </Card>
         </Sheet>
       )}

@@ -8,6 +8,7 @@ import Weight from 'lucide-react-native/icons/weight'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useNow } from '@/core/time'
 import { Card, Chip, Column, Icon, IconTile, Row, Text } from '@/core/ui'
 import type { StoredDevice } from './deviceList'
@@ -38,7 +39,7 @@ export function DeviceCard({
   const silent = isSilent(device, now)
 
   return (
-    <Card attention={needsKeeper(device, now)} onPress={() => router.navigate(`/devices/${id}`)}>
+    <Card attention={needsKeeper(device, now)} onPress={() => router.navigate(routes.device(id))}>
       <Row gap="m">
         <Row gap="m" align="flex-start" grow>
           <IconTile icon={isScale ? Weight : Thermometer} />

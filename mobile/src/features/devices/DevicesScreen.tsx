@@ -5,6 +5,7 @@ import Unlink from 'lucide-react-native/icons/unlink'
 import Weight from 'lucide-react-native/icons/weight'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
 import {
@@ -66,7 +67,7 @@ function NotLinked(): ReactNode {
         icon={Weight}
         title={t('notLinked.title')}
         message={t('notLinked.message')}
-        action={{ label: t('link.title'), onPress: () => router.navigate('/devices/link') }}
+        action={{ label: t('link.title'), onPress: () => router.navigate(routes.linkDevices) }}
       />
     </Page>
   )

@@ -5,6 +5,7 @@ import { partition } from 'es-toolkit/array/partition'
 import { router } from 'expo-router'
 import Link from 'lucide-react-native/icons/link'
 import { useState, type ReactNode } from 'react'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Card, Column, Loaded, MenuRow, Pill, Row, Spinner } from '@/core/ui'
@@ -56,7 +57,11 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
       {working.map(cardOf)}
       {!hasDevices && (
         <Card flush>
-          <MenuRow icon={Link} title={t('addDevice')} onPress={() => router.navigate('/devices')} />
+          <MenuRow
+            icon={Link}
+            title={t('addDevice')}
+            onPress={() => router.navigate(routes.devices)}
+          />
         </Card>
       )}
     </Column>

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Unlink from 'lucide-react-native/icons/unlink'
 import type { ReactNode } from 'react'
 import { useCommonText, useFailureText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { Notice } from '@/core/ui'
 import { usePoll } from './usePoll'
 import { useText } from './useText'
@@ -16,7 +17,7 @@ export function PollNotice(): ReactNode {
 
   if (!error && !problem) return null
   if (!error && problem === 'link_again') {
-    const action = { label: t('link.again'), onPress: () => router.navigate('/devices/link') }
+    const action = { label: t('link.again'), onPress: () => router.navigate(routes.linkDevices) }
     return <Notice status="attention" icon={Unlink} message={t('link.expired')} action={action} />
   }
   return (

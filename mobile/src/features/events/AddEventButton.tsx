@@ -1,9 +1,10 @@
 import { EVENT_KINDS } from '@broodbook/domain/records'
-import { router } from 'expo-router'
+import { router, type Href } from 'expo-router'
 import Bug from 'lucide-react-native/icons/bug'
 import { useState, type ReactNode } from 'react'
 import { EVENT_ICONS } from '@/core/events'
 import { useTerms } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { Button, Card, MenuRow, Sheet } from '@/core/ui'
 import { useText } from './useText'
 
@@ -12,9 +13,9 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
   const term = useTerms()
   const [open, setOpen] = useState(false)
 
-  function go(path: string): void {
+  function go(route: Href): void {
     setOpen(false)
-    router.navigate(path)
+    router.navigate(route)
   }
 
   return (
@@ -28,13 +29,13 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
                 key={kind}
                 icon={EVENT_ICONS[kind]}
                 title={term(`eventKind.${kind}`)}
-                onPress={() => go(`/event/new?hiveId=${hiveId}&kind=${kind}`)}
+                onPress={() => go(routes.newEvent(hiveId, kind))}
               />
             ))}
             <MenuRow
               icon={Bug}
               title={term('record.varroaCount')}
-              onPress={() => go(`/varroa/new?hiveId=${hiveId}`)}
+              onPress={() => go(routes.newVarroaCount(hiveId))}
             />
           </Card>
         </Sheet>

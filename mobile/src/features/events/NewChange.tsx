@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react'
 import { CHANGE_ICONS } from '@/core/events'
 import { fullName } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, MenuRow, Page, Screen } from '@/core/ui'
 import { DeathForm } from './DeathForm'
@@ -21,7 +22,7 @@ export function NewChange({ hiveId }: { hiveId: string }): ReactNode {
   const Form = chosen && FORMS[chosen]
 
   function choose(change: ColonyChange): void {
-    if (change === 'requeen') router.replace(`/queen/new?hiveId=${hiveId}&requeen=1`)
+    if (change === 'requeen') router.replace(routes.newQueen(hiveId, { requeen: '1' }))
     else setChosen(change)
   }
 

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react'
 import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { KeepRecordsSheet } from './KeepRecordsSheet'
 import { addHives, editHive } from './saveHive'
 import { SeveralFields } from './SeveralFields'
@@ -42,7 +43,7 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
     editor.remove(
       { title: t('delete.title', { name }), message: t('delete.message') },
       (writer) => writer.remove('hive', id),
-      () => (router.canDismiss() ? router.dismiss(2) : router.replace(`/apiary/${apiaryId}`)),
+      () => (router.canDismiss() ? router.dismiss(2) : router.replace(routes.apiary(apiaryId))),
     )
   }
 

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { FLAG_STATUS, useHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { Contained, IconButton, Loaded, Pill, PillBar, Screen } from '@/core/ui'
 import { AttentionCard } from './AttentionCard'
 import { FlagSheet } from './FlagSheet'
@@ -48,7 +49,7 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
           <IconButton
             icon={Pencil}
             label={t('edit')}
-            onPress={() => router.navigate(`/hive/${hive.id}/edit`)}
+            onPress={() => router.navigate(routes.editHive(hive.id))}
           />
         </>
       }

@@ -8,6 +8,7 @@ import type { HiveView } from '@/core/data'
 import { TextBox } from '@/core/forms'
 import { useHives } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { space } from '@/core/theme'
 import { useNow } from '@/core/time'
 import { Column, Fab, IconButton, List, Loaded, Page, Prompt, TabScreen } from '@/core/ui'
@@ -20,7 +21,7 @@ import { useText } from './useText'
 
 type Slots = Pick<HiveCardProps, 'Readings'>
 
-const addHive = (): void => router.navigate('/hive/new')
+const addHive = (): void => router.navigate(routes.newHive())
 
 export function HivesScreen(slots: Slots): ReactNode {
   const t = useText()

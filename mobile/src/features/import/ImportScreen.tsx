@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useState, type ReactNode } from 'react'
+import { routes } from '@/core/navigation'
 import { Button, Page, Prompt, Screen } from '@/core/ui'
 import { ArchivePreview } from './ArchivePreview'
 import { ChooseFile } from './ChooseFile'
@@ -27,7 +28,7 @@ export function ImportScreen(): ReactNode {
           icon={CircleCheck}
           title={t('done.title', { count: step.added })}
           message={t('done.message')}
-          action={{ label: t('done.action'), onPress: () => router.dismissTo('/') }}
+          action={{ label: t('done.action'), onPress: () => router.dismissTo(routes.home) }}
         />
       </Page>
     </Screen>

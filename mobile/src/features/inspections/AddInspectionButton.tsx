@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { readLocal } from '@/core/journal'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Button } from '@/core/ui'
 import { draftKey } from './inspectionValues'
@@ -16,7 +17,7 @@ export function AddInspectionButton({ hiveId }: { hiveId: string }): ReactNode {
     <Button
       label={t(hasDraft ? 'continue' : 'add')}
       icon={hasDraft ? Pencil : Plus}
-      onPress={() => router.navigate(`/inspection/new?hiveId=${hiveId}`)}
+      onPress={() => router.navigate(routes.newInspection(hiveId))}
       grow
     />
   )

@@ -5,7 +5,7 @@ import Crown from 'lucide-react-native/icons/crown'
 import type { ReactNode } from 'react'
 import { QueenMark } from '@/core/hives'
 import { useFormats, useTerms } from '@/core/i18n'
-import { openRecord } from '@/core/navigation'
+import { openRecord, routes } from '@/core/navigation'
 import { Gallery } from '@/core/photos'
 import { SyncChip } from '@/core/records'
 import { Button, Card, Column, Icon, IconTile, Row, Text } from '@/core/ui'
@@ -44,13 +44,13 @@ export function CurrentQueen({ queen }: { queen: Queen }): ReactNode {
         <Button
           label={t('replace')}
           look="secondary"
-          onPress={() => router.navigate(`/queen/new?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(routes.newQueen(hiveId))}
           grow
         />
         <Button
           label={t('end')}
           look="secondary"
-          onPress={() => router.navigate(`/queen/end?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(routes.endQueen(hiveId))}
           grow
         />
       </Row>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
+import { routes } from '@/core/navigation'
 import { Button, Card, Column, Text } from '@/core/ui'
 import type { Colony } from './queries'
 import { useText } from './useText'
@@ -25,7 +26,7 @@ export function NoQueen({ hive, past }: Colony): ReactNode {
           label={t('add')}
           icon={Plus}
           look="secondary"
-          onPress={() => router.navigate(`/queen/new?hiveId=${hive.id}`)}
+          onPress={() => router.navigate(routes.newQueen(hive.id))}
         />
       </Column>
     </Card>

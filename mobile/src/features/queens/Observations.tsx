@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
-import { openRecord } from '@/core/navigation'
+import { openRecord, routes } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, Column, Loaded, Section, Text } from '@/core/ui'
@@ -36,7 +36,7 @@ export function Observations({ queenId }: { queenId: string }): ReactNode {
         label={t('observation.add')}
         icon={Plus}
         look="secondary"
-        onPress={() => router.navigate(`/queen-observation/new?queenId=${queenId}`)}
+        onPress={() => router.navigate(routes.newQueenObservation(queenId))}
       />
     </Section>
   )

@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
-import { recordPath } from '@/core/navigation'
+import { routes } from '@/core/navigation'
 import { usePreferences } from '@/core/session'
 import { Card, Column, IconLine, Row, Text } from '@/core/ui'
 import { useRegisterWords, useText } from './useText'
@@ -15,7 +15,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   const format = useFormats()
   const { locale } = usePreferences()
   const lacking = entry.missing.map((field) => legalFieldName(field, locale)).join(', ')
-  const path = recordPath({ type: 'event', id: entry.id })
+  const route = routes.event(entry.id, lacking ? { complete: '1' } : undefined)
   const facts = [
     entry.place.name,
     say('days', { count: entry.durationDays }),
@@ -23,10 +23,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   ]
 
   return (
-    <Card
-      attention={lacking !== ''}
-      onPress={() => router.navigate(lacking ? `${path}?complete=1` : path)}
-    >
+    <Card attention={lacking !== ''} onPress={() => router.navigate(route)}>
       <Column gap="hair">
         <Row justify="space-between" gap="hair" wrap>
           <Text kind="strong">{`${entry.hive.name} · ${entry.product}`}</Text>

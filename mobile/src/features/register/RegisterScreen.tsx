@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import Syringe from 'lucide-react-native/icons/syringe'
 import type { ReactNode } from 'react'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Loaded, Page, Prompt, Screen } from '@/core/ui'
 import { readTreatedYears } from './queries'
@@ -21,7 +22,7 @@ export function RegisterScreen(): ReactNode {
               icon={Syringe}
               title={t('empty.title')}
               message={t('empty.message')}
-              action={{ label: t('empty.action'), onPress: () => router.dismissTo('/hives') }}
+              action={{ label: t('empty.action'), onPress: () => router.dismissTo(routes.hives()) }}
             />
           )}
         </Loaded>

@@ -10,6 +10,7 @@ import { useJournalQuery, useSetting } from '@/core/session'
 import { usePermission } from '@/core/tasks'
 import { useNow, useOnForeground } from '@/core/time'
 import { showToast } from '@/core/ui'
+import { routeOfPath } from './paths'
 import { clearAll, reconcile } from './reconcile'
 import { useText } from './useText'
 import { notificationFor } from './wording'
@@ -58,6 +59,9 @@ export function Reminders(): null {
   }, [openTasks, isOn, t, permission.dataUpdatedAt, soonest])
 
   useOnForeground(() => void permission.refetch())
-  useEffect(() => notifications.onTap((path) => router.navigate(path)), [notifications])
+  useEffect(
+    () => notifications.onTap((path) => router.navigate(routeOfPath(path))),
+    [notifications],
+  )
   return null
 }

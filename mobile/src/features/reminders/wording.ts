@@ -2,8 +2,8 @@ import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import type { Formats } from '@broodbook/domain/language'
 import type { Reminder } from '@broodbook/domain/tasks'
 import { placeName, type PlacedTask } from '@/core/data'
-import { recordPath } from '@/core/navigation'
 import type { PlannedNotification } from '@/core/services'
+import { ALL_TASKS, pathOfTask } from './paths'
 import type { useText } from './useText'
 
 const TASKS_NAMED = 3
@@ -39,12 +39,12 @@ function aboutOne(task: PlacedTask, at: string, { t, format }: Words): Content {
   return {
     title: task.title,
     lines: [placeName(task), due],
-    path: recordPath({ type: 'task', id: task.id }),
+    path: pathOfTask(task.id),
   }
 }
 
 function aboutMany(tasks: PlacedTask[], { t }: Words): Content {
   const lines = tasks.slice(0, TASKS_NAMED).map((task) => `${task.title} · ${placeName(task)}`)
   if (tasks.length > TASKS_NAMED) lines.push(t('others', { count: tasks.length - TASKS_NAMED }))
-  return { title: t('many', { count: tasks.length }), lines, path: '/tasks' }
+  return { title: t('many', { count: tasks.length }), lines, path: ALL_TASKS }
 }

@@ -2,12 +2,13 @@ import { router } from 'expo-router'
 import Footprints from 'lucide-react-native/icons/footprints'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Button, Card, MenuRow } from '@/core/ui'
 import { readRoundUnderWay } from './storedRound'
 import { useText } from './useText'
 
-const openRound = (apiaryId: string): void => router.navigate(`/apiary/${apiaryId}/round`)
+const openRound = (apiaryId: string): void => router.navigate(routes.round(apiaryId))
 
 export function StartRoundButton({ apiaryId }: { apiaryId: string }): ReactNode {
   const t = useText()

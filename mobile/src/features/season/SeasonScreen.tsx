@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded, Page, Pill, PillBar, Prompt, Screen } from '@/core/ui'
@@ -45,7 +46,10 @@ export function SeasonScreen(): ReactNode {
                 icon={ChartColumn}
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={{ label: t('empty.action'), onPress: () => router.dismissTo('/hives') }}
+                action={{
+                  label: t('empty.action'),
+                  onPress: () => router.dismissTo(routes.hives()),
+                }}
               />
             )
           }

@@ -6,6 +6,7 @@ import Scale from 'lucide-react-native/icons/scale'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { Card, MenuRow, Page, Section, TabScreen } from '@/core/ui'
 import { IntervalRow } from './IntervalRow'
 import { LanguageRow } from './LanguageRow'
@@ -72,7 +73,7 @@ function LinkRow({ to }: { to: keyof typeof LINK_ICONS }): ReactNode {
     <MenuRow
       icon={LINK_ICONS[to]}
       title={t(`links.${to}`)}
-      onPress={() => router.navigate(`/${to}`)}
+      onPress={() => router.navigate(routes[to])}
     />
   )
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
+import { routes } from '@/core/navigation'
 
 export function openSync(): void {
-  router.navigate('/sync')
+  router.navigate(routes.sync)
 }

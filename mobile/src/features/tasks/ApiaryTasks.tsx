@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Button, Loaded, Pill, Section, Text } from '@/core/ui'
 import { readOpenTasksOfApiary, type TaskPage } from './queries'
@@ -22,7 +23,7 @@ export function ApiaryTasks({ apiaryId }: { apiaryId: string }): ReactNode {
     (db) => readOpenTasksOfApiary(db, apiaryId, length),
     { placeholderData: keepPreviousData },
   )
-  const addTask = (): void => router.navigate(`/task/new?apiaryId=${apiaryId}`)
+  const addTask = (): void => router.navigate(routes.newTask({ apiaryId }))
   const showMore = (): void => setLength(length + PAGE_LENGTH)
 
   return (

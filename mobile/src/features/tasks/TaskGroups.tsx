@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import type { PlacedTask } from '@/core/data'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { useNow } from '@/core/time'
@@ -43,7 +44,7 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
   )
   const add = {
     label: t('add'),
-    onPress: () => router.navigate(hiveId ? `/task/new?hiveId=${hiveId}` : '/task/new'),
+    onPress: () => router.navigate(routes.newTask({ hiveId })),
   }
 
   function render(item: Item): ReactNode {

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Button, List, Loaded, Prompt, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries, type Entry, type Filter } from './entries'
@@ -46,7 +47,7 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
 
   const nothing =
     filter === 'all' ? (
-      <Nothing state="empty" onPress={() => router.navigate(`/inspection/new?hiveId=${hiveId}`)} />
+      <Nothing state="empty" onPress={() => router.navigate(routes.newInspection(hiveId))} />
     ) : (
       <Nothing state="none" onPress={() => show('all')} />
     )

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { TimeChart } from '@/core/charts'
 import { EVENT_ICONS } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { SEVERITY_STATUS } from '@/core/records'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
@@ -29,7 +30,7 @@ export function MiteHistory({ hiveId }: { hiveId: string }): ReactNode {
           label={t('history.add')}
           icon={Bug}
           look="secondary"
-          onPress={() => router.navigate(`/varroa/new?hiveId=${hiveId}`)}
+          onPress={() => router.navigate(routes.newVarroaCount(hiveId))}
         />
       </Card>
     </Section>

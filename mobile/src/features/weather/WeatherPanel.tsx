@@ -10,6 +10,7 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import { useState, type ReactNode } from 'react'
 import { ServerError } from '@/core/api'
 import { useCommonText, useFailureText, useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
 import { space } from '@/core/theme'
 import { useNow } from '@/core/time'
 import {
@@ -40,7 +41,7 @@ export function WeatherPanel({ apiary: { id, lat, lon } }: { apiary: Apiary }): 
     <Notice
       icon={MapPin}
       message={t('noLocation')}
-      action={{ label: t('setLocation'), onPress: () => router.navigate(`/apiary/${id}/edit`) }}
+      action={{ label: t('setLocation'), onPress: () => router.navigate(routes.editApiary(id)) }}
     />
   )
 }

@@ -1,0 +1,92 @@
+import type { EventKind } from '@broodbook/domain/records'
+import type { Href } from 'expo-router'
+
+/**
+ * Where each screen is. `npm run typecheck` works out `Href` from the files in src/app, so a path
+ * with no file fails it. A record's screen is named after the record's type.
+ */
+export const routes = {
+  home: '/',
+  hives: (params?: { show: 'all' | 'attention' | 'flagged'; apiaryId?: string }): Href => ({
+    pathname: '/hives',
+    params,
+  }),
+  tasks: '/tasks',
+  assistant: '/assistant',
+  settings: '/settings',
+
+  signIn: (email?: string): Href => ({ pathname: '/sign-in', params: { email } }),
+  signUp: (email?: string): Href => ({ pathname: '/sign-up', params: { email } }),
+  resetPassword: (email?: string): Href => ({ pathname: '/reset-password', params: { email } }),
+  deleteAccount: '/delete-account',
+
+  apiary: (apiaryId: string): Href => ({ pathname: '/apiary/[apiaryId]', params: { apiaryId } }),
+  newApiary: '/apiary/new',
+  editApiary: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/edit',
+    params: { apiaryId },
+  }),
+  round: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/round',
+    params: { apiaryId },
+  }),
+  labels: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/labels',
+    params: { apiaryId },
+  }),
+  batch: (apiaryId: string, job: string): Href => ({
+    pathname: '/apiary/[apiaryId]/batch',
+    params: { apiaryId, job },
+  }),
+
+  hive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]', params: { hiveId } }),
+  newHive: (apiaryId?: string): Href => ({ pathname: '/hive/new', params: { apiaryId } }),
+  editHive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]/edit', params: { hiveId } }),
+
+  queen: (queenId: string): Href => ({ pathname: '/queen/[queenId]', params: { queenId } }),
+  newQueen: (hiveId: string, options?: { requeen: '1' }): Href => ({
+    pathname: '/queen/new',
+    params: { hiveId, ...options },
+  }),
+  endQueen: (hiveId: string): Href => ({ pathname: '/queen/end', params: { hiveId } }),
+  queenObservation: (observationId: string): Href => ({
+    pathname: '/queen-observation/[observationId]',
+    params: { observationId },
+  }),
+  newQueenObservation: (queenId: string): Href => ({
+    pathname: '/queen-observation/new',
+    params: { queenId },
+  }),
+
+  inspection: (inspectionId: string): Href => ({
+    pathname: '/inspection/[inspectionId]',
+    params: { inspectionId },
+  }),
+  newInspection: (hiveId: string): Href => ({ pathname: '/inspection/new', params: { hiveId } }),
+  event: (eventId: string, options?: { complete: '1' }): Href => ({
+    pathname: '/event/[eventId]',
+    params: { eventId, ...options },
+  }),
+  newEvent: (hiveId: string, kind: EventKind): Href => ({
+    pathname: '/event/new',
+    params: { hiveId, kind },
+  }),
+  varroaCount: (countId: string): Href => ({ pathname: '/varroa/[countId]', params: { countId } }),
+  newVarroaCount: (hiveId: string): Href => ({ pathname: '/varroa/new', params: { hiveId } }),
+  task: (taskId: string): Href => ({ pathname: '/task/[taskId]', params: { taskId } }),
+  newTask: (params: { hiveId?: string; apiaryId?: string; title?: string }): Href => ({
+    pathname: '/task/new',
+    params,
+  }),
+  chatMessage: (): Href => '/assistant',
+
+  devices: '/devices',
+  device: (deviceId: string): Href => ({ pathname: '/devices/[deviceId]', params: { deviceId } }),
+  linkDevices: '/devices/link',
+
+  sync: '/sync',
+  register: '/register',
+  season: '/season',
+  export: '/export',
+  import: '/import',
+} as const satisfies Record<string, Href | ((...args: never[]) => Href)>
