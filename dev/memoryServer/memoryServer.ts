@@ -41,9 +41,7 @@ function toCall({
 }
 
 function answer({ handlers, accounts }: MemoryServer, call: Call): unknown {
-  if (!call.path.startsWith('/auth/') && !accounts.sessions.has(call.token)) {
-    throw new Refused(401, 'unauthorized')
-  }
+  accounts.admit(call)
   for (const [route, handler] of Object.entries(handlers)) {
     const pattern = new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`)
     if (pattern.test(`${call.method} ${call.path}`)) return handler(call)

@@ -13,15 +13,21 @@ export const email = field
 
 export const newPassword = field.text(256).min(8, 'password_too_short')
 
+const password = field.text(256).min(1, 'required')
+
 export const signUpRequest = z.object({
   email,
   password: newPassword,
   locale: preferences.shape.locale.optional(),
 })
 
-export const signInRequest = z.object({ email, password: field.text(256).min(1, 'required') })
+export const signInRequest = z.object({ email, password })
 
 export const resetRequest = z.object({ email })
+
+export const passwordChangeRequest = z.object({ password, newPassword })
+
+export const emailChangeRequest = z.object({ email, password })
 
 export const preferencesRequest = preferences
   .partial()
@@ -35,6 +41,10 @@ export const user = preferences.extend({
 
 export const sessionReply = z.object({ token: z.string(), user })
 
+/** Who runs the server, for the privacy policy. */
+export const operatorReply = z.object({ operator: z.string().nullable() })
+
+export type PasswordChange = z.output<typeof passwordChangeRequest>
 export type Credentials = z.output<typeof signInRequest>
 export type User = z.output<typeof user>
 export type SessionReply = z.output<typeof sessionReply>

@@ -1,3 +1,4 @@
 export * from './contract'
 export * from './deletion'
 export * from './preferences'
+export * from './privacyPolicy'

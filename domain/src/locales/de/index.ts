@@ -1,6 +1,7 @@
 export * from './assistant'
 export * from './conventions'
 export * from './findings'
+export * from './privacy'
 export * from './register'
 export * from './sheets'
 export * from './terms'

@@ -12,7 +12,7 @@ export interface SignedIn {
   token: string
   /** Ends the calls under way. */
   signal: AbortSignal
-  onUnauthorized(): void
+  onUnauthorized(code: string): void
 }
 
 export function createApi(server: Services['server'], signedIn?: SignedIn): Api {
@@ -27,7 +27,8 @@ export function createApi(server: Services['server'], signedIn?: SignedIn): Api 
   return async (reply, request) => {
     const response = await client.request(request).catch((error: unknown) => {
       const failure = toFailure(error)
-      if (failure instanceof ServerError && failure.status === 401) signedIn?.onUnauthorized()
+      if (failure instanceof ServerError && failure.status === 401)
+        signedIn?.onUnauthorized(failure.code)
       throw failure
     })
     const parsed = reply.safeParse(response.data)
