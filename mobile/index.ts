@@ -19,6 +19,7 @@ import { photoPicker } from '@/device/photoPicker'
 import { printer } from '@/device/printer'
 import { scanner } from '@/device/scanner'
 import { secrets } from '@/device/secrets'
+import { removeTemporaryFiles } from '@/device/temporaryFiles'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -43,6 +44,7 @@ const services: Services = {
   scanner,
   printer,
   files,
+  removeTemporaryFiles,
 }
 
 registerRootComponent(createApp(services, { context: require.context('./src/app') }))

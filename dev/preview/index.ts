@@ -42,6 +42,7 @@ const services: Services = {
   scanner,
   printer,
   files,
+  removeTemporaryFiles: async () => undefined,
 }
 
 registerRootComponent(createApp(services, { context: require.context('../../mobile/src/app') }))

@@ -27,6 +27,7 @@ export function standIns({ databaseUrl, mediaDir, publicUrl }: Places): Services
     deviceProvider: demoDeviceProvider,
     languageModel: null,
     publicUrl,
+    operator: null,
     secretKey: 'a key for development and tests only',
     trustedProxies: [],
     log: null,

@@ -44,6 +44,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     deviceProvider: deviceProviderFrom(settings),
     languageModel: languageModelFrom(settings),
     publicUrl: settings.PUBLIC_URL,
+    operator: settings.OPERATOR ?? null,
     secretKey: settings.SECRET_KEY,
     trustedProxies: settings.TRUSTED_PROXIES,
     log: process.stdout,

@@ -20,6 +20,8 @@ export interface Services {
   languageModel: LanguageModel | null
   /** Where people reach the server, with no slash at the end. */
   publicUrl: string
+  /** Who runs the server and how to reach them, for the privacy policy. */
+  operator: string | null
   /** Encrypts the tokens of device providers. */
   secretKey: string
   /** The proxies whose word on a client's address is believed. */

@@ -12,6 +12,7 @@ const common = z.object({
   PUBLIC_URL: webAddress,
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@host:587'),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+  OPERATOR: z.string().optional(),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUSTED_PROXIES: z

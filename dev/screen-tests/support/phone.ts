@@ -70,6 +70,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
     photoPicker: camera,
     photoFolder: (accountId) => diskPhotoFolder(join(folder, accountId)),
     crop: async (uri, squares) => squares.map(() => uri),
+    removeTemporaryFiles: jest.fn(async () => undefined),
     ...overrides,
   }
 

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
 import type { Files } from '@/core/services'
 
 function withOpen<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
@@ -14,9 +15,12 @@ function withOpen<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T
 
 export const files: Files = {
   async pick() {
-    const picked = (await getDocumentAsync()).assets?.[0]
+    // iOS always hands over a copy, outside the cache, and the module would leave that one behind.
+    const copyToCacheDirectory = Platform.OS === 'android'
+    const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0]
     if (!picked) return null
-    const file = new File(picked.uri)
+    const file = new File(Paths.cache, 'picked')
+    await new File(picked.uri).move(file, { overwrite: true })
     return {
       name: picked.name,
       size: file.size,

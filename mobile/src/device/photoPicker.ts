@@ -1,7 +1,9 @@
 import { MAX_PHOTO_SIDE } from '@broodbook/domain/media'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
+import pLimit from 'p-limit'
 import type { PhotoPicker } from '@/core/services'
+import { removePickedOriginals } from './temporaryFiles'
 
 /** Always encodes anew, since the original may be HEIC and may hold its position. */
 async function shrink(uri: string): Promise<string> {
@@ -19,24 +21,32 @@ async function shrink(uri: string): Promise<string> {
   return saved.uri
 }
 
-async function shrinkAll({ assets }: ImagePicker.ImagePickerResult): Promise<string[]> {
-  const uris: string[] = []
-  // One at a time: ten decoded originals would not fit in memory.
-  for (const { uri } of assets ?? []) uris.push(await shrink(uri))
-  return uris
+// A pick ends by removing every original, so the next must wait for it.
+const inTurn = pLimit(1)
+
+function pick(launch: typeof ImagePicker.getPendingResultAsync): Promise<string[]> {
+  return inTurn(async () => {
+    const result = await launch()
+    const originals = result && 'assets' in result ? result.assets : null
+    const uris: string[] = []
+    try {
+      // One at a time: ten decoded originals would not fit in memory.
+      for (const { uri } of originals ?? []) uris.push(await shrink(uri))
+    } finally {
+      removePickedOriginals()
+    }
+    return uris
+  })
 }
 
 export const photoPicker: PhotoPicker = {
   async take() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync()
-    return granted ? shrinkAll(await ImagePicker.launchCameraAsync()) : 'denied'
+    return granted ? pick(ImagePicker.launchCameraAsync) : 'denied'
   },
-  async choose(limit) {
+  choose(limit) {
     const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit }
-    return shrinkAll(await ImagePicker.launchImageLibraryAsync(options))
+    return pick(() => ImagePicker.launchImageLibraryAsync(options))
   },
-  async recover() {
-    const pending = await ImagePicker.getPendingResultAsync()
-    return pending && 'assets' in pending ? shrinkAll(pending) : []
-  },
+  recover: () => pick(ImagePicker.getPendingResultAsync),
 }

@@ -1,5 +1,6 @@
 import type { Preferences } from '@broodbook/domain/accounts'
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -28,9 +29,16 @@ const tokenColumns = {
 
 export const sessions = pgTable('sessions', tokenColumns, (table) => [index().on(table.ownerId)])
 
-export const resetLinks = pgTable('reset_links', tokenColumns, (table) => [
-  index().on(table.ownerId),
-])
+export const resetLinks = pgTable(
+  'reset_links',
+  { ...tokenColumns, used: boolean('used').notNull().default(false) },
+  (table) => [index().on(table.ownerId)],
+)
+
+/** All that is kept of deleted accounts, so that their phones can be told. It names nobody. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text('token_hash').primaryKey(),
+})
 
 /** What the throttles have counted. A row can be about an e-mail address that has no account. */
 export const attempts = pgTable(

@@ -36,6 +36,8 @@ export interface Services {
   scanner: Scanner
   printer: Printer
   files: Files
+  /** Removes exports, picked files, PDFs and cut-outs of photos: all, or those written earlier. */
+  removeTemporaryFiles(before?: Date): Promise<void>
 }
 
 export const ServicesContext = createContext<Services | null>(null)
