@@ -18,7 +18,7 @@ export function isWorkKind(kind: string | undefined): kind is WorkKind {
 /** Of the thickest syrup, this stays under the heaviest weight that a record takes. */
 const MAX_LITRES = 700
 
-const workFields = eventFields.omit({ hiveId: true }).extend({
+export const workFields = eventFields.omit({ hiveId: true }).extend({
   kind: z.enum(WORK_KINDS),
   photoKeys: photoKeysSchema.default([]),
   inLitres: z.boolean().default(false),

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm'
+import type { z } from 'zod'
 import { putRows, type Db } from './db'
 import { localValues } from './tables'
 
-export async function readLocal<T>(db: Db, key: string): Promise<T | null> {
+/** An older app may have written the value. Null if there is none, or if it does not fit `schema`. */
+export async function readLocal<T>(db: Db, key: string, schema: z.ZodType<T>): Promise<T | null> {
   const [row] = await db.select().from(localValues).where(eq(localValues.key, key))
-  return row ? (row.value as T) : null
+  return row ? (schema.safeParse(row.value).data ?? null) : null
 }
 
 /** Null removes the value. */

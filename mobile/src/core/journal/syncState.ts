@@ -1,32 +1,28 @@
+import { field } from '@broodbook/domain/records'
+import { z } from 'zod'
 import type { Db } from './db'
 import { readLocal, writeLocal } from './localValues'
 
 /** The phone's own time, in milliseconds. */
 export type Clock = () => number
 
-export interface SyncState {
+const syncState = z.object({
   /** Names this journal to the server. */
-  sender?: string
-  cursor: string | null
+  sender: z.string().optional().catch(undefined),
+  cursor: z.string().nullable().catch(null),
   /** Asks for every record again. The cursor is kept, or a restored server would go unnoticed. */
-  fromStart: boolean
+  fromStart: z.boolean().catch(false),
   /** How far a pull of several pages is, from 0 to 1. */
-  progress: number
+  progress: z.number().catch(0),
   /** What to add to this phone's clock to get the server's. */
-  clockOffsetMs: number
-  lastSyncedAt: string | null
-}
+  clockOffsetMs: z.number().catch(0),
+  lastSyncedAt: field.instant.nullable().catch(null),
+})
 
-const NEVER_SYNCED: SyncState = {
-  cursor: null,
-  fromStart: false,
-  progress: 0,
-  clockOffsetMs: 0,
-  lastSyncedAt: null,
-}
+export type SyncState = z.output<typeof syncState>
 
 export async function readSyncState(db: Db): Promise<SyncState> {
-  return (await readLocal<SyncState>(db, 'sync')) ?? NEVER_SYNCED
+  return (await readLocal(db, 'sync', syncState)) ?? syncState.parse({})
 }
 
 export async function updateSyncState(db: Db, changed: Partial<SyncState>): Promise<void> {

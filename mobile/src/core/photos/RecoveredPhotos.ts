@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function/noop'
 import { useEffect, useEffectEvent } from 'react'
+import { z } from 'zod'
 import { readLocal, writeLocal } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
 import { recoveredKey } from './recovery'
@@ -13,7 +14,9 @@ interface Props {
 export function RecoveredPhotos({ draftKey, onAdd }: Props): null {
   const { journal } = useAccount()
   const key = recoveredKey(draftKey)
-  const { data: recovered } = useJournalQuery([key], (db) => readLocal<string[]>(db, key))
+  const { data: recovered } = useJournalQuery([key], (db) =>
+    readLocal(db, key, z.array(z.string())),
+  )
   const add = useEffectEvent(onAdd)
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { readLocal, writeLocal, type Journal } from '@/core/journal'
 import type { PhotoFolder, Services } from '@/core/services'
 import type { Account } from '@/core/session'
@@ -30,7 +31,7 @@ export async function recoverPhotos(
   { journal, photos }: Account,
   { photoPicker, newId }: Services,
 ): Promise<void> {
-  const draftKey = await journal.read((db) => readLocal<string>(db, CAMERA_OPEN_FOR))
+  const draftKey = await journal.read((db) => readLocal(db, CAMERA_OPEN_FOR, z.string()))
   if (draftKey === null) return
   const keys = await keepPhotos(photos, await photoPicker.recover(), newId)
   await journal.write(async ({ db }) => {

@@ -1,5 +1,6 @@
 import { and, eq, like, ne, or } from 'drizzle-orm'
 import { difference } from 'es-toolkit/array/difference'
+import { z } from 'zod'
 import {
   localValues,
   outbox,
@@ -30,7 +31,9 @@ async function isStillNeeded(db: Db, key: string): Promise<boolean> {
  * the run before found it stray too, since a photo in an open form has no record yet.
  */
 export async function sweepPhotos(journal: Journal, folder: PhotoFolder): Promise<void> {
-  const strayBefore = new Set(await journal.read((db) => readLocal<string[]>(db, STRAYS)))
+  const strayBefore = new Set(
+    await journal.read((db) => readLocal(db, STRAYS, z.array(z.string()))),
+  )
   const strays: string[] = []
   for (const key of difference(await folder.keys(), await journal.read(readPhotoKeys))) {
     if (await journal.read((db) => isStillNeeded(db, key))) continue

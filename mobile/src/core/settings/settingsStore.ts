@@ -1,31 +1,38 @@
-import type { Preferences } from '@broodbook/domain/accounts'
+import { DEFAULT_PREFERENCES, preferences } from '@broodbook/domain/accounts'
+import { z } from 'zod'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStore } from '@/core/services'
+import { storedFields } from '@/core/storedFields'
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const
 
-export interface AccountPreferences {
+const accountPreferences = z.object({
   /** As the server last gave them. */
-  synced: Preferences
-  unsent: Partial<Preferences>
-}
+  synced: storedFields(preferences)
+    .catch({})
+    .transform((stored) => ({ ...DEFAULT_PREFERENCES, ...stored })),
+  unsent: storedFields(preferences).catch({}),
+})
 
-export interface Settings {
-  appearance: (typeof APPEARANCES)[number]
-  notificationsOn: boolean
+const storedSettings = z.object({
+  appearance: z.enum(APPEARANCES).catch('system'),
+  notificationsOn: z.boolean().catch(true),
   /** By account id. */
-  preferences: Record<string, AccountPreferences | undefined>
-}
+  preferences: z.record(z.string(), accountPreferences.optional().catch(undefined)).catch({}),
+})
 
+export type AccountPreferences = z.output<typeof accountPreferences>
+export type Settings = z.output<typeof storedSettings>
 export type SettingsStore = StoreApi<Settings>
 
 export async function loadSettings(storage: KeyValueStore): Promise<SettingsStore> {
   const store = createStore(
-    persist<Settings>(() => ({ appearance: 'system', notificationsOn: true, preferences: {} }), {
+    persist<Settings>(() => storedSettings.parse({}), {
       name: 'settings',
       version: 1,
       storage: createJSONStorage(() => storage),
+      merge: (stored, defaults) => storedSettings.catch(defaults).parse(stored),
       skipHydration: true,
     }),
   )
@@ -38,5 +45,5 @@ export function putPreferences(
   accountId: string,
   next: AccountPreferences | undefined,
 ): void {
-  settings.setState(({ preferences }) => ({ preferences: { ...preferences, [accountId]: next } }))
+  settings.setState((held) => ({ preferences: { ...held.preferences, [accountId]: next } }))
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { useCommonText } from '@/core/i18n'
 import { readLocal, writeLocal } from '@/core/journal'
 import { useServices } from '@/core/services'
@@ -14,7 +15,7 @@ export function useConsent(): () => Promise<boolean> {
   const { confirm } = useServices()
 
   return async () => {
-    if (await journal.read((db) => readLocal(db, CONSENT))) return true
+    if (await journal.read((db) => readLocal(db, CONSENT, z.boolean()))) return true
     const agreed = await confirm({
       title: t('consent.title'),
       message: t('consent.message'),

@@ -1,12 +1,13 @@
 import type { Device, DevicesReply, Period, Reading } from '@broodbook/domain/devices'
 import { and, between, eq, inArray, notInArray } from 'drizzle-orm'
+import { z } from 'zod'
 import { putRows, readLocal, writeLocal, type Db } from '@/core/journal'
 import { assignments, devices, polls, readings } from './tables'
 
 const LINK_KEY = 'deviceLink'
 
 export function readLinkedEmail(db: Db): Promise<string | null> {
-  return readLocal(db, LINK_KEY)
+  return readLocal(db, LINK_KEY, z.string())
 }
 
 export async function putDevices(db: Db, some: Device[]): Promise<void> {

@@ -2,21 +2,19 @@ import { router } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
-import { readLocal } from '@/core/journal'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { Button } from '@/core/ui'
-import { draftKey } from './inspectionValues'
+import { draftKey, readDraft } from './draft'
 import { useText } from './useText'
 
 export function AddInspectionButton({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()
-  const key = draftKey(hiveId)
-  const hasDraft = Boolean(useJournalQuery([key], (db) => readLocal(db, key)).data)
+  const draft = useJournalQuery([draftKey(hiveId)], (db) => readDraft(db, hiveId)).data
   return (
     <Button
-      label={t(hasDraft ? 'continue' : 'add')}
-      icon={hasDraft ? Pencil : Plus}
+      label={t(draft ? 'continue' : 'add')}
+      icon={draft ? Pencil : Plus}
       onPress={() => router.navigate(routes.newInspection(hiveId))}
       grow
     />

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react'
 import { findPlacedHive, readOpenTasksOfHive, type PlacedHive } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import type { RoundStep } from '@/core/hives'
-import { readLocal } from '@/core/journal'
 import { useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { Button, Loaded, Notice } from '@/core/ui'
+import { draftKey, readDraft } from './draft'
 import { InspectionFields } from './InspectionFields'
-import { draftKey, emptyInspection, type InspectionValues } from './inspectionValues'
+import { emptyInspection, type InspectionValues } from './inspectionValues'
 import { LastTime } from './LastTime'
 import { findLastInspection } from './queries'
 import { useText } from './useText'
@@ -24,7 +24,7 @@ export function NewInspectionScreen({
 }): ReactNode {
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
-    const draft = await readLocal<InspectionValues>(db, draftKey(hiveId))
+    const draft = await readDraft(db, hiveId)
     return hive && { hive, draft, last: await findLastInspection(db, hiveId) }
   })
   return (
@@ -36,7 +36,7 @@ export function NewInspectionScreen({
 
 interface Props {
   hive: PlacedHive
-  draft: InspectionValues | null
+  draft: Partial<InspectionValues> | null
   last: Inspection | null
   step?: RoundStep
 }

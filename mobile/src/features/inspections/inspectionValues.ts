@@ -22,7 +22,3 @@ export function inspectionValues(fields: Fields<'inspection'>): InspectionValues
 export function emptyInspection(hiveId: string): InspectionValues {
   return inspectionValues(inspectionFields.parse({ hiveId, at: new Date().toISOString() }))
 }
-
-export function draftKey(hiveId: string): string {
-  return `draft inspection ${hiveId}`
-}

@@ -1,10 +1,18 @@
-import type { Inspection } from '@broodbook/domain/records'
+import { field, type Inspection } from '@broodbook/domain/records'
 import type { Round } from '@broodbook/domain/rounds'
 import { inArray } from 'drizzle-orm'
+import { z } from 'zod'
 import { readLivingHives, type HiveSummary } from '@/core/data'
 import { inspections, readLocal, writeLocal, type Db } from '@/core/journal'
 
 const KEY = 'round'
+
+const storedRound = z.object({
+  apiaryId: field.id,
+  startedAt: field.instant,
+  passed: z.record(z.string(), field.id.nullable()).catch({}),
+  atHiveId: field.id.nullable().catch(null),
+}) satisfies z.ZodType<Round>
 
 export interface RoundInYard {
   round: Round
@@ -13,7 +21,7 @@ export interface RoundInYard {
 
 /** A phone has one round under way at most. */
 export async function readRoundUnderWay(db: Db): Promise<RoundInYard | null> {
-  const round = await readLocal<Round>(db, KEY)
+  const round = await readLocal(db, KEY, storedRound)
   return round && { round, hives: await readLivingHives(db, round.apiaryId) }
 }
 

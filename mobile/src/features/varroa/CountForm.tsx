@@ -34,7 +34,7 @@ interface Props {
   hives: Option<string>[]
   /** The count being edited. */
   count?: VarroaCount
-  draft?: { key: string; found: CountValues | null }
+  draft?: { key: string; found: Partial<CountValues> | null }
 }
 
 export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {

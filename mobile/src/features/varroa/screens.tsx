@@ -7,7 +7,7 @@ import { findRecord, readLocal, type Db } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { CountForm } from './CountForm'
-import type { CountValues } from './countValues'
+import { countDraft } from './draft'
 
 /** The living hives, and the count's own. Null when that one has been deleted. */
 async function hivesToChoose(db: Db, hiveId: string): Promise<Option<string>[] | null> {
@@ -20,7 +20,7 @@ export function NewCountScreen({ hiveId }: { hiveId: string }): ReactNode {
   const key = `draft count ${hiveId}`
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hives = await hivesToChoose(db, hiveId)
-    return hives && { hiveId, hives, draft: { key, found: await readLocal<CountValues>(db, key) } }
+    return hives && { hiveId, hives, draft: { key, found: await readLocal(db, key, countDraft) } }
   })
   return <Loaded query={query}>{(found) => <CountForm {...found} />}</Loaded>
 }

@@ -1,0 +1,25 @@
+import { inspectionFields } from '@broodbook/domain/records'
+import { z } from 'zod'
+import { emptyWork, flagSchema, workFields } from '@/core/data'
+import { readLocal, type Db } from '@/core/journal'
+import { storedFields } from '@/core/storedFields'
+import type { InspectionValues } from './inspectionValues'
+
+const storedWorks = z
+  .array(storedFields(workFields).catch({}))
+  .transform((works) =>
+    works.flatMap((work) => (work.kind ? { ...emptyWork(work.kind), ...work } : [])),
+  )
+
+const draftFields = inspectionFields.extend({
+  flag: flagSchema.nullable(),
+  alsoDone: storedWorks,
+}) satisfies z.ZodType<InspectionValues>
+
+export function draftKey(hiveId: string): string {
+  return `draft inspection ${hiveId}`
+}
+
+export function readDraft(db: Db, hiveId: string): Promise<Partial<InspectionValues> | null> {
+  return readLocal(db, draftKey(hiveId), storedFields(draftFields))
+}
