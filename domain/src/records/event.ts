@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Description } from './description'
+import { ofKind } from './fieldKinds'
 import { day, instant, kilograms, line, link, note, optional, photos } from './fields'
 
 export const EVENT_KINDS = ['treatment', 'feeding', 'harvest', 'note', 'colonyChange'] as const
@@ -13,7 +14,7 @@ const treatment = {
   dose: line,
   method: line,
   lastDayOn: optional(day),
-  withdrawalDays: optional(z.int().min(0).max(1000)),
+  withdrawalDays: optional(ofKind('days', z.int().min(0).max(1000))),
   withdrawalEndsOn: optional(day),
   quantity: line,
   supplierName: line,
@@ -25,7 +26,10 @@ const treatment = {
 
 const feeding = { feedType: line, amountKg: optional(kilograms) }
 
-const harvest = { honeyKg: optional(kilograms), frames: optional(z.int().min(0).max(500)) }
+const harvest = {
+  honeyKg: optional(kilograms),
+  frames: optional(ofKind('frames', z.int().min(0).max(500))),
+}
 
 const colonyChange = {
   change: optional(z.enum(COLONY_CHANGES)),

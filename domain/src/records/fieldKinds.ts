@@ -2,7 +2,17 @@ import { z } from 'zod'
 
 /** What a field holds, where its type alone does not say. A list is of the kind of its items. */
 export type FieldKind =
-  'link' | 'group' | 'citation' | 'photo' | 'removedPhoto' | 'instant' | 'day' | 'weight'
+  | 'link'
+  | 'group'
+  | 'citation'
+  | 'photo'
+  | 'removedPhoto'
+  | 'instant'
+  | 'day'
+  | 'weight'
+  | 'frames'
+  | 'days'
+  | 'score'
 
 const kinds = z.registry<{ kind: FieldKind | undefined }>()
 

@@ -5,7 +5,10 @@ export const LIMITS = {
   name: 60,
   line: 200,
   note: 10_000,
+  /** At this many, a keeper can add no more. */
   photosPerRecord: 10,
+  /** Photos added on two phones are all kept, so a record may hold more than one phone can add. */
+  mergedPhotos: 1000,
   firstYear: 1900,
   lastYear: 2200,
 } as const
@@ -86,6 +89,6 @@ export const kilograms = ofKind('weight', z.number().min(0).max(1000))
 
 /** Both lists only ever gain keys when merged, so photos from two phones are all kept. */
 export const photos = {
-  photoKeys: list(photo, LIMITS.photosPerRecord),
-  removedPhotoKeys: list(ofKind('removedPhoto', id), 1000),
+  photoKeys: list(photo, LIMITS.mergedPhotos),
+  removedPhotoKeys: list(ofKind('removedPhoto', id), LIMITS.mergedPhotos),
 }

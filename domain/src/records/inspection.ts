@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Description } from './description'
+import { ofKind } from './fieldKinds'
 import { instant, kilograms, link, list, note, optional, photos } from './fields'
 
 export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
@@ -20,7 +21,7 @@ export const MAX_FRAMES_OF_STORES = 60
 export type SwarmSigns = (typeof SWARM_SIGNS)[number]
 export type HealthSign = (typeof HEALTH_SIGNS)[number]
 
-const oneToFive = z.int().min(1).max(5)
+const oneToFive = ofKind('score', z.int().min(1).max(5))
 
 /** An empty observation means "not checked". */
 export const inspectionFields = z.object({
@@ -29,10 +30,10 @@ export const inspectionFields = z.object({
   queenSeen: optional(z.enum(QUEEN_SEEN)),
   eggsSeen: optional(z.boolean()),
   broodPattern: optional(oneToFive),
-  framesOfBees: optional(z.number().min(0).max(MAX_FRAMES_OF_BEES)),
+  framesOfBees: optional(ofKind('frames', z.number().min(0).max(MAX_FRAMES_OF_BEES))),
   temperament: optional(oneToFive),
   swarmSigns: optional(z.enum(SWARM_SIGNS)),
-  framesOfStores: optional(z.number().min(0).max(MAX_FRAMES_OF_STORES)),
+  framesOfStores: optional(ofKind('frames', z.number().min(0).max(MAX_FRAMES_OF_STORES))),
   weightKg: optional(kilograms),
   healthSigns: list(z.enum(HEALTH_SIGNS), HEALTH_SIGNS.length),
   note,

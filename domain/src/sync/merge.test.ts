@@ -80,10 +80,10 @@ describe('replay', () => {
     expect(replay(flagged).reduce(merge, renamed).fields).toEqual({ name: 'H2', flag: 'red' })
   })
 
-  it('carries 12 photos in changes of at most 10', () => {
+  it('carries all 12 photos that two phones added', () => {
     const edits = replay(edit(8, { photoKeys: [...'abcdefghijkl'], removedPhotoKeys: [] }))
 
-    expect(edits.map(({ fields }) => fields.photoKeys)).toEqual([[...'abcdefghij'], ['k'], ['l']])
+    expect(edits.map(({ fields }) => fields.photoKeys)).toEqual([[...'abcdefghijkl']])
   })
 })
 

@@ -1,6 +1,8 @@
-import { fieldNames, type RecordType } from '@broodbook/domain/records'
+import { fieldNames, type Fields, type RecordType } from '@broodbook/domain/records'
 import { getTableColumns, getTableName, type Column } from 'drizzle-orm'
-import * as tables from './tables'
+import * as allTables from './tables'
+
+const tables = allTables satisfies { [T in RecordType]: Record<keyof Fields<T>, Column> }
 
 export function tableName(type: RecordType): string {
   return getTableName(tables[type])

@@ -5,7 +5,6 @@ import { lastDayOf, withdrawalEndToStore } from '@broodbook/domain/treatments'
 import { omit } from 'es-toolkit/object/omit'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { z } from 'zod'
-import { photoKeysSchema } from './photoKeys'
 
 export const WORK_KINDS = ['feeding', 'treatment', 'harvest'] as const
 
@@ -20,7 +19,6 @@ const MAX_LITRES = 700
 
 export const workFields = eventFields.omit({ hiveId: true }).extend({
   kind: z.enum(WORK_KINDS),
-  photoKeys: photoKeysSchema.default([]),
   inLitres: z.boolean().default(false),
   litres: field.optional(z.number().min(0).max(MAX_LITRES)),
   takeOutTask: z.boolean().default(false),

@@ -1,4 +1,4 @@
-import { messageCode } from '@broodbook/domain/records'
+import { kindOfField, messageCode } from '@broodbook/domain/records'
 import type { z } from 'zod'
 import { useFormats } from '@/core/i18n'
 import { isKnownCode, useCodeText } from './useCodeText'
@@ -18,7 +18,7 @@ export function useFieldMessages(own: Record<string, string> = {}): FieldMessage
 
   function forIssue(issue: z.core.$ZodIssue): string {
     const code = messageCode(issue)
-    const isWeight = String(issue.path.at(-1)).endsWith('Kg')
+    const isWeight = kindOfField(String(issue.path.at(-1))) === 'weight'
     const spell = isWeight ? format.weight : format.number
     if (issue.code === 'too_big' && code === issue.code) {
       const limit = spell(Number(issue.maximum))

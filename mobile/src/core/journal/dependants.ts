@@ -1,7 +1,7 @@
 import { PARENT_LINKS, type RecordRef, type RecordType } from '@broodbook/domain/records'
 import { getTableColumns, inArray, sql, type Column } from 'drizzle-orm'
 import type { Db } from './db'
-import { recordTables } from './rows'
+import { recordTables } from './tables'
 
 export type Dependant = RecordRef & { updatedAt: string }
 

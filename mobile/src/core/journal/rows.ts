@@ -1,24 +1,18 @@
 import type { RecordOf, RecordRef, RecordType } from '@broodbook/domain/records'
 import type { Version } from '@broodbook/domain/sync'
-import { eq, inArray } from 'drizzle-orm'
+import { eq, getTableColumns, inArray } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { putRows, type Db } from './db'
-import * as tables from './tables'
-
-export const recordTables = {
-  apiary: tables.apiaries,
-  hive: tables.hives,
-  queen: tables.queens,
-  queenObservation: tables.queenObservations,
-  inspection: tables.inspections,
-  event: tables.events,
-  varroaCount: tables.varroaCounts,
-  task: tables.tasks,
-  chatMessage: tables.chatMessages,
-} satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }
+import { recordTables } from './tables'
 
 type Row = (typeof recordTables)[RecordType]['$inferSelect']
 
 export type VersionWithId = Version & { id: string }
+
+/** By the names of their fields. */
+export function columnsOf(type: RecordType): Record<string, SQLiteColumn> {
+  return getTableColumns(recordTables[type])
+}
 
 export function toVersion({ id, updatedAt, fieldTimes, ...fields }: Row): VersionWithId {
   return { id, updatedAt, fieldTimes, fields }

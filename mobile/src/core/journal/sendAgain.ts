@@ -1,12 +1,11 @@
 import {
-  LIMITS,
   PARENT_LINKS,
   type AnyFields,
   type NewFields,
   type RecordRef,
   type RecordType,
 } from '@broodbook/domain/records'
-import { BEFORE_ANY_EDIT, type PhotoLists } from '@broodbook/domain/sync'
+import { BEFORE_ANY_EDIT } from '@broodbook/domain/sync'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
@@ -65,18 +64,12 @@ async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): P
 
 /** Returns the record's id, which is a new one if the old was deleted, since deletes are final. */
 async function createAgain(writer: Writer, failure: Failure, whole: AnyFields): Promise<string> {
-  const { type, refusal, entries } = failure
-  const { photoKeys }: PhotoLists = whole
-  const firstPhotos = photoKeys && { photoKeys: photoKeys.slice(0, LIMITS.photosPerRecord) }
-  const fields = { ...whole, ...firstPhotos } as NewFields<RecordType>
+  const { type, id, refusal, entries } = failure
+  const fields = whole as NewFields<RecordType>
   const madeByTheApp = entries.every(({ updatedAt }) => updatedAt === BEFORE_ANY_EDIT)
 
-  let { id } = failure
-  if (refusal.code === 'deleted') id = await writer.create(type, fields)
-  else if (madeByTheApp) await writer.createOnce(type, id, fields)
+  if (refusal.code === 'deleted') return writer.create(type, fields)
+  if (madeByTheApp) await writer.createOnce(type, id, fields)
   else await writer.createMany(type, [{ id, fields }])
-
-  // Two phones together can give a record more photos than one change may carry.
-  if (photoKeys) await writer.update(type, id, { photoKeys })
   return id
 }

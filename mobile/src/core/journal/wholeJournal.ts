@@ -6,7 +6,7 @@ import {
 } from '@broodbook/domain/archive'
 import { RECORD_TYPES, type RecordType } from '@broodbook/domain/records'
 import type { Db } from './db'
-import { recordTables } from './rows'
+import { recordTables } from './tables'
 
 export async function readWholeJournal(db: Db): Promise<WholeJournal> {
   const records = new Map<RecordType, AnyRecord[]>()

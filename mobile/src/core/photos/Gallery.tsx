@@ -1,4 +1,3 @@
-import { LIMITS } from '@broodbook/domain/records'
 import { useState, type ReactNode } from 'react'
 import { Field, type Binding } from '@/core/forms'
 import { Row, useAction, useConfirmDelete } from '@/core/ui'
@@ -58,7 +57,7 @@ export function PhotosField({ label, value, onChange, error, draftKey }: FieldPr
       />
       <PhotoButtons
         draftKey={draftKey}
-        room={LIMITS.photosPerRecord - value.length}
+        held={value.length}
         onAdd={(keys) => onChange([...value, ...keys])}
       />
     </Field>

@@ -1,3 +1,4 @@
+import { LIMITS } from '@broodbook/domain/records'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
@@ -9,19 +10,20 @@ import { keepPhotos, noteCameraOpenFor } from './recovery'
 import { useText } from './useText'
 
 interface Props {
-  /** How many more photos may be added. */
-  room: number
+  /** How many photos the record has. */
+  held: number
   onAdd(keys: string[]): void
   /** For a form with a draft, which then gets a photo taken as Android ended the app. */
   draftKey?: string
 }
 
 /** Takes or chooses photos, and keeps them in the account's folder under new keys. */
-export function PhotoButtons({ room, onAdd, draftKey }: Props): ReactNode {
+export function PhotoButtons({ held, onAdd, draftKey }: Props): ReactNode {
   const t = useText()
   const { photoPicker, newId } = useServices()
   const { journal, photos } = useAccount()
   const [cameraDenied, setCameraDenied] = useState(false)
+  const room = LIMITS.photosPerRecord - held
 
   // The keeper may type on while photos are shrunk, and an older `onAdd` would undo that.
   const latestOnAdd = useRef(onAdd)

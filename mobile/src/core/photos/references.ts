@@ -1,21 +1,27 @@
-import { photoKeysOf } from '@broodbook/domain/records'
-import { isNotNull, sql } from 'drizzle-orm'
+import { fieldsOfKind, photoKeysOf, RECORD_TYPES, type RecordType } from '@broodbook/domain/records'
+import { isNotNull, or, sql, type Column, type SQL } from 'drizzle-orm'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { uniq } from 'es-toolkit/array/uniq'
-import { events, inspections, queens, varroaCounts, type Db } from '@/core/journal'
+import { pick } from 'es-toolkit/object/pick'
+import { columnsOf, recordTables, type Db } from '@/core/journal'
+
+function holdsPhoto(column: Column): SQL {
+  // The empty list is a literal, which the partial indexes need.
+  return column.dataType === 'json' ? sql`${column} <> '[]'` : isNotNull(column)
+}
+
+async function readWithPhotos(db: Db, type: RecordType): Promise<{ updatedAt: string }[]> {
+  const table = recordTables[type]
+  const photos = pick(columnsOf(type), fieldsOfKind(type, 'photo'))
+  if (Object.keys(photos).length === 0) return []
+  return db
+    .select({ ...photos, updatedAt: table.updatedAt })
+    .from(table)
+    .where(or(...Object.values(photos).map(holdsPhoto)))
+}
 
 /** Every photo that a record refers to, those of the most recently saved records first. */
 export async function readPhotoKeys(db: Db): Promise<string[]> {
-  const { updatedAt, photoKey, morePhotoKeys } = varroaCounts
-  const records = await Promise.all([
-    db.select({ updatedAt, photoKey, morePhotoKeys }).from(varroaCounts).where(isNotNull(photoKey)),
-    ...[inspections, events, queens].map((table) =>
-      db
-        .select({ updatedAt: table.updatedAt, photoKeys: table.photoKeys })
-        .from(table)
-        // A literal, which the partial indexes need.
-        .where(sql`${table.photoKeys} <> '[]'`),
-    ),
-  ])
+  const records = await Promise.all(RECORD_TYPES.map((type) => readWithPhotos(db, type)))
   return uniq(orderBy(records.flat(), ['updatedAt'], ['desc']).flatMap(photoKeysOf))
 }

@@ -1,6 +1,6 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { hiveStatus, isLiving } from '@broodbook/domain/hives'
-import { LIMITS, type EndReason, type Hive, type HiveEvent } from '@broodbook/domain/records'
+import type { EndReason, Hive, HiveEvent } from '@broodbook/domain/records'
 import { and, eq, isNull } from 'drizzle-orm'
 import { pick } from 'es-toolkit/object/pick'
 import { endQueen, isNameTaken, readQueens } from '@/core/data'
@@ -97,9 +97,8 @@ async function sendQueen(writer: Writer, from: Hive, to: Hive, details: Details)
   await endQueenOf(writer, to, 'replaced', details)
   await setStatusIfNoProfile(writer, to, 'active')
   if (queen) {
-    const profile = pick(queen, ['year', 'origin', 'markColor', 'markNumber'])
-    const photoKeys = queen.photoKeys.slice(-LIMITS.photosPerRecord)
-    await writer.create('queen', { ...profile, photoKeys, hiveId: to.id, startedOn: day })
+    const profile = pick(queen, ['year', 'origin', 'markColor', 'markNumber', 'photoKeys'])
+    await writer.create('queen', { ...profile, hiveId: to.id, startedOn: day })
   } else if ((await readQueens(writer.db, to.id)).length > 0) {
     // A hive with profiles would show as queenless for want of hers.
     throw new InvalidFields({ queenGoes: 'needs_profile' })

@@ -1,11 +1,8 @@
 import { eventFields, field, hiveFields, LIMITS } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { photoKeysSchema } from '@/core/data'
 import { NEW_HIVE, type Details } from './colonyChanges'
 
-export const detailsSchema = eventFields
-  .pick({ at: true, note: true })
-  .extend({ photoKeys: photoKeysSchema })
+export const detailsSchema = eventFields.pick({ at: true, note: true, photoKeys: true })
 
 /** A photo alone is a note too. */
 export const noteSchema = detailsSchema.refine(

@@ -1,5 +1,5 @@
 import { inspectionFields, type Fields } from '@broodbook/domain/records'
-import { flagSchema, photoKeysSchema, type HiveFlag, type Work } from '@/core/data'
+import { flagSchema, type HiveFlag, type Work } from '@/core/data'
 import { alsoDoneSchema } from './alsoDone'
 
 export interface InspectionValues extends Fields<'inspection'> {
@@ -9,10 +9,7 @@ export interface InspectionValues extends Fields<'inspection'> {
 }
 
 export const inspectionSchema = inspectionFields
-  .extend({
-    photoKeys: photoKeysSchema,
-    flag: flagSchema.nullable(),
-  })
+  .extend({ flag: flagSchema.nullable() })
   .and(alsoDoneSchema)
 
 export function inspectionValues(fields: Fields<'inspection'>): InspectionValues {

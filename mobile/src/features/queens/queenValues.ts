@@ -8,7 +8,6 @@ import {
   type MarkColor,
 } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { photoKeysSchema } from '@/core/data'
 
 export const endingSchema = z.object({ endedOn: field.day, endReason: z.enum(END_REASONS) })
 
@@ -25,7 +24,6 @@ export interface QueenValues extends Omit<Fields<'queen'>, 'year' | 'markColor'>
 export const queenSchema = queenFields
   .extend({
     markColor: queenFields.shape.markColor.nullable(),
-    photoKeys: photoKeysSchema,
     previous: endingSchema.nullable(),
   })
   .refine(({ startedOn, endedOn }) => endedOn === null || startedOn <= endedOn, {

@@ -1,5 +1,5 @@
 import { dayOf, shiftDay } from '@broodbook/domain/dates'
-import { LIMITS, MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
+import { MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
 import { overlapsCount } from '@broodbook/domain/treatments'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
 import { useState, type ReactNode } from 'react'
@@ -105,11 +105,7 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
           <PhotoCard key={photo.key} photo={photo} board={board} />
         ))}
         {!board.analysing && (
-          <PhotoButtons
-            room={LIMITS.photosPerRecord - board.photos.length}
-            draftKey={draft?.key}
-            onAdd={board.add}
-          />
+          <PhotoButtons held={board.photos.length} draftKey={draft?.key} onAdd={board.add} />
         )}
       </Section>
       {reviewing && (

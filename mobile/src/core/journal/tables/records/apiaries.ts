@@ -1,0 +1,12 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { version } from './columns'
+
+export const apiaries = sqliteTable('apiaries', {
+  ...version,
+  name: text('name').notNull(),
+  lat: real('lat'),
+  lon: real('lon'),
+  notes: text('notes').notNull(),
+  createdAt: text('created_at').notNull(),
+  winterRest: integer('winter_rest', { mode: 'boolean' }),
+})

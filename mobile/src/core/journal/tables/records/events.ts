@@ -1,0 +1,48 @@
+import { COLONY_CHANGES, EVENT_KINDS } from '@broodbook/domain/records'
+import { sql } from 'drizzle-orm'
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { photos, version } from './columns'
+
+export const events = sqliteTable(
+  'events',
+  {
+    ...version,
+    hiveId: text('hive_id').notNull(),
+    at: text('at').notNull(),
+    kind: text('kind', { enum: EVENT_KINDS }).notNull(),
+    note: text('note').notNull(),
+    ...photos,
+    product: text('product'),
+    dose: text('dose'),
+    method: text('method'),
+    lastDayOn: text('last_day_on'),
+    withdrawalDays: integer('withdrawal_days'),
+    withdrawalEndsOn: text('withdrawal_ends_on'),
+    quantity: text('quantity'),
+    supplierName: text('supplier_name'),
+    supplierAddress: text('supplier_address'),
+    vet: text('vet'),
+    batchNumber: text('batch_number'),
+    purchasedOn: text('purchased_on'),
+    feedType: text('feed_type'),
+    amountKg: real('amount_kg'),
+    honeyKg: real('honey_kg'),
+    frames: integer('frames'),
+    change: text('change', { enum: COLONY_CHANGES }),
+    otherHiveId: text('other_hive_id'),
+    otherHiveName: text('other_hive_name'),
+    direction: text('direction', { enum: ['to', 'from'] }),
+    fromApiaryId: text('from_apiary_id'),
+    fromApiaryName: text('from_apiary_name'),
+    toApiaryId: text('to_apiary_id'),
+    toApiaryName: text('to_apiary_name'),
+  },
+  (table) => [
+    index('events_of_hive').on(table.hiveId, table.at, table.id),
+    index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
+    index('events_with_photos')
+      .on(table.updatedAt)
+      .where(sql`photo_keys <> '[]'`),
+    index('events_of_kind').on(table.kind, table.at),
+  ],
+)

@@ -1,0 +1,19 @@
+import { FLAGS, HIVE_ORIGINS, HIVE_STATUSES, HIVE_TYPES } from '@broodbook/domain/records'
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { version } from './columns'
+
+export const hives = sqliteTable(
+  'hives',
+  {
+    ...version,
+    apiaryId: text('apiary_id').notNull(),
+    name: text('name').notNull(),
+    type: text('type', { enum: HIVE_TYPES }).notNull(),
+    origin: text('origin', { enum: HIVE_ORIGINS }).notNull(),
+    establishedOn: text('established_on').notNull(),
+    status: text('status', { enum: HIVE_STATUSES }).notNull(),
+    flag: text('flag', { enum: FLAGS }).notNull(),
+    flagNote: text('flag_note').notNull(),
+  },
+  (table) => [index('hives_of_apiary').on(table.apiaryId)],
+)

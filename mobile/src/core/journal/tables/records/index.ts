@@ -1,0 +1,35 @@
+import type { RecordOf, RecordType } from '@broodbook/domain/records'
+import { apiaries } from './apiaries'
+import { chatMessages } from './chatMessages'
+import { events } from './events'
+import { hives } from './hives'
+import { inspections } from './inspections'
+import { queenObservations } from './queenObservations'
+import { queens } from './queens'
+import { tasks } from './tasks'
+import { varroaCounts } from './varroaCounts'
+
+export {
+  apiaries,
+  chatMessages,
+  events,
+  hives,
+  inspections,
+  queenObservations,
+  queens,
+  tasks,
+  varroaCounts,
+}
+
+/** They have no foreign keys, because sync can bring a child before its parent. */
+export const recordTables = {
+  apiary: apiaries,
+  hive: hives,
+  queen: queens,
+  queenObservation: queenObservations,
+  inspection: inspections,
+  event: events,
+  varroaCount: varroaCounts,
+  task: tasks,
+  chatMessage: chatMessages,
+} satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }

@@ -1,0 +1,21 @@
+import { END_REASONS, MARK_COLORS, QUEEN_ORIGINS } from '@broodbook/domain/records'
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { photos, version } from './columns'
+
+export const queens = sqliteTable(
+  'queens',
+  {
+    ...version,
+    hiveId: text('hive_id').notNull(),
+    year: integer('year').notNull(),
+    origin: text('origin', { enum: QUEEN_ORIGINS }).notNull(),
+    markColor: text('mark_color', { enum: MARK_COLORS }).notNull(),
+    markNumber: text('mark_number'),
+    startedOn: text('started_on').notNull(),
+    endedOn: text('ended_on'),
+    endReason: text('end_reason', { enum: END_REASONS }),
+    movedToHiveId: text('moved_to_hive_id'),
+    ...photos,
+  },
+  (table) => [index('queens_of_hive').on(table.hiveId, table.endedOn)],
+)

@@ -1,0 +1,26 @@
+import { REPEATS } from '@broodbook/domain/records'
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { version } from './columns'
+
+export const tasks = sqliteTable(
+  'tasks',
+  {
+    ...version,
+    hiveId: text('hive_id'),
+    apiaryId: text('apiary_id'),
+    title: text('title').notNull(),
+    note: text('note').notNull(),
+    dueAt: text('due_at').notNull(),
+    reminderOffsetMin: integer('reminder_offset_min'),
+    repeat: text('repeat', { enum: REPEATS }).notNull(),
+    doneAt: text('done_at'),
+    firstDueAt: text('first_due_at'),
+    previousTaskId: text('previous_task_id'),
+  },
+  (table) => [
+    index('tasks_of_hive').on(table.hiveId, table.doneAt, table.dueAt),
+    index('tasks_of_apiary').on(table.apiaryId, table.doneAt, table.dueAt),
+    index('repeats_of_task').on(table.previousTaskId),
+    index('tasks_by_state').on(table.doneAt, table.dueAt),
+  ],
+)

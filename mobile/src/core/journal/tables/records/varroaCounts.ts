@@ -1,0 +1,21 @@
+import { SEVERITIES, type MitePoint } from '@broodbook/domain/records'
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { version } from './columns'
+
+export const varroaCounts = sqliteTable(
+  'varroa_counts',
+  {
+    ...version,
+    hiveId: text('hive_id').notNull(),
+    at: text('at').notNull(),
+    photoKey: text('photo_key'),
+    morePhotoKeys: text('more_photo_keys', { mode: 'json' }).$type<string[]>().notNull(),
+    detectedCount: integer('detected_count'),
+    finalCount: integer('final_count').notNull(),
+    days: integer('days').notNull(),
+    perDay: real('per_day').notNull(),
+    severity: text('severity', { enum: SEVERITIES }).notNull(),
+    points: text('points', { mode: 'json' }).$type<MitePoint[]>().notNull(),
+  },
+  (table) => [index('counts_of_hive').on(table.hiveId, table.at, table.id)],
+)

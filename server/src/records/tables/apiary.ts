@@ -1,0 +1,16 @@
+import { boolean, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core'
+import { belongsToAccount, instant, recordColumns, recordKeys } from '../columns'
+
+export const apiary = pgTable(
+  'apiaries',
+  {
+    ...recordColumns,
+    name: text('name').notNull(),
+    lat: doublePrecision('lat'),
+    lon: doublePrecision('lon'),
+    notes: text('notes').notNull(),
+    createdAt: instant('created_at').notNull(),
+    winterRest: boolean('winter_rest'),
+  },
+  (table) => [...recordKeys(table), belongsToAccount(table)],
+)

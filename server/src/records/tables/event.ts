@@ -1,0 +1,41 @@
+import { date, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import { hive } from './hive'
+
+export const event = pgTable(
+  'events',
+  {
+    ...recordColumns,
+    hiveId: uuid('hive_id').notNull(),
+    at: instant('at').notNull(),
+    kind: text('kind').notNull(),
+    note: text('note').notNull(),
+    photoKeys: jsonb('photo_keys').notNull(),
+    removedPhotoKeys: jsonb('removed_photo_keys').notNull(),
+    product: text('product'),
+    dose: text('dose'),
+    method: text('method'),
+    lastDayOn: date('last_day_on'),
+    withdrawalDays: integer('withdrawal_days'),
+    withdrawalEndsOn: date('withdrawal_ends_on'),
+    quantity: text('quantity'),
+    supplierName: text('supplier_name'),
+    supplierAddress: text('supplier_address'),
+    vet: text('vet'),
+    batchNumber: text('batch_number'),
+    purchasedOn: date('purchased_on'),
+    feedType: text('feed_type'),
+    amountKg: doublePrecision('amount_kg'),
+    honeyKg: doublePrecision('honey_kg'),
+    frames: integer('frames'),
+    change: text('change'),
+    otherHiveId: uuid('other_hive_id'),
+    otherHiveName: text('other_hive_name'),
+    direction: text('direction'),
+    fromApiaryId: uuid('from_apiary_id'),
+    fromApiaryName: text('from_apiary_name'),
+    toApiaryId: uuid('to_apiary_id'),
+    toApiaryName: text('to_apiary_name'),
+  },
+  (table) => [...recordKeys(table), ...belongsTo(hive, table.ownerId, table.hiveId)],
+)

@@ -1,0 +1,10 @@
+// Each table is exported under the name of its record type.
+export * from './apiary'
+export * from './chatMessage'
+export * from './event'
+export * from './hive'
+export * from './inspection'
+export * from './queen'
+export * from './queenObservation'
+export * from './task'
+export * from './varroaCount'

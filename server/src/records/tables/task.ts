@@ -1,0 +1,26 @@
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import { apiary } from './apiary'
+import { hive } from './hive'
+
+export const task = pgTable(
+  'tasks',
+  {
+    ...recordColumns,
+    hiveId: uuid('hive_id'),
+    apiaryId: uuid('apiary_id'),
+    title: text('title').notNull(),
+    note: text('note').notNull(),
+    dueAt: instant('due_at').notNull(),
+    reminderOffsetMin: integer('reminder_offset_min'),
+    repeat: text('repeat').notNull(),
+    doneAt: instant('done_at'),
+    firstDueAt: instant('first_due_at'),
+    previousTaskId: uuid('previous_task_id'),
+  },
+  (table) => [
+    ...recordKeys(table),
+    ...belongsTo(hive, table.ownerId, table.hiveId),
+    ...belongsTo(apiary, table.ownerId, table.apiaryId),
+  ],
+)
