@@ -40,6 +40,12 @@ it('blames what spoils most of the daylight when there is no window', () => {
   expect(monday).toMatchObject({ rating: 'poor', window: null, obstacle: 'windy' })
 })
 
+it('gives neither a rating nor a window to a day with no data', () => {
+  const [monday] = daysWith(() => ({ tempC: null, windKmh: null, precipProb: null }))
+
+  expect(monday).toMatchObject({ rating: null, window: null, obstacle: 'noData' })
+})
+
 it('offers no window once the day’s light has gone', () => {
   expect(daysWith(() => ({}), { now: 21 })[0]).toMatchObject({ window: null, obstacle: 'dark' })
 })

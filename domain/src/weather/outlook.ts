@@ -9,8 +9,8 @@ const OUTLOOK_DAYS = 7
 
 export interface DayOutlook {
   day: string
-  /** That of its best hour. */
-  rating: Rating
+  /** That of its best hour. Null with no window and mostly no data. */
+  rating: Rating | null
   /** The longest run of its best hours, unless they are poor. */
   window: { from: string; until: string } | null
   /** Why the window is only fair, or why there is none. */
@@ -41,7 +41,8 @@ function verdictOn(hours: RatedHour[]): Pick<DayOutlook, 'rating' | 'window' | '
   const from = run[0]?.time
   if (!from) {
     const daylight = hours.filter(({ isDay }) => isDay)
-    return { rating: 'poor', window: null, obstacle: mainObstacle(daylight) ?? 'dark' }
+    const obstacle = mainObstacle(daylight) ?? 'dark'
+    return { rating: obstacle === 'noData' ? null : 'poor', window: null, obstacle }
   }
   const until = addHours(from, run.length).toISOString()
   return { rating, window: { from, until }, obstacle: mainObstacle(run) }

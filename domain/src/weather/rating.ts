@@ -11,18 +11,20 @@ const OBSTACLES = {
   cold: 'poor',
   windy: 'poor',
   veryHot: 'poor',
+  noData: null,
   unknown: 'fair',
   showers: 'fair',
   cool: 'fair',
   breezy: 'fair',
   hot: 'fair',
-} as const satisfies Record<string, Rating>
+} as const satisfies Record<string, Rating | null>
 
 export type Obstacle = keyof typeof OBSTACLES
 
 /** The hour that begins at `time`. Its rain is that of this hour, not of the one before. */
 export interface RatedHour extends WeatherHour {
-  rating: Rating
+  /** Null when too little is known to tell a fine hour from a storm. */
+  rating: Rating | null
   obstacle: Obstacle | null
 }
 
@@ -32,7 +34,8 @@ function obstacleIn({ isDay, tempC, windKmh, precipProb, precipMm }: WeatherHour
   if (tempC !== null && tempC < 12) return 'cold'
   if (windKmh !== null && windKmh > 30) return 'windy'
   if (tempC !== null && tempC > 38) return 'veryHot'
-  if (tempC === null || windKmh === null || precipProb === null) return 'unknown'
+  if (tempC === null || windKmh === null || (precipProb ?? precipMm) === null) return 'noData'
+  if (precipProb === null) return 'unknown'
   if (precipProb >= 30) return 'showers'
   if (tempC < 15) return 'cool'
   if (windKmh > 20) return 'breezy'

@@ -1,12 +1,11 @@
 import { MODEL_TIMEOUT_MS } from '@broodbook/domain/assistant'
-import axios, { isAxiosError } from 'axios'
+import axios, { type AxiosError, type AxiosResponse } from 'axios'
 import { z } from 'zod'
 import { webAddress } from '../addresses'
+import { whyUnanswered } from '../http/whyUnanswered'
+import { ModelFailed, readReply } from './modelReply'
 
-const REPLY_TOKENS = 700
-
-/** Its message is safe to log: it holds no key and none of the keeper's words. */
-export class ModelFailed extends Error {}
+export { ModelFailed }
 
 export interface Prompt<Reply> {
   rules: string
@@ -32,23 +31,41 @@ export const modelSettings = z.object({
     .int()
     .min(2000, 'must be 2000 or more')
     .default(3000),
+  MODEL_REPLY_TOKENS: z.coerce
+    .number('must be a number')
+    .int()
+    .min(100, 'must be 100 or more')
+    .optional(),
   MODEL_REASONING_EFFORT: z.string().optional(),
 })
 
-const choice = z.object({
-  finish_reason: z
-    .string()
-    .nullish()
-    .refine((reason) => reason !== 'length'),
-  message: z.object({ content: z.string() }),
-})
-const completion = z.object({ choices: z.tuple([choice], z.unknown()) })
+type ModelSettings = z.output<typeof modelSettings>
+
+/** llama.cpp and Ollama let a model think unless told not to, and its thoughts use up the reply. */
+function usualTuning(settings: ModelSettings): object {
+  return {
+    temperature: 0,
+    max_tokens: settings.MODEL_REPLY_TOKENS ?? 700,
+    reasoning_effort: settings.MODEL_REASONING_EFFORT ?? 'none',
+  }
+}
+
+/** Each of OpenAI's models refuses some of the usual tuning. This limit leaves room to think. */
+function openAiTuning(settings: ModelSettings): object {
+  return {
+    max_completion_tokens: settings.MODEL_REPLY_TOKENS ?? 8000,
+    reasoning_effort: settings.MODEL_REASONING_EFFORT,
+  }
+}
+
+function refusesTuning({ status, data }: AxiosResponse): boolean {
+  const refusal = /(Unsupported|Unrecognized)[^"]*(temperature|max_tokens|reasoning_effort)/
+  return status === 400 && refusal.test(JSON.stringify(data))
+}
 
 function requestFor({ rules, input, reply }: Prompt<unknown>): object {
   return {
     stream: false,
-    temperature: 0,
-    max_tokens: REPLY_TOKENS,
     messages: [
       { role: 'system', content: rules },
       { role: 'user', content: input },
@@ -60,14 +77,9 @@ function requestFor({ rules, input, reply }: Prompt<unknown>): object {
   }
 }
 
-function contentOf(body: unknown): unknown {
-  const { content } = completion.parse(body).choices[0].message
-  return JSON.parse(content.replace(/^\s*<think>.*?<\/think>/s, ''))
-}
-
 /** Speaks to any OpenAI-compatible server. Null when the operator has named none. */
-export function languageModelFrom(settings: z.output<typeof modelSettings>): LanguageModel | null {
-  const { MODEL_URL, MODEL_NAME, MODEL_KEY, MODEL_REASONING_EFFORT } = settings
+export function languageModelFrom(settings: ModelSettings): LanguageModel | null {
+  const { MODEL_URL, MODEL_NAME, MODEL_KEY } = settings
   if (!MODEL_URL) return null
   if (!MODEL_NAME) throw new Error('MODEL_NAME is not set, and MODEL_URL needs it.')
   const client = axios.create({
@@ -75,23 +87,27 @@ export function languageModelFrom(settings: z.output<typeof modelSettings>): Lan
     headers: MODEL_KEY ? { Authorization: `Bearer ${MODEL_KEY}` } : {},
     maxContentLength: 1024 * 1024,
     maxRedirects: 0,
+    validateStatus: null,
   })
+  // Only a refusal tells, since OpenAI's models are served under many addresses and names.
+  let isOpenAi = false
+
+  async function post(prompt: Prompt<unknown>, signal: AbortSignal): Promise<AxiosResponse> {
+    const tuning = isOpenAi ? openAiTuning : usualTuning
+    const body = { model: MODEL_NAME, ...requestFor(prompt), ...tuning(settings) }
+    const response = await client
+      .post('/chat/completions', body, { signal })
+      .catch((error: AxiosError) => {
+        throw new ModelFailed(`Its server gave ${whyUnanswered(error)}`)
+      })
+    if (tuning === openAiTuning || !refusesTuning(response)) return response
+    isOpenAi = true
+    return post(prompt, signal)
+  }
 
   return {
     promptTokens: settings.MODEL_PROMPT_TOKENS,
     timeoutMs: MODEL_TIMEOUT_MS,
-    async complete(prompt, signal) {
-      const body = {
-        ...requestFor(prompt),
-        model: MODEL_NAME,
-        reasoning_effort: MODEL_REASONING_EFFORT,
-      }
-      try {
-        const { data } = await client.post('/chat/completions', body, { signal })
-        return prompt.reply.parse(contentOf(data))
-      } catch (error) {
-        throw new ModelFailed(isAxiosError(error) ? error.message : 'Cut-off or malformed reply')
-      }
-    },
+    complete: async (prompt, signal) => readReply(await post(prompt, signal), prompt.reply),
   }
 }

@@ -1,9 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises'
-import { hourly } from '@broodbook/dev/loopback/openMeteo'
+import { hourly, likeOpenMeteo } from '@broodbook/dev/loopback/openMeteo'
 import { startService, type Service } from '@broodbook/dev/loopback/service'
 import { afterEach, beforeEach, expect, it } from 'vitest'
 import { openMeteo } from './openMeteo'
-import { forecastSourceFrom } from './settings'
+import { addressFor, forecastSourceFrom } from './settings'
 
 const UTRECHT = { lat: 52.09, lon: 5.12 }
 
@@ -59,6 +59,52 @@ it('keeps a null or a missing variable unknown', async () => {
   expect(await fetchHours()).toMatchObject([{ precipProb: null, isDay: null }])
 })
 
+function fetchFromModels(WEATHER_MODELS: string) {
+  source.answer = likeOpenMeteo({
+    icon_d2: { temperature_2m: 16, wind_speed_10m: 70, precipitation: 9 },
+    gfs_seamless: { temperature_2m: 18, wind_speed_10m: 50, precipitation_probability: 95 },
+    jma_msm: {},
+  })
+  return forecastSourceFrom({ WEATHER_URL: source.url, WEATHER_MODELS })?.hoursAt(UTRECHT)
+}
+
+it('sees a storm in two models’ columns, and takes each value from the first that has it', async () => {
+  const hours = await fetchFromModels('icon_d2, gfs_seamless')
+
+  expect(hours?.[0]).toMatchObject({ tempC: 16, windKmh: 70, precipMm: 9, precipProb: 95 })
+})
+
+it('reads the plain columns of a single model', async () => {
+  expect((await fetchFromModels('icon_d2'))?.[0]).toMatchObject({ windKmh: 70, precipProb: null })
+})
+
+it('takes a reply of nothing but nulls for a failure', async () => {
+  await expect(fetchFromModels('jma_msm')).rejects.toThrow('check WEATHER_MODELS')
+})
+
+it.each([
+  ['https://api.open-meteo.com', 'paid-key', 'https://customer-api.open-meteo.com'],
+  ['https://api.open-meteo.com', undefined, 'https://api.open-meteo.com'],
+  ['https://weather.example', 'paid-key', 'https://weather.example'],
+])('for %s with the key %s, calls %s', (url, key, called) => {
+  expect(addressFor(url, key)).toBe(called)
+})
+
+it('names the host that a key is redirected to, without the coordinates', async () => {
+  source.answer = likeOpenMeteo()
+
+  await expect(openMeteo({ url: source.url, key: 'paid-key' }).hoursAt(UTRECHT)).rejects.toThrow(
+    /303: set WEATHER_URL to http:\/\/customer-api\.localhost, where it redirects$/,
+  )
+})
+
+it('gives the source’s reason for a refusal', async () => {
+  const reason = 'The supplied API key is invalid.'
+  source.answer = () => ({ status: 400, json: { error: true, reason } })
+
+  await expect(fetchHours()).rejects.toThrow(reason)
+})
+
 it('refuses arrays of different lengths', async () => {
   source.answer = () => hourly(2, { wind_speed_10m: [9.7] })
 
@@ -75,7 +121,7 @@ it('gives up on a source that does not answer', async () => {
   source.answer = () => new Promise(() => undefined)
 
   await expect(openMeteo({ url: source.url, timeoutMs: 50 }).hoursAt(UTRECHT)).rejects.toThrow(
-    'canceled',
+    'no answer in time',
   )
 })
 

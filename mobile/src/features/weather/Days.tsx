@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { space } from '@/core/theme'
 import { Column, Icon, Row, Text } from '@/core/ui'
-import { iconFor, TONES } from './look'
+import { iconFor, toneFor } from './look'
 import { useWording } from './useWording'
 
 export function Days({ days }: { days: DayOutlook[] }): ReactNode {
@@ -14,7 +14,7 @@ export function Days({ days }: { days: DayOutlook[] }): ReactNode {
     <Column gap="s" style={{ padding: space.l, paddingTop: space.xxs }}>
       {days.map((day, index) => (
         <Row key={day.day} gap="m" accessible>
-          <Icon of={iconFor(day.obstacle)} tone={TONES[day.rating]} />
+          <Icon of={iconFor(day.obstacle)} tone={toneFor(day.rating)} />
           <Column gap="hair" grow>
             <Row justify="space-between" gap="hair" wrap>
               <Text kind="label">
@@ -24,7 +24,7 @@ export function Days({ days }: { days: DayOutlook[] }): ReactNode {
                 {say.temperatures(day)}
               </Text>
             </Row>
-            <Text kind="small" tone={TONES[day.rating]}>
+            <Text kind="small" tone={toneFor(day.rating)}>
               {upperFirst(say.verdict(day))}
             </Text>
           </Column>

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native'
 import { useFormats } from '@/core/i18n'
 import { corner, durationMs, size, space, useColors } from '@/core/theme'
 import { Column, Icon, Row, Text } from '@/core/ui'
-import { iconFor, TONES } from './look'
+import { iconFor, toneFor } from './look'
 import { useText } from './useText'
 import { useWording } from './useWording'
 
@@ -77,7 +77,7 @@ const Hour = memo(function Hour({ hour }: { hour: RatedHour }): ReactNode {
     value === null ? UNKNOWN : formats.number(value, { max: 0 })
   const spoken = [
     `${formats.weekday(time)} ${formats.time(time)}`,
-    t(`rating.${rating}`),
+    rating && t(`rating.${rating}`),
     obstacle && t(`obstacle.${obstacle}`),
     tempC !== null && formats.temperature(tempC, { max: 0 }),
     ...MEASURES.map(
@@ -92,12 +92,12 @@ const Hour = memo(function Hour({ hour }: { hour: RatedHour }): ReactNode {
       accessible
       role="img"
       aria-label={spoken.filter(Boolean).join(', ')}
-      style={[styles.hour, { backgroundColor: colors[FILLS[rating]] }]}
+      style={[styles.hour, rating && { backgroundColor: colors[FILLS[rating]] }]}
     >
       <Text kind="caption" tone="inkSoft">
         {formats.time(time)}
       </Text>
-      <Icon of={iconFor(obstacle)} tone={TONES[rating]} />
+      <Icon of={iconFor(obstacle)} tone={toneFor(rating)} />
       <Text kind="strong">{tempC === null ? UNKNOWN : `${say.degrees(tempC)}°`}</Text>
       {MEASURES.map(({ key }) => (
         <Text key={key} kind="caption" tone="inkSoft">

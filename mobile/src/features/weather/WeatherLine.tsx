@@ -8,7 +8,7 @@ import { useFormats } from '@/core/i18n'
 import { useNow } from '@/core/time'
 import { IconLine, Text } from '@/core/ui'
 import type { Site } from './cache'
-import { iconFor, TONES } from './look'
+import { iconFor, toneFor } from './look'
 import { useForecast } from './useForecast'
 import { useText } from './useText'
 import { useWording } from './useWording'
@@ -36,7 +36,7 @@ function Today(site: Site): ReactNode {
   return (
     <IconLine icon={iconFor(today.obstacle)}>
       {temperatures && `${temperatures} · `}
-      <Text kind="small" tone={TONES[today.rating]}>
+      <Text kind="small" tone={toneFor(today.rating)}>
         {say.advice(today, later)}
       </Text>
       {staleFrom && ` · ${t('line.age', { age: formats.ago(staleFrom, now) })}`}

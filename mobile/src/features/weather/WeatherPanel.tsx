@@ -28,7 +28,7 @@ import {
 import type { Site } from './cache'
 import { Days } from './Days'
 import { Hours } from './Hours'
-import { TONES } from './look'
+import { toneFor } from './look'
 import { useForecast } from './useForecast'
 import { useText } from './useText'
 import { useWording } from './useWording'
@@ -70,7 +70,7 @@ function Panel(site: Site): ReactNode {
         <MenuRow
           title={upperFirst(say.advice(today, later))}
           detail={dotted(formats.day(today.day), say.temperatures(today))}
-          tone={today.window ? TONES[today.rating] : 'ink'}
+          tone={today.window ? toneFor(today.rating) : 'ink'}
           end={
             <Row gap="hair">
               <Text kind="label" tone="inkSoft">

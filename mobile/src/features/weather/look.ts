@@ -17,6 +17,7 @@ const ICONS: Record<Obstacle, LucideIcon> = {
   cold: ThermometerSnowflake,
   windy: Wind,
   veryHot: ThermometerSun,
+  noData: CircleQuestionMark,
   unknown: CircleQuestionMark,
   showers: CloudSunRain,
   cool: Thermometer,
@@ -28,4 +29,8 @@ export function iconFor(obstacle: Obstacle | null): LucideIcon {
   return obstacle ? ICONS[obstacle] : Sun
 }
 
-export const TONES: Record<Rating, Tone> = { good: 'good', fair: 'attention', poor: 'inkSoft' }
+const TONES: Record<Rating, Tone> = { good: 'good', fair: 'attention', poor: 'inkSoft' }
+
+export function toneFor(rating: Rating | null): Tone {
+  return rating ? TONES[rating] : 'inkQuiet'
+}

@@ -22,6 +22,7 @@ export const weather: Phrases['weather'] = {
     cold: 'zu kalt',
     windy: 'zu windig',
     veryHot: 'zu heiß',
+    noData: 'keine Vorhersage',
     unknown: 'Vorhersage unvollständig',
     showers: 'Schauer möglich',
     cool: 'kühl',

@@ -20,6 +20,7 @@ export const weather = {
     cold: 'too cold',
     windy: 'too windy',
     veryHot: 'too hot',
+    noData: 'no forecast',
     unknown: 'forecast incomplete',
     showers: 'showers possible',
     cool: 'cool',

@@ -22,6 +22,7 @@ export const weather: Phrases['weather'] = {
     cold: 'trop froid',
     windy: 'trop de vent',
     veryHot: 'trop chaud',
+    noData: 'pas de prévisions',
     unknown: 'prévisions incomplètes',
     showers: 'averses possibles',
     cool: 'frais',
