@@ -34,3 +34,15 @@ export function beforeEachReply(act: (reply: SyncReply) => unknown): AxiosAdapte
 export function objectingTo(text: string): AxiosAdapter {
   return (config) => overHttp({ ...config, data: config.data.replaceAll(text, '\\u0000') })
 }
+
+/** Times a call out if it and its reply would take too long at this speed. It does not wait. */
+export function atKbitPerSecond(speed: number): AxiosAdapter {
+  return async (config) => {
+    const timeout = new AxiosError('timeout', AxiosError.ECONNABORTED, config)
+    const bytesLeft = (Number(config.timeout) * speed) / 8 - config.data.length
+    if (bytesLeft < 0) throw timeout
+    const response = await overHttp(config)
+    if (response.data.length > bytesLeft) throw timeout
+    return response
+  }
+}

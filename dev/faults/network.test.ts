@@ -1,15 +1,15 @@
 import { once } from 'node:events'
 import { createServer, type RequestListener } from 'node:http'
 import type { AddressInfo } from 'node:net'
-import { once as onlyOnce } from 'es-toolkit'
+import { once as onlyOnce, retry } from 'es-toolkit'
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
 import { Unreachable } from '@/core/api'
-import { apiaries, readSyncState } from '@/core/journal'
+import { apiaries, events, readGap, readSyncState } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
 import { creation } from '../testing/records'
 import { startServer } from '../testing/server'
-import { answering, beforeEachReply, overHttp } from './adapters'
-import { phoneOf, twoPhones } from './phones'
+import { answering, atKbitPerSecond, beforeEachReply, overHttp } from './adapters'
+import { phoneOf, twoPhones, type Phone } from './phones'
 
 const server = await startServer()
 afterAll(() => server.stop())
@@ -147,8 +147,32 @@ it('takes a first sync up at the page where it was cut off', async () => {
     progress: 1000 / 1003,
     lastSyncedAt: null,
   })
+  expect(await phone.read(readGap)).toBe('unfetched')
   await phone.sync({ adapter })
 
+  expect(await phone.read(readGap)).toBeNull()
   expect(pages).toEqual([1000, 3, 3])
   expect(await phone.read((db) => db.$count(apiaries))).toBe(1001)
+})
+
+describe('900 treatments at 40 kbit/s', () => {
+  const syncSlowly = (phone: Phone) =>
+    retry(() => phone.sync({ adapter: atKbitPerSecond(40) }), { retries: 3 })
+
+  async function treatInTheYard() {
+    const world = await twoPhones(server)
+    const treatments = Array.from({ length: 900 }, () =>
+      creation('event', { hiveId: world.h1.id, kind: 'treatment', product: 'Apivar' }),
+    )
+    await world.yard.write((writer) => writer.createMany('event', treatments))
+    return world
+  }
+
+  it('reach the server', async () => {
+    const { yard } = await treatInTheYard()
+
+    await syncSlowly(yard)
+
+    expect(await yard.countUnsent()).toBe(0)
+  })
 })

@@ -49,6 +49,10 @@ function answer({ handlers, accounts }: MemoryServer, call: Call): unknown {
   throw new Refused(404, 'not_found')
 }
 
+function asBytes(body: object): ArrayBufferLike {
+  return Uint8Array.from(Buffer.from(JSON.stringify(body))).buffer
+}
+
 export function memoryServer(photoFolder: string): MemoryServer {
   const accounts = memoryAccounts()
   const photos = diskPhotoFolder(photoFolder)
@@ -77,7 +81,8 @@ export function memoryServer(photoFolder: string): MemoryServer {
         return { ...response, status: 200, data: (await answer(server, call)) ?? '' }
       } catch (error) {
         if (!(error instanceof Refused)) throw error
-        const failed = { ...response, status: error.status, data: error.reply }
+        const data = config.responseType === 'arraybuffer' ? asBytes(error.reply) : error.reply
+        const failed = { ...response, status: error.status, data }
         throw new AxiosError(error.message, undefined, config, undefined, failed)
       }
     },

@@ -19,6 +19,7 @@ export const syncRequest = z.object({
   // Each is checked on its own, so that one bad change cannot cost the batch.
   changes: z.array(z.unknown()).describe(`Up to ${MAX_CHANGES} of { type, id, updatedAt, fields }`),
   sender: field.id.optional().describe('The same on each request of one phone, to spot a repeat'),
+  pageBytes: z.int().min(1).optional().describe('Asks for a smaller page, on a weak signal'),
   fromStart: z.boolean().optional().describe('Check the cursor, but pull from the start'),
 })
 
@@ -72,6 +73,7 @@ export interface SyncRequest {
   cursor: string | null
   changes: Change[]
   sender?: string
+  pageBytes?: number
   fromStart?: boolean
 }
 

@@ -1,38 +1,56 @@
+import { randomUUID } from 'node:crypto'
 import { a } from '@broodbook/dev/testing/records'
 import { expect, it } from 'vitest'
-import { merge, replay, understood } from '.'
+import { understood } from '.'
 import type { RecordType } from '../records'
 
-function fromNewerApp(type: RecordType, given: object) {
+function reading(type: RecordType, given: object) {
   const { id, ...fields } = a(type)
-  return { updatedAt: '2026-05-01T09:00:00.000Z', fields: { ...fields, ...given } }
+  return understood({ type, fields: { ...fields, ...given } })
 }
 
-it('shows an unknown hive type as other', () => {
-  const known = understood('hive', fromNewerApp('hive', { type: 'national' }))
+const NOT_AT_ALL = { fields: null, isComplete: false }
 
-  expect(known?.fields).toMatchObject({ name: 'H1', type: 'other' })
+it.each<[string, RecordType, object]>([
+  ['an unknown choice', 'hive', { origin: 'fromTheFuture' }],
+  ['an unknown item in a list', 'inspection', { healthSigns: ['fromTheFuture', 'waxMoth'] }],
+  ['a wider range', 'inspection', { broodPattern: 9 }],
+  ['a null in a required field', 'hive', { establishedOn: null }],
+  ['a null in a field that its kind needs', 'event', { kind: 'harvest', honeyKg: null }],
+])('does not guess at a record with %s', (_what, type, given) => {
+  expect(reading(type, given)).toEqual(NOT_AT_ALL)
 })
 
-it('keeps the health signs that it knows', () => {
-  const inspection = fromNewerApp('inspection', { healthSigns: ['tropilaelaps', 'waxMoth'] })
-
-  expect(understood('inspection', inspection)?.fields.healthSigns).toEqual(['waxMoth'])
+it('does not read an unknown type', () => {
+  expect(understood({ type: 'fromTheFuture', fields: {} })).toEqual(NOT_AT_ALL)
 })
 
-it('passes over a hive whose status it could only guess', () => {
-  expect(understood('hive', fromNewerApp('hive', { status: 'stolen' }))).toBeNull()
+it('shows the rest of a record with an unknown field, and knows that it is not all', () => {
+  expect(reading('hive', { fromTheFuture: 0 })).toMatchObject({
+    fields: { name: 'H1' },
+    isComplete: false,
+  })
+})
+
+it('notices an unknown field inside a list', () => {
+  const points = [{ x: 0.5, y: 0.5, fromTheFuture: 1 }]
+
+  expect(reading('varroaCount', { points }).isComplete).toBe(false)
+})
+
+it.each([[null], [''], [[]]])('misses nothing when an unknown field is %j', (empty) => {
+  expect(reading('hive', { fromTheFuture: empty }).isComplete).toBe(true)
 })
 
 it('fills in a field that an older server does not send', () => {
-  expect(understood('hive', fromNewerApp('hive', { flagNote: undefined }))?.fields.flagNote).toBe(
-    '',
-  )
+  expect(reading('hive', { flagNote: undefined })).toMatchObject({
+    fields: { flagNote: '' },
+    isComplete: true,
+  })
 })
 
-it('does not overwrite the real value when the record is sent back', () => {
-  const hive = fromNewerApp('hive', { type: 'national' })
-  const known = understood('hive', hive)
+it('reads a record to which two phones gave more than ten photos', () => {
+  const photoKeys = Array.from({ length: 14 }, () => randomUUID())
 
-  expect(known && replay(known).reduce(merge, hive).fields.type).toBe('national')
+  expect(reading('inspection', { photoKeys }).isComplete).toBe(true)
 })

@@ -1,37 +1,28 @@
-import { recordSchemas, type AnyFields, type Fields, type RecordType } from '../records'
-import { BEFORE_ANY_EDIT, type Version } from './merge'
+import { inconsistencies, isRecordType, recordSchemas, type AnyFields } from '../records'
+import type { SyncedRecord } from './contract'
 
-/** For each choice that has one, the value that claims nothing. */
-const NEUTRAL: { [T in RecordType]?: Partial<Fields<T>> } = {
-  hive: { type: 'other', flag: 'none' },
-  queen: { markColor: 'none', endReason: null },
-  inspection: { queenSeen: null, swarmSigns: null },
-  event: { kind: 'note', change: null, direction: null },
-  task: { repeat: 'none' },
+export interface Understanding {
+  /** What this app can show. Null when the record breaks its rules, since it never guesses. */
+  fields: AnyFields | null
+  /** False when the record holds anything that only a newer app can read. */
+  isComplete: boolean
 }
 
-/**
- * A record without the choices that only a newer app knows. Null when it cannot be shown
- * truthfully without them, as with an unknown status.
- */
-export function understood(type: RecordType, version: Version): Version | null {
-  const { data, error } = recordSchemas[type].safeParse(version.fields)
-  if (data) return { ...version, fields: data }
+export function understood(record: Pick<SyncedRecord, 'type' | 'fields'>): Understanding {
+  const fields = validFields(record.type, record.fields)
+  return { fields, isComplete: fields !== null && losesNothing(record.fields, fields) }
+}
 
-  const unknown = error.issues.filter(({ code }) => code === 'invalid_value')
-  const neutral: AnyFields = NEUTRAL[type] ?? {}
-  const fields = { ...version.fields }
-  const fieldTimes = { ...version.fieldTimes }
+function validFields(type: string, given: AnyFields): AnyFields | null {
+  if (!isRecordType(type)) return null
+  const { data } = recordSchemas[type].safeParse(given)
+  return data && !inconsistencies(type, data) ? data : null
+}
 
-  for (const [name, value] of Object.entries(fields)) {
-    const places = unknown.filter(({ path }) => path[0] === name).map(({ path }) => path[1])
-    if (places.length === 0) continue
-    fields[name] = Array.isArray(value)
-      ? value.filter((_item, place) => !places.includes(place))
-      : neutral[name]
-    if (fields[name] === undefined) return null
-    // If it is ever sent back, it must lose to the real value.
-    fieldTimes[name] = BEFORE_ANY_EDIT
-  }
-  return { ...version, fields, fieldTimes }
+/** A schema drops the keys it does not know, at any depth. That is no loss if they are empty. */
+function losesNothing(given: unknown, read: unknown): boolean {
+  if (given === null || given === undefined || given === '') return true
+  if (typeof given !== 'object') return read !== undefined
+  const parts: AnyFields = Object(read)
+  return Object.entries(given).every(([key, part]) => losesNothing(part, parts[key]))
 }

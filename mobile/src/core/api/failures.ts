@@ -1,9 +1,19 @@
 import { errorReply, type ErrorReply } from '@broodbook/domain/api'
 import type { FieldErrors } from '@broodbook/domain/records'
-import { isAxiosError } from 'axios'
+import { isAxiosError, type AxiosResponse } from 'axios'
+import { attempt } from 'es-toolkit/util/attempt'
+import { strFromU8 } from 'fflate'
 
 /** Nothing answered, or something other than our server did, such as a Wi-Fi login page. */
-export class Unreachable extends Error {}
+export class Unreachable extends Error {
+  constructor(
+    message?: string,
+    /** Of whatever answered in our server's place. */
+    readonly status?: number,
+  ) {
+    super(message)
+  }
+}
 
 /** Our server answered with an error. */
 export class ServerError extends Error {
@@ -25,9 +35,17 @@ export class ServerError extends Error {
   }
 }
 
+/** A call that asks for bytes, as for a photo, gets its error as bytes too. */
+function errorBody({ config, data }: AxiosResponse): unknown {
+  if (config.responseType !== 'arraybuffer') return data
+  const [, body] = attempt((): unknown => JSON.parse(strFromU8(new Uint8Array(data))))
+  return body
+}
+
 export function toFailure(error: unknown): unknown {
   if (!isAxiosError(error)) return error
-  const { status = 0, data } = error.response ?? {}
-  const reply = errorReply.safeParse(data)
-  return reply.success ? new ServerError(status, reply.data) : new Unreachable(error.message)
+  if (!error.response) return new Unreachable(error.message)
+  const { status } = error.response
+  const reply = errorReply.safeParse(errorBody(error.response)).data
+  return reply ? new ServerError(status, reply) : new Unreachable(error.message, status)
 }

@@ -17,7 +17,7 @@ export async function migrate(
     await connection.query(`pragma user_version = ${migrations.length}`, [])
     const db = dbOn(connection)
     const { sender = newId() } = await readSyncState(db)
-    // The older app dropped the fields and types it did not know, so they are pulled again.
+    // A new column may have values on the server already, so every record is pulled again.
     await updateSyncState(db, { sender, fromStart: true })
   })
 }

@@ -1,9 +1,8 @@
 import { MAX_CHANGES, type SyncRequest } from '@broodbook/domain/sync'
 import { isNull } from 'drizzle-orm'
+import { omit } from 'es-toolkit/object/omit'
 import { outbox, readSyncState, type Db, type OutboxEntry } from '@/core/journal'
-
-/** Small enough to get through on a weak signal, and far below what the server accepts. */
-const BATCH_CHARACTERS = 500_000
+import { LARGEST_TRIP_BYTES } from './tripSize'
 
 export interface Batch {
   entries: OutboxEntry[]
@@ -12,7 +11,7 @@ export interface Batch {
 
 /** The oldest changes that are waiting, as many as fit in one request. */
 export async function nextBatch(db: Db): Promise<Batch> {
-  const { cursor, sender, fromStart } = await readSyncState(db)
+  const { cursor, sender, fromStart, tripBytes } = await readSyncState(db)
   const waiting = await db
     .select()
     .from(outbox)
@@ -23,9 +22,9 @@ export async function nextBatch(db: Db): Promise<Batch> {
   const entries: OutboxEntry[] = []
   let size = 0
   for (const entry of waiting) {
-    if (size > BATCH_CHARACTERS) break
+    if (size > (tripBytes ?? LARGEST_TRIP_BYTES)) break
     entries.push(entry)
-    size += JSON.stringify(entry.fields).length
+    size += JSON.stringify(omit(entry, ['before'])).length
   }
   const changes = entries.map(({ type, id, updatedAt, fields }) => ({
     type,
@@ -33,7 +32,7 @@ export async function nextBatch(db: Db): Promise<Batch> {
     updatedAt,
     fields,
   }))
-  return { entries, request: { cursor, changes, sender, fromStart } }
+  return { entries, request: { cursor, changes, sender, fromStart, pageBytes: tripBytes } }
 }
 
 export async function hasMoreToSync(db: Db): Promise<boolean> {

@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm'
+import { debounce } from 'es-toolkit/function/debounce'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Api } from '@/core/api'
 import { outbox, photoUploads, type Journal } from '@/core/journal'
@@ -6,12 +7,17 @@ import type { PhotoFolder } from '@/core/services'
 import { hasMoreToSync } from './batch'
 import { retrying } from './retrying'
 import { syncRecords } from './syncRecords'
+import { retakeNewerRecords } from './takeRecords'
 import { uploadPhotos } from './uploadPhotos'
+
+const BETWEEN_PULLS_MS = 60_000
 
 export interface SyncStatus {
   running: boolean
   /** Why the last try failed, or null when it worked. */
   failure: unknown
+  /** The same for the photos that wait. */
+  photoFailure: unknown
   /** How many records and photos the server has refused since the app started. */
   refusals: number
 }
@@ -29,25 +35,34 @@ interface Parts {
   signal: AbortSignal
 }
 
-/** Syncs after every save and on request. Photos go apart, so that they never hold up a record. */
+/**
+ * Syncs after every save, on request, and a minute after the last time. Photos go apart, so that
+ * they never hold up a record.
+ */
 export function startSync({ journal, api, photos, signal }: Parts): Sync {
   const status = createStore<SyncStatus>(() => ({
     running: false,
     failure: null,
+    photoFailure: null,
     refusals: 0,
   }))
   const countRefusals = (more: number): void =>
     status.setState(({ refusals }) => ({ refusals: refusals + more }))
 
+  const pullLater = debounce(() => requestRecords(), BETWEEN_PULLS_MS, { signal })
+
   const requestRecords = retrying(async () => {
+    pullLater.cancel()
     status.setState({ running: true })
     try {
       await syncRecords(journal, api, {
         onRoundTrip(refusals) {
-          status.setState({ failure: null })
+          // Whatever stopped the records stopped the photos too.
+          if (status.getState().failure) status.setState({ failure: null, photoFailure: null })
           countRefusals(refusals)
         },
       })
+      pullLater()
     } catch (failure) {
       status.setState({ failure })
       throw failure
@@ -56,10 +71,14 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
     }
   }, signal)
 
-  const requestPhotos = retrying(
-    async () => countRefusals(await uploadPhotos(journal, api, photos)),
-    signal,
-  )
+  const requestPhotos = retrying(async () => {
+    try {
+      await uploadPhotos(journal, api, photos, countRefusals)
+    } catch (photoFailure) {
+      status.setState({ photoFailure })
+      throw photoFailure
+    }
+  }, signal)
 
   // Sync changes the outbox too, when it clears it. That must not start another round trip.
   const requestIfWaiting = retrying(async () => {
@@ -68,8 +87,15 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
 
   journal.onChange((tables) => {
     if (tables.has(getTableName(outbox))) requestIfWaiting()
-    if (tables.has(getTableName(photoUploads))) requestPhotos()
+    if (tables.has(getTableName(photoUploads))) {
+      status.setState({ photoFailure: null })
+      requestPhotos()
+    }
   })
+
+  // This may be the first start after an update.
+  const retake = retrying(() => journal.write(({ db }) => retakeNewerRecords(db)), signal)
+  retake()
 
   return {
     status,

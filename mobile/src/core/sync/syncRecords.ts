@@ -1,13 +1,12 @@
 import { syncReply, type SyncReply } from '@broodbook/domain/sync'
-import { ServerError, type Api } from '@/core/api'
+import { ServerError, Unreachable, type Api } from '@/core/api'
 import { updateSyncState, type Clock, type Db, type Journal } from '@/core/journal'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { reviewFailures } from './reviewFailures'
 import { countFailed, failAll, settle } from './settle'
 import { takeRecords } from './takeRecords'
-
-const TIMEOUT_MS = 90_000
+import { shrinkTrips, sizeAfterTrip, TRIP_TIMEOUT_MS } from './tripSize'
 
 interface Options {
   /** Hears how many records the server refused. */
@@ -24,17 +23,28 @@ export async function syncRecords(
   let more = true
   while (more) {
     const batch = await journal.read(nextBatch)
-    const reply = await send(api, batch)
+    const sentAt = clock()
+    const reply = await send(api, batch).catch(async (error: unknown) => {
+      if (mayBeTooLarge(error)) await journal.write(({ db }) => shrinkTrips(db))
+      throw error
+    })
     const receivedAt = clock()
+    const tripBytes = sizeAfterTrip(batch.request.pageBytes, receivedAt - sentAt)
     // One transaction, so a sync that is cut off is simply done again.
     const refusals = await journal.write(async ({ db }) => {
       if (reply === 'refused') await failAll(db, batch.entries)
       else await takeReply(db, batch, reply, receivedAt)
+      if (tripBytes !== batch.request.pageBytes) await updateSyncState(db, { tripBytes })
       return countFailed(db, batch.entries)
     })
     onRoundTrip?.(refusals)
     more = reply === 'refused' || reply.more || reply.reset || (await journal.read(hasMoreToSync))
   }
+}
+
+/** A weak signal shows as a timeout or as a dropped connection, and a proxy has limits too. */
+function mayBeTooLarge(error: unknown): boolean {
+  return error instanceof Unreachable || (error instanceof ServerError && error.status === 408)
 }
 
 async function send(api: Api, { request }: Batch): Promise<SyncReply | 'refused'> {
@@ -43,7 +53,7 @@ async function send(api: Api, { request }: Batch): Promise<SyncReply | 'refused'
       method: 'post',
       url: '/sync',
       data: request,
-      timeout: TIMEOUT_MS,
+      timeout: TRIP_TIMEOUT_MS,
     })
   } catch (error) {
     const isRefusal = error instanceof ServerError && error.isRefusal
@@ -64,7 +74,7 @@ async function takeReply(db: Db, batch: Batch, reply: SyncReply, now: number): P
   await reviewFailures(db, reply.records)
   await updateSyncState(db, {
     cursor: reply.cursor,
-    progress: reply.progress ?? 1,
+    progress: reply.more ? (reply.progress ?? 0) : 1,
     clockOffsetMs,
     ...(batch.request.fromStart && { fromStart: false }),
     ...(!reply.more && { lastSyncedAt: new Date(now).toISOString() }),

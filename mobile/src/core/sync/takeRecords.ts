@@ -1,51 +1,78 @@
 import { RECORD_TYPES } from '@broodbook/domain/records'
 import {
   isDeletion,
+  MAX_CHANGES,
   merge,
   understood,
   type SyncedRecord,
+  type Understanding,
   type Version,
 } from '@broodbook/domain/sync'
 import { and, inArray, isNull } from 'drizzle-orm'
+import { chunk } from 'es-toolkit/array/chunk'
+import { difference } from 'es-toolkit/array/difference'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
-import { outbox, purgeRows, putVersions, type Db, type OutboxEntry } from '@/core/journal'
+import {
+  newerRecords,
+  outbox,
+  purgeRows,
+  putRows,
+  putVersions,
+  rememberPlaces,
+  type Db,
+  type OutboxEntry,
+  type VersionWithId,
+} from '@/core/journal'
 
-/**
- * Stores the server's records, with this phone's unsent changes laid on top. A type or a field
- * that this app does not know has no table or column, and is passed over.
- */
+type Pulled = SyncedRecord & { known: Understanding }
+
+/** Stores the server's records, with this phone's unsent changes laid on top. */
 export async function takeRecords(db: Db, records: SyncedRecord[]): Promise<void> {
-  const unsent = await unsentChanges(db, records)
-  const changesTo = ({ type, id }: SyncedRecord): OutboxEntry[] => unsent[`${type} ${id}`] ?? []
+  if (records.length === 0) return
+  const [markers, living] = partition(records, isDeletion)
+  const pulled = living.map((record): Pulled => ({ ...record, known: understood(record) }))
+  const newer = pulled.filter(({ known }) => !known.isComplete)
 
+  await db.delete(newerRecords).where(inArray(newerRecords.id, idsOf(records)))
+  await putRows(db, newerRecords, newer)
+  await rememberPlaces(db, idsOf(markers))
+
+  const unsent = await unsentChanges(db, living)
   for (const type of RECORD_TYPES) {
-    const [gone, kept] = partition(
-      records.filter((record) => record.type === type),
-      (record) => isDeletion(record) || changesTo(record).some(isDeletion),
-    )
-    const versions = kept.flatMap((record) => {
-      const known = understood(type, record)
-      return known ? { ...changesTo(record).reduce<Version>(merge, known), id: record.id } : []
-    })
-    await purgeRows(
-      db,
-      type,
-      gone.map(({ id }) => id),
-    )
-    await putVersions(db, type, versions)
+    const isOfType = (record: SyncedRecord): boolean => record.type === type
+    const shown = pulled
+      .filter(isOfType)
+      .flatMap((record) => versionToShow(record, unsent[`${type} ${record.id}`] ?? []) ?? [])
+    await purgeRows(db, type, difference(idsOf(records.filter(isOfType)), idsOf(shown)))
+    await putVersions(db, type, shown)
   }
+}
+
+/** Takes in what an update has made readable. It needs no signal. */
+export async function retakeNewerRecords(db: Db): Promise<void> {
+  for (const records of chunk(await db.select().from(newerRecords), MAX_CHANGES)) {
+    await takeRecords(db, records)
+  }
+}
+
+function idsOf(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id)
+}
+
+function versionToShow({ known, ...record }: Pulled, unsent: OutboxEntry[]): VersionWithId | null {
+  if (!known.fields || unsent.some(isDeletion)) return null
+  return { ...unsent.reduce<Version>(merge, { ...record, fields: known.fields }), id: record.id }
 }
 
 async function unsentChanges(
   db: Db,
   records: SyncedRecord[],
 ): Promise<Record<string, OutboxEntry[]>> {
-  const ids = records.map(({ id }) => id)
   const entries = await db
     .select()
     .from(outbox)
-    .where(and(inArray(outbox.id, ids), isNull(outbox.refusal)))
+    .where(and(inArray(outbox.id, idsOf(records)), isNull(outbox.refusal)))
     .orderBy(outbox.seq)
   return groupBy(entries, ({ type, id }) => `${type} ${id}`)
 }

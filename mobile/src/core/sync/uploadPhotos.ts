@@ -2,34 +2,39 @@ import { photoRef } from '@broodbook/domain/media'
 import { eq, isNull } from 'drizzle-orm'
 import { shuffle } from 'es-toolkit/array/shuffle'
 import { ServerError, type Api } from '@/core/api'
-import { photoUploads, type Journal } from '@/core/journal'
+import { photoUploads, type Db, type Journal } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
 
 const TIMEOUT_MS = 180_000
 
-/** Uploads the waiting photos one by one. Returns how many the server refused. */
+/** Uploads the waiting photos one by one, and tells how many the server refused. */
 export async function uploadPhotos(
   journal: Journal,
   api: Api,
   folder: PhotoFolder,
-): Promise<number> {
+  onRefusals?: (count: number) => void,
+): Promise<void> {
   const waiting = await journal.read((db) =>
     db.select().from(photoUploads).where(isNull(photoUploads.refusal)),
   )
   let refusals = 0
-  // In a fixed order, one photo that always fails would hold up all those behind it.
-  for (const { key } of shuffle(waiting)) {
-    // A photo taken on another phone is that phone's to upload.
-    const refusal = (await folder.uriOf(key)) ? await offer(api, folder, key) : null
-    const thisPhoto = eq(photoUploads.key, key)
-    await journal.write(({ db }) =>
-      refusal
-        ? db.update(photoUploads).set({ refusal }).where(thisPhoto)
-        : db.delete(photoUploads).where(thisPhoto),
-    )
-    if (refusal) refusals += 1
+  try {
+    // In a fixed order, one photo that always fails would hold up all those behind it.
+    for (const { key } of shuffle(waiting)) {
+      // A photo taken on another phone is that phone's to upload.
+      const refusal = (await folder.uriOf(key)) ? await offer(api, folder, key) : null
+      await journal.write(({ db }) => settlePhoto(db, key, refusal))
+      if (refusal) refusals += 1
+    }
+  } finally {
+    onRefusals?.(refusals)
   }
-  return refusals
+}
+
+async function settlePhoto(db: Db, key: string, refusal: string | null): Promise<void> {
+  const thisPhoto = eq(photoUploads.key, key)
+  if (refusal) await db.update(photoUploads).set({ refusal }).where(thisPhoto)
+  else await db.delete(photoUploads).where(thisPhoto)
 }
 
 export async function uploadPhoto(api: Api, folder: PhotoFolder, key: string): Promise<void> {

@@ -1,3 +1,5 @@
+export * from './formerPlaces'
 export * from './local'
+export * from './newerRecords'
 export * from './records'
 export * from './sync'
