@@ -14,6 +14,8 @@ const syncState = z.object({
   fromStart: z.boolean().catch(false),
   /** How far a pull of several pages is, from 0 to 1. */
   progress: z.number().catch(0),
+  /** The most that a round trip carries each way, while the signal is weak. */
+  tripBytes: z.number().optional().catch(undefined),
   /** What to add to this phone's clock to get the server's. */
   clockOffsetMs: z.number().catch(0),
   lastSyncedAt: field.instant.nullable().catch(null),
