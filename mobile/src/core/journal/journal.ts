@@ -4,6 +4,7 @@ import { dbOn, type Db } from './db'
 import { migrate } from './migrate'
 import migrations from './migrations.json'
 import type { Clock } from './syncState'
+import { readTableNames, tablesReadBy, tableWrittenBy } from './tablesTouched'
 import { inTransaction } from './transaction'
 import { writerOn, type Writer } from './writer'
 
@@ -18,9 +19,6 @@ export interface Journal {
   close(): Promise<void>
 }
 
-const TABLE_READ = /(?:from|join) "(\w+)"/g
-const TABLE_WRITTEN = /^(?:insert into|replace into|update|delete from) "(\w+)"/g
-
 export async function openJournal(
   connection: SqlConnection,
   newId: () => string,
@@ -29,25 +27,35 @@ export async function openJournal(
   await connection.query('pragma journal_mode = wal', [])
   await connection.query('pragma synchronous = full', [])
   await migrate(connection, migrations, newId)
+  const tableNames = await readTableNames(connection)
 
   // Statements on one connection join whichever transaction is open, so all work takes turns.
   const inTurn = pLimit(1)
   const listeners = new Set<(tables: Set<string>) => void>()
 
-  function dbNoting(pattern: RegExp, tables: Set<string>): Db {
+  function dbNoting(note: (sql: string) => void): Db {
     return dbOn({
       query(sql, params) {
-        for (const [, table = ''] of sql.matchAll(pattern)) tables.add(table)
+        note(sql)
         return connection.query(sql, params)
       },
     })
   }
 
   return {
-    read: (work, tablesRead = new Set()) => inTurn(() => work(dbNoting(TABLE_READ, tablesRead))),
+    read(work, tablesRead) {
+      const db = dbNoting((sql) => {
+        if (tableWrittenBy(sql, tableNames)) throw new Error(`This needs journal.write: ${sql}`)
+        if (tablesRead) for (const table of tablesReadBy(sql, tableNames)) tablesRead.add(table)
+      })
+      return inTurn(() => work(db))
+    },
     async write(work) {
       const changed = new Set<string>()
-      const db = dbNoting(TABLE_WRITTEN, changed)
+      const db = dbNoting((sql) => {
+        const table = tableWrittenBy(sql, tableNames)
+        if (table) changed.add(table)
+      })
       const result = await inTurn(() =>
         inTransaction(connection, async () => work(await writerOn(db, newId, clock))),
       )
