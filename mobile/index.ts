@@ -9,6 +9,7 @@ import { confirm } from '@/device/confirm'
 import { crop } from '@/device/crop'
 import { databases } from '@/device/databases'
 import { DatePicker } from '@/device/DatePicker'
+import { diagnostics, reportUncaughtErrors } from '@/device/diagnostics'
 import { haptic, setAppearance } from '@/device/feel'
 import { files } from '@/device/files'
 import { locate } from '@/device/locate'
@@ -21,9 +22,11 @@ import { scanner } from '@/device/scanner'
 import { secrets } from '@/device/secrets'
 import { removeTemporaryFiles } from '@/device/temporaryFiles'
 
+reportUncaughtErrors()
 void SplashScreen.preventAutoHideAsync()
 
 const services: Services = {
+  ...diagnostics,
   server: serverAt(process.env.EXPO_PUBLIC_SERVER_URL),
   onReconnect,
   databases,

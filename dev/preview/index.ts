@@ -1,6 +1,7 @@
 import '@expo/metro-runtime'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { keepErrors } from '@/core/diagnostics'
 import type { Services } from '@/core/services'
 import { createApp } from '@/createApp'
 import { databases } from '@/device/databases'
@@ -19,6 +20,7 @@ import { scanner } from './scanner'
 const nothing = (): void => undefined
 
 const services: Services = {
+  ...keepErrors(AsyncStorage, 'Broodbook in the browser preview'),
   // Tests run servers of their own, and leave the address here.
   server: serverAt(
     localStorage.getItem('serverUrl') ?? `http://${location.hostname}:${SERVER_PORT}`,

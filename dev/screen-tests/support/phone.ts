@@ -3,6 +3,7 @@ import { mkdtempSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { keepErrors } from '@/core/diagnostics'
 import type { Services } from '@/core/services'
 import { memoryServer, type MemoryServer } from '../../memoryServer/memoryServer'
 import { diskPhotoFolder } from '../../testing/photoFolder'
@@ -50,6 +51,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
   }
 
   const services: Services = {
+    ...keepErrors(memoryStore(), 'Broodbook on a test phone'),
     ...parts,
     server: { url: 'https://broodbook.example', adapter: server.adapter },
     onReconnect(listener) {

@@ -1,4 +1,5 @@
 export type * from './crop'
+export type * from './diagnostics'
 export type * from './dialogs'
 export type * from './files'
 export type * from './location'

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios'
 import { createContext, use, type ComponentType } from 'react'
 import type { Crop } from './crop'
+import type { Diagnostics } from './diagnostics'
 import type { DatePickerProps, Question } from './dialogs'
 import type { Files } from './files'
 import type { Locate } from './location'
@@ -11,7 +12,7 @@ import type { Scanner } from './scanner'
 import type { Databases, KeyValueStore } from './storage'
 
 /** All that the app needs from the phone. An entry point builds these and hands them in. */
-export interface Services {
+export interface Services extends Diagnostics {
   server: { url: string; adapter: AxiosAdapter }
   /** Returns a function that stops listening. */
   onReconnect(listener: () => void): () => void

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import { useFailureText } from '@/core/i18n'
+import { useServices } from '@/core/services'
 import { showToast } from './toasts'
 
 export interface Action<Args extends unknown[]> {
@@ -12,6 +13,7 @@ export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
   const explain = useFailureText()
+  const { reportError } = useServices()
   const [busy, setBusy] = useState(false)
   // A glove can tap twice before the state has been drawn.
   const running = useRef(false)
@@ -21,7 +23,10 @@ export function useAction<Args extends unknown[]>(
     running.current = true
     setBusy(true)
     work(...args)
-      .catch((error: unknown) => showToast({ text: explain(error), failure: true }))
+      .catch((error: unknown) => {
+        reportError('action', error)
+        showToast({ text: explain(error), failure: true })
+      })
       .finally(() => {
         running.current = false
         setBusy(false)

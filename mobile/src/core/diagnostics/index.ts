@@ -1,0 +1,2 @@
+export * from './keepErrors'
+export * from './shareDiagnostics'
