@@ -1,6 +1,13 @@
 import type { Preferences, User } from '@broodbook/domain/accounts'
 import { cleanupAsync, renderAsync, screen } from '@testing-library/react-native'
-import { openJournal, outbox, photoUploads, type Db } from '@/core/journal'
+import {
+  openJournal,
+  outbox,
+  photoUploads,
+  updateSyncState,
+  type Db,
+  type Journal,
+} from '@/core/journal'
 import { databaseName } from '@/core/session/account'
 import { startSession } from '@/core/session/session'
 import { createApp } from '@/createApp'
@@ -26,6 +33,8 @@ export interface SignedInPhone extends Phone {
   user: User
   /** Puts a record into the journal as if it had synced long ago. Use it before `launch`. */
   add: Add
+  /** Changes the journal before `launch`. */
+  write: Journal['write']
   /** Looks into the journal. */
   read<T>(work: (db: Db) => Promise<T>): Promise<T>
 }
@@ -42,10 +51,12 @@ export async function signedInPhone(
   await session.state.getState().account?.close()
 
   const journal = await openJournal(await databases.open(databaseName(reply.user.id)), newId)
+  await journal.write(({ db }) => updateSyncState(db, { progress: 1 }))
   return {
     ...phone,
     user: reply.user,
     read: journal.read,
+    write: journal.write,
     add: (type, given) =>
       journal.write(async (writer) => {
         const record = await adder(writer)(type, given)

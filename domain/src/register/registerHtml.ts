@@ -6,6 +6,11 @@ import { pageStyle } from './pageStyle'
 import { registerPhrases } from './phrases'
 import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
 
+interface PrintOptions extends FormatOptions {
+  /** A warning for the head of each table, which repeats on every page. */
+  caveat?: string
+}
+
 /** The rest of an entry's first row, and a second row for its note. */
 function allButTheColony(entry: Entry, columns: PrintedColumn[]): string {
   const cells = columns.map((column) => `<td>${column.html(entry)}</td>`)
@@ -14,9 +19,10 @@ function allButTheColony(entry: Entry, columns: PrintedColumn[]): string {
 }
 
 /** Colonies that were treated alike share a row. */
-function table({ name, entries }: RegisterPart, options: FormatOptions): string {
+function table({ name, entries }: RegisterPart, options: PrintOptions): string {
   const t = registerPhrases[options.locale]
   const columns = printedColumns(options)
+  const heading = paragraph(name) + paragraph(options.caveat ?? null, 'missing')
   const titles = columns.map(({ title }) => `<th>${title}</th>`)
   const widths = columns.map(({ width }) => `<col style="width: ${width}%">`)
   const alike = groupBy(entries, (entry) => allButTheColony(entry, columns))
@@ -27,14 +33,14 @@ function table({ name, entries }: RegisterPart, options: FormatOptions): string 
   return `<table>
     <colgroup><col>${widths.join('')}</colgroup>
     <thead>
-      <tr><th class="apiary" colspan="${columns.length + 1}">${paragraph(name)}</th></tr>
+      <tr><th class="apiary" colspan="${columns.length + 1}">${heading}</th></tr>
       <tr><th>${t('column.colonies')}</th>${titles.join('')}</tr>
     </thead>
     ${rows.join('\n')}
   </table>`
 }
 
-export function registerHtml(year: number, parts: RegisterPart[], options: FormatOptions): string {
+export function registerHtml(year: number, parts: RegisterPart[], options: PrintOptions): string {
   const t = registerPhrases[options.locale]
   const title = `${t('title')} ${year}`
   const entries = parts.flatMap((part) => part.entries)

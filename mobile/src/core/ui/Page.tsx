@@ -3,17 +3,28 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { size, space } from '@/core/theme'
 import { Column } from './layout'
+import { PullToSync } from './PullToSync'
+
+interface Scrolling {
+  /** A pull down syncs. For what shows the journal, not for forms. */
+  syncs?: boolean
+}
 
 /** A screen's scrolling body. */
-export function Page({ children }: { children: ReactNode }): ReactNode {
+export function Page({ children, syncs }: Scrolling & { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+      refreshControl={syncs ? <PullToSync /> : undefined}
+    >
       <Column>{children}</Column>
     </ScrollView>
   )
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'getItemType'> {
+interface ListProps<Item>
+  extends Scrolling, Pick<FlashListProps<Item>, 'onEndReached' | 'getItemType'> {
   items: Item[]
   keyOf(item: Item): string
   render(item: Item): ReactNode
@@ -24,7 +35,7 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 
 /** In place of `Page`, for a list that can be long. It draws only what is on screen. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
-  const { items, keyOf, render, header, empty, footer, ...rest } = props
+  const { items, keyOf, render, header, empty, footer, syncs, ...rest } = props
   return (
     <FlashList
       {...rest}
@@ -38,6 +49,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}
+      refreshControl={syncs ? <PullToSync /> : undefined}
     />
   )
 }

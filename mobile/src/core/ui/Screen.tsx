@@ -3,8 +3,10 @@ import { HeaderHeightContext } from 'expo-router/react-navigation'
 import { use, type ReactNode } from 'react'
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AccountContext } from '@/core/session'
 import { size, space } from '@/core/theme'
 import { Row } from './layout'
+import { PartialBanner } from './partial'
 import { Text } from './Text'
 
 export interface ScreenProps {
@@ -20,6 +22,7 @@ export interface ScreenProps {
 /** A pushed screen, under the system's header. */
 export function Screen({ title, subtitle, actions, footer, children }: ScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets()
+  const isSignedIn = use(AccountContext) !== null
   const headerHeight = use(HeaderHeightContext) ?? 0
   // The system's header does not shorten a title of our own, so it leaves the buttons their room.
   const maxWidth = useWindowDimensions().width - size.touch * (actions ? 4 : 2.5)
@@ -48,6 +51,7 @@ export function Screen({ title, subtitle, actions, footer, children }: ScreenPro
           ),
         }}
       />
+      {isSignedIn && <PartialBanner />}
       <View style={styles.fill}>{children}</View>
       {footer ? <Footer>{footer}</Footer> : null}
       <View style={{ height: bottom }} />

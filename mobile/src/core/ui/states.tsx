@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native'
 import { useCommonText } from '@/core/i18n'
 import { goBack } from '@/core/navigation'
 import { space, useColors } from '@/core/theme'
+import { EmptyPrompt } from './partial'
 import { Prompt } from './Prompt'
 
 export function Spinner(): ReactNode {
@@ -34,7 +35,7 @@ export function Gone(): ReactNode {
     <>
       {/* The header would keep the buttons of the record that has gone. */}
       <Stack.Screen options={{ headerRight: undefined }} />
-      <Prompt
+      <EmptyPrompt
         icon={SearchX}
         title={t('gone.title')}
         message={t('gone.message')}

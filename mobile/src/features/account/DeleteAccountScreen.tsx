@@ -7,9 +7,10 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 import { ServerError } from '@/core/api'
 import { TextField, useSchemaForm } from '@/core/forms'
+import { usePartialText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useAccount, usePreferences, useSession } from '@/core/session'
-import { Button, Card, Page, Screen, showToast, Text } from '@/core/ui'
+import { Button, Card, Page, Screen, showToast, Text, useGap } from '@/core/ui'
 import { deleteAccount } from './leaving'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
@@ -17,6 +18,8 @@ import { useText } from './useText'
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useText()
+  const partial = usePartialText()
+  const gap = useGap()
   const session = useSession()
   const account = useAccount()
   const { locale } = usePreferences()
@@ -48,7 +51,11 @@ export function DeleteAccountScreen(): ReactNode {
       <Page>
         <Card>
           <Text kind="lead">{t('deletion.exportTitle')}</Text>
-          <Text tone="inkSoft">{t('deletion.exportWhy')}</Text>
+          {gap ? (
+            <Text tone="attention">{partial('exportIntro')}</Text>
+          ) : (
+            <Text tone="inkSoft">{t('deletion.exportWhy')}</Text>
+          )}
           <Button
             label={t('deletion.export')}
             look="secondary"

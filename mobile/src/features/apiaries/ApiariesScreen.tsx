@@ -8,7 +8,7 @@ import { useHives } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
-import { Fab, List, Loaded, Page, Prompt, SectionTitle, TabScreen } from '@/core/ui'
+import { EmptyPrompt, Fab, List, Loaded, Page, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
 import { Counts } from './Counts'
 import { useText } from './useText'
@@ -37,8 +37,8 @@ export function ApiariesScreen({ actions, ...slots }: Props): ReactNode {
           all.length > 0 ? (
             <ApiaryList apiaries={all} {...slots} />
           ) : (
-            <Page>
-              <Prompt
+            <Page syncs>
+              <EmptyPrompt
                 icon={MapPin}
                 title={t('empty.title')}
                 message={t('empty.message')}
@@ -67,6 +67,7 @@ function ApiaryList({
         return (
           <>
             <List
+              syncs
               items={apiaries}
               keyOf={(apiary) => apiary.id}
               header={

@@ -15,11 +15,11 @@ import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import {
   Button,
+  EmptyPrompt,
   IconButton,
   List,
   Loaded,
   Notice,
-  Prompt,
   Screen,
   SectionTitle,
   Text,
@@ -88,6 +88,7 @@ function Yard({
       }
     >
       <List
+        syncs
         items={chunk(hives, columns)}
         keyOf={(row) => row.map(({ id }) => id).join()}
         render={(row) => <HiveTiles hives={row} columns={columns} />}
@@ -99,7 +100,9 @@ function Yard({
             <SectionTitle title={t('hivesTitle')} />
           </>
         }
-        empty={<Prompt icon={Archive} title={t('noHives.title')} message={t('noHives.message')} />}
+        empty={
+          <EmptyPrompt icon={Archive} title={t('noHives.title')} message={t('noHives.message')} />
+        }
         footer={slots.tasks}
       />
     </Screen>

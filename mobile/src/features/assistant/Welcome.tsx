@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { hives } from '@/core/journal'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
-import { Loaded, Page, Prompt, Section, Text } from '@/core/ui'
+import { EmptyPrompt, Loaded, Page, Section, Text } from '@/core/ui'
 import { SuggestionList } from './Suggestions'
 import { useText } from './useText'
 
@@ -24,7 +24,7 @@ export function Welcome({ onPick }: { onPick(name: Suggestion): void }): ReactNo
               </Section>
             </>
           ) : (
-            <Prompt
+            <EmptyPrompt
               icon={MessageCircle}
               title={t('empty.title')}
               message={t('empty.message')}

@@ -6,7 +6,7 @@ import {
 } from '@broodbook/domain/assistant'
 import { useState } from 'react'
 import { useAccount, usePreferences } from '@/core/session'
-import { useAction } from '@/core/ui'
+import { useAction, useCaveat } from '@/core/ui'
 import { answerOnPhone, answerOnServer, type WeightReader } from './answers'
 import { saveAnswer, saveQuestion, type Question } from './chat'
 
@@ -24,6 +24,7 @@ export interface Asking {
 export function useAsking(readWeights: WeightReader): Asking {
   const { journal, api } = useAccount()
   const preferences = usePreferences()
+  const readCaveat = useCaveat()
   const means = { journal, api, preferences, readWeights }
   const [attempts, setAttempts] = useState<Asking['attempts']>({})
 
@@ -32,8 +33,9 @@ export function useAsking(readWeights: WeightReader): Asking {
       setAttempts((all) => ({ ...all, [question.id]: attempt }))
     note({ state: 'waiting' })
     try {
-      const answer = await coming
-      await journal.write((writer) => saveAnswer(writer, question, answer))
+      const [answer, { sentence }] = await Promise.all([coming, readCaveat()])
+      const text = sentence ? `${sentence}\n${answer.text}` : answer.text
+      await journal.write((writer) => saveAnswer(writer, question, { ...answer, text }))
     } catch (error) {
       note({ state: 'failed', error })
     }

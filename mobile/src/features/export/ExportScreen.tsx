@@ -4,8 +4,9 @@ import ImageIcon from 'lucide-react-native/icons/image'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import Share from 'lucide-react-native/icons/share'
 import Table from 'lucide-react-native/icons/table'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
-import { useTerms } from '@/core/i18n'
+import { usePartialText, useTerms } from '@/core/i18n'
 import { RecordCard } from '@/core/records'
 import { useServices } from '@/core/services'
 import { useAccount, usePreferences } from '@/core/session'
@@ -21,26 +22,35 @@ import {
   Text,
   ToggleRow,
   useAction,
+  useCaveat,
+  useGap,
   useProgress,
 } from '@/core/ui'
 import { exportJournal, type Exported } from './exportJournal'
 import { useText } from './useText'
 
+type Outcome = Exported & { caveat: string }
+
 export function ExportScreen(): ReactNode {
   const t = useText()
   const term = useTerms()
+  const partial = usePartialText()
+  const gap = useGap()
+  const readCaveat = useCaveat()
   const account = useAccount()
   const preferences = usePreferences()
   const { files } = useServices()
   const today = useToday()
   const [withPhotos, setWithPhotos] = useState(true)
-  const [exported, setExported] = useState<Exported | null>(null)
+  const [exported, setExported] = useState<Outcome | null>(null)
   const [fraction, onProgress] = useProgress()
 
   const exporting = useAction(async () => {
     setExported(null)
-    const file = files.create(`broodbook-${today}.zip`, 'application/zip')
-    setExported(await exportJournal(account, file, { ...preferences, withPhotos, onProgress }))
+    const { sentence, fileSuffix } = await readCaveat()
+    const file = files.create(`broodbook-${today}${fileSuffix}.zip`, 'application/zip')
+    const contents = await exportJournal(account, file, { ...preferences, withPhotos, onProgress })
+    setExported({ ...contents, caveat: sentence })
     await file.share()
   })
 
@@ -51,14 +61,19 @@ export function ExportScreen(): ReactNode {
         exporting.busy ? (
           <Progress label={t('packing')} fraction={fraction} />
         ) : (
-          <Button label={t('export')} icon={Share} onPress={exporting.run} grow />
+          <Button
+            label={gap ? partial('exportPart') : t('export')}
+            icon={Share}
+            onPress={exporting.run}
+            grow
+          />
         )
       }
     >
       <List
         header={
           <>
-            <Text tone="inkSoft">{t('intro')}</Text>
+            <Text tone="inkSoft">{gap ? partial('exportIntro') : t('intro')}</Text>
             <Card flush>
               <MenuRow icon={Table} title={t('sheets.title')} detail={t('sheets.detail')} />
               <MenuRow
@@ -93,7 +108,7 @@ export function ExportScreen(): ReactNode {
   )
 }
 
-function Result({ records, photos, missing }: Exported): ReactNode {
+function Result({ records, photos, missing, caveat }: Outcome): ReactNode {
   const t = useText()
   const counts = {
     records: t('records', { count: records }),
@@ -101,7 +116,15 @@ function Result({ records, photos, missing }: Exported): ReactNode {
   }
   return (
     <>
-      <Notice status="good" icon={CircleCheck} message={t('done', counts)} />
+      {caveat ? (
+        <Notice
+          status="attention"
+          icon={TriangleAlert}
+          message={`${t('done', counts)} ${caveat}`}
+        />
+      ) : (
+        <Notice status="good" icon={CircleCheck} message={t('done', counts)} />
+      )}
       {missing.length > 0 && <Notice status="attention" icon={ImageOff} message={t('missing')} />}
     </>
   )

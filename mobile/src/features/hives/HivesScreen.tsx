@@ -11,7 +11,7 @@ import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { space } from '@/core/theme'
 import { useNow } from '@/core/time'
-import { Column, Fab, IconButton, List, Loaded, Page, Prompt, TabScreen } from '@/core/ui'
+import { Column, EmptyPrompt, Fab, IconButton, List, Loaded, Page, TabScreen } from '@/core/ui'
 import { EVERY_HIVE, selectHives } from './filters'
 import { FilterSheet } from './FilterSheet'
 import { HiveCard, type HiveCardProps } from './HiveCard'
@@ -30,10 +30,10 @@ export function HivesScreen(slots: Slots): ReactNode {
   if (hives.data?.length) return <Overview hives={hives.data} {...slots} />
   return (
     <TabScreen title={common('tabs.hives')}>
-      <Page>
+      <Page syncs>
         <Loaded query={hives}>
           {() => (
-            <Prompt
+            <EmptyPrompt
               icon={Archive}
               title={t('empty.title')}
               message={t('empty.message')}
@@ -91,11 +91,12 @@ function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode
       )}
       <QuickFilters hives={hives} selection={selection} onChange={change} />
       <List
+        syncs
         items={shown}
         keyOf={(hive) => hive.id}
         render={(hive) => <HiveCard hive={hive} Readings={Readings} />}
         empty={
-          <Prompt
+          <EmptyPrompt
             icon={SearchX}
             title={t('noMatch.title')}
             message={t('noMatch.message')}

@@ -3,14 +3,17 @@ import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Table from 'lucide-react-native/icons/table'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
+import { usePartialText } from '@/core/i18n'
 import { useServices } from '@/core/services'
-import { Button, Card, MenuRow, Notice, Page, Screen, Text, useAction } from '@/core/ui'
+import { Button, Card, MenuRow, Notice, Page, Screen, Text, useAction, useGap } from '@/core/ui'
 import { openFile, type OpenedFile } from './openFile'
 import { useImportFailure } from './useImportFailure'
 import { useText } from './useText'
 
 export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): ReactNode {
   const t = useText()
+  const partial = usePartialText()
+  const gap = useGap()
   const { files } = useServices()
   const explain = useImportFailure()
   const [refusal, setRefusal] = useState<string | null>(null)
@@ -28,6 +31,7 @@ export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): 
         <Button
           label={t('choose')}
           icon={FolderOpen}
+          disabled={gap !== null}
           busy={choose.busy}
           onPress={choose.run}
           grow
@@ -35,6 +39,7 @@ export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): 
       }
     >
       <Page>
+        {gap && <Notice message={partial('noImport')} />}
         {refusal && <Notice status="danger" icon={TriangleAlert} message={refusal} />}
         <Text tone="inkSoft">{t('intro')}</Text>
         <Card flush>

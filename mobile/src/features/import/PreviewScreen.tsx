@@ -2,7 +2,16 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
-import { Button, IconButton, Progress, Screen, showToast, useAction, useProgress } from '@/core/ui'
+import {
+  Button,
+  IconButton,
+  Progress,
+  Screen,
+  showToast,
+  useAction,
+  useGap,
+  useProgress,
+} from '@/core/ui'
 import type { ReportProgress } from './addRecords'
 import { useImportFailure } from './useImportFailure'
 import { useText } from './useText'
@@ -26,6 +35,7 @@ export function PreviewScreen(props: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const explain = useImportFailure()
+  const isWhole = useGap() === null
   const { haptic } = useServices()
   const [fraction, onProgress] = useProgress()
 
@@ -50,7 +60,7 @@ export function PreviewScreen(props: Props): ReactNode {
         adding.busy ? (
           <Progress label={t('adding')} fraction={fraction} />
         ) : (
-          <Button label={label} disabled={!ready} onPress={adding.run} grow />
+          <Button label={label} disabled={!ready || !isWhole} onPress={adding.run} grow />
         )
       }
     >

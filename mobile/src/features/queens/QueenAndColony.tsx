@@ -16,7 +16,7 @@ export function QueenAndColony({ hiveId }: { hiveId: string }): ReactNode {
   return (
     <Loaded query={query}>
       {(colony) => (
-        <Page>
+        <Page syncs>
           {colony.current ? <CurrentQueen queen={colony.current} /> : <NoQueen {...colony} />}
           {colony.past.length > 0 && (
             <Section title={t('past')}>

@@ -3,7 +3,7 @@ import Syringe from 'lucide-react-native/icons/syringe'
 import type { ReactNode } from 'react'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
-import { Loaded, Page, Prompt, Screen } from '@/core/ui'
+import { EmptyPrompt, Loaded, Page, Screen } from '@/core/ui'
 import { readTreatedYears } from './queries'
 import { useRegisterWords, useText } from './useText'
 import { YearRegister } from './YearRegister'
@@ -15,10 +15,10 @@ export function RegisterScreen(): ReactNode {
   if (years.data?.length) return <YearRegister years={years.data} />
   return (
     <Screen title={say('title')}>
-      <Page>
+      <Page syncs>
         <Loaded query={years}>
           {() => (
-            <Prompt
+            <EmptyPrompt
               icon={Syringe}
               title={t('empty.title')}
               message={t('empty.message')}

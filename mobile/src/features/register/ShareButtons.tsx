@@ -9,7 +9,7 @@ import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { useServices } from '@/core/services'
 import { usePreferences } from '@/core/session'
-import { Button, useAction } from '@/core/ui'
+import { Button, useAction, useCaveat } from '@/core/ui'
 import { useRegisterWords, useText } from './useText'
 
 export function ShareButtons({ year, parts }: { year: number; parts: RegisterPart[] }): ReactNode {
@@ -17,15 +17,18 @@ export function ShareButtons({ year, parts }: { year: number; parts: RegisterPar
   const say = useRegisterWords()
   const preferences = usePreferences()
   const { files, printer } = useServices()
+  const readCaveat = useCaveat()
   const name = `${say('title')} ${year}`.replace(/ /g, '-')
   const disabled = parts.length === 0
 
   const pdf = useAction(async () => {
-    const html = registerHtml(year, parts, preferences)
-    await printer.sharePdf({ html, ...REGISTER_PAPER }, `${name}.pdf`)
+    const { sentence, fileSuffix } = await readCaveat()
+    const html = registerHtml(year, parts, { ...preferences, caveat: sentence })
+    await printer.sharePdf({ html, ...REGISTER_PAPER }, `${name}${fileSuffix}.pdf`)
   })
   const csv = useAction(async () => {
-    const file = files.create(`${name}.csv`, 'text/csv')
+    const { fileSuffix } = await readCaveat()
+    const file = files.create(`${name}${fileSuffix}.csv`, 'text/csv')
     file.append(strToU8(registerCsv(parts, preferences)))
     await file.share()
   })

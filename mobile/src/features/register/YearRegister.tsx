@@ -5,7 +5,7 @@ import { PickerField } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
-import { List, Loaded, Notice, Pill, PillBar, Screen } from '@/core/ui'
+import { List, Loaded, Notice, Pill, PillBar, Screen, useGap } from '@/core/ui'
 import { EntryCard } from './EntryCard'
 import { readRegister } from './queries'
 import { ShareButtons } from './ShareButtons'
@@ -17,6 +17,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
   const t = useText()
   const say = useRegisterWords()
   const term = useTerms()
+  const isWhole = useGap() === null
   const [chosenYear, setYear] = useState<number>()
   const [apiaryId, setApiaryId] = useState(ALL)
   const [onlyIncomplete, setOnlyIncomplete] = useState(false)
@@ -51,6 +52,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
       <Loaded query={register}>
         {(all) => (
           <List
+            syncs
             header={
               <>
                 {all.length > 1 && (
@@ -62,7 +64,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
                   />
                 )}
                 {incomplete.length === 0 ? (
-                  <Notice status="good" icon={CircleCheck} message={t('complete')} />
+                  isWhole && <Notice status="good" icon={CircleCheck} message={t('complete')} />
                 ) : (
                   <Notice
                     status="attention"

@@ -6,7 +6,7 @@ import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'
-import { Loaded, Page, Pill, PillBar, Prompt, Screen } from '@/core/ui'
+import { EmptyPrompt, Loaded, Page, Pill, PillBar, Screen } from '@/core/ui'
 import { Feed } from './Feed'
 import { Honey } from './Honey'
 import { readSeasonRecords, readSeasons } from './queries'
@@ -36,13 +36,13 @@ export function SeasonScreen(): ReactNode {
           />
         ))}
       </PillBar>
-      <Page>
+      <Page syncs>
         <Loaded query={seasons}>
           {() =>
             chosen ? (
               <Summary seasons={chosen} />
             ) : (
-              <Prompt
+              <EmptyPrompt
                 icon={ChartColumn}
                 title={t('empty.title')}
                 message={t('empty.message')}

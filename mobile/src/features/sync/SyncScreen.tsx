@@ -48,6 +48,7 @@ function Overview({ records, photoKeys }: Failed): ReactNode {
 
   return (
     <List
+      syncs
       items={items}
       keyOf={keyOf}
       render={cardFor}

@@ -9,7 +9,7 @@ import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { useNow } from '@/core/time'
-import { Button, Fab, List, Loaded, Page, Prompt, SectionTitle } from '@/core/ui'
+import { Button, EmptyPrompt, Fab, List, Loaded, Page, SectionTitle } from '@/core/ui'
 import { readGroups, type GroupPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
 import { SwipeableTask } from './SwipeableTask'
@@ -64,8 +64,8 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
 
   if (query.data?.length === 0) {
     return (
-      <Page>
-        <Prompt
+      <Page syncs>
+        <EmptyPrompt
           icon={ListChecks}
           title={t('empty.title')}
           message={t('empty.message')}
@@ -79,6 +79,7 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
       {(pages) => (
         <>
           <List
+            syncs
             items={pages.flatMap(itemsOf)}
             keyOf={(item) => item.key}
             getItemType={(item) => item.kind}

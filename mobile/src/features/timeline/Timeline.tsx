@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
-import { Button, List, Loaded, Prompt, SectionTitle, Spinner } from '@/core/ui'
+import { Button, EmptyPrompt, List, Loaded, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries, type Entry, type Filter } from './entries'
 import { EntryCard } from './EntryCard'
 import { FilterPill } from './FilterPill'
@@ -56,6 +56,7 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
     <Loaded query={query}>
       {(entries) => (
         <List
+          syncs
           items={withMonths(entries.slice(0, limit))}
           keyOf={({ type, id }) => `${type} ${id}`}
           getItemType={({ type }) => type}
@@ -89,7 +90,7 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
 function Nothing({ state, onPress }: { state: 'empty' | 'none'; onPress(): void }): ReactNode {
   const t = useText()
   return (
-    <Prompt
+    <EmptyPrompt
       icon={ClipboardCheck}
       title={t(`${state}.title`)}
       message={t(`${state}.message`)}
