@@ -18,6 +18,8 @@ const OPEN = [
   'POST /auth/reset/request',
   'GET /auth/reset/password',
   'POST /auth/reset/password',
+  'GET /operator',
+  'GET /privacy',
   'GET /delete-account',
   'POST /delete-account',
 ]

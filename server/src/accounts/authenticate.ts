@@ -1,7 +1,8 @@
+import { ACCOUNT_DELETED } from '@broodbook/domain/accounts'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import type { Sql } from '../database/database'
-import { unauthorized } from '../http/ApiError'
-import { ownerOfSession } from './sessions'
+import { ApiError, unauthorized } from '../http/ApiError'
+import { isDeletedSession, ownerOfSession } from './sessions'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,5 +23,13 @@ export function requireToken(scope: FastifyInstance, sql: Sql): void {
     const ownerId = token && (await ownerOfSession(sql, token))
     if (!ownerId) throw unauthorized()
     request.ownerId = ownerId
+  })
+  // Not in the hook, since an account can also be deleted while one of its requests is under way.
+  scope.setErrorHandler(async (error, request) => {
+    const isTokenRefused = error instanceof ApiError && error.status === 401
+    if (isTokenRefused && (await isDeletedSession(sql, bearerToken(request)))) {
+      throw new ApiError(401, ACCOUNT_DELETED, 'This account has been deleted.')
+    }
+    throw error
   })
 }

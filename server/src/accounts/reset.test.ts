@@ -99,9 +99,37 @@ it('does not use a link up by opening it, or by a password that is too short', a
 it('takes a link once, also when it is sent twice at the same moment', async () => {
   const { link } = await keeperWithLink()
 
-  const replies = await Promise.all([choose(link), choose(link)])
+  const replies = await Promise.all([choose(link), choose(link, 'another password')])
 
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 404])
+})
+
+it('says to both halves of a double tap that the password is changed', async () => {
+  const { link } = await keeperWithLink()
+
+  const replies = await Promise.all([choose(link), choose(link)])
+
+  for (const { data } of replies) expect(data).toContain('Your password is changed')
+})
+
+it('signs nobody out when the same form comes again later', async () => {
+  const { email, link } = await keeperWithLink()
+  await choose(link)
+  const { data } = await visitor.post('/auth/login', { email, password: 'a new password' })
+
+  expect((await choose(link)).data).toContain('Your password is changed')
+
+  expect((await clientOf(server, data.token).get('/account')).status).toBe(200)
+})
+
+it('sets no second password with a used link', async () => {
+  const { email, link } = await keeperWithLink()
+  await choose(link)
+
+  expect((await choose(link, 'another password')).data).toContain('This link no longer works')
+
+  expect((await visitor.get(link)).status).toBe(404)
+  expect(await signInStatus(email, 'a new password')).toBe(200)
 })
 
 it('ends the account’s other links', async () => {

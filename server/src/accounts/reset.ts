@@ -1,5 +1,5 @@
 import type { User } from '@broodbook/domain/accounts'
-import { and, eq, gt, lte, sql as expression } from 'drizzle-orm'
+import { and, eq, gt, lte, ne, sql as expression } from 'drizzle-orm'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Database, Sql } from '../database/database'
 import { resetMail } from '../mail/resetMail'
@@ -7,6 +7,7 @@ import { PAGES } from '../pages/paths'
 import type { Services } from '../services'
 import { findByEmail, findUser, lockAccount } from './accounts'
 import { hashPassword } from './passwords'
+import { checkCredentials } from './signIn'
 import { accounts, resetLinks, sessions } from './tables'
 import { countAttempt, forgetAttempts, RESET_MAILS, WRONG_PASSWORDS } from './throttle'
 import { hashToken, newToken } from './tokens'
@@ -40,29 +41,42 @@ async function sendResetLink(
   await mailer.send(resetMail(account.user, `${publicUrl}${PAGES.newPassword}?token=${token}`))
 }
 
-/** Null for a link that is unknown, used or more than an hour old. */
-export async function userOfResetLink(sql: Sql, token: string): Promise<User | null> {
+/** Null for a link that is unknown or more than an hour old. */
+export async function findResetLink(
+  sql: Sql,
+  token: string,
+): Promise<{ user: User; used: boolean } | null> {
   const [link] = await sql.orm
     .select()
     .from(resetLinks)
     .where(and(eq(resetLinks.tokenHash, hashToken(token)), gt(resetLinks.createdAt, AN_HOUR_AGO)))
-  return link ? findUser(sql, link.ownerId) : null
+  return link ? { user: await findUser(sql, link.ownerId), used: link.used } : null
 }
 
-/** Ends all of the account's links and sessions. False if the link was used in the meantime. */
+/**
+ * Sets the password, and ends the account's sessions and other links. A used link changes nothing,
+ * but still gives true for the password that is in force, since a form can be sent twice.
+ */
 export async function resetPassword(
   database: Database,
   { id, email }: User,
   { token, password }: { token: string; password: string },
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password)
-  return database.transaction(async (sql) => {
+  const tokenHash = hashToken(token)
+  const isSetNow = await database.transaction(async (sql) => {
+    const { orm } = sql
     await lockAccount(sql, id)
-    if (!(await userOfResetLink(sql, token))) return false
-    await sql.orm.update(accounts).set({ passwordHash }).where(eq(accounts.id, id))
-    await sql.orm.delete(resetLinks).where(eq(resetLinks.ownerId, id))
-    await sql.orm.delete(sessions).where(eq(sessions.ownerId, id))
+    const link = await findResetLink(sql, token)
+    if (!link || link.used) return false
+    await orm.update(accounts).set({ passwordHash }).where(eq(accounts.id, id))
+    await orm.update(resetLinks).set({ used: true }).where(eq(resetLinks.tokenHash, tokenHash))
+    await orm
+      .delete(resetLinks)
+      .where(and(eq(resetLinks.ownerId, id), ne(resetLinks.tokenHash, tokenHash)))
+    await orm.delete(sessions).where(eq(sessions.ownerId, id))
     await forgetAttempts(sql, WRONG_PASSWORDS, email)
     return true
   })
+  return isSetNow || (await checkCredentials(database, { email, password })) !== null
 }

@@ -1,4 +1,7 @@
 import {
+  emailChangeRequest,
+  operatorReply,
+  passwordChangeRequest,
   preferencesRequest,
   resetRequest,
   sessionReply,
@@ -12,11 +15,15 @@ import { webPages } from '../pages'
 import type { Routes } from '../services'
 import { changePreferences, createAccount, findUser } from './accounts'
 import { bearerToken } from './authenticate'
+import { changeEmail, changePassword, wrongPassword } from './credentials'
 import { deleteAccount } from './deletion'
 import { requestReset } from './reset'
 import { endSession, startSession } from './sessions'
 import { signIn } from './signIn'
 import { throttleByAddress } from './throttle'
+
+/** Each of these calls hashes a password, and one tells whether an address has an account. */
+const CREDENTIAL_CHANGES = { rateLimit: { max: 60 } }
 
 export const signInRoutes: Routes = async (app, services) => {
   const { database } = services
@@ -38,7 +45,7 @@ export const signInRoutes: Routes = async (app, services) => {
     { schema: { body: signInRequest, response: { 200: sessionReply } } },
     async ({ body }) => {
       const session = await signIn(database, body)
-      if (!session) throw invalid({ password: 'wrong_credentials' })
+      if (!session) throw wrongPassword()
       return session
     },
   )
@@ -47,6 +54,10 @@ export const signInRoutes: Routes = async (app, services) => {
     await requestReset(services, body.email, log)
     return reply.status(202).send()
   })
+
+  app.get('/operator', { schema: { response: { 200: operatorReply } } }, () => ({
+    operator: services.operator,
+  }))
 
   await app.register(webPages, services)
 }
@@ -67,6 +78,22 @@ export const accountRoutes: Routes = async (app, services) => {
     '/account',
     { schema: { body: preferencesRequest, response: { 200: user } } },
     ({ ownerId, body }) => changePreferences(database, ownerId, body),
+  )
+
+  app.post(
+    '/account/password',
+    { config: CREDENTIAL_CHANGES, schema: { body: passwordChangeRequest } },
+    async (request, reply) => {
+      const { ownerId, body } = request
+      await changePassword(database, { ownerId, token: bearerToken(request) }, body)
+      return reply.status(204).send()
+    },
+  )
+
+  app.post(
+    '/account/email',
+    { config: CREDENTIAL_CHANGES, schema: { body: emailChangeRequest, response: { 200: user } } },
+    ({ ownerId, body }) => changeEmail(database, ownerId, body),
   )
 
   app.delete('/account', async ({ ownerId }, reply) => {

@@ -9,3 +9,7 @@ export function html(parts: TemplateStringsArray, ...values: (string | Html)[]):
   const safe = values.map((value) => (typeof value === 'string' ? escape(value) : value.markup))
   return { markup: String.raw({ raw: parts }, ...safe) }
 }
+
+export function joined(parts: Html[]): Html {
+  return { markup: parts.map(({ markup }) => markup).join('') }
+}

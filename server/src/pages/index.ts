@@ -7,6 +7,7 @@ import { forgotPasswordPage } from './forgotPassword'
 import { browserLanguage, sendPage } from './layout'
 import { newPasswordPage } from './newPassword'
 import { notice } from './notice'
+import { privacyPage } from './privacy'
 
 /** What a keeper can do in a browser, without the app. The pages need no script and no cookie. */
 export const webPages: Routes = async (app, services) => {
@@ -16,7 +17,7 @@ export const webPages: Routes = async (app, services) => {
     const subject = error instanceof Throttled ? 'tooMany' : 'failed'
     return sendPage(reply, notice(subject, browserLanguage(request)))
   })
-  for (const page of [forgotPasswordPage, newPasswordPage, deleteAccountPage]) {
+  for (const page of [forgotPasswordPage, newPasswordPage, deleteAccountPage, privacyPage]) {
     await app.register(page, services)
   }
 }

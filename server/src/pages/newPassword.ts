@@ -1,7 +1,7 @@
 import { newPassword, type User } from '@broodbook/domain/accounts'
 import type { FastifyReply } from 'fastify'
 import { z } from 'zod'
-import { resetPassword, userOfResetLink } from '../accounts/reset'
+import { findResetLink, resetPassword } from '../accounts/reset'
 import type { Routes } from '../services'
 import { field, typed, type FieldName } from './fields'
 import { html } from './html'
@@ -35,15 +35,15 @@ function sendExpired(reply: FastifyReply, publicUrl: string): FastifyReply {
 export const newPasswordPage: Routes = async (app, { database, publicUrl }) => {
   // Mail scanners open links before their reader does, so opening one changes nothing.
   app.get(PAGES.newPassword, { schema: { querystring } }, async ({ query }, reply) => {
-    const user = await userOfResetLink(database, query.token)
-    return user ? sendPage(reply, form(user)) : sendExpired(reply, publicUrl)
+    const link = await findResetLink(database, query.token)
+    return link && !link.used ? sendPage(reply, form(link.user)) : sendExpired(reply, publicUrl)
   })
 
   app.post(
     PAGES.newPassword,
     { schema: { querystring, body: z.object({ password: typed }) } },
     async ({ query, body }, reply) => {
-      const user = await userOfResetLink(database, query.token)
+      const user = (await findResetLink(database, query.token))?.user
       if (!user) return sendExpired(reply, publicUrl)
       if (!newPassword.safeParse(body.password).success) {
         return sendPage(reply.status(422), form(user, 'newPassword'))

@@ -1,5 +1,8 @@
+import { DELETION_PAGE } from '@broodbook/domain/accounts'
+
 export const PAGES = {
   forgotPassword: '/auth/reset/request',
   newPassword: '/auth/reset/password',
-  deleteAccount: '/delete-account',
+  deleteAccount: DELETION_PAGE,
+  privacy: '/privacy',
 } as const

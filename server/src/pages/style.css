@@ -59,6 +59,11 @@ h1 {
   line-height: 1.25;
 }
 
+h2 {
+  margin: 8px 0 4px;
+  font-size: 1.0625rem;
+}
+
 p,
 label,
 a {

@@ -43,7 +43,7 @@ export const pages: Phrases['pages'] = {
   deleted: {
     title: 'Dein Konto ist gelöscht',
     intro:
-      'Deine Einträge und Fotos sind vom Server entfernt. Um die Kopie auf einem Handy zu löschen, deinstalliere die App.',
+      'Deine Einträge und Fotos sind vom Server entfernt. Ein noch angemeldetes Handy bietet bei der nächsten Verbindung einen Export an und entfernt dann seine Kopie. Auf jedem anderen deinstalliere die App.',
   },
   tooMany: {
     title: 'Zu viele Versuche',

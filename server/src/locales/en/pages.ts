@@ -38,7 +38,7 @@ export const pages = {
   deleted: {
     title: 'Your account is deleted',
     intro:
-      'Your records and photos are gone from the server. To remove the copy on a phone, uninstall the app.',
+      'Your records and photos are gone from the server. A phone that is still signed in offers an export at its next connection, and then removes its copy. On any other, uninstall the app.',
   },
   tooMany: { title: 'Too many attempts', intro: 'Wait a quarter of an hour, then try again.' },
   failed: { title: 'That did not work', intro: 'Go back, and try again in a moment.' },

@@ -43,7 +43,7 @@ export const pages: Phrases['pages'] = {
   deleted: {
     title: 'Tu cuenta se ha eliminado',
     intro:
-      'Tus registros y fotos se han borrado del servidor. Para borrar la copia de un teléfono, desinstala la aplicación.',
+      'Tus registros y fotos se han borrado del servidor. Un teléfono con la sesión abierta ofrece exportar en su próxima conexión y después quita su copia. En los demás, desinstala la aplicación.',
   },
   tooMany: {
     title: 'Demasiados intentos',

@@ -44,7 +44,7 @@ export const pages: Phrases['pages'] = {
   deleted: {
     title: 'Votre compte est supprimé',
     intro:
-      'Vos données et vos photos sont effacées du serveur. Pour effacer la copie d’un téléphone, désinstallez l’application.',
+      'Vos données et vos photos sont effacées du serveur. Dès qu’il a du réseau, un téléphone encore connecté propose un export, puis retire sa copie. Sur les autres, désinstallez l’application.',
   },
   tooMany: { title: 'Trop de tentatives', intro: 'Attendez un quart d’heure, puis réessayez.' },
   failed: {
