@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@expo',
   '@gorhom',
   '@shopify/flash-list',
+  '@zip.js',
   'gifted-charts-core',
   'lucide-react-native',
   'react-freeze',

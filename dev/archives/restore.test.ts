@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { ARCHIVE_VERSION } from '@broodbook/domain/archive'
+import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { describe, expect, it } from 'vitest'
 import { photoUploads } from '@/core/journal'
@@ -116,6 +117,13 @@ describe('as input', () => {
 
   it('takes an archive that was unpacked and zipped again in a folder', async () => {
     expect(await (await accountWith()).restore(zipSync({ backup: files }))).toBe(13)
+  })
+
+  it('takes an archive in the ZIP64 form, which one of over 4 GB needs', async () => {
+    const zip = new ZipWriter(new Uint8ArrayWriter(), { zip64: true })
+    await zip.add('journal.json', new TextReader(json))
+
+    expect(await (await accountWith()).restore(await zip.close())).toBe(13)
   })
 
   it.each([

@@ -10,8 +10,7 @@ import { MAX_UPLOAD_BYTES } from '@broodbook/domain/media'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { strFromU8 } from 'fflate'
 import type { PickedFile } from '@/core/services'
-import { unpack } from './unpack'
-import { readZipDirectory } from './zipDirectory'
+import { readZip } from './readZip'
 
 export interface Archive {
   journal: WholeJournal
@@ -24,7 +23,7 @@ function asDamage(error: unknown): never {
 }
 
 async function open(file: PickedFile): Promise<Archive> {
-  const entries = await readZipDirectory(file)
+  const entries = await readZip(file)
   // An archive that was unpacked and zipped again has its files inside a folder.
   const journalPath = [...entries.keys()].find((path) => `/${path}`.endsWith(`/${JOURNAL_FILE}`))
   const folder = journalPath?.slice(0, -JOURNAL_FILE.length) ?? ''
@@ -32,7 +31,8 @@ async function open(file: PickedFile): Promise<Archive> {
   async function read(path: string, maxBytes: number): Promise<Uint8Array> {
     const entry = entries.get(folder + path)
     if (!entry) throw new UnreadableArchive('foreign')
-    return unpack(file, entry, maxBytes)
+    if (entry.size > maxBytes) throw new UnreadableArchive('tooLarge')
+    return entry.unpack()
   }
 
   // Photos hardly shrink in a zip, so a small file cannot honestly hold enough to fill the phone.
