@@ -21,6 +21,7 @@ async function startApp(adapter: AxiosAdapter) {
   const session = await startSession({
     server: { url: server.url, adapter },
     databases: databasesIn(server.mediaDir),
+    reportError: () => undefined,
     secrets: memoryStore(),
     storage: memoryStore(),
     newId: randomUUID,

@@ -1,11 +1,12 @@
 import axios, { type AxiosRequestConfig } from 'axios'
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject'
 import type { z } from 'zod'
 import type { Services } from '@/core/services'
-import { ServerError, toFailure, Unreachable } from './failures'
+import { Mismatch, ServerError, toFailure, Unreachable } from './failures'
 
 const TIMEOUT_MS = 30_000
 
-/** Calls the server and checks its reply. Throws `Unreachable` or `ServerError`. */
+/** Calls the server and checks its reply. Throws `Unreachable`, `ServerError` or `Mismatch`. */
 export type Api = <T>(reply: z.ZodType<T>, request: AxiosRequestConfig) => Promise<T>
 
 export interface SignedIn {
@@ -32,7 +33,10 @@ export function createApi(server: Services['server'], signedIn?: SignedIn): Api 
       throw failure
     })
     const parsed = reply.safeParse(response.data)
-    if (!parsed.success) throw new Unreachable('The reply is not from a Broodbook server')
-    return parsed.data
+    if (parsed.success) return parsed.data
+    // Our server answers in JSON. A Wi-Fi login page does not.
+    throw isPlainObject(response.data)
+      ? new Mismatch('The reply does not fit the contract', { cause: parsed.error })
+      : new Unreachable('The reply is not from a Broodbook server')
   }
 }

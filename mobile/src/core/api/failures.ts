@@ -15,6 +15,9 @@ export class Unreachable extends Error {
   }
 }
 
+/** Our server answered in a form that this app cannot read: one of the two is out of date. */
+export class Mismatch extends Error {}
+
 /** Our server answered with an error. */
 export class ServerError extends Error {
   readonly code: string

@@ -1,2 +1,2 @@
 export * from './api'
-export { ServerError, Unreachable } from './failures'
+export { Mismatch, ServerError, Unreachable } from './failures'

@@ -34,7 +34,7 @@ export function useEditor<Values extends FieldValues, Valid, Saved>(
 ): Editor<Values, Saved> {
   const t = useCommonText()
   const { journal } = useAccount()
-  const { haptic } = useServices()
+  const { haptic, reportError } = useServices()
   const confirmDelete = useConfirmDelete()
   const [initial] = useState(options.initial)
   const form = useSchemaForm({ ...options, initial: { ...initial, ...options.draft?.found } })
@@ -48,8 +48,8 @@ export function useEditor<Values extends FieldValues, Valid, Saved>(
       if (!finished.current) await writeLocal(db, draftKey, edited ? form.values : null)
     }
     // If the phone is too full for a draft, the save will say so.
-    journal.write(keep).catch(() => undefined)
-  }, [journal, draftKey, edited, form.values])
+    journal.write(keep).catch((error: unknown) => reportError('draft', error))
+  }, [journal, reportError, draftKey, edited, form.values])
 
   async function finishWith<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
     const result = await journal.write(async (writer) => {

@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { ServerError, Unreachable } from '@/core/api'
+import { Mismatch, ServerError, Unreachable } from '@/core/api'
 import { InvalidFields, isStorageFull, NeedsUpdate, RecordGone } from '@/core/journal'
 import { useCommonText } from './useCommonText'
 import { usePartialText } from './usePartialText'
@@ -11,6 +11,7 @@ export function useFailureText(): (error: unknown) => string {
   return useCallback(
     (error) => {
       if (error instanceof Unreachable) return t('failure.offline')
+      if (error instanceof Mismatch) return t('failure.mismatch')
       if (error instanceof RecordGone) return t('failure.gone')
       if (error instanceof NeedsUpdate) return partial('locked')
       if (error instanceof InvalidFields) return t('failure.checkFields')

@@ -1,6 +1,5 @@
-import { noop } from 'es-toolkit/function/noop'
 import { throttle } from 'es-toolkit/function/throttle'
-import { useEffect } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { fetchRecentPhotos } from './fetchRecentPhotos'
@@ -11,21 +10,22 @@ import { sweepPhotos } from './sweepPhotos'
 const SWEEP_AFTER_MS = 30_000
 const BETWEEN_FETCHES_MS = 2 * 60_000
 
-/** Looks after the photo folder. Its failures are silent, since each job comes round again. */
+/** Looks after the photo folder. Its failures are not shown, since each job comes round again. */
 export function PhotoUpkeep(): null {
   const account = useAccount()
   const services = useServices()
+  const report = useCallback((error: unknown) => services.reportError('photos', error), [services])
 
   useEffect(() => {
-    recoverPhotos(account, services).catch(noop)
-    const sweep = (): void => void sweepPhotos(account.journal, account.photos).catch(noop)
+    recoverPhotos(account, services).catch(report)
+    const sweep = (): void => void sweepPhotos(account.journal, account.photos).catch(report)
     const timer = setTimeout(sweep, SWEEP_AFTER_MS)
     return () => clearTimeout(timer)
-  }, [account, services])
+  }, [account, services, report])
 
   useEffect(() => {
     const fetchSoon = throttle(
-      () => void fetchRecentPhotos(account).catch(noop),
+      () => void fetchRecentPhotos(account).catch(report),
       BETWEEN_FETCHES_MS,
     )
     const stop = account.sync.status.subscribe((status, before) => {
@@ -35,7 +35,7 @@ export function PhotoUpkeep(): null {
       stop()
       fetchSoon.cancel()
     }
-  }, [account])
+  }, [account, report])
 
   return null
 }

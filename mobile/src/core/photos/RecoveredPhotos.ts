@@ -1,7 +1,7 @@
-import { noop } from 'es-toolkit/function/noop'
 import { useEffect, useEffectEvent } from 'react'
 import { z } from 'zod'
 import { readLocal, writeLocal } from '@/core/journal'
+import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
 import { recoveredKey } from './recovery'
 
@@ -13,6 +13,7 @@ interface Props {
 /** Hands a draft the photos that were recovered for it, once. */
 export function RecoveredPhotos({ draftKey, onAdd }: Props): null {
   const { journal } = useAccount()
+  const { reportError } = useServices()
   const key = recoveredKey(draftKey)
   const { data: recovered } = useJournalQuery([key], (db) =>
     readLocal(db, key, z.array(z.string())),
@@ -21,8 +22,11 @@ export function RecoveredPhotos({ draftKey, onAdd }: Props): null {
 
   useEffect(() => {
     if (!recovered) return
-    journal.write(({ db }) => writeLocal(db, key, null)).then(() => add(recovered), noop)
-  }, [journal, key, recovered])
+    journal
+      .write(({ db }) => writeLocal(db, key, null))
+      .then(() => add(recovered))
+      .catch((error: unknown) => reportError('photos', error))
+  }, [journal, reportError, key, recovered])
 
   return null
 }

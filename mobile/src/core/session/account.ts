@@ -9,7 +9,7 @@ import { liveQueriesOn, type LiveQueries } from './liveQueries'
 
 export type SessionServices = Pick<
   Services,
-  'server' | 'databases' | 'secrets' | 'storage' | 'newId' | 'photoFolder'
+  'server' | 'databases' | 'secrets' | 'storage' | 'newId' | 'photoFolder' | 'reportError'
 >
 
 export interface Login {
@@ -43,18 +43,19 @@ export async function openAccount(
 ): Promise<Account> {
   const closing = new AbortController()
   const { signal } = closing
+  const { reportError } = services
   const api = createApi(services.server, { token, signal, onUnauthorized })
   const journal = await openJournal(await services.databases.open(databaseName(id)), services.newId)
   const photos = services.photoFolder(id)
-  const records = startSync({ journal, api, photos, signal })
-  const requestPreferences = retrying(() => syncPreferences(settings, id, api), signal)
+  const records = startSync({ journal, api, photos, signal, reportError })
+  const requestPreferences = retrying(() => syncPreferences(settings, id, api), signal, reportError)
 
   return {
     id,
     email,
     api,
     journal,
-    queries: liveQueriesOn(journal),
+    queries: liveQueriesOn(journal, reportError),
     photos,
     sync: {
       status: records.status,

@@ -1,5 +1,12 @@
-import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query'
+import {
+  hashKey,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query'
 import type { Db, Journal } from '@/core/journal'
+import type { ReportError } from '@/core/services'
 
 export interface LiveQueries {
   client: QueryClient
@@ -7,8 +14,10 @@ export interface LiveQueries {
   read<T>(key: QueryKey, work: (db: Db) => Promise<T>): Promise<T>
 }
 
-export function liveQueriesOn(journal: Journal): LiveQueries {
+export function liveQueriesOn(journal: Journal, reportError: ReportError): LiveQueries {
   const client = new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => reportError('query', error) }),
+    mutationCache: new MutationCache({ onError: (error) => reportError('action', error) }),
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },

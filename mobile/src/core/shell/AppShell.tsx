@@ -15,7 +15,7 @@ import {
   type Session,
 } from '@/core/session'
 import { TimeProvider } from '@/core/time'
-import { ErrorBoundary } from '@/core/ui'
+import { FailedScreen } from '@/core/ui'
 import { Themed } from './Themed'
 
 /** Holds the app behind the splash screen until its fonts, settings and journal are open. */
@@ -30,7 +30,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const [session, setSession] = useState<Session | 'starting' | 'failed'>('starting')
 
   useEffect(() => {
-    if (session === 'starting') startSession(services).then(setSession, () => setSession('failed'))
+    function fail(error: unknown): void {
+      services.reportError('start', error)
+      setSession('failed')
+    }
+    if (session === 'starting') startSession(services).then(setSession, fail)
     else if (session !== 'failed') return () => void session.state.getState().account?.close()
   }, [services, session])
 
@@ -44,7 +48,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
     <PreferencesContext value={preferences}>
       {session === 'failed' ? (
         <Themed appearance="system">
-          <ErrorBoundary retry={async () => setSession('starting')} />
+          <FailedScreen onRetry={() => setSession('starting')} />
         </Themed>
       ) : (
         <SessionContext value={session}>

@@ -9,11 +9,16 @@ beforeEach(() => {
 function failingJob() {
   const seconds: number[] = []
   const closing = new AbortController()
-  const ask = retrying(async () => {
-    seconds.push(Date.now() / 1000)
-    throw new Error('No signal')
-  }, closing.signal)
-  return { seconds, closing, ask }
+  const reportError = vi.fn()
+  const ask = retrying(
+    async () => {
+      seconds.push(Date.now() / 1000)
+      throw new Error('No signal')
+    },
+    closing.signal,
+    reportError,
+  )
+  return { seconds, closing, ask, reportError }
 }
 
 it('waits twice as long after each failure, up to five minutes', async () => {
@@ -42,4 +47,13 @@ it('stops trying once the account is closed', async () => {
   await vi.advanceTimersByTimeAsync(60_000)
 
   expect(seconds).toEqual([0])
+})
+
+it('reports why a run failed', async () => {
+  const { ask, reportError } = failingJob()
+
+  ask()
+  await vi.advanceTimersByTimeAsync(1000)
+
+  expect(reportError.mock.calls).toEqual([['sync', new Error('No signal')]])
 })

@@ -1,3 +1,5 @@
+import type { ReportError } from '@/core/services'
+
 const FIRST_WAIT_MS = 2000
 const LONGEST_WAIT_MS = 5 * 60_000
 
@@ -5,7 +7,11 @@ const LONGEST_WAIT_MS = 5 * 60_000
  * Returns a function that asks for `job` to be run. Runs never overlap: asking during one
  * leads to one more. A failed run is tried again, after twice as long each time.
  */
-export function retrying(job: () => Promise<void>, signal: AbortSignal): () => void {
+export function retrying(
+  job: () => Promise<void>,
+  signal: AbortSignal,
+  reportError: ReportError,
+): () => void {
   let running = false
   let askedAgain = false
   let waitMs = FIRST_WAIT_MS
@@ -19,8 +25,10 @@ export function retrying(job: () => Promise<void>, signal: AbortSignal): () => v
     try {
       await job()
       waitMs = FIRST_WAIT_MS
-    } catch {
-      if (!signal.aborted) retry = setTimeout(ask, waitMs)
+    } catch (error) {
+      if (signal.aborted) return
+      reportError('sync', error)
+      retry = setTimeout(ask, waitMs)
       waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS)
     }
     running = false

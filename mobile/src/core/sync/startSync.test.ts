@@ -16,7 +16,11 @@ function startOn(journal: Journal) {
     seconds.push(Date.now() / 1000)
     return { records: [], refused: [], cursor: '', more: false, serverTime: new Date().toJSON() }
   }
-  return { seconds, closing, sync: startSync({ journal, api, photos: {}, signal: closing.signal }) }
+  return {
+    seconds,
+    closing,
+    sync: startSync({ journal, api, photos: {}, signal: closing.signal, reportError: vi.fn() }),
+  }
 }
 
 it('pulls once a minute until the account is closed', async () => {

@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit/function/debounce'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Api } from '@/core/api'
 import { outbox, photoUploads, type Journal } from '@/core/journal'
-import type { PhotoFolder } from '@/core/services'
+import type { PhotoFolder, ReportError } from '@/core/services'
 import { hasMoreToSync } from './batch'
 import { retrying } from './retrying'
 import { syncRecords } from './syncRecords'
@@ -33,13 +33,14 @@ interface Parts {
   api: Api
   photos: PhotoFolder
   signal: AbortSignal
+  reportError: ReportError
 }
 
 /**
  * Syncs after every save, on request, and a minute after the last time. Photos go apart, so that
  * they never hold up a record.
  */
-export function startSync({ journal, api, photos, signal }: Parts): Sync {
+export function startSync({ journal, api, photos, signal, reportError }: Parts): Sync {
   const status = createStore<SyncStatus>(() => ({
     running: false,
     failure: null,
@@ -49,13 +50,15 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
   const countRefusals = (more: number): void =>
     status.setState(({ refusals }) => ({ refusals: refusals + more }))
 
+  const retried = (job: () => Promise<void>): (() => void) => retrying(job, signal, reportError)
   const pullLater = debounce(() => requestRecords(), BETWEEN_PULLS_MS, { signal })
 
-  const requestRecords = retrying(async () => {
+  const requestRecords = retried(async () => {
     pullLater.cancel()
     status.setState({ running: true })
     try {
       await syncRecords(journal, api, {
+        reportError,
         onRoundTrip(refusals) {
           // Whatever stopped the records stopped the photos too.
           if (status.getState().failure) status.setState({ failure: null, photoFailure: null })
@@ -69,21 +72,21 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
     } finally {
       status.setState({ running: false })
     }
-  }, signal)
+  })
 
-  const requestPhotos = retrying(async () => {
+  const requestPhotos = retried(async () => {
     try {
       await uploadPhotos(journal, api, photos, countRefusals)
     } catch (photoFailure) {
       status.setState({ photoFailure })
       throw photoFailure
     }
-  }, signal)
+  })
 
   // Sync changes the outbox too, when it clears it. That must not start another round trip.
-  const requestIfWaiting = retrying(async () => {
+  const requestIfWaiting = retried(async () => {
     if (await journal.read(hasMoreToSync)) requestRecords()
-  }, signal)
+  })
 
   journal.onChange((tables) => {
     if (tables.has(getTableName(outbox))) requestIfWaiting()
@@ -94,7 +97,7 @@ export function startSync({ journal, api, photos, signal }: Parts): Sync {
   })
 
   // This may be the first start after an update.
-  const retake = retrying(() => journal.write(({ db }) => retakeNewerRecords(db)), signal)
+  const retake = retried(() => journal.write(({ db }) => retakeNewerRecords(db)))
   retake()
 
   return {

@@ -1,6 +1,7 @@
 import { syncReply, type SyncReply } from '@broodbook/domain/sync'
 import { ServerError, Unreachable, type Api } from '@/core/api'
 import { updateSyncState, type Clock, type Db, type Journal } from '@/core/journal'
+import type { ReportError } from '@/core/services'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { reviewFailures } from './reviewFailures'
@@ -11,6 +12,7 @@ import { shrinkTrips, sizeAfterTrip, TRIP_TIMEOUT_MS } from './tripSize'
 interface Options {
   /** Hears how many records the server refused. */
   onRoundTrip?(refusals: number): void
+  reportError?: ReportError
   clock?: Clock
 }
 
@@ -18,13 +20,13 @@ interface Options {
 export async function syncRecords(
   journal: Journal,
   api: Api,
-  { onRoundTrip, clock = Date.now }: Options = {},
+  { onRoundTrip, reportError, clock = Date.now }: Options = {},
 ): Promise<void> {
   let more = true
   while (more) {
     const batch = await journal.read(nextBatch)
     const sentAt = clock()
-    const reply = await send(api, batch).catch(async (error: unknown) => {
+    const reply = await send(api, batch, reportError).catch(async (error: unknown) => {
       if (mayBeTooLarge(error)) await journal.write(({ db }) => shrinkTrips(db))
       throw error
     })
@@ -47,7 +49,11 @@ function mayBeTooLarge(error: unknown): boolean {
   return error instanceof Unreachable || (error instanceof ServerError && error.status === 408)
 }
 
-async function send(api: Api, { request }: Batch): Promise<SyncReply | 'refused'> {
+async function send(
+  api: Api,
+  { request }: Batch,
+  reportError?: ReportError,
+): Promise<SyncReply | 'refused'> {
   try {
     return await api(syncReply, {
       method: 'post',
@@ -57,8 +63,9 @@ async function send(api: Api, { request }: Batch): Promise<SyncReply | 'refused'
     })
   } catch (error) {
     const isRefusal = error instanceof ServerError && error.isRefusal
-    if (isRefusal && request.changes.length > 0) return 'refused'
-    throw error
+    if (!isRefusal || request.changes.length === 0) throw error
+    reportError?.('sync', error)
+    return 'refused'
   }
 }
 

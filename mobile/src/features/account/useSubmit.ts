@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useFailureText } from '@/core/i18n'
+import { useServices } from '@/core/services'
 import { useAction, type Action } from '@/core/ui'
 
 export interface Submit extends Action<[]> {
@@ -9,10 +10,14 @@ export interface Submit extends Action<[]> {
 /** An action whose failure stays on the page until the next try, since a keyboard hides a toast. */
 export function useSubmit(work: () => Promise<unknown>): Submit {
   const explain = useFailureText()
+  const { reportError } = useServices()
   const [failure, setFailure] = useState<string | null>(null)
   const action = useAction(async () => {
     setFailure(null)
-    await work().catch((error: unknown) => setFailure(explain(error)))
+    await work().catch((error: unknown) => {
+      reportError('action', error)
+      setFailure(explain(error))
+    })
   })
   return { ...action, failure }
 }

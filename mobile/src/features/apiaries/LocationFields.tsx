@@ -13,11 +13,14 @@ const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
 
 export function LocationFields({ form }: { form: Form<ApiaryValues> }): ReactNode {
   const t = useText()
-  const { locate } = useServices()
+  const { locate, reportError } = useServices()
   const [problem, setProblem] = useState<'denied' | 'unavailable' | null>(null)
 
   const find = useAction(async () => {
-    const place = await locate().catch(() => 'unavailable' as const)
+    const place = await locate().catch((error: unknown) => {
+      reportError('action', error)
+      return 'unavailable' as const
+    })
     if (typeof place === 'string') return setProblem(place)
     setProblem(null)
     form.setValues({ lat: place.lat.toFixed(5), lon: place.lon.toFixed(5) })

@@ -5,6 +5,7 @@ import {
   type Suggestion,
 } from '@broodbook/domain/assistant'
 import { useState } from 'react'
+import { useServices } from '@/core/services'
 import { useAccount, usePreferences } from '@/core/session'
 import { useAction, useCaveat } from '@/core/ui'
 import { answerOnPhone, answerOnServer, type WeightReader } from './answers'
@@ -23,6 +24,7 @@ export interface Asking {
 
 export function useAsking(readWeights: WeightReader): Asking {
   const { journal, api } = useAccount()
+  const { reportError } = useServices()
   const preferences = usePreferences()
   const readCaveat = useCaveat()
   const means = { journal, api, preferences, readWeights }
@@ -37,6 +39,7 @@ export function useAsking(readWeights: WeightReader): Asking {
       const text = sentence ? `${sentence}\n${answer.text}` : answer.text
       await journal.write((writer) => saveAnswer(writer, question, { ...answer, text }))
     } catch (error) {
+      reportError('action', error)
       note({ state: 'failed', error })
     }
   }

@@ -36,7 +36,7 @@ export function PreviewScreen(props: Props): ReactNode {
   const common = useCommonText()
   const explain = useImportFailure()
   const isWhole = useGap() === null
-  const { haptic } = useServices()
+  const { haptic, reportError } = useServices()
   const [fraction, onProgress] = useProgress()
 
   const adding = useAction(async () => {
@@ -45,6 +45,7 @@ export function PreviewScreen(props: Props): ReactNode {
       onDone(await add(onProgress))
       haptic()
     } catch (error) {
+      reportError('action', error)
       showToast({ text: `${t('nothingAdded')} ${explain(error)}`, failure: true })
     }
   })

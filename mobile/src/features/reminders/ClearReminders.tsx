@@ -4,7 +4,9 @@ import { clearAll } from './reconcile'
 
 /** For while nobody is signed in, so that the next account sees nothing of the last. */
 export function ClearReminders(): null {
-  const { notifications } = useServices()
-  useEffect(() => void clearAll(notifications), [notifications])
+  const { notifications, reportError } = useServices()
+  useEffect(() => {
+    clearAll(notifications).catch((error: unknown) => reportError('reminders', error))
+  }, [notifications, reportError])
   return null
 }

@@ -24,13 +24,16 @@ export function Reminders(): null {
   const t = useText()
   const format = useFormats()
   const now = useNow()
-  const { notifications } = useServices()
+  const { notifications, reportError } = useServices()
   const isOn = useSetting('notificationsOn')
   const permission = usePermission()
   const openTasks = useJournalQuery(['tasksToRemindOf'], readTasksToRemindOf).data
   const plan = planReminders(openTasks ?? [], now)
 
-  const warn = useEffectEvent(() => showToast({ text: t('failed'), failure: true }))
+  const warn = useEffectEvent((error: unknown) => {
+    reportError('reminders', error)
+    showToast({ text: t('failed'), failure: true })
+  })
 
   const ask = useEffectEvent(async () => {
     await notifications.setUpChannel(t('channel'))
@@ -39,7 +42,7 @@ export function Reminders(): null {
   })
   const mustAsk = isOn && plan.length > 0 && permission.data === 'unasked'
   useEffect(() => {
-    if (mustAsk) ask().catch(() => warn())
+    if (mustAsk) ask().catch((error: unknown) => warn(error))
   }, [mustAsk])
 
   const update = useEffectEvent(async () => {
@@ -55,7 +58,7 @@ export function Reminders(): null {
   // The permission is read anew on each return, and a reminder that has come makes room for one more.
   const soonest = plan[0]?.at
   useEffect(() => {
-    update().catch(() => warn())
+    update().catch((error: unknown) => warn(error))
   }, [openTasks, isOn, t, permission.dataUpdatedAt, soonest])
 
   useOnForeground(() => void permission.refetch())

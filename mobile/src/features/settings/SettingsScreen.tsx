@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { Card, MenuRow, Page, Section, TabScreen } from '@/core/ui'
+import { DiagnosticsRow } from './DiagnosticsRow'
 import { IntervalRow } from './IntervalRow'
 import { LanguageRow } from './LanguageRow'
 import { ThemeRow } from './ThemeRow'
@@ -52,6 +53,9 @@ export function SettingsScreen({ syncRow, reminderRows, accountRows }: Props): R
           <LinkRow to="season" />
           <LinkRow to="export" />
           <LinkRow to="import" />
+        </Group>
+        <Group title={t('groups.help')}>
+          <DiagnosticsRow />
         </Group>
         <Group title={t('groups.account')}>{accountRows}</Group>
       </Page>

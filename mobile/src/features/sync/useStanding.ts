@@ -5,7 +5,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useStore } from 'zustand'
-import { Unreachable } from '@/core/api'
+import { Mismatch, Unreachable } from '@/core/api'
 import { useFormats } from '@/core/i18n'
 import { isStorageFull } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
@@ -16,6 +16,7 @@ import { useText } from './useText'
 const LOOKS = {
   failed: { icon: CloudAlert, status: 'danger' },
   full: { icon: CloudAlert, status: 'attention' },
+  mismatch: { icon: CloudAlert, status: 'attention' },
   offline: { icon: CloudOff },
   paused: { icon: CloudOff },
   fetching: { icon: CloudDownload },
@@ -35,8 +36,9 @@ export interface Standing {
   lastSynced: string
 }
 
-function hindranceOf(failure: unknown): 'full' | 'offline' | 'paused' {
+function hindranceOf(failure: unknown): 'full' | 'mismatch' | 'offline' | 'paused' {
   if (isStorageFull(failure)) return 'full'
+  if (failure instanceof Mismatch) return 'mismatch'
   return failure instanceof Unreachable ? 'offline' : 'paused'
 }
 

@@ -44,9 +44,12 @@ export const common: Phrases['common'] = {
     title: 'Das ließ sich nicht anzeigen',
     message: 'Deine Einträge sind auf diesem Handy sicher.',
   },
+  shareDiagnostics: 'Fehlerbericht teilen',
   failure: {
     offline: 'Offline – versuche es erneut, sobald du Netz hast',
     gone: 'Dieser Eintrag wurde auf einem anderen Handy gelöscht.',
+    mismatch:
+      'Die App kann die Antwort des Servers nicht lesen. Aktualisiere sie oder wende dich an den Betreiber.',
     checkFields: 'Nicht gespeichert. Prüfe die markierten Felder.',
     storageFull: 'Nicht gespeichert: Das Handy ist voll. Schaffe Platz und speichere erneut.',
     unexpected: 'Das hat nicht geklappt. Bitte versuche es erneut.',

@@ -1,7 +1,13 @@
 import type { Phrases } from '../phrases'
 
 export const settings: Phrases['settings'] = {
-  groups: { app: 'App', beekeeping: 'Imkerei', records: 'Deine Einträge', account: 'Konto' },
+  groups: {
+    app: 'App',
+    beekeeping: 'Imkerei',
+    records: 'Deine Einträge',
+    help: 'Hilfe',
+    account: 'Konto',
+  },
   language: { title: 'Sprache', label: 'App und E-Mails' },
   units: { title: 'Einheiten', weight: 'Gewicht', temperature: 'Temperatur' },
   theme: {
@@ -29,6 +35,7 @@ export const settings: Phrases['settings'] = {
     unit: 'Milben pro Tag',
     belowModerate: 'Darf nicht unter der mittleren Schwelle liegen',
   },
+  diagnostics: 'Die letzten Fehler, ohne deine Einträge',
   links: {
     devices: 'Waagen und Sensoren',
     register: 'Bestandsbuch',

@@ -11,6 +11,7 @@ export const sync: Phrases['sync'] = {
       other: '%{count} Änderungen nicht abgeglichen',
     },
     full: 'Das Handy ist zu voll für den Abgleich',
+    mismatch: 'Kein Abgleich: App oder Server braucht ein Update',
     offline: 'Offline · auf dem Handy gespeichert',
     paused: 'Abgleich pausiert, neuer Versuch folgt',
     fetching: 'Deine Einträge werden geladen · %{percent} %',

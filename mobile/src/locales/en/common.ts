@@ -39,9 +39,12 @@ export const common = {
   },
   gone: { title: 'This is no longer here', message: 'It has been deleted.', back: 'Go back' },
   crash: { title: 'This could not be shown', message: 'Your records are safe on this phone.' },
+  shareDiagnostics: 'Share diagnostics',
   failure: {
     offline: 'Offline — try again when connected',
     gone: 'This record has been deleted on another phone.',
+    mismatch:
+      'This app cannot read the server’s answer. Update the app, or ask whoever runs the server.',
     checkFields: 'Not saved. Check the marked fields.',
     storageFull: 'Not saved: this phone is full. Free some space, then save again.',
     unexpected: 'That did not work. Please try again.',

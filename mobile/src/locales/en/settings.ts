@@ -1,5 +1,11 @@
 export const settings = {
-  groups: { app: 'App', beekeeping: 'Beekeeping', records: 'Your records', account: 'Account' },
+  groups: {
+    app: 'App',
+    beekeeping: 'Beekeeping',
+    records: 'Your records',
+    help: 'Help',
+    account: 'Account',
+  },
   language: { title: 'Language', label: 'App and e-mails' },
   units: { title: 'Units', weight: 'Weight', temperature: 'Temperature' },
   theme: {
@@ -26,6 +32,7 @@ export const settings = {
     unit: 'mites a day',
     belowModerate: 'This cannot be below the moderate threshold',
   },
+  diagnostics: 'Recent errors, without your records',
   links: {
     devices: 'Scales and sensors',
     register: 'Medicine register',

@@ -6,6 +6,7 @@ export const sync = {
   standing: {
     failed: { one: '%{count} change could not sync', other: '%{count} changes could not sync' },
     full: 'This phone is too full to sync',
+    mismatch: 'No sync: the app or the server needs an update',
     offline: 'Offline · saving on this phone',
     paused: 'Sync is paused and will try again',
     fetching: 'Fetching your journal · %{percent}%',

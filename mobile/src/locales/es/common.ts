@@ -44,9 +44,12 @@ export const common: Phrases['common'] = {
     title: 'No se ha podido mostrar',
     message: 'Tus registros están a salvo en este teléfono.',
   },
+  shareDiagnostics: 'Compartir diagnóstico',
   failure: {
     offline: 'Sin conexión — inténtalo de nuevo cuando tengas red',
     gone: 'Este registro se ha eliminado en otro teléfono.',
+    mismatch:
+      'La app no entiende la respuesta del servidor. Actualízala o consulta a quien lo administra.',
     checkFields: 'No se ha guardado. Revisa los campos marcados.',
     storageFull: 'No se ha guardado: el teléfono está lleno. Libera espacio y guarda de nuevo.',
     unexpected: 'No ha funcionado. Inténtalo de nuevo.',

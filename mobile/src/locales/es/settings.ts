@@ -5,6 +5,7 @@ export const settings: Phrases['settings'] = {
     app: 'Aplicación',
     beekeeping: 'Apicultura',
     records: 'Tus registros',
+    help: 'Ayuda',
     account: 'Cuenta',
   },
   language: { title: 'Idioma', label: 'Aplicación y correos' },
@@ -34,6 +35,7 @@ export const settings: Phrases['settings'] = {
     unit: 'ácaros al día',
     belowModerate: 'No puede ser menor que el umbral moderado',
   },
+  diagnostics: 'Errores recientes, sin tus registros',
   links: {
     devices: 'Básculas y sensores',
     register: 'Registro de tratamientos',

@@ -11,6 +11,7 @@ export const sync: Phrases['sync'] = {
       other: '%{count} cambios no se pudieron sincronizar',
     },
     full: 'No queda espacio para sincronizar',
+    mismatch: 'Sin sincronizar: hay que actualizar la app o el servidor',
     offline: 'Sin conexión · se guarda en el teléfono',
     paused: 'Sincronización en pausa; se reintentará',
     fetching: 'Descargando tu cuaderno · %{percent} %',

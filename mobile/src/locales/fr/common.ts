@@ -44,9 +44,12 @@ export const common: Phrases['common'] = {
     title: 'Affichage impossible',
     message: 'Vos données sont en sécurité sur ce téléphone.',
   },
+  shareDiagnostics: 'Partager le diagnostic',
   failure: {
     offline: 'Hors ligne — réessayez une fois connecté',
     gone: 'Cette fiche a été supprimée sur un autre téléphone.',
+    mismatch:
+      'L’appli ne comprend pas la réponse du serveur. Mettez-la à jour ou contactez le responsable du serveur.',
     checkFields: 'Non enregistré. Vérifiez les champs signalés.',
     storageFull: 'Non enregistré : ce téléphone est plein. Libérez de la place, puis réessayez.',
     unexpected: 'Cela n’a pas fonctionné. Veuillez réessayer.',

@@ -5,6 +5,7 @@ export const settings: Phrases['settings'] = {
     app: 'Application',
     beekeeping: 'Apiculture',
     records: 'Vos données',
+    help: 'Aide',
     account: 'Compte',
   },
   language: { title: 'Langue', label: 'Application et e-mails' },
@@ -34,6 +35,7 @@ export const settings: Phrases['settings'] = {
     unit: 'varroas par jour',
     belowModerate: 'Ne peut pas être inférieur au seuil modéré',
   },
+  diagnostics: 'Les erreurs récentes, sans vos données',
   links: {
     devices: 'Balances et capteurs',
     register: 'Registre des traitements',

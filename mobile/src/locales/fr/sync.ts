@@ -11,6 +11,7 @@ export const sync: Phrases['sync'] = {
       other: '%{count} modifications non synchronisées',
     },
     full: 'Téléphone trop plein pour synchroniser',
+    mismatch: 'Pas de synchro : appli ou serveur à mettre à jour',
     offline: 'Hors ligne · enregistré sur ce téléphone',
     paused: 'Synchro en pause, nouvel essai à venir',
     fetching: 'Chargement de votre carnet · %{percent} %',
