@@ -1,5 +1,6 @@
 import { openDatabase } from '@broodbook/server/database/database'
 import { folderStore } from '@broodbook/server/media/folderStore'
+import { DEFAULT_QUOTA } from '@broodbook/server/quota/settings'
 import type { Services } from '@broodbook/server/services'
 import { loadDetector } from '@broodbook/server/varroa/detector'
 import { once } from 'es-toolkit'
@@ -30,6 +31,7 @@ export function standIns({ databaseUrl, mediaDir, publicUrl }: Places): Services
     operator: null,
     secretKey: 'a key for development and tests only',
     trustedProxies: [],
+    quota: DEFAULT_QUOTA,
     log: null,
   }
 }

@@ -1,12 +1,12 @@
-import { mkdir } from 'node:fs/promises'
 import { languageModelFrom } from './assistant'
 import { openDatabase } from './database/database'
 import { migrate } from './database/migrate'
 import { deviceProviderFrom } from './devices'
 import { smtpMailer } from './mail'
 import { bucketStore } from './media/bucketStore'
-import { folderStore } from './media/folderStore'
+import { folderStore, prepareFolder } from './media/folderStore'
 import type { PhotoStore } from './media/photoStore'
+import { quotaFrom } from './quota/settings'
 import type { Services } from './services'
 import type { Settings } from './settings'
 import { loadDetector } from './varroa/detector'
@@ -21,7 +21,7 @@ export function blame(setting: string): (error: NodeJS.ErrnoException) => never 
 
 async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
   if ('MEDIA_DIR' in settings) {
-    await mkdir(settings.MEDIA_DIR, { recursive: true }).catch(blame('MEDIA_DIR'))
+    await prepareFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'))
     return folderStore(settings.MEDIA_DIR)
   }
   return bucketStore({
@@ -36,9 +36,9 @@ async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
 export async function realServices(settings: Settings): Promise<Services> {
   await migrate(settings.DATABASE_URL).catch(blame('DATABASE_URL'))
   return {
-    database: openDatabase(settings.DATABASE_URL),
+    database: openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_SECONDS),
     photoStore: await openPhotoStore(settings),
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, settings.SMTP_REQUIRE_TLS),
     miteDetector: await loadDetector(),
     forecastSource: forecastSourceFrom(settings),
     deviceProvider: deviceProviderFrom(settings),
@@ -47,6 +47,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     operator: settings.OPERATOR ?? null,
     secretKey: settings.SECRET_KEY,
     trustedProxies: settings.TRUSTED_PROXIES,
+    quota: quotaFrom(settings),
     log: process.stdout,
   }
 }

@@ -5,6 +5,7 @@ import type { DeviceProvider } from './devices/provider'
 import type { LogStream } from './http/logging'
 import type { Mailer } from './mail'
 import type { PhotoStore } from './media/photoStore'
+import type { Quota } from './quota/settings'
 import type { MiteDetector } from './varroa/detector'
 import type { ForecastSource } from './weather/forecastSource'
 
@@ -26,6 +27,7 @@ export interface Services {
   secretKey: string
   /** The proxies whose word on a client's address is believed. */
   trustedProxies: string[]
+  quota: Quota
   log: LogStream | null
 }
 

@@ -1,16 +1,25 @@
 import { z } from 'zod'
 import { address, webAddress } from './addresses'
 import { modelSettings } from './assistant'
+import { DEFAULT_TIMEOUT_SECONDS } from './database/pool'
 import { deviceSettings } from './devices'
+import { quotaSettings } from './quota/settings'
 import { weatherSettings } from './weather'
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+const seconds = z.coerce
+  .number('must be a number')
+  .min(1, 'must be 1 or more')
+  .max(86_400, 'must be a day or less')
 
 const common = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_TIMEOUT_SECONDS: seconds.default(DEFAULT_TIMEOUT_SECONDS),
+  SHUTDOWN_SECONDS: seconds.default(25),
   SECRET_KEY: z.string().min(32, 'must be 32 characters or more'),
   PUBLIC_URL: webAddress,
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@host:587'),
+  SMTP_REQUIRE_TLS: z.stringbool('must be true or false').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
   OPERATOR: z.string().optional(),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
@@ -20,6 +29,7 @@ const common = z.object({
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .refine((list) => z.array(proxy).safeParse(list).success, 'must list IP addresses or ranges')
     .default([]),
+  ...quotaSettings.shape,
   ...weatherSettings.shape,
   ...deviceSettings.shape,
   ...modelSettings.shape,

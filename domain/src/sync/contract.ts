@@ -40,6 +40,7 @@ export const REFUSAL_CODES = [
   'changed_later',
   'has_hives',
   'unknown_cursor',
+  'over_quota',
 ] as const
 
 export const refusal = z.object({

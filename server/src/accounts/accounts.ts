@@ -49,7 +49,7 @@ export function changePreferences(
   ownerId: string,
   changed: Partial<Preferences>,
 ): Promise<User> {
-  return database.transaction(async (sql) => {
+  return database.transactionFor(ownerId, async (sql) => {
     await lockAccount(sql, ownerId)
     const { id, email, createdAt, ...held } = await findUser(sql, ownerId)
     const preferences = applyPreferences(held, changed)

@@ -2,12 +2,17 @@ import { DrizzleQueryError } from 'drizzle-orm'
 import pg from 'pg'
 import { ApiError } from '../http/ApiError'
 
-/** PostgreSQL's classes for a lost connection, a lack of resources and a shutdown. */
-const OUTAGE = /^(08|53|57)/
+/** PostgreSQL's codes for a lost connection, a deadlock, a lack of resources and a timeout. */
+const OUTAGE = /^(08|40|53|55P03|57)/
+
+/** What the pool says when it is full. It reads as if PostgreSQL could not be reached. */
+const POOL_IS_FULL = 'timeout exceeded when trying to connect'
 
 export class DatabaseUnavailable extends ApiError {
-  constructor(override readonly cause: unknown) {
+  constructor(cause: unknown) {
     super(503, 'database_unavailable', 'The database is not answering. Try again soon.')
+    const isFull = cause instanceof Error && cause.message === POOL_IS_FULL
+    this.cause = isFull ? new Error('Every connection of the pool is in use.') : cause
   }
 }
 

@@ -10,6 +10,12 @@ export class ApiError extends Error {
   ) {
     super(message)
   }
+
+  /** The cause's message goes to the log, and never to the client. */
+  because(cause: unknown): this {
+    this.cause = cause
+    return this
+  }
 }
 
 export class Throttled extends ApiError {
@@ -36,6 +42,10 @@ export function tooLarge(message: string): ApiError {
 
 export function tooMany(): ApiError {
   return new Throttled()
+}
+
+export function busy(): ApiError {
+  return new ApiError(503, 'busy', 'The server is busy. Try again in a minute.')
 }
 
 export function notConfigured(service: string): ApiError {

@@ -2,6 +2,7 @@ import type { ErrorReply } from '@broodbook/domain/api'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import { withoutQueryValues } from '../database/failures'
 import { ApiError, Throttled, tooLarge } from './ApiError'
+import { causeOf } from './causeOf'
 
 /** Fastify's own errors have a `statusCode`. */
 export type Failure = Error & { statusCode?: number }
@@ -17,8 +18,9 @@ function toApiError(error: Failure): ApiError {
 export function noteFailure(thrown: Failure, reply: FastifyReply): ErrorReply {
   const error = withoutQueryValues(thrown)
   const { status, code, message, fields } = toApiError(error)
-  // Only the stack is logged: an error's other properties can hold a request's or a row's values.
-  if (status >= 500) reply.log.error({ stack: error.stack }, code)
+  // An error's other properties are not logged, since they can hold a request's or a row's values.
+  const cause = error instanceof ApiError && error.cause ? causeOf(error) : undefined
+  if (status >= 500) reply.log.error({ cause, stack: error.stack }, code)
   if (error instanceof Throttled && error.secondsToWait) {
     reply.header('retry-after', error.secondsToWait)
   }

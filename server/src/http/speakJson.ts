@@ -1,16 +1,20 @@
 import { fieldErrors } from '@broodbook/domain/records'
 import type { FastifyInstance } from 'fastify'
 import type { z } from 'zod'
-import { invalid, notFound } from './ApiError'
+import { invalid, notFound, tooLarge } from './ApiError'
+import { excessOf } from './jsonShape'
 import { replyWithError } from './replyWithError'
 
 /** Many clients, axios among them, name a content type for a request that has no body. */
 function readBodies(app: FastifyInstance): void {
   const asText = { parseAs: 'string' } as const
   const parseJson = app.getDefaultJsonParser('remove', 'remove')
-  app.addContentTypeParser<string>('application/json', asText, (request, body, done) =>
-    body === '' ? done(null) : parseJson(request, body, done),
-  )
+  app.addContentTypeParser<string>('application/json', asText, (request, body, done) => {
+    if (body === '') return done(null)
+    const excess = excessOf(body)
+    if (excess) return done(tooLarge(`A request holds at most ${excess}.`))
+    return parseJson(request, body, done)
+  })
   app.addContentTypeParser<string>('*', asText, (_request, body, done) =>
     done(body === '' ? null : invalid({ body: 'invalid' })),
   )

@@ -1,6 +1,7 @@
 import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3'
+import { chunk } from 'es-toolkit'
 import { upstreamFailed } from '../http/ApiError'
-import type { PhotoStore } from './photoStore'
+import { REMOVALS_AT_ONCE, type PhotoStore } from './photoStore'
 
 export interface Bucket {
   url: string
@@ -10,8 +11,8 @@ export interface Bucket {
   secretAccessKey: string
 }
 
-function failed(): never {
-  throw upstreamFailed('photo bucket')
+function failed(cause: unknown): never {
+  throw upstreamFailed('photo bucket').because(cause)
 }
 
 /** Keeps photos on any S3-compatible server. Fails at once if the bucket cannot be reached. */
@@ -29,7 +30,13 @@ export async function bucketStore({
     // Many S3-compatible servers do not know Amazon's newer checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 5000, socketTimeout: 30_000 },
+    requestHandler: {
+      connectionTimeout: 5000,
+      socketTimeout: 30_000,
+      // With the usual 50 sockets, one account's slow calls would make all the others time out.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
   })
   const Bucket = name
   const pathOf = (ownerId: string, key: string): string => `${ownerId}/${key}.jpg`
@@ -37,9 +44,10 @@ export async function bucketStore({
 
   async function removeAll(ownerId: string): Promise<void> {
     for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix: `${ownerId}/` })) {
-      await Promise.all(
-        (page.Contents ?? []).map(({ Key }) => client.deleteObject({ Bucket, Key })),
-      )
+      // One by one, since S3-compatible servers disagree on the checksum of a bulk delete.
+      for (const some of chunk(page.Contents ?? [], REMOVALS_AT_ONCE)) {
+        await Promise.all(some.map(({ Key }) => client.deleteObject({ Bucket, Key })))
+      }
     }
   }
 
@@ -53,7 +61,7 @@ export async function bucketStore({
         const { Body } = await client.getObject({ Bucket, Key: pathOf(ownerId, key) })
         return Body ? Buffer.from(await Body.transformToByteArray()) : null
       } catch (error) {
-        return error instanceof NoSuchKey ? null : failed()
+        return error instanceof NoSuchKey ? null : failed(error)
       }
     },
     async remove(ownerId, key) {

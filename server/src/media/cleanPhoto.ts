@@ -4,6 +4,9 @@ import { invalid, tooLarge } from '../http/ApiError'
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp']
 
+// No photo is decoded twice, so the cache would only keep its memory from being freed.
+sharp.cache(false)
+
 function notAPhoto(): never {
   throw invalid({ file: 'not_a_photo' })
 }

@@ -5,3 +5,6 @@ export interface PhotoStore {
   remove(ownerId: string, key: string): Promise<void>
   removeAll(ownerId: string): Promise<void>
 }
+
+/** Enough to clear 1,000 photos in seconds, and few enough for any bucket. */
+export const REMOVALS_AT_ONCE = 50

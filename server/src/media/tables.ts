@@ -10,6 +10,8 @@ export const photos = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     key: uuid('key').notNull(),
     uploadedAt: instant('uploaded_at').notNull().defaultNow(),
+    /** Set while the file is being removed, and after a removal that failed. */
+    removingSince: instant('removing_since'),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.key] })],
 )

@@ -3,6 +3,7 @@ import {
   bigint,
   foreignKey,
   index,
+  integer,
   jsonb,
   primaryKey,
   timestamp,
@@ -25,6 +26,8 @@ export const recordColumns = {
   seq: bigint('seq', { mode: 'number' }).notNull(),
   updatedAt: instant('updated_at').notNull(),
   fieldTimes: jsonb('field_times'),
+  /** The record's size as JSON, by which pages and the quota are measured without reading it. */
+  jsonBytes: integer('json_bytes').notNull().default(0),
 }
 
 type RecordTable = Record<'ownerId' | 'id' | 'seq', ExtraConfigColumn>

@@ -36,10 +36,11 @@ export function upsertRecords(type: RecordType): string {
   const fields = ['id', 'seq', 'updatedAt', 'fieldTimes', ...fieldNames(type)]
   const columns = fields.map((field) => `"${columnOf(type, field).name}"`)
   const given = fields.map((field) => `"${field}" ${columnOf(type, field).getSQLType()}`)
-  return `insert into ${tableName(type)} (owner_id, ${columns.join(', ')})
-    select $1, * from jsonb_to_recordset($2) as given (${given.join(', ')})
+  return `insert into ${tableName(type)} (owner_id, json_bytes, ${columns.join(', ')})
+    select $1, octet_length(sent.whole::text), given.*
+    from jsonb_array_elements($2) as sent (whole), jsonb_to_record(sent.whole) as given (${given.join(', ')})
     on conflict (owner_id, id) do update
-    set ${columns
+    set json_bytes = excluded.json_bytes, ${columns
       .slice(1)
       .map((column) => `${column} = excluded.${column}`)
       .join(', ')}`

@@ -3,12 +3,15 @@ import { uniqBy } from 'es-toolkit'
 import type { z } from 'zod'
 import { lockAccount } from '../accounts/accounts'
 import type { Sql } from '../database/database'
+import type { Quota } from '../quota/settings'
 import { addCommit, lastCommit, readCursor, writeCursor } from './cursor'
 import { readBatch, withoutDeletes } from './incoming'
+import { checkNamedSize } from './namedSize'
+import { PAGE_SIZE, readPage } from './page'
 import { push } from './push'
-import { PAGE_SIZE, readPage } from './reading'
 import { pushOnce } from './receipts'
 import { keyOf } from './stored'
+import { withinQuota } from './withinQuota'
 
 export interface Exchanged {
   reply: SyncReply
@@ -19,7 +22,8 @@ export interface Exchanged {
 export async function exchange(
   sql: Sql,
   ownerId: string,
-  { cursor, changes, sender, fromStart }: z.output<typeof syncRequest>,
+  { cursor, changes, sender, fromStart, pageBytes }: z.output<typeof syncRequest>,
+  quota: Quota,
 ): Promise<Exchanged> {
   await lockAccount(sql, ownerId)
   const serverTime = new Date().toISOString()
@@ -30,16 +34,19 @@ export async function exchange(
   const position = reset || fromStart ? 0 : pulledTo
 
   const read = readBatch(changes, serverTime)
-  const batch = reset ? withoutDeletes(read) : read
+  const batch = await withinQuota(ledger, reset ? withoutDeletes(read) : read, quota)
+  await checkNamedSize(ledger, batch)
   const pushed =
-    sender && changes.length > 0 ? await pushOnce(ledger, batch, sender) : await push(ledger, batch)
+    sender && batch.changes.length > 0
+      ? await pushOnce(ledger, batch, sender)
+      : await push(ledger, batch)
   const head = pushed.changed.length > 0 ? await addCommit(ledger) : before
 
   // A phone that was up to date lacks only what it has just changed, which needs no second read.
   const page =
     position === before.seq && pushed.changed.length <= PAGE_SIZE
       ? { records: pushed.changed, position: head.seq }
-      : await readPage(sql, ownerId, position)
+      : await readPage(sql, ownerId, position, pageBytes)
 
   const reply: SyncReply = {
     records: uniqBy([...page.records, ...pushed.current], keyOf),

@@ -1,7 +1,7 @@
 import { analyzeReply, analyzeRequest } from '@broodbook/domain/varroaAnalysis'
 import { ApiError, notFound } from '../http/ApiError'
+import { fairQueue } from '../http/fairQueue'
 import type { Routes } from '../services'
-import { fairQueue } from './queue'
 
 const ANALYSES_PER_MINUTE = 200
 const QUEUE_LIMITS = { running: 2, perAccount: 100, total: 200 }

@@ -1,6 +1,6 @@
 import { setImmediate as settle } from 'node:timers/promises'
 import { expect, it, vi } from 'vitest'
-import { fairQueue } from './queue'
+import { fairQueue } from './fairQueue'
 
 const endless = () => new Promise<never>(() => {})
 

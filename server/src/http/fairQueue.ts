@@ -1,8 +1,10 @@
 import pLimit, { type LimitFunction } from 'p-limit'
-import { ApiError, tooMany } from '../http/ApiError'
+import { busy, tooMany } from './ApiError'
 
 interface QueueLimits {
   running: number
+  /** One, unless given. */
+  runningPerAccount?: number
   /** How many jobs may be running or waiting, for one account and for all of them. */
   perAccount: number
   total: number
@@ -10,18 +12,14 @@ interface QueueLimits {
 
 type Enqueue = <T>(ownerId: string, job: () => Promise<T>) => Promise<T>
 
-function busy(): ApiError {
-  return new ApiError(503, 'busy', 'The server is counting many boards. Try again in a minute.')
-}
-
-/** Accounts take turns, so that one keeper's pile of photos does not hold up another's. */
+/** Accounts take turns, so that one keeper's pile of work does not hold up another's. */
 export function fairQueue(limits: QueueLimits): Enqueue {
   const run = pLimit(limits.running)
   const lines = new Map<string, { jobs: number; inTurn: LimitFunction }>()
   let total = 0
 
   return async (ownerId, job) => {
-    const line = lines.get(ownerId) ?? { jobs: 0, inTurn: pLimit(1) }
+    const line = lines.get(ownerId) ?? { jobs: 0, inTurn: pLimit(limits.runningPerAccount ?? 1) }
     if (line.jobs >= limits.perAccount) throw tooMany()
     if (total >= limits.total) throw busy()
     lines.set(ownerId, line)
