@@ -55,12 +55,19 @@ export function isOnlyHere({ kind, refusal }: Failure): boolean {
   return kind === 'creation' || refusal.code === 'deleted'
 }
 
+const grouped = new WeakMap<Failure[], Record<string, Failure[]>>()
+
+/** Worked out once for each list, since every failure in it asks. */
+function byParent(all: Failure[]): Record<string, Failure[]> {
+  const groups = grouped.get(all) ?? groupBy(all, (one) => parentOf(one.type, one.fields)?.id ?? '')
+  grouped.set(all, groups)
+  return groups
+}
+
 /** The failures of a record's children, which cannot be saved until it is. */
 export function followersOf(parent: Failure, all: Failure[]): Failure[] {
   if (!isOnlyHere(parent)) return []
-  return all.filter(
-    ({ type, kind, fields }) => kind !== 'deletion' && parentOf(type, fields)?.id === parent.id,
-  )
+  return (byParent(all)[parent.id] ?? []).filter(({ kind }) => kind !== 'deletion')
 }
 
 /** Takes a failure out of the outbox, along with a row that the server never had. */

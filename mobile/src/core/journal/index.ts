@@ -1,5 +1,6 @@
 export { putRows, type Db } from './db'
 export * from './dependants'
+export * from './drafts'
 export * from './enqueue'
 export * from './errors'
 export * from './failures'

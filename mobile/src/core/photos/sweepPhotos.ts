@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit/array/difference'
 import { z } from 'zod'
 import {
   localValues,
+  newerRecords,
   outbox,
   photoUploads,
   readLocal,
@@ -15,12 +16,13 @@ import { readPhotoKeys } from './references'
 
 const STRAYS = 'stray photos'
 
-/** Whether unsent work or a draft still needs a photo that no record has. */
+/** Whether unsent work, a draft or a newer app's record still needs a photo that no row has. */
 async function isStillNeeded(db: Db, key: string): Promise<boolean> {
   const anywhere = `%${key}%`
   const mentions = await Promise.all([
     db.$count(photoUploads, eq(photoUploads.key, key)),
     db.$count(outbox, or(like(outbox.fields, anywhere), like(outbox.before, anywhere))),
+    db.$count(newerRecords, like(newerRecords.fields, anywhere)),
     db.$count(localValues, and(ne(localValues.key, STRAYS), like(localValues.value, anywhere))),
   ])
   return mentions.some((count) => count > 0)

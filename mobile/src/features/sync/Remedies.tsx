@@ -9,14 +9,18 @@ import { Button, Row, useAction, useConfirmDelete } from '@/core/ui'
 import { MoveSheet } from './MoveSheet'
 import type { FailedRecord } from './queries'
 import { remedyFor } from './reasons'
+import { useConfirmDiscard } from './useConfirmDiscard'
+import { useConfirmMove } from './useConfirmMove'
 import { useText } from './useText'
 
 export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
   const t = useText()
   const common = useCommonText()
   const { journal } = useAccount()
-  const { confirm, haptic } = useServices()
+  const { haptic } = useServices()
   const confirmDelete = useConfirmDelete()
+  const confirmDiscard = useConfirmDiscard()
+  const confirmMove = useConfirmMove()
   const [moving, setMoving] = useState(false)
   const remedy = remedyFor(failure)
   const isMove = remedy === 'moveToHive' || remedy === 'moveToApiary'
@@ -26,24 +30,14 @@ export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
     setMoving(false)
     const question = { title: t('insist.title'), message: t('insist.message') }
     if (remedy === 'deleteAnyway' && !(await confirmDelete(question))) return
+    if (parent && !(await confirmMove(failure, parent))) return
     await journal.write((writer) => retryFailures(writer, [failure], parent))
     haptic()
   })
 
-  function confirmDiscard(): Promise<boolean> {
-    const count = failure.dependants
-    return confirm({
-      title: t('discard.title'),
-      message: count > 0 ? t('discard.withOthers', { count }) : t('discard.message'),
-      confirmLabel: t('discard.action'),
-      cancelLabel: common('cancel'),
-      destructive: true,
-    })
-  }
-
   const discard = useAction(async () => {
     // Giving up a delete loses nothing.
-    if (!isDeletion && !(await confirmDiscard())) return
+    if (!isDeletion && !(await confirmDiscard(failure.dependants))) return
     await journal.write((writer) => discardFailure(writer, failure))
   })
 

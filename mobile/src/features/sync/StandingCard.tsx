@@ -14,7 +14,11 @@ export function StandingCard(): ReactNode {
           <Text kind="lead" tone={standing.status} aria-live="polite">
             {standing.headline}
           </Text>
-          {standing.hindrance !== null && <Text kind="small">{standing.hindrance}</Text>}
+          {standing.details.map((detail) => (
+            <Text key={detail} kind="small">
+              {detail}
+            </Text>
+          ))}
           {standing.waiting !== null && <Text kind="small">{standing.waiting}</Text>}
           <Text kind="small" tone="inkQuiet">
             {standing.lastSynced}

@@ -14,7 +14,7 @@ export function SyncBanner(): ReactNode {
   const standing = useStanding()
   if (!standing || standing.allIsWell) return null
 
-  const { icon, status, headline, waiting } = standing
+  const { icon, status, headline, gap, waiting } = standing
   const tone = status ?? 'inkSoft'
   const backgroundColor = status ? colors[`${status}Tint`] : colors.raised
   return (
@@ -24,6 +24,11 @@ export function SyncBanner(): ReactNode {
         <Text kind="label" tone={tone} maxFontSizeMultiplier={LARGEST_TEXT}>
           {headline}
         </Text>
+        {gap !== null && (
+          <Text kind="caption" tone="attention" maxFontSizeMultiplier={LARGEST_TEXT}>
+            {gap}
+          </Text>
+        )}
         {waiting !== null && (
           <Text kind="caption" tone="inkQuiet" maxFontSizeMultiplier={LARGEST_TEXT}>
             {waiting}

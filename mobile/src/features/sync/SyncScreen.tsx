@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
+import type { StrandedDraft } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
 import { failureKey, retryFailures } from '@/core/sync'
 import { Button, List, Loaded, Notice, Pill, Screen, SectionTitle, useAction } from '@/core/ui'
@@ -9,6 +10,7 @@ import { FailedRecordCard } from './FailedRecordCard'
 import { readFailed, type Failed, type FailedRecord } from './queries'
 import { remedyFor } from './reasons'
 import { StandingCard } from './StandingCard'
+import { StrandedDraftCard } from './StrandedDraftCard'
 import { useText } from './useText'
 
 export function SyncScreen(): ReactNode {
@@ -28,20 +30,25 @@ export function SyncScreen(): ReactNode {
   )
 }
 
-function keyOf(item: FailedRecord | string): string {
-  return typeof item === 'string' ? item : failureKey(item)
+/** A string is the key of a photo. */
+type Item = FailedRecord | StrandedDraft | string
+
+function keyOf(item: Item): string {
+  if (typeof item === 'string') return item
+  return 'values' in item ? item.key : failureKey(item)
 }
 
-function cardFor(item: FailedRecord | string): ReactNode {
+function cardFor(item: Item): ReactNode {
   if (typeof item === 'string') return <FailedPhotoCard photoKey={item} />
   // The list reuses its rows, and an open sheet must not pass to another record.
+  if ('values' in item) return <StrandedDraftCard key={item.key} draft={item} />
   return <FailedRecordCard key={keyOf(item)} failure={item} />
 }
 
-function Overview({ records, photoKeys }: Failed): ReactNode {
+function Overview({ records, drafts, photoKeys }: Failed): ReactNode {
   const t = useText()
   const { journal } = useAccount()
-  const items = [...records, ...photoKeys]
+  const items = [...records, ...drafts, ...photoKeys]
   const retriable = records.filter((failure) => remedyFor(failure) === 'retry')
   const retry = useAction(() => journal.write((writer) => retryFailures(writer, retriable)))
   const retryAll = retriable.length > 1 && <Pill label={t('retryAll')} onPress={retry.run} />

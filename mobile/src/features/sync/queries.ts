@@ -1,19 +1,26 @@
 import { parentOf, type RecordRef } from '@broodbook/domain/records'
 import { countDistinct, isNotNull, isNull, type SQL } from 'drizzle-orm'
+import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
 import {
   outbox,
   photoUploads,
   readFailures,
+  readGap,
+  readPlaceNames,
+  readStrandedDrafts,
   readSyncState,
   readVersion,
   type Db,
   type Failure,
+  type Gap,
+  type StrandedDraft,
   type SyncState,
 } from '@/core/journal'
 import { discardedWith } from '@/core/sync'
 
 export interface Backlog extends Pick<SyncState, 'lastSyncedAt' | 'progress'> {
+  gap: Gap | null
   waitingRecords: number
   waitingPhotos: number
   failed: number
@@ -30,12 +37,14 @@ async function countRecords(db: Db, which: SQL): Promise<number> {
 export async function readBacklog(db: Db): Promise<Backlog> {
   const { lastSyncedAt, progress } = await readSyncState(db)
   const failedPhotos = await db.$count(photoUploads, isNotNull(photoUploads.refusal))
+  const drafts = await readStrandedDrafts(db)
   return {
     lastSyncedAt,
     progress,
+    gap: await readGap(db),
     waitingRecords: await countRecords(db, isNull(outbox.refusal)),
     waitingPhotos: await db.$count(photoUploads, isNull(photoUploads.refusal)),
-    failed: failedPhotos + (await countRecords(db, isNotNull(outbox.refusal))),
+    failed: failedPhotos + drafts.length + (await countRecords(db, isNotNull(outbox.refusal))),
   }
 }
 
@@ -50,17 +59,26 @@ export interface FailedRecord extends Failure {
 
 export interface Failed {
   records: FailedRecord[]
+  drafts: StrandedDraft[]
   photoKeys: string[]
+}
+
+/** By id. A parent that never reached the server may live on only as a failure itself. */
+async function readParentNames(db: Db, failures: Failure[]): Promise<Map<string, unknown>> {
+  const ids = uniq(failures.flatMap(({ type, fields }) => parentOf(type, fields)?.id ?? []))
+  const ofFailures = failures.map(({ id, fields }) => [id, fields.name] as const)
+  return new Map([...ofFailures, ...(await readPlaceNames(db, ids))])
 }
 
 export async function readFailed(db: Db): Promise<Failed> {
   const failures = await readFailures(db)
+  const names = await readParentNames(db, failures)
   const find = memoize((ref: RecordRef) => readVersion(db, ref), { getCacheKey: ({ id }) => id })
 
   async function placed(failure: Failure): Promise<FailedRecord> {
     const parent = parentOf(failure.type, failure.fields)
     const row = parent && (await find(parent))
-    const name = (row ?? failures.find(({ id }) => id === parent?.id))?.fields.name
+    const name = parent && names.get(parent.id)
     return {
       ...failure,
       place: typeof name === 'string' ? name : null,
@@ -72,6 +90,7 @@ export async function readFailed(db: Db): Promise<Failed> {
   const photos = await db.select().from(photoUploads).where(isNotNull(photoUploads.refusal))
   return {
     records: await Promise.all(failures.map(placed)),
+    drafts: await readStrandedDrafts(db),
     photoKeys: photos.map(({ key }) => key),
   }
 }

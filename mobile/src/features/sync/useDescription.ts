@@ -16,7 +16,7 @@ import { usePreferences } from '@/core/session'
 import { useText } from './useText'
 
 /** Enough for a keeper to recognise a record that no other screen may show. */
-interface Description {
+export interface Description {
   icon: LucideIcon
   title: string
   when?: string

@@ -15,6 +15,7 @@ export const sync: Phrases['sync'] = {
     offline: 'Offline · auf dem Handy gespeichert',
     paused: 'Abgleich pausiert, neuer Versuch folgt',
     fetching: 'Deine Einträge werden geladen · %{percent} %',
+    photosStuck: 'Fotos kommen nicht durch',
     syncing: 'Abgleich läuft',
     synced: 'Alles ist abgeglichen',
   },
@@ -68,5 +69,23 @@ export const sync: Phrases['sync'] = {
     title: 'Foto',
     reason: 'Der Server hat es abgelehnt, darum liegt es nur auf diesem Handy.',
     keep: 'Nicht senden',
+    tooLarge:
+      'Der Server weist Fotos als zu groß ab. Bitte den Betreiber, größere Uploads zu erlauben. Sie bleiben auf diesem Handy.',
+    serverFails:
+      'Der Server kann gerade keine Fotos annehmen. Sie bleiben auf diesem Handy, und Broodbook versucht es weiter.',
+    weakSignal:
+      'Fotos brauchen vielleicht besseren Empfang. Sie bleiben auf diesem Handy, und Broodbook versucht es weiter.',
+  },
+  draft: {
+    title: '%{title} (Entwurf)',
+    moved: 'Der Entwurf ist verschoben. Öffne hier sein Formular, um ihn abzuschließen.',
+    occupied:
+      'Nicht verschoben: Dort wartet schon ein solcher Entwurf. Schließe ihn erst ab oder verwirf ihn.',
+  },
+  secondQueen: {
+    title: 'Dieses Volk hat schon eine Königin',
+    replaces: 'Seine Königin von %{year} gilt dann als ersetzt.',
+    joinsPast: 'Seine Königin von %{year} kam später und bleibt. Diese hier gilt dann als ersetzt.',
+    action: 'Zuordnen',
   },
 }

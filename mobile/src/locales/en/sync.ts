@@ -10,6 +10,7 @@ export const sync = {
     offline: 'Offline · saving on this phone',
     paused: 'Sync is paused and will try again',
     fetching: 'Fetching your journal · %{percent}%',
+    photosStuck: 'Photos are not getting through',
     syncing: 'Syncing',
     synced: 'Everything is synced',
   },
@@ -59,5 +60,22 @@ export const sync = {
     title: 'Photo',
     reason: 'The server did not accept it, so it is only on this phone.',
     keep: 'Stop trying',
+    tooLarge:
+      'The server turns photos away as too large. Ask whoever runs it to allow larger uploads. They are kept on this phone.',
+    serverFails:
+      'The server fails to take photos. They are kept on this phone, and Broodbook keeps trying.',
+    weakSignal:
+      'Photos may need a better signal. They are kept on this phone, and Broodbook keeps trying.',
+  },
+  draft: {
+    title: '%{title} (draft)',
+    moved: 'The draft is moved. Open its form here to finish it.',
+    occupied: 'Not moved: a draft of this kind is waiting there. Finish or discard that one first.',
+  },
+  secondQueen: {
+    title: 'That hive already has a queen',
+    replaces: 'Its %{year} queen will end as replaced.',
+    joinsPast: 'Its %{year} queen arrived later and stays. This one will end as replaced.',
+    action: 'Move her',
   },
 }

@@ -15,6 +15,7 @@ export const sync: Phrases['sync'] = {
     offline: 'Sin conexión · se guarda en el teléfono',
     paused: 'Sincronización en pausa; se reintentará',
     fetching: 'Descargando tu cuaderno · %{percent} %',
+    photosStuck: 'Las fotos no se están enviando',
     syncing: 'Sincronizando',
     synced: 'Todo está sincronizado',
   },
@@ -67,5 +68,22 @@ export const sync: Phrases['sync'] = {
     title: 'Foto',
     reason: 'El servidor no la aceptó, así que solo está en este teléfono.',
     keep: 'No enviar',
+    tooLarge:
+      'El servidor rechaza las fotos por su tamaño. Pide a quien lo administra que permita envíos mayores. Siguen en este teléfono.',
+    serverFails:
+      'El servidor no consigue recibir las fotos. Siguen en este teléfono y Broodbook lo sigue intentando.',
+    weakSignal:
+      'Puede que las fotos necesiten más cobertura. Siguen en este teléfono y Broodbook lo sigue intentando.',
+  },
+  draft: {
+    title: '%{title} (borrador)',
+    moved: 'Borrador movido. Abre aquí su formulario para terminarlo.',
+    occupied: 'No se movió: allí ya hay un borrador de este tipo. Termínalo o descártalo primero.',
+  },
+  secondQueen: {
+    title: 'Esa colmena ya tiene reina',
+    replaces: 'Su reina de %{year} constará como sustituida.',
+    joinsPast: 'Su reina de %{year} llegó después y se queda. Esta constará como sustituida.',
+    action: 'Moverla',
   },
 }

@@ -15,6 +15,7 @@ export const sync: Phrases['sync'] = {
     offline: 'Hors ligne · enregistré sur ce téléphone',
     paused: 'Synchro en pause, nouvel essai à venir',
     fetching: 'Chargement de votre carnet · %{percent} %',
+    photosStuck: 'Les photos ne passent pas',
     syncing: 'Synchro en cours',
     synced: 'Tout est synchronisé',
   },
@@ -67,5 +68,24 @@ export const sync: Phrases['sync'] = {
     title: 'Photo',
     reason: 'Le serveur l’a refusée : elle n’est que sur ce téléphone.',
     keep: 'Ne pas envoyer',
+    tooLarge:
+      'Le serveur juge les photos trop lourdes. Demandez à son responsable d’autoriser des envois plus gros. Elles restent sur ce téléphone.',
+    serverFails:
+      'Le serveur n’arrive pas à recevoir les photos. Elles restent sur ce téléphone et Broodbook réessaie.',
+    weakSignal:
+      'Les photos demandent peut-être un meilleur réseau. Elles restent sur ce téléphone et Broodbook réessaie.',
+  },
+  draft: {
+    title: '%{title} (brouillon)',
+    moved: 'Brouillon déplacé. Ouvrez ici son formulaire pour le terminer.',
+    occupied:
+      'Non déplacé : un brouillon du même type y attend. Terminez-le ou abandonnez-le d’abord.',
+  },
+  secondQueen: {
+    title: 'Cette ruche a déjà une reine',
+    replaces: 'Sa reine de %{year} sera notée comme remplacée.',
+    joinsPast:
+      'Sa reine de %{year} est arrivée après et reste. Celle-ci sera notée comme remplacée.',
+    action: 'La déplacer',
   },
 }
