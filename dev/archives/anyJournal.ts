@@ -88,7 +88,7 @@ const colony = fc.record({
 
 /** Journals with every type of record and link, and with text that is hard on a CSV file. */
 export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies) => {
-  const parts = colonies.map((given, index): WholeJournal => {
+  const parts = colonies.map((given, index): Partial<WholeJournal> => {
     const apiary = a('apiary', { ...given.apiary, name: `${given.apiary.name} ${index}` })
     const hive = a('hive', { ...given.hive, apiaryId: apiary.id })
     const hiveId = hive.id
@@ -116,5 +116,5 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
       ],
     }
   })
-  return journalOf((type) => parts.flatMap((part): AnyRecord[] => part[type]))
+  return journalOf((type) => parts.flatMap((part): AnyRecord[] => part[type] ?? []))
 })

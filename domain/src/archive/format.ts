@@ -1,14 +1,19 @@
 import { chunk } from 'es-toolkit/array/chunk'
 import { omitBy } from 'es-toolkit/object/omitBy'
 import { z } from 'zod'
-import { field, inconsistencies, RECORD_TYPES, recordSchemas, type RecordType } from '../records'
+import {
+  ARCHIVE_VERSION,
+  field,
+  inconsistencies,
+  RECORD_TYPES,
+  recordSchemas,
+  type RecordType,
+} from '../records'
 import { countRecords, withoutOrphans, type WholeJournal } from './wholeJournal'
 
 const FORMAT = 'broodbook'
 const RECORDS_PER_PIECE = 500
 
-/** Goes up with every new field or record type, so that an older app refuses rather than drops it. */
-export const ARCHIVE_VERSION = 1
 export const JOURNAL_FILE = 'journal.json'
 export const MAX_JOURNAL_MB = 150
 
@@ -37,13 +42,14 @@ export function* journalJson(journal: WholeJournal, exportedAt: string): Generat
 }
 
 function archived(type: RecordType): z.ZodType {
-  const { shape } = recordSchemas[type]
-  // Photos added on two phones are all kept, so a record can hold more than one phone may add.
-  const photos = 'photoKeys' in shape ? { photoKeys: field.list(field.id, 1000) } : {}
   const record = z
-    .strictObject({ ...shape, ...photos, id: field.id })
+    .strictObject({ ...recordSchemas[type].shape, id: field.id })
     .refine((fields) => !inconsistencies(type, fields))
-  return z.array(record).refine((all) => new Set(all.map(({ id }) => id)).size === all.length)
+  // An older archive has no list for a type that was added since.
+  return z
+    .array(record)
+    .refine((all) => new Set(all.map(({ id }) => id)).size === all.length)
+    .default([])
 }
 
 const envelope = z.object({ format: z.literal(FORMAT), version: z.int(), records: z.unknown() })

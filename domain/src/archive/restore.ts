@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { mapValues } from 'es-toolkit/object/mapValues'
-import { RECORD_TYPES, type AnyFields, type Citation } from '../records'
+import { kindOfField, RECORD_TYPES, type AnyFields, type Citation } from '../records'
 import { idIn, lineageOf } from './lineage'
 import { journalOf, type AnyRecord, type WholeJournal } from './wholeJournal'
 
@@ -22,11 +22,12 @@ function findHeld(archived: AnyRecord[], present: AnyRecord[]): Map<string, stri
 function relinked(record: AnyRecord, ids: Map<string, string>): AnyRecord {
   const follow = (id: string): string => ids.get(id) ?? id
   return mapValues(record as AnyFields, (value, name) => {
-    if (name === 'citations') {
+    const kind = name === 'id' ? 'link' : kindOfField(name)
+    if (kind === 'citation') {
       return (value as Citation[]).map((cited) => ({ ...cited, recordId: follow(cited.recordId) }))
     }
-    const isId = name === 'id' || name.endsWith('Id')
-    return isId && typeof value === 'string' ? follow(value) : value
+    if (kind === 'link' && Array.isArray(value)) return value.map(follow)
+    return kind === 'link' && typeof value === 'string' ? follow(value) : value
   }) as AnyRecord
 }
 

@@ -9,7 +9,8 @@ import { tasksDue, tasksOverdue } from './lookups/tasks'
 import { feed, harvest } from './lookups/totals'
 import { treatments, withdrawal } from './lookups/treatments'
 import { weightChange, weightGain, weightLoss } from './lookups/weights'
-import type { Period } from './period'
+import { dueWithin, type Period } from './period'
+import type { Suggestion } from './suggestions'
 
 interface Parameters extends Period {
   /** How many inspections to look back. */
@@ -46,6 +47,10 @@ export type LookupName = keyof typeof LOOKUPS
 
 export interface Lookup extends Parameters {
   name: LookupName
+}
+
+export function suggestedLookup(name: Suggestion, today: string): Lookup {
+  return name === 'tasksDue' ? { name, ...dueWithin(7, today) } : { name }
 }
 
 export function lookUp(facts: Facts, { name, ...parameters }: Lookup): Answer {

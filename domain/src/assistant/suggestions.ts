@@ -1,6 +1,4 @@
 import { LANGUAGES } from '../language'
-import type { Lookup } from './lookUp'
-import { dueWithin } from './period'
 import { assistantPhrases } from './phrases'
 import { wordsOf } from './words'
 
@@ -19,10 +17,6 @@ export const SUGGESTIONS = [
 ] as const
 
 export type Suggestion = (typeof SUGGESTIONS)[number]
-
-export function suggestedLookup(name: Suggestion, today: string): Lookup {
-  return name === 'tasksDue' ? { name, ...dueWithin(7, today) } : { name }
-}
 
 /** The suggestion that a text repeats word for word, in any language. */
 export function suggestionFor(text: string): Suggestion | undefined {

@@ -34,6 +34,15 @@ describe('every description', () => {
     expect(dates).toContain(descriptionOf(type).dateField)
   })
 
+  // The server passes over a record that lacks a required field.
+  it('keeps only optional fields from the assistant', () => {
+    const required = RECORD_TYPES.map(descriptionOf).flatMap(({ schema, keptFromAssistant }) =>
+      keptFromAssistant.filter((name) => !schema.shape[name].safeParse(undefined).success),
+    )
+
+    expect(required).toEqual([])
+  })
+
   it.each(PARENT_LINKS)('lists a $parent before its $child', ({ child, parent }) => {
     expect(RECORD_TYPES.indexOf(parent)).toBeLessThan(RECORD_TYPES.indexOf(child))
   })

@@ -3,25 +3,27 @@ import { descriptionOf } from './descriptions'
 import { kindOf, type FieldKind } from './fieldKinds'
 import { RECORD_TYPES } from './recordTypes'
 
-// A name means the same sort of value in every type that has it, which a test makes sure of.
-const FIELDS = new Map<string, z.core.$ZodType>(
-  RECORD_TYPES.flatMap((type) => Object.entries(descriptionOf(type).schema.shape)),
+function typeWhenFilled(schema: z.core.$ZodType): string | undefined {
+  const mayBeEmpty = schema instanceof z.ZodDefault || schema instanceof z.ZodNullable
+  if (mayBeEmpty) return typeWhenFilled(schema.unwrap())
+  return schema instanceof z.ZodType ? schema.type : undefined
+}
+
+// A name is of one kind in every type that has it, which a test makes sure of.
+const FIELDS = new Map(
+  RECORD_TYPES.flatMap((type) => Object.entries(descriptionOf(type).schema.shape)).map(
+    ([name, schema]) => [name, { kind: kindOf(schema), type: typeWhenFilled(schema) }],
+  ),
 )
 
 export function kindOfField(name: string): FieldKind | undefined {
-  const schema = FIELDS.get(name)
-  return schema && kindOf(schema)
-}
-
-function whenFilled(schema?: z.core.$ZodType): z.core.$ZodType | undefined {
-  const mayBeEmpty = schema instanceof z.ZodDefault || schema instanceof z.ZodNullable
-  return mayBeEmpty ? whenFilled(schema.unwrap()) : schema
+  return FIELDS.get(name)?.kind
 }
 
 export function isNumberField(name: string): boolean {
-  return whenFilled(FIELDS.get(name)) instanceof z.ZodNumber
+  return FIELDS.get(name)?.type === 'number'
 }
 
-export function isYesOrNoField(name: string): boolean {
-  return whenFilled(FIELDS.get(name)) instanceof z.ZodBoolean
-}
+export const YES_OR_NO_FIELDS = [...FIELDS.keys()].filter(
+  (name) => FIELDS.get(name)?.type === 'boolean',
+)

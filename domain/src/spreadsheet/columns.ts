@@ -1,3 +1,5 @@
+import { isNumberField, kindOfField, type FieldKind } from '../records'
+
 export const SHEET_KINDS = ['inspections', 'treatments', 'feedings', 'harvests', 'hives'] as const
 
 export type SheetKind = (typeof SHEET_KINDS)[number]
@@ -53,24 +55,20 @@ export function columnsOf(kind: SheetKind): Column[] {
   return ['apiary', 'hive', ...when, ...DETAILS[kind], ...duration]
 }
 
+/** A treatment's duration is read from a file, but is no field: it becomes the last day. */
+export function kindOfColumn(column: string): FieldKind | undefined {
+  return column === 'durationDays' ? 'days' : kindOfField(column)
+}
+
 export function isWeight(column: string): boolean {
-  return column.endsWith('Kg')
+  return kindOfColumn(column) === 'weight'
 }
 
 export function isDate(column: Column): boolean {
-  return column === 'at' || column.endsWith('On')
+  const kind = kindOfColumn(column)
+  return kind === 'day' || kind === 'instant'
 }
 
-const COUNTS: Column[] = [
-  'broodPattern',
-  'framesOfBees',
-  'framesOfStores',
-  'temperament',
-  'withdrawalDays',
-  'durationDays',
-  'frames',
-]
-
 export function isNumber(column: Column): boolean {
-  return isWeight(column) || COUNTS.includes(column)
+  return column === 'durationDays' || isNumberField(column)
 }

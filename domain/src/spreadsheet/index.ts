@@ -1,6 +1,7 @@
 export * from './choices'
 export * from './columns'
 export type { Matching } from './headers'
+export * from './headings'
 export * from './journalSheets'
 export type { Held } from './newRows'
 export type { ImportOptions } from './newYards'

@@ -3,37 +3,8 @@ import { sortBy } from 'es-toolkit/array/sortBy'
 import { photoPath, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
 import { photoKeysOf, type EventKind } from '../records'
-import { DETAILS } from './columns'
-import type { Heading, SheetName } from './phrases'
+import type { SheetName } from './phrases'
 import type { CsvRow } from './writeCsv'
-
-const PLACE = ['apiary', 'hive'] as const
-const DATED = [...PLACE, 'at'] as const
-const QUEEN = [...PLACE, 'year', 'markColor', 'markNumber'] as const
-
-export const HEADINGS: Record<SheetName, Heading[]> = {
-  apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'note'],
-  hives: [...PLACE, ...DETAILS.hives],
-  queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', 'photos'],
-  queenObservations: [...QUEEN, 'date', 'text'],
-  inspections: [...DATED, ...DETAILS.inspections, 'photos'],
-  treatments: [...DATED, ...DETAILS.treatments, 'photos'],
-  feedings: [...DATED, ...DETAILS.feedings, 'photos'],
-  harvests: [...DATED, ...DETAILS.harvests, 'photos'],
-  notes: [...DATED, 'note', 'photos'],
-  colonyChanges: [
-    ...DATED,
-    'change',
-    'otherHiveName',
-    'fromApiaryName',
-    'toApiaryName',
-    'note',
-    'photos',
-  ],
-  varroaCounts: [...DATED, 'finalCount', 'days', 'perDay', 'severity', 'photos'],
-  tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note'],
-  chatMessages: ['at', 'role', 'text'],
-}
 
 /** A journal as people read it: names in place of ids, and oldest first. */
 export function journalSheets(journal: WholeJournal): Record<SheetName, CsvRow[]> {

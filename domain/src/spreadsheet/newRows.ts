@@ -3,12 +3,12 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { memoize } from 'es-toolkit/function/memoize'
 import { cameFromFile, lineageOf, lineageOfText } from '../archive'
 import { dayOf } from '../dates'
-import type { AnyFields, HiveEvent, Inspection } from '../records'
+import type { HiveEvent, Inspection } from '../records'
 import type { Yards } from '../register/whereabouts'
 import { DETAILS, type Column, type SheetKind } from './columns'
-import { addressKey, hiveFinder, type Namesakes } from './findHives'
+import { hiveFinder, type Namesakes } from './findHives'
 import type { NumberedRow } from './readSheet'
-import { meaningOf } from './words'
+import { contentOf, identityOf } from './rowIdentity'
 
 /** What the journal holds already: its yards, and its records of the file's kind. */
 export interface Held extends Yards {
@@ -24,18 +24,6 @@ export interface NewRow extends Namesakes {
 /** A file may give these, or leave them to be worked out from each other. */
 const WORKED_OUT: Column[] = ['lastDayOn', 'withdrawalDays', 'withdrawalEndsOn']
 
-function comparable(column: Column, value: unknown): string {
-  if (typeof value === 'number') return value.toPrecision(10)
-  const text = String(value ?? '').trim()
-  if (column === 'feedType') return meaningOf(column, text) ?? text.normalize()
-  return text.normalize().replace(/\r\n?/g, '\n')
-}
-
-function contentOf(kind: SheetKind, fields: AnyFields): string {
-  const columns = DETAILS[kind].filter((column) => !WORKED_OUT.includes(column))
-  return columns.map((column) => comparable(column, fields[column])).join('\t')
-}
-
 function identify(kind: SheetKind, rows: NumberedRow[], yards: Yards, now: string): NewRow[] {
   const findHives = hiveFinder(yards)
   // Noon stays on its day when the keeper travels or the clocks change.
@@ -45,7 +33,7 @@ function identify(kind: SheetKind, rows: NumberedRow[], yards: Yards, now: strin
   const seen = new Map<string, number>()
   return rows.map((row) => {
     const at = row.at ? instantOf(row.at) : now
-    const text = [kind, addressKey(row), row.at, contentOf(kind, row)].join('\t')
+    const text = identityOf(kind, row)
     // Two equal rows are two records, as when a hive was fed twice in a day.
     const repeat = seen.get(text) ?? 0
     seen.set(text, repeat + 1)
@@ -62,13 +50,14 @@ export function newRows(kind: SheetKind, rows: NumberedRow[], held: Held, now: s
 
   const all = identify(kind, rows, held, now)
   const inFile = new Set(all.map(({ lineage }) => lineage))
+  const compared = DETAILS[kind].filter((column) => !WORKED_OUT.includes(column))
   const others = groupBy(
     records.filter(({ id }) => !(cameFromFile(id) && inFile.has(lineageOf(id)))),
-    (record) => [record.hiveId, dayOf(record.at), contentOf(kind, record)].join('\t'),
+    (record) => [record.hiveId, dayOf(record.at), contentOf(compared, record)].join('\t'),
   )
   const claimsItsTwin = ({ row, at, standing, movedAway }: NewRow): boolean =>
     [...standing, ...movedAway].some(({ id }) =>
-      others[[id, dayOf(at), contentOf(kind, row)].join('\t')]?.pop(),
+      others[[id, dayOf(at), contentOf(compared, row)].join('\t')]?.pop(),
     )
   return all.filter((one) => !imported.has(one.lineage) && !claimsItsTwin(one))
 }

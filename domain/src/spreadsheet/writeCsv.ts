@@ -1,9 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat'
 import { chunk } from 'es-toolkit/array/chunk'
+import { memoize } from 'es-toolkit/function/memoize'
 import Papa from 'papaparse'
-import type { FormatOptions, Language } from '../language'
+import { formatNumber, type FormatOptions, type Language } from '../language'
 import { fromKg } from '../units'
-import { isWeight } from './columns'
+import { isWeight, kindOfColumn } from './columns'
 import { guardFormula } from './formulas'
 import { sheetPhrases, type Heading } from './phrases'
 import { wordFor } from './words'
@@ -17,11 +18,13 @@ export type CsvRow = Partial<Record<Heading, unknown>>
 
 export type CsvOptions = Pick<FormatOptions, 'locale' | 'unitWeight'>
 
+const hasDecimalComma = memoize((locale: Language) => formatNumber(0.5, locale).includes(','))
+
 function numberText(value: number, locale: Language): string {
   const digits = String(Number(value.toPrecision(DIGITS_A_SPREADSHEET_KEEPS)))
   // 1.234 could be taken for a thousand and more, and 1.2340 cannot.
   const clear = digits.replace(/\.\d{3}$/, '$&0')
-  return locale === 'en' ? clear : clear.replace('.', ',')
+  return hasDecimalComma(locale) ? clear.replace('.', ',') : clear
 }
 
 function cellText(heading: Heading, value: unknown, options: CsvOptions): string {
@@ -31,7 +34,7 @@ function cellText(heading: Heading, value: unknown, options: CsvOptions): string
     return numberText(isWeight(heading) ? fromKg(value, options.unitWeight) : value, options.locale)
   }
   const text = String(value)
-  if (heading === 'at' || heading.endsWith('At')) return lightFormat(text, 'yyyy-MM-dd HH:mm:ss')
+  if (kindOfColumn(heading) === 'instant') return lightFormat(text, 'yyyy-MM-dd HH:mm:ss')
   return wordFor(heading, text, options.locale) ?? guardFormula(text.trim())
 }
 
@@ -42,7 +45,7 @@ export function* csvPieces(
   options: CsvOptions,
 ): Generator<string> {
   const t = sheetPhrases[options.locale]
-  const delimiter = options.locale === 'en' ? ',' : ';'
+  const delimiter = hasDecimalComma(options.locale) ? ';' : ','
   // A spreadsheet set to another separator would split "a;=2+2" and run its second half.
   const quotes = (cell: string): boolean => /[;\t]|,\D/.test(cell)
   const lines = (cells: string[][]): string => `${Papa.unparse(cells, { delimiter, quotes })}\r\n`

@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import type { Citation } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { useFormats, useTerms } from '@/core/i18n'
@@ -19,7 +20,7 @@ export function CitationRow({ citation: { recordType, recordId }, record }: Prop
   if (!record) return <MenuRow title={t('deleted')} detail={kind} tone="inkQuiet" />
   return (
     <MenuRow
-      title={record.at ? `${record.place} · ${formats.day(record.at)}` : record.place}
+      title={dotted(record.place, record.at && formats.day(record.at))}
       detail={kind}
       onPress={() => openRecord({ type: recordType, id: recordId })}
     />

@@ -2,7 +2,9 @@ import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
 import { inDays } from '@broodbook/dev/testing/records'
 import { fromSummary, toSummary } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
+import { cutoffFor } from '@broodbook/domain/hives'
 import { expect, it } from 'vitest'
+import { chooseRecords } from './chooseRecords'
 import { readExtract } from './readExtract'
 
 async function yard() {
@@ -72,4 +74,23 @@ it('drops the oldest records past 5,000, but keeps each hive’s latest', async 
   expect(summary.records).toHaveLength(5000)
   expect(summary.leftOut).toEqual({ count: 2, through: dayOf(inDays(-100)) })
   expect(JSON.stringify(summary)).toContain(onlyVisit.id)
+})
+
+it('drops a recent note before an old open task or a reigning queen', async () => {
+  const { journal, add, h1 } = await yard()
+  const queen = await add('queen', { hiveId: h1, startedOn: dayOf(inDays(-900)) })
+  const task = await add('task', { hiveId: h1, dueAt: inDays(-500) })
+  await add('task', { hiveId: h1, dueAt: inDays(30) })
+  await add('event', { hiveId: h1, at: inDays(-1), note: 'Wasps' })
+  const reach = {
+    hiveIds: [h1],
+    apiaryIds: [],
+    since: cutoffFor(365, new Date()),
+    today: dayOf(new Date()),
+  }
+
+  const { ids, leftOut } = await journal.read((db) => chooseRecords(db, { ...reach, room: 2 }))
+
+  expect(ids).toEqual([queen.id, task.id])
+  expect(leftOut).toEqual({ count: 2, through: dayOf(inDays(-1)) })
 })

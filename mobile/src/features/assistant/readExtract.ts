@@ -1,3 +1,4 @@
+import { journalOf, type AnyRecord } from '@broodbook/domain/archive'
 import {
   isEverywhere,
   MAX_SUMMARY_RECORDS,
@@ -7,19 +8,11 @@ import {
 } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
-import type { Apiary, Hive } from '@broodbook/domain/records'
+import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodbook/domain/records'
 import { readApiaries, readHiveSummaries } from '@/core/data'
-import {
-  events,
-  hives,
-  inspections,
-  queenObservations,
-  queens,
-  tasks,
-  varroaCounts,
-  type Db,
-} from '@/core/journal'
-import { chooseRecords, isAmong, type Choice } from './chooseRecords'
+import { hives, recordTables, type Db } from '@/core/journal'
+import { chooseRecords, type Choice } from './chooseRecords'
+import { isAmong } from './isAmong'
 
 /** With the status that is shown, since the queen who decides it may have ended years ago. */
 async function readHives(db: Db): Promise<Hive[]> {
@@ -57,19 +50,10 @@ export async function readExtract(
     source,
     room: MAX_SUMMARY_RECORDS - places.apiary.length - places.hive.length,
   })
-  return {
-    leftOut,
-    records: {
-      ...places,
-      queen: await db.select().from(queens).where(isAmong(queens.id, ids)),
-      queenObservation: await db
-        .select()
-        .from(queenObservations)
-        .where(isAmong(queenObservations.id, ids)),
-      inspection: await db.select().from(inspections).where(isAmong(inspections.id, ids)),
-      event: await db.select().from(events).where(isAmong(events.id, ids)),
-      varroaCount: await db.select().from(varroaCounts).where(isAmong(varroaCounts.id, ids)),
-      task: await db.select().from(tasks).where(isAmong(tasks.id, ids)),
-    },
+  const chosen = new Map<RecordType, AnyRecord[]>()
+  for (const type of RECORD_TYPES) {
+    const table = recordTables[type]
+    chosen.set(type, await db.select().from(table).where(isAmong(table.id, ids)))
   }
+  return { leftOut, records: { ...journalOf((type) => chosen.get(type) ?? []), ...places } }
 }

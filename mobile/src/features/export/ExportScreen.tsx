@@ -1,3 +1,4 @@
+import { dotted } from '@broodbook/domain/language'
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ImageIcon from 'lucide-react-native/icons/image'
@@ -98,7 +99,7 @@ export function ExportScreen(): ReactNode {
           <RecordCard
             record={record}
             icon={ImageOff}
-            title={`${record.hiveName} · ${term(`record.${record.type}`)}`}
+            title={dotted(record.place, term(`record.${record.type}`))}
             when={record.when}
             summary={t('leftOut', { count: record.count })}
           />

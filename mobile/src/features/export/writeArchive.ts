@@ -3,9 +3,9 @@ import {
   csvPieces,
   HEADINGS,
   journalSheets,
+  SHEET_NAMES,
   sheetPhrases,
   type CsvOptions,
-  type SheetName,
 } from '@broodbook/domain/spreadsheet'
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
 import type { OutgoingFile, PhotoFolder } from '@/core/services'
@@ -23,7 +23,7 @@ function textFiles(packing: Packing): [name: string, pieces: Iterable<string>][]
   const sheets = journalSheets(packing.journal)
   return [
     [JOURNAL_FILE, journalJson(packing.journal, new Date().toISOString())],
-    ...(Object.keys(sheets) as SheetName[]).map((name): [string, Iterable<string>] => [
+    ...SHEET_NAMES.map((name): [string, Iterable<string>] => [
       `${t(`sheet.${name}`)}.csv`,
       csvPieces(HEADINGS[name], sheets[name], packing),
     ]),

@@ -8,6 +8,7 @@ import {
   type Inspection,
   type Queen,
   type QueenObservation,
+  type RecordType,
   type VarroaCount,
 } from '@broodbook/domain/records'
 import { overlapsCount, restrictsHarvestOn, type Treatment } from '@broodbook/domain/treatments'
@@ -62,6 +63,19 @@ interface Page extends Wanted {
 
 const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
 
+/** Null for a type that a hive's timeline does not show. */
+const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | null> = {
+  inspection: readInspections,
+  event: readEvents,
+  varroaCount: readCounts,
+  queenObservation: readObservations,
+  queen: readReigns,
+  apiary: null,
+  hive: null,
+  task: null,
+  chatMessage: null,
+}
+
 /** A hive's newest records, of every type or of one. */
 export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
   const since = await findPageStart(db, wanted)
@@ -71,7 +85,7 @@ export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
     since,
     treatments: await readTreatments(db, [wanted.hiveId], firstBoardIn),
   }
-  const readers = [readInspections, readEvents, readCounts, readObservations, readReigns]
+  const readers = compact(Object.values(READERS))
   const found = await Promise.all(readers.map((read) => read(db, page)))
   return orderBy(found.flat(), ['at'], ['desc']).slice(0, wanted.limit)
 }

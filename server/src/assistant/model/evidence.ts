@@ -1,16 +1,16 @@
 import { excerpt, type Colony, type Facts } from '@broodbook/domain/assistant'
-import type { Citation, RecordType } from '@broodbook/domain/records'
+import { kindOfField, type Citation, type RecordType } from '@broodbook/domain/records'
 import { groupBy, orderBy, sortBy } from 'es-toolkit'
 
 const NOTE_LENGTH = 400
-const DATES = ['at', 'date', 'dueAt', 'startedOn', 'endedOn', 'lastDayOn', 'withdrawalEndsOn']
-const WEIGHTS = ['weightKg', 'amountKg', 'honeyKg']
 /** No other field reaches the model, whatever a client sent. A dose is not among them. */
-const PLAIN = [
+const SHOWN = [
+  ...['at', 'date', 'dueAt', 'startedOn', 'endedOn', 'lastDayOn', 'withdrawalEndsOn'],
   ...['apiaryName', 'status', 'flag', 'flagNote', 'year', 'origin', 'markColor', 'endReason'],
   ...['queenSeen', 'eggsSeen', 'broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'],
   ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
   ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
+  ...['weightKg', 'amountKg', 'honeyKg'],
 ]
 
 export interface Evidence {
@@ -21,10 +21,10 @@ export interface Evidence {
 
 function shownFields({ formats }: Facts, record: object): [string, unknown][] {
   return Object.entries(record).flatMap(([name, value]): [string, unknown][] => {
-    if (String(value ?? '') === '') return []
-    if (DATES.includes(name)) return [[name, formats.date(value)]]
-    if (WEIGHTS.includes(name)) return [[name.replace('Kg', ''), formats.weight(value)]]
-    if (!PLAIN.includes(name)) return []
+    if (!SHOWN.includes(name) || String(value ?? '') === '') return []
+    const kind = kindOfField(name)
+    if (kind === 'day' || kind === 'instant') return [[name, formats.date(value)]]
+    if (kind === 'weight') return [[name.replace('Kg', ''), formats.weight(value)]]
     return [[name, typeof value === 'string' ? excerpt(value, NOTE_LENGTH) : value]]
   })
 }

@@ -1,0 +1,85 @@
+import { RECORD_TYPES, type Fields, type RecordType } from '../records'
+import { DETAILS } from './columns'
+import type { Heading, SheetName } from './phrases'
+
+const PLACE = ['apiary', 'hive'] as const
+const DATED = [...PLACE, 'at'] as const
+const QUEEN = [...PLACE, 'year', 'markColor', 'markNumber'] as const
+
+const SHEETS_OF = {
+  apiary: ['apiaries'],
+  hive: ['hives'],
+  queen: ['queens'],
+  queenObservation: ['queenObservations'],
+  inspection: ['inspections'],
+  event: ['treatments', 'feedings', 'harvests', 'notes', 'colonyChanges'],
+  varroaCount: ['varroaCounts'],
+  task: ['tasks'],
+  chatMessage: ['chatMessages'],
+} satisfies Record<RecordType, [SheetName, ...SheetName[]]>
+
+export const SHEET_NAMES = RECORD_TYPES.flatMap((type): SheetName[] => SHEETS_OF[type])
+
+export const HEADINGS = {
+  apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'note'],
+  hives: [...PLACE, ...DETAILS.hives],
+  queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', 'photos'],
+  queenObservations: [...QUEEN, 'date', 'text'],
+  inspections: [...DATED, ...DETAILS.inspections, 'photos'],
+  treatments: [...DATED, ...DETAILS.treatments, 'photos'],
+  feedings: [...DATED, ...DETAILS.feedings, 'photos'],
+  harvests: [...DATED, ...DETAILS.harvests, 'photos'],
+  notes: [...DATED, 'note', 'photos'],
+  colonyChanges: [
+    ...DATED,
+    'change',
+    'otherHiveName',
+    'fromApiaryName',
+    'toApiaryName',
+    'note',
+    'photos',
+  ],
+  varroaCounts: [...DATED, 'finalCount', 'days', 'perDay', 'severity', 'photos'],
+  tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note'],
+  chatMessages: ['at', 'role', 'text'],
+} satisfies Record<SheetName, Heading[]>
+
+/** The fields that a sheet shows under another heading, such as a hive's name for its id. */
+type ShownOtherwise =
+  | 'kind'
+  | 'name'
+  | 'notes'
+  | 'origin'
+  | 'apiaryId'
+  | 'hiveId'
+  | 'queenId'
+  | 'otherHiveId'
+  | 'fromApiaryId'
+  | 'toApiaryId'
+  | 'photoKey'
+  | 'photoKeys'
+  | 'morePhotoKeys'
+
+/** The fields that only `journal.json` holds. */
+type NotShown =
+  | 'createdAt'
+  | 'removedPhotoKeys'
+  | 'movedToHiveId'
+  | 'direction'
+  | 'points'
+  | 'detectedCount'
+  | 'reminderOffsetMin'
+  | 'firstDueAt'
+  | 'previousTaskId'
+  | 'citations'
+  | 'basis'
+
+type HeadingOf<T extends RecordType> = (typeof HEADINGS)[(typeof SHEETS_OF)[T][number]][number]
+type None<Field extends never> = Field
+
+/** The type check names a new field here until it has a heading, or is in one of the two lists. */
+export type ForgottenFields = None<
+  {
+    [T in RecordType]: Exclude<keyof Fields<T>, HeadingOf<T> | ShownOtherwise | NotShown>
+  }[RecordType]
+>

@@ -1,0 +1,54 @@
+import type { Cutoff } from '@broodbook/domain/hives'
+import type { RecordType } from '@broodbook/domain/records'
+import { sql, type SQL } from 'drizzle-orm'
+import { compact } from 'es-toolkit/array/compact'
+import { isOpenTask, mayLastUntil } from '@/core/data'
+import { events, inspections, queenObservations, queens, tasks, varroaCounts } from '@/core/journal'
+import { isAmong } from './isAmong'
+
+/** The places and the time that a question is about. */
+export interface Reach {
+  hiveIds: string[]
+  apiaryIds: string[]
+  since: Cutoff
+  today: string
+}
+
+/**
+ * Selects every record that may go with a question. Its `series` is its type, or an event's kind.
+ * An open task, a reigning queen or a running treatment `is_current`, and is taken however old.
+ */
+export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
+  const ofHives = isAmong(sql`hive_id`, hiveIds)
+  const ofApiaries = isAmong(sql`apiary_id`, apiaryIds)
+  const isRecent = sql`at >= ${since.instant}`
+  const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
+
+  const selections: Record<RecordType, SQL | null> = {
+    // Apiaries and hives always go, and earlier questions and answers never do.
+    apiary: null,
+    hive: null,
+    chatMessage: null,
+    inspection: sql`
+      select id, hive_id, 'inspection' as series, at, false as is_current
+      from ${inspections} where ${ofHives} and ${isRecent}`,
+    event: sql`
+      select id, hive_id, kind as series, at, ${mayBeRunning} as is_current
+      from ${events} where ${ofHives} and (${isRecent} or ${mayBeRunning})`,
+    varroaCount: sql`
+      select id, hive_id, 'varroaCount' as series, at, false as is_current
+      from ${varroaCounts} where ${ofHives} and ${isRecent}`,
+    queen: sql`
+      select id, hive_id, 'queen' as series, coalesce(ended_on, ${today}) as at,
+        ended_on is null as is_current
+      from ${queens} where ${ofHives} and (ended_on is null or ended_on >= ${since.day})`,
+    queenObservation: sql`
+      select seen.id, hive_id, 'queenObservation' as series, date as at, false as is_current
+      from ${queenObservations} as seen join ${queens} on ${queens.id} = queen_id
+      where ${ofHives} and date >= ${since.day}`,
+    task: sql`
+      select id, hive_id, 'task' as series, due_at as at, true as is_current
+      from ${tasks} where ${isOpenTask} and (${ofHives} or ${ofApiaries})`,
+  }
+  return sql.join(compact(Object.values(selections)), sql` union all `)
+}
