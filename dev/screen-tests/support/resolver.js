@@ -7,4 +7,8 @@ function packageFilter(manifest) {
   return typeof entry === 'string' ? { ...manifest, main: entry } : manifest
 }
 
-module.exports = (request, options) => resolveForWorklets(request, { ...options, packageFilter })
+module.exports = (request, options) => {
+  // zip.js offers its parts only to `import`, which Babel has turned into `require` by now.
+  const conditions = request.startsWith('@zip.js/') ? ['import'] : options.conditions
+  return resolveForWorklets(request, { ...options, conditions, packageFilter })
+}
