@@ -1,4 +1,5 @@
 import { sameName } from '../hives'
+import { PHRASES } from '../locales'
 import type { Apiary, Hive } from '../records'
 import { suggestionFor } from './suggestions'
 import { wordsOf } from './words'
@@ -16,18 +17,16 @@ export interface Scope {
   otherWords: string[]
 }
 
-/** "Hive" and "apiary", in each language. */
-export const PLACE_WORDS = wordsOf(`
-  hive hives colony colonies apiary apiaries yard
-  Volk Volkes Völker Völkern Beute Beuten Stock Bienenstand Stand
-  ruche ruches colonie rucher ruchers
-  colmena colmenas colonia colonias colmenar apiario`)
+const QUESTION_WORDS = Object.values(PHRASES).map(({ questionWords }) => questionWords)
+
+/** "Hive" and "apiary", in every language. */
+export const PLACE_WORDS = QUESTION_WORDS.flatMap(({ places }) => wordsOf(places))
 
 export function isEverywhere({ hiveIds, apiaryIds }: Scope): boolean {
   return hiveIds.length + apiaryIds.length === 0
 }
 
-const AND_WORDS = ['and', 'und', 'et', 'y']
+const AND_WORDS = QUESTION_WORDS.flatMap(({ and }) => wordsOf(and))
 const TERSE_NAME = /^(\d+|.)$/
 
 /** "2" and "A" are names in "hives 1 and 2" and "hive A", but not in "the last 2" or "a queen". */

@@ -5,6 +5,7 @@ import { range } from 'es-toolkit/math/range'
 import { shiftDay } from '../dates'
 import { conventionsOf, LANGUAGES } from '../language'
 import { LIMITS } from '../records'
+import { anyOf, exactly, inAnyLanguage } from './anyLanguage'
 import type { Readings } from './conventions'
 import { plain } from './fold'
 import { readTime, twoDigits } from './times'
@@ -15,22 +16,26 @@ const SPREADSHEET_DAY_ZERO = '1899-12-30'
 const WITH_TIME = /^(.*\d)(?:t|,? )(\d{1,2}[:h]\d\d.*?) ?(z|utc|[-+][01]\d(?::?[0-5]\d)?)?$/
 const NUMERIC = /^(\d{1,4})([-./ ]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/
-const DAY_THEN_MONTH =
-  /^(\d{1,2})(?:st|nd|rd|th|er)?[-./ ]*(?:de |of )?([a-z]{3,})[-./, ]*(?:del? )?(\d\d|\d{4})$/
-const MONTH_THEN_DAY = /^([a-z]{3,})[-./ ]*(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d\d|\d{4})$/
+const DAY = String.raw`(\d{1,2})${anyOf(({ dates }) => dates.afterDay)}?`
+const MONTH = `(?:${anyOf(({ dates }) => dates.beforeMonth)} )?([a-z]{3,})`
+const YEAR = String.raw`(?:${anyOf(({ dates }) => dates.beforeYear)} )?(\d\d|\d{4})`
+const DAY_THEN_MONTH = exactly(`${DAY}[-./ ]*${MONTH}[-./, ]*${YEAR}`)
+const MONTH_THEN_DAY = exactly(`${MONTH}[-./ ]*${DAY}[-/, ]+${YEAR}`)
 
 const locales = LANGUAGES.map((language) => conventionsOf(language).dates)
 const MONTHS = range(12).map((n) =>
   locales.map(({ localize }) => plain(localize.month(n as Month))),
 )
+const ODD_MONTHS = inAnyLanguage(({ dates }) => dates.oddMonths).map((one) => plain(one).split(' '))
 const WEEKDAYS = range(7).flatMap((n) =>
   locales.map(({ localize }) => plain(localize.day(n as Day))),
 )
 
 /** The French "jui" begins two months, and so names none. */
 function monthNamed(word = ''): string | undefined {
-  const start = word.replace(/^(mrz|maerz)$/, 'marz')
-  const named = range(12).filter((n) => MONTHS[n]?.some((name) => name.startsWith(start)))
+  const odd = ODD_MONTHS.find(([spelling]) => spelling === word)
+  if (odd) return odd[1]
+  const named = range(12).filter((n) => MONTHS[n]?.some((name) => name.startsWith(word)))
   return named.length === 1 ? String(Number(named[0]) + 1) : undefined
 }
 

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy'
 import { memoize } from 'es-toolkit/function/memoize'
 import { LANGUAGES } from '../language'
+import { exactly, inAnyLanguage } from './anyLanguage'
 import {
   columnsOf,
   isNumber,
@@ -11,21 +12,21 @@ import {
   type SheetKind,
 } from './columns'
 import { fold, plain } from './fold'
-import { OTHER_NAMES } from './otherNames'
 import { sheetPhrases } from './phrases'
-import { isMeasureOf, unitNamed } from './units'
+import { BEFORE_UNIT, isMeasureOf, unitNamed } from './units'
 
 /** The place in the file of each column that is read. */
 export type Matching = Partial<Record<Column, number>>
 
 const LONGEST_HEADER = 100
+const START_AND_LAST_WORD = exactly(String.raw`(.+?)(?: ${BEFORE_UNIT})?[\s_/,]+([a-z]+)`)
 
 /** "Weight (kg)", "Gewicht in kg" and "weightKg" are each a name with the remark "kg". */
 export function splitHeader(header: string): { name: string; remark: string } {
   const text = plain(header.slice(0, LONGEST_HEADER).replace(/([a-z])(kg|lbs?)\s*$/i, '$1 $2'))
   const [, name, bracketed] = /^(.+)[([](.*)[)\]]$/.exec(text) ?? []
   if (name && bracketed) return { name: fold(name), remark: bracketed.trim() }
-  const [, start = '', lastWord = ''] = /^(.+?)(?: in| en)?[\s_/,]+([a-z]+)$/.exec(text) ?? []
+  const [, start = '', lastWord = ''] = START_AND_LAST_WORD.exec(text) ?? []
   return unitNamed(lastWord)
     ? { name: fold(start), remark: lastWord }
     : { name: fold(text), remark: '' }
@@ -34,8 +35,10 @@ export function splitHeader(header: string): { name: string; remark: string } {
 /** The most exact name comes first. */
 const namesOf = memoize((column: Column): string[] => {
   const titles = LANGUAGES.map((language) => sheetPhrases[language](`column.${column}`))
-  const others = (OTHER_NAMES[column] ?? []).flatMap((names) => names.split(', '))
-  return [...titles, column, ...others].map((name) => splitHeader(name).name)
+  const listed = (names: Partial<Record<Column, string>>): string | undefined => names[column]
+  const others = inAnyLanguage(({ columns }) => listed(columns))
+  const vague = inAnyLanguage(({ vagueColumns }) => listed(vagueColumns))
+  return [...titles, column, ...others, ...vague].map((name) => splitHeader(name).name)
 })
 
 /** "Stores (kg)" is not frames, and "Temperament (1–10)" is not our scale. */

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { dayOf } from '../dates'
 import { isSyrup, syrupKg } from '../feeding'
-import { eventFields, field, hiveFields, inspectionFields } from '../records'
+import { eventFields, field, hiveFields, inspectionFields, YES_OR_NO_FIELDS } from '../records'
+import { inAnyLanguage } from './anyLanguage'
 import { isDate, isNumber, isWeight, type Column } from './columns'
 import type { Settled } from './conventions'
 import { unguardFormula } from './formulas'
@@ -22,8 +23,9 @@ export interface Spelling {
 
 export type Value = string | number | boolean | string[]
 
-const NOT_RECORDED = /^([-–—?]+|n\/?a|n\.a\.|k\. ?a\.|n\/d|unknown|not checked)$/i
-const HEALTHY = /^(no|none|ok|good|healthy|nein|keine|gesund|non|aucune?|ras|ningun[oa]|sana)$/i
+const DASH_OR_QUERY = /^[-–—?]+$/
+const NOT_RECORDED = inAnyLanguage(({ notRecorded }) => notRecorded.toLowerCase())
+const HEALTHY = inAnyLanguage(({ healthy }) => healthy.toLowerCase())
 
 const RULES: Partial<Record<Column, z.ZodType>> = {
   ...hiveFields.shape,
@@ -54,13 +56,14 @@ function readNumber(column: Column, text: string, file: Spelling, feed?: Value):
 function readWord(column: Column, text: string): Value | Fault {
   const unknown = new Fault(column, 'unknownWord')
   if (column === 'healthSigns') {
-    const words = HEALTHY.test(text) ? [] : text.split(/[,;/|+\n]/).filter((word) => word.trim())
+    if (HEALTHY.includes(text.toLowerCase())) return []
+    const words = text.split(/[,;/|+\n]/).filter((word) => word.trim())
     const signs = words.flatMap((word) => meaningOf(column, word) ?? [])
     return signs.length === words.length ? [...new Set(signs)] : unknown
   }
   const meaning = meaningOf(column, text)
   if (meaning === undefined) return column === 'type' ? 'other' : unknown
-  return column === 'eggsSeen' ? meaning === 'true' : meaning
+  return YES_OR_NO_FIELDS.includes(column) ? meaning === 'true' : meaning
 }
 
 function isText(column: Column): boolean {
@@ -78,7 +81,9 @@ export function readCell(
   if (isText(column) || (column === 'feedType' && !meaningOf(column, text))) {
     return checked(column, unguardFormula(text).normalize())
   }
-  if (NOT_RECORDED.test(text)) return meaningOf(column, text)
+  if (DASH_OR_QUERY.test(text) || NOT_RECORDED.includes(text.toLowerCase())) {
+    return meaningOf(column, text)
+  }
   if (isNumber(column)) return readNumber(column, text, file, feed)
   if (isDate(column)) {
     const when = file.dates.read(text)

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy'
 import { trimEnd } from 'es-toolkit/string/trimEnd'
 import Papa from 'papaparse'
+import { inAnyLanguage } from './anyLanguage'
 import { dateReadings } from './dates'
 import { fold } from './fold'
 import { isColumnName } from './headers'
@@ -13,7 +14,7 @@ const SEPARATORS = [',', ';', '\t', '|'] as const
 const ROWS_ABOVE_HEADER = 30
 const MAX_COLUMNS = 200
 const BLANK_OR_RULED = /^[-=_`]*$/
-const TOTAL = /^(total(s|es)?|totaux|grandtotal|subtotal|sum|summe|gesamt|insgesamt|somme|suma)$/
+const TOTALS = inAnyLanguage(({ total }) => total).map(fold)
 
 export class UnreadableSheet extends Error {
   constructor(
@@ -95,7 +96,7 @@ function holdsDate({ cells }: TableRow): boolean {
 function isTotal(row: TableRow): boolean {
   const [label = '', ...sums] = row.cells.filter(Boolean)
   const onlyNumbers = sums.length > 0 && sums.every((sum) => /^[\d.,\s]+(kg|lbs?)?$/.test(sum))
-  return onlyNumbers && TOTAL.test(fold(label)) && !holdsDate(row)
+  return onlyNumbers && TOTALS.includes(fold(label)) && !holdsDate(row)
 }
 
 function isUnitsRow({ cells }: TableRow): boolean {

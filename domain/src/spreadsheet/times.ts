@@ -1,6 +1,9 @@
+import { anyOf, exactly } from './anyLanguage'
 import { plain } from './fold'
 
-const TIME = /^(\d{1,2})(?:[:.h](\d\d)?(?::(\d\d(?:\.\d+)?))?)? ?(?:([ap])\.? ?m\.?|uhr|h)?$/
+const CLOCK = String.raw`(\d{1,2})(?:[:.h](\d\d)?(?::(\d\d(?:\.\d+)?))?)?`
+const AFTER_TIME = anyOf(({ dates }) => dates.afterTime)
+const TIME = exactly(String.raw`${CLOCK} ?(?:([ap])\.? ?m\.?|h|${AFTER_TIME})?`)
 
 export function twoDigits(value: number): string {
   return String(value).padStart(2, '0')

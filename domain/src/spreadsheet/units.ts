@@ -1,34 +1,38 @@
+import type { FieldKind } from '../records'
 import { toKg } from '../units'
-import { isWeight, type Column } from './columns'
+import { anyOf, exactly } from './anyLanguage'
+import { isWeight, kindOfColumn, type Column } from './columns'
 import { plain } from './fold'
 
 export const SHEET_UNITS = ['kg', 'lb', 'g', '500 g', 'l'] as const
 
 export type SheetUnit = (typeof SHEET_UNITS)[number]
 
-// A livre is 500 g in France and a pound in Canada, so it is asked about.
-const SPELLINGS: Record<SheetUnit, RegExp> = {
-  kg: /^(kgs?|kilos?|kilogram(s|m|mes?|os?)?)$/,
-  lb: /^(lbs?|pounds?|libras?)$/,
-  g: /^(gr?|gram(s|m|mes?|os?)?)$/,
-  '500 g': /^(pfund|pfd)$/,
-  l: /^(l|ltr|liters?|litres?|litros?)$/,
+export const BEFORE_UNIT = anyOf(({ beforeUnit }) => beforeUnit)
+
+const SPELLINGS = SHEET_UNITS.map((unit) => ({
+  unit,
+  spelling: exactly(String.raw`(?:${BEFORE_UNIT} )?${anyOf(({ units }) => units[unit])}\.?`),
+}))
+
+const MEASURES: Partial<Record<FieldKind, RegExp>> = {
+  days: exactly(anyOf(({ days }) => days)),
+  frames: exactly(String.raw`#|0\D+[36]0|${anyOf(({ frames }) => frames)}`),
+  // "1 = calm, 5 = fierce" runs against the app's scale, so one in words is left to the keeper.
+  score: exactly(String.raw`1(\W+| ${anyOf(({ withinRange }) => withinRange)} )5|/5`),
 }
 
 export function unitNamed(text: string): SheetUnit | undefined {
-  const word = plain(text).replace(/^(in|en) |\.$/g, '')
-  return SHEET_UNITS.find((unit) => SPELLINGS[unit].test(word))
+  const word = plain(text)
+  return SPELLINGS.find(({ spelling }) => spelling.test(word))?.unit
 }
 
 /** Whether a word beside a number, or in its header, is what the app measures that column in. */
 export function isMeasureOf(column: Column, word: string): boolean {
   if (word === '') return true
   if (isWeight(column)) return unitNamed(word) !== undefined
-  if (column.endsWith('Days')) return /^(d|days?|tage?|jours?|dias?)$/.test(word)
-  if (column.startsWith('frames'))
-    return /^(#|0\D+[36]0|frames?|waben?|cadres?|cuadros?)$/.test(word)
-  // "1 = calm, 5 = fierce" runs against the app's scale, so one in words is left to the keeper.
-  return /^(1(\W+| (to|bis|a|al) )5|\/5)$/.test(word)
+  const kind = kindOfColumn(column)
+  return Boolean(kind && MEASURES[kind]?.test(word))
 }
 
 export function kilogramsOf(amount: number, unit: Exclude<SheetUnit, 'l'>): number {

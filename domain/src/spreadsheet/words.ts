@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit/function/memoize'
 import { KNOWN_FEEDS } from '../feeding'
 import { LANGUAGES, terms, type Language } from '../language'
 import * as records from '../records'
+import { inAnyLanguage } from './anyLanguage'
 import { fold } from './fold'
 import { sheetPhrases, type Heading } from './phrases'
 
@@ -18,8 +19,7 @@ export const wordsIn = memoize((language: Language): Partial<Record<Heading, Wor
   const yesOrNo = { true: t('word.yes'), false: t('word.no') }
   return {
     queenSeen: words(records.QUEEN_SEEN, (value) => t(`word.${value}`)),
-    eggsSeen: yesOrNo,
-    winterRest: yesOrNo,
+    ...Object.fromEntries(records.YES_OR_NO_FIELDS.map((name) => [name, yesOrNo])),
     proof: yesOrNo,
     swarmSigns: words(records.SWARM_SIGNS, (value) => term(`swarmSigns.${value}`)),
     healthSigns: words(records.HEALTH_SIGNS, (value) => term(`healthSign.${value}`)),
@@ -43,30 +43,19 @@ export function wordFor(column: Heading, value: string, language: Language): str
   return known && Object.hasOwn(known, value) ? known[value] : undefined
 }
 
-const YES = 'y j s x 1 ✓ ✔ ✅ true wahr vrai verdadero seen present gesehen vu vue vus vista vistos'
-const NO =
-  'n 0 ✗ ✘ ❌ false falsch faux falso none notSeen absent keine nichtGesehen nonVue noVista'
+const YES = ['x', '1', '✓', '✔', '✅', ...inAnyLanguage(({ seen }) => seen.yes)]
+const NO = ['0', '✗', '✘', '❌', ...inAnyLanguage(({ seen }) => seen.no)]
+const UNKNOWN = ['?', ...inAnyLanguage(({ seen }) => seen.unknown)]
 
-const OTHER_WORDS: Partial<Record<Heading, Words>> = {
-  queenSeen: {
-    yes: YES,
-    no: NO,
-    unknown: '? unsure notSure unklar unsicher incertain desconocido',
-  },
-  eggsSeen: { true: YES, false: NO },
-  swarmSigns: {
-    none: `${NO} no nein non aucun ninguno`,
-    queenCups: 'cups playCups näpfchen cupules cúpulas',
-    chargedCells: 'charged queenCells swarmCells weiselzellen realeras',
-    swarmed: 'geschwärmt essaimé',
-  },
-  feedType: {
-    lightSyrup: '1:1 syrup1:1 1:1syrup lightSyrup thinSyrup sirup1:1 sirop1:1 sirop50/50 jarabe1:1',
-    mediumSyrup: '3:2 3:2syrup sirup3:2',
-    heavySyrup: '2:1 syrup2:1 2:1syrup thickSyrup sirup2:1 sirop2:1 jarabe2:1',
-  },
-  origin: { nucleus: 'nuc', purchased: 'bought kauf achetée compra' },
-  status: { active: 'alive lebt vivante viva', dead: 'died lost tot mort baja', merged: 'united' },
+/** What keepers write for a value besides the app's own word. */
+function otherWordsFor(column: Heading, value: string): string[] {
+  if (value === 'yes' || value === 'true') return YES
+  if (value === 'no' || value === 'false') return NO
+  if (value === 'unknown') return UNKNOWN
+  const listed = (choices: Partial<Record<Heading, Words>>): string | undefined =>
+    choices[column]?.[value]
+  const others = inAnyLanguage(({ choices }) => listed(choices))
+  return column === 'swarmSigns' && value === 'none' ? [...NO, ...others] : others
 }
 
 export function isTick(word: string): boolean {
@@ -83,13 +72,13 @@ const meaningsIn = memoize((column: Heading): Map<string, string> => {
   const ours = LANGUAGES.flatMap((language) => Object.entries(wordsIn(language)[column] ?? {}))
   const meanings = new Map<string, string>()
   for (const [value, word] of ours) {
-    const others = OTHER_WORDS[column]?.[value]?.split(' ') ?? []
+    const others = otherWordsFor(column, value)
     for (const spelling of [value, word, ...others]) meanings.set(keyOf(spelling), value)
   }
   return meanings
 })
 
-/** The value that a word stands for, in any of the four languages. */
+/** The value that a word stands for, in any language. */
 export function meaningOf(column: Heading, word: string): string | undefined {
   return meaningsIn(column).get(keyOf(word))
 }

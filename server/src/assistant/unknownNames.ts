@@ -6,9 +6,10 @@ import {
   wordsOf,
   type Places,
 } from '@broodbook/domain/assistant'
+import { ONE_LETTER_WORDS } from './grammar'
 
-/** Not "I", as in "the hives I fed", and not a year. */
-const TERSE_NAME = /^(\d{1,3}|[A-HJ-Z])$/
+/** A capital letter, or a number too short for a year. */
+const TERSE_NAME = /^(\d{1,3}|[A-Z])$/
 
 function seriesOf(word: string): string | undefined {
   return /^(\p{L}+)\d/u.exec(word)?.[1]
@@ -23,7 +24,7 @@ export function unknownHive(text: string, places: Places): string | undefined {
   return typedWords(text).find((typed, index, all) => {
     const [word = ''] = wordsOf(typed)
     const [before = ''] = wordsOf(all[index - 1] ?? '')
-    if (!otherWords.includes(word)) return false
+    if (!otherWords.includes(word) || ONE_LETTER_WORDS.includes(typed)) return false
     if (series.has(seriesOf(word))) return !known.includes(word)
     const isIntroduced = PLACE_WORDS.includes(before) && TERSE_NAME.test(typed)
     return isIntroduced && isEverywhere(scopeOf(`${before} ${word}`, places))

@@ -10,6 +10,7 @@ import { LANGUAGES, type Language } from '@broodbook/domain/language'
 import { difference, intersection, minBy, uniq } from 'es-toolkit'
 import MiniSearch from 'minisearch'
 import type { Asked } from '../asked'
+import { withoutEnding } from '../grammar'
 import { termsFor, type Cue } from './terms'
 
 export const MAX_NOTE_WORDS = 5
@@ -30,11 +31,6 @@ const HAS_A_FIELD: Cue[] = [
   'task',
   'observation',
 ]
-
-/** Lets "wasp" find "wasps", and "Wespe" find "Wespen". */
-function withoutEnding(word: string): string {
-  return word.replace(/(?<=...)e?n?s?$/, '')
-}
 
 export function searchNotes(notes: Note[], words: string[]): Note[] {
   const sought = words.map(withoutEnding)

@@ -1,4 +1,5 @@
 export * from './doses'
+export * from './grammar'
 export * from './mail'
 export * from './pages'
 export * from './vocabulary'

@@ -1,0 +1,6 @@
+import type { Phrases } from '../phrases'
+
+export const questionWords: Phrases['questionWords'] = {
+  places: 'Volk Volkes Völker Völkern Beute Beuten Stock Bienenstand Stand',
+  and: 'und',
+}

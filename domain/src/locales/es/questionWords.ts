@@ -1,0 +1,6 @@
+import type { Phrases } from '../phrases'
+
+export const questionWords: Phrases['questionWords'] = {
+  places: 'colmena colmenas colonia colonias colmenar apiario',
+  and: 'y',
+}

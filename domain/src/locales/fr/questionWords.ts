@@ -1,0 +1,6 @@
+import type { Phrases } from '../phrases'
+
+export const questionWords: Phrases['questionWords'] = {
+  places: 'ruche ruches colonie rucher ruchers',
+  and: 'et',
+}

@@ -1,0 +1,6 @@
+import type { Phrases } from '../phrases'
+
+export const grammar: Phrases['grammar'] = {
+  endings: 'e n s en es ns ens',
+  capitals: '',
+}

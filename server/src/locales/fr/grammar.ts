@@ -1,0 +1,6 @@
+import type { Phrases } from '../phrases'
+
+export const grammar: Phrases['grammar'] = {
+  endings: 'e s es',
+  capitals: '',
+}
