@@ -22,8 +22,11 @@ export function photoPath(key: string): string {
 }
 
 export class UnreadableArchive extends Error {
-  constructor(readonly reason: 'foreign' | 'damaged' | 'newer' | 'tooLarge') {
-    super(`Unreadable archive: ${reason}`)
+  constructor(
+    readonly reason: 'foreign' | 'damaged' | 'newer' | 'tooLarge',
+    options?: ErrorOptions,
+  ) {
+    super(`Unreadable archive: ${reason}`, options)
   }
 }
 

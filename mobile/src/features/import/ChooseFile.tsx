@@ -14,14 +14,19 @@ export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): 
   const t = useText()
   const partial = usePartialText()
   const gap = useGap()
-  const { files } = useServices()
+  const { files, reportError } = useServices()
   const explain = useImportFailure()
   const [refusal, setRefusal] = useState<string | null>(null)
+
+  function refuse(error: unknown): void {
+    reportError('action', error)
+    setRefusal(explain(error))
+  }
 
   const choose = useAction(async () => {
     setRefusal(null)
     const file = await files.pick()
-    if (file) await openFile(file).then(onOpened, (error: unknown) => setRefusal(explain(error)))
+    if (file) await openFile(file).then(onOpened, refuse)
   })
 
   return (

@@ -19,7 +19,9 @@ export interface Archive {
 }
 
 function asDamage(error: unknown): never {
-  throw error instanceof UnreadableArchive ? error : new UnreadableArchive('damaged')
+  throw error instanceof UnreadableArchive
+    ? error
+    : new UnreadableArchive('damaged', { cause: error })
 }
 
 async function open(file: PickedFile): Promise<Archive> {
