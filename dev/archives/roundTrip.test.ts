@@ -36,8 +36,8 @@ function byLineage(journal: WholeJournal): unknown {
 /** A CSV file keeps times to the second, and weights in pounds to 15 digits. */
 function valuesOf(journal: WholeJournal, kind: SheetKind) {
   const round = (value: unknown) => (typeof value === 'number' ? value.toFixed(9) : value)
-  return journalSheets(journal)
-    [kind].map((row) => [
+  return journalSheets(journal)(kind)
+    .map((row) => [
       row.apiary,
       row.hive,
       new Date(String(row.at)).toLocaleString(),

@@ -20,6 +20,12 @@ const SHEETS_OF = {
 
 export const SHEET_NAMES = RECORD_TYPES.flatMap((type): SheetName[] => SHEETS_OF[type])
 
+export function typeShownBy(sheet: SheetName): RecordType {
+  const type = RECORD_TYPES.find((one) => SHEETS_OF[one].some((name) => name === sheet))
+  if (!type) throw new Error(`No record type has the sheet ${sheet}`)
+  return type
+}
+
 export const HEADINGS = {
   apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'note'],
   hives: [...PLACE, ...DETAILS.hives],

@@ -1,66 +1,52 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
+import { keyBy } from 'es-toolkit/array/keyBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
-import { photoPath, type WholeJournal } from '../archive'
+import { photoPath, placesIn, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
-import { photoKeysOf, type EventKind } from '../records'
+import { dateOf, photoKeysOf, type EventKind, type RecordOf, type RecordType } from '../records'
+import { typeShownBy } from './headings'
 import type { SheetName } from './phrases'
 import type { CsvRow } from './writeCsv'
 
-/** A journal as people read it: names in place of ids, and oldest first. */
-export function journalSheets(journal: WholeJournal): Record<SheetName, CsvRow[]> {
-  const apiaryNames = new Map(journal.apiary.map(({ id, name }) => [id, name]))
-  const places = new Map(
-    journal.hive.map((hive) => [
-      hive.id,
-      { apiary: apiaryNames.get(hive.apiaryId), hive: hive.name },
-    ]),
-  )
-  const placed = (record: { hiveId: string }): CsvRow => ({
-    ...record,
-    ...places.get(record.hiveId),
-    photos: photoKeysOf(record).map(photoPath),
-  })
-  const dated = (records: { hiveId: string; at: string }[]): CsvRow[] =>
-    sortBy(records, ['at']).map(placed)
-  const events = (kind: EventKind): CsvRow[] =>
-    dated(journal.event.filter((event) => event.kind === kind))
-
+/** Gives each sheet's rows as people read them: names in place of ids, and oldest first. */
+export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvRow[] {
+  const places = placesIn(journal)
+  const queens = keyBy(journal.queen, ({ id }) => id)
   const queensOfHive = groupBy(journal.queen, ({ hiveId }) => hiveId)
-  const queens = new Map(
-    sortBy(journal.queen, ['startedOn']).map((queen) => [
-      queen.id,
-      { ...placed(queen), queenOrigin: queen.origin },
-    ]),
-  )
 
-  return {
-    apiaries: sortByName(journal.apiary).map((one) => ({
-      ...one,
-      apiary: one.name,
-      note: one.notes,
-    })),
-    hives: sortByName(journal.hive).map((hive) => ({
-      ...hive,
-      ...places.get(hive.id),
-      status: hiveStatus(hive.status, queensOfHive[hive.id] ?? []),
-    })),
-    queens: [...queens.values()],
-    queenObservations: sortBy(journal.queenObservation, ['date']).map((observation) => ({
-      ...queens.get(observation.queenId),
-      ...observation,
-    })),
-    inspections: dated(journal.inspection),
-    treatments: events('treatment'),
-    feedings: events('feeding'),
-    harvests: events('harvest'),
-    notes: events('note'),
-    colonyChanges: events('colonyChange'),
-    varroaCounts: dated(journal.varroaCount),
-    tasks: sortBy(journal.task, ['dueAt']).map((task) => ({
-      ...task,
-      apiary: apiaryNames.get(task.apiaryId ?? ''),
-      ...places.get(task.hiveId ?? ''),
-    })),
-    chatMessages: sortBy(journal.chatMessage, ['at']),
+  function rowsOf<T extends RecordType>(
+    type: T,
+    records: RecordOf<T>[] = journal[type],
+  ): RecordOf<T>[] {
+    return sortBy(records, [(record) => dateOf(type, record)]).map((record) => ({
+      ...record,
+      ...places.get(record.id),
+      photos: photoKeysOf(record).map(photoPath),
+    }))
   }
+
+  function eventRows(kind: EventKind): CsvRow[] {
+    const events = journal.event.filter((event) => event.kind === kind)
+    return rowsOf('event', events)
+  }
+
+  /** Any other sheet lists all the records of its type, as they are. */
+  const ownRows: Partial<Record<SheetName, () => CsvRow[]>> = {
+    apiaries: () => sortByName(rowsOf('apiary')).map((one) => ({ ...one, note: one.notes })),
+    hives: () =>
+      sortByName(rowsOf('hive')).map((hive) => ({
+        ...hive,
+        status: hiveStatus(hive.status, queensOfHive[hive.id] ?? []),
+      })),
+    queens: () => rowsOf('queen').map((queen) => ({ ...queen, queenOrigin: queen.origin })),
+    queenObservations: () =>
+      rowsOf('queenObservation').map((seen) => ({ ...queens[seen.queenId], ...seen })),
+    treatments: () => eventRows('treatment'),
+    feedings: () => eventRows('feeding'),
+    harvests: () => eventRows('harvest'),
+    notes: () => eventRows('note'),
+    colonyChanges: () => eventRows('colonyChange'),
+  }
+
+  return (sheet) => ownRows[sheet]?.() ?? rowsOf(typeShownBy(sheet))
 }

@@ -20,12 +20,12 @@ export interface Packing extends CsvOptions {
 
 function textFiles(packing: Packing): [name: string, pieces: Iterable<string>][] {
   const t = sheetPhrases[packing.locale]
-  const sheets = journalSheets(packing.journal)
+  const rowsOf = journalSheets(packing.journal)
   return [
     [JOURNAL_FILE, journalJson(packing.journal, new Date().toISOString())],
     ...SHEET_NAMES.map((name): [string, Iterable<string>] => [
       `${t(`sheet.${name}`)}.csv`,
-      csvPieces(HEADINGS[name], sheets[name], packing),
+      csvPieces(HEADINGS[name], rowsOf(name), packing),
     ]),
   ]
 }
