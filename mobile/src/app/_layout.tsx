@@ -1,20 +1,26 @@
 import { Stack, ThemeProvider } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useIsSignedIn } from '@/core/session'
-import { Contained, ToastHost, useNavigationTheme } from '@/core/ui'
+import { useLogin } from '@/core/session'
+import { Contained, STACK_OPTIONS, ToastHost, useNavigationTheme } from '@/core/ui'
 
 export { ErrorBoundary } from '@/core/ui'
 
+const GROUP = { headerShown: false, animation: 'fade' } as const
+
 export default function RootLayout(): ReactNode {
-  const isSignedIn = useIsSignedIn()
+  const login = useLogin()
+  const isHeld = login?.hold !== undefined
   return (
     <ThemeProvider value={useNavigationTheme()}>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(signed-in)" />
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Protected guard={login !== null && !isHeld}>
+          <Stack.Screen name="(signed-in)" options={GROUP} />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(signed-out)" />
+        <Stack.Protected guard={isHeld}>
+          <Stack.Screen name="(held)" options={GROUP} />
+        </Stack.Protected>
+        <Stack.Protected guard={login === null}>
+          <Stack.Screen name="(signed-out)" options={GROUP} />
         </Stack.Protected>
       </Stack>
       <Contained silent>

@@ -18,7 +18,12 @@ export const routes = {
   signIn: (email?: string): Href => ({ pathname: '/sign-in', params: { email } }),
   signUp: (email?: string): Href => ({ pathname: '/sign-up', params: { email } }),
   resetPassword: (email?: string): Href => ({ pathname: '/reset-password', params: { email } }),
+  changeEmail: '/change-email',
+  changePassword: '/change-password',
   deleteAccount: '/delete-account',
+  heldJournal: '/held-journal',
+  heldExport: '/held-export',
+  privacy: '/privacy',
 
   apiary: (apiaryId: string): Href => ({ pathname: '/apiary/[apiaryId]', params: { apiaryId } }),
   newApiary: '/apiary/new',

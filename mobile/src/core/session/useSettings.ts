@@ -4,6 +4,7 @@ import { createContext, use, useMemo } from 'react'
 import { useStore } from 'zustand'
 import type { Settings } from '@/core/settings'
 import { useSession } from './contexts'
+import type { Login } from './login'
 
 export const PreferencesContext = createContext(DEFAULT_PREFERENCES)
 
@@ -16,8 +17,9 @@ export function useSetting<K extends keyof Settings>(name: K): Settings[K] {
   return useStore(useSession().settings, (settings) => settings[name])
 }
 
-export function useIsSignedIn(): boolean {
-  return useStore(useSession().state, ({ account }) => account !== null)
+/** Null while nobody is signed in. */
+export function useLogin(): Pick<Login, 'email' | 'hold'> | null {
+  return useStore(useSession().state, ({ login }) => login)
 }
 
 export function phonePreferences(languageTags: string[]): Preferences {

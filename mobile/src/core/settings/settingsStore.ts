@@ -18,6 +18,10 @@ const accountPreferences = z.object({
 const storedSettings = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   notificationsOn: z.boolean().catch(true),
+  /** The address of the account that the server signed out, until somebody signs in. */
+  lapsedEmail: z.string().nullable().catch(null),
+  /** Who runs the server, as it last said. */
+  operator: z.string().nullable().catch(null),
   /** By account id. */
   preferences: z.record(z.string(), accountPreferences.optional().catch(undefined)).catch({}),
 })

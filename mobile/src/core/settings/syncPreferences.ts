@@ -1,4 +1,11 @@
-import { preferences, type Preferences } from '@broodbook/domain/accounts'
+import {
+  applyPreferences,
+  DEFAULT_PREFERENCES,
+  preferences,
+  user,
+  type Preferences,
+  type User,
+} from '@broodbook/domain/accounts'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { ServerError, type Api } from '@/core/api'
 import { putPreferences, type SettingsStore } from './settingsStore'
@@ -12,10 +19,22 @@ export function changePreferences(
   if (held) putPreferences(settings, accountId, { ...held, unsent: { ...held.unsent, ...changed } })
 }
 
-async function exchange(api: Api, changed: Partial<Preferences>): Promise<Preferences> {
-  if (Object.keys(changed).length === 0) return api(preferences, { url: '/account' })
+/** Moves what the keeper had chosen. A value left alone must not undo another phone's choice. */
+export function carryPreferences(settings: SettingsStore, fromId: string, toId: string): void {
+  const held = settings.getState().preferences[fromId]
+  if (!held || fromId === toId) return
+  const chosen = pickBy(
+    applyPreferences(held.synced, held.unsent),
+    (value, name) => name === 'locale' || value !== DEFAULT_PREFERENCES[name],
+  )
+  changePreferences(settings, toId, chosen)
+  putPreferences(settings, fromId, undefined)
+}
+
+async function exchange(api: Api, changed: Partial<Preferences>): Promise<User> {
+  if (Object.keys(changed).length === 0) return api(user, { url: '/account' })
   try {
-    return await api(preferences, { method: 'patch', url: '/account', data: changed })
+    return await api(user, { method: 'patch', url: '/account', data: changed })
   } catch (error) {
     // A refused value would hold up every later change for good, so the server's values stand.
     if (error instanceof ServerError && error.isRefusal) return exchange(api, {})
@@ -28,13 +47,17 @@ export async function syncPreferences(
   settings: SettingsStore,
   accountId: string,
   api: Api,
-): Promise<void> {
+): Promise<User> {
   const unsentNow = (): Partial<Preferences> =>
     settings.getState().preferences[accountId]?.unsent ?? {}
 
   const sent = unsentNow()
-  const synced = await exchange(api, sent)
+  const answered = await exchange(api, sent)
 
   const changedMeanwhile = pickBy(unsentNow(), (value, name) => value !== sent[name])
-  putPreferences(settings, accountId, { synced, unsent: changedMeanwhile })
+  putPreferences(settings, accountId, {
+    synced: preferences.parse(answered),
+    unsent: changedMeanwhile,
+  })
+  return answered
 }

@@ -17,6 +17,7 @@ import {
 import { TimeProvider } from '@/core/time'
 import { FailedScreen } from '@/core/ui'
 import { Themed } from './Themed'
+import { Tidying } from './Tidying'
 
 /** Holds the app behind the splash screen until its fonts, settings and journal are open. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
@@ -35,7 +36,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       setSession('failed')
     }
     if (session === 'starting') startSession(services).then(setSession, fail)
-    else if (session !== 'failed') return () => void session.state.getState().account?.close()
+    else if (session !== 'failed') return () => void session.close()
   }, [services, session])
 
   const isReady = session !== 'starting' && (fontsLoaded || fontError !== null)
@@ -52,6 +53,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         </Themed>
       ) : (
         <SessionContext value={session}>
+          <Tidying />
           <Personalised>{children}</Personalised>
         </SessionContext>
       )}

@@ -1,49 +1,33 @@
 import { router } from 'expo-router'
-import LogOut from 'lucide-react-native/icons/log-out'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import Mail from 'lucide-react-native/icons/mail'
+import Shield from 'lucide-react-native/icons/shield'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useServices } from '@/core/services'
-import { useAccount, useSession } from '@/core/session'
-import { MenuRow, useAction } from '@/core/ui'
-import { readUnsentWork, signOut, type UnsentWork } from './leaving'
+import { useLogin } from '@/core/session'
+import { MenuRow } from '@/core/ui'
+import { SignOutRows } from './SignOutRows'
 import { useText } from './useText'
 
 export function AccountRows(): ReactNode {
   const t = useText()
-  const common = useCommonText()
-  const session = useSession()
-  const account = useAccount()
-  const { confirm } = useServices()
-
-  function warningOf(unsent: UnsentWork): string | null {
-    const work = (['records', 'photos'] as const)
-      .filter((kind) => unsent[kind] > 0)
-      .map((kind) => t(`signOut.${kind}`, { count: unsent[kind] }))
-    return work.length > 0 ? t('signOut.unsent', { work: work.join(', ') }) : null
-  }
-
-  const askToSignOut = useAction(async () => {
-    const warning = warningOf(await account.journal.read(readUnsentWork))
-    const agreed = await confirm({
-      title: t('signOut.question'),
-      message: warning ?? t('signOut.needsSignal'),
-      confirmLabel: t('signOut.action'),
-      cancelLabel: common('cancel'),
-      destructive: warning !== null,
-    })
-    if (agreed) await signOut(session, account)
-  })
-
+  const login = useLogin()
   return (
     <>
       <MenuRow
-        icon={LogOut}
-        title={t('signOut.action')}
-        detail={account.email}
-        onPress={askToSignOut.run}
+        icon={Mail}
+        title={t('changeEmail.title')}
+        detail={login?.email}
+        onPress={() => router.navigate(routes.changeEmail)}
       />
+      <MenuRow
+        icon={KeyRound}
+        title={t('changePassword.title')}
+        onPress={() => router.navigate(routes.changePassword)}
+      />
+      <MenuRow icon={Shield} title={t('privacy')} onPress={() => router.navigate(routes.privacy)} />
+      <SignOutRows />
       <MenuRow
         icon={Trash}
         tone="danger"

@@ -7,8 +7,8 @@ import { createApi } from '@/core/api'
 import { useSchemaForm } from '@/core/forms'
 import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
-import { usePreferences, useSession } from '@/core/session'
-import { Button, Page, Screen, Text } from '@/core/ui'
+import { usePreferences, useSession, useSetting } from '@/core/session'
+import { Button, Notice, Page, Screen, Text } from '@/core/ui'
 import { Benefits } from './Benefits'
 import { Brand } from './Brand'
 import { EmailField, PasswordField } from './fields'
@@ -27,15 +27,19 @@ interface Props {
   email?: string
 }
 
-export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
+export function CredentialsScreen({ mode, email }: Props): ReactNode {
   const t = useText()
   const { server } = useServices()
   const session = useSession()
   const { locale } = usePreferences()
+  const lapsedEmail = useSetting('lapsedEmail')
   const { top } = useSafeAreaInsets()
   const passwordInput = useRef<TextInput>(null)
   const { url, schema, other } = MODES[mode]
-  const form = useSchemaForm({ schema, initial: { email, password: '' } })
+  const form = useSchemaForm({
+    schema,
+    initial: { email: email ?? lapsedEmail ?? '', password: '' },
+  })
 
   const submit = useSubmit(() =>
     form.submit(async (credentials) => {
@@ -64,6 +68,9 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
         <Text kind="title" role="heading">
           {t(`${mode}.title`)}
         </Text>
+        {lapsedEmail && (
+          <Notice status="attention" message={t(`${mode}.lapsed`, { email: lapsedEmail })} />
+        )}
         <EmailField
           returnKeyType="next"
           submitBehavior="submit"
@@ -84,7 +91,14 @@ export function CredentialsScreen({ mode, email = '' }: Props): ReactNode {
             onPress={() => router.navigate(routes.resetPassword(form.values.email))}
           />
         ) : (
-          <Benefits />
+          <>
+            <Button
+              label={t('privacy')}
+              look="plain"
+              onPress={() => router.navigate(routes.privacy)}
+            />
+            <Benefits />
+          </>
         )}
       </Page>
     </Screen>

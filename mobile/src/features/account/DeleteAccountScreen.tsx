@@ -9,7 +9,7 @@ import { ServerError } from '@/core/api'
 import { TextField, useSchemaForm } from '@/core/forms'
 import { usePartialText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useAccount, usePreferences, useSession } from '@/core/session'
+import { useAccount, useLogin, usePreferences, useSession } from '@/core/session'
 import { Button, Card, Page, Screen, showToast, Text, useGap } from '@/core/ui'
 import { deleteAccount } from './leaving'
 import { SubmitBar } from './SubmitBar'
@@ -22,6 +22,7 @@ export function DeleteAccountScreen(): ReactNode {
   const gap = useGap()
   const session = useSession()
   const account = useAccount()
+  const login = useLogin()
   const { locale } = usePreferences()
   const word = conventionsOf(locale).deletionWord
   const form = useSchemaForm({
@@ -45,7 +46,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen
       title={t('deletion.title')}
-      subtitle={account.email}
+      subtitle={login?.email}
       footer={<SubmitBar label={t('deletion.action')} look="danger" icon={Trash} submit={submit} />}
     >
       <Page>

@@ -7,7 +7,7 @@ import { space } from '@/core/theme'
 import { IconButton } from '@/core/ui'
 import { useText } from './useText'
 
-type Props = Omit<TextFieldProps, 'label'>
+type Props = Omit<TextFieldProps, 'label'> & { label?: string }
 
 export function EmailField(props: Props): ReactNode {
   const t = useText()

@@ -1,4 +1,8 @@
 export { AccountRows } from './AccountRows'
+export { ChangeEmailScreen } from './ChangeEmailScreen'
+export { ChangePasswordScreen } from './ChangePasswordScreen'
 export { CredentialsScreen } from './CredentialsScreen'
 export { DeleteAccountScreen } from './DeleteAccountScreen'
+export { HeldJournalScreen } from './HeldJournalScreen'
+export { PrivacyScreen } from './PrivacyScreen'
 export { ResetScreen } from './ResetScreen'

@@ -1,6 +1,7 @@
+import { ACCOUNT_DELETED } from '@broodbook/domain/accounts'
 import { emptyReply } from '@broodbook/domain/api'
-import type { AxiosRequestConfig } from 'axios'
 import { count, countDistinct } from 'drizzle-orm'
+import { ServerError } from '@/core/api'
 import { outbox, photoUploads, type Db } from '@/core/journal'
 import type { Account, Session } from '@/core/session'
 
@@ -15,18 +16,14 @@ export async function readUnsentWork(db: Db): Promise<UnsentWork> {
   return { records: records?.total ?? 0, photos: photos?.total ?? 0 }
 }
 
-/** Signing out ends an account's calls. This one has a signal of its own, and so goes on. */
-function lastCall(account: Account, request: AxiosRequestConfig): Promise<unknown> {
-  return account.api(emptyReply, { ...request, signal: new AbortController().signal })
-}
-
-export function signOut(session: Session, account: Account): Promise<void> {
-  // Nobody waits for this. Offline, the token is still erased, and the phone held the only copy.
-  lastCall(account, { method: 'post', url: '/auth/logout' }).catch(() => undefined)
-  return session.signOut(account)
-}
-
 export async function deleteAccount(session: Session, account: Account): Promise<void> {
-  await lastCall(account, { method: 'delete', url: '/account' })
+  // A sync that hears of the deletion first ends the account's calls, and this one must go on.
+  const { signal } = new AbortController()
+  try {
+    await account.api(emptyReply, { method: 'delete', url: '/account', signal })
+  } catch (error) {
+    const isAlreadyDeleted = error instanceof ServerError && error.code === ACCOUNT_DELETED
+    if (!isAlreadyDeleted) throw error
+  }
   await session.erase(account)
 }

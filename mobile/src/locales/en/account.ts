@@ -10,8 +10,19 @@ export const account = {
   passwordHint: '8 characters or more',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  signIn: { title: 'Open your journal', action: 'Sign in', other: 'Create an account' },
-  signUp: { title: 'Start your journal', action: 'Sign up', other: 'I have an account' },
+  signIn: {
+    title: 'Open your journal',
+    action: 'Sign in',
+    other: 'Create an account',
+    lapsed:
+      'You were signed out, because your password was changed or the server was restored from a backup. Your journal and unsent work are kept on this phone. Sign in to go on. If your account is no longer there, create it again with the same address.',
+  },
+  signUp: {
+    title: 'Start your journal',
+    action: 'Sign up',
+    other: 'I have an account',
+    lapsed: 'Sign up as %{email} to bring in the journal that is on this phone.',
+  },
   reset: {
     link: 'Forgot your password?',
     title: 'Reset password',
@@ -31,6 +42,52 @@ export const account = {
     records: { one: '%{count} record', other: '%{count} records' },
     photos: { one: '%{count} photo', other: '%{count} photos' },
   },
+  privacy: 'Privacy policy',
+  changeEmail: {
+    title: 'Change e-mail',
+    intro: 'You sign in with this address, and reset links go to it, so check it for typos.',
+    field: 'New e-mail',
+    action: 'Save address',
+    taken: 'Another account has this address',
+    done: 'Your address is now %{email}',
+  },
+  changePassword: {
+    title: 'Change password',
+    intro: 'This signs out your other phones. Their unsent work goes when they sign in again.',
+    current: 'Current password',
+    field: 'New password',
+    action: 'Save password',
+    done: 'Your password is changed',
+  },
+  wrongPassword: 'The password is wrong',
+  removal: {
+    row: 'Remove from this phone',
+    detail: 'Signs out and keeps no copy here',
+    question: 'Remove the journal from this phone?',
+    stays: 'You are signed out. Your account keeps all that you have saved. Drafts are lost.',
+    unsent: 'Not sent yet: %{work}. This work and any drafts are lost for good.',
+    action: 'Remove',
+  },
+  held: {
+    hives: { one: '%{count} hive', other: '%{count} hives' },
+    inspections: { one: '%{count} inspection', other: '%{count} inspections' },
+    contents: 'On this phone',
+    final:
+      'This cannot be undone. If you have exported the journal, check first that the file has arrived.',
+    deleted: {
+      title: 'This account was deleted',
+      message:
+        'Its records are gone from the server. Export this phone’s copy if you want to keep it, then remove it.',
+      remove: 'Remove from this phone',
+    },
+    offered: {
+      title: 'Bring your journal in?',
+      message:
+        'This phone holds the journal of an earlier account with your address. Its records, unsent work and photos can join this account. Nothing is added twice if your other phones do the same.',
+      accept: 'Bring it in',
+      remove: 'Remove it and go on',
+    },
+  },
   deletion: {
     row: 'Delete my account and data',
     title: 'Delete account',
@@ -39,7 +96,7 @@ export const account = {
     export: 'Export my journal',
     finalTitle: 'This cannot be undone',
     whatGoes:
-      'Every apiary, hive, record, photo and device link is removed from the server and from this phone. Your other phones are signed out.',
+      'Every apiary, hive, record, photo and device link is removed from the server and from this phone. Your other signed-in phones offer an export, and then remove their copy.',
     confirm: 'Type %{word} to confirm',
     wrongWord: 'Type the word %{word}',
     action: 'Delete everything',

@@ -12,8 +12,19 @@ export const account: Phrases['account'] = {
   passwordHint: '8 caractères ou plus',
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
-  signIn: { title: 'Ouvrez votre carnet', action: 'Se connecter', other: 'Créer un compte' },
-  signUp: { title: 'Commencez votre carnet', action: 'S’inscrire', other: 'J’ai un compte' },
+  signIn: {
+    title: 'Ouvrez votre carnet',
+    action: 'Se connecter',
+    other: 'Créer un compte',
+    lapsed:
+      'Votre session a pris fin, car votre mot de passe a changé ou le serveur a été restauré depuis une sauvegarde. Votre carnet et le travail non envoyé restent sur ce téléphone. Reconnectez-vous. Si votre compte n’existe plus, recréez-le avec la même adresse.',
+  },
+  signUp: {
+    title: 'Commencez votre carnet',
+    action: 'S’inscrire',
+    other: 'J’ai un compte',
+    lapsed: 'Inscrivez-vous avec %{email} pour reprendre le carnet qui se trouve sur ce téléphone.',
+  },
   reset: {
     link: 'Mot de passe oublié ?',
     title: 'Nouveau mot de passe',
@@ -33,6 +44,56 @@ export const account: Phrases['account'] = {
     records: { one: '%{count} fiche', other: '%{count} fiches' },
     photos: { one: '%{count} photo', other: '%{count} photos' },
   },
+  privacy: 'Politique de confidentialité',
+  changeEmail: {
+    title: 'Changer d’e-mail',
+    intro:
+      'Cette adresse sert à vous connecter et reçoit les liens de réinitialisation. Relisez-la bien.',
+    field: 'Nouvel e-mail',
+    action: 'Enregistrer l’adresse',
+    taken: 'Un autre compte a cette adresse',
+    done: 'Votre adresse est désormais %{email}',
+  },
+  changePassword: {
+    title: 'Changer de mot de passe',
+    intro:
+      'Vos autres téléphones connectés proposent un export, puis retirent leur copie. Leur travail en attente partira à leur prochaine connexion.',
+    current: 'Mot de passe actuel',
+    field: 'Nouveau mot de passe',
+    action: 'Enregistrer le mot de passe',
+    done: 'Votre mot de passe est modifié',
+  },
+  wrongPassword: 'Mot de passe incorrect',
+  removal: {
+    row: 'Retirer de ce téléphone',
+    detail: 'Déconnecte sans garder de copie ici',
+    question: 'Retirer le carnet de ce téléphone ?',
+    stays:
+      'Votre session prend fin. Votre compte garde tout ce que vous avez enregistré. Les brouillons sont perdus.',
+    unsent:
+      'En attente d’envoi : %{work}. Ce travail et les brouillons seront perdus pour toujours.',
+    action: 'Retirer',
+  },
+  held: {
+    hives: { one: '%{count} ruche', other: '%{count} ruches' },
+    inspections: { one: '%{count} visite', other: '%{count} visites' },
+    contents: 'Sur ce téléphone',
+    final:
+      'C’est irréversible. Si vous avez exporté le carnet, vérifiez d’abord que le fichier est bien arrivé.',
+    deleted: {
+      title: 'Ce compte a été supprimé',
+      message:
+        'Ses données sont effacées du serveur. Exportez la copie de ce téléphone si vous voulez la garder, puis retirez-la.',
+      remove: 'Retirer de ce téléphone',
+    },
+    offered: {
+      title: 'Reprendre votre carnet ?',
+      message:
+        'Ce téléphone contient le carnet d’un ancien compte à votre adresse. Ses fiches, son travail non envoyé et ses photos peuvent rejoindre ce compte. Rien n’est ajouté en double si vos autres téléphones font de même.',
+      accept: 'Le reprendre',
+      remove: 'Le retirer et continuer',
+    },
+  },
   deletion: {
     row: 'Supprimer mon compte et mes données',
     title: 'Supprimer le compte',
@@ -41,7 +102,7 @@ export const account: Phrases['account'] = {
     export: 'Exporter mon carnet',
     finalTitle: 'C’est irréversible',
     whatGoes:
-      'Ruchers, ruches, fiches, photos et liaisons d’appareils sont tous effacés du serveur et de ce téléphone. Vos autres téléphones sont déconnectés.',
+      'Ruchers, ruches, fiches, photos et liaisons d’appareils sont tous effacés du serveur et de ce téléphone. Vos autres téléphones connectés proposent un export, puis retirent leur copie.',
     confirm: 'Saisissez %{word} pour confirmer',
     wrongWord: 'Saisissez le mot %{word}',
     action: 'Tout supprimer',
