@@ -76,7 +76,7 @@ it('brings in what was synced and what was not', async () => {
 it('brings in the photos and the settings', async () => {
   const { keeper, app, apiaryId } = await phoneWithOrchard()
   const key = randomUUID()
-  await app.account().photos.write(key, await picture(8, 8).jpeg().toBuffer())
+  await app.account().photos.write(key, await picture().toBuffer())
   await app.account().journal.write(async (writer) => {
     const hive = await adder(writer)('hive', { apiaryId })
     await adder(writer)('inspection', { hiveId: hive.id, photoKeys: [key] })
