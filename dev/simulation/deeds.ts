@@ -1,18 +1,30 @@
-import { dayOf } from '@broodbook/domain/dates'
-import { parentOf, type RecordOf, type RecordType } from '@broodbook/domain/records'
+import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
+import { dayOf, shiftDay } from '@broodbook/domain/dates'
+import {
+  parentOf,
+  type RecordOf,
+  type RecordType,
+  type VarroaCount,
+} from '@broodbook/domain/records'
+import { withdrawalEndToStore, type Treatment } from '@broodbook/domain/treatments'
 import { eq } from 'drizzle-orm'
 import { completeTask, editTask, endQueen, moveHive, removeTask, reopenTask } from '@/core/data'
-import { hives, type Failure, type Writer } from '@/core/journal'
+import { hives, type Writer } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
 import { NEW_HIVE, splitHive } from '@/features/events/colonyChanges'
+import { rateOf } from '@/features/varroa/countValues'
 import { adder } from '../testing/journal'
+import type { View } from './view'
 
 /** What a deed is done with. Picking from nothing undoes the deed. */
 export interface Hands {
   writer: Writer
+  view: View
+  choose<T>(options: T[]): T
   pick<T extends RecordType>(type: T): RecordOf<T>
-  pickFailure(): Failure
   newId(): string
+  /** A number that has not been used before. */
+  number(): number
   /** A text that has not been used before. */
   text(): string
 }
@@ -35,6 +47,23 @@ async function addPhoto({ writer, pick, newId }: Hands): Promise<void> {
   await writer.edit('inspection', opened, { photoKeys: [...opened.photoKeys, newId()] })
 }
 
+function editCount({ writer, pick }: Hands, form: Partial<VarroaCount>): Promise<void> {
+  const opened = pick('varroaCount')
+  const rate = rateOf({ ...opened, ...form }, DEFAULT_PREFERENCES, opened)
+  return writer.edit('varroaCount', opened, { ...form, ...rate })
+}
+
+function changeRepeat({ writer, pick }: Hands): Promise<void> {
+  const opened = pick('task')
+  return editTask(writer, opened, { repeat: opened.repeat === 'weekly' ? 'monthly' : 'weekly' })
+}
+
+function editTreatment({ writer, pick }: Hands, form: Partial<Treatment>): Promise<void> {
+  const opened = pick('event')
+  const withdrawalEndsOn = withdrawalEndToStore({ ...opened, ...form })
+  return writer.edit('event', opened, { ...form, withdrawalEndsOn })
+}
+
 async function requeen({ writer, pick, newId }: Hands): Promise<void> {
   const hiveId = pick('hive').id
   const today = dayOf(new Date())
@@ -48,8 +77,8 @@ function split({ writer, pick, text }: Hands): Promise<void> {
   return splitHive(writer, pick('hive'), { ...half, ...details })
 }
 
-async function moveFailed({ writer, pick, pickFailure }: Hands): Promise<void> {
-  const failure = pickFailure()
+async function moveFailed({ writer, view, choose, pick }: Hands): Promise<void> {
+  const failure = choose(view.failures)
   const type = parentOf(failure.type, failure.fields)?.type
   await retryFailures(writer, [failure], type && { type, id: pick(type).id })
 }
@@ -63,15 +92,33 @@ export const DEEDS = {
     adder(writer)('queenObservation', { id: newId(), queenId: pick('queen').id }),
   addTask: ({ writer, pick, newId, text }) =>
     adder(writer)('task', { id: newId(), hiveId: pick('hive').id, note: text(), repeat: 'weekly' }),
+  treat: ({ writer, pick, newId, text }) =>
+    adder(writer)('event', {
+      id: newId(),
+      hiveId: pick('hive').id,
+      kind: 'treatment',
+      product: text(),
+    }),
+  countMites: ({ writer, pick, newId }) =>
+    adder(writer)('varroaCount', { id: newId(), hiveId: pick('hive').id }),
 
   renameHive: ({ writer, pick, text }) => writer.edit('hive', pick('hive'), { name: text() }),
   flagHive: ({ writer, pick, text }) =>
     writer.edit('hive', pick('hive'), { flag: 'red', flagNote: text() }),
+  changeFlag: ({ writer, pick, choose }) =>
+    writer.edit('hive', pick('hive'), { flag: choose(['yellow', 'green', 'blue'] as const) }),
   moveHive: ({ writer, pick, text }) =>
     moveHive(writer, pick('hive'), { apiaryId: pick('apiary').id, name: text() }),
   editInspection: ({ writer, pick, text }) =>
     writer.edit('inspection', pick('inspection'), { note: text() }),
   addPhoto,
+  setLastDay: (hands) =>
+    editTreatment(hands, { lastDayOn: shiftDay('2025-05-01', hands.number()) }),
+  setWithdrawal: (hands) => editTreatment(hands, { withdrawalDays: hands.number() }),
+  correctMites: (hands) =>
+    editCount(hands, { finalCount: hands.number(), photoKey: hands.newId() }),
+  correctDays: (hands) => editCount(hands, { days: hands.choose([1, 2, 3, 5, 10, 14]) }),
+  changeRepeat,
   moveTask: ({ writer, pick, text }) =>
     editTask(writer, pick('task'), { hiveId: pick('hive').id, note: text() }),
   completeTask: ({ writer, pick }) => completeTask(writer, pick('task').id),
@@ -84,9 +131,9 @@ export const DEEDS = {
   deleteInspection: ({ writer, pick }) => writer.remove('inspection', pick('inspection').id),
   deleteTask: ({ writer, pick }) => removeTask(writer, pick('task').id),
 
-  retryFailed: ({ writer, pickFailure }) => retryFailures(writer, [pickFailure()]),
+  retryFailed: ({ writer, view, choose }) => retryFailures(writer, [choose(view.failures)]),
   moveFailed,
-  discardFailed: ({ writer, pickFailure }) => discardFailure(writer, pickFailure()),
+  discardFailed: ({ writer, view, choose }) => discardFailure(writer, choose(view.failures)),
 } satisfies Record<string, (hands: Hands) => Promise<unknown>>
 
 export type DeedName = keyof typeof DEEDS

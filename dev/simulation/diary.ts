@@ -1,84 +1,126 @@
-import { parentOf, photoKeysOf, type AnyFields } from '@broodbook/domain/records'
+import { parentOf } from '@broodbook/domain/records'
 import { isDeletion, type SyncReply, type SyncRequest } from '@broodbook/domain/sync'
-import { isEqual } from 'es-toolkit'
-import type { Copy, Held } from './copy'
+import { difference, differenceBy, isEqual } from 'es-toolkit'
+import type { Held } from './copy'
+import type { DeedName } from './deeds'
+import { contentsOf, listedIn, textsIn, type View } from './view'
 
-interface Text {
+export interface Value {
   id: string
   field: string
-  text: unknown
+  value: unknown
 }
 
-/** What the keeper did and saw, noted apart from the outbox so that it can judge the outbox. */
+/** What the keepers saw and typed, noted apart from the outbox and its stamps, to judge them. */
 export interface Diary {
   saved: Set<string>
-  /** Deleted or discarded, with all that the phone showed inside. */
+  /** Records that a keeper chose to work on. */
+  picked: Set<string>
+  /** Records that a keeper deleted or discarded, with all that the phone showed inside them. */
   removed: Set<string>
-  /** Copies that the keeper made of deleted records, from the list of failures. */
+  /** Copies that a keeper made of deleted records, from the list of failures. */
   rescued: Set<string>
-  /** Every `[child, parent]` that there has been. */
-  links: [string, string][]
-  photos: [recordId: string, key: string][]
-  /** Texts that the keeper saw, and replaced. No text is written twice. */
-  replaced: Text[]
-  sent: (Text & { updatedAt: string })[]
   /** Records with a change that failed at some time. */
   troubled: Set<string>
-  everPurged: Set<string>
+  /** Tasks that a keeper edited while the phone showed them as done. */
+  editedWhenDone: Set<string>
+  /** Every `[child, parent]` that there has been. */
+  links: [string, string][]
+  /** Each text and photo, with the record that it was entered in. */
+  contents: Map<string, string>
+  /** Texts and photos that a keeper had on screen, and replaced, deleted or discarded. */
+  givenUp: Set<string>
+  typed: Value[]
+  /** Values that a keeper had on screen, and typed over. */
+  replaced: Value[]
+  sentTexts: (Value & { updatedAt: string })[]
   purgedSinceRestore: Set<string>
+  /** Purged records of which some phone has heard. */
+  knownPurged: Set<string>
+  /** Records for which new work reached a restored server. Null until the first restore. */
+  workedOnSinceRestore: Set<string> | null
 }
-
-export const TEXT_PREFIX = 'text '
 
 export function newDiary(): Diary {
   return {
     saved: new Set(),
+    picked: new Set(),
     removed: new Set(),
     rescued: new Set(),
-    links: [],
-    photos: [],
-    replaced: [],
-    sent: [],
     troubled: new Set(),
-    everPurged: new Set(),
+    editedWhenDone: new Set(),
+    links: [],
+    contents: new Map(),
+    givenUp: new Set(),
+    typed: [],
+    replaced: [],
+    sentTexts: [],
     purgedSinceRestore: new Set(),
+    knownPurged: new Set(),
+    workedOnSinceRestore: null,
   }
 }
 
-export function noteDeed(diary: Diary, before: Copy, after: Copy): void {
-  const isRemoved = ({ id, type, fields }: Held): boolean => {
-    const parent = before.get(parentOf(type, fields)?.id ?? '')
-    return !after.has(id) || (parent !== undefined && isRemoved(parent))
-  }
-  for (const record of before.values()) if (isRemoved(record)) diary.removed.add(record.id)
+/** These take something off the sync screen in order to keep it. */
+const RESCUES: DeedName[] = ['retryFailed', 'moveFailed']
 
-  for (const record of after.values()) {
-    const old = before.get(record.id)
+export function noteDeed(diary: Diary, name: DeedName, before: View, after: View): void {
+  for (const old of before.records.values()) {
+    const record = after.records.get(old.id)
+    if (!record) diary.removed.add(old.id)
+    const gone = difference(contentsOf(old), record ? contentsOf(record) : [])
+    for (const content of gone) diary.givenUp.add(content)
+  }
+  for (const record of after.records.values()) {
+    const old = before.records.get(record.id)
+    if (RESCUES.includes(name) && !diary.saved.has(record.id)) diary.rescued.add(record.id)
     if (!isEqual(old, record)) noteSave(diary, old, record)
   }
+  noteSyncScreen(diary, name, before, after)
 }
 
-function noteSave(diary: Diary, old: Held | undefined, { type, id, fields }: Held): void {
+function noteSave(diary: Diary, old: Held | undefined, record: Held): void {
+  const { type, id, fields } = record
   const parent = parentOf(type, fields)
   diary.saved.add(id)
   if (parent) diary.links.push([id, parent.id])
-  for (const key of photoKeysOf(fields)) diary.photos.push([id, key])
-  const seen = textsIn(id, old?.fields ?? {})
-  diary.replaced.push(...seen.filter(({ field, text }) => text !== fields[field]))
+  if (old?.fields.doneAt && fields.doneAt) diary.editedWhenDone.add(id)
+  for (const content of contentsOf(record)) {
+    if (!diary.contents.has(content)) diary.contents.set(content, id)
+  }
+  for (const [field, value] of Object.entries(fields)) {
+    if (isEqual(value, old?.fields[field])) continue
+    diary.typed.push({ id, field, value })
+    if (old && diary.picked.has(id)) diary.replaced.push({ id, field, value: old.fields[field] })
+  }
 }
 
-function textsIn(id: string, fields: AnyFields): Text[] {
-  return Object.entries(fields)
-    .filter(([, value]) => String(value).startsWith(TEXT_PREFIX))
-    .map(([field, text]) => ({ id, field, text }))
+function noteSyncScreen(diary: Diary, name: DeedName, before: View, after: View): void {
+  for (const { id } of before.failures) diary.troubled.add(id)
+  if (RESCUES.includes(name)) return
+  for (const content of difference(listedIn(before), listedIn(after))) diary.givenUp.add(content)
+  if (name !== 'discardFailed') return
+  const discarded = differenceBy(before.failures, after.failures, ({ id, kind }) => id + kind)
+  for (const { id } of discarded) diary.removed.add(id)
 }
 
 export function noteExchange(diary: Diary, request: SyncRequest, reply: SyncReply): void {
-  for (const { id, fields, updatedAt } of request.changes) {
-    diary.sent.push(...textsIn(id, fields).map((text) => ({ ...text, updatedAt })))
+  for (const change of request.changes) {
+    const { id, fields, updatedAt } = change
+    if (!('resent' in change) && !isDeletion(change)) diary.workedOnSinceRestore?.add(id)
+    for (const [field, value] of Object.entries(fields)) {
+      if (textsIn(value).length > 0) diary.sentTexts.push({ id, field, value, updatedAt })
+    }
   }
-  for (const { id } of reply.records.filter(isDeletion)) {
-    diary.everPurged.add(id)
-    diary.purgedSinceRestore.add(id)
-  }
+  for (const { id } of reply.records.filter(isDeletion)) diary.purgedSinceRestore.add(id)
+}
+
+/** A phone has synced to the end, so it has heard of every delete so far. */
+export function noteFullSync(diary: Diary): void {
+  for (const id of diary.purgedSinceRestore) diary.knownPurged.add(id)
+}
+
+export function noteRestore(diary: Diary): void {
+  diary.purgedSinceRestore.clear()
+  diary.workedOnSinceRestore ??= new Set()
 }

@@ -2,16 +2,17 @@ import { currentQueen, isOpen, pastQueens } from '@broodbook/domain/queens'
 import { isRecordType } from '@broodbook/domain/records'
 import { isDeletion } from '@broodbook/domain/sync'
 import { groupBy, mapValues } from 'es-toolkit'
-import { queens, readFailures, type Failure } from '@/core/journal'
+import { queens } from '@/core/journal'
 import type { Copy } from './copy'
 import type { Diary } from './diary'
 import type { Step } from './history'
 import type { Network } from './network'
 import type { Phone } from './phone'
+import { readView, type View } from './view'
 
-export interface PhoneEnding {
+export interface PhoneEnding extends View {
+  /** Every row, also those that no screen shows. */
   copy: Copy
-  failures: Failure[]
   /** By hive, the ids of the queens that are shown with no end. */
   reigning: Record<string, string[]>
 }
@@ -24,13 +25,14 @@ export interface Ending {
   phones: PhoneEnding[]
 }
 
-export async function readPhoneEnding({ journal, readCopy }: Phone): Promise<PhoneEnding> {
+export async function readPhoneEnding(phone: Phone): Promise<PhoneEnding> {
+  const { journal, readCopy } = phone
   const allQueens = await journal.read((db) => db.select().from(queens))
   const byHive = groupBy(allQueens, ({ hiveId }) => hiveId)
   const reigning = mapValues(byHive, (all) =>
     [currentQueen(all), ...pastQueens(all).filter(isOpen)].flatMap((queen) => queen?.id ?? []),
   )
-  return { copy: await readCopy(), failures: await journal.read(readFailures), reigning }
+  return { ...(await journal.read((db) => readView(phone, db))), copy: await readCopy(), reigning }
 }
 
 export async function readServerCopy(network: Network): Promise<Copy> {

@@ -19,19 +19,22 @@ export type Step =
 
 const phone = fc.constantFrom<PhoneIndex>(0, 1, 2)
 
-const deed: fc.Arbitrary<Deed> = fc.record({
-  name: fc.constantFrom(...(Object.keys(DEEDS) as DeedName[])),
-  choice: fc.nat(9999),
-})
-
-const work = fc.record({ step: fc.constant('work'), phone, deed })
-
-const sync = fc.record({
-  step: fc.constant('sync'),
-  phone,
-  fault: fc.option(fc.constantFrom(...FAULTS), { freq: 2 }),
-  meanwhile: fc.option(deed, { freq: 2 }),
-})
+const ANY_DEED = Object.keys(DEEDS) as DeedName[]
+const REMEDIES: DeedName[] = ['retryFailed', 'discardFailed']
+const TASK_DEEDS: DeedName[] = [
+  'completeTask',
+  'reopenTask',
+  'changeRepeat',
+  'moveTask',
+  'deleteTask',
+]
+const NOTE_DEEDS: DeedName[] = [
+  'inspect',
+  'editInspection',
+  'addPhoto',
+  'flagHive',
+  'deleteInspection',
+]
 
 const upset = fc.oneof(
   fc.record({ step: fc.constant('restart in mid-sync'), phone, afterStatements: fc.nat(20) }),
@@ -39,12 +42,30 @@ const upset = fc.oneof(
   fc.record({ step: fc.constantFrom('back up', 'restore', 'deliver late requests') }),
 )
 
-const step: fc.Arbitrary<Step> = fc.oneof(
-  { arbitrary: work, weight: 4 },
-  { arbitrary: sync, weight: 4 },
-  { arbitrary: upset, weight: 1 },
-)
+function historyOf(names: DeedName[]): fc.Arbitrary<Step[]> {
+  const deed = fc.record({ name: fc.constantFrom(...names), choice: fc.nat(9999) })
+  const work = fc.record({ step: fc.constant('work'), phone, deed })
+  const sync = fc.record({
+    step: fc.constant('sync'),
+    phone,
+    fault: fc.option(fc.constantFrom(...FAULTS), { freq: 2 }),
+    meanwhile: fc.option(deed, { freq: 2 }),
+  })
+  const step: fc.Arbitrary<Step> = fc.oneof(
+    { arbitrary: work, weight: 4 },
+    { arbitrary: sync, weight: 4 },
+    { arbitrary: upset, weight: 1 },
+  )
+  return fc.array(step, { maxLength: 40, size: 'max' })
+}
 
-export const history = fc.noBias(fc.array(step, { maxLength: 40, size: 'max' }))
+/** Some histories keep to a few deeds, so that the phones meet on one series or one note. */
+export const history = fc.noBias(
+  fc.oneof(
+    { arbitrary: historyOf(ANY_DEED), weight: 4 },
+    { arbitrary: historyOf([...TASK_DEEDS, ...REMEDIES]), weight: 1 },
+    { arbitrary: historyOf([...NOTE_DEEDS, ...REMEDIES]), weight: 1 },
+  ),
+)
 
 export const SEED = 1851

@@ -1,13 +1,16 @@
-import { parentOf, type RecordOf, type RecordType } from '@broodbook/domain/records'
-import { differenceBy, sortBy } from 'es-toolkit'
-import { InvalidFields, readFailures, type Writer } from '@/core/journal'
-import type { Copy, Held } from './copy'
+import type { RecordOf, RecordType } from '@broodbook/domain/records'
+import { sortBy } from 'es-toolkit'
+import { InvalidFields, RecordGone, type Writer } from '@/core/journal'
 import { DEEDS } from './deeds'
-import { noteDeed, TEXT_PREFIX, type Diary } from './diary'
+import { noteDeed, type Diary } from './diary'
 import type { Deed } from './history'
 import type { Phone } from './phone'
+import { readView, TEXT_PREFIX, textsIn } from './view'
 
 class NothingToPick extends Error {}
+
+/** The errors for which a screen would not have offered the deed, or would have refused it. */
+const REFUSALS = [NothingToPick, InvalidFields, RecordGone]
 
 function chooser(choice: number): <T>(options: T[]) => T {
   let rest = choice
@@ -19,57 +22,39 @@ function chooser(choice: number): <T>(options: T[]) => T {
   }
 }
 
-/** No screen shows a record whose parent is gone. */
-function isShown(record: Held | undefined, copy: Copy): boolean {
-  if (!record) return false
-  const parent = parentOf(record.type, record.fields)
-  return !parent || isShown(copy.get(parent.id), copy)
-}
-
 /** Returns a function that does a deed on a phone, and notes in the diary what it changed there. */
 export function keeperWith(
   diary: Diary,
   newId: () => string,
 ): (phone: Phone, deed: Deed) => Promise<void> {
+  let lastNumber = 10
+  const number = (): number => ++lastNumber
+
   async function perform(phone: Phone, writer: Writer, { name, choice }: Deed): Promise<void> {
-    const before = await phone.readCopy()
-    const failures = await readFailures(writer.db)
+    const view = await readView(phone, writer.db)
     const choose = chooser(choice)
 
     function pick<T extends RecordType>(type: T): RecordOf<T> {
-      const ofType = [...before.values()].filter(
-        (record) => record.type === type && isShown(record, before),
-      )
+      const ofType = [...view.records.values()].filter((record) => record.type === type)
       const { id, fields } = choose(sortBy(ofType, ['id']))
+      diary.picked.add(id)
       return { id, ...fields } as RecordOf<T>
     }
     let typed = ''
-    const text = (): string => (typed = TEXT_PREFIX + newId())
-    await DEEDS[name]({ writer, pick, pickFailure: () => choose(failures), newId, text })
+    const text = (): string => (typed = TEXT_PREFIX + number())
+    await DEEDS[name]({ writer, view, choose, pick, newId, number, text })
 
-    const after = await phone.readCopy()
-    if (!JSON.stringify([...after]).includes(typed)) throw new Error(`${name} was not saved`)
-    noteDeed(diary, before, after)
-    for (const { id } of failures) diary.troubled.add(id)
-    if (name === 'discardFailed') {
-      const discarded = differenceBy(
-        failures,
-        await readFailures(writer.db),
-        ({ id, kind }) => id + kind,
-      )
-      for (const { id } of discarded) diary.removed.add(id)
+    const after = await readView(phone, writer.db)
+    if (typed && !textsIn([...after.records]).includes(typed)) {
+      throw new Error(`${name} was not saved`)
     }
-    if (name === 'retryFailed' || name === 'moveFailed') {
-      const known = new Set([...before.keys(), ...diary.troubled])
-      for (const id of after.keys()) if (!known.has(id)) diary.rescued.add(id)
-    }
+    noteDeed(diary, name, view, after)
   }
 
   return (phone, deed) =>
     phone.journal
       .write((writer) => perform(phone, writer, deed))
       .catch((error: unknown) => {
-        // A form would have refused it.
-        if (!(error instanceof NothingToPick || error instanceof InvalidFields)) throw error
+        if (!REFUSALS.some((refusal) => error instanceof refusal)) throw error
       })
 }

@@ -5,7 +5,7 @@ import { administer } from '../postgres'
 import { startServer, type TestServer } from '../testing/server'
 import { backUp } from './backup'
 import type { DeedName } from './deeds'
-import { newDiary, noteExchange } from './diary'
+import { newDiary, noteExchange, noteFullSync, noteRestore } from './diary'
 import { readPhoneEnding, readServerCopy, type Ending } from './ending'
 import type { Step } from './history'
 import { keeperWith } from './keeper'
@@ -13,7 +13,16 @@ import { networkTo, type Network } from './network'
 import { newPhone, type Phone } from './phone'
 
 /** A small yard, so that the phones often work on the same records. */
-const OPENING: DeedName[] = ['addApiary', 'addHive', 'addHive', 'inspect', 'addTask', 'addApiary']
+const OPENING: DeedName[] = [
+  'addApiary',
+  'addHive',
+  'addHive',
+  'inspect',
+  'addTask',
+  'treat',
+  'countMites',
+  'addApiary',
+]
 
 const MOST_ROUNDS = 10
 
@@ -77,7 +86,9 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
         const work = async (): Promise<void> => {
           if (step.meanwhile) await perform(phone, step.meanwhile)
         }
-        return phone.sync(network.adapter(step.fault, work))
+        await phone.sync(network.adapter(step.fault, work))
+        if (!step.fault) noteFullSync(diary)
+        return
       }
       case 'restart in mid-sync':
         return phones[step.phone].restartInMidSync(network.adapter(), step.afterStatements)
@@ -90,7 +101,7 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
         restore = await backUp(server.services.database, account.id)
         return
       case 'restore':
-        diary.purgedSinceRestore.clear()
+        noteRestore(diary)
         return restore()
     }
   }

@@ -1,0 +1,46 @@
+import { parentOf, photoKeysOf } from '@broodbook/domain/records'
+import { readFailures, type Db, type Failure } from '@/core/journal'
+import type { Copy, Held } from './copy'
+import type { Phone } from './phone'
+
+/** What a keeper can see on one phone. */
+export interface View {
+  records: Copy
+  failures: Failure[]
+  lostTexts: { text: string }[]
+}
+
+export const TEXT_PREFIX = 'text '
+
+const TEXT = new RegExp(`${TEXT_PREFIX}\\d+`, 'g')
+
+export function textsIn(value: unknown): string[] {
+  return JSON.stringify(value).match(TEXT) ?? []
+}
+
+/** A record's texts and photos. None is entered twice, so each can be followed through a history. */
+export function contentsOf({ type, fields }: Pick<Held, 'type' | 'fields'>): string[] {
+  // A count's photos are one value with their marks, so there the later edit wins.
+  return [...textsIn(fields), ...(type === 'varroaCount' ? [] : photoKeysOf(fields))]
+}
+
+/** The texts and photos that the sync screen lists. */
+export function listedIn({ failures, lostTexts }: Omit<View, 'records'>): string[] {
+  return [...failures.flatMap(contentsOf), ...lostTexts.flatMap(({ text }) => textsIn(text))]
+}
+
+/** No screen shows a record whose parent is gone. */
+function isShown(record: Held | undefined, copy: Copy): boolean {
+  if (!record) return false
+  const parent = parentOf(record.type, record.fields)
+  return !parent || isShown(copy.get(parent.id), copy)
+}
+
+export async function readView(phone: Phone, db: Db): Promise<View> {
+  const copy = await phone.readCopy()
+  return {
+    records: new Map([...copy].filter(([, record]) => isShown(record, copy))),
+    failures: await readFailures(db),
+    lostTexts: [],
+  }
+}
