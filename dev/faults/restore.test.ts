@@ -118,7 +118,7 @@ it('spares a task that left a hive before the hive’s waiting delete', async ()
   expect(await home.find('task', id)).toMatchObject({ hiveId: h2.id })
 })
 
-it('applies a failed edit when the backup brings its deleted record back', async () => {
+it('keeps an edit of a deleted hive listed, and the hive deleted', async () => {
   const { yard, home, h1, syncBoth } = world
   await home.write((writer) => writer.remove('hive', h1.id))
   await yard.write((writer) => writer.update('hive', h1.id, { name: 'Lime' }))
@@ -127,6 +127,6 @@ it('applies a failed edit when the backup brings its deleted record back', async
 
   await syncBoth()
 
-  expect(await home.find('hive', h1.id)).toMatchObject({ name: 'Lime' })
-  expect(await yard.failures()).toEqual([])
+  expect(await home.find('hive', h1.id)).toBeNull()
+  expect(await yard.failures()).toMatchObject([{ fields: { name: 'Lime' } }])
 })

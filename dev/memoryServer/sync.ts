@@ -2,7 +2,7 @@ import { validateNew } from '@broodbook/domain/records'
 import {
   change,
   isDeletion,
-  merge,
+  mergeEdit,
   syncRequest,
   type Change,
   type SyncedRecord,
@@ -17,7 +17,7 @@ export function syncHandlers(received: Change[]): Handlers {
   function take(sent: Change): void {
     const before = known.get(sent.id)
     if (isDeletion(sent) || validateNew(sent.type, sent.fields).ok) known.set(sent.id, sent)
-    else if (before) known.set(sent.id, { ...before, ...merge(before, sent) })
+    else if (before) known.set(sent.id, { ...before, ...mergeEdit(sent.type, before, sent) })
   }
 
   return {

@@ -9,7 +9,7 @@ import {
 import { withdrawalEndToStore, type Treatment } from '@broodbook/domain/treatments'
 import { eq } from 'drizzle-orm'
 import { completeTask, editTask, endQueen, moveHive, removeTask, reopenTask } from '@/core/data'
-import { hives, type Writer } from '@/core/journal'
+import { hives, putTextBack, type Writer } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
 import { NEW_HIVE, splitHive } from '@/features/events/colonyChanges'
 import { rateOf } from '@/features/varroa/countValues'
@@ -134,6 +134,7 @@ export const DEEDS = {
   retryFailed: ({ writer, view, choose }) => retryFailures(writer, [choose(view.failures)]),
   moveFailed,
   discardFailed: ({ writer, view, choose }) => discardFailure(writer, choose(view.failures)),
+  putTextBack: ({ writer, view, choose }) => putTextBack(writer, choose(view.lostTexts)),
 } satisfies Record<string, (hands: Hands) => Promise<unknown>>
 
 export type DeedName = keyof typeof DEEDS

@@ -62,7 +62,7 @@ export function newDiary(): Diary {
 }
 
 /** These take something off the sync screen in order to keep it. */
-const RESCUES: DeedName[] = ['retryFailed', 'moveFailed']
+const RESCUES: DeedName[] = ['retryFailed', 'moveFailed', 'putTextBack']
 
 export function noteDeed(diary: Diary, name: DeedName, before: View, after: View): void {
   for (const old of before.records.values()) {
@@ -107,7 +107,7 @@ function noteSyncScreen(diary: Diary, name: DeedName, before: View, after: View)
 export function noteExchange(diary: Diary, request: SyncRequest, reply: SyncReply): void {
   for (const change of request.changes) {
     const { id, fields, updatedAt } = change
-    if (!('resent' in change) && !isDeletion(change)) diary.workedOnSinceRestore?.add(id)
+    if (!change.resent && !isDeletion(change)) diary.workedOnSinceRestore?.add(id)
     for (const [field, value] of Object.entries(fields)) {
       if (textsIn(value).length > 0) diary.sentTexts.push({ id, field, value, updatedAt })
     }

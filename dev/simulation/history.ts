@@ -20,7 +20,7 @@ export type Step =
 const phone = fc.constantFrom<PhoneIndex>(0, 1, 2)
 
 const ANY_DEED = Object.keys(DEEDS) as DeedName[]
-const REMEDIES: DeedName[] = ['retryFailed', 'discardFailed']
+const REMEDIES: DeedName[] = ['retryFailed', 'discardFailed', 'putTextBack']
 const TASK_DEEDS: DeedName[] = [
   'completeTask',
   'reopenTask',

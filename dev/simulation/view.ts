@@ -1,5 +1,5 @@
 import { parentOf, photoKeysOf } from '@broodbook/domain/records'
-import { readFailures, type Db, type Failure } from '@/core/journal'
+import { lostTexts, readFailures, type Db, type Failure, type LostText } from '@/core/journal'
 import type { Copy, Held } from './copy'
 import type { Phone } from './phone'
 
@@ -7,7 +7,7 @@ import type { Phone } from './phone'
 export interface View {
   records: Copy
   failures: Failure[]
-  lostTexts: { text: string }[]
+  lostTexts: LostText[]
 }
 
 export const TEXT_PREFIX = 'text '
@@ -41,6 +41,6 @@ export async function readView(phone: Phone, db: Db): Promise<View> {
   return {
     records: new Map([...copy].filter(([, record]) => isShown(record, copy))),
     failures: await readFailures(db),
-    lostTexts: [],
+    lostTexts: await db.select().from(lostTexts),
   }
 }

@@ -13,7 +13,7 @@ export type Citation = z.output<typeof citation>
 
 export const chatMessageFields = z.object({
   role: z.enum(['user', 'assistant']),
-  text: text(MAX_MESSAGE_LENGTH),
+  text: ofKind('note', text(MAX_MESSAGE_LENGTH)),
   citations: list(ofKind('citation', citation), MAX_CITATIONS),
   at: instant,
   /** What was looked up for an answer, and what was left out. */

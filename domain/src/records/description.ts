@@ -1,4 +1,5 @@
 import type { z } from 'zod'
+import type { Preferences } from '../accounts/preferences'
 import type { FieldErrors } from './fieldErrors'
 import type { RecordType } from './recordTypes'
 
@@ -14,6 +15,8 @@ export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   dateField: FieldOf<Schema>
   /** Fields that make one value, so that an edit of one sends them all. */
   mergeGroups: FieldOf<Schema>[][]
+  /** The values that follow from other fields. They are worked out again after each merge. */
+  workedOut?(fields: z.output<Schema>, preferences: Preferences): Partial<z.output<Schema>>
   /** What a question to the assistant never sends. Photos need not be listed. */
   keptFromAssistant: FieldOf<Schema>[]
   /** What is wrong between the fields of a whole record, each of which is valid alone. */

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { withdrawalEndToStore } from '../treatments/withdrawal'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, instant, kilograms, line, link, note, optional, photos } from './fields'
@@ -68,7 +69,11 @@ export const eventDescription = {
   schema: eventFields,
   parents: { hiveId: 'hive' },
   dateField: 'at',
-  mergeGroups: [['lastDayOn', 'withdrawalDays', 'withdrawalEndsOn']],
+  mergeGroups: [],
+  workedOut(event) {
+    // With no period, the end is a day that the keeper typed.
+    return event.withdrawalDays === null ? {} : { withdrawalEndsOn: withdrawalEndToStore(event) }
+  },
   keptFromAssistant: ['dose', 'quantity', 'supplierName', 'supplierAddress', 'vet', 'batchNumber'],
   inconsistencies(event) {
     const needed = NEEDED_BY_KIND[event.kind]

@@ -7,6 +7,8 @@ export type FieldKind =
   | 'citation'
   | 'photo'
   | 'removedPhoto'
+  | 'note'
+  | 'line'
   | 'instant'
   | 'day'
   | 'weight'

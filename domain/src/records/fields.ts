@@ -16,15 +16,17 @@ export const LIMITS = {
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u
 
+/** What a keeper types. When two phones write it apart, sync lists the text that loses. */
 export function text(maxLength: number): z.ZodString {
-  return z
+  const storable = z
     .string()
     .max(maxLength)
     .refine((value) => !UNSTORABLE.test(value), 'bad_text')
+  return ofKind('line', storable)
 }
 
 export function requiredText(maxLength: number): z.ZodString {
-  return text(maxLength).trim().min(1, 'required')
+  return ofKind('line', text(maxLength).trim().min(1, 'required'))
 }
 
 /** An optional field is null when empty. */
@@ -47,11 +49,12 @@ type Filled<T> = z.ZodPipe<
   z.ZodTransform<T, T | null | undefined>
 >
 
-/** Free text is `''` when empty. */
+/** Free text is `''` when empty. A text that lost to another phone's can be added to it. */
 export function freeText(maxLength: number): Filled<string> {
-  return text(maxLength)
+  const filled = text(maxLength)
     .nullish()
     .transform((value) => value ?? '')
+  return ofKind('note', filled)
 }
 
 function hasPlausibleYear(date: string): boolean {

@@ -25,6 +25,6 @@ export const hiveDescription = {
   schema: hiveFields,
   parents: { apiaryId: 'apiary' },
   dateField: 'establishedOn',
-  mergeGroups: [['flag', 'flagNote']],
+  mergeGroups: [],
   keptFromAssistant: [],
 } satisfies Description<typeof hiveFields>

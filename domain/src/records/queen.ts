@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Description } from './description'
+import { ofKind } from './fieldKinds'
 import { day, LIMITS, link, optional, photos, requiredText, text } from './fields'
 
 export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
@@ -34,7 +35,7 @@ export const queenDescription = {
 export const queenObservationFields = z.object({
   queenId: link,
   date: day,
-  text: requiredText(LIMITS.note),
+  text: ofKind('note', requiredText(LIMITS.note)),
 })
 
 export const queenObservationDescription = {

@@ -1,12 +1,11 @@
 import { z } from 'zod'
+import { mitesPerDay, severityOf } from '../varroa/severity'
 import type { Description } from './description'
 import { instant, LIMITS, link, list, optional, photo } from './fields'
+import { SEVERITIES } from './severities'
 
-export const SEVERITIES = ['low', 'moderate', 'high'] as const
 export const MAX_DROP_DAYS = 14
 export const MAX_MITE_POINTS = 5000
-
-export type Severity = (typeof SEVERITIES)[number]
 
 const fraction = z.number().min(0).max(1)
 const mites = z.int().min(0).max(100_000)
@@ -38,16 +37,13 @@ export const varroaCountDescription = {
   parents: { hiveId: 'hive' },
   dateField: 'at',
   mergeGroups: [
-    [
-      'photoKey',
-      'morePhotoKeys',
-      'points',
-      'detectedCount',
-      'finalCount',
-      'days',
-      'perDay',
-      'severity',
-    ],
+    ['photoKey', 'morePhotoKeys', 'points', 'detectedCount'],
+    ['perDay', 'severity'],
   ],
+  workedOut(count, thresholds) {
+    const perDay = mitesPerDay(count.finalCount, count.days)
+    // A count keeps its severity until its rate changes, even if the thresholds have.
+    return perDay === count.perDay ? {} : { perDay, severity: severityOf(perDay, thresholds) }
+  },
   keptFromAssistant: ['points'],
 } satisfies Description<typeof varroaCountFields>

@@ -1,4 +1,6 @@
+import { DEFAULT_PREFERENCES, type Preferences } from '../accounts'
 import {
+  descriptionOf,
   inconsistencies,
   validateEdit,
   validateNew,
@@ -10,15 +12,35 @@ import { merge, type Edit, type Version } from './merge'
 export type Applied = { ok: true; version: Version } | { ok: false; errors: FieldErrors }
 
 /**
+ * Merges an edit, and works out again the values that follow from others. The server has the last
+ * word on those, so only it needs the account's own preferences.
+ */
+export function mergeEdit(
+  type: RecordType,
+  current: Version,
+  edit: Edit,
+  preferences: Preferences = DEFAULT_PREFERENCES,
+): Version {
+  const merged = merge(current, edit)
+  const workedOut = descriptionOf(type).workedOut?.(merged.fields, preferences)
+  return { ...merged, fields: { ...merged.fields, ...workedOut } }
+}
+
+/**
  * Creates or edits a record. The phone and the server both go through here, so the phone saves
  * nothing that the server would call invalid.
  */
-export function applyChange(type: RecordType, current: Version | undefined, edit: Edit): Applied {
+export function applyChange(
+  type: RecordType,
+  current: Version | undefined,
+  edit: Edit,
+  preferences?: Preferences,
+): Applied {
   const validated = current ? validateEdit(type, edit.fields) : validateNew(type, edit.fields)
   if (!validated.ok) return validated
 
   const valid = { fields: validated.fields, updatedAt: edit.updatedAt }
-  const version = current ? merge(current, valid) : valid
+  const version = current ? mergeEdit(type, current, valid, preferences) : valid
   const errors = inconsistencies(type, version.fields)
   return errors ? { ok: false, errors } : { ok: true, version }
 }

@@ -18,10 +18,21 @@ it('sends the longitude with a new latitude', () => {
   expect(changedFields('apiary', apiary, { lat: 0 })).toEqual({ lat: 0, lon: 5 })
 })
 
-it('sends a count’s points and total with its days', () => {
-  const changed = changedFields('varroaCount', a('varroaCount'), { days: 1 })
+it('sends a count’s days without its mites or its photos', () => {
+  expect(changedFields('varroaCount', a('varroaCount'), { days: 1 })).toEqual({ days: 1 })
+})
 
-  expect(changed).toMatchObject({ days: 1, finalCount: 7, points: [] })
+it('sends a count’s marks with its photos', () => {
+  const changed = changedFields('varroaCount', a('varroaCount'), { photoKey: 'a' })
+
+  expect(changed).toEqual({ photoKey: 'a', morePhotoKeys: [], points: [], detectedCount: null })
+})
+
+it('sends a treatment’s last day without its period, or the end that follows from both', () => {
+  const treatment = a('event', { withdrawalDays: 10 })
+  const form = { lastDayOn: '2026-09-12', withdrawalEndsOn: '2026-09-22' }
+
+  expect(changedFields('event', treatment, form)).toEqual({ lastDayOn: '2026-09-12' })
 })
 
 it('sends both halves of a task’s target', () => {

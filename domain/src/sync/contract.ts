@@ -12,6 +12,12 @@ export const change = z.object({
   id: field.id,
   updatedAt: field.instant,
   fields: anyFields,
+  /** For an edit, the texts that its keeper typed over. */
+  replaces: anyFields.optional(),
+  /** For a delete or a copy, the phone's cursor when it was made. Empty if it had pulled nothing. */
+  seen: field.text(200).optional(),
+  /** Not new work, but what the server once had, sent back after a restore. */
+  resent: z.boolean().optional(),
 })
 
 export const syncRequest = z.object({
@@ -38,6 +44,7 @@ export const REFUSAL_CODES = [
   'deleted',
   'missing_parent',
   'changed_later',
+  'rival_text',
   'has_hives',
   'unknown_cursor',
   'over_quota',
@@ -48,6 +55,8 @@ export const refusal = z.object({
   id: z.string(),
   code: z.string().describe(REFUSAL_CODES.join(', ')),
   fields: z.record(z.string(), z.string()).optional(),
+  /** For a delete, the records that were added or changed beyond what its phone had seen. */
+  unseen: z.array(z.object({ type: z.string(), id: z.string() })).optional(),
   /** The change's place in the request, since one request may change a record several times. */
   index: z.int(),
 })

@@ -1,7 +1,11 @@
 import { dayOf, shiftDay } from '../dates'
-import type { HiveEvent } from '../records'
 
-export type Treatment = Pick<HiveEvent, 'at' | 'lastDayOn' | 'withdrawalDays' | 'withdrawalEndsOn'>
+export interface Treatment {
+  at: string
+  lastDayOn: string | null
+  withdrawalDays: number | null
+  withdrawalEndsOn: string | null
+}
 
 /** A treatment with no last day was given once. */
 export function lastDayOf(treatment: Treatment): string {

@@ -1,5 +1,5 @@
-import type { Preferences } from '../accounts'
-import type { Severity } from '../records'
+import type { Preferences } from '../accounts/preferences'
+import type { Severity } from '../records/severities'
 
 export type Thresholds = Pick<Preferences, 'varroaModerateFrom' | 'varroaHighAbove'>
 

@@ -24,6 +24,12 @@ export const recordColumns = {
   id: uuid('id').notNull(),
   /** The place of the record's last change among all of its account's changes. */
   seq: bigint('seq', { mode: 'number' }).notNull(),
+  /** The phone that made that change. */
+  sender: uuid('sender'),
+  /** The place of the last change by any phone but that one. */
+  othersSeq: bigint('others_seq', { mode: 'number' }).notNull().default(0),
+  /** The place of the last change that was new work, and not a copy sent back after a restore. */
+  workSeq: bigint('work_seq', { mode: 'number' }),
   updatedAt: instant('updated_at').notNull(),
   fieldTimes: jsonb('field_times'),
   /** The record's size as JSON, by which pages and the quota are measured without reading it. */

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { and, desc, eq } from 'drizzle-orm'
+import { and, desc, eq, sql } from 'drizzle-orm'
 import type { Sql } from '../database/database'
 import type { Ledger } from './saving'
 import { commits } from './tables'
@@ -36,6 +36,23 @@ export async function readCursor(
   return issued > 0 ? Number(position) : null
 }
 
+/**
+ * How far into this database's changes a cursor had pulled. A cursor from before a restore had seen
+ * the commits older than its own, which the backup holds, and none of those made since.
+ */
+export async function positionSeen(ledger: Ledger, cursor: string): Promise<number> {
+  const [, position = 0, , mark = ''] = CURSOR.exec(cursor) ?? []
+  // The marks of release 1.0 hold no time. They are shorter, and older than any that does.
+  const isNoNewer = sql`(length(${commits.mark}), ${commits.mark} collate "C") <= (${mark.length}, ${mark})`
+  const [shared = EMPTY] = await ledger.sql.orm
+    .select({ seq: commits.seq })
+    .from(commits)
+    .where(and(eq(commits.ownerId, ledger.ownerId), isNoNewer))
+    .orderBy(desc(commits.seq))
+    .limit(1)
+  return Math.min(Number(position), shared.seq)
+}
+
 export async function lastCommit({ orm }: Sql, ownerId: string): Promise<Commit> {
   const [last] = await orm
     .select({ seq: commits.seq, mark: commits.mark })
@@ -47,7 +64,8 @@ export async function lastCommit({ orm }: Sql, ownerId: string): Promise<Commit>
 }
 
 export async function addCommit({ sql, ownerId, seq }: Ledger): Promise<Commit> {
-  const mark = randomBytes(8).toString('hex')
+  // A mark starts with its time, which `positionSeen` relies on.
+  const mark = Date.now().toString(16).padStart(12, '0') + randomBytes(8).toString('hex')
   await sql.orm.insert(commits).values({ ownerId, seq, mark })
   return { seq, mark }
 }

@@ -22,9 +22,10 @@ export interface Exchanged {
 export async function exchange(
   sql: Sql,
   ownerId: string,
-  { cursor, changes, sender, fromStart, pageBytes }: z.output<typeof syncRequest>,
+  request: z.output<typeof syncRequest>,
   quota: Quota,
 ): Promise<Exchanged> {
+  const { cursor, sender, fromStart, pageBytes } = request
   await lockAccount(sql, ownerId)
   const serverTime = new Date().toISOString()
   const before = await lastCommit(sql, ownerId)
@@ -33,7 +34,7 @@ export async function exchange(
   const reset = pulledTo === null
   const position = reset || fromStart ? 0 : pulledTo
 
-  const read = readBatch(changes, serverTime)
+  const read = readBatch(request, serverTime)
   const batch = await withinQuota(ledger, reset ? withoutDeletes(read) : read, quota)
   await checkNamedSize(ledger, batch)
   const pushed =

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { field, fieldErrors, type FieldErrors, type RecordRef } from '@broodbook/domain/records'
 import {
   change,
@@ -5,6 +6,7 @@ import {
   type Change,
   type Refusal,
   type RefusalCode,
+  type syncRequest,
 } from '@broodbook/domain/sync'
 import { partition, sortBy } from 'es-toolkit'
 import { z } from 'zod'
@@ -13,6 +15,8 @@ import { z } from 'zod'
 export type Incoming = Change & { index: number }
 
 export interface Batch {
+  /** A request that names no sender counts as a phone of its own. */
+  sender: string
   /** As they came. */
   sent: unknown[]
   /** Oldest first. */
@@ -42,17 +46,19 @@ export function refuse(
 }
 
 /** Reads each change on its own. A time in the future is taken as `now`. */
-export function readBatch(sent: unknown[], now: string): Batch {
+export function readBatch(request: z.output<typeof syncRequest>, now: string): Batch {
+  const { changes: sent, cursor, sender = randomUUID() } = request
   const changes: Incoming[] = []
   const refused: Refusal[] = []
   sent.forEach((value, index) => {
     const { data, error } = readableChange.safeParse(value)
-    if (data) changes.push({ ...data, index })
+    if (data) changes.push({ ...data, index, seen: data.seen ?? cursor ?? undefined })
     else
       refused.push(refuse({ ...label.parse(value), index }, 'invalid', fieldErrors(error.issues)))
   })
 
   return {
+    sender,
     sent,
     changes: sortBy(changes, ['updatedAt']).map((one) =>
       one.updatedAt > now ? { ...one, updatedAt: now } : one,

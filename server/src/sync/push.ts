@@ -1,12 +1,13 @@
 import { isDeletion } from '@broodbook/domain/sync'
 import { partition } from 'es-toolkit'
 import { trackPhotoUses } from '../media/uses'
+import { reviewCopies } from './copies'
 import { applyDeletes } from './deletes'
 import type { Batch } from './incoming'
 import { readRecords } from './reading'
-import { saveRecords, type Ledger } from './saving'
+import type { Ledger } from './saving'
 import { keyOf, type Stored } from './stored'
-import { mergeWrites, namedParents, type Outcome } from './writes'
+import { applyWrites, namedParents, type Outcome } from './writes'
 
 export interface Pushed extends Outcome {
   /** What the server now holds for each record that the batch named. */
@@ -17,22 +18,33 @@ export interface Pushed extends Outcome {
 
 export async function push(ledger: Ledger, batch: Batch): Promise<Pushed> {
   const { sql, ownerId } = ledger
-  const [deletes, writes] = partition(batch.changes, isDeletion)
-  const held = await readRecords(sql, ownerId, [...batch.named, ...namedParents(writes)])
+  const { sender } = batch
+  const [allDeletes, allWrites] = partition(batch.changes, isDeletion)
+  const [tombstones, deletes] = partition(allDeletes, ({ resent }) => resent === true)
+  const [copies, writes] = partition(allWrites, ({ resent }) => resent === true)
+  const held = await readRecords(sql, ownerId, [...batch.named, ...namedParents(allWrites)])
   const existing = new Set(held.keys())
 
-  const written = mergeWrites(held, writes)
-  await saveRecords(ledger, written.changed)
-  const deleted = await applyDeletes(ledger, held, deletes)
+  // What a restored database had lost goes in first, and new work is judged against that.
+  const reviewed = await reviewCopies(ledger, held, copies)
+  const outcomes = [
+    await applyWrites(ledger, held, reviewed, { sender, isNewWork: false }),
+    await applyDeletes(ledger, held, tombstones, sender),
+    await applyWrites(ledger, held, writes, { sender, isNewWork: true }),
+    await applyDeletes(ledger, held, deletes, sender),
+  ]
 
-  const changed = [...written.changed, ...deleted.changed].filter(
-    (record) => held.get(keyOf(record)) === record,
-  )
+  const changed = lastOfEach(outcomes.flatMap((outcome) => outcome.changed))
   const replaced = changed.filter((record) => isDeletion(record) || existing.has(keyOf(record)))
   return {
     changed,
-    refused: [...batch.refused, ...written.refused, ...deleted.refused],
+    refused: [...batch.refused, ...outcomes.flatMap((outcome) => outcome.refused)],
     current: batch.named.flatMap((ref) => held.get(keyOf(ref)) ?? []),
     releasedPhotos: await trackPhotoUses(sql, ownerId, { replaced, saved: changed }),
   }
+}
+
+/** One request can edit a record and then delete it. */
+function lastOfEach(records: Stored[]): Stored[] {
+  return [...new Map(records.map((record) => [keyOf(record), record])).values()]
 }

@@ -10,13 +10,25 @@ export interface Ledger {
   seq: number
 }
 
-export async function saveRecords(ledger: Ledger, records: Stored[]): Promise<void> {
+export interface Author {
+  sender: string
+  /** False for copies that are sent back after a restore. */
+  isNewWork: boolean
+}
+
+export async function saveRecords(
+  ledger: Ledger,
+  records: Stored[],
+  { sender, isNewWork }: Author,
+): Promise<void> {
   for (const type of RECORD_TYPES) {
     const rows = records
       .filter((record) => record.type === type)
       .map(({ id, updatedAt, fieldTimes, fields }) => ({
         id,
         seq: ++ledger.seq,
+        workSeq: isNewWork ? ledger.seq : null,
+        sender,
         updatedAt,
         fieldTimes,
         ...fields,
@@ -26,12 +38,21 @@ export async function saveRecords(ledger: Ledger, records: Stored[]): Promise<vo
   }
 }
 
-export async function saveMarkers(ledger: Ledger, markers: Stored[]): Promise<void> {
-  const rows = markers.map(({ fields, ...marker }) => ({ ...marker, ...fields, seq: ++ledger.seq }))
+export async function saveMarkers(
+  ledger: Ledger,
+  markers: Stored[],
+  digests: Map<string, string>,
+): Promise<void> {
+  const rows = markers.map(({ fields, ...marker }) => ({
+    ...marker,
+    ...fields,
+    digest: digests.get(marker.id),
+    seq: ++ledger.seq,
+  }))
   await ledger.sql.query(
-    `insert into markers (owner_id, type, id, seq, updated_at, deleted_at)
-     select $1, * from jsonb_to_recordset($2)
-       as given (type text, id uuid, seq bigint, "updatedAt" timestamptz, "deletedAt" timestamptz)`,
+    `insert into markers (owner_id, type, id, seq, updated_at, deleted_at, digest)
+     select $1, * from jsonb_to_recordset($2) as given
+       (type text, id uuid, seq bigint, "updatedAt" timestamptz, "deletedAt" timestamptz, digest text)`,
     [ledger.ownerId, JSON.stringify(rows)],
   )
 }

@@ -18,6 +18,8 @@ export const markers = pgTable(
     seq: bigint('seq', { mode: 'number' }).notNull(),
     updatedAt: instant('updated_at').notNull(),
     deletedAt: instant('deleted_at').notNull(),
+    /** Tells whether a copy sent back after a restore is what was deleted. Null means any is. */
+    digest: text('digest'),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.id, table.type] }), changesIndex(table)],
 )

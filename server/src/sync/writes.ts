@@ -1,7 +1,10 @@
+import type { Preferences } from '@broodbook/domain/accounts'
 import { field, parentOf, RECORD_TYPES, type RecordRef } from '@broodbook/domain/records'
-import { applyChange, isDeletion, type Refusal } from '@broodbook/domain/sync'
+import { applyChange, isDeletion, textsLostBy, type Refusal } from '@broodbook/domain/sync'
 import { isEqual, sortBy, uniqBy } from 'es-toolkit'
+import { findUser } from '../accounts/accounts'
 import { refuse, type Incoming } from './incoming'
+import { saveRecords, type Author, type Ledger } from './saving'
 import { keyOf, type Held, type Stored } from './stored'
 
 export interface Outcome {
@@ -15,13 +18,20 @@ export function namedParents(changes: Incoming[]): RecordRef[] {
   return uniqBy(parents, keyOf).filter((parent) => field.id.safeParse(parent.id).success)
 }
 
-/** Merges new records and edits into `held`, parents first. */
-export function mergeWrites(held: Held, writes: Incoming[]): Outcome {
+/** Merges new records and edits into `held`, parents first, and saves them. */
+export async function applyWrites(
+  ledger: Ledger,
+  held: Held,
+  writes: Incoming[],
+  author: Author,
+): Promise<Outcome> {
+  const hasEdits = writes.some((write) => held.has(keyOf(write)))
+  const preferences = hasEdits ? await findUser(ledger.sql, ledger.ownerId) : undefined
   const changed: Held = new Map()
   const refused: Refusal[] = []
   for (const write of sortBy(writes, [({ type }) => RECORD_TYPES.indexOf(type)])) {
     const key = keyOf(write)
-    const result = mergeWrite(held, write)
+    const result = mergeWrite(held, write, preferences)
     if ('code' in result) {
       refused.push(result)
     } else if (!isEqual(result, held.get(key))) {
@@ -29,15 +39,24 @@ export function mergeWrites(held: Held, writes: Incoming[]): Outcome {
       changed.set(key, result)
     }
   }
+  await saveRecords(ledger, [...changed.values()], author)
   return { changed: [...changed.values()], refused }
 }
 
-function mergeWrite(held: Held, write: Incoming): Stored | Refusal {
+function mergeWrite(held: Held, write: Incoming, preferences?: Preferences): Stored | Refusal {
   const current = held.get(keyOf(write))
   if (current && isDeletion(current)) return refuse(write, 'deleted')
 
-  const applied = applyChange(write.type, current, write)
+  const applied = applyChange(write.type, current, write, preferences)
   if (!applied.ok) return refuse(write, 'invalid', applied.errors)
+  // The phone lists the text that would be lost, and then sends the change again.
+  if (
+    current &&
+    write.replaces &&
+    textsLostBy(write.type, current, write, write.replaces).length > 0
+  ) {
+    return refuse(write, 'rival_text')
+  }
 
   const merged: Stored = { type: write.type, id: write.id, fieldTimes: null, ...applied.version }
   return lacksParent(held, merged, current) ? refuse(write, 'missing_parent') : merged

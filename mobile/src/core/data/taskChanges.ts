@@ -1,16 +1,9 @@
 import type { Fields, Task } from '@broodbook/domain/records'
+import { changedFields, isStampOfTheApp, timeOf } from '@broodbook/domain/sync'
 import { nextOccurrence } from '@broodbook/domain/tasks'
-import { eq } from 'drizzle-orm'
-import { findRecord, RecordGone, tasks, type Db, type Writer } from '@/core/journal'
-
-/** Not found by its derived id, since tasks restored from an archive have new ids. */
-async function repeatOf(db: Db, taskId: string): Promise<Task | null> {
-  const [found] = await db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(eq(tasks.previousTaskId, taskId))
-  return found ? findRecord(db, 'task', found.id) : null
-}
+import { omitBy } from 'es-toolkit/object/omitBy'
+import { findRecord, readVersion, RecordGone, type Db, type Writer } from '@/core/journal'
+import { followTask, nextUsableId, repeatOf } from './taskSeries'
 
 /** The next occurrence that an Undo left behind, and that `isOpenTask` hides. */
 async function hiddenRepeatOf(db: Db, taskId: string): Promise<Task | null> {
@@ -32,14 +25,12 @@ export async function completeTask(
 
   const doneAt = now.toISOString()
   await writer.update('task', taskId, { doneAt })
+  await followTask(writer, taskId, { newId: await nextUsableId(writer.db, taskId) })
 
+  // A day that the keeper chose for the next task stands only while it is still to come.
   const next = nextOccurrence(task, now)
-  if (!next) return
-  const { id, ...fields } = next
   const made = await repeatOf(writer.db, taskId)
-  if (!made) {
-    await writer.createOnce('task', id, fields)
-  } else if (made.doneAt === null && made.dueAt < doneAt) {
+  if (next && made?.doneAt === null && made.dueAt < doneAt) {
     await writer.update('task', made.id, { dueAt: next.dueAt })
   }
 }
@@ -49,7 +40,7 @@ export function reopenTask(writer: Writer, taskId: string): Promise<void> {
   return writer.update('task', taskId, { doneAt: null })
 }
 
-/** Saves what a form changed, and passes it on to a hidden next occurrence. */
+/** Saves what a form changed, and passes it on to the next occurrence of an open task. */
 export async function editTask(
   writer: Writer,
   opened: Task,
@@ -57,10 +48,17 @@ export async function editTask(
   now = new Date(),
 ): Promise<void> {
   await writer.edit('task', opened, form)
+  if (opened.doneAt !== null) return
+  await followTask(writer, opened.id, { now })
+
   const hidden = await hiddenRepeatOf(writer.db, opened.id)
+  const version = hidden && (await readVersion(writer.db, { type: 'task', id: hidden.id }))
   const next = nextOccurrence({ ...opened, ...form }, now)
-  if (!hidden || !next) return
-  await writer.edit('task', { ...(nextOccurrence(opened, now) ?? hidden), id: hidden.id }, next)
+  if (!version || !next) return
+  // `followTask` spares what the keeper once wrote in the next task, but this edit is newer.
+  const changed = changedFields('task', nextOccurrence(opened, now) ?? version.fields, next)
+  const spared = omitBy(changed, (_value, name) => isStampOfTheApp(timeOf(version, name)))
+  await writer.update('task', hidden.id, spared)
 }
 
 /** A hidden next occurrence goes too, or it would appear in the deleted task's place. */

@@ -1,9 +1,20 @@
 import type { AnyFields, RecordRef, RecordType } from '@broodbook/domain/records'
-import { applyChange, type Edit, type Version } from '@broodbook/domain/sync'
+import {
+  applyChange,
+  BEFORE_ANY_EDIT,
+  changedFields,
+  isStampOfTheApp,
+  textsLostBy,
+  timeOf,
+  type Edit,
+  type Version,
+} from '@broodbook/domain/sync'
+import { pickBy } from 'es-toolkit/object/pickBy'
 import type { Db } from './db'
 import { dependantsOf } from './dependants'
-import { enqueue } from './enqueue'
+import { asBefore, enqueue } from './enqueue'
 import { InvalidFields } from './errors'
+import { keepLostTexts } from './lostTexts'
 import { purgeRows, putVersions } from './rows'
 
 function applied(type: RecordType, current: Version | undefined, edit: Edit): Version {
@@ -31,24 +42,49 @@ export async function saveNew(
   await enqueue(db, created)
 }
 
+/** `shown` is the record as the keeper had it on screen, which a sync may have changed since. */
 export async function saveEdit(
   db: Db,
   current: RecordRef & Version,
   fields: AnyFields,
   now: string,
+  shown: AnyFields = current.fields,
 ): Promise<void> {
   const { type, id } = current
   const edit = { fields, updatedAt: stampAfter(now, current) }
   await putVersions(db, type, [{ id, ...applied(type, current, edit) }])
-  await enqueue(db, [{ type, id, ...edit, before: current.fields }])
+  await enqueue(db, [{ type, id, ...edit, ...asBefore(current) }])
+  await keepLostTexts(db, current, textsLostBy(type, current, edit, shown))
+}
+
+/** Changes only the fields that no keeper has written, with a stamp older than any keeper's. */
+export async function saveAmendment(
+  db: Db,
+  current: RecordRef & Version,
+  wanted: AnyFields,
+): Promise<void> {
+  const { type, id } = current
+  const changed = changedFields(type, current.fields, wanted)
+  const fields = pickBy(changed, (_value, name) => isStampOfTheApp(timeOf(current, name)))
+  const stamps = Object.keys(fields).map((name) => ({ updatedAt: timeOf(current, name) }))
+  if (stamps.length === 0) return
+
+  const edit = { fields, updatedAt: stamps.reduce(stampAfter, BEFORE_ANY_EDIT) }
+  await putVersions(db, type, [{ id, ...applied(type, current, edit) }])
+  await enqueue(db, [{ type, id, ...edit, ...asBefore(current) }])
 }
 
 /** The row goes at once. The outbox keeps the record, with `deletedAt`, until the server agrees. */
-export async function saveDelete(db: Db, current: RecordRef & Version, now: string): Promise<void> {
+export async function saveDelete(
+  db: Db,
+  current: RecordRef & Version,
+  now: string,
+  seen: string,
+): Promise<void> {
   const { type, id } = current
   const updatedAt = [current, ...(await dependantsOf(db, type, [id]))].reduce(stampAfter, now)
   await purgeRows(db, type, [id])
   await enqueue(db, [
-    { type, id, updatedAt, fields: { deletedAt: updatedAt }, before: current.fields },
+    { type, id, updatedAt, fields: { deletedAt: updatedAt }, seen, ...asBefore(current) },
   ])
 }

@@ -1,5 +1,5 @@
 import { parentOf, RECORD_TYPES, type AnyFields, type RecordRef } from '@broodbook/domain/records'
-import { BEFORE_ANY_EDIT, isDeletion, merge, type Version } from '@broodbook/domain/sync'
+import { isDeletion, merge, type Version } from '@broodbook/domain/sync'
 import { and, eq, inArray, isNotNull } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
@@ -45,8 +45,9 @@ function kindOf(entry: OutboxEntry): Failure['kind'] {
 function wholeRecord(entries: OutboxEntry[]): AnyFields {
   const lastKnown = entries.flatMap(({ before }) => (before ? [before] : [])).slice(-1)
   // With one stamp for all, each is laid over the one before.
+  const updatedAt = new Date().toISOString()
   return [...lastKnown, ...entries.map(({ fields }) => fields)]
-    .map((fields): Version => ({ fields, updatedAt: BEFORE_ANY_EDIT }))
+    .map((fields): Version => ({ fields, updatedAt }))
     .reduce(merge).fields
 }
 

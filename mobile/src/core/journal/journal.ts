@@ -6,7 +6,8 @@ import migrations from './migrations.json'
 import type { Clock } from './syncState'
 import { readTableNames, tablesReadBy, tableWrittenBy } from './tablesTouched'
 import { inTransaction } from './transaction'
-import { writerOn, type Writer } from './writer'
+import type { Writer } from './writer'
+import { writerOn } from './writerOn'
 
 /** One account's database on this phone. Inside `work`, use only what it is handed. */
 export interface Journal {

@@ -5,7 +5,7 @@ import {
   type RecordRef,
   type RecordType,
 } from '@broodbook/domain/records'
-import { BEFORE_ANY_EDIT } from '@broodbook/domain/sync'
+import { isStampOfTheApp } from '@broodbook/domain/sync'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
@@ -38,9 +38,10 @@ function linkTo(parent: RecordRef, type: RecordType): AnyFields {
   )
 }
 
-/** The keeper has seen the record come back, so this delete is later than what stopped the first. */
+/** It takes no more than the keeper was shown, whatever the phone has pulled since. */
 async function deleteAgain(writer: Writer, failure: Failure): Promise<void> {
-  if (await readVersion(writer.db, failure)) await writer.remove(failure.type, failure.id)
+  const seen = failure.entries[0]?.seen ?? undefined
+  if (await readVersion(writer.db, failure)) await writer.remove(failure.type, failure.id, seen)
   else await requeue(writer, failure, {})
 }
 
@@ -51,12 +52,19 @@ async function editAgain(writer: Writer, failure: Failure, link: AnyFields): Pro
 
 /** Each change keeps its time, and loses the fields that the keeper has written again since. */
 async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): Promise<void> {
+  // The server took none of them, so each replaces what was there before the first.
+  const { before, beforeTimes } = entries[0] ?? {}
   const changes = entries.map(({ seq, refusal, ...change }, place) => {
     const later = entries.slice(place + 1).map(({ fields }) => fields)
     // Photo lists add up, so a later one replaces nothing.
     const rewritten = later.flatMap(({ photoKeys, removedPhotoKeys, ...rest }) => Object.keys(rest))
     const fields = omit(change.fields, rewritten)
-    return { ...change, fields: { ...fields, ...pick(link, Object.keys(fields)) } }
+    return {
+      ...change,
+      before,
+      beforeTimes,
+      fields: { ...fields, ...pick(link, Object.keys(fields)) },
+    }
   })
   const left = changes.filter(({ fields }) => Object.keys(fields).length > 0)
   await enqueue(db, left)
@@ -66,7 +74,7 @@ async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): P
 async function createAgain(writer: Writer, failure: Failure, whole: AnyFields): Promise<string> {
   const { type, id, refusal, entries } = failure
   const fields = whole as NewFields<RecordType>
-  const madeByTheApp = entries.every(({ updatedAt }) => updatedAt === BEFORE_ANY_EDIT)
+  const madeByTheApp = entries.every(({ updatedAt }) => isStampOfTheApp(updatedAt))
 
   if (refusal.code === 'deleted') return writer.create(type, fields)
   if (madeByTheApp) await writer.createOnce(type, id, fields)

@@ -1,7 +1,7 @@
 import { MAX_CHANGES, type SyncRequest } from '@broodbook/domain/sync'
 import { isNull } from 'drizzle-orm'
-import { omit } from 'es-toolkit/object/omit'
 import { outbox, readSyncState, type Db, type OutboxEntry } from '@/core/journal'
+import { toChange } from './toChange'
 import { LARGEST_TRIP_BYTES } from './tripSize'
 
 export interface Batch {
@@ -24,14 +24,9 @@ export async function nextBatch(db: Db): Promise<Batch> {
   for (const entry of waiting) {
     if (size > (tripBytes ?? LARGEST_TRIP_BYTES)) break
     entries.push(entry)
-    size += JSON.stringify(omit(entry, ['before'])).length
+    size += JSON.stringify(toChange(entry)).length
   }
-  const changes = entries.map(({ type, id, updatedAt, fields }) => ({
-    type,
-    id,
-    updatedAt,
-    fields,
-  }))
+  const changes = entries.map(toChange)
   return { entries, request: { cursor, changes, sender, fromStart, pageBytes: tripBytes } }
 }
 

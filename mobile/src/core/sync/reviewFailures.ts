@@ -1,9 +1,11 @@
 import { parentOf } from '@broodbook/domain/records'
 import { isDeletion, type SyncedRecord } from '@broodbook/domain/sync'
-import { and, isNotNull } from 'drizzle-orm'
+import { and, isNotNull, isNull } from 'drizzle-orm'
 import {
   among,
+  asBefore,
   dropFailure,
+  hasTombstone,
   isOnlyHere,
   outbox,
   purgeRows,
@@ -13,13 +15,14 @@ import {
   type Failure,
 } from '@/core/journal'
 
-/** Keeps each failure true to what a reply has just said of its record, or of its parent. */
+/** Updates the list of failed changes with what a reply says about their records. */
 export async function reviewFailures(db: Db, records: SyncedRecord[]): Promise<void> {
   const pulled = new Map(records.map((record) => [record.id, record]))
   for (const failure of await readFailures(db)) {
     const record = pulled.get(failure.id)
     if (record) await review(db, failure, record)
-    // The outbox has it whole, and no marker will ever come for its row.
+    // The server never had this record, so it will never tell the phone to remove the row.
+    // The outbox still holds all of its fields.
     else if (failure.kind === 'creation' && (await isOrphan(db, failure))) {
       await purgeRows(db, failure.type, [failure.id])
     }
@@ -32,9 +35,16 @@ async function review(db: Db, failure: Failure, record: SyncedRecord): Promise<v
     const refusal = { code: 'deleted' }
     if (failure.kind === 'deletion') await dropFailure(db, failure)
     else await db.update(outbox).set({ refusal }).where(itsRefused)
-  } else if (isOnlyHere(failure)) {
-    // The server has it after all, from a backup or another phone, so these go again as edits.
-    await db.update(outbox).set({ refusal: null, before: failure.fields }).where(itsRefused)
+  } else if (failure.kind === 'deletion') {
+    await db.update(outbox).set(asBefore(record)).where(itsRefused)
+  } else if (isOnlyHere(failure) && !(await hasTombstone(db, failure.id))) {
+    // The server has the record after all, from a backup or from another phone.
+    // So the changes that failed for want of it are sent again, as edits.
+    await db
+      .update(outbox)
+      .set({ before: failure.fields })
+      .where(and(itsRefused, isNull(outbox.before), isNull(outbox.resent)))
+    await db.update(outbox).set({ refusal: null }).where(itsRefused)
   }
 }
 

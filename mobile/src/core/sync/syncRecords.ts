@@ -1,10 +1,18 @@
 import { syncReply, type SyncReply } from '@broodbook/domain/sync'
 import { ServerError, Unreachable, type Api } from '@/core/api'
-import { updateSyncState, type Clock, type Db, type Journal } from '@/core/journal'
+import {
+  takeTombstones,
+  updateSyncState,
+  type Clock,
+  type Journal,
+  type Writer,
+} from '@/core/journal'
 import type { ReportError } from '@/core/services'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { reviewFailures } from './reviewFailures'
+import { settleRivalTexts } from './rivalTexts'
+import { watchSeries } from './series'
 import { countFailed, failAll, settle } from './settle'
 import { takeRecords } from './takeRecords'
 import { shrinkTrips, sizeAfterTrip, TRIP_TIMEOUT_MS } from './tripSize'
@@ -33,9 +41,10 @@ export async function syncRecords(
     const receivedAt = clock()
     const tripBytes = sizeAfterTrip(batch.request.pageBytes, receivedAt - sentAt)
     // One transaction, so a sync that is cut off is simply done again.
-    const refusals = await journal.write(async ({ db }) => {
+    const refusals = await journal.write(async (writer) => {
+      const { db } = writer
       if (reply === 'refused') await failAll(db, batch.entries)
-      else await takeReply(db, batch, reply, receivedAt)
+      else await takeReply(writer, batch, reply, receivedAt)
       if (tripBytes !== batch.request.pageBytes) await updateSyncState(db, { tripBytes })
       return countFailed(db, batch.entries)
     })
@@ -69,16 +78,26 @@ async function send(
   }
 }
 
-async function takeReply(db: Db, batch: Batch, reply: SyncReply, now: number): Promise<void> {
+async function takeReply(
+  writer: Writer,
+  batch: Batch,
+  reply: SyncReply,
+  now: number,
+): Promise<void> {
+  const { db } = writer
   const clockOffsetMs = Date.parse(reply.serverTime) - now
   if (reply.reset) {
     await resendEverything(db)
     return updateSyncState(db, { cursor: null, clockOffsetMs })
   }
 
+  const mendSeries = await watchSeries(writer, reply.records)
   await settle(db, batch.entries, reply)
+  await settleRivalTexts(db, batch.entries, reply)
+  await takeTombstones(db, reply)
   await takeRecords(db, reply.records)
   await reviewFailures(db, reply.records)
+  await mendSeries()
   await updateSyncState(db, {
     cursor: reply.cursor,
     progress: reply.more ? (reply.progress ?? 0) : 1,

@@ -1,8 +1,8 @@
-import { RECORD_TYPES } from '@broodbook/domain/records'
+import { RECORD_TYPES, type RecordType } from '@broodbook/domain/records'
 import {
   isDeletion,
   MAX_CHANGES,
-  merge,
+  mergeEdit,
   understood,
   type SyncedRecord,
   type Understanding,
@@ -43,7 +43,7 @@ export async function takeRecords(db: Db, records: SyncedRecord[]): Promise<void
     const isOfType = (record: SyncedRecord): boolean => record.type === type
     const shown = pulled
       .filter(isOfType)
-      .flatMap((record) => versionToShow(record, unsent[`${type} ${record.id}`] ?? []) ?? [])
+      .flatMap((record) => versionToShow(type, record, unsent[`${type} ${record.id}`] ?? []) ?? [])
     await purgeRows(db, type, difference(idsOf(records.filter(isOfType)), idsOf(shown)))
     await putVersions(db, type, shown)
   }
@@ -60,9 +60,17 @@ function idsOf(records: { id: string }[]): string[] {
   return records.map(({ id }) => id)
 }
 
-function versionToShow({ known, ...record }: Pulled, unsent: OutboxEntry[]): VersionWithId | null {
+function versionToShow(
+  type: RecordType,
+  { known, ...record }: Pulled,
+  unsent: OutboxEntry[],
+): VersionWithId | null {
   if (!known.fields || unsent.some(isDeletion)) return null
-  return { ...unsent.reduce<Version>(merge, { ...record, fields: known.fields }), id: record.id }
+  const pulled: Version = { ...record, fields: known.fields }
+  return {
+    ...unsent.reduce((version, edit) => mergeEdit(type, version, edit), pulled),
+    id: record.id,
+  }
 }
 
 async function unsentChanges(

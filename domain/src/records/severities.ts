@@ -1,0 +1,3 @@
+export const SEVERITIES = ['low', 'moderate', 'high'] as const
+
+export type Severity = (typeof SEVERITIES)[number]
