@@ -3,7 +3,11 @@ import type { Version } from '@broodbook/domain/sync'
 import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { putRows, type Db } from './db'
+import type * as tables from './tables'
 import { recordTables } from './tables'
+
+/** A table gets its migration only if it is exported by its own name. */
+type ExportedTable = (typeof tables)[keyof typeof tables]
 
 type Row = (typeof recordTables)[RecordType]['$inferSelect']
 
@@ -11,7 +15,7 @@ export type VersionWithId = Version & { id: string }
 
 /** By the names of their fields. */
 export function columnsOf(type: RecordType): Record<string, SQLiteColumn> {
-  return getTableColumns(recordTables[type])
+  return getTableColumns(recordTables[type] satisfies ExportedTable)
 }
 
 export function toVersion({ id, updatedAt, fieldTimes, ...fields }: Row): VersionWithId {
