@@ -3,7 +3,9 @@ import type { FastifyInstance } from 'fastify'
 import { demoId } from './entry'
 import { DEMO_LOGIN } from './login'
 
-/** The uncalibrated scale goes under H4, and the rest to H1. */
+const HIVE_OF: Record<string, string> = { 'New scale': 'H4', 'Scale by the hedge': 'H2' }
+
+/** A device goes to H1 unless it is listed above. */
 export async function linkDemoDevices(
   server: FastifyInstance,
   headers: { authorization: string },
@@ -18,8 +20,8 @@ export async function linkDemoDevices(
   })
   if (linked.statusCode !== 200) return
 
-  for (const { id, calibration } of linked.json<DevicesReply>().devices) {
-    const body = { hiveId: demoId(calibration === 'needed' ? 'H4' : 'H1') }
+  for (const { id, name } of linked.json<DevicesReply>().devices) {
+    const body = { hiveId: demoId(HIVE_OF[name] ?? 'H1') }
     await server.inject({ method: 'PUT', url: `/devices/${id}/hive`, headers, body })
   }
 }

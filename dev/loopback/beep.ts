@@ -1,5 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants'
-import { isEqual, range } from 'es-toolkit'
+import { isEqual } from 'es-toolkit'
+import { fieldsAvailable, measurementsOf, type BeepDevice } from './beepMeasurements'
 import type { Answered, Asked } from './service'
 
 export const BEEP_LOGIN = { email: 'keeper@example.org', password: 'a BEEP password' }
@@ -13,7 +13,7 @@ export const WEIGHT_DEFINITION = {
   updated_at: '2026-03-02 14:00:00',
 }
 
-export const BASE_NORTH = {
+export const BASE_NORTH: BeepDevice = {
   id: 17,
   name: 'Base north',
   key: '0a1b2c3d4e5f6071',
@@ -21,32 +21,29 @@ export const BASE_NORTH = {
   type: 'beep',
   last_message_received: '2026-06-01 09:45:12',
   sensor_definitions: [WEIGHT_DEFINITION],
+  sends: () => ({ weight_kg: 41.25, t_i: 34.6 }),
 }
 
-const BUCKETS = [
-  { upToDays: 0.25, resolution: '1m', minutes: 1 },
-  { upToDays: 2, resolution: '10m', minutes: 10 },
-  { upToDays: 7, resolution: '30m', minutes: 30 },
-  { upToDays: 30, resolution: '3h', minutes: 180 },
-  { upToDays: 90, resolution: '6h', minutes: 360 },
-]
-const DAILY = { resolution: '1d', minutes: 1440 }
+const CALLS_PER_MINUTE = 60
 
-/** Means over buckets that the range's length picks, with both ends included. */
-function measurements({ id, start, end }: Asked['query']): object {
-  const [from, to] = [Date.parse(`${start}Z`), Date.parse(`${end}Z`)]
-  const { resolution, minutes } =
-    BUCKETS.find(({ upToDays }) => to - from <= upToDays * millisecondsInDay) ?? DAILY
-  const rows = range(from, to + 1, minutes * 60_000).map((time) => ({
-    time: new Date(time).toISOString().replace('.000', ''),
-    weight_kg: 41.25,
-    t_i: 34.6,
-  }))
-  return { id: Number(id), resolution, measurements: rows, sensorDefinitions: [] }
+/** Counts a call, and gives the seconds to wait if it is one too many. */
+function callLimiter(): () => number {
+  let minute = { endsAt: 0, calls: 0 }
+  return () => {
+    if (Date.now() >= minute.endsAt) minute = { endsAt: Date.now() + 60_000, calls: 0 }
+    minute.calls += 1
+    return minute.calls > CALLS_PER_MINUTE ? Math.ceil((minute.endsAt - Date.now()) / 1000) : 0
+  }
 }
 
-/** A BEEP server with one user and one scale. `instead` gives other answers, by the path's end. */
-export function likeBeep(instead: Record<string, Answered> = {}): (asked: Asked) => Answered {
+/** A BEEP server with one user. `instead` gives other answers, by the path's end. */
+export function likeBeep(
+  instead: Record<string, Answered> = {},
+  devices: BeepDevice[] = [BASE_NORTH],
+): (asked: Asked) => Answered {
+  const measurements = measurementsOf()
+  const secondsToWait = callLimiter()
+
   return ({ path, query, headers, body }) => {
     const given = instead[path.split('/').at(-1) ?? '']
     if (given) return given
@@ -60,8 +57,19 @@ export function likeBeep(instead: Record<string, Answered> = {}): (asked: Asked)
         ? { status: 401, json: { message: 'Unauthenticated.' } }
         : { status: 302, headers: { location: '/login' } }
     }
-    if (path === '/api/devices') return { json: [BASE_NORTH] }
-    if (path === '/api/sensors/measurements') return { json: measurements(query) }
+    const wait = secondsToWait()
+    if (wait) return { status: 429, headers: { 'retry-after': String(wait) } }
+    if (path === '/api/devices') return { json: devices }
+
+    const device = devices.find(({ id }) => String(id) === (query.id ?? query.device_id))
+    if (device && path.endsWith('/measurements')) return measurements(device, query)
+    if (device && path.endsWith('/measurement_types_available'))
+      return fieldsAvailable(device, query)
     return { status: 404, json: { message: 'Not found' } }
   }
+}
+
+/** Its one device is Base north, but for what is given. */
+export function beepWith(given: Partial<BeepDevice>): (asked: Asked) => Answered {
+  return likeBeep({}, [{ ...BASE_NORTH, ...given }])
 }

@@ -4,6 +4,7 @@ import {
   linkRequest,
   readingsQuery,
   reassign,
+  TAKE_OFF,
   type Device,
   type DevicesReply,
   type Reading,
@@ -21,6 +22,8 @@ export function aDevice(given: Partial<Device> = {}): Device {
     name: 'Base north',
     kind: 'scale',
     calibration: 'calibrated',
+    calibratedAt: null,
+    intervalMinutes: null,
     lastReadingAt: new Date().toISOString(),
     hiveId,
     assignments: hiveId ? [{ hiveId, from: null, until: null }] : [],
@@ -64,9 +67,9 @@ export function devicesHandlers(linked: Device[] = []): Handlers {
     'GET /devices': () => state,
     'PUT /devices/:id/hive': ({ path, body }): Device => {
       const device = deviceAt(path)
-      const hiveId = assignRequest.parse(body)?.hiveId ?? null
-      const assignments = reassign(device.assignments, hiveId, new Date().toISOString())
-      return Object.assign(device, { hiveId, assignments })
+      const move = assignRequest.parse(body) ?? TAKE_OFF
+      const assignments = reassign(device.assignments, move, new Date().toISOString())
+      return Object.assign(device, { hiveId: move.hiveId, assignments })
     },
     'GET /devices/:id/readings': ({ path, query }): ReadingsReply => {
       const { from, to } = readingsQuery.parse(query)

@@ -1,6 +1,6 @@
 import type { DeviceProvider, FoundDevice, Measured } from '@broodbook/server/devices/provider'
 import { rangesFor } from '@broodbook/server/devices/beep/ranges'
-import { startOfToday } from 'date-fns'
+import { addHours, startOfToday } from 'date-fns'
 import { millisecondsInDay } from 'date-fns/constants'
 import { clamp, range, round, sumBy } from 'es-toolkit'
 
@@ -34,7 +34,16 @@ function weightInFlow(day: number): number {
   return round(27.3 + gained - foragersOut, 2)
 }
 
-interface DemoDevice extends Omit<FoundDevice, 'lastReadingAt'> {
+const CALIBRATED = -5
+const SWARMED = -1 + 13 / 24
+
+function weightWithSwarm(day: number): number {
+  const kg = 46 + day * 0.2 - 0.3 * warmth(day) ** 2 - (day > SWARMED ? 2.2 : 0)
+  return round(day > CALIBRATED ? kg : kg * 0.95, 2)
+}
+
+interface DemoDevice extends Pick<FoundDevice, 'externalId' | 'name' | 'kind' | 'calibration'> {
+  calibratedOnDay?: number
   /** Null while its battery is flat. */
   measure(day: number): Partial<Measured> | null
 }
@@ -64,19 +73,29 @@ const DEVICES: DemoDevice[] = [
       humidityPct: round(61 - warmth(day) * 4 + drift(day + 9) * 5, 1),
     }),
   },
+  {
+    externalId: '4',
+    name: 'Scale by the hedge',
+    kind: 'scale',
+    calibration: 'calibrated',
+    calibratedOnDay: CALIBRATED,
+    measure: (day) => (day < -20 ? null : { weightKg: weightWithSwarm(day) }),
+  },
 ]
 
 /** Takes any e-mail and password. Its token is the day of linking, so the story outlasts a restart. */
 export const demoDeviceProvider: DeviceProvider = {
   signIn: async () => startOfToday().toISOString(),
-  devices: async () =>
-    DEVICES.map(({ measure, ...device }) => ({
+  devices: async (linkedOn) =>
+    DEVICES.map(({ measure, calibratedOnDay, ...device }) => ({
       ...device,
+      calibratedAt: calibratedOnDay ? addHours(linkedOn, calibratedOnDay * 24).toISOString() : null,
+      intervalMinutes: 15,
       lastReadingAt: new Date(Date.now() - 240_000).toISOString(),
     })),
-  async readings(linkedOn, externalId, period) {
+  async readings(linkedOn, { externalId, thermometer }, period) {
     const device = DEVICES.find((one) => one.externalId === externalId)
-    return rangesFor(period, Date.now()).flatMap(({ start, end }) => {
+    const readings = rangesFor(period, Date.now()).flatMap(({ start, end }) => {
       // Like BEEP, it gives longer means for a longer range.
       const minutes = end - start > 7 * millisecondsInDay ? 360 : 30
       return range(start, Math.min(end, Date.now()), minutes * 60_000).flatMap((time) => {
@@ -87,5 +106,6 @@ export const demoDeviceProvider: DeviceProvider = {
           : []
       })
     })
+    return { readings, thermometer }
   },
 }

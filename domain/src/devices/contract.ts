@@ -19,6 +19,8 @@ export const device = z.object({
   kind: z.enum(DEVICE_KINDS),
   hiveId: field.optional(field.id),
   calibration: z.enum(CALIBRATIONS),
+  calibratedAt: field.optional(field.instant).describe('Weights up to this time are uncalibrated.'),
+  intervalMinutes: field.optional(z.number()).describe('How often it reports, if that is known.'),
   lastReadingAt: field.optional(field.instant),
   assignments: z.array(assignment).describe('The hives that it has been on, oldest first.'),
 })
@@ -36,15 +38,28 @@ const problem = field
   .optional(z.enum(['link_again', 'upstream_failed']))
   .describe('Why the provider gave nothing new, so that this is only what the server had stored.')
 
+const busy = z
+  .boolean()
+  .optional()
+  .describe('The problem is only the provider’s limit on calls. Ask again in a minute.')
+
 export { signInRequest as linkRequest } from '../accounts'
 
 export const devicesReply = z.object({
   devices: z.array(device),
   linkedEmail: field.optional(z.string()),
   problem,
+  busy,
 })
 
-export const assignRequest = z.object({ hiveId: field.id.nullable() }).nullable()
+export const assignRequest = z
+  .object({
+    hiveId: field.id.nullable(),
+    takeReadingsFrom: field
+      .optional(field.id)
+      .describe('The hive that it was last put on by mistake.'),
+  })
+  .nullable()
 
 export const readingsQuery = z
   .object({
@@ -53,9 +68,10 @@ export const readingsQuery = z
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'too_small' })
 
-export const readingsReply = z.object({ readings: z.array(reading), problem })
+export const readingsReply = z.object({ readings: z.array(reading), problem, busy })
 
 export type Assignment = z.output<typeof assignment>
+export type Move = NonNullable<z.output<typeof assignRequest>>
 export type Device = z.output<typeof device>
 export type DevicesReply = z.output<typeof devicesReply>
 export type ProviderProblem = z.output<typeof problem>

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { hasGapBetween, isSilent, latestWeight, reassign, weightChange } from '.'
+import { hasGapBetween, isSilent, latestWeight, weightChange } from '.'
 
 const at = (hour: number) => new Date(Date.UTC(2026, 5, 1, hour)).toISOString()
 
@@ -50,31 +50,6 @@ describe('a hive’s latest weight', () => {
 
   it('is the inspection’s when there is no scale', () => {
     expect(latestWeight(inspected, null)).toBe(inspected)
-  })
-})
-
-describe('an assignment', () => {
-  const onH1 = reassign([], 'H1', at(1))
-
-  it('gives the first hive the whole history', () => {
-    expect(onH1).toEqual([{ hiveId: 'H1', from: null, until: null }])
-  })
-
-  it('leaves the earlier readings behind on a move', () => {
-    expect(reassign(onH1, 'H2', at(2))).toEqual([
-      { hiveId: 'H1', from: null, until: at(2) },
-      { hiveId: 'H2', from: at(2), until: null },
-    ])
-  })
-
-  it('gives no hive the time that a device spent in the shed', () => {
-    const inShed = reassign(onH1, null, at(2))
-
-    expect(reassign(inShed, 'H2', at(5))).toMatchObject([{ until: at(2) }, { from: at(5) }])
-  })
-
-  it('does not change when it is made twice', () => {
-    expect(reassign(onH1, 'H1', at(2))).toEqual(onH1)
   })
 })
 

@@ -1,12 +1,12 @@
-import type { Device, DevicesReply, Period, ReadingsReply } from '@broodbook/domain/devices'
+import type { Device, DevicesReply, Move, Period, ReadingsReply } from '@broodbook/domain/devices'
 import type { FastifyRequest } from 'fastify'
 import type { Sql } from '../database/database'
-import { ApiError, notConfigured, upstreamFailed } from '../http/ApiError'
+import { notConfigured } from '../http/ApiError'
 import type { Services } from '../services'
 import { assignDevice, findDevice, listDevices, saveDevices } from './devices'
 import { findLink, lockLink, removeLink, saveLink } from './links'
-import { LinkExpired } from './provider'
-import { listReadings, saveReadings } from './readings'
+import { ProviderBusy, ProviderFailed } from './provider'
+import { listReadings, saveReadings, saveThermometer } from './readings'
 import { seal, unseal } from './sealing'
 
 /** One account's devices: fetched from the provider, stored, and answered from the store. */
@@ -14,7 +14,7 @@ export interface Monitoring {
   link(credentials: { email: string; password: string }): Promise<DevicesReply>
   unlink(): Promise<void>
   devices(): Promise<DevicesReply>
-  assign(deviceId: string, hiveId: string | null): Promise<Device>
+  assign(deviceId: string, move: Move): Promise<Device>
   readings(deviceId: string, period: Period): Promise<ReadingsReply>
 }
 
@@ -22,6 +22,16 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
   const { database, deviceProvider: provider, secretKey } = services
   if (!provider) throw notConfigured('device provider')
 
+  function note(failure: unknown): void {
+    if (failure instanceof ProviderFailed) log.warn(`The device provider failed: ${failure.why}`)
+  }
+
+  function noteAndThrow(failure: unknown): never {
+    note(failure)
+    throw failure
+  }
+
+  // The provider is called between transactions, so a slow one holds no connection and no lock.
   async function refresh<T>(
     fetch: (token: string) => Promise<T>,
     save: (sql: Sql, fetched: T) => Promise<void>,
@@ -35,17 +45,20 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
       })
       return { linkedEmail: link.email, problem: null }
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error
-      log.warn(error.message)
-      const problem = error instanceof LinkExpired ? 'link_again' : 'upstream_failed'
-      return { linkedEmail: link.email, problem }
+      if (!(error instanceof ProviderFailed)) throw error
+      note(error)
+      return {
+        linkedEmail: link.email,
+        problem: error.problem,
+        busy: error instanceof ProviderBusy,
+      }
     }
   }
 
   return {
     async link({ email, password }) {
-      const token = await provider.signIn({ email, password })
-      const found = await provider.devices(token)
+      const token = await provider.signIn({ email, password }).catch(noteAndThrow)
+      const found = await provider.devices(token, note).catch(noteAndThrow)
       return database.transaction(async (sql) => {
         await saveLink(sql, ownerId, { email, sealedToken: seal(token, secretKey, ownerId) })
         await saveDevices(sql, ownerId, found)
@@ -54,22 +67,26 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
     },
     unlink: () => removeLink(database, ownerId),
     async devices() {
-      const state = await refresh(provider.devices, (sql, found) =>
-        saveDevices(sql, ownerId, found),
+      const state = await refresh(
+        (token) => provider.devices(token, note),
+        (sql, found) => saveDevices(sql, ownerId, found),
       )
       return { devices: await listDevices(database, ownerId), ...state }
     },
-    assign: (deviceId, hiveId) =>
-      database.transaction((sql) => assignDevice(sql, ownerId, deviceId, hiveId)),
+    assign: (deviceId, move) =>
+      database.transaction((sql) => assignDevice(sql, ownerId, deviceId, move)),
     async readings(deviceId, period) {
-      const { externalId } = await findDevice(database, ownerId, deviceId)
-      const { problem } = await refresh(
-        (token) => provider.readings(token, externalId, period),
-        (sql, fetched) => saveReadings(sql, ownerId, deviceId, fetched),
+      const device = await findDevice(database, ownerId, deviceId)
+      const { problem, busy } = await refresh(
+        (token) => provider.readings(token, device, period),
+        async (sql, fetched) => {
+          await saveThermometer(sql, ownerId, device, fetched.thermometer)
+          await saveReadings(sql, ownerId, deviceId, fetched.readings)
+        },
       )
       const readings = await listReadings(database, ownerId, deviceId, period)
-      if (!problem || readings.length > 0) return { readings, problem }
-      throw problem === 'link_again' ? new LinkExpired() : upstreamFailed('device provider')
+      if (!problem || busy || readings.length > 0) return { readings, problem, busy }
+      throw new ProviderFailed('Nothing is stored for the period', problem)
     },
   }
 }

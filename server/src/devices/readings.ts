@@ -2,8 +2,8 @@ import type { Period, Reading } from '@broodbook/domain/devices'
 import { and, between, eq, getTableColumns } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 import type { Sql } from '../database/database'
-import type { Measured } from './provider'
-import { readings } from './tables'
+import type { Measured, Source } from './provider'
+import { devices, readings } from './tables'
 
 const FETCHED = `with fetched as (
   select distinct on (at) * from json_to_recordset($3)
@@ -27,7 +27,8 @@ const ADD_UNLESS_FINER_IS_STORED = `${FETCHED},
   select $1, $2, * from fetched
   where not exists (select from covered where length < minutes and spans && ${SPAN})
   on conflict (owner_id, device_id, at) do update set
-    weight_kg = excluded.weight_kg, temp_c = excluded.temp_c, humidity_pct = excluded.humidity_pct`
+    weight_kg = coalesce(excluded.weight_kg, readings.weight_kg),
+    temp_c = excluded.temp_c, humidity_pct = excluded.humidity_pct`
 
 const UPDATE_DEVICE = `${FETCHED}
   update devices set
@@ -46,6 +47,25 @@ export async function saveReadings(
   await sql.query(REMOVE_COARSER, values)
   await sql.query(ADD_UNLESS_FINER_IS_STORED, values)
   await sql.query(UPDATE_DEVICE, values)
+}
+
+/** What the earlier thermometer read goes, since the provider no longer takes it for the hive's. */
+export async function saveThermometer(
+  { orm }: Sql,
+  ownerId: string,
+  device: Source & { id: string },
+  thermometer: string | null,
+): Promise<void> {
+  if (thermometer === device.thermometer) return
+  await orm
+    .update(devices)
+    .set({ thermometer })
+    .where(and(eq(devices.ownerId, ownerId), eq(devices.id, device.id)))
+  if (device.thermometer === null) return
+  await orm
+    .update(readings)
+    .set({ tempC: null })
+    .where(and(eq(readings.ownerId, ownerId), eq(readings.deviceId, device.id)))
 }
 
 export async function listReadings(

@@ -5,6 +5,7 @@ import {
   linkRequest,
   readingsQuery,
   readingsReply,
+  TAKE_OFF,
 } from '@broodbook/domain/devices'
 import type { Routes } from '../services'
 import { monitoringOf } from './monitoring'
@@ -37,7 +38,7 @@ export const deviceRoutes: Routes = async (app, services) => {
     '/devices/:id/hive',
     { schema: { params, body: assignRequest, response: { 200: device } } },
     (request) =>
-      monitoringOf(request, services).assign(request.params.id, request.body?.hiveId ?? null),
+      monitoringOf(request, services).assign(request.params.id, request.body ?? TAKE_OFF),
   )
 
   app.get(

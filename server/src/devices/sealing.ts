@@ -29,7 +29,6 @@ export function unseal(sealed: string, secretKey: string, ownerId: string): stri
   try {
     return Buffer.concat([token, decipher.final()]).toString()
   } catch {
-    // The operator has changed SECRET_KEY.
-    throw new LinkExpired()
+    throw new LinkExpired('SECRET_KEY has changed since the link was made')
   }
 }

@@ -31,6 +31,10 @@ export const devices = pgTable(
     name: text('name').notNull(),
     kind: text('kind').$type<Device['kind']>().notNull(),
     calibration: text('calibration').$type<Device['calibration']>().notNull(),
+    calibratedAt: instant('calibrated_at'),
+    intervalMinutes: doublePrecision('interval_minutes'),
+    /** The provider's name for the thermometer that all stored temperatures come from. */
+    thermometer: text('thermometer'),
     lastReadingAt: instant('last_reading_at'),
     /** These name hives with no foreign key, since a device outlives a hive that is deleted. */
     assignments: jsonb('assignments').$type<Device['assignments']>().notNull().default([]),

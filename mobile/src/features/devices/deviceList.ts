@@ -1,7 +1,6 @@
 import { sortByName } from '@broodbook/domain/hives'
 import { eq, getTableColumns, type SQL } from 'drizzle-orm'
-import { apiaries, hives, type Db } from '@/core/journal'
-import { devices } from './tables'
+import { apiaries, devices, hives, type Db } from '@/core/journal'
 
 export type StoredDevice = typeof devices.$inferSelect
 

@@ -2,12 +2,11 @@ import { aDevice } from '@broodbook/dev/memoryServer/devices'
 import { emptyJournal } from '@broodbook/dev/testing/journal'
 import type { Device } from '@broodbook/domain/devices'
 import { expect, it } from 'vitest'
-import { putRows } from '@/core/journal'
+import { putRows, readings } from '@/core/journal'
 import { readDailyWeights, readLatest } from './latest'
 import { readMonitoring } from './monitoring'
 import { pointsOf } from './points'
 import { putDevices } from './store'
-import { readings } from './tables'
 
 const at = (hour: number) => new Date(2026, 5, 1, hour).toISOString()
 

@@ -1,8 +1,7 @@
 import type { Weighing } from '@broodbook/domain/devices'
 import { and, desc, eq, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
-import type { Db, Journal } from '@/core/journal'
+import { assignments, devices, readings, type Db, type Journal } from '@/core/journal'
 import type { Measure } from './points'
-import { assignments, devices, readings } from './tables'
 
 /** Joins each assignment to the readings that were taken during it. */
 export const duringAssignment = sql`${readings.deviceId} = ${assignments.deviceId}

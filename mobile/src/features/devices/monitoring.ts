@@ -1,10 +1,9 @@
 import type { Reading, Weighing } from '@broodbook/domain/devices'
 import type { EventKind } from '@broodbook/domain/records'
 import { and, eq, getTableColumns, gte, inArray, isNotNull, sql } from 'drizzle-orm'
-import { events, inspections, type Db } from '@/core/journal'
+import { assignments, devices, events, inspections, readings, type Db } from '@/core/journal'
 import { readDevices, type StoredDevice } from './deviceList'
 import { duringAssignment } from './latest'
-import { assignments, devices, readings } from './tables'
 
 /** A device that is or was on the hive, with what it read there, oldest first. */
 export interface Source {

@@ -3,8 +3,8 @@ import { emptyJournal } from '@broodbook/dev/testing/journal'
 import type { Period } from '@broodbook/domain/devices'
 import { expect, it } from 'vitest'
 import { ServerError, type Api } from '@/core/api'
+import { readings } from '@/core/journal'
 import { poll } from './poll'
-import { readings } from './tables'
 
 const scale = aDevice()
 const reading = { deviceId: scale.id, at: '2026-07-01T08:30:00.000Z', minutes: 30, weightKg: 41 }

@@ -2,9 +2,8 @@ import { devicesReply, readingsReply, type ProviderProblem } from '@broodbook/do
 import { subDays } from 'date-fns/subDays'
 import { eq, isNull, notBetween, or } from 'drizzle-orm'
 import { ServerError, type Api } from '@/core/api'
-import { putRows, type Db, type Journal } from '@/core/journal'
+import { devices, polls, putRows, type Db, type Journal } from '@/core/journal'
 import { saveList, saveReadings } from './store'
-import { devices, polls } from './tables'
 
 export const POLL_INTERVAL_MS = 15 * 60_000
 

@@ -1,8 +1,16 @@
 import type { Device, DevicesReply, Period, Reading } from '@broodbook/domain/devices'
 import { and, between, eq, inArray, notInArray } from 'drizzle-orm'
 import { z } from 'zod'
-import { putRows, readLocal, writeLocal, type Db } from '@/core/journal'
-import { assignments, devices, polls, readings } from './tables'
+import {
+  assignments,
+  devices,
+  polls,
+  putRows,
+  readings,
+  readLocal,
+  writeLocal,
+  type Db,
+} from '@/core/journal'
 
 const LINK_KEY = 'deviceLink'
 

@@ -22,7 +22,7 @@ export const weather: Phrases['weather'] = {
     cold: 'demasiado frío',
     windy: 'demasiado viento',
     veryHot: 'demasiado calor',
-    noData: 'sin pronóstico',
+    noData: 'sin previsión',
     unknown: 'previsión incompleta',
     showers: 'posibles chubascos',
     cool: 'fresco',

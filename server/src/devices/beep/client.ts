@@ -1,8 +1,8 @@
-import { upstreamFailed } from '@broodbook/server/http/ApiError'
-import axios, { type AxiosRequestConfig } from 'axios'
+import { whyUnanswered } from '@broodbook/server/http/whyUnanswered'
+import axios, { type AxiosError, type AxiosRequestConfig } from 'axios'
 import { LRUCache } from 'lru-cache'
 import type { z } from 'zod'
-import { LinkExpired } from '../provider'
+import { LinkExpired, ProviderBusy, ProviderFailed } from '../provider'
 
 export interface Answer {
   status: number
@@ -12,13 +12,13 @@ export interface Answer {
 
 export type Call = (token: string | null, request: AxiosRequestConfig) => Promise<Answer>
 
-export function failed(): never {
-  throw upstreamFailed('device provider')
-}
-
 export function bodyOf<T>(schema: z.ZodType<T>, { status, data }: Answer): T {
+  if (status !== 200) throw new ProviderFailed(`BEEP answered ${status}`)
   const parsed = schema.safeParse(data)
-  return status === 200 && parsed.success ? parsed.data : failed()
+  if (parsed.success) return parsed.data
+  throw new ProviderFailed(
+    `BEEP’s reply was malformed at /${parsed.error.issues[0]?.path.join('/')}`,
+  )
 }
 
 export function beepClient(url: string, timeoutMs: number): Call {
@@ -30,23 +30,28 @@ export function beepClient(url: string, timeoutMs: number): Call {
     validateStatus: null,
   })
   // BEEP limits each user's calls, and all sign-ins from this server together.
-  const resting = new LRUCache<string, true>({ max: 10_000 })
+  const restingUntil = new LRUCache<string, number>({ max: 10_000 })
 
   return async (token, request) => {
     const caller = token ?? 'sign-in'
-    if (resting.has(caller)) failed()
+    if (Date.now() < (restingUntil.get(caller) ?? 0)) throw new ProviderBusy()
     const answer = await http
       .request<unknown>({
         ...request,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         signal: AbortSignal.timeout(timeoutMs),
       })
-      .catch(failed)
+      .catch((error: AxiosError) => {
+        throw new ProviderFailed(`BEEP gave ${whyUnanswered(error)}`)
+      })
 
     if (answer.status === 429) {
-      resting.set(caller, true, { ttl: (Number(answer.headers['retry-after']) || 60) * 1000 })
+      restingUntil.set(caller, Date.now() + (Number(answer.headers['retry-after']) || 60) * 1000)
+      throw new ProviderBusy()
     }
-    if (token && [401, 403].includes(answer.status)) throw new LinkExpired()
+    if (token && [401, 403].includes(answer.status)) {
+      throw new LinkExpired(`BEEP refused the token with ${answer.status}`)
+    }
     return answer
   }
 }

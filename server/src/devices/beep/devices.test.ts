@@ -2,6 +2,7 @@ import {
   BASE_NORTH,
   BEEP_LOGIN,
   BEEP_TOKEN,
+  beepWith,
   likeBeep,
   WEIGHT_DEFINITION,
 } from '@broodbook/dev/loopback/beep'
@@ -95,6 +96,8 @@ describe('the device list', () => {
       name: 'Base north',
       kind: 'scale',
       calibration: 'calibrated',
+      calibratedAt: '2026-03-02T14:00:00.000Z',
+      intervalMinutes: null,
       lastReadingAt: '2026-06-01T09:45:12.000Z',
     })
   })
@@ -126,6 +129,8 @@ describe('the device list', () => {
     [{ multiplier: 0 }, 'needed'],
     [{ multiplier: '0' }, 'needed'],
     [{ offset: null }, 'needed'],
+    [{ offset: 0, multiplier: 1 }, 'needed'],
+    [{ offset: 0, multiplier: 1, input_abbr: 'weight_kg' }, 'unknown'],
     [{ offset: 0, multiplier: '0.000047' }, 'calibrated'],
   ])('reads a weight definition with %j as %s', async (given, calibration) => {
     const device = await described({ sensor_definitions: [{ ...WEIGHT_DEFINITION, ...given }] })
@@ -146,9 +151,32 @@ describe('the device list', () => {
     ['weight_kg', 'scale', 'unknown'],
     ['t_i', 'climate', 'unknown'],
   ])('reads %s with no definition as %s, calibration %s', async (name, kind, calibration) => {
-    const device = await described({ sensor_definitions: [] }, { json: { [name]: {} } })
+    service.answer = beepWith({ sensor_definitions: [], sends: () => ({ [name]: 40 }) })
 
-    expect(device).toMatchObject({ kind, calibration })
+    expect(await beep(service.url).devices(BEEP_TOKEN)).toMatchObject([{ kind, calibration }])
+  })
+
+  it('dates a calibration by the first good definition since the last bad one', async () => {
+    const inMonth = (month: number, multiplier: number) => ({
+      ...WEIGHT_DEFINITION,
+      multiplier,
+      updated_at: `2026-0${month}-01 08:00:00`,
+    })
+
+    const device = await described({
+      sensor_definitions: [inMonth(1, 0.2), inMonth(2, 0), inMonth(3, 0.3), inMonth(4, 0.4)],
+    })
+
+    expect(device?.calibratedAt).toBe('2026-03-01T08:00:00.000Z')
+  })
+
+  it('knows how often a device reports that sends only every fourth measurement', async () => {
+    const device = await described({
+      measurement_interval_min: 360,
+      measurement_transmission_ratio: 4,
+    })
+
+    expect(device?.intervalMinutes).toBe(1440)
   })
 
   it('lists a device whose fields cannot be had', async () => {

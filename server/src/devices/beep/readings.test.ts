@@ -1,4 +1,4 @@
-import { BEEP_TOKEN, likeBeep } from '@broodbook/dev/loopback/beep'
+import { BEEP_TOKEN, beepWith, likeBeep } from '@broodbook/dev/loopback/beep'
 import { startService, type Answered } from '@broodbook/dev/loopback/service'
 import { countBy } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
@@ -9,9 +9,13 @@ const MORNING = { from: '2026-05-25T06:10:00.000Z', to: '2026-05-25T09:45:00.000
 const service = await startService(likeBeep())
 afterAll(service.stop)
 
-function readingsFrom(measurements?: Answered, period = MORNING) {
+function fetchReadings(period = MORNING, thermometer: string | null = null) {
+  return beep(service.url).readings(BEEP_TOKEN, { externalId: '17', thermometer }, period)
+}
+
+async function readingsFrom(measurements?: Answered, period = MORNING) {
   service.answer = likeBeep(measurements && { measurements })
-  return beep(service.url).readings(BEEP_TOKEN, '17', period)
+  return (await fetchReadings(period)).readings
 }
 
 function rows(...values: object[]): Answered {
@@ -74,6 +78,40 @@ it('keeps to the inside probe, even in a row that has only the outside sensor', 
   const readings = await readingsFrom(rows({ t_0: 34.6, t: 12, h: 58 }, { t: 12, h: 58 }))
 
   expect(readings.map(({ tempC }) => tempC)).toEqual([34.6, null])
+})
+
+it('gets the history’s weights after a poll that had none', async () => {
+  service.answer = beepWith({
+    sends: (time) => ({ t_i: 34.6, weight_kg: time < '2026-05-20' ? 41 : undefined }),
+  })
+  await fetchReadings()
+
+  const { readings } = await fetchReadings({ ...MORNING, from: '2026-05-19T00:00:00.000Z' })
+
+  expect(readings[0]).toMatchObject({ at: '2026-05-19T00:00:00.000Z', weightKg: 41 })
+})
+
+it('reads an empty scale that has drifted below zero as zero', async () => {
+  expect(await readingsFrom(rows({ weight_kg: -0.3 }))).toMatchObject([{ weightKg: 0 }])
+})
+
+it.each([
+  [{ t_0: false }, null, { tempC: 34.6, humidityPct: 80 }],
+  [{ t_1: true }, 't_0', { tempC: 34.6, humidityPct: 80 }],
+  [{ t_0: false, t_1: false, t: false }, 't_0', { tempC: null, humidityPct: null }],
+  [{}, 't_1', { tempC: 34.6 }],
+  [{}, 't_i', { tempC: null }],
+  [{ t_0: false }, 't', { tempC: 34.6 }],
+])('with sensors inside %j, and %s used last, reads %j', async (places, lastUsed, expected) => {
+  service.answer = beepWith({
+    sensor_definitions: Object.entries(places).map(([output_abbr, inside]) => ({
+      output_abbr,
+      inside,
+    })),
+    sends: () => ({ weight_kg: 41, t_0: 11, t_1: 34.6, t: 12, h: 80 }),
+  })
+
+  expect((await fetchReadings(MORNING, lastUsed)).readings[0]).toMatchObject(expected)
 })
 
 it.each<Answered>([

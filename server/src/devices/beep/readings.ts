@@ -1,11 +1,11 @@
+import { compact, inRange } from 'es-toolkit'
 import { z } from 'zod'
-import type { DeviceProvider, Measured } from '../provider'
-import { bodyOf, failed, type Answer, type Call } from './client'
+import { ProviderFailed, type DeviceProvider, type Measured } from '../provider'
+import { bodyOf, type Answer, type Call } from './client'
 import { rangesFor, type Range } from './ranges'
+import { AIR_SENSOR, chooseThermometer, THERMOMETERS } from './thermometers'
 import { amount, id, instant, toBeepTime } from './values'
 
-/** Probes in the brood nest come before `t`, which may hang outside. */
-const THERMOMETERS = ['t_i', 't_0', 't_1', 't'] as const
 const MINUTES_IN = { m: 1, h: 60, d: 24 * 60 }
 
 const QUERY = {
@@ -14,26 +14,11 @@ const QUERY = {
   // Either would mix in rows that the device never sent.
   weather: 0,
   clean_weight: 0,
+  // Below 7, BEEP gives only the columns that had data in the first range asked for this hour.
+  index: 7,
 }
 
-function plausible(least: number, most: number): z.ZodType<number | null> {
-  return amount.transform((value) =>
-    value !== null && value >= least && value <= most ? value : null,
-  )
-}
-
-const celsius = plausible(-60, 80)
-
-const row = z.object({
-  time: instant,
-  // A half-made calibration puts the load cell's raw counts here.
-  weight_kg: plausible(0, 500),
-  t_i: celsius,
-  t_0: celsius,
-  t_1: celsius,
-  t: celsius,
-  h: plausible(0, 100),
-})
+const row = z.object({ time: instant }).catchall(amount)
 
 const reply = z.object({
   id,
@@ -41,18 +26,41 @@ const reply = z.object({
     .templateLiteral([z.number(), z.enum(['m', 'h', 'd'])])
     .transform((text) => parseFloat(text) * MINUTES_IN[text.at(-1) as keyof typeof MINUTES_IN]),
   measurements: z.array(row),
+  // With none, it is an empty array.
+  sensorDefinitions: z
+    .record(z.string(), z.object({ inside: z.boolean().nullable().catch(null) }))
+    .catch({}),
 })
 
-function toReadings({ resolution, measurements }: z.output<typeof reply>): Measured[] {
-  // One thermometer for all rows, so that a probe's dropout is a gap and not a fall of 20 degrees.
-  const thermometer = THERMOMETERS.find((name) => measurements.some((one) => one[name] !== null))
+type Row = z.output<typeof row>
+type Reply = z.output<typeof reply>
+
+function within(least: number, most: number, value: number | null = null): number | null {
+  return value !== null && value >= least && value <= most ? value : null
+}
+
+function celsiusIn(one: Row, thermometer: string | null): number | null {
+  return thermometer ? within(-60, 80, one[thermometer]) : null
+}
+
+/** A half-made calibration gives the load cell's raw counts. An empty scale drifts below zero. */
+function kilogramsIn(one: Row): number | null {
+  const kg = within(-50, 500, one.weight_kg)
+  return kg === null ? null : Math.max(0, kg)
+}
+
+function toReadings(
+  { resolution, measurements, sensorDefinitions: places }: Reply,
+  thermometer: string | null,
+): Measured[] {
+  const isAirOutside = (places.h?.inside ?? places[AIR_SENSOR]?.inside) === false
   return measurements
     .map((one) => ({
       at: one.time,
       minutes: resolution,
-      weightKg: one.weight_kg,
-      tempC: one[thermometer ?? 't'],
-      humidityPct: one.h,
+      weightKg: kilogramsIn(one),
+      tempC: celsiusIn(one, thermometer),
+      humidityPct: isAirOutside ? null : within(0, 100, one.h),
     }))
     .filter(({ weightKg, tempC, humidityPct }) => (weightKg ?? tempC ?? humidityPct) !== null)
 }
@@ -67,21 +75,33 @@ export function beepReadings(call: Call): DeviceProvider['readings'] {
     token: string,
     deviceId: string,
     { start, end }: Range,
-  ): Promise<Measured[]> {
+  ): Promise<Reply | null> {
     const answer = await call(token, {
       url: '/sensors/measurements',
       params: { id: deviceId, start: toBeepTime(start), end: toBeepTime(end), ...QUERY },
     })
-    if (hasNothing(answer)) return []
+    if (hasNothing(answer)) return null
     const body = bodyOf(reply, answer)
     // BEEP falls back on the user's first device.
-    if (body.id !== deviceId) failed()
+    if (body.id !== deviceId) throw new ProviderFailed('BEEP answered for another device')
     // The range's end is included, as a bucket that holds one instant.
-    return toReadings(body).filter(({ at }) => Date.parse(at) >= start && Date.parse(at) < end)
+    const measurements = body.measurements.filter(({ time }) =>
+      inRange(Date.parse(time), start, end),
+    )
+    return { ...body, measurements }
   }
 
-  return async (token, deviceId, period) => {
+  return async (token, source, period) => {
     const ranges = rangesFor(period, Date.now())
-    return (await Promise.all(ranges.map((range) => readRange(token, deviceId, range)))).flat()
+    const replies = compact(
+      await Promise.all(ranges.map((range) => readRange(token, source.externalId, range))),
+    )
+    const rows = replies.flatMap(({ measurements }) => measurements)
+    const thermometer = chooseThermometer({
+      places: replies[0]?.sensorDefinitions ?? {},
+      withData: THERMOMETERS.filter((name) => rows.some((one) => celsiusIn(one, name) !== null)),
+      lastUsed: source.thermometer,
+    })
+    return { readings: replies.flatMap((one) => toReadings(one, thermometer)), thermometer }
   }
 }

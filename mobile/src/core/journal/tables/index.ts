@@ -1,3 +1,4 @@
+export * from './devices'
 export * from './formerPlaces'
 export * from './local'
 export * from './newerRecords'

@@ -10,6 +10,8 @@ export const devices = sqliteTable('devices', {
   kind: text('kind', { enum: DEVICE_KINDS }).notNull(),
   hiveId: text('hive_id'),
   calibration: text('calibration', { enum: CALIBRATIONS }).notNull(),
+  calibratedAt: text('calibrated_at'),
+  intervalMinutes: real('interval_minutes'),
   lastReadingAt: text('last_reading_at'),
 })
 
@@ -48,3 +50,14 @@ export const polls = sqliteTable('device_polls', {
   /** When a poll last asked for the whole history. */
   historyAt: text('history_at').notNull(),
 })
+
+/** Worked out from the readings as they arrive, so that a list of hives need not search them. */
+export const weightDrops = sqliteTable(
+  'weight_drops',
+  {
+    deviceId: text('device_id').notNull(),
+    at: text('at').notNull(),
+    kg: real('kg').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.at] })],
+)
