@@ -23,6 +23,11 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'monitoring-uncalibrated', path: monitoring('H4') },
+  {
+    name: 'monitoring-swarm',
+    path: monitoring('H2'),
+    prepare: (page) => shown(page, /before the scale was calibrated/).waitFor(),
+  },
   { name: 'monitoring-no-scale', path: monitoring('H5') },
   { name: 'monitoring-no-weights', path: monitoring('H10') },
   { name: 'devices', path: '/devices' },

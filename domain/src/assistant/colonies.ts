@@ -2,6 +2,7 @@ import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
+import type { WeightDrop } from '../devices'
 import { hiveStatus, nameKey, sortByName } from '../hives'
 import type {
   Apiary,
@@ -26,6 +27,7 @@ export interface Colony extends Hive {
   events: HiveEvent[]
   counts: VarroaCount[]
   weights: DailyWeight[]
+  suspectedSwarm: WeightDrop | null
 }
 
 function byHive<T extends { hiveId: string; at: string; id?: string }>(
@@ -34,7 +36,7 @@ function byHive<T extends { hiveId: string; at: string; id?: string }>(
   return groupBy(orderBy(all, ['at', 'id'], ['desc', 'desc']), ({ hiveId }) => hiveId)
 }
 
-export function coloniesOf({ records, weights }: Extract): Colony[] {
+export function coloniesOf({ records, weights, suspectedSwarms = [] }: Extract): Colony[] {
   const apiaries = keyBy(records.apiary, ({ id }) => id)
   const queensOf = groupBy(records.queen, ({ hiveId }) => hiveId)
   const observationsOf = groupBy(records.queenObservation, ({ queenId }) => queenId)
@@ -42,6 +44,7 @@ export function coloniesOf({ records, weights }: Extract): Colony[] {
   const eventsOf = byHive(records.event)
   const countsOf = byHive(records.varroaCount)
   const weightsOf = byHive(weights)
+  const swarmsOf = byHive(suspectedSwarms)
   const namesakes = countBy(records.hive, ({ name }) => nameKey(name))
 
   return sortByName(records.hive).map((hive) => {
@@ -59,6 +62,7 @@ export function coloniesOf({ records, weights }: Extract): Colony[] {
       events: eventsOf[hive.id] ?? [],
       counts: countsOf[hive.id] ?? [],
       weights: weightsOf[hive.id] ?? [],
+      suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,
     }
   })
 }

@@ -10,7 +10,14 @@ export const SUMMARY_DAYS = 365
 /** How long the server lets a model work on one question. */
 export const MODEL_TIMEOUT_MS = 50_000
 
-const dailyWeight = z.object({ hiveId: field.id, at: field.instant, weightKg: z.number() })
+const dailyWeight = z.object({
+  hiveId: field.id,
+  at: field.instant,
+  weightKg: z.number(),
+  stepsKg: z.number().optional().describe('The running total of the sudden steps on its scale.'),
+})
+
+const suspectedSwarm = z.object({ hiveId: field.id, at: field.instant, kg: z.number() })
 
 const leftOut = z.object({
   count: z.int().min(1),
@@ -24,6 +31,7 @@ const summary = z.object({
     .array(z.unknown())
     .describe(`Up to ${MAX_SUMMARY_RECORDS} of { type, id, updatedAt, fields }`),
   weights: field.list(dailyWeight, MAX_DAILY_WEIGHTS),
+  suspectedSwarms: field.list(suspectedSwarm, MAX_SUMMARY_RECORDS).optional(),
   leftOut: field.optional(leftOut),
 })
 

@@ -1,7 +1,7 @@
 import type { Assignment, Move } from './contract'
 
 /** The stay that a device leaves for this hive, or has just left for it. */
-export function stayBefore(assignments: Assignment[], hiveId: string): Assignment | undefined {
+export function stayBefore<T extends Assignment>(assignments: T[], hiveId: string): T | undefined {
   return assignments
     .slice(-2)
     .filter((stay) => stay.hiveId !== hiveId)

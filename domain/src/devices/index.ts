@@ -1,4 +1,7 @@
 export * from './assignments'
 export * from './contract'
+export * from './gain'
+export * from './outliers'
 export * from './readings'
-export * from './weight'
+export * from './swarming'
+export { isEmptyScale, latestWeight, type Weighing } from './weighings'

@@ -12,6 +12,7 @@ const reasons = (given) =>
       establishedOn: '2025-05-01',
       lastInspectionAt: inMay(19, 12).toISOString(),
       lastSwarmSigns: 'none',
+      suspectedSwarm: null,
       hasOverdueTask: false,
       winterRest: false,
       ...given,
@@ -26,6 +27,7 @@ it.each([
   [{ status: 'queenless' }, ['queenless']],
   [{ lastSwarmSigns: 'chargedCells' }, ['chargedCells']],
   [{ lastSwarmSigns: 'queenCups' }, []],
+  [{ suspectedSwarm: { at: '2027-05-20T11:00:00.000Z', kg: 2 } }, ['mayHaveSwarmed']],
   [{ hasOverdueTask: true }, ['overdueTask']],
 ])('gives %j the reasons %j', (facts, expected) => {
   expect(reasons(facts)).toEqual(expected)

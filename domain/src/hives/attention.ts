@@ -1,4 +1,5 @@
 import { dayOf, shiftDay, startOf } from '../dates'
+import type { WeightDrop } from '../devices'
 import type { Flag, HiveStatus, SwarmSigns } from '../records'
 import { isLiving } from './status'
 
@@ -6,6 +7,7 @@ const ATTENTION_REASONS = [
   'flag',
   'queenless',
   'chargedCells',
+  'mayHaveSwarmed',
   'overdueTask',
   'inspectionDue',
 ] as const
@@ -19,6 +21,8 @@ export interface HiveFacts {
   establishedOn: string
   lastInspectionAt: string | null
   lastSwarmSigns: SwarmSigns | null
+  /** The latest drop on its scale that `mayHaveSwarmed` holds for. */
+  suspectedSwarm: WeightDrop | null
   hasOverdueTask: boolean
   winterRest: boolean
 }
@@ -50,6 +54,7 @@ export function attentionReasons(hive: HiveFacts, cutoff: Cutoff): AttentionReas
     flag: hive.flag === 'red' || hive.flag === 'yellow',
     queenless: hive.status === 'queenless',
     chargedCells: hive.lastSwarmSigns === 'chargedCells',
+    mayHaveSwarmed: hive.suspectedSwarm !== null,
     overdueTask: hive.hasOverdueTask,
     inspectionDue: !hive.winterRest && notInspectedSince(hive, cutoff),
   }

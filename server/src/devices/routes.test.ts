@@ -102,6 +102,17 @@ describe('a device', () => {
     expect(second).toEqual({ hiveId: h2.id, from: first.until, until: null })
   })
 
+  it('takes its readings along from the wrong hive', async () => {
+    const { assign, h1, h2, http, path, list } = await linkedKeeper()
+    await assign(h1.id)
+
+    await http.put(`${path}/hive`, { hiveId: h2.id, takeReadingsFrom: h1.id })
+
+    expect((await list()).devices).toMatchObject([
+      { hiveId: h2.id, assignments: [{ hiveId: h2.id, from: null, until: null }] },
+    ])
+  })
+
   it('is on no hive once it is taken off', async () => {
     const { assign, h1, list } = await linkedKeeper()
     await assign(h1.id)

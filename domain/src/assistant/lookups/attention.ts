@@ -43,7 +43,9 @@ function explain(
     const text = `${term(`flag.${hive.flag}`)} ${quoted(facts, hive.flagNote)}`.trim()
     return { text, citations: cite('hive', hive) }
   }
-  if (reason === 'queenless' || !latest) return { text: name, citations: cite('hive', hive) }
+  if (reason === 'queenless' || reason === 'mayHaveSwarmed' || !latest) {
+    return { text: name, citations: cite('hive', hive) }
+  }
   return {
     text: t('attention.lastInspected', { reason: name, date: formats.date(latest.at) }),
     citations: cite('inspection', latest),

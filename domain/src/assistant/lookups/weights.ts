@@ -1,7 +1,13 @@
-import { weightChange as changeOnScale } from '@broodbook/domain/devices'
+import {
+  scaleDays,
+  signedWeight,
+  weightChange as changeOnScale,
+  type ScaleDay,
+} from '@broodbook/domain/devices'
 import { dotted } from '@broodbook/domain/language'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Colony } from '../colonies'
+import { SUMMARY_DAYS } from '../contract'
 import type { Facts } from '../facts'
 import { cite, type Finding, type Line } from '../finding'
 import { lastDays, type Period } from '../period'
@@ -14,18 +20,19 @@ interface Change extends Period, Omit<Line, 'text'> {
   method: 'scale' | 'byHand'
 }
 
+/** The phone finds the steps in finer readings than it sends. A summary need not name them. */
+function daysOf({ weights }: Colony): ScaleDay[] {
+  // More than a year's worth is no honest summary, and would be slow to search for steps.
+  const sent = weights.slice(0, 2 * SUMMARY_DAYS).reverse()
+  const judged = sent.flatMap(({ stepsKg, ...day }) =>
+    stepsKg === undefined ? [] : { ...day, stepsKg },
+  )
+  return judged.length === sent.length ? judged : scaleDays(sent)
+}
+
 function onScale(hive: Colony, { covers }: KnownPeriod): Change | null {
-  const weighings = hive.weights.filter(covers).reverse()
-  const change = changeOnScale(weighings)
-  if (!change) return null
-  return {
-    label: hive.label,
-    kg: change.kg,
-    from: weighings[0]?.at,
-    to: weighings.at(-1)?.at,
-    method: 'scale',
-    citations: cite('hive', hive),
-  }
+  const change = changeOnScale(daysOf(hive).filter(covers))
+  return change && { ...change, label: hive.label, method: 'scale', citations: cite('hive', hive) }
 }
 
 function byHand({ label, inspections }: Colony, { covers }: KnownPeriod): Change | null {
@@ -49,7 +56,7 @@ function changeOf(hive: Colony, known: KnownPeriod): Change | null {
 }
 
 function lineOf(facts: Facts, change: Change): Line {
-  const amount = (change.kg > 0 ? '+' : '') + facts.formats.weight(change.kg)
+  const amount = signedWeight(facts.formats, change.kg)
   const method = facts.t(`weightChange.${change.method}`)
   return { ...change, text: dotted(amount, describePeriod(facts, change), method) }
 }

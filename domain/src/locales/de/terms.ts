@@ -52,6 +52,7 @@ export const terms: Phrases['terms'] = {
     flag: 'Markiert',
     queenless: 'Weisellos',
     chargedCells: 'Schwarmzellen',
+    mayHaveSwarmed: 'Vielleicht geschwärmt',
     overdueTask: 'Aufgabe überfällig',
     inspectionDue: 'Durchsicht fällig',
   },

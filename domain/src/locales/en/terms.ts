@@ -50,6 +50,7 @@ export const terms = {
     flag: 'Flagged',
     queenless: 'Queenless',
     chargedCells: 'Charged cells',
+    mayHaveSwarmed: 'May have swarmed',
     overdueTask: 'Task overdue',
     inspectionDue: 'Inspection due',
   },

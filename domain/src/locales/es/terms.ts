@@ -52,6 +52,7 @@ export const terms: Phrases['terms'] = {
     flag: 'Marcada',
     queenless: 'Huérfana',
     chargedCells: 'Realeras con cría',
+    mayHaveSwarmed: 'Posible enjambrazón',
     overdueTask: 'Tarea atrasada',
     inspectionDue: 'Toca revisión',
   },

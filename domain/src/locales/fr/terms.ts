@@ -52,6 +52,7 @@ export const terms: Phrases['terms'] = {
     flag: 'Signalée',
     queenless: 'Orpheline',
     chargedCells: 'Cellules royales',
+    mayHaveSwarmed: 'Essaimage possible',
     overdueTask: 'Tâche en retard',
     inspectionDue: 'Visite à faire',
   },

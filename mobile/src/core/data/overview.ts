@@ -8,6 +8,7 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
 import { isOpenTask } from './openTasks'
+import { readSuspectedSwarms } from './scales'
 
 type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
 
@@ -65,6 +66,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     .where(which)
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
+  const swarms = await readSuspectedSwarms(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, placeOf)
@@ -76,6 +78,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       ...row,
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
+      suspectedSwarm: swarms.get(row.id) ?? null,
       winterRest: row.winterRest === true,
       nameClash: namesakes[placeOf(row)] !== 1,
     }

@@ -25,7 +25,11 @@ import { readExtract } from './readExtract'
 const TIMEOUT_MS = MODEL_TIMEOUT_MS + 25_000
 
 /** Each hive's scale weight for each day, oldest first. */
-export type WeightReader = (journal: Journal, since: Date) => Promise<DailyWeight[]>
+export type WeightReader = (
+  journal: Journal,
+  since: Date,
+  hiveIds: Set<string>,
+) => Promise<DailyWeight[]>
 
 export interface Means {
   journal: Journal
@@ -36,8 +40,8 @@ export interface Means {
 
 async function weightsOf(means: Means, hives: Hive[], now: Date): Promise<DailyWeight[]> {
   const hiveIds = new Set(hives.map(({ id }) => id))
-  const all = await means.readWeights(means.journal, subDays(now, SUMMARY_DAYS))
-  return all.filter(({ hiveId }) => hiveIds.has(hiveId)).slice(-MAX_DAILY_WEIGHTS)
+  const all = await means.readWeights(means.journal, subDays(now, SUMMARY_DAYS), hiveIds)
+  return all.slice(-MAX_DAILY_WEIGHTS)
 }
 
 export async function answerOnPhone(

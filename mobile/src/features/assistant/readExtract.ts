@@ -9,22 +9,26 @@ import {
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodbook/domain/records'
-import { readApiaries, readHiveSummaries } from '@/core/data'
+import { readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
 import { hives, recordTables, type Db } from '@/core/journal'
 import { chooseRecords, type Choice } from './chooseRecords'
 import { isAmong } from './isAmong'
 
 /** With the status that is shown, since the queen who decides it may have ended years ago. */
-async function readHives(db: Db): Promise<Hive[]> {
-  const statuses = new Map((await readHiveSummaries(db)).map(({ id, status }) => [id, status]))
+async function readHives(db: Db, summaries: HiveSummary[]): Promise<Hive[]> {
+  const statuses = new Map(summaries.map(({ id, status }) => [id, status]))
   return (await db.select().from(hives)).flatMap((hive) => {
     const status = statuses.get(hive.id)
     return status ? { ...hive, status } : []
   })
 }
 
-async function readPlaces(db: Db, question: string): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
-  const all = { apiary: await readApiaries(db), hive: await readHives(db) }
+async function readPlaces(
+  db: Db,
+  question: string,
+  summaries: HiveSummary[],
+): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
+  const all = { apiary: await readApiaries(db), hive: await readHives(db, summaries) }
   const scope = scopeOf(question, all)
   if (isEverywhere(scope)) return all
   const hive = all.hive.filter(
@@ -41,9 +45,11 @@ export async function readExtract(
   now: Date,
   source?: Choice['source'],
 ): Promise<Omit<Extract, 'weights'>> {
-  const places = await readPlaces(db, question)
+  const summaries = await readHiveSummaries(db)
+  const places = await readPlaces(db, question, summaries)
+  const hiveIds = places.hive.map(({ id }) => id)
   const { ids, leftOut } = await chooseRecords(db, {
-    hiveIds: places.hive.map(({ id }) => id),
+    hiveIds,
     apiaryIds: places.apiary.map(({ id }) => id),
     since: cutoffFor(SUMMARY_DAYS, now),
     today: dayOf(now),

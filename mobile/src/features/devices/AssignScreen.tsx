@@ -1,8 +1,9 @@
+import { stayBefore, TAKE_OFF, type Move } from '@broodbook/domain/devices'
 import { isLiving, sortByName } from '@broodbook/domain/hives'
 import { field } from '@broodbook/domain/records'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { asyncNoop } from 'es-toolkit/function/asyncNoop'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { z } from 'zod'
 import { ServerError } from '@/core/api'
 import { readHiveSummaries, type HiveSummary } from '@/core/data'
@@ -12,9 +13,9 @@ import { InvalidFields } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalSnapshot } from '@/core/session'
-import { Button, Loaded, Text, useAction } from '@/core/ui'
+import { Button, Card, Loaded, Text, ToggleRow, useAction } from '@/core/ui'
 import { assign } from './actions'
-import { findDevice, type PlacedDevice } from './deviceList'
+import { findDevice, readStays, type PlacedDevice, type Stay } from './deviceList'
 import { useText } from './useText'
 
 const schema = z.object({ hiveId: field.id })
@@ -26,6 +27,7 @@ export function AssignScreen({ deviceId }: { deviceId: string }): ReactNode {
     return (
       device && {
         device,
+        stays: await readStays(db, deviceId),
         hives: hives.filter(({ id, status }) => isLiving(status) || id === device.hiveId),
       }
     )
@@ -40,7 +42,13 @@ function toOptions(named: { id: string; name: string }[]): Option<string>[] {
   }))
 }
 
-function AssignForm({ device, hives }: { device: PlacedDevice; hives: HiveSummary[] }): ReactNode {
+interface Props {
+  device: PlacedDevice
+  stays: Stay[]
+  hives: HiveSummary[]
+}
+
+function AssignForm({ device, stays, hives }: Props): ReactNode {
   const t = useText()
   const terms = useTerms()
   const account = useAccount()
@@ -51,10 +59,14 @@ function AssignForm({ device, hives }: { device: PlacedDevice; hives: HiveSummar
     hiveId: device.hive?.id ?? null,
   }
   const form = useSchemaForm({ schema, initial, messages: { not_synced: t('assign.notSynced') } })
-  const liftGuard = useLeaveGuard(form.values.hiveId !== initial.hiveId, asyncNoop)
+  const left = form.values.hiveId ? stayBefore(stays, form.values.hiveId) : undefined
+  const [mistaken, setMistaken] = useState<Stay>()
+  const takeReadingsFrom = left && left === mistaken ? left.hiveId : null
+  const isEdited = form.values.hiveId !== initial.hiveId || takeReadingsFrom !== null
+  const liftGuard = useLeaveGuard(isEdited, asyncNoop)
 
-  async function moveTo(hiveId: string | null): Promise<void> {
-    await assign(account, device.id, hiveId)
+  async function move(to: Move): Promise<void> {
+    await assign(account, device.id, to)
     haptic()
     liftGuard()
     goBack()
@@ -65,9 +77,9 @@ function AssignForm({ device, hives }: { device: PlacedDevice; hives: HiveSummar
     throw new InvalidFields({ hiveId: 'not_synced' })
   }
   const save = useAction(() =>
-    form.submit(({ hiveId }) => moveTo(hiveId).catch(explainUnknownHive)),
+    form.submit(({ hiveId }) => move({ hiveId, takeReadingsFrom }).catch(explainUnknownHive)),
   )
-  const takeOff = useAction(() => moveTo(null))
+  const takeOff = useAction(() => move(TAKE_OFF))
 
   return (
     <FormScreen
@@ -91,6 +103,18 @@ function AssignForm({ device, hives }: { device: PlacedDevice; hives: HiveSummar
       <Text kind="small" tone="inkQuiet">
         {t(hives.length > 0 ? 'assign.rule' : 'assign.noHives')}
       </Text>
+      {left && (
+        <Card flush>
+          <ToggleRow
+            title={t('assign.takeAlong')}
+            detail={
+              left.hiveName ? t('assign.neverOn', { hive: left.hiveName }) : t('assign.fromDeleted')
+            }
+            value={takeReadingsFrom !== null}
+            onChange={(isOn) => setMistaken(isOn ? left : undefined)}
+          />
+        </Card>
+      )}
       {device.hive && (
         <Button
           label={t('assign.takeOff', { hive: device.hive.name })}

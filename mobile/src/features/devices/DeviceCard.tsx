@@ -11,7 +11,7 @@ import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useNow } from '@/core/time'
 import { Card, Chip, Column, Icon, IconTile, Row, Text } from '@/core/ui'
-import type { StoredDevice } from './deviceList'
+import { readsEmpty, type StoredDevice } from './deviceList'
 import { useText } from './useText'
 
 const BADGES = {
@@ -21,7 +21,7 @@ const BADGES = {
 } as const
 
 export function needsKeeper(device: StoredDevice, now: Date): boolean {
-  return device.calibration === 'needed' || isSilent(device, now)
+  return device.calibration === 'needed' || readsEmpty(device) || isSilent(device, now)
 }
 
 export function DeviceCard({
@@ -57,6 +57,9 @@ export function DeviceCard({
               <Row gap="xs" wrap>
                 {isScale && (
                   <Chip {...BADGES[calibration]} label={t(`calibration.${calibration}`)} />
+                )}
+                {readsEmpty(device) && (
+                  <Chip status="attention" icon={TriangleAlert} label={t('empty.mark')} />
                 )}
                 {silent && <Chip status="attention" icon={WifiOff} label={t('silent')} />}
               </Row>

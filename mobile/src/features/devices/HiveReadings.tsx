@@ -7,18 +7,21 @@ import { useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Chip, Row, Text } from '@/core/ui'
 import { readLatest } from './latest'
+import { useText } from './useText'
 
 /** The end of a hive's row. All rows share one query. */
 export function HiveReadings({ hive }: { hive: HiveView }): ReactNode {
+  const t = useText()
   const formats = useFormats()
   const now = useNow()
   const { data } = useJournalQuery(['latest readings'], readLatest, {
-    select: ({ weights, temperatures }) => ({
+    select: ({ weights, temperatures, emptyScales }) => ({
+      isScaleEmpty: emptyScales.has(hive.id),
       scale: weights.get(hive.id),
       temperature: temperatures.get(hive.id),
     }),
   })
-  const { scale, temperature } = data ?? {}
+  const { scale, temperature, isScaleEmpty } = data ?? {}
 
   const { weighedAt, weightKg, lastInspectionAt } = hive
   const weight = latestWeight(
@@ -37,7 +40,8 @@ export function HiveReadings({ hive }: { hive: HiveView }): ReactNode {
           label={aged(formats.temperature(temperature.value), temperature.at)}
         />
       )}
-      {weight && (
+      {isScaleEmpty && <Chip status="attention" label={t('empty.mark')} />}
+      {weight && !isScaleEmpty && (
         <Text kind="small" tone="inkSoft">
           {aged(formats.weight(weight.weightKg), weight.at)}
         </Text>

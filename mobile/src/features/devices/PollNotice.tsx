@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Unlink from 'lucide-react-native/icons/unlink'
 import type { ReactNode } from 'react'
@@ -16,6 +17,7 @@ export function PollNotice(): ReactNode {
   const { data: problem, error, refetch } = usePoll()
 
   if (!error && !problem) return null
+  if (!error && problem === 'busy') return <Notice icon={Clock} message={t('providerBusy')} />
   if (!error && problem === 'link_again') {
     const action = { label: t('link.again'), onPress: () => router.navigate(routes.linkDevices) }
     return <Notice status="attention" icon={Unlink} message={t('link.expired')} action={action} />

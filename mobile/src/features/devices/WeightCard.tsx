@@ -1,13 +1,6 @@
-import {
-  latestWeight,
-  weightChange,
-  type Weighing,
-  type WeightChange,
-} from '@broodbook/domain/devices'
+import { latestWeight, signedWeight, type WeightChange } from '@broodbook/domain/devices'
 import { fromKg, toKg } from '@broodbook/domain/units'
 import { endOfHour } from 'date-fns/endOfHour'
-import { maxBy } from 'es-toolkit/array/maxBy'
-import { round } from 'es-toolkit/math/round'
 import type { ReactNode } from 'react'
 import { TimeChart, type TimeSeries } from '@/core/charts'
 import { EVENT_ICONS } from '@/core/events'
@@ -16,39 +9,35 @@ import { usePreferences } from '@/core/session'
 import { useNow } from '@/core/time'
 import { Chip, Text } from '@/core/ui'
 import { ChartCard } from './ChartCard'
-import type { Monitoring, Source } from './monitoring'
-import { converted, pointsOf } from './points'
+import { readsEmpty } from './deviceList'
+import type { Monitoring } from './monitoring'
+import { converted } from './points'
+import { lastCalibrated, lineOf } from './scaleLines'
 import { useText } from './useText'
 
-/** Those of the calibrated scale that read last. Conclusions are drawn from no other. */
-function trustedWeighings(scales: Source[]): Weighing[] {
-  const candidates = scales
-    .filter(({ device }) => device.calibration === 'calibrated')
-    .map(({ readings }) =>
-      readings.flatMap(({ at, weightKg }) => (weightKg === null ? [] : { at, weightKg })),
-    )
-  return maxBy(candidates, (weighings) => new Date(weighings.at(-1)?.at ?? 0).getTime()) ?? []
-}
-
-export function WeightCard({ since, sources, weighings, events }: Monitoring): ReactNode {
+export function WeightCard({ since, sources, weighings, change, events }: Monitoring): ReactNode {
   const t = useText()
   const terms = useTerms()
   const formats = useFormats()
   const now = useNow()
   const { unitWeight } = usePreferences()
 
-  const scales = sources.filter(({ device }) => device.kind === 'scale')
+  const scales = sources
+    .filter(({ device }) => device.kind === 'scale')
+    .map((scale) => ({ ...scale, ...lineOf(scale) }))
   const isUncalibrated = scales.some(({ device }) => device.calibration === 'needed')
-  const trusted = trustedWeighings(scales)
-  const latest = latestWeight(weighings.at(-1) ?? null, trusted.at(-1) ?? null)
-  const change = weightChange(trusted)
+  const latest = latestWeight(weighings.at(-1) ?? null, lastCalibrated(scales))
+  const lastUncalibrated = scales.flatMap(({ uncalibrated }) => uncalibrated).at(-1)
 
-  const lines = scales.map(({ device, readings }): TimeSeries => ({
-    label: device.name,
-    look: 'line',
-    points: pointsOf(readings, 'weightKg'),
-    status: device.calibration === 'needed' ? 'attention' : undefined,
-  }))
+  const lines = scales.flatMap(({ device, points, uncalibrated }): TimeSeries[] => [
+    { label: t('uncalibrated.mark'), look: 'line', points: uncalibrated, status: 'attention' },
+    {
+      label: device.name,
+      look: 'line',
+      points,
+      status: device.calibration === 'needed' ? 'attention' : undefined,
+    },
+  ])
   const hasLines = lines.some(({ points }) => points.length > 0)
   const inspected: TimeSeries = {
     label: terms('record.inspection'),
@@ -67,6 +56,11 @@ export function WeightCard({ since, sources, weighings, events }: Monitoring): R
           : undefined
       }
     >
+      {scales.some(({ device }) => readsEmpty(device)) && (
+        <Text kind="small" tone="attention">
+          {t('empty.advice')}
+        </Text>
+      )}
       {change && <Change {...change} />}
       {hasLines || weighings.length > 0 ? (
         <TimeChart
@@ -92,6 +86,11 @@ export function WeightCard({ since, sources, weighings, events }: Monitoring): R
           {t('uncalibrated.advice')}
         </Text>
       )}
+      {lastUncalibrated && (
+        <Text kind="small" tone="inkSoft">
+          {t('uncalibrated.until', { date: formats.dayAndMonth(lastUncalibrated.at) })}
+        </Text>
+      )}
     </ChartCard>
   )
 }
@@ -99,13 +98,10 @@ export function WeightCard({ since, sources, weighings, events }: Monitoring): R
 function Change({ kg, days, hasSteps }: WeightChange): ReactNode {
   const t = useText()
   const formats = useFormats()
-  const { unitWeight } = usePreferences()
-  const amount = round(fromKg(kg, unitWeight), 1)
-  const change = `${amount > 0 ? '+' : ''}${formats.weight(toKg(amount, unitWeight))}`
   return (
     <Text kind="small" tone="inkQuiet">
-      <Text kind="strong" tone={amount > 0 ? 'good' : 'ink'}>
-        {t('change', { change, count: days })}
+      <Text kind="strong" tone={kg > 0 ? 'good' : 'ink'}>
+        {t('change', { change: signedWeight(formats, kg), count: days })}
       </Text>
       {hasSteps && ` · ${t('withoutSteps')}`}
     </Text>

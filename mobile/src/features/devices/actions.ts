@@ -1,5 +1,5 @@
 import { emptyReply } from '@broodbook/domain/api'
-import { device, devicesReply } from '@broodbook/domain/devices'
+import { device, devicesReply, type Move } from '@broodbook/domain/devices'
 import type { Db } from '@/core/journal'
 import type { Account } from '@/core/session'
 import { putDevices, saveList } from './store'
@@ -25,12 +25,8 @@ export async function unlink(account: Account): Promise<void> {
   await keep(account, (db) => saveList(db, { devices: [], linkedEmail: null }))
 }
 
-export async function assign(
-  account: Account,
-  deviceId: string,
-  hiveId: string | null,
-): Promise<void> {
+export async function assign(account: Account, deviceId: string, move: Move): Promise<void> {
   const url = `/devices/${deviceId}/hive`
-  const assigned = await account.api(device, { method: 'put', url, data: { hiveId } })
+  const assigned = await account.api(device, { method: 'put', url, data: move })
   await keep(account, (db) => putDevices(db, [assigned]))
 }

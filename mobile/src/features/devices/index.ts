@@ -1,7 +1,7 @@
 export { AssignScreen } from './AssignScreen'
+export { readDailyWeights } from './dailyWeights'
 export { DevicePolling } from './DevicePolling'
 export { DevicesScreen } from './DevicesScreen'
 export { HiveMonitoring } from './HiveMonitoring'
 export { HiveReadings } from './HiveReadings'
-export { readDailyWeights } from './latest'
 export { LinkScreen } from './LinkScreen'

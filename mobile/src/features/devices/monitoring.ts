@@ -1,9 +1,17 @@
-import type { Reading, Weighing } from '@broodbook/domain/devices'
+import { dayOf } from '@broodbook/domain/dates'
+import {
+  weightChange,
+  type Reading,
+  type Weighing,
+  type WeightChange,
+} from '@broodbook/domain/devices'
 import type { EventKind } from '@broodbook/domain/records'
+import { subDays } from 'date-fns/subDays'
 import { and, eq, getTableColumns, gte, inArray, isNotNull, sql } from 'drizzle-orm'
+import { duringAssignment } from '@/core/data'
 import { assignments, devices, events, inspections, readings, type Db } from '@/core/journal'
+import { readScaleDays } from './dailyWeights'
 import { readDevices, type StoredDevice } from './deviceList'
-import { duringAssignment } from './latest'
 
 /** A device that is or was on the hive, with what it read there, oldest first. */
 export interface Source {
@@ -15,6 +23,7 @@ export interface Monitoring {
   since: string
   sources: Source[]
   weighings: Weighing[]
+  change: WeightChange | null
   /** Feeds and harvests. */
   events: { at: string; kind: EventKind }[]
 }
@@ -23,6 +32,7 @@ export async function readMonitoring(db: Db, hiveId: string, since: string): Pro
   return {
     since,
     sources: await readSources(db, hiveId, since),
+    change: await readChange(db, hiveId, since),
     weighings: await db
       .select({ at: inspections.at, weightKg: sql<number>`${inspections.weightKg}` })
       .from(inspections)
@@ -47,6 +57,12 @@ export async function readMonitoring(db: Db, hiveId: string, since: string): Pro
   }
 }
 
+/** The week before is read too, since a step is told from a flow by the days around it. */
+async function readChange(db: Db, hiveId: string, since: string): Promise<WeightChange | null> {
+  const days = await readScaleDays(db, hiveId, subDays(since, 7))
+  return weightChange(days.filter(({ at }) => dayOf(at) >= dayOf(since)))
+}
+
 async function readSources(db: Db, hiveId: string, since: string): Promise<Source[]> {
   const onHive = eq(assignments.hiveId, hiveId)
   const ids = db.select({ id: assignments.deviceId }).from(assignments).where(onHive)
@@ -54,7 +70,7 @@ async function readSources(db: Db, hiveId: string, since: string): Promise<Sourc
   const rows = await db
     .select(getTableColumns(readings))
     .from(assignments)
-    .innerJoin(readings, and(gte(readings.at, since), duringAssignment))
+    .innerJoin(readings, and(gte(readings.at, since), duringAssignment(readings)))
     .where(onHive)
     .orderBy(readings.at)
   return found

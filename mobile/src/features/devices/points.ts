@@ -1,4 +1,4 @@
-import { hasGapBetween, type Reading } from '@broodbook/domain/devices'
+import { gapsBefore, type Reading } from '@broodbook/domain/devices'
 import type { TimePoint } from '@/core/charts'
 
 export type Measure = 'weightKg' | 'tempC' | 'humidityPct'
@@ -8,11 +8,8 @@ export function pointsOf(readings: Reading[], measure: Measure): TimePoint[] {
   const measured = readings.flatMap(({ at, minutes, [measure]: value }) =>
     value === null ? [] : { at, minutes, value },
   )
-  return measured.map((one, index) => ({
-    at: one.at,
-    value: one.value,
-    afterGap: hasGapBetween(measured[index - 1] ?? one, one),
-  }))
+  const gaps = gapsBefore(measured)
+  return measured.map(({ at, value }, index) => ({ at, value, afterGap: gaps[index] }))
 }
 
 export function converted(points: TimePoint[], convert: (value: number) => number): TimePoint[] {

@@ -6,10 +6,15 @@ import { devices, polls, putRows, type Db, type Journal } from '@/core/journal'
 import { saveList, saveReadings } from './store'
 
 export const POLL_INTERVAL_MS = 15 * 60_000
+/** The provider counts its calls by the minute. */
+export const BUSY_PAUSE_MS = 62_000
 
 const HISTORY_DAYS = 90
 /** A device that was out of reach can deliver old readings late. */
 const HISTORY_AGAIN_AFTER_DAYS = 7
+
+/** Busy is no failure: the provider's calls for this minute are used up, and devices remain. */
+export type PollOutcome = ProviderProblem | 'busy'
 
 interface Connected {
   api: Api
@@ -23,14 +28,16 @@ interface Due {
 }
 
 /** Renews the device list, then the readings of each device that has had none for 15 minutes. */
-export async function poll(connected: Connected, now: Date): Promise<ProviderProblem> {
+export async function poll(connected: Connected, now: Date): Promise<PollOutcome> {
   const { api, journal, signal } = connected
   const list = await api(devicesReply, { url: '/devices', signal })
   await journal.write(({ db }) => saveList(db, list))
+  if (list.busy) return 'busy'
 
   let { problem } = list
   for (const due of await journal.read((db) => readDue(db, now))) {
     const its = await pollDevice(connected, due, now).catch(asProblem)
+    if (its === 'busy') return its
     problem ??= its
   }
   return problem
@@ -57,7 +64,7 @@ async function pollDevice(
   { api, journal, signal }: Connected,
   { deviceId, last }: Due,
   now: Date,
-): Promise<ProviderProblem> {
+): Promise<PollOutcome> {
   const to = now.toISOString()
   const weekAgo = subDays(now, HISTORY_AGAIN_AFTER_DAYS).toISOString()
   const followsOn = last !== null && last.historyAt > weekAgo && last.polledAt < to
@@ -65,7 +72,11 @@ async function pollDevice(
   const from = (followsOn ? subDays(last.polledAt, 1) : subDays(now, HISTORY_DAYS)).toISOString()
 
   const url = `/devices/${deviceId}/readings`
-  const { readings, problem } = await api(readingsReply, { url, params: { from, to }, signal })
+  const { readings, problem, busy } = await api(readingsReply, {
+    url,
+    params: { from, to },
+    signal,
+  })
   await journal.write(async ({ db }) => {
     await saveReadings(db, deviceId, { from, to }, readings)
     if (problem) return
@@ -73,5 +84,5 @@ async function pollDevice(
     const historyAt = readings.length === 0 ? weekAgo : followsOn ? last.historyAt : to
     await putRows(db, polls, [{ deviceId, polledAt: to, historyAt }])
   })
-  return problem
+  return busy ? 'busy' : problem
 }

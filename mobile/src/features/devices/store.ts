@@ -11,6 +11,7 @@ import {
   writeLocal,
   type Db,
 } from '@/core/journal'
+import { renewDrops } from './drops'
 
 const LINK_KEY = 'deviceLink'
 
@@ -52,4 +53,5 @@ export async function saveReadings(
     .delete(readings)
     .where(and(eq(readings.deviceId, deviceId), between(readings.at, from, to)))
   await putRows(db, readings, fetched)
+  await renewDrops(db, deviceId, from)
 }

@@ -16,11 +16,18 @@ export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {
   const format = useFormats()
   const today = useToday()
   const lastSeen = hive.lastInspectionAt ?? hive.establishedOn
+  const swarm = hive.suspectedSwarm
 
-  const sentences: Record<AttentionReason, string> = {
+  const sentences: Record<AttentionReason, string | null> = {
     flag: dotted(term(`flag.${hive.flag}`), hive.flagNote),
     queenless: t('reason.queenless'),
     chargedCells: t('reason.chargedCells', { date: format.dayAndMonth(lastSeen) }),
+    mayHaveSwarmed:
+      swarm &&
+      t('reason.mayHaveSwarmed', {
+        weight: format.weight(swarm.kg),
+        date: format.dayAndMonth(swarm.at),
+      }),
     overdueTask: t('reason.overdueTask'),
     inspectionDue: t('reason.inspectionDue', { count: daysBetween(dayOf(lastSeen), today) }),
   }

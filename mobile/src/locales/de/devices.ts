@@ -5,6 +5,8 @@ export const devices: Phrases['devices'] = {
   account: 'BEEP-Konto',
   refresh: 'Nach neuen Geräten suchen',
   upToDate: 'Die Geräte sind auf dem neuesten Stand',
+  providerBusy:
+    'BEEP nimmt pro Minute nur begrenzt Anfragen an. Die übrigen Messwerte folgen gleich.',
   providerDown: 'BEEP antwortet nicht. Das sind die letzten Messwerte.',
   notLinked: {
     title: 'Waagen und Sensoren verbinden',
@@ -35,6 +37,9 @@ export const devices: Phrases['devices'] = {
     noHives: 'Leg zuerst unter „Völker“ ein Volk an.',
     notSynced: 'Dieses Volk ist noch nicht auf dem Server. Versuch es nach dem Abgleich erneut.',
     takeOff: 'Von %{hive} abnehmen',
+    takeAlong: 'Messwerte mitnehmen',
+    neverOn: 'Nur wenn %{hive} das falsche Volk war',
+    fromDeleted: 'Vom gelöschten Volk, bei dem es war',
   },
   kind: { scale: 'Stockwaage', climate: 'Klimasensor' },
   calibration: {
@@ -46,6 +51,12 @@ export const devices: Phrases['devices'] = {
     mark: 'Unkalibriert',
     title: 'Gewicht, unkalibriert',
     advice: 'Die Werte dieser Waage können falsch sein. Kalibriere sie in BEEP.',
+    until: 'Werte bis zum %{date} stammen von vor der Kalibrierung und zählen nicht mit.',
+  },
+  empty: {
+    mark: 'Waage prüfen',
+    advice:
+      'Prüfe die Waage: Sie zeigt fast nichts an. Die Beute kann umgefallen oder verstellt worden sein.',
   },
   lastReading: 'Letzter Messwert %{age}',
   noReading: 'Noch kein Messwert',

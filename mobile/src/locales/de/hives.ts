@@ -27,6 +27,8 @@ export const hives: Phrases['hives'] = {
   reason: {
     queenless: 'Das Volk hat keine Königin',
     chargedCells: 'Bestiftete Schwarmzellen am %{date}',
+    mayHaveSwarmed:
+      'Vielleicht geschwärmt: Am %{date} zeigte die Waage plötzlich %{weight} weniger',
     overdueTask: 'Eine Aufgabe ist überfällig',
     inspectionDue: 'Seit %{count} Tagen keine Durchsicht',
   },

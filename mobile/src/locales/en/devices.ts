@@ -3,6 +3,7 @@ export const devices = {
   account: 'BEEP account',
   refresh: 'Look for new devices',
   upToDate: 'Devices are up to date',
+  providerBusy: 'BEEP takes only so many requests a minute. The other readings follow shortly.',
   providerDown: 'BEEP is not answering. These are the last readings.',
   notLinked: {
     title: 'Link your scales and sensors',
@@ -30,6 +31,9 @@ export const devices = {
     noHives: 'Add a hive first, on the Hives tab.',
     notSynced: 'This hive has not reached the server yet. Try again once it has synced.',
     takeOff: 'Take off %{hive}',
+    takeAlong: 'Take its readings along',
+    neverOn: 'Only if %{hive} was the wrong hive',
+    fromDeleted: 'From the deleted hive that it was on',
   },
   kind: { scale: 'Hive scale', climate: 'Climate sensor' },
   calibration: {
@@ -41,6 +45,11 @@ export const devices = {
     mark: 'Uncalibrated',
     title: 'Weight, uncalibrated',
     advice: 'This scale’s weights may be wrong. Calibrate it in BEEP.',
+    until: 'Readings up to %{date} are from before the scale was calibrated, and are not counted.',
+  },
+  empty: {
+    mark: 'Check the scale',
+    advice: 'Check the scale: it reads next to nothing. The hive may have fallen or been moved.',
   },
   lastReading: 'Last reading %{age}',
   noReading: 'No reading yet',

@@ -25,6 +25,7 @@ export const hives = {
   reason: {
     queenless: 'The colony has no queen',
     chargedCells: 'Charged queen cells on %{date}',
+    mayHaveSwarmed: 'May have swarmed: on %{date} its scale suddenly lost %{weight}',
     overdueTask: 'A task is overdue',
     inspectionDue: 'No inspection for %{count} days',
   },

@@ -5,6 +5,7 @@ export const devices: Phrases['devices'] = {
   account: 'Cuenta de BEEP',
   refresh: 'Buscar dispositivos nuevos',
   upToDate: 'Los dispositivos están al día',
+  providerBusy: 'BEEP limita las peticiones por minuto. Las demás lecturas llegarán enseguida.',
   providerDown: 'BEEP no responde. Estas son las últimas lecturas.',
   notLinked: {
     title: 'Vincula tus básculas y sensores',
@@ -36,6 +37,9 @@ export const devices: Phrases['devices'] = {
     noHives: 'Añade antes una colmena, en la pestaña Colmenas.',
     notSynced: 'Esta colmena aún no está en el servidor. Inténtalo cuando se haya sincronizado.',
     takeOff: 'Quitar de %{hive}',
+    takeAlong: 'Llevarse sus lecturas',
+    neverOn: 'Solo si %{hive} era la colmena equivocada',
+    fromDeleted: 'De la colmena eliminada en la que estaba',
   },
   kind: { scale: 'Báscula de colmena', climate: 'Sensor de clima' },
   calibration: {
@@ -47,6 +51,12 @@ export const devices: Phrases['devices'] = {
     mark: 'Sin calibrar',
     title: 'Peso, sin calibrar',
     advice: 'Los pesos de esta báscula pueden ser erróneos. Calíbrala en BEEP.',
+    until: 'Las lecturas hasta el %{date} son anteriores a la calibración y no se cuentan.',
+  },
+  empty: {
+    mark: 'Revisa la báscula',
+    advice:
+      'Revisa la báscula: no marca casi nada. La colmena puede haberse caído o haber sido movida.',
   },
   lastReading: 'Última lectura %{age}',
   noReading: 'Aún sin lecturas',

@@ -27,6 +27,7 @@ export const hives: Phrases['hives'] = {
   reason: {
     queenless: 'La colonia no tiene reina',
     chargedCells: 'Realeras con cría el %{date}',
+    mayHaveSwarmed: 'Puede haber enjambrado: el %{date} su báscula perdió %{weight} de golpe',
     overdueTask: 'Hay una tarea atrasada',
     inspectionDue: '%{count} días sin revisión',
   },

@@ -5,6 +5,7 @@ export const devices: Phrases['devices'] = {
   account: 'Compte BEEP',
   refresh: 'Chercher de nouveaux appareils',
   upToDate: 'Les appareils sont à jour',
+  providerBusy: 'BEEP limite les requêtes par minute. Les autres mesures suivent sous peu.',
   providerDown: 'BEEP ne répond pas. Voici les dernières mesures.',
   notLinked: {
     title: 'Associez vos balances et capteurs',
@@ -37,6 +38,9 @@ export const devices: Phrases['devices'] = {
     noHives: 'Ajoutez d’abord une ruche, dans l’onglet Ruches.',
     notSynced: 'Cette ruche n’est pas encore sur le serveur. Réessayez après la synchronisation.',
     takeOff: 'Retirer de %{hive}',
+    takeAlong: 'Emporter ses mesures',
+    neverOn: 'Seulement si %{hive} n’était pas la bonne ruche',
+    fromDeleted: 'Depuis la ruche supprimée où il était',
   },
   kind: { scale: 'Balance de ruche', climate: 'Capteur climatique' },
   calibration: {
@@ -48,6 +52,12 @@ export const devices: Phrases['devices'] = {
     mark: 'Non étalonné',
     title: 'Poids, non étalonné',
     advice: 'Les poids de cette balance peuvent être faux. Étalonnez-la dans BEEP.',
+    until: 'Les mesures jusqu’au %{date} précèdent l’étalonnage et ne sont pas comptées.',
+  },
+  empty: {
+    mark: 'Vérifiez la balance',
+    advice:
+      'Vérifiez la balance : elle n’indique presque rien. La ruche est peut-être tombée ou a été déplacée.',
   },
   lastReading: 'Dernière mesure %{age}',
   noReading: 'Pas encore de mesure',

@@ -27,6 +27,7 @@ export const hives: Phrases['hives'] = {
   reason: {
     queenless: 'La colonie n’a pas de reine',
     chargedCells: 'Cellules royales occupées le %{date}',
+    mayHaveSwarmed: 'Essaimage possible : le %{date}, sa balance a soudain perdu %{weight}',
     overdueTask: 'Une tâche est en retard',
     inspectionDue: 'Aucune visite depuis %{count} jours',
   },
