@@ -40,7 +40,7 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
     if (!link) return { linkedEmail: null, problem: null }
     try {
       const fetched = await fetch(unseal(link.sealedToken, secretKey, ownerId))
-      await database.transaction(async (sql) => {
+      await database.transactionFor(ownerId, async (sql) => {
         if (await lockLink(sql, ownerId)) await save(sql, fetched)
       })
       return { linkedEmail: link.email, problem: null }
@@ -59,7 +59,7 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
     async link({ email, password }) {
       const token = await provider.signIn({ email, password }).catch(noteAndThrow)
       const found = await provider.devices(token, note).catch(noteAndThrow)
-      return database.transaction(async (sql) => {
+      return database.transactionFor(ownerId, async (sql) => {
         await saveLink(sql, ownerId, { email, sealedToken: seal(token, secretKey, ownerId) })
         await saveDevices(sql, ownerId, found)
         return { devices: await listDevices(sql, ownerId), linkedEmail: email, problem: null }
@@ -74,7 +74,7 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
       return { devices: await listDevices(database, ownerId), ...state }
     },
     assign: (deviceId, move) =>
-      database.transaction((sql) => assignDevice(sql, ownerId, deviceId, move)),
+      database.transactionFor(ownerId, (sql) => assignDevice(sql, ownerId, deviceId, move)),
     async readings(deviceId, period) {
       const device = await findDevice(database, ownerId, deviceId)
       const { problem, busy } = await refresh(

@@ -29,7 +29,8 @@ export function whileCalibrated({ at }: OfDevice): SQL {
 
 /** A note is no visit, since it can be written anywhere. */
 const visitsAroundDrop = sql`(select json_group_array(at) from (
-    select at from ${events} where hive_id = ${hives.id} and kind <> 'note'
+    select at from ${events}
+      where (hive_id = ${hives.id} or other_hive_id = ${hives.id}) and kind <> 'note'
     union all select at from ${varroaCounts} where hive_id = ${hives.id}
   ) where abs(julianday(at) - julianday(${weightDrops.at})) < 1)`
 
