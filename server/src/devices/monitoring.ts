@@ -26,11 +26,6 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
     if (failure instanceof ProviderFailed) log.warn(`The device provider failed: ${failure.why}`)
   }
 
-  function noteAndThrow(failure: unknown): never {
-    note(failure)
-    throw failure
-  }
-
   // The provider is called between transactions, so a slow one holds no connection and no lock.
   async function refresh<T>(
     fetch: (token: string) => Promise<T>,
@@ -57,8 +52,8 @@ export function monitoringOf({ ownerId, log }: FastifyRequest, services: Service
 
   return {
     async link({ email, password }) {
-      const token = await provider.signIn({ email, password }).catch(noteAndThrow)
-      const found = await provider.devices(token, note).catch(noteAndThrow)
+      const token = await provider.signIn({ email, password })
+      const found = await provider.devices(token, note)
       return database.transactionFor(ownerId, async (sql) => {
         await saveLink(sql, ownerId, { email, sealedToken: seal(token, secretKey, ownerId) })
         await saveDevices(sql, ownerId, found)

@@ -37,6 +37,7 @@ export class ProviderFailed extends ApiError {
     readonly problem: NonNullable<ProviderProblem> = 'upstream_failed',
   ) {
     super(502, problem, MESSAGES[problem])
+    this.because(new Error(why))
   }
 }
 

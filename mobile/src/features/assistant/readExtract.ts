@@ -61,5 +61,12 @@ export async function readExtract(
     const table = recordTables[type]
     chosen.set(type, await db.select().from(table).where(isAmong(table.id, ids)))
   }
-  return { leftOut, records: { ...journalOf((type) => chosen.get(type) ?? []), ...places } }
+  const suspectedSwarms = summaries.flatMap(({ id, suspectedSwarm }) =>
+    suspectedSwarm && hiveIds.includes(id) ? { hiveId: id, ...suspectedSwarm } : [],
+  )
+  return {
+    leftOut,
+    suspectedSwarms,
+    records: { ...journalOf((type) => chosen.get(type) ?? []), ...places },
+  }
 }
