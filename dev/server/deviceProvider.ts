@@ -38,7 +38,7 @@ const CALIBRATED = -5
 const SWARMED = -1 + 13 / 24
 
 function weightWithSwarm(day: number): number {
-  const kg = 46 + day * 0.2 - 0.3 * warmth(day) ** 2 - (day > SWARMED ? 2.2 : 0)
+  const kg = 43.5 + day * 0.2 - 0.3 * warmth(day) ** 2 - (day > SWARMED ? 2.2 : 0)
   return round(day > CALIBRATED ? kg : kg * 0.95, 2)
 }
 

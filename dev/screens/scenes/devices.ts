@@ -28,10 +28,19 @@ export const scenes: Scene[] = [
     path: monitoring('H2'),
     prepare: (page) => shown(page, /before the scale was calibrated/).waitFor(),
   },
+  { name: 'hive-with-scale', path: `/hive/${demoId('H2')}` },
   { name: 'monitoring-no-scale', path: monitoring('H5') },
   { name: 'monitoring-no-weights', path: monitoring('H10') },
   { name: 'devices', path: '/devices' },
   { name: 'devices-assign', path: '/devices', prepare: (page) => tap(page, /^New scale/) },
+  {
+    name: 'devices-take-along',
+    path: '/devices',
+    async prepare(page) {
+      await tap(page, /^New scale/)
+      await page.getByRole('combobox', { name: /^Hive/ }).selectOption({ label: 'H5' })
+    },
+  },
   { name: 'devices-empty', path: '/devices', account: 'empty' },
   { name: 'devices-link', path: '/devices/link', account: 'empty' },
 ]
