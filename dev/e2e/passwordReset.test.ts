@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest'
 import { fill, shown, signIn, tap } from '../browser/device'
 import { linkIn } from '../testing/api/mailbox'
 import { newKeeper } from '../testing/keeper'
-import { startInbox } from './support/smtpInbox'
+import { startInbox } from '../loopback/smtpInbox'
 import { startWorld } from './support/world'
 
 it('resets a password from the app, through a real mail and the server’s page', async () => {

@@ -62,3 +62,17 @@ it('refuses the 301st upload in a minute, for that account only', async () => {
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0)
   expect((await upload(await newKeeper(server), picture())).status).toBe(200)
 })
+
+it.each([
+  ['/sync', 32],
+  ['/assistant', 8],
+])('refuses millions of empty items for %s without parsing them', async (url, mib) => {
+  // It breaks off, so a server that parsed it would answer 422.
+  const body = Buffer.from(`{"changes":[${'{},'.repeat((mib * MIB) / 3 - 10)}`)
+
+  const { status, data } = await keeper.http.post(url, body, {
+    headers: { 'content-type': 'application/json' },
+  })
+
+  expect([status, data.message]).toEqual([413, 'A request holds at most 25000 items in one list.'])
+})

@@ -18,6 +18,10 @@ it.each([
   ['SECRET_KEY', 'short'],
   ['PUBLIC_URL', 'bees.example'],
   ['PORT', 'eighty'],
+  ['QUOTA_JOURNAL_MB', '1 GB'],
+  ['QUOTA_PHOTOS', '0'],
+  ['SMTP_REQUIRE_TLS', 'maybe'],
+  ['DATABASE_TIMEOUT_SECONDS', '0'],
   ['WEATHER_URL', 'ftp://weather.example'],
   ['TRUSTED_PROXIES', 'my proxy'],
 ])('names %s when it is %j', (name, value) => {

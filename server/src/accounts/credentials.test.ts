@@ -81,12 +81,12 @@ describe('a change of e-mail', () => {
 
   it('does not go through with a password that was replaced while it was being checked', async () => {
     const { id, http, password } = await newKeeper(server)
-    const transaction: typeof database.transaction = (work) =>
+    const transactionFor: typeof database.transactionFor = (ownerId, work) =>
       http
         .post('/account/password', { password, newPassword })
-        .then(() => database.transaction(work))
+        .then(() => database.transactionFor(ownerId, work))
 
-    const changing = changeEmail({ ...database, transaction }, id, {
+    const changing = changeEmail({ ...database, transactionFor }, id, {
       email: newAddress(),
       password,
     })

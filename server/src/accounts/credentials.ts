@@ -46,7 +46,7 @@ export async function changePassword(
 ): Promise<void> {
   const account = await checkPassword(database, ownerId, password)
   const passwordHash = await hashPassword(newPassword)
-  await database.transaction(async (sql) => {
+  await database.transactionFor(account.user.id, async (sql) => {
     await replaceCredential(sql, account, { passwordHash })
     await sql.orm
       .delete(sessions)
@@ -61,10 +61,9 @@ export async function changeEmail(
 ): Promise<User> {
   const account = await checkPassword(database, ownerId, password)
   await database
-    .transaction((sql) => replaceCredential(sql, account, { email }))
+    .transactionFor(account.user.id, (sql) => replaceCredential(sql, account, { email }))
     .catch((error: Error) => {
-      const isTaken =
-        error.cause instanceof pg.DatabaseError && error.cause.code === UNIQUE_VIOLATION
+      const isTaken = error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION
       throw isTaken ? invalid({ email: 'email_taken' }) : error
     })
   return { ...account.user, email }

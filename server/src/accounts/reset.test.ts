@@ -49,10 +49,10 @@ it('signs out every phone', async () => {
 
 it('gives no session to an old password that was being checked during the reset', async () => {
   const keeper = await keeperWithLink()
-  const transaction: typeof database.transaction = (work) =>
-    choose(keeper.link).then(() => database.transaction(work))
+  const transactionFor: typeof database.transactionFor = (ownerId, work) =>
+    choose(keeper.link).then(() => database.transactionFor(ownerId, work))
 
-  expect(await signIn({ ...database, transaction }, keeper)).toBeNull()
+  expect(await signIn({ ...database, transactionFor }, keeper)).toBeNull()
 })
 
 it('lets a keeper back in who was shut out by wrong passwords', async () => {

@@ -2,6 +2,8 @@ import type { User } from '@broodbook/domain/accounts'
 import { and, eq, gt, lte, ne, sql as expression } from 'drizzle-orm'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Database, Sql } from '../database/database'
+import { causeOf } from '../http/causeOf'
+import { deliver } from '../mail/deliver'
 import { resetMail } from '../mail/resetMail'
 import { PAGES } from '../pages/paths'
 import type { Services } from '../services'
@@ -21,15 +23,15 @@ export async function requestReset(
   log: FastifyBaseLogger,
 ): Promise<void> {
   await countAttempt(services.database, RESET_MAILS, email)
-  sendResetLink(services, email).catch(({ code }: NodeJS.ErrnoException) =>
-    // A mail server's own words can quote the mail, link and all.
-    log.error({ code }, 'A reset mail could not be sent.'),
+  sendResetLink(services, email, log).catch((error: Error) =>
+    log.error({ cause: causeOf(error) }, 'A reset link could not be made.'),
   )
 }
 
 async function sendResetLink(
   { database, mailer, publicUrl }: Services,
   email: string,
+  log: FastifyBaseLogger,
 ): Promise<void> {
   const account = await findByEmail(database, email)
   if (!account) return
@@ -38,7 +40,8 @@ async function sendResetLink(
   await database.orm
     .insert(resetLinks)
     .values({ tokenHash: hashToken(token), ownerId: account.user.id })
-  await mailer.send(resetMail(account.user, `${publicUrl}${PAGES.newPassword}?token=${token}`))
+  const link = `${publicUrl}${PAGES.newPassword}?token=${token}`
+  await deliver(mailer, resetMail(account.user, link), log)
 }
 
 /** Null for a link that is unknown or more than an hour old. */
@@ -64,7 +67,7 @@ export async function resetPassword(
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password)
   const tokenHash = hashToken(token)
-  const isSetNow = await database.transaction(async (sql) => {
+  const isSetNow = await database.transactionFor(id, async (sql) => {
     const { orm } = sql
     await lockAccount(sql, id)
     const link = await findResetLink(sql, token)

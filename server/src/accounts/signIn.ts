@@ -29,7 +29,7 @@ export async function signIn(database: Database, given: Credentials): Promise<Se
   const account = await checkCredentials(database, given)
   if (!account) return null
   const { user, passwordHash } = account
-  return database.transaction(async (sql) => {
+  return database.transactionFor(user.id, async (sql) => {
     // If the password was reset during the check, the old one must not start a session after all.
     const [unchanged] = await sql.orm
       .select({ id: accounts.id })

@@ -13,7 +13,8 @@ const server = await startServer({
   mailer: {
     async send(mail) {
       await mailbox.send(mail)
-      throw new Error(`550 Refused as spam: ${mail.text}`)
+      const refusal = new Error(`550 Refused as spam: ${mail.text}`)
+      throw Object.assign(refusal, { command: 'DATA', responseCode: 550 })
     },
   },
   forecastSource: {
@@ -53,6 +54,6 @@ it('logs no reset token, even when the mail server quotes it', async () => {
   await http.get(link)
   await http.post(link, new URLSearchParams({ password: 'a new password' }))
 
-  expect(log).toContain('A reset mail could not be sent.')
+  expect(log).toContain('A mail could not be sent.')
   expect(log).not.toContain(link.split('=')[1])
 })

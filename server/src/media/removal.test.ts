@@ -2,6 +2,7 @@ import { busyKeeper } from '@broodbook/dev/testing/api/busyKeeper'
 import { picture, upload } from '@broodbook/dev/testing/api/photos'
 import { bucketIfNamed } from '@broodbook/dev/testing/bucket'
 import { deletionOf } from '@broodbook/dev/testing/changes'
+import { PATIENTLY } from '@broodbook/dev/testing/gate'
 import type { Keeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
 import { startServer } from '@broodbook/dev/testing/server'
@@ -40,7 +41,7 @@ it('removes a photo with the last record that refers to it', async () => {
   expect(await isKept(keeper, key)).toBe(true)
 
   await keeper.sync([deletionOf(count)])
-  expect(await isKept(keeper, key)).toBe(false)
+  await expect.poll(() => isKept(keeper, key), PATIENTLY).toBe(false)
 })
 
 it('removes the photos of a deleted hive’s records', async () => {
@@ -48,7 +49,7 @@ it('removes the photos of a deleted hive’s records', async () => {
 
   await keeper.sync([deletionOf(creation('hive', { id: keeper.recordId }))])
 
-  expect(await isKept(keeper, key)).toBe(false)
+  await expect.poll(() => isKept(keeper, key), PATIENTLY).toBe(false)
 })
 
 it('removes a photo that is taken off its record', async () => {
@@ -57,7 +58,7 @@ it('removes a photo that is taken off its record', async () => {
 
   await keeper.sync([{ ...inspection, updatedAt: new Date().toISOString(), fields }])
 
-  expect(await isKept(keeper, key)).toBe(false)
+  await expect.poll(() => isKept(keeper, key), PATIENTLY).toBe(false)
 })
 
 it('sweeps a photo that no record refers to after 30 days, and no sooner', async () => {

@@ -112,3 +112,17 @@ it('tells a phone’s HTTP cache not to keep a photo', async () => {
 
   expect((await keeper.http.get(`/media/${key}`)).headers['cache-control']).toBe('no-store')
 })
+
+it('decodes one photo at a time, however many arrive together', async () => {
+  const keepers = [keeper, keeper, await newKeeper(server), await newKeeper(server)]
+  const photo = await picture(3000, 2000).jpeg({ progressive: true }).toBuffer()
+  const atOnce: number[] = []
+  sharp.queue.on('change', () => {
+    const { queue, process } = sharp.counters()
+    atOnce.push(queue + process)
+  })
+
+  await Promise.all(keepers.map((uploader) => upload(uploader, photo)))
+
+  expect(Math.max(...atOnce)).toBe(1)
+})

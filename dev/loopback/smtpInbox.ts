@@ -14,15 +14,18 @@ function unfold(source: string): string {
   return source.replaceAll('=\r\n', '').replaceAll('=3D', '=')
 }
 
-/** A real SMTP server on loopback, for the length of one test. */
-export async function startInbox(): Promise<Inbox> {
+/** A real SMTP server on loopback, for the length of one test. It first answers with `refusals`. */
+export async function startInbox(refusals: number[] = []): Promise<Inbox> {
   const mails: Inbox['mails'] = []
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, accept) {
       const recipients = envelope.rcptTo.map(({ address }) => address)
-      mails.push({ recipients, source: unfold(await text(stream)) })
+      const source = unfold(await text(stream))
+      const responseCode = refusals.shift()
+      if (responseCode) return accept(Object.assign(new Error('Not taken'), { responseCode }))
+      mails.push({ recipients, source })
       accept()
     },
   })
