@@ -1,7 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest'
 import { inspections, photoUploads } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
-import { creation, inDays } from '../testing/records'
 import { startServer } from '../testing/server'
 import { losingTheReply, objectingTo } from './adapters'
 import { twoPhones } from './phones'
@@ -139,40 +138,6 @@ it('keeps an edit made in mid-sync when the refused one before it is discarded',
   await syncBoth()
 
   expect(await home.find('hive', h1.id)).toMatchObject({ name: 'H1', flag: 'red' })
-})
-
-describe('a delete of a hive that another phone inspected later', () => {
-  async function deleteTooEarly() {
-    const world = await twoPhones(server)
-    await world.yard.write((writer) => writer.remove('hive', world.h1.id))
-    await world.keeper.sync([creation('inspection', { hiveId: world.h1.id }, inDays(1))])
-    await world.syncBoth()
-    return { ...world, failures: await world.yard.failures() }
-  }
-
-  it('shows the hive again, and says why', async () => {
-    const { yard, h1, failures } = await deleteTooEarly()
-
-    expect(await yard.find('hive', h1.id)).toEqual(h1)
-    expect(failures).toMatchObject([{ kind: 'deletion', refusal: { code: 'changed_later' } }])
-  })
-
-  it('is no longer listed once the keeper deletes the hive again', async () => {
-    const { yard, h1 } = await deleteTooEarly()
-
-    await yard.write((writer) => writer.remove('hive', h1.id))
-
-    expect([await yard.failures(), await yard.countUnsent()]).toEqual([[], 1])
-  })
-
-  it('goes through when the keeper insists', async () => {
-    const { yard, home, h1, failures, syncBoth } = await deleteTooEarly()
-
-    await yard.write((writer) => retryFailures(writer, failures))
-    await syncBoth()
-
-    expect(await home.find('hive', h1.id)).toBeNull()
-  })
 })
 
 describe('nothing is listed as failed', () => {

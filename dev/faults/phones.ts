@@ -3,7 +3,15 @@ import { join } from 'node:path'
 import type { Apiary, Hive, RecordOf, RecordType } from '@broodbook/domain/records'
 import sharp from 'sharp'
 import { createApi } from '@/core/api'
-import { findRecord, outbox, readFailures, type Failure, type Journal } from '@/core/journal'
+import {
+  findRecord,
+  lostTexts,
+  outbox,
+  readFailures,
+  type Failure,
+  type Journal,
+  type LostText,
+} from '@/core/journal'
 import type { PhotoFolder, Services } from '@/core/services'
 import { syncRecords, uploadPhotos } from '@/core/sync'
 import { adder, emptyJournal, type Add } from '../testing/journal'
@@ -20,6 +28,7 @@ export interface Phone extends Journal {
   /** Returns the photo's key. */
   takePhoto(): Promise<string>
   failures(): Promise<Failure[]>
+  lostTexts(): Promise<LostText[]>
   countUnsent(): Promise<number>
   /** With the test's server, unless another address or adapter is given. */
   sync(through?: Partial<Services['server']>): Promise<void>
@@ -48,6 +57,7 @@ export async function phoneOf(server: TestServer, { token }: Keeper): Promise<Ph
       return key
     },
     failures: () => journal.read(readFailures),
+    lostTexts: () => journal.read((db) => db.select().from(lostTexts)),
     countUnsent: () => journal.read(async (db) => db.$count(outbox)),
     async sync(through) {
       const api = createApi({ url: server.url, adapter: overHttp, ...through }, signedIn)

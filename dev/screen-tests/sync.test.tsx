@@ -1,4 +1,3 @@
-import type { Change, SyncReply, SyncRequest } from '@broodbook/domain/sync'
 import type { SqlConnection } from '@/core/services'
 import { Refused } from '../memoryServer/calls'
 import { deletionOf } from '../testing/changes'
@@ -12,22 +11,8 @@ import {
   tap,
   type,
   waitFor,
-  type Phone,
 } from './support'
-
-/** Changes the reply to the next sync that carries a change. */
-function answerNextChange({ server }: Phone, answer: (change: Change) => Partial<SyncReply>) {
-  const accept = server.handlers['POST /sync']
-  server.handlers['POST /sync'] = (call) => {
-    const [change] = (call.body as SyncRequest).changes
-    const quiet = accept({ ...call, body: { changes: [] } }) as SyncReply
-    if (!change) return quiet
-    server.handlers['POST /sync'] = accept
-    return { ...quiet, ...answer(change) }
-  }
-}
-
-const refusing = (code: string, { type, id }: Change) => [{ type, id, code, index: 0 }]
+import { answerNextChange, refusing } from './support/answerNextChange'
 
 async function inspect() {
   await tap('Add inspection')

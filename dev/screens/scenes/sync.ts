@@ -12,6 +12,7 @@ const SYNC_CALLS = '**/sync'
 
 const nucleus = creation('hive', { apiaryId: demoId('North Field'), name: 'Nucleus 3' })
 const visit = creation('inspection', { hiveId: demoId('H1'), at: inDays(-3), broodPattern: 4 })
+const noted = creation('inspection', { hiveId: demoId('H2'), at: inDays(-2), note: 'Calm' })
 
 /** Returns a function that sends changes to the page's account, as another phone would. */
 async function anotherPhone(page: Page): Promise<(changes: Change[]) => Promise<unknown>> {
@@ -22,7 +23,7 @@ async function anotherPhone(page: Page): Promise<(changes: Change[]) => Promise<
 
 async function workOffline(page: Page): Promise<void> {
   const send = await anotherPhone(page)
-  await send([nucleus, visit])
+  await send([nucleus, visit, noted])
   await page.goto(`/hive/${nucleus.id}`)
   await tap(page, 'Add inspection')
   await page.route(SYNC_CALLS, (route) => route.abort())
@@ -35,8 +36,16 @@ async function workOffline(page: Page): Promise<void> {
   await page.goto(`/inspection/${visit.id}`)
   await tap(page, /^Delete/)
   await shown(page, '2 records').waitFor()
+  await page.goto(`/inspection/${noted.id}`)
+  await fill(page, 'Note', 'Two queen cups on frame 4.')
+  await tap(page, 'Save')
+  await shown(page, '3 records').waitFor()
 
-  await send([deletionOf(nucleus, inDays(0)), editOf(visit, { eggsSeen: true }, inDays(0))])
+  await send([
+    deletionOf(nucleus, inDays(0)),
+    editOf(visit, { eggsSeen: true }, inDays(0)),
+    editOf(noted, { note: 'Needs a super.' }, inDays(0)),
+  ])
 }
 
 async function reconnect(page: Page): Promise<void> {
@@ -46,9 +55,13 @@ async function reconnect(page: Page): Promise<void> {
 }
 
 async function decide(page: Page): Promise<void> {
+  await tap(page, 'Add it to the note')
+  await shown(page, '2 changes').waitFor()
   await tap(page, 'Discard')
   await tap(page, 'Delete anyway')
   await shown(page, 'Everything is synced').waitFor()
+  const send = await anotherPhone(page)
+  await send([deletionOf(noted, inDays(1))])
 }
 
 /** Each scene starts from what the one before it left, and the last leaves the demo as it was. */

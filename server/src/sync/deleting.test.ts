@@ -91,3 +91,32 @@ it('takes a delete that another phone has made already', async () => {
 
   expect((await keeper.sync([deletionOf(hive, at('09:00'))])).refused).toEqual([])
 })
+
+it('judges a delete that does not say what it had seen by its request’s cursor', async () => {
+  const { cursor } = await keeper.sync()
+  const inspection = creation('inspection', { hiveId: hive.id })
+  await keeper.sync([inspection])
+
+  const reply = await keeper.sync([deletion], cursor)
+
+  expect(reply.refused).toMatchObject([{ code: 'changed_later', unseen: [{ id: inspection.id }] }])
+})
+
+it('does not hold a request’s own writes against its delete, though it names no sender', async () => {
+  const { cursor } = await keeper.sync()
+
+  const reply = await keeper.sync([creation('inspection', { hiveId: hive.id }), deletion], cursor)
+
+  expect(reply.refused).toEqual([])
+})
+
+it.each(['', 'yesterday'])(
+  'takes a delete that had seen "%s" to have seen nothing',
+  async (seen) => {
+    const { cursor } = await keeper.sync()
+
+    const reply = await keeper.sync([{ ...deletion, seen }], cursor)
+
+    expect(reply.refused).toMatchObject([{ code: 'changed_later' }])
+  },
+)

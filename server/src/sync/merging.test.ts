@@ -125,6 +125,18 @@ describe('a batch that its sender repeats', () => {
     expect(fieldsIn(await send([rename]), hive)?.name).toBe('In between')
   })
 
+  it('is recognised when it comes again in parts', async () => {
+    const edits = [
+      editOf(hive, { name: 'H2' }, at('09:00')),
+      editOf(hive, { flag: 'red' }, at('09:01')),
+    ]
+    await send(edits)
+    await keeper.sync([deletionOf(hive, at('10:00'))])
+    await send(edits.slice(0, 1))
+
+    expect((await send(edits.slice(1))).refused).toEqual([])
+  })
+
   it('hears its refusal again', async () => {
     const orphan = creation('inspection')
     await send([orphan])

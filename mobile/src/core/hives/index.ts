@@ -1,6 +1,7 @@
 export * from './FlagFields'
 export * from './HiveChips'
 export * from './HivesField'
+export * from './KeepRecordsSheet'
 export * from './LastInspected'
 export * from './NeedsApiary'
 export * from './options'

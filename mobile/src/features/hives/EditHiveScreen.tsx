@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
-import { readApiaries } from '@/core/data'
+import { countRecentTreatments, readApiaries } from '@/core/data'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { HiveForm } from './HiveForm'
-import { countRecentTreatments } from './recentTreatments'
 import { openHive } from './saveHive'
 
 export function EditHiveScreen({ hiveId }: { hiveId: string }): ReactNode {

@@ -5,7 +5,7 @@ import { openRecord } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { discardFailure, retryFailures } from '@/core/sync'
-import { Button, Row, useAction, useConfirmDelete } from '@/core/ui'
+import { Button, Row, useAction } from '@/core/ui'
 import { MoveSheet } from './MoveSheet'
 import type { FailedRecord } from './queries'
 import { remedyFor } from './reasons'
@@ -18,26 +18,21 @@ export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
   const common = useCommonText()
   const { journal } = useAccount()
   const { haptic } = useServices()
-  const confirmDelete = useConfirmDelete()
   const confirmDiscard = useConfirmDiscard()
   const confirmMove = useConfirmMove()
   const [moving, setMoving] = useState(false)
   const remedy = remedyFor(failure)
   const isMove = remedy === 'moveToHive' || remedy === 'moveToApiary'
-  const isDeletion = failure.kind === 'deletion'
 
   const retry = useAction(async (parent?: RecordRef) => {
     setMoving(false)
-    const question = { title: t('insist.title'), message: t('insist.message') }
-    if (remedy === 'deleteAnyway' && !(await confirmDelete(question))) return
     if (parent && !(await confirmMove(failure, parent))) return
     await journal.write((writer) => retryFailures(writer, [failure], parent))
     haptic()
   })
 
   const discard = useAction(async () => {
-    // Giving up a delete loses nothing.
-    if (!isDeletion && !(await confirmDiscard(failure.dependants))) return
+    if (!(await confirmDiscard(failure.dependants))) return
     await journal.write((writer) => discardFailure(writer, failure))
   })
 
@@ -45,19 +40,14 @@ export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
     <Row gap="xs" wrap>
       <Button
         label={remedy === 'retry' ? common('retry') : t(remedy)}
-        look={remedy === 'deleteAnyway' ? 'danger' : 'secondary'}
+        look="secondary"
         onPress={isMove ? () => setMoving(true) : retry.run}
         grow
       />
-      {remedy === 'retry' && !isDeletion && (
+      {remedy === 'retry' && (
         <Button label={t('fix')} look="secondary" onPress={() => openRecord(failure)} grow />
       )}
-      <Button
-        label={t(isDeletion ? 'keep' : 'discard.action')}
-        look={isDeletion ? 'secondary' : 'plain'}
-        onPress={discard.run}
-        grow
-      />
+      <Button label={t('discard.action')} look="plain" onPress={discard.run} grow />
       {moving && failure.lostParent && (
         <MoveSheet
           type={failure.lostParent.type}

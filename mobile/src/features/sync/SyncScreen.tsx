@@ -7,8 +7,11 @@ import { failureKey, retryFailures } from '@/core/sync'
 import { Button, List, Loaded, Notice, Pill, Screen, SectionTitle, useAction } from '@/core/ui'
 import { FailedPhotoCard } from './FailedPhotoCard'
 import { FailedRecordCard } from './FailedRecordCard'
+import type { ListedText } from './listedTexts'
+import { LostTextCard } from './LostTextCard'
 import { readFailed, type Failed, type FailedRecord } from './queries'
 import { remedyFor } from './reasons'
+import { RefusedDeleteCard } from './RefusedDeleteCard'
 import { StandingCard } from './StandingCard'
 import { StrandedDraftCard } from './StrandedDraftCard'
 import { useText } from './useText'
@@ -31,10 +34,11 @@ export function SyncScreen(): ReactNode {
 }
 
 /** A string is the key of a photo. */
-type Item = FailedRecord | StrandedDraft | string
+type Item = FailedRecord | ListedText | StrandedDraft | string
 
 function keyOf(item: Item): string {
   if (typeof item === 'string') return item
+  if ('text' in item) return `text ${item.seq}`
   return 'values' in item ? item.key : failureKey(item)
 }
 
@@ -42,13 +46,15 @@ function cardFor(item: Item): ReactNode {
   if (typeof item === 'string') return <FailedPhotoCard photoKey={item} />
   // The list reuses its rows, and an open sheet must not pass to another record.
   if ('values' in item) return <StrandedDraftCard key={item.key} draft={item} />
+  if ('text' in item) return <LostTextCard key={keyOf(item)} lost={item} />
+  if (item.kind === 'deletion') return <RefusedDeleteCard key={keyOf(item)} failure={item} />
   return <FailedRecordCard key={keyOf(item)} failure={item} />
 }
 
-function Overview({ records, drafts, photoKeys }: Failed): ReactNode {
+function Overview({ records, texts, drafts, photoKeys }: Failed): ReactNode {
   const t = useText()
   const { journal } = useAccount()
-  const items = [...records, ...drafts, ...photoKeys]
+  const items = [...records, ...texts, ...drafts, ...photoKeys]
   const retriable = records.filter((failure) => remedyFor(failure) === 'retry')
   const retry = useAction(() => journal.write((writer) => retryFailures(writer, retriable)))
   const retryAll = retriable.length > 1 && <Pill label={t('retryAll')} onPress={retry.run} />

@@ -3,6 +3,7 @@ import { countDistinct, isNotNull, isNull, type SQL } from 'drizzle-orm'
 import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
 import {
+  lostTexts,
   outbox,
   photoUploads,
   readFailures,
@@ -18,6 +19,7 @@ import {
   type SyncState,
 } from '@/core/journal'
 import { discardedWith } from '@/core/sync'
+import { readListedTexts, type ListedText } from './listedTexts'
 
 export interface Backlog extends Pick<SyncState, 'lastSyncedAt' | 'progress'> {
   gap: Gap | null
@@ -37,6 +39,7 @@ async function countRecords(db: Db, which: SQL): Promise<number> {
 export async function readBacklog(db: Db): Promise<Backlog> {
   const { lastSyncedAt, progress } = await readSyncState(db)
   const failedPhotos = await db.$count(photoUploads, isNotNull(photoUploads.refusal))
+  const failedRecords = await countRecords(db, isNotNull(outbox.refusal))
   const drafts = await readStrandedDrafts(db)
   return {
     lastSyncedAt,
@@ -44,7 +47,7 @@ export async function readBacklog(db: Db): Promise<Backlog> {
     gap: await readGap(db),
     waitingRecords: await countRecords(db, isNull(outbox.refusal)),
     waitingPhotos: await db.$count(photoUploads, isNull(photoUploads.refusal)),
-    failed: failedPhotos + drafts.length + (await countRecords(db, isNotNull(outbox.refusal))),
+    failed: failedRecords + failedPhotos + drafts.length + (await db.$count(lostTexts)),
   }
 }
 
@@ -59,6 +62,7 @@ export interface FailedRecord extends Failure {
 
 export interface Failed {
   records: FailedRecord[]
+  texts: ListedText[]
   drafts: StrandedDraft[]
   photoKeys: string[]
 }
@@ -90,6 +94,7 @@ export async function readFailed(db: Db): Promise<Failed> {
   const photos = await db.select().from(photoUploads).where(isNotNull(photoUploads.refusal))
   return {
     records: await Promise.all(failures.map(placed)),
+    texts: await readListedTexts(db),
     drafts: await readStrandedDrafts(db),
     photoKeys: photos.map(({ key }) => key),
   }

@@ -55,6 +55,20 @@ export const sync: Phrases['sync'] = {
     title: 'Trotzdem löschen?',
     message: 'Was auf dem anderen Handy dazukam, wird mit gelöscht.',
   },
+  unseen: {
+    title: 'Seither ergänzt oder geändert:',
+    more: { one: 'und %{count} weiterer Eintrag', other: 'und %{count} weitere Einträge' },
+  },
+  lostText: {
+    reason:
+      'Hier wurde auf zwei Handys geschrieben, und der spätere Text blieb. Dieser wurde ersetzt:',
+    recordGone:
+      'Dieser Text wurde durch einen späteren ersetzt, und sein Eintrag ist inzwischen gelöscht:',
+    kept: 'Jetzt steht dort: %{text}',
+    add: 'An die Notiz anhängen',
+    use: 'Diesen Text nehmen',
+    tooLong: 'In der Notiz ist dafür kein Platz. Kürze sie und versuche es erneut.',
+  },
   discard: {
     action: 'Verwerfen',
     title: 'Diese Änderung verwerfen?',

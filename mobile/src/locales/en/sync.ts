@@ -47,6 +47,18 @@ export const sync = {
   moveToHive: 'Move to another hive',
   moveToApiary: 'Move to another apiary',
   insist: { title: 'Delete it anyway?', message: 'What the other phone added goes with it.' },
+  unseen: {
+    title: 'Added or changed since:',
+    more: { one: 'and %{count} more record', other: 'and %{count} more records' },
+  },
+  lostText: {
+    reason: 'Two phones wrote here, and the later text stayed. This one was replaced:',
+    recordGone: 'This text was replaced by a later one, and its record has since been deleted:',
+    kept: 'It now reads: %{text}',
+    add: 'Add it to the note',
+    use: 'Use this instead',
+    tooLong: 'The note has no room for it. Shorten the note, then try again.',
+  },
   discard: {
     action: 'Discard',
     title: 'Discard this change?',

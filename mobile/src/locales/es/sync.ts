@@ -55,6 +55,18 @@ export const sync: Phrases['sync'] = {
     title: '¿Eliminar igualmente?',
     message: 'También se eliminará lo que se añadió en el otro teléfono.',
   },
+  unseen: {
+    title: 'Añadido o cambiado desde entonces:',
+    more: { one: 'y %{count} registro más', other: 'y %{count} registros más' },
+  },
+  lostText: {
+    reason: 'Se escribió aquí en dos teléfonos y quedó el texto más reciente. Este se reemplazó:',
+    recordGone: 'Este texto se reemplazó por otro más reciente, y su registro ya se ha eliminado:',
+    kept: 'Ahora dice: %{text}',
+    add: 'Añadirlo a la nota',
+    use: 'Usar este texto',
+    tooLong: 'No cabe en la nota. Acórtala y vuelve a intentarlo.',
+  },
   discard: {
     action: 'Descartar',
     title: '¿Descartar este cambio?',

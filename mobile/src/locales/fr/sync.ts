@@ -55,6 +55,20 @@ export const sync: Phrases['sync'] = {
     title: 'Supprimer quand même ?',
     message: 'Ce que l’autre téléphone a ajouté sera aussi supprimé.',
   },
+  unseen: {
+    title: 'Ajouté ou modifié depuis :',
+    more: { one: 'et %{count} autre entrée', other: 'et %{count} autres entrées' },
+  },
+  lostText: {
+    reason:
+      'Deux téléphones ont écrit ici, et le texte le plus récent est resté. Celui-ci a été remplacé :',
+    recordGone:
+      'Ce texte a été remplacé par un plus récent, et son entrée a été supprimée depuis :',
+    kept: 'Texte actuel : %{text}',
+    add: 'L’ajouter à la note',
+    use: 'Utiliser ce texte',
+    tooLong: 'La note est trop longue pour l’ajouter. Raccourcissez-la, puis réessayez.',
+  },
   discard: {
     action: 'Abandonner',
     title: 'Abandonner cette modification ?',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
+import { defineText } from '@/core/i18n'
 import { Button, Sheet, Text } from '@/core/ui'
-import { useText } from './useText'
+
+const useText = defineText('hives')
 
 interface Props {
   treatments: number
