@@ -44,7 +44,7 @@ export const common: Phrases['common'] = {
     title: 'Das ließ sich nicht anzeigen',
     message: 'Deine Einträge sind auf diesem Handy sicher.',
   },
-  shareDiagnostics: 'Fehlerbericht teilen',
+  shareDiagnostics: 'Diagnose teilen',
   failure: {
     offline: 'Offline – versuche es erneut, sobald du Netz hast',
     gone: 'Dieser Eintrag wurde auf einem anderen Handy gelöscht.',
