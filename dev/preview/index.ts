@@ -7,11 +7,10 @@ import { createApp } from '@/createApp'
 import { databases } from '@/device/databases'
 import { serverAt } from '@/device/network'
 import { SERVER_PORT } from '../ports'
-import './browser.css'
 import { crop } from './crop'
 import { confirm, DatePicker } from './dialogs'
 import { files } from './files'
-import { locate, onReconnect } from './surroundings'
+import { hideFocusRings, locate, onReconnect } from './surroundings'
 import { notifications } from './notifications'
 import { photoFolder, photoPicker } from './photos'
 import { printer } from './printer'
@@ -47,4 +46,5 @@ const services: Services = {
   removeTemporaryFiles: async () => undefined,
 }
 
+hideFocusRings()
 registerRootComponent(createApp(services, { context: require.context('../../mobile/src/app') }))

@@ -12,3 +12,8 @@ export const locate: Locate = () =>
       () => resolve('denied'),
     )
   })
+
+/** A field's box shows the focus, as on a phone, so the browser's own ring would be a second one. */
+export function hideFocusRings(): void {
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>')
+}
