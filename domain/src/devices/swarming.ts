@@ -3,7 +3,7 @@ import { getMonth } from 'date-fns/getMonth'
 import { takeWhile } from 'es-toolkit/array/takeWhile'
 import { round } from 'es-toolkit/math/round'
 import { dayOf, inZone } from '../dates'
-import type { Hemisphere } from '../season'
+import type { Hemisphere } from '../season/seasons'
 import { withoutOutliers } from './outliers'
 import { hoursBetween, isSudden, kgBetween, type Weighing } from './weighings'
 
