@@ -175,4 +175,13 @@ describe('900 treatments at 40 kbit/s', () => {
 
     expect(await yard.countUnsent()).toBe(0)
   })
+
+  it('reach the other phone', async () => {
+    const { yard, home } = await treatInTheYard()
+    await yard.sync()
+
+    await syncSlowly(home)
+
+    expect(await home.read((db) => db.$count(events))).toBe(900)
+  })
 })

@@ -11,6 +11,7 @@ import { formerPlaces, localValues } from './tables'
  * one. `form` tells apart the forms of one type.
  */
 export function draftKeyOf(type: RecordType, id: string, form?: string): string {
+  // Phones hold drafts under this word since release 1.0.
   const word = type === 'varroaCount' ? 'count' : type
   return form ? `draft ${word} ${id} ${form}` : `draft ${word} ${id}`
 }

@@ -10,6 +10,7 @@ import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
 import { dropFailure, followersOf, isOnlyHere, type Failure } from './failures'
+import { checkEditable } from './newerRecords'
 import { readVersion } from './rows'
 import type { Writer } from './writer'
 
@@ -21,6 +22,7 @@ export async function sendAgain(
   parent?: RecordRef,
 ): Promise<void> {
   const link = parent ? linkTo(parent, failure.type) : {}
+  await checkEditable(writer.db, failure.id)
   await dropFailure(writer.db, failure)
   if (failure.kind === 'deletion') return deleteAgain(writer, failure)
   if (!isOnlyHere(failure)) return editAgain(writer, failure, link)

@@ -74,6 +74,7 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
       const version = await readVersion(db, { type, id })
       if (version) return change({ ...version, type, id }, fields, opened)
       if (Object.keys(fields).length === 0) return
+      await checkEditable(db, id)
       // Another phone deleted it meanwhile. The server's refusal lists the edit, to be saved as new.
       await enqueue(db, [
         {

@@ -1,12 +1,13 @@
 import { RECORD_TYPES, type RecordType } from '@broodbook/domain/records'
 import { BEFORE_ANY_EDIT, replay, timeOf, type Version } from '@broodbook/domain/sync'
-import { isNull } from 'drizzle-orm'
+import { eq, isNull, notInArray } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
 import {
   enqueue,
   isOnlyHere,
+  newerRecords,
   NOTHING_SEEN,
   outbox,
   readFailures,
@@ -39,6 +40,7 @@ export async function resendEverything(db: Db): Promise<void> {
       .flatMap((version) => copiesOf(type, version, seen))
     await enqueue(db, copies)
   }
+  await enqueue(db, await copiesOfUnknownTypes(db, seen))
 
   const childrenFirst = sortBy(deleted, [({ type }) => -RECORD_TYPES.indexOf(type)])
   await enqueue(
@@ -58,10 +60,12 @@ async function heldVersions(
   own: OutboxEntry[],
 ): Promise<VersionWithId[]> {
   const rows = await db.select().from(recordTables[type])
+  // These come first, since their rows lack what this app cannot read.
+  const newer = await db.select().from(newerRecords).where(eq(newerRecords.type, type))
   const remembered = own
     .filter((entry) => entry.type === type && entry.before)
     .map((entry) => ({ id: entry.id, ...versionBefore(entry) }))
-  return uniqBy([...rows.map(toVersion), ...remembered.reverse()], ({ id }) => id)
+  return uniqBy([...newer, ...rows.map(toVersion), ...remembered.reverse()], ({ id }) => id)
 }
 
 /** Release 1.0 did not note the times, so what it remembered loses to any other copy. */
@@ -91,4 +95,11 @@ function copiesOf(type: RecordType, version: VersionWithId, seen: string): NewEn
     seen,
     resent: true,
   }))
+}
+
+/** The server knows these types, so the outbox only has to carry them. */
+async function copiesOfUnknownTypes(db: Db, seen: string): Promise<NewEntry[]> {
+  const isUnknown = notInArray(newerRecords.type, [...RECORD_TYPES])
+  const records = await db.select().from(newerRecords).where(isUnknown)
+  return records.flatMap((record) => copiesOf(record.type as RecordType, record, seen))
 }

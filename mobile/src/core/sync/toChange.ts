@@ -1,4 +1,4 @@
-import type { AnyFields } from '@broodbook/domain/records'
+import { isRecordType, type AnyFields } from '@broodbook/domain/records'
 import { isDeletion, isStampOfTheApp, textFields, type Change } from '@broodbook/domain/sync'
 import { pick } from 'es-toolkit/object/pick'
 import type { OutboxEntry } from '@/core/journal'
@@ -7,7 +7,7 @@ import type { OutboxEntry } from '@/core/journal'
 export function replacedBy(entry: OutboxEntry): AnyFields | undefined {
   const { type, fields, before, resent, updatedAt } = entry
   const isKeepersEdit = before !== null && !isStampOfTheApp(updatedAt)
-  if (isDeletion(entry) || !(isKeepersEdit || resent)) return undefined
+  if (!isRecordType(type) || isDeletion(entry) || !(isKeepersEdit || resent)) return undefined
 
   const written = textFields(type).filter((name) => name in fields)
   return written.length > 0 ? pick(before ?? {}, written) : undefined

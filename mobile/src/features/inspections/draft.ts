@@ -1,7 +1,7 @@
 import { inspectionFields } from '@broodbook/domain/records'
 import { z } from 'zod'
 import { emptyWork, flagSchema, workFields } from '@/core/data'
-import { readLocal, type Db } from '@/core/journal'
+import { draftKeyOf, readLocal, type Db } from '@/core/journal'
 import { storedFields } from '@/core/storedFields'
 import type { InspectionValues } from './inspectionValues'
 
@@ -17,7 +17,7 @@ const draftFields = inspectionFields.extend({
 }) satisfies z.ZodType<InspectionValues>
 
 export function draftKey(hiveId: string): string {
-  return `draft inspection ${hiveId}`
+  return draftKeyOf('inspection', hiveId)
 }
 
 export function readDraft(db: Db, hiveId: string): Promise<Partial<InspectionValues> | null> {

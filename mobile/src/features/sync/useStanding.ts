@@ -66,7 +66,7 @@ export function useStanding(): Standing | null {
   return {
     ...LOOKS[condition],
     allIsWell: condition === 'synced' || condition === 'syncing',
-    headline: condition === 'newer' ? partial('newer.line') : t(`standing.${condition}`, figures),
+    headline: condition === 'newer' ? partial('newer.title') : t(`standing.${condition}`, figures),
     gap: gap && (failure || failed > 0) ? partial(`${gap}.line`) : null,
     details,
     waiting: waiting.length > 0 ? t('waiting', { what: waiting.join(', ') }) : null,

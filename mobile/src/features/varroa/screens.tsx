@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { readHiveSummaries } from '@/core/data'
 import type { Option } from '@/core/forms'
 import { hiveOptions } from '@/core/hives'
-import { findRecord, readLocal, type Db } from '@/core/journal'
+import { draftKeyOf, findRecord, readLocal, type Db } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { CountForm } from './CountForm'
@@ -17,7 +17,7 @@ async function hivesToChoose(db: Db, hiveId: string): Promise<Option<string>[] |
 }
 
 export function NewCountScreen({ hiveId }: { hiveId: string }): ReactNode {
-  const key = `draft count ${hiveId}`
+  const key = draftKeyOf('varroaCount', hiveId)
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hives = await hivesToChoose(db, hiveId)
     return hives && { hiveId, hives, draft: { key, found: await readLocal(db, key, countDraft) } }
