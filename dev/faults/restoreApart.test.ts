@@ -103,7 +103,7 @@ it('does not list the backup’s text that a keeper has typed over', async () =>
   const { yard, home, type, restore, syncBoth } = await backUpHarvest()
   await type(home, 'Heather')
   await syncBoth()
-  await type(home, 'Clover')
+  await type(yard, 'Clover')
   await restore()
 
   await syncBoth()

@@ -57,13 +57,12 @@ export const sync: Phrases['sync'] = {
   },
   unseen: {
     title: 'Ajouté ou modifié depuis :',
-    more: { one: 'et %{count} autre entrée', other: 'et %{count} autres entrées' },
+    more: { one: 'et %{count} autre fiche', other: 'et %{count} autres fiches' },
   },
   lostText: {
     reason:
       'Deux téléphones ont écrit ici, et le texte le plus récent est resté. Celui-ci a été remplacé :',
-    recordGone:
-      'Ce texte a été remplacé par un plus récent, et son entrée a été supprimée depuis :',
+    recordGone: 'Ce texte a été remplacé par un plus récent, et sa fiche a été supprimée depuis :',
     kept: 'Texte actuel : %{text}',
     add: 'L’ajouter à la note',
     use: 'Utiliser ce texte',
