@@ -1,11 +1,5 @@
 import { placesIn, type AnyRecord, type WholeJournal } from '@broodbook/domain/archive'
-import {
-  dateOf,
-  parentOf,
-  photoKeysOf,
-  RECORD_TYPES,
-  type RecordRef,
-} from '@broodbook/domain/records'
+import { dateOf, photoKeysOf, RECORD_TYPES, type RecordRef } from '@broodbook/domain/records'
 
 export interface MissingPhotos extends RecordRef {
   /** The name of its hive or apiary, if it belongs to one. */
