@@ -70,3 +70,16 @@ it('stops listing a refused record that the keeper deletes', async () => {
 
   expect(await yard.countUnsent()).toBe(0)
 })
+
+it('keeps a record whose move was refused when the hive that it left is deleted', async () => {
+  const { yard, h1, h2 } = await twoPhones(server)
+  const { id } = await yard.add('inspection', { hiveId: h1.id, note: 'Calm' })
+  await yard.sync()
+  fillUp()
+
+  await yard.write((writer) => writer.update('inspection', id, { hiveId: h2.id }))
+  await yard.write((writer) => writer.remove('hive', h1.id))
+  await yard.sync()
+
+  expect(await yard.failures()).toMatchObject([{ fields: { hiveId: h2.id, note: 'Calm' } }])
+})

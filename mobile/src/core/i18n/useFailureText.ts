@@ -18,6 +18,7 @@ export function useFailureText(): (error: unknown) => string {
       if (isStorageFull(error)) return t('failure.storageFull')
       if (!(error instanceof ServerError)) return t('failure.unexpected')
       if (error.code === 'not_configured') return t('failure.notConfigured')
+      if (error.code === 'over_quota') return t('failure.noRoomForPhotos')
       if (error.status === 429) return t('failure.tooMany')
       if (error.status === 413) return t('failure.tooLarge')
       return t(error.isRefusal ? 'failure.refused' : 'failure.server')

@@ -1,5 +1,5 @@
 import type { RecordRef } from '@broodbook/domain/records'
-import { eq } from 'drizzle-orm'
+import { eq, inArray } from 'drizzle-orm'
 import {
   followersOf,
   photoUploads,
@@ -49,8 +49,8 @@ export async function discardFailure({ db }: Writer, ref: FailureRef): Promise<v
   for (const failure of discarded) await giveUp(db, failure)
 }
 
-export async function retryPhoto({ db }: Writer, key: string): Promise<void> {
-  await db.update(photoUploads).set({ refusal: null }).where(eq(photoUploads.key, key))
+export async function retryPhotos({ db }: Writer, keys: string[]): Promise<void> {
+  await db.update(photoUploads).set({ refusal: null }).where(inArray(photoUploads.key, keys))
 }
 
 /** The photo stays on this phone, with its record. */

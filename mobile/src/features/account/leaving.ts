@@ -5,6 +5,9 @@ import { ServerError } from '@/core/api'
 import { outbox, photoUploads, type Db } from '@/core/journal'
 import type { Account, Session } from '@/core/session'
 
+/** The server answers only once it has removed every photo. */
+const DELETION_TIMEOUT_MS = 180_000
+
 export interface UnsentWork {
   records: number
   photos: number
@@ -20,7 +23,12 @@ export async function deleteAccount(session: Session, account: Account): Promise
   // A sync that hears of the deletion first ends the account's calls, and this one must go on.
   const { signal } = new AbortController()
   try {
-    await account.api(emptyReply, { method: 'delete', url: '/account', signal })
+    await account.api(emptyReply, {
+      method: 'delete',
+      url: '/account',
+      signal,
+      timeout: DELETION_TIMEOUT_MS,
+    })
   } catch (error) {
     const isAlreadyDeleted = error instanceof ServerError && error.code === ACCOUNT_DELETED
     if (!isAlreadyDeleted) throw error

@@ -1,10 +1,11 @@
 import { dotted } from '@broodbook/domain/language'
+import { and, eq } from 'drizzle-orm'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
-import { readPlaceNames, type Db } from '@/core/journal'
+import { photoUploads, readPlaceNames, type Db } from '@/core/journal'
 import { findPhotoParent, PhotoStrip } from '@/core/photos'
 import { useAccount, useJournalQuery } from '@/core/session'
-import { retryPhoto, stopSendingPhoto } from '@/core/sync'
+import { retryPhotos, stopSendingPhoto } from '@/core/sync'
 import { Button, Card, Column, Row, Text, useAction } from '@/core/ui'
 import { useText } from './useText'
 
@@ -13,12 +14,18 @@ async function readPlace(db: Db, photoKey: string): Promise<string> {
   return (parent && (await readPlaceNames(db, [parent.id])).get(parent.id)) ?? ''
 }
 
+async function isOverQuota(db: Db, photoKey: string): Promise<boolean> {
+  const refusedSo = and(eq(photoUploads.key, photoKey), eq(photoUploads.refusal, 'over_quota'))
+  return (await db.$count(photoUploads, refusedSo)) > 0
+}
+
 export function FailedPhotoCard({ photoKey }: { photoKey: string }): ReactNode {
   const t = useText()
   const common = useCommonText()
   const { journal } = useAccount()
   const place = useJournalQuery(['photoPlace', photoKey], (db) => readPlace(db, photoKey)).data
-  const retry = useAction(() => journal.write((writer) => retryPhoto(writer, photoKey)))
+  const noRoom = useJournalQuery(['photoOverQuota', photoKey], (db) => isOverQuota(db, photoKey))
+  const retry = useAction(() => journal.write((writer) => retryPhotos(writer, [photoKey])))
   const keep = useAction(() => journal.write((writer) => stopSendingPhoto(writer, photoKey)))
 
   return (
@@ -28,7 +35,7 @@ export function FailedPhotoCard({ photoKey }: { photoKey: string }): ReactNode {
         <Column gap="hair" grow>
           <Text kind="strong">{dotted(t('photo.title'), place)}</Text>
           <Text kind="small" tone="danger">
-            {t('photo.reason')}
+            {noRoom.data ? common('failure.noRoomForPhotos') : t('photo.reason')}
           </Text>
         </Column>
       </Row>

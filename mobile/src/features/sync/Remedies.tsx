@@ -8,7 +8,7 @@ import { discardFailure, retryFailures } from '@/core/sync'
 import { Button, Row, useAction } from '@/core/ui'
 import { MoveSheet } from './MoveSheet'
 import type { FailedRecord } from './queries'
-import { remedyFor } from './reasons'
+import { reasonFor, remedyFor } from './reasons'
 import { useConfirmDiscard } from './useConfirmDiscard'
 import { useConfirmMove } from './useConfirmMove'
 import { useText } from './useText'
@@ -44,7 +44,7 @@ export function Remedies({ failure }: { failure: FailedRecord }): ReactNode {
         onPress={isMove ? () => setMoving(true) : retry.run}
         grow
       />
-      {remedy === 'retry' && (
+      {remedy === 'retry' && reasonFor(failure) !== 'overQuota' && (
         <Button label={t('fix')} look="secondary" onPress={() => openRecord(failure)} grow />
       )}
       <Button label={t('discard.action')} look="plain" onPress={discard.run} grow />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import type { StrandedDraft } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
-import { failureKey, retryFailures } from '@/core/sync'
+import { failureKey, retryFailures, retryPhotos } from '@/core/sync'
 import { Button, List, Loaded, Notice, Pill, Screen, SectionTitle, useAction } from '@/core/ui'
 import { FailedPhotoCard } from './FailedPhotoCard'
 import { FailedRecordCard } from './FailedRecordCard'
@@ -56,8 +56,14 @@ function Overview({ records, texts, drafts, photoKeys }: Failed): ReactNode {
   const { journal } = useAccount()
   const items = [...records, ...texts, ...drafts, ...photoKeys]
   const retriable = records.filter((failure) => remedyFor(failure) === 'retry')
-  const retry = useAction(() => journal.write((writer) => retryFailures(writer, retriable)))
-  const retryAll = retriable.length > 1 && <Pill label={t('retryAll')} onPress={retry.run} />
+  const retry = useAction(() =>
+    journal.write(async (writer) => {
+      await retryFailures(writer, retriable)
+      await retryPhotos(writer, photoKeys)
+    }),
+  )
+  const hasSeveral = retriable.length + photoKeys.length > 1
+  const retryAll = hasSeveral && <Pill label={t('retryAll')} onPress={retry.run} />
 
   return (
     <List

@@ -10,6 +10,7 @@ const REMEDIES = {
   queenGone: 'moveToHive',
   deleted: 'saveAsNew',
   invalid: 'retry',
+  overQuota: 'retry',
   parentUnsent: 'retry',
   other: 'retry',
 } as const
@@ -22,6 +23,7 @@ export function reasonFor({ kind, refusal, lostParent }: FailedRecord): Reason {
   if (kind === 'deletion') return 'notDeleted'
   if (lostParent?.type === 'apiary') return 'apiaryGone'
   if (lostParent) return lostParent.type === 'queen' ? 'queenGone' : 'hiveGone'
+  if (refusal.code === 'over_quota') return 'overQuota'
   if (refusal.code === 'missing_parent') return 'parentUnsent'
   return refusal.code === 'deleted' || refusal.code === 'invalid' ? refusal.code : 'other'
 }

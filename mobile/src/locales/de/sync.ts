@@ -40,6 +40,8 @@ export const sync: Phrases['sync'] = {
     queenGone: 'Die Königin dazu gibt es nicht mehr.',
     deleted: 'Hier geändert, aber auf einem anderen Handy gelöscht.',
     invalid: 'Der Server hat eine der Angaben abgelehnt.',
+    overQuota:
+      'Dein Konto auf dem Server ist voll, darum liegt das nur auf diesem Handy. Lösche alte Einträge oder bitte den Betreiber um mehr Platz und versuche es dann erneut.',
     parentUnsent: 'Der übergeordnete Eintrag fehlt auf dem Server.',
     other: 'Der Server hat das abgelehnt.',
   },

@@ -35,6 +35,8 @@ export const sync = {
     queenGone: 'Its queen is gone from the journal.',
     deleted: 'You changed it, but another phone deleted it.',
     invalid: 'The server did not accept one of its values.',
+    overQuota:
+      'Your account is full on the server, so this is only on this phone. Delete old records or ask whoever runs the server for more room, then try again.',
     parentUnsent: 'What it belongs to has not reached the server.',
     other: 'The server did not accept it.',
   },

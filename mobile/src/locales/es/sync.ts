@@ -40,6 +40,8 @@ export const sync: Phrases['sync'] = {
     queenGone: 'Su reina ya no está en el cuaderno.',
     deleted: 'Se cambió aquí, pero se eliminó en otro teléfono.',
     invalid: 'El servidor no aceptó uno de sus valores.',
+    overQuota:
+      'Tu cuenta está llena en el servidor, así que esto solo está en este teléfono. Elimina registros antiguos o pide más espacio a quien lo administra, y vuelve a intentarlo.',
     parentUnsent: 'El registro del que depende falta en el servidor.',
     other: 'El servidor no lo aceptó.',
   },

@@ -40,6 +40,8 @@ export const sync: Phrases['sync'] = {
     queenGone: 'Sa reine n’est plus dans le carnet.',
     deleted: 'Fiche modifiée ici, mais supprimée sur un autre téléphone.',
     invalid: 'Le serveur a refusé l’une de ses valeurs.',
+    overQuota:
+      'Votre compte est plein sur le serveur, donc ceci n’est que sur ce téléphone. Supprimez d’anciennes fiches ou demandez plus d’espace à son responsable, puis réessayez.',
     parentUnsent: 'La fiche dont elle dépend manque sur le serveur.',
     other: 'Le serveur a refusé cette fiche.',
   },
