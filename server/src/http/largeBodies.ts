@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { fairQueue } from './fairQueue'
 
-const LARGE_BYTES = 1024 * 1024
+const LARGE_BYTES = 256 * 1024
 
 // Two at once, so that a request lost on a weak signal does not hold up the phone's next try.
 const TURNS = { running: Infinity, runningPerAccount: 2, perAccount: 100, total: Infinity }

@@ -53,6 +53,8 @@ export const common: Phrases['common'] = {
     checkFields: 'Nicht gespeichert. Prüfe die markierten Felder.',
     storageFull: 'Nicht gespeichert: Das Handy ist voll. Schaffe Platz und speichere erneut.',
     unexpected: 'Das hat nicht geklappt. Bitte versuche es erneut.',
+    noRoomForPhotos:
+      'Dein Konto hat auf dem Server keinen Platz für weitere Fotos, darum liegt dieses nur auf diesem Handy. Lösche alte Fotos oder bitte den Betreiber um mehr Platz.',
     notConfigured: 'Das ist auf deinem Server nicht eingerichtet. Wende dich an den Betreiber.',
     tooMany: 'Zu viele Versuche. Warte ein paar Minuten und versuche es erneut.',
     tooLarge: 'Das ist zu groß zum Senden.',

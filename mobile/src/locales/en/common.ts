@@ -48,6 +48,8 @@ export const common = {
     checkFields: 'Not saved. Check the marked fields.',
     storageFull: 'Not saved: this phone is full. Free some space, then save again.',
     unexpected: 'That did not work. Please try again.',
+    noRoomForPhotos:
+      'Your account has no room for more photos on the server, so this one is only on this phone. Delete old photos or ask whoever runs the server for more room.',
     notConfigured: 'This is not set up on your server. Ask whoever runs it.',
     tooMany: 'Too many attempts. Wait a few minutes, then try again.',
     tooLarge: 'That is too large to send.',

@@ -53,6 +53,8 @@ export const common: Phrases['common'] = {
     checkFields: 'No se ha guardado. Revisa los campos marcados.',
     storageFull: 'No se ha guardado: el teléfono está lleno. Libera espacio y guarda de nuevo.',
     unexpected: 'No ha funcionado. Inténtalo de nuevo.',
+    noRoomForPhotos:
+      'Tu cuenta no admite más fotos en el servidor, así que esta solo está en este teléfono. Elimina fotos antiguas o pide más espacio a quien lo administra.',
     notConfigured: 'Esto no está configurado en tu servidor. Consulta a quien lo administra.',
     tooMany: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
     tooLarge: 'Es demasiado grande para enviarlo.',

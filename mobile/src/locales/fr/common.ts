@@ -53,6 +53,8 @@ export const common: Phrases['common'] = {
     checkFields: 'Non enregistré. Vérifiez les champs signalés.',
     storageFull: 'Non enregistré : ce téléphone est plein. Libérez de la place, puis réessayez.',
     unexpected: 'Cela n’a pas fonctionné. Veuillez réessayer.',
+    noRoomForPhotos:
+      'Votre compte n’a plus de place pour des photos sur le serveur, donc celle-ci n’est que sur ce téléphone. Supprimez d’anciennes photos ou demandez plus d’espace à son responsable.',
     notConfigured: 'Ce service n’est pas configuré sur votre serveur. Contactez son responsable.',
     tooMany: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
     tooLarge: 'C’est trop volumineux pour être envoyé.',
