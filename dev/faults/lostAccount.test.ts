@@ -112,6 +112,24 @@ it('adds nothing twice and undoes no edit when a second phone does the same', as
   expect(await namesOnNewPhone(keeper)).toEqual(['Heath', 'Pear'])
 })
 
+it('keeps deleted what one phone deleted, though the other brings it in first', async () => {
+  const { keeper, app, apiaryId } = await phoneWithOrchard()
+  const second = await startApp(newHandset(server))
+  await addApiary(await second.signIn(keeper), 'Heath')
+  await syncFully(second.account())
+  await app.account().journal.write((writer) => writer.remove('apiary', apiaryId))
+  await syncFully(app.account())
+  await lose(keeper)
+  for (const phone of [app, second]) await hearOfRestore(phone)
+
+  await second.signUp(keeper)
+  await bringIn(second)
+  await app.signIn(keeper)
+  await bringIn(app)
+
+  expect(await namesOnNewPhone(keeper)).toEqual(['Heath'])
+})
+
 it('sends nothing until the keeper agrees, and asks again after a restart', async () => {
   const { keeper, handset, app } = await afterTheRestore()
   await syncFully(await app.signUp(keeper))

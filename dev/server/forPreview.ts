@@ -7,5 +7,9 @@ import type { FastifyInstance } from 'fastify'
 export async function serverForPreview(services: Services): Promise<FastifyInstance> {
   const app = await buildServer(services)
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] })
+  // A 401 is sent before the plugin's hook runs, and the preview would take it for no signal.
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('access-control-allow-origin', '*')
+  })
   return app
 }
