@@ -29,9 +29,9 @@ it('tells each phone of a deleted account, as often as it asks', async () => {
 
 it('tells a request that was under way', async () => {
   const keeper = await newKeeper(server)
-  const transaction: typeof database.transaction = (work) =>
-    keeper.http.delete('/account').then(() => database.transaction(work))
-  const app = await buildServer({ ...server.services, database: { ...database, transaction } })
+  const transactionFor: typeof database.transactionFor = (ownerId, work) =>
+    keeper.http.delete('/account').then(() => database.transactionFor(ownerId, work))
+  const app = await buildServer({ ...server.services, database: { ...database, transactionFor } })
   onTestFinished(() => app.close())
 
   const reply = await app.inject({

@@ -43,11 +43,11 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Protokolle',
-      text: 'Damit niemand Passwörter durchprobiert, zählt der Server Versuche, sich zu registrieren, sich anzumelden oder ein Passwort zurückzusetzen, je Netzwerkadresse und E-Mail-Adresse. Ein Zähler verfällt nach höchstens 15 Minuten und wird gelöscht, sobald irgendwer den nächsten Versuch macht. Das Protokoll des Servers enthält Zeit, Art und Ergebnis der Anfragen, ohne Adressen und ohne Text aus dem Stockbuch. Das Hosting des Betreibers kann eigene Protokolle führen.',
+      text: 'Damit niemand Passwörter durchprobiert, zählt der Server Versuche, sich zu registrieren, sich anzumelden oder ein Passwort zurückzusetzen, je Netzwerkadresse und E-Mail-Adresse. Ein Zähler verfällt nach höchstens 15 Minuten und wird gelöscht, sobald irgendwer den nächsten Versuch macht. Das Protokoll des Servers enthält Zeit, Art und Ergebnis der Anfragen sowie Fehlerursachen, ohne deine Adressen und ohne Text aus dem Stockbuch. Das Hosting des Betreibers kann eigene Protokolle führen.',
     },
     deletion: {
       title: 'Löschen',
-      text: 'Deine Daten bleiben gespeichert, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art und Zeitpunkt. Löschst du dein Konto, in den Einstellungen oder unter %{deletionPage}, werden alle deine Daten vom Server entfernt. Nur die Hashwerte der Schlüssel deiner Handys bleiben, ohne Bezug zu dir, damit ein noch angemeldetes Handy erfährt, dass es seine Kopie entfernen soll. Sicherungen des Betreibers enthalten deine Daten, bis sie verworfen werden.',
+      text: 'Deine Daten bleiben gespeichert, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art, Zeitpunkt und eine Prüfsumme. Löschst du dein Konto, in den Einstellungen oder unter %{deletionPage}, werden alle deine Daten vom Server entfernt. Nur die Hashwerte der Schlüssel deiner Handys bleiben, ohne Bezug zu dir, damit ein noch angemeldetes Handy erfährt, dass es seine Kopie entfernen soll. Sicherungen des Betreibers enthalten deine Daten, bis sie verworfen werden.',
     },
     rights: {
       title: 'Deine Rechte',

@@ -42,11 +42,11 @@ export const privacy = {
     },
     logs: {
       title: 'Logs',
-      text: 'To stop password guessing, the server counts attempts to sign up, sign in or reset a password by network address and e-mail address. A count lapses within 15 minutes, and anyone’s next attempt erases it. The server’s log holds the time, kind and outcome of requests, without addresses or journal text. The operator’s hosting may keep logs of its own.',
+      text: 'To stop password guessing, the server counts attempts to sign up, sign in or reset a password by network address and e-mail address. A count lapses within 15 minutes, and anyone’s next attempt erases it. The server’s log holds the time, kind and outcome of requests and the causes of errors, without your addresses or journal text. The operator’s hosting may keep logs of its own.',
     },
     deletion: {
       title: 'Deleting',
-      text: 'Your data is kept until you delete it. A deleted record leaves only its id, its kind and the time. Deleting your account, in Settings or at %{deletionPage}, removes all your data from the server. Only the hashes of your phones’ keys remain, linked to nobody, so that a phone still signed in can be told to remove its copy. The operator’s backups hold your data until they are discarded.',
+      text: 'Your data is kept until you delete it. A deleted record leaves only its id, its kind, the time and a checksum. Deleting your account, in Settings or at %{deletionPage}, removes all your data from the server. Only the hashes of your phones’ keys remain, linked to nobody, so that a phone still signed in can be told to remove its copy. The operator’s backups hold your data until they are discarded.',
     },
     rights: {
       title: 'Your rights',

@@ -44,11 +44,11 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Registros técnicos',
-      text: 'Para impedir que se adivinen contraseñas, el servidor cuenta los intentos de alta, de inicio de sesión y de restablecimiento por dirección de red y por correo. Un recuento caduca en 15 minutos como máximo, y el siguiente intento de cualquier persona lo borra. El registro del servidor contiene la hora, el tipo y el resultado de las peticiones, sin direcciones ni texto del cuaderno. El alojamiento del operador puede llevar sus propios registros.',
+      text: 'Para impedir que se adivinen contraseñas, el servidor cuenta los intentos de alta, de inicio de sesión y de restablecimiento por dirección de red y por correo. Un recuento caduca en 15 minutos como máximo, y el siguiente intento de cualquier persona lo borra. El registro del servidor contiene la hora, el tipo y el resultado de las peticiones y la causa de los errores, sin tus direcciones ni texto del cuaderno. El alojamiento del operador puede llevar sus propios registros.',
     },
     deletion: {
       title: 'Eliminación',
-      text: 'Tus datos se conservan hasta que los eliminas. De un registro eliminado solo quedan su identificador, su tipo y la hora. Eliminar tu cuenta, en Ajustes o en %{deletionPage}, borra todos tus datos del servidor. Solo quedan los hashes de las claves de tus teléfonos, sin vínculo contigo, para que un teléfono con la sesión abierta sepa que debe quitar su copia. Las copias de seguridad del operador contienen tus datos hasta que se descartan.',
+      text: 'Tus datos se conservan hasta que los eliminas. De un registro eliminado solo quedan su identificador, su tipo, la hora y una suma de control. Eliminar tu cuenta, en Ajustes o en %{deletionPage}, borra todos tus datos del servidor. Solo quedan los hashes de las claves de tus teléfonos, sin vínculo contigo, para que un teléfono con la sesión abierta sepa que debe quitar su copia. Las copias de seguridad del operador contienen tus datos hasta que se descartan.',
     },
     rights: {
       title: 'Tus derechos',

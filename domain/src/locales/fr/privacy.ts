@@ -44,11 +44,11 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Journaux techniques',
-      text: 'Pour empêcher de deviner un mot de passe, le serveur compte les tentatives d’inscription, de connexion et de réinitialisation par adresse réseau et par adresse e-mail. Un compteur expire en 15 minutes au plus, et la tentative suivante, de qui que ce soit, l’efface. Le journal du serveur contient l’heure, le type et le résultat des requêtes, sans adresse ni texte du carnet. L’hébergement de l’exploitant peut tenir ses propres journaux.',
+      text: 'Pour empêcher de deviner un mot de passe, le serveur compte les tentatives d’inscription, de connexion et de réinitialisation par adresse réseau et par adresse e-mail. Un compteur expire en 15 minutes au plus, et la tentative suivante, de qui que ce soit, l’efface. Le journal du serveur contient l’heure, le type et le résultat des requêtes ainsi que la cause des erreurs, sans vos adresses ni texte du carnet. L’hébergement de l’exploitant peut tenir ses propres journaux.',
     },
     deletion: {
       title: 'Suppression',
-      text: 'Vos données sont conservées jusqu’à ce que vous les supprimiez. D’une fiche supprimée ne restent que l’identifiant, le type et la date. Supprimer votre compte, dans les réglages ou sur %{deletionPage}, efface toutes vos données du serveur. Seules restent les empreintes des clés de vos téléphones, sans lien avec vous, afin qu’un téléphone encore connecté sache qu’il doit retirer sa copie. Les sauvegardes de l’exploitant contiennent vos données jusqu’à leur destruction.',
+      text: 'Vos données sont conservées jusqu’à ce que vous les supprimiez. D’une fiche supprimée ne restent que l’identifiant, le type, la date et une somme de contrôle. Supprimer votre compte, dans les réglages ou sur %{deletionPage}, efface toutes vos données du serveur. Seules restent les empreintes des clés de vos téléphones, sans lien avec vous, afin qu’un téléphone encore connecté sache qu’il doit retirer sa copie. Les sauvegardes de l’exploitant contiennent vos données jusqu’à leur destruction.',
     },
     rights: {
       title: 'Vos droits',
