@@ -13,7 +13,7 @@ LENGTH, SCORE = 2, 3
 """A candidate is a row of x, y, length and a score from 0 to 1."""
 MIN_LOGIT = -3.0
 SHORTEST_WHEN_HALVED = 8
-SHORTEST_CROPPED = 11
+SHORTEST_CROPPED = 13
 
 
 @torch.no_grad()

@@ -16,10 +16,10 @@ def mottle(random: Random, cells: int, side: int = SIDE) -> Array:
 
 
 def mite_colour(random: Random) -> Array:
-    """From nearly black through mahogany to the chestnut of a young mite."""
-    red = random.triangular(0.05, 0.22, 0.58)
-    green = random.uniform(0.25, 0.62)
-    blue = green * random.uniform(0.45, 1.2 - red)
+    """From nearly black through mahogany and chestnut to the tan of a young mite."""
+    red = random.triangular(0.04, 0.26, 0.66)
+    green = random.uniform(max(0.25, red - 0.12), 0.66)
+    blue = green * random.uniform(0.35, 1.2 - red)
     return red * np.array([1, green, blue]) + random.uniform(0, 0.07)
 
 

@@ -1,4 +1,4 @@
-"""Trains the finder, which proposes everything that may be a mite 7 to 20 pixels long."""
+"""Trains the finder, which proposes everything that may be a mite 6 to 20 pixels long."""
 
 from functools import partial
 
@@ -12,12 +12,13 @@ from .camera import photograph
 from .fitting import Batches, fit
 from .networks import CELL, TYPICAL_LENGTH, Finder
 from .photos import Photo
-from .scenes import Props, random_spot, view
+from .scenes import Props, beside, random_spot, view
 from .sprites import paste
+from .wetness import wet
 
 SIDE = 80
 BATCH = 16
-STEPS = 2500
+STEPS = 4000
 RATE = 5e-3
 CELL_Y, CELL_X = np.mgrid[0:SIDE:CELL, 0:SIDE:CELL]
 HEAT, OFFSET_X, OFFSET_Y, LOG_LENGTH, TRUST = range(5)
@@ -38,7 +39,7 @@ def mark(target: Array, at: Array, length: float, trust: float, is_mite: bool) -
 
 def example(photos: list[Photo], props: Props, random: Random) -> tuple[Array, Array]:
     photo = pick(random, photos)
-    length = log_uniform(random, 7, 20)
+    length = log_uniform(random, 6, 20)
     at = random_spot(random, photo)
     if len(photo.mites) and random.random() < 0.7:
         at = random.choice(photo.mites) + random.uniform(-28, 28, 2) * photo.mite_length / length
@@ -48,11 +49,15 @@ def example(photos: list[Photo], props: Props, random: Random) -> tuple[Array, A
     for mite in taken:
         mark(target, mite, length, trust=0.2, is_mite=True)
     for spot in random.uniform(1, SIDE - 1, (random.integers(6), 2)):
-        if (distances(spot[None], taken) < 0.85 * length).any():
+        if len(taken) and random.random() < 0.25:
+            spot = beside(random, taken[-1], length).clip(1, SIDE - 1)
+        if (distances(spot[None], taken) < 0.7 * length).any():
             continue
         is_mite = random.random() < 0.55
         size = length * (random.uniform(0.85, 1.15) if is_mite else random.uniform(0.4, 1.3))
         paste(random, scene, props.mite(random) if is_mite else props.crumb(random), spot, size)
+        if random.random() < 0.1:
+            wet(random, scene, spot, size)
         mark(target, spot, size, trust=1 if is_mite else 0.3, is_mite=is_mite)
         taken = np.vstack([taken, spot])
     return photograph(random, scene, length), target
@@ -70,9 +75,7 @@ def loss_of(answer: Tensor, target: Tensor) -> Tensor:
     return finding + weighted.sum() / target[:, TRUST].sum().clamp(min=1)
 
 
-def train_finder(photos: list[Photo], props: Props, seed: int) -> Finder:
-    finder = Finder()
+def train_finder(finder: Finder, photos: list[Photo], props: Props, seed: int) -> None:
     # Nearly every cell is empty, and starting there saves the first few hundred steps.
     finder.layers[-1].bias.data[HEAT] = -4
     fit(finder, Batches(partial(example, photos, props), BATCH, STEPS, seed), loss_of, RATE)
-    return finder

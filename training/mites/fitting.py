@@ -16,7 +16,7 @@ REPORT_EVERY = 250
 
 @dataclass
 class Batches(Dataset):
-    """Each batch has its own seed, so it is the same whichever process composes it."""
+    """Each batch has its own seed, so it is the same whatever came before it."""
 
     example: Callable[[Random], tuple[Array, Array]]
     size: int
@@ -35,13 +35,12 @@ class Batches(Dataset):
 def fit(
     network: nn.Module, batches: Batches, loss_of: Callable[[Tensor, Tensor], Tensor], rate: float
 ) -> None:
+    torch.manual_seed(batches.seed)
     network.to(memory_format=torch.channels_last).train()
     optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.05)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, rate, len(batches), pct_start=0.05)
     total = 0.0
-    for step, (pixels, targets) in enumerate(
-        DataLoader(batches, None, num_workers=1, prefetch_factor=16), 1
-    ):
+    for step, (pixels, targets) in enumerate(DataLoader(batches, None), 1):
         loss = loss_of(network(pixels), targets)
         optimizer.zero_grad()
         loss.backward()

@@ -34,7 +34,7 @@ class Pool:
 
 def things(photo: Photo, candidates: Array, weights: Array) -> list[Thing]:
     pairs = zip(candidates, weights, strict=True)
-    return [Thing(photo, candidate[:2], candidate[LENGTH], weight) for candidate, weight in pairs]
+    return [Thing(photo, row[:2], float(row[LENGTH]), weight) for row, weight in pairs]
 
 
 def mites_of(photo: Photo, candidates: Array) -> list[Thing]:

@@ -7,7 +7,7 @@ CELL = 4
 """The finder answers once for each square of this many pixels."""
 TYPICAL_LENGTH = 12
 CROP_SIDE = 32
-CROP_MITE_LENGTH = 14
+CROP_MITE_LENGTH = 17
 
 
 def layer(inputs: int, outputs: int, stride: int = 1, dilation: int = 1) -> nn.Module:

@@ -43,14 +43,19 @@ def read_rgb(path: Path) -> Array:
     return np.ascontiguousarray(pixels[..., ::-1])
 
 
+def make_grey(pixels: Array, board: Array) -> Array:
+    """A yellow board has little blue, and making it fully grey would turn its mites blue."""
+    gains = BOARD_GREY / np.maximum(board, 0.6 * board.max())
+    return np.asarray(cv2.transform(pixels, np.diag(gains)))
+
+
 def balance(pixels: Array) -> Array:
     """Makes the board grey. Clipped pixels have lost their colour, so they get no say."""
     sample = pixels[::8, ::8].reshape(-1, 3)
     sample = sample[sample.min(axis=1) < 250]
     by_brightness = sample[np.argsort(sample.sum(axis=1))]
     board = by_brightness[int(0.5 * len(sample)) : int(0.9 * len(sample))].mean(axis=0)
-    gains = BOARD_GREY / np.maximum(board, 0.6 * board.max())
-    return np.asarray(cv2.transform(pixels, np.diag(gains)))
+    return make_grey(pixels, board)
 
 
 def pyramid(pixels: Array) -> list[Array]:

@@ -28,10 +28,10 @@ class Props:
 
 def view(random: Random, photo: Photo, at: Array, scale: float, side: int) -> tuple[Array, Array]:
     """A turned and scaled square of a photo, from 0 to 1, and where the photo's mites fall."""
-    level = int(np.clip(np.floor(np.log2(1.3 / scale)), 0, LEVELS - 1))
+    level = min(max(int(np.log2(1.3 / scale)), 0), LEVELS - 1)
     step = 2**level
     turn = cv2.getRotationMatrix2D((0, 0), random.uniform(0, 360), scale)[:, :2]
-    turn[0] *= random.choice([-1, 1]) * random.uniform(0.94, 1.06)
+    turn[0] *= pick(random, [-1, 1]) * random.uniform(0.94, 1.06)
     middle = (side - 1) / 2
     move = np.column_stack([turn * step, middle - turn @ (at - (step - 1) / 2)])
     pixels = cv2.warpAffine(
@@ -46,3 +46,10 @@ def random_spot(random: Random, photo: Photo) -> Array:
     spots = random.integers(8, (width - 8, height - 8), (4, 2))
     shade = photo.levels[2][spots[:, 1], spots[:, 0], 1] / BOARD_GREY
     return np.asarray(spots[np.abs(shade - 0.8).argmin()] * 4.0)
+
+
+def beside(random: Random, at: Array, length: float) -> Array:
+    """Where a neighbour lies that touches the thing at a spot, or nearly does."""
+    angle = random.uniform(0, 2 * np.pi)
+    away = random.triangular(0.7, 0.8, 1.2) * length
+    return np.asarray(at + away * np.array([np.cos(angle), np.sin(angle)]))

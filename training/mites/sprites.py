@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from .arrays import Array, Random
+from .arrays import Array, Random, pick
 from .photos import BOARD_GREY, Photo
 
 SIDE = 48
@@ -72,7 +72,7 @@ def paste(random: Random, scene: Array, sprite: Array, at: Array, length: float)
     region = scene[top : int(at[1]) + reach, left : int(at[0]) + reach]
     size = (region.shape[1], region.shape[0])
     scale = length / LENGTH
-    layer = sprite[:, :: random.choice([-1, 1])].copy()
+    layer = sprite[:, :: pick(random, [-1, 1])].copy()
     layer[..., :3] *= layer[..., 3:]
     if scale < 0.8:
         layer = cv2.GaussianBlur(layer, (0, 0), 0.28 / scale)

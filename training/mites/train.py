@@ -12,7 +12,7 @@ from .export import export
 from .finder import train_finder
 from .judge import Lessons, train_judge
 from .mining import mine
-from .networks import Judge
+from .networks import Finder, Judge
 from .scenes import Props
 from .split import training_photos
 
@@ -20,17 +20,28 @@ MODELS = Path(__file__).parents[2] / "server/src/varroa/models"
 CANDIDATES_PER_PHOTO = 1000
 
 
-def train(data: Path, out: Path, seed: int, rounds: int) -> None:
+def train(data: Path, out: Path, stages: Path, seed: int, rounds: int) -> None:
+    """Each finished stage is kept in `stages`, and a later run carries on from the last one."""
+    stages.mkdir(parents=True, exist_ok=True)
     torch.manual_seed(seed)
+    finder, judge = Finder().eval(), Judge().eval()
     photos = training_photos(data)
     props = Props(photos)
-    finder = train_finder(photos, props, seed)
+
+    stage = stages / "finder.pt"
+    if not stage.exists():
+        train_finder(finder, photos, props, seed)
+        torch.save(finder.state_dict(), stage)
+    finder.load_state_dict(torch.load(stage))
     found = [find_candidates(finder, photo.levels, CANDIDATES_PER_PHOTO) for photo in photos]
 
-    judge = Judge()
     for number in range(1, rounds + 1):
-        mites, debris = mine(photos, found, judge if number > 1 else None)
-        train_judge(judge, Lessons(photos, props, mites, debris), seed, number)
+        stage = stages / f"judge-{number}.pt"
+        if not stage.exists():
+            mites, debris = mine(photos, found, judge if number > 1 else None)
+            train_judge(judge, Lessons(photos, props, mites, debris), seed, number)
+            torch.save(judge.state_dict(), stage)
+        judge.load_state_dict(torch.load(stage))
         export(finder, judge, out)
         logging.info("Wrote round %d of %d to %s", number, rounds, out)
 
@@ -38,6 +49,7 @@ def train(data: Path, out: Path, seed: int, rounds: int) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data", type=Path, help="the folder of photos")
+    parser.add_argument("stages", type=Path, help="the folder that keeps each finished stage")
     parser.add_argument("--out", type=Path, default=MODELS, help="where the ONNX files go")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--rounds", type=int, default=3, help="how often to mine and teach")
@@ -47,7 +59,7 @@ def main() -> None:
     # More threads would add numbers in another order, and the seed would not fix the result.
     torch.set_num_threads(1)
     cv2.setNumThreads(0)
-    train(args.data, args.out, args.seed, args.rounds)
+    train(args.data, args.out, args.stages, args.seed, args.rounds)
 
 
 if __name__ == "__main__":
