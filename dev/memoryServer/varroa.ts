@@ -7,6 +7,11 @@ const POINTS = [
   { x: 0.4, y: 0.8, confidence: 0.8 },
 ]
 
+const ANALYSIS: Analysis = { points: POINTS, count: POINTS.length }
+
 export const varroaHandlers: Handlers = {
-  'POST /varroa/analyze': (): Analysis => ({ points: POINTS, count: POINTS.length }),
+  'POST /varroa/analyze': () => ANALYSIS,
+  'POST /varroa/analyze-pieces': ({ body }) => ({
+    pieces: (body as FormData).getAll('file').map(() => ANALYSIS),
+  }),
 }

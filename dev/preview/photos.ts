@@ -1,24 +1,42 @@
 import { MAX_PHOTO_SIDE } from '@broodbook/domain/media'
-import type { PhotoFolder, PhotoPicker } from '@/core/services'
+import { fitWithin, planPieces, type Box, type Size } from '@broodbook/domain/varroaAnalysis'
+import type { PhotoFolder, PhotoPicker, PickedPhoto, PickOptions } from '@/core/services'
 import { chooseFiles } from './chooseFiles'
 
-async function shrink(file: File): Promise<string> {
-  const picture = await createImageBitmap(file)
-  const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(picture.width, picture.height))
-  const canvas = new OffscreenCanvas(picture.width * scale, picture.height * scale)
-  const resized = { resizeWidth: canvas.width, resizeHeight: canvas.height }
-  canvas
-    .getContext('2d')
-    ?.drawImage(await createImageBitmap(picture, { ...resized, resizeQuality: 'high' }), 0, 0)
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }))
+function resize(picture: ImageBitmap, { width, height }: Size): Promise<ImageBitmap> {
+  const size = { resizeWidth: width, resizeHeight: height }
+  return createImageBitmap(picture, { ...size, resizeQuality: 'high' })
 }
 
-async function choose(limit: number): Promise<string[]> {
+async function save(picture: ImageBitmap, quality: number, box?: Box): Promise<string> {
+  const { width, height } = box ?? picture
+  const canvas = new OffscreenCanvas(width, height)
+  canvas.getContext('2d')?.drawImage(picture, -(box?.left ?? 0), -(box?.top ?? 0))
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }))
+}
+
+async function cut(original: ImageBitmap): Promise<PickedPhoto['pieces']> {
+  const { size, boxes } = planPieces(original)
+  const reduced = await resize(original, size)
+  return Promise.all(boxes.map(async (box) => ({ box, uri: await save(reduced, 0.9, box) })))
+}
+
+async function shrink(file: File, { inPieces }: PickOptions): Promise<PickedPhoto> {
+  const original = await createImageBitmap(file)
+  const uri = await save(await resize(original, fitWithin(original, MAX_PHOTO_SIDE)), 0.85)
+  return { uri, pieces: inPieces ? await cut(original) : [] }
+}
+
+async function choose(limit: number, options: PickOptions): Promise<PickedPhoto[]> {
   const chosen = await chooseFiles({ accept: 'image/*', multiple: limit > 1 })
-  return Promise.all(chosen.slice(0, limit).map(shrink))
+  return Promise.all(chosen.slice(0, limit).map((file) => shrink(file, options)))
 }
 
-export const photoPicker: PhotoPicker = { take: () => choose(1), choose, recover: async () => [] }
+export const photoPicker: PhotoPicker = {
+  take: (options) => choose(1, options),
+  choose,
+  recover: async () => [],
+}
 
 /** Keeps photos in the browser's cache storage, which outlives a reload. */
 export function photoFolder(accountId: string): PhotoFolder {

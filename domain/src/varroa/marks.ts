@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array/minBy'
 import { photoKeysOf, type VarroaCount } from '../records'
-import type { FoundMite } from '../varroaAnalysis'
+import type { Box, Doubt, FoundMite } from '../varroaAnalysis'
 
 /** One photo of a board, with a mark on each mite. */
 export interface BoardPhoto {
@@ -10,6 +10,15 @@ export interface BoardPhoto {
   detected?: number
   /** As a fraction of the photo's width. */
   miteLength?: number
+  /** Sharper copies of its parts, which this phone keeps until the count is saved. */
+  pieces?: { key: string; box: Box }[]
+  /** Spots that count only if the keeper says so. */
+  maybe?: FoundMite[]
+  doubt?: Doubt
+  /** The parts that the detector could not read, in fractions of the photo. */
+  refused?: Box[]
+  /** The detector was asked to count it, and the keeper has typed no total since. */
+  isReliedOn?: boolean
 }
 
 type PhotoFields = Pick<VarroaCount, 'photoKey' | 'morePhotoKeys' | 'points'>
@@ -45,14 +54,33 @@ type Spot = Pick<FoundMite, 'x' | 'y'>
  * photo's width, and `aspect` is its width over its height.
  */
 export function toggleMark(
-  marks: FoundMite[],
+  photo: BoardPhoto,
   tap: Spot,
   reach: number,
   aspect: number,
-): FoundMite[] {
+): BoardPhoto {
+  const { marks, maybe } = photo
   const distance = ({ x, y }: Spot): number => Math.hypot(x - tap.x, (y - tap.y) / aspect)
   const nearest = minBy(marks, distance)
-  if (nearest && distance(nearest) <= reach) return marks.filter((mark) => mark !== nearest)
+  if (nearest && distance(nearest) <= reach) {
+    return { ...photo, marks: marks.filter((mark) => mark !== nearest) }
+  }
   const isOnPhoto = [tap.x, tap.y].every((fraction) => fraction >= 0 && fraction <= 1)
-  return isOnPhoto ? [...marks, tap] : marks
+  if (!isOnPhoto) return photo
+  // The review must not offer a mite that now has a mark.
+  return { ...photo, marks: [...marks, tap], maybe: maybe?.filter((one) => distance(one) > reach) }
+}
+
+export function spotsOf({ marks, maybe = [] }: BoardPhoto): FoundMite[] {
+  return [...marks, ...maybe]
+}
+
+/** In the review, a tapped mark becomes a maybe, and a tapped maybe a mark. */
+export function afterReview(photo: BoardPhoto, isTapped: (spot: number) => boolean): BoardPhoto {
+  const isMite = (index: number): boolean => index < photo.marks.length !== isTapped(index)
+  return {
+    ...photo,
+    marks: spotsOf(photo).filter((_spot, index) => isMite(index)),
+    maybe: spotsOf(photo).filter((_spot, index) => !isMite(index)),
+  }
 }

@@ -58,7 +58,7 @@ export function PhotosField({ label, value, onChange, error, draftKey }: FieldPr
       <PhotoButtons
         draftKey={draftKey}
         held={value.length}
-        onAdd={(keys) => onChange([...value, ...keys])}
+        onAdd={(added) => onChange([...value, ...added.map(({ key }) => key)])}
       />
     </Field>
   )

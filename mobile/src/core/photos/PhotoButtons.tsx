@@ -2,23 +2,26 @@ import { LIMITS } from '@broodbook/domain/records'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { useServices } from '@/core/services'
+import { useServices, type PickedPhoto } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Button, Notice, Row, useAction } from '@/core/ui'
+import { keepPhotos, type KeptPhoto } from './keepPhotos'
 import { RecoveredPhotos } from './RecoveredPhotos'
-import { keepPhotos, noteCameraOpenFor } from './recovery'
+import { noteCameraOpenFor } from './recovery'
 import { useText } from './useText'
 
 interface Props {
   /** How many photos the record has. */
   held: number
-  onAdd(keys: string[]): void
+  onAdd(photos: KeptPhoto[]): void
+  /** Also keeps each photo's sharper pieces, which the form must release when it is done. */
+  inPieces?: boolean
   /** For a form with a draft, which then gets a photo taken as Android ended the app. */
   draftKey?: string
 }
 
 /** Takes or chooses photos, and keeps them in the account's folder under new keys. */
-export function PhotoButtons({ held, onAdd, draftKey }: Props): ReactNode {
+export function PhotoButtons({ held, onAdd, draftKey, inPieces = false }: Props): ReactNode {
   const t = useText()
   const { photoPicker, newId } = useServices()
   const { journal, photos } = useAccount()
@@ -31,18 +34,18 @@ export function PhotoButtons({ held, onAdd, draftKey }: Props): ReactNode {
     latestOnAdd.current = onAdd
   })
 
-  async function keep(uris: string[]): Promise<void> {
-    const keys = await keepPhotos(photos, uris.slice(0, room), newId)
-    if (keys.length > 0) latestOnAdd.current(keys)
+  async function keep(picked: PickedPhoto[]): Promise<void> {
+    const kept = await keepPhotos(photos, picked.slice(0, room), newId)
+    if (kept.length > 0) latestOnAdd.current(kept)
   }
 
   const take = useAction(async () => {
-    await noteCameraOpenFor(journal, draftKey ?? null)
-    const taken = await photoPicker.take()
+    await noteCameraOpenFor(journal, draftKey ?? null, { inPieces })
+    const taken = await photoPicker.take({ inPieces })
     setCameraDenied(taken === 'denied')
     if (taken !== 'denied') await keep(taken)
   })
-  const choose = useAction(async () => keep(await photoPicker.choose(room)))
+  const choose = useAction(async () => keep(await photoPicker.choose(room, { inPieces })))
 
   if (room <= 0) return <Notice message={t('full')} />
   return (

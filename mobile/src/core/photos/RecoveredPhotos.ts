@@ -3,11 +3,15 @@ import { z } from 'zod'
 import { readLocal, writeLocal } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
+import { keptPhoto, type KeptPhoto } from './keepPhotos'
 import { recoveredKey } from './recovery'
+
+/** As release 1.0 noted a recovered photo. */
+const bareKey = z.string().transform((key): KeptPhoto => ({ key, pieces: [] }))
 
 interface Props {
   draftKey: string
-  onAdd(keys: string[]): void
+  onAdd(photos: KeptPhoto[]): void
 }
 
 /** Hands a draft the photos that were recovered for it, once. */
@@ -16,7 +20,7 @@ export function RecoveredPhotos({ draftKey, onAdd }: Props): null {
   const { reportError } = useServices()
   const key = recoveredKey(draftKey)
   const { data: recovered } = useJournalQuery([key], (db) =>
-    readLocal(db, key, z.array(z.string())),
+    readLocal(db, key, z.array(keptPhoto.or(bareKey))),
   )
   const add = useEffectEvent(onAdd)
 

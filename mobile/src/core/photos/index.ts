@@ -1,6 +1,8 @@
 export * from './Gallery'
+export { keptPhoto, type KeptPhoto } from './keepPhotos'
 export * from './PhotoButtons'
 export * from './PhotoStrip'
 export * from './PhotoUpkeep'
 export { findPhotoParent } from './references'
+export { releasePhotos } from './sweepPhotos'
 export * from './usePhotoUri'

@@ -1,29 +1,27 @@
 import { z } from 'zod'
 import { readLocal, writeLocal, type Journal } from '@/core/journal'
-import type { PhotoFolder, Services } from '@/core/services'
+import type { PickOptions, Services } from '@/core/services'
 import type { Account } from '@/core/session'
+import { keepPhotos } from './keepPhotos'
 
 // Android may end the app while the camera is open, and hands over the photo at the next start.
 
 const CAMERA_OPEN_FOR = 'camera open for'
+const CAMERA_CUTS_PIECES = 'camera cuts pieces'
 
 export function recoveredKey(draftKey: string): string {
   return `recovered photos of ${draftKey}`
 }
 
-/** Moves temporary files into the folder, and returns their new keys. */
-export async function keepPhotos(
-  folder: PhotoFolder,
-  uris: string[],
-  newId: () => string,
-): Promise<string[]> {
-  const added = uris.map((uri) => ({ uri, key: newId() }))
-  for (const { key, uri } of added) await folder.keep(key, uri)
-  return added.map(({ key }) => key)
-}
-
-export function noteCameraOpenFor(journal: Journal, draftKey: string | null): Promise<void> {
-  return journal.write(({ db }) => writeLocal(db, CAMERA_OPEN_FOR, draftKey))
+export function noteCameraOpenFor(
+  journal: Journal,
+  draftKey: string | null,
+  { inPieces }: PickOptions,
+): Promise<void> {
+  return journal.write(async ({ db }) => {
+    await writeLocal(db, CAMERA_OPEN_FOR, draftKey)
+    await writeLocal(db, CAMERA_CUTS_PIECES, inPieces)
+  })
 }
 
 /** Keeps such a photo where the draft that it was taken for will find it. */
@@ -33,9 +31,14 @@ export async function recoverPhotos(
 ): Promise<void> {
   const draftKey = await journal.read((db) => readLocal(db, CAMERA_OPEN_FOR, z.string()))
   if (draftKey === null) return
-  const keys = await keepPhotos(photos, await photoPicker.recover(), newId)
+  const cuts = await journal.read((db) => readLocal(db, CAMERA_CUTS_PIECES, z.boolean()))
+  const kept = await keepPhotos(
+    photos,
+    await photoPicker.recover({ inPieces: cuts ?? false }),
+    newId,
+  )
   await journal.write(async ({ db }) => {
     await writeLocal(db, CAMERA_OPEN_FOR, null)
-    if (keys.length > 0) await writeLocal(db, recoveredKey(draftKey), keys)
+    if (kept.length > 0) await writeLocal(db, recoveredKey(draftKey), kept)
   })
 }

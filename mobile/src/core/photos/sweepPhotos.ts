@@ -44,3 +44,15 @@ export async function sweepPhotos(journal: Journal, folder: PhotoFolder): Promis
   }
   await journal.write(({ db }) => writeLocal(db, STRAYS, strays))
 }
+
+/** Removes files that never belong to a record, unless a draft still needs them. */
+export async function releasePhotos(
+  journal: Journal,
+  folder: PhotoFolder,
+  keys: string[],
+): Promise<void> {
+  for (const key of keys) {
+    const isNeeded = await journal.read((db) => isStillNeeded(db, key))
+    if (!isNeeded && (await folder.uriOf(key))) await folder.remove(key)
+  }
+}

@@ -1,9 +1,4 @@
-/** In the photo's own pixels. */
-export interface Square {
-  left: number
-  top: number
-  side: number
-}
+import type { Box } from '@broodbook/domain/varroaAnalysis'
 
-/** Cuts squares out of a photo, and gives the address of a temporary file for each. */
-export type Crop = (uri: string, squares: Square[]) => Promise<string[]>
+/** Cuts boxes, in its own pixels, out of a photo. Gives the address of a temporary file for each. */
+export type Crop = (uri: string, boxes: Box[]) => Promise<string[]>

@@ -1,9 +1,23 @@
-/** Each call gives the addresses of temporary JPEG files, already shrunk. None means cancelled. */
+import type { Box } from '@broodbook/domain/varroaAnalysis'
+
+/** The addresses are those of temporary JPEG files. */
+export interface PickedPhoto {
+  /** The whole photo, already shrunk. */
+  uri: string
+  pieces: { uri: string; box: Box }[]
+}
+
+export interface PickOptions {
+  /** Also cuts the camera's own pixels as `planPieces` says. */
+  inPieces: boolean
+}
+
+/** No photos means that the keeper cancelled. */
 export interface PhotoPicker {
-  take(): Promise<string[] | 'denied'>
-  choose(limit: number): Promise<string[]>
+  take(options: PickOptions): Promise<PickedPhoto[] | 'denied'>
+  choose(limit: number, options: PickOptions): Promise<PickedPhoto[]>
   /** What the camera returned if Android ended the app while it was open. */
-  recover(): Promise<string[]>
+  recover(options: PickOptions): Promise<PickedPhoto[]>
 }
 
 /** One account's photos on this phone, by key. */
@@ -11,7 +25,7 @@ export interface PhotoFolder {
   keep(key: string, temporaryUri: string): Promise<void>
   /** Null when the photo is not on this phone. */
   uriOf(key: string): Promise<string | null>
-  /** Adds the photo to an upload, as its `file` part. */
+  /** Adds the photo to an upload, as a `file` part. */
   attach(key: string, form: FormData): Promise<void>
   read(key: string): Promise<Uint8Array>
   write(key: string, jpeg: Uint8Array): Promise<void>

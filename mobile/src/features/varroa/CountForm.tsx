@@ -24,7 +24,9 @@ import { PhotoGuide } from './PhotoGuide'
 import { Result } from './Result'
 import { Review } from './Review'
 import { saveCount } from './saveCount'
+import { TotalNotes } from './TotalNotes'
 import { useBoard } from './useBoard'
+import { useLacks } from './useLacks'
 import { useText } from './useText'
 
 const figures = countSchema.pick({ finalCount: true, days: true })
@@ -41,6 +43,7 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const thresholds = usePreferences()
+  const lacks = useLacks()
   const [reviewing, setReviewing] = useState(false)
   const texts = { flagNote: t('high.flagNote'), taskTitle: t('high.taskTitle') }
   const editor = useEditor({
@@ -48,10 +51,12 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
     initial: countValues(hiveId, count),
     draft,
     messages: { too_many_marks: t('tooManyMarks', { count: MAX_MITE_POINTS }) },
+    confirm: ({ photos }) => lacks.confirmSaving(photos),
     write: (writer, valid) => saveCount(writer, valid, { opened: count, thresholds, ...texts }),
   })
-  const board = useBoard(editor)
+  const board = useBoard(editor, count)
   const entered = figures.safeParse(editor.values).data
+  const marks = countMarks(board.photos)
   const photosError = editor.bind('photos').error
 
   function confirm(photos: BoardPhoto[]): void {
@@ -68,11 +73,11 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
   return (
     <FormScreen
       title={term('record.varroaCount')}
-      editor={{ ...editor, saving: editor.saving || board.analysing }}
+      editor={{ ...editor, saving: editor.saving || board.isTotalPending }}
       footer={
         editor.values.isProposal ? (
           <Button
-            label={t('review.open', { count: countMarks(board.photos) })}
+            label={marks > 0 ? t('review.open', { count: marks }) : t('review.check')}
             busy={board.analysing}
             onPress={() => setReviewing(true)}
             grow
@@ -92,20 +97,26 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
             label={t('total')}
             whole
             {...editor.bind('finalCount')}
-            onChange={(finalCount) => editor.setValues({ finalCount, isProposal: false })}
+            onChange={board.typeTotal}
           />
         </Column>
       </Row>
+      <TotalNotes values={editor.values} isPending={board.isTotalPending} />
       {entered && <Result form={editor} rate={rateOf(entered, thresholds, count)} />}
       <DuringTreatment {...editor.values} />
       <Section title={t('photos')}>
         {photosError ? <Notice status="danger" message={photosError} /> : null}
         {board.photos.length === 0 && <PhotoGuide />}
-        {board.photos.map((photo) => (
-          <PhotoCard key={photo.key} photo={photo} board={board} />
+        {board.photos.map((photo, index) => (
+          <PhotoCard key={photo.key} photo={photo} number={index + 1} board={board} />
         ))}
         {!board.analysing && (
-          <PhotoButtons held={board.photos.length} draftKey={draft?.key} onAdd={board.add} />
+          <PhotoButtons
+            held={board.photos.length}
+            draftKey={draft?.key}
+            inPieces
+            onAdd={board.add}
+          />
         )}
       </Section>
       {reviewing && (

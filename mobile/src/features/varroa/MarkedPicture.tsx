@@ -1,8 +1,8 @@
-import type { BoardPhoto } from '@broodbook/domain/varroa'
+import { uncountedParts, type BoardPhoto } from '@broodbook/domain/varroa'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
-import Svg, { Circle } from 'react-native-svg'
-import { MITE_RING } from '@/core/theme'
+import Svg, { Circle, Rect } from 'react-native-svg'
+import { MITE_RING, useColors } from '@/core/theme'
 import { miteLengthOn, type Picture } from './usePicture'
 
 const SMALLEST_RING = 0.014
@@ -21,12 +21,26 @@ export function MarkedPicture({
   picture: Picture
 }): ReactNode {
   const { uri, width, height } = picture
+  const colors = useColors()
   const radius = ringRadiusOn(photo) * width
   return (
     <View aria-hidden style={{ width: '100%', aspectRatio: width / height, pointerEvents: 'none' }}>
       {/* Android would otherwise decode it at the screen's size, too coarse to zoom into. */}
       <Image source={{ uri }} resizeMethod="none" style={StyleSheet.absoluteFill} />
       <Svg viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
+        {uncountedParts(photo).map((part) => (
+          <Rect
+            key={`${part.left} ${part.top}`}
+            x={part.left * width}
+            y={part.top * height}
+            width={part.width * width}
+            height={part.height * height}
+            fill={colors.attention}
+            fillOpacity={0.35}
+            stroke={colors.attention}
+            strokeWidth={radius / 2}
+          />
+        ))}
         {photo.marks.map(({ x, y }, index) => (
           <Circle
             key={index}

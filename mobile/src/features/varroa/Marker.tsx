@@ -29,7 +29,7 @@ export function Marker({ photo, picture, onChange, onClose }: Props): ReactNode 
 
   function tap({ x, y }: { x: number; y: number }): void {
     const spot = { x: x / width, y: (y * aspect) / width }
-    onChange({ ...photo, marks: toggleMark(photo.marks, spot, ringRadiusOn(photo), aspect) })
+    onChange(toggleMark(photo, spot, ringRadiusOn(photo), aspect))
   }
 
   const zoomBy = (factor: number): void =>

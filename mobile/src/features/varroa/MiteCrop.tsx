@@ -1,60 +1,26 @@
-import type { BoardPhoto } from '@broodbook/domain/varroa'
-import type { FoundMite } from '@broodbook/domain/varroaAnalysis'
-import { skipToken, useQuery } from '@tanstack/react-query'
-import { clamp } from 'es-toolkit/math/clamp'
+import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { Image, StyleSheet } from 'react-native'
-import { useServices, type Square } from '@/core/services'
-import { corner, useColors } from '@/core/theme'
+import { Image, StyleSheet, View } from 'react-native'
+import { corner, space, useColors } from '@/core/theme'
 import { Icon, Touchable } from '@/core/ui'
-import { miteLengthOn, usePicture, type Picture } from './usePicture'
-
-const MITES_ACROSS = 3
-
-function squareAround({ x, y }: FoundMite, photo: BoardPhoto, { width, height }: Picture): Square {
-  const side = Math.min(Math.ceil(miteLengthOn(photo) * width * MITES_ACROSS), width, height)
-  return {
-    left: clamp(Math.round(x * width - side / 2), 0, width - side),
-    top: clamp(Math.round(y * height - side / 2), 0, height - side),
-    side,
-  }
-}
-
-/** All the crops of a photo are cut together, and its tiles share them. */
-function useCrops(photo: BoardPhoto): string[] | undefined {
-  const { crop } = useServices()
-  const picture = usePicture(photo.key)
-  return useQuery({
-    queryKey: ['crops', photo.key],
-    queryFn:
-      typeof picture === 'object'
-        ? () =>
-            crop(
-              picture.uri,
-              photo.marks.map((mark) => squareAround(mark, photo, picture)),
-            )
-        : skipToken,
-  }).data
-}
 
 interface Props {
-  photo: BoardPhoto
-  /** Which of the photo's marks. */
-  index: number
+  uri?: string
   label: string
-  rejected: boolean
+  /** A spot that is only offered stays clear to see, since it has yet to be judged. */
+  state: 'counted' | 'rejected' | 'offered'
   onPress(): void
 }
 
-export function MiteCrop({ photo, index, label, rejected, onPress }: Props): ReactNode {
+export function MiteCrop({ uri, label, state, onPress }: Props): ReactNode {
   const colors = useColors()
-  const uri = useCrops(photo)?.[index]
+  const rejected = state === 'rejected'
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
-      aria-checked={!rejected}
+      aria-checked={state === 'counted'}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: rejected ? colors.dangerTint : colors.raised }]}
     >
@@ -62,6 +28,11 @@ export function MiteCrop({ photo, index, label, rejected, onPress }: Props): Rea
         <Image source={{ uri }} style={[StyleSheet.absoluteFill, rejected && styles.faded]} />
       ) : null}
       {rejected && <Icon of={X} tone="danger" size="iconLarge" />}
+      {state === 'counted' && (
+        <View style={[styles.tick, { backgroundColor: colors.action }]}>
+          <Icon of={Check} tone="onAction" size="iconSmall" />
+        </View>
+      )}
     </Touchable>
   )
 }
@@ -75,4 +46,11 @@ const styles = StyleSheet.create({
     borderRadius: corner.m,
   },
   faded: { opacity: 0.2 },
+  tick: {
+    position: 'absolute',
+    top: space.xxs,
+    right: space.xxs,
+    padding: space.hair,
+    borderRadius: corner.pill,
+  },
 })

@@ -1,4 +1,4 @@
-import { isCounted, type BoardPhoto } from '@broodbook/domain/varroa'
+import { isCounted, uncountedParts, type BoardPhoto } from '@broodbook/domain/varroa'
 import Pointer from 'lucide-react-native/icons/pointer'
 import ScanSearch from 'lucide-react-native/icons/scan-search'
 import Trash from 'lucide-react-native/icons/trash'
@@ -10,6 +10,7 @@ import { corner } from '@/core/theme'
 import {
   Button,
   Card,
+  Column,
   IconButton,
   Notice,
   Row,
@@ -25,7 +26,13 @@ import type { Board } from './useBoard'
 import { usePicture } from './usePicture'
 import { useText } from './useText'
 
-export function PhotoCard({ photo, board }: { photo: BoardPhoto; board: Board }): ReactNode {
+interface Props {
+  photo: BoardPhoto
+  number: number
+  board: Board
+}
+
+export function PhotoCard({ photo, number, board }: Props): ReactNode {
   const t = useText()
   const confirmDelete = useConfirmDelete()
   const picture = usePicture(photo.key)
@@ -38,9 +45,14 @@ export function PhotoCard({ photo, board }: { photo: BoardPhoto; board: Board })
   return (
     <Card>
       <Row>
-        <Text kind="strong" grow>
-          {isCounted(photo) ? t('marked', { count: photo.marks.length }) : t('photo.uncounted')}
-        </Text>
+        <Column gap="hair" grow>
+          <Text kind="small" tone="inkSoft">
+            {t('photo.numbered', { number })}
+          </Text>
+          <Text kind="strong">
+            {isCounted(photo) ? t('marked', { count: photo.marks.length }) : t('photo.uncounted')}
+          </Text>
+        </Column>
         <SyncChip id={photo.key} />
         <IconButton
           icon={Trash}
@@ -50,7 +62,13 @@ export function PhotoCard({ photo, board }: { photo: BoardPhoto; board: Board })
           onPress={remove.run}
         />
       </Row>
-      {board.failed?.key === photo.key && <AnalysisFailure error={board.failed.error} />}
+      {board.failures.has(photo.key) && !isCounted(photo) && (
+        <AnalysisFailure error={board.failures.get(photo.key)} />
+      )}
+      {photo.doubt && <Notice status="attention" message={t(`doubt.${photo.doubt}`)} />}
+      {uncountedParts(photo).length > 0 && (
+        <Notice status="attention" message={t('photo.partUncounted')} />
+      )}
       {picture === 'loading' && <Spinner />}
       {picture === 'missing' && <Notice message={t('photo.missing')} />}
       {typeof picture === 'object' && (
@@ -99,7 +117,7 @@ export function PhotoCard({ photo, board }: { photo: BoardPhoto; board: Board })
   )
 }
 
-function AnalysisFailure({ error }: { error: Error }): ReactNode {
+function AnalysisFailure({ error }: { error: unknown }): ReactNode {
   const t = useText()
   const explain = useFailureText()
   const isNoBoard = error instanceof ServerError && error.code === 'no_board'

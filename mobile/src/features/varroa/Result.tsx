@@ -1,3 +1,4 @@
+import { lackedPhotos } from '@broodbook/domain/varroa'
 import Flag from 'lucide-react-native/icons/flag'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import type { ReactNode } from 'react'
@@ -12,16 +13,27 @@ export function Result({ form, rate }: { form: Form<CountValues>; rate: Rate }):
   const t = useText()
   const term = useTerms()
   const format = useFormats()
-  const { isProposal } = form.values
+  const { isProposal, photos } = form.values
+  const { whole, part } = lackedPhotos(photos)
+  const isInDoubt = isProposal && photos.some(({ doubt }) => doubt)
+  const mayBeMore = isInDoubt || whole.length + part.length > 0
+  // What is high without some of the board is high with it too.
+  const showsSeverity = !mayBeMore || (!isInDoubt && rate.severity === 'high')
   return (
     <>
       <Card>
         <Row justify="space-between" wrap>
-          <Text kind="title">{t('perDay', { rate: format.number(rate.perDay, { min: 1 }) })}</Text>
-          <Chip
-            label={term(`severity.${rate.severity}`)}
-            status={isProposal ? undefined : SEVERITY_STATUS[rate.severity]}
-          />
+          <Text kind="title">
+            {t(mayBeMore ? 'perDayAtLeast' : 'perDay', {
+              rate: format.number(rate.perDay, { min: 1 }),
+            })}
+          </Text>
+          {showsSeverity && (
+            <Chip
+              label={term(`severity.${rate.severity}`)}
+              status={isProposal ? undefined : SEVERITY_STATUS[rate.severity]}
+            />
+          )}
         </Row>
         {isProposal && (
           <Text kind="small" tone="inkSoft">

@@ -10,17 +10,17 @@ import {
   mitesPerDay,
   photoFieldsOf,
   severityOf,
+  withTypedTotal,
   type BoardPhoto,
+  type Tally,
   type Thresholds,
 } from '@broodbook/domain/varroa'
 import { z } from 'zod'
 
-export interface CountValues {
+export interface CountValues extends Tally {
   hiveId: string
   at: string
   days: number | null
-  photos: BoardPhoto[]
-  finalCount: number | null
   /** The total is the detector's, and the keeper has not yet looked it over. */
   isProposal: boolean
   setRedFlag: boolean
@@ -44,8 +44,7 @@ export function countValues(hiveId: string, count?: VarroaCount): CountValues {
     hiveId,
     at: count?.at ?? new Date().toISOString(),
     days: count?.days ?? null,
-    photos: count ? boardPhotosOf(count) : [],
-    finalCount: count?.finalCount ?? null,
+    ...withTypedTotal(count ? boardPhotosOf(count) : [], count?.finalCount ?? null),
     isProposal: false,
     setRedFlag: false,
     addTask: false,

@@ -1,15 +1,24 @@
 import { field } from '@broodbook/domain/records'
+import { analyzeReply } from '@broodbook/domain/varroaAnalysis'
 import { z } from 'zod'
+import { keptPhoto } from '@/core/photos'
 import { storedFields } from '@/core/storedFields'
 import type { CountValues } from './countValues'
 
 const figure = z.number().optional().catch(undefined)
+const spots = z.array(z.object({ x: z.number(), y: z.number(), confidence: figure }))
+const { pieces } = keptPhoto.shape
 
 const boardPhoto = z.object({
   key: field.id,
-  marks: z.array(z.object({ x: z.number(), y: z.number(), confidence: figure })).catch([]),
+  marks: spots.catch([]),
   detected: figure,
   miteLength: figure,
+  pieces: pieces.optional().catch(undefined),
+  maybe: spots.optional().catch(undefined),
+  doubt: analyzeReply.shape.doubt,
+  refused: z.array(pieces.element.shape.box).optional().catch(undefined),
+  isReliedOn: z.boolean().optional().catch(undefined),
 })
 
 const draftFields = z.object({
@@ -18,6 +27,7 @@ const draftFields = z.object({
   days: z.number().nullable(),
   photos: z.array(boardPhoto),
   finalCount: z.number().nullable(),
+  countedByEye: z.number().nullable(),
   isProposal: z.boolean(),
   setRedFlag: z.boolean(),
   addTask: z.boolean(),

@@ -1,82 +1,76 @@
-import { countMarks, isCounted, type BoardPhoto } from '@broodbook/domain/varroa'
-import { analyzeReply, type Analysis } from '@broodbook/domain/varroaAnalysis'
-import { useMutation } from '@tanstack/react-query'
+import { photoKeysOf, type VarroaCount } from '@broodbook/domain/records'
+import {
+  isCounted,
+  lackedPhotos,
+  spotsOf,
+  withMarks,
+  withoutPhoto,
+  withTypedTotal,
+  type BoardPhoto,
+  type Tally,
+} from '@broodbook/domain/varroa'
 import type { Form } from '@/core/forms'
-import { useAccount, type Account } from '@/core/session'
-import { uploadPhoto } from '@/core/sync'
+import type { KeptPhoto } from '@/core/photos'
 import type { CountValues } from './countValues'
+import { useAnalysis, type Analysis } from './useAnalysis'
+import { usePieceUpkeep } from './usePieceUpkeep'
 
-const TIMEOUT_MS = 90_000
-
-export interface Board {
+export interface Board extends Analysis {
   photos: BoardPhoto[]
   /** The total follows the marks. */
   setPhotos(photos: BoardPhoto[]): void
-  add(keys: string[]): void
+  typeTotal(total: number | null): void
+  add(photos: KeptPhoto[]): void
   remove(photo: BoardPhoto): void
   analyse(keys: string[]): void
-  analysing: boolean
-  /** The photo whose analysis failed last, and why. */
-  failed: { key: string; error: Error } | null
+  /** An analysis that is under way will add to the total. */
+  isTotalPending: boolean
 }
 
-async function findMites({ api, photos }: Account, photoKey: string): Promise<Analysis> {
-  await uploadPhoto(api, photos, photoKey)
-  return api(analyzeReply, {
-    method: 'post',
-    url: '/varroa/analyze',
-    data: { photoKey },
-    timeout: TIMEOUT_MS,
-  })
+function needsChecking(photo: BoardPhoto): boolean {
+  return spotsOf(photo).length > 0 || photo.doubt !== undefined
 }
 
-export function useBoard(form: Form<CountValues>): Board {
-  const account = useAccount()
+export function useBoard(form: Form<CountValues>, saved?: VarroaCount): Board {
+  usePieceUpkeep(form.values.photos)
 
-  function setPhotos(photos: BoardPhoto[]): void {
-    form.setValues({ photos, finalCount: photos.some(isCounted) ? countMarks(photos) : null })
-    if (countMarks(photos) === 0) form.setValues({ isProposal: false })
+  function setTally(tally: Tally, isProposal = form.latestValues().isProposal): void {
+    form.setValues({ ...tally, isProposal: isProposal && tally.photos.some(needsChecking) })
   }
 
-  const analysis = useMutation({
-    mutationFn: (key: string) => findMites(account, key),
-    onMutate: () => ({ totalBefore: form.latestValues().finalCount }),
-    onSuccess({ points, count, miteLength }, key, { totalBefore }) {
-      const latest = form.latestValues()
-      const found: BoardPhoto = { key, marks: points, detected: count, miteLength }
-      const photos = latest.photos.map((photo) => (photo.key === key ? found : photo))
-      const wasTypedMeanwhile = latest.finalCount !== totalBefore
-      if (wasTypedMeanwhile) return form.setValues({ photos })
-      form.setValues({ isProposal: true })
-      setPhotos(photos)
-    },
+  const [analysis, analysePhotos] = useAnalysis((key, findings) => {
+    const latest = form.latestValues()
+    const photos = latest.photos.map((one) => (one.key === key ? { ...one, ...findings } : one))
+    const tally = withMarks(latest, photos)
+    setTally(tally, tally.finalCount !== tally.countedByEye)
   })
 
-  async function analyseInTurn(keys: string[]): Promise<void> {
-    for (const key of keys) await analysis.mutateAsync(key)
+  function analyse(keys: string[]): void {
+    const isAsked = ({ key }: BoardPhoto): boolean => keys.includes(key)
+    const { photos } = form.latestValues()
+    form.setValues({
+      photos: photos.map((one) => (isAsked(one) ? { ...one, isReliedOn: true } : one)),
+    })
+    void analysePhotos(photos.filter(isAsked))
   }
-
-  // A failure is shown through `failed`.
-  const analyse = (keys: string[]): void => void analyseInTurn(keys).catch(() => undefined)
 
   return {
+    ...analysis,
     photos: form.values.photos,
-    setPhotos,
-    add(keys) {
+    setPhotos: (photos) => setTally(withMarks(form.latestValues(), photos)),
+    typeTotal: (total) => setTally(withTypedTotal(form.latestValues().photos, total), false),
+    add(added) {
       const { photos, finalCount } = form.latestValues()
-      form.setValues({ photos: [...photos, ...keys.map((key) => ({ key, marks: [] }))] })
-      // An analysis would replace a typed total, so then it waits to be asked for.
+      form.setValues({ photos: [...photos, ...added.map((photo) => ({ ...photo, marks: [] }))] })
+      // A keeper who has counted by eye wants the photo for the record, and need not wait.
       const isTyped = finalCount !== null && !photos.some(isCounted)
-      if (!isTyped) analyse(keys)
+      if (!isTyped) analyse(added.map(({ key }) => key))
     },
     remove(photo) {
-      const photos = form.latestValues().photos.filter(({ key }) => key !== photo.key)
-      // A total that was typed stays, unless marks went with the photo.
-      if (isCounted(photo)) setPhotos(photos)
-      else form.setValues({ photos })
+      const wasSaved = saved !== undefined && photoKeysOf(saved).includes(photo.key)
+      setTally(withoutPhoto(form.latestValues(), photo, wasSaved))
     },
     analyse,
-    analysing: analysis.isPending,
-    failed: analysis.isError ? { key: analysis.variables, error: analysis.error } : null,
+    isTotalPending: analysis.analysing && lackedPhotos(form.values.photos).whole.length > 0,
   }
 }

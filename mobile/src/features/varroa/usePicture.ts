@@ -16,7 +16,7 @@ export interface Picture {
   height: number
 }
 
-function measure(uri: string): Promise<Picture> {
+export function measure(uri: string): Promise<Picture> {
   return new Promise((resolve, reject) => {
     Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject)
   })

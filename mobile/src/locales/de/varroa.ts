@@ -6,6 +6,9 @@ export const varroa: Phrases['varroa'] = {
   total: 'Milben',
   photos: 'Fotos der Bodeneinlage',
   perDay: '%{rate} Milben pro Tag',
+  perDayAtLeast: 'Mindestens %{rate} Milben pro Tag',
+  aboveMarks: '%{marked} markiert, dazu %{own} von dir',
+  belowMarks: '%{marked} markiert, davon %{own} von dir abgezogen',
   marked: { one: '%{count} Milbe markiert', other: '%{count} Milben markiert' },
   proposal:
     'Das ist ein Vorschlag. Gemüll kann wie Milben aussehen, prüfe sie also vor dem Speichern.',
@@ -13,12 +16,40 @@ export const varroa: Phrases['varroa'] = {
   noBoard: 'Keine Einlage erkannt – bitte bei gleichmäßigem Licht neu aufnehmen',
   tooManyMarks:
     'Eine Zählung fasst höchstens %{count} Markierungen. Entferne ein Foto und tippe die Summe ein.',
+  lacks: {
+    whole: {
+      one: 'In der Summe fehlt Foto %{numbers}.',
+      other: 'In der Summe fehlen die Fotos %{numbers}.',
+    },
+    part: {
+      one: 'In der Summe fehlt ein Teil von Foto %{numbers}.',
+      other: 'In der Summe fehlen Teile der Fotos %{numbers}.',
+    },
+    question: 'Unvollständige Zählung speichern?',
+    save: 'Trotzdem speichern',
+  },
+  doubt: {
+    total: {
+      one: 'Auf Foto %{numbers} können Milben übersehen worden sein. Fotografiere näher oder prüfe selbst.',
+      other:
+        'Auf den Fotos %{numbers} können Milben übersehen worden sein. Fotografiere näher oder prüfe selbst.',
+    },
+    too_far:
+      'Die Punkte sind sehr klein, daher können Milben fehlen. Geh näher heran und mach ein Foto je Viertel.',
+    not_sure_board:
+      'Das ist vielleicht keine Einlage, daher können Milben fehlen. Geh näher heran, bis die Einlage das Foto füllt.',
+    unclear:
+      'Viele Stellen sind unklar, daher können Milben fehlen. Prüfe sie oder fotografiere aus geringerem Abstand.',
+  },
   guide: {
     title: 'Ein Foto je Viertel',
     message:
       'Nah von oben, bei gleichmäßigem Licht. Die Fotos werden addiert. Du kannst die Zahl der Milben auch eintippen.',
   },
   photo: {
+    numbered: 'Foto %{number}',
+    partUncounted:
+      'Der getönte Teil wurde nicht gezählt. Markiere seine Milben selbst oder nimm das Foto neu auf.',
     uncounted: 'Keine Milben markiert',
     find: 'Milben suchen',
     mark: 'Selbst markieren',
@@ -37,6 +68,12 @@ export const varroa: Phrases['varroa'] = {
     title: 'Sind das Milben?',
     hint: 'Eine Milbe ist ein glattes, rotbraunes Oval. Tippe auf alles andere. Die unsichersten stehen vorn.',
     mite: 'Milbe %{number}',
+    maybeTitle: 'Vielleicht übersehen',
+    maybeHint:
+      'Diese sind nicht gezählt. Tippe auf jede Milbe. Die wahrscheinlichsten stehen vorn.',
+    maybe: 'Mögliche Milbe %{number}',
+    nothing: 'Es wurde nichts gefunden. Sieh dir die Einlage selbst an, bevor du bestätigst.',
+    check: 'Auf übersehene Milben prüfen',
     open: { one: '%{count} Milbe prüfen', other: '%{count} Milben prüfen' },
     confirm: { one: '%{count} Milbe bestätigen', other: '%{count} Milben bestätigen' },
   },

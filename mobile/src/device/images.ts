@@ -1,0 +1,39 @@
+import type { Box } from '@broodbook/domain/varroaAnalysis'
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator'
+
+const DETAIL_QUALITY = 0.9
+
+/** Frees the pixels as soon as the work is done. The garbage collector would be too late. */
+export async function withImage<T>(
+  editing: ImageManipulatorContext,
+  work: (image: ImageRef) => Promise<T>,
+): Promise<T> {
+  const image = await editing.renderAsync()
+  try {
+    return await work(image)
+  } finally {
+    image.release()
+    editing.release()
+  }
+}
+
+/** Gives the address of a temporary file. */
+export async function saveJpeg(
+  editing: ImageManipulatorContext,
+  compress: number,
+): Promise<string> {
+  const saved = await withImage(editing, (image) =>
+    image.saveAsync({ format: SaveFormat.JPEG, compress }),
+  )
+  return saved.uri
+}
+
+export function saveBox(image: ImageRef, { left, top, width, height }: Box): Promise<string> {
+  const area = { originX: left, originY: top, width, height }
+  return saveJpeg(ImageManipulator.manipulate(image).crop(area), DETAIL_QUALITY)
+}
