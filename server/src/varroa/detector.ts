@@ -4,8 +4,8 @@ import pLimit from 'p-limit'
 import type { Answer } from './worker'
 
 export interface MiteDetector {
-  /** Null when the photo is dark, blurred or not of a board. */
-  analyze(photo: Buffer): Promise<Analysis | null>
+  /** Answers for each piece of one photo: null if it is dark, blurred or not of a board. */
+  analyze(pieces: Buffer[]): Promise<(Analysis | null)[]>
 }
 
 /** The worker keeps this process alive only while it owes an answer. */
@@ -38,13 +38,13 @@ export async function loadDetector(): Promise<MiteDetector> {
   const oneAtATime = pLimit(1)
   let worker = await startWorker()
 
-  async function ask(photo: Buffer): Promise<Analysis | null> {
+  async function ask(pieces: Buffer[]): Promise<(Analysis | null)[]> {
     if (!worker.connected) worker = await startWorker()
-    worker.send(photo)
-    const { analysis, failure } = await nextAnswer(worker)
+    worker.send(pieces)
+    const { analyses, failure } = await nextAnswer(worker)
     if (failure) throw failure
-    return analysis
+    return analyses
   }
 
-  return { analyze: (photo) => oneAtATime(ask, photo) }
+  return { analyze: (pieces) => oneAtATime(ask, pieces) }
 }

@@ -4,7 +4,7 @@ import { loadNetworks } from './vision/networks'
 
 /** One for each photo, after an empty one that says the networks are loaded. */
 export interface Answer {
-  analysis: Analysis | null
+  analyses: (Analysis | null)[]
   failure?: Error
 }
 
@@ -14,10 +14,10 @@ function answer(message: Answer): void {
 
 const networks = await loadNetworks()
 
-process.on('message', (photo: Buffer) => {
-  analyzePhoto(networks, photo).then(
-    (analysis) => answer({ analysis }),
-    (failure: Error) => answer({ analysis: null, failure }),
+process.on('message', (pieces: Buffer[]) => {
+  analyzePhoto(networks, pieces).then(
+    (analyses) => answer({ analyses }),
+    (failure: Error) => answer({ analyses: [], failure }),
   )
 })
-answer({ analysis: null })
+answer({ analyses: [] })

@@ -17,12 +17,10 @@ function nearMissesPerMite(candidates: Candidate[]): number {
 
 /**
  * A so-so spot among clear mites is likely one too, and among hundreds of look-alikes it is not.
- * So each photo sets its own bar, and the mites' scores become their lead over it.
+ * So each photo sets its own bar, and the scores become the lead over it.
  */
-export function standOutFromClutter(candidates: Candidate[]): Candidate[] {
+export function standOutFromClutter<Spot extends Candidate>(candidates: Spot[]): Spot[] {
   const clutter = CLUTTER_WEIGHT * Math.log(nearMissesPerMite(candidates))
   const bar = clamp(USUAL_BAR + clutter, LOWEST_BAR, HIGHEST_BAR)
-  return candidates
-    .filter(({ score }) => score > bar)
-    .map((mite) => ({ ...mite, score: mite.score - bar }))
+  return candidates.map((spot) => ({ ...spot, score: spot.score - bar }))
 }

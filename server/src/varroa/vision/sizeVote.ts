@@ -16,7 +16,7 @@ function vote(voter: Candidate, length: number): number {
   return agreement * sigmoid(voter.score - CONVINCING_SCORE) ** 2
 }
 
-function agreedLength(voters: Candidate[]): number | null {
+export function agreedLength(voters: Candidate[]): number | null {
   const support = ({ length }: Candidate): number => sumBy(voters, (voter) => vote(voter, length))
   const winner = maxBy(voters, support)
   if (!winner) return null
@@ -24,7 +24,7 @@ function agreedLength(voters: Candidate[]): number | null {
 }
 
 /** Grown mites are all of one size and debris is not, so whatever is out of step loses score. */
-export function agreeOnSize(candidates: Candidate[]): Candidate[] {
+export function agreeOnSize<Spot extends Candidate>(candidates: Spot[]): Spot[] {
   const length = agreedLength(candidates)
   if (length === null) return []
   return candidates.map((candidate) => {

@@ -1,0 +1,48 @@
+import { MAX_MITE_POINTS } from '@broodbook/domain/records'
+import type { Analysis, FoundMite, Size } from '@broodbook/domain/varroaAnalysis'
+import { clamp, orderBy, partition, round } from 'es-toolkit'
+import { sigmoid, type Candidate } from './candidates'
+import { standOutFromClutter } from './clutter'
+import { doubtAbout } from './doubt'
+import { agreedLength, agreeOnSize } from './sizeVote'
+import type { View } from './viewPiece'
+
+/** A photo with more mites than this may offer as many maybes as it has mites. */
+const MAYBES = 60
+
+function fraction(pixels: number, whole: number): number {
+  return round(clamp(pixels / whole, 0, 1), 5)
+}
+
+function toPoint({ x, y, score }: Candidate, { width, height }: Size): FoundMite {
+  return {
+    x: fraction(x + 0.5, width),
+    y: fraction(y + 0.5, height),
+    confidence: round(sigmoid(score), 5),
+  }
+}
+
+/** The pieces share one size vote and one bar, so a piece with no mites is held to the others'. */
+export function countMites(views: (View | null)[]): (Analysis | null)[] {
+  const seen = views.flatMap((view) => view?.spots.map((spot) => ({ ...spot, view })) ?? [])
+  const miteLength = agreedLength(seen)
+  const spots = orderBy(standOutFromClutter(agreeOnSize(seen)), ['score'], ['desc'])
+  const [mites, others] = partition(spots.slice(0, MAX_MITE_POINTS), ({ score }) => score > 0)
+  const maybe = others.slice(0, Math.max(MAYBES, mites.length))
+  const isSurelyBoard = views.some((view) => view?.isSurelyBoard)
+  const doubt = doubtAbout({ spots, miteLength, isSurelyBoard })
+
+  return views.map((view) => {
+    if (!view) return null
+    const pointsAmong = (some: typeof spots): FoundMite[] =>
+      some.filter((spot) => spot.view === view).map((spot) => toPoint(spot, view))
+    const points = pointsAmong(mites)
+    return {
+      points,
+      count: points.length,
+      maybe: pointsAmong(maybe),
+      doubt,
+      miteLength: miteLength === null ? undefined : fraction(miteLength, view.width),
+    }
+  })
+}
