@@ -22,7 +22,7 @@ export function standIns({ databaseUrl, mediaDir, publicUrl }: Places): Services
   return {
     database: openDatabase(databaseUrl),
     photoStore: folderStore(mediaDir),
-    miteDetector: { analyze: async (photo) => (await detector()).analyze(photo) },
+    miteDetector: { analyze: async (pieces) => (await detector()).analyze(pieces) },
     mailer: printingMailer,
     forecastSource: demoForecastSource,
     deviceProvider: demoDeviceProvider,

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto'
+import { readdir } from 'node:fs/promises'
+import { tally } from '@broodbook/dev/bench/varroa/score'
+import { send } from '@broodbook/dev/bench/varroa/send'
 import { drawBoard } from '@broodbook/dev/boards/drawBoard'
 import { drawMeadow } from '@broodbook/dev/boards/drawMeadow'
 import { clientOf, newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
+import { joinPieces } from '@broodbook/domain/varroaAnalysis'
 import { afterAll, describe, expect, it } from 'vitest'
 import { loadDetector } from './detector'
 
@@ -53,5 +57,61 @@ describe('POST /varroa/analyze', () => {
     const reply = await clientOf(server).post('/varroa/analyze', { photoKey: randomUUID() })
 
     expect(reply.status).toBe(401)
+  })
+})
+
+describe('POST /varroa/analyze-pieces', () => {
+  function analyzePieces(pieces: Buffer[], client = keeper.http) {
+    const form = new FormData()
+    for (const piece of pieces) form.append('file', new Blob([piece]), 'piece.jpg')
+    return client.post('/varroa/analyze-pieces', form)
+  }
+
+  it('finds each mite of a large photo once, and stores nothing', async () => {
+    const board = await drawBoard({ width: 2400, height: 2100, mites: 150 })
+    const { boxes, pieces } = await send(board.jpeg)
+    const stored = () => readdir(server.mediaDir, { recursive: true })
+    const before = await stored()
+
+    const { data } = await analyzePieces(pieces)
+
+    const { points } = joinPieces(boxes, data.pieces)
+    expect(tally(points, board)).toEqual({ labelled: 150, found: 150, matched: 150 })
+    expect(await stored()).toEqual(before)
+  })
+
+  it('counts the other pieces when one shows no board', async () => {
+    const { data } = await analyzePieces([await drawMeadow(), (await drawBoard()).jpeg])
+
+    expect(data.pieces).toMatchObject([null, { count: 12 }])
+  })
+
+  it('answers no_board when no piece shows one', async () => {
+    const reply = await analyzePieces([await drawMeadow()])
+
+    expect(reply).toMatchObject({ status: 422, data: { code: 'no_board' } })
+  })
+
+  it('refuses a fifth piece', async () => {
+    const { jpeg } = await drawBoard()
+
+    expect((await analyzePieces(Array(5).fill(jpeg))).status).toBe(413)
+  })
+
+  it('refuses a piece of over 2000 pixels', async () => {
+    const { jpeg } = await drawBoard({ width: 2001 })
+
+    expect((await analyzePieces([jpeg])).status).toBe(413)
+  })
+
+  it.each([
+    ['required', []],
+    ['not_a_photo', [Buffer.from('no photo')]],
+  ])('answers %s for a missing or unreadable file', async (file, pieces) => {
+    expect(await analyzePieces(pieces)).toMatchObject({ status: 422, data: { fields: { file } } })
+  })
+
+  it('needs a token', async () => {
+    expect((await analyzePieces([], clientOf(server))).status).toBe(401)
   })
 })

@@ -1,7 +1,17 @@
-import { analyzeReply, analyzeRequest } from '@broodbook/domain/varroaAnalysis'
+import {
+  analyzeReply,
+  analyzeRequest,
+  MAX_PIECE_BYTES,
+  MAX_PIECES,
+  piecesReply,
+} from '@broodbook/domain/varroaAnalysis'
+import multipart from '@fastify/multipart'
 import { ApiError, notFound } from '../http/ApiError'
 import { fairQueue } from '../http/fairQueue'
+import { queueLargeBodies } from '../http/largeBodies'
+import { cleanPhoto } from '../media/cleanPhoto'
 import type { Routes } from '../services'
+import { readPieces } from './readPieces'
 
 const ANALYSES_PER_MINUTE = 200
 const QUEUE_LIMITS = { running: 2, perAccount: 100, total: 200 }
@@ -12,6 +22,10 @@ function noBoard(): ApiError {
 
 export const varroaRoutes: Routes = async (app, { photoStore, miteDetector }) => {
   const enqueue = fairQueue(QUEUE_LIMITS)
+  queueLargeBodies(app)
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PIECE_BYTES, files: MAX_PIECES, fields: 0 },
+  })
 
   app.post(
     '/varroa/analyze',
@@ -24,9 +38,27 @@ export const varroaRoutes: Routes = async (app, { photoStore, miteDetector }) =>
       enqueue(ownerId, async () => {
         const photo = await photoStore.get(ownerId, body.photoKey)
         if (!photo) throw notFound()
-        const analysis = await miteDetector.analyze(photo)
+        const [analysis] = await miteDetector.analyze([photo])
         if (!analysis) throw noBoard()
+        // An app that ignores the doubt would show this as a clean board, with no review.
+        if (analysis.doubt && analysis.count === 0 && !body.showsDoubt) throw noBoard()
         return analysis
       }),
+  )
+
+  app.post(
+    '/varroa/analyze-pieces',
+    {
+      config: { rateLimit: { max: ANALYSES_PER_MINUTE / MAX_PIECES } },
+      schema: { consumes: ['multipart/form-data'], response: { 200: piecesReply } },
+    },
+    async (request) => {
+      const files = await readPieces(request)
+      const pieces = await enqueue(request.ownerId, async () =>
+        miteDetector.analyze(await Promise.all(files.map(cleanPhoto))),
+      )
+      if (pieces.every((piece) => piece === null)) throw noBoard()
+      return { pieces }
+    },
   )
 }
