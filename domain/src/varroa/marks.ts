@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array/minBy'
 import { photoKeysOf, type VarroaCount } from '../records'
-import type { Box, Doubt, FoundMite } from '../varroaAnalysis'
+import type { Box, Doubt, FoundMite, KeptPiece } from '../varroaAnalysis'
 
 /** One photo of a board, with a mark on each mite. */
 export interface BoardPhoto {
@@ -11,7 +11,7 @@ export interface BoardPhoto {
   /** As a fraction of the photo's width. */
   miteLength?: number
   /** Sharper copies of its parts, which this phone keeps until the count is saved. */
-  pieces?: { key: string; box: Box }[]
+  pieces?: KeptPiece[]
   /** Spots that count only if the keeper says so. */
   maybe?: FoundMite[]
   doubt?: Doubt

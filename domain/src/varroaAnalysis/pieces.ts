@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { MAX_PHOTO_SIDE } from '../media'
 
 export interface Size {
@@ -5,10 +6,18 @@ export interface Size {
   height: number
 }
 
-export interface Box extends Size {
-  left: number
-  top: number
-}
+export const photoBox = z.object({
+  left: z.number(),
+  top: z.number(),
+  width: z.number(),
+  height: z.number(),
+})
+
+/** A piece in the phone's photo folder. */
+export const keptPiece = z.object({ key: z.string(), box: photoBox })
+
+export type Box = z.output<typeof photoBox>
+export type KeptPiece = z.output<typeof keptPiece>
 
 /** Wider than any mite that the detector knows, so that each lies whole in some piece. */
 const OVERLAP = 100

@@ -1,5 +1,5 @@
 export * from './Gallery'
-export { keptPhoto, type KeptPhoto } from './keepPhotos'
+export type { KeptPhoto } from './keepPhotos'
 export * from './PhotoButtons'
 export * from './PhotoStrip'
 export * from './PhotoUpkeep'

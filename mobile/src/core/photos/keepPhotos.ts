@@ -1,12 +1,8 @@
+import { keptPiece, type KeptPiece } from '@broodbook/domain/varroaAnalysis'
 import { z } from 'zod'
 import type { PhotoFolder, PickedPhoto } from '@/core/services'
 
-const box = z.object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() })
-
-export const keptPhoto = z.object({
-  key: z.string(),
-  pieces: z.array(z.object({ key: z.string(), box })),
-})
+export const keptPhoto = z.object({ key: z.string(), pieces: z.array(keptPiece) })
 
 export type KeptPhoto = z.output<typeof keptPhoto>
 
@@ -24,7 +20,7 @@ export async function keepPhotos(
 
   const kept: KeptPhoto[] = []
   for (const photo of picked) {
-    const pieces: KeptPhoto['pieces'] = []
+    const pieces: KeptPiece[] = []
     for (const piece of photo.pieces) pieces.push({ key: await keep(piece.uri), box: piece.box })
     kept.push({ key: await keep(photo.uri), pieces })
   }

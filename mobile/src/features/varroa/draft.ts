@@ -1,23 +1,21 @@
 import { field } from '@broodbook/domain/records'
-import { analyzeReply } from '@broodbook/domain/varroaAnalysis'
+import { analyzeReply, keptPiece, photoBox } from '@broodbook/domain/varroaAnalysis'
 import { z } from 'zod'
-import { keptPhoto } from '@/core/photos'
 import { storedFields } from '@/core/storedFields'
 import type { CountValues } from './countValues'
 
 const figure = z.number().optional().catch(undefined)
 const spots = z.array(z.object({ x: z.number(), y: z.number(), confidence: figure }))
-const { pieces } = keptPhoto.shape
 
 const boardPhoto = z.object({
   key: field.id,
   marks: spots.catch([]),
   detected: figure,
   miteLength: figure,
-  pieces: pieces.optional().catch(undefined),
+  pieces: z.array(keptPiece).optional().catch(undefined),
   maybe: spots.optional().catch(undefined),
   doubt: analyzeReply.shape.doubt,
-  refused: z.array(pieces.element.shape.box).optional().catch(undefined),
+  refused: z.array(photoBox).optional().catch(undefined),
   isReliedOn: z.boolean().optional().catch(undefined),
 })
 

@@ -6,8 +6,8 @@ import {
   type Analysis,
   type AnalyzeRequest,
   type JoinedAnalysis,
+  type KeptPiece,
 } from '@broodbook/domain/varroaAnalysis'
-import type { KeptPhoto } from '@/core/photos'
 import type { Account } from '@/core/session'
 import { uploadPhoto } from '@/core/sync'
 
@@ -24,7 +24,7 @@ async function analyseWhole({ api, photos }: Account, photoKey: string): Promise
 
 async function analysePieces(
   { api, photos }: Account,
-  pieces: KeptPhoto['pieces'],
+  pieces: KeptPiece[],
 ): Promise<JoinedAnalysis> {
   const data = new FormData()
   for (const { key } of pieces) await photos.attach(key, data)

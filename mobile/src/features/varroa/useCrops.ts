@@ -1,13 +1,13 @@
 import { spotsOf, type BoardPhoto } from '@broodbook/domain/varroa'
+import type { KeptPiece } from '@broodbook/domain/varroaAnalysis'
 import { useQueries } from '@tanstack/react-query'
-import type { KeptPhoto } from '@/core/photos'
 import { useServices, type Crop, type PhotoFolder } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { cropSquares } from './cropSquares'
 import { measure, miteLengthOn } from './usePicture'
 
 /** The photo's sharp pieces, or else the photo as its own only piece. */
-async function piecesOf(folder: PhotoFolder, photo: BoardPhoto): Promise<KeptPhoto['pieces']> {
+async function piecesOf(folder: PhotoFolder, photo: BoardPhoto): Promise<KeptPiece[]> {
   if (photo.pieces?.length) return photo.pieces
   const uri = await folder.uriOf(photo.key)
   if (!uri) return []
