@@ -47,8 +47,10 @@ export function folderStore(root: string): PhotoStore {
 /** Clears what a crash left half written, and fails unless the folder can take a photo. */
 export async function prepareFolder(root: string): Promise<void> {
   await mkdir(root, { recursive: true })
-  const owners = (await readdir(root)).filter((name) => field.id.safeParse(name).success)
-  for (const owner of owners) await removePartials(join(root, owner))
+  for (const entry of await readdir(root, { withFileTypes: true })) {
+    const isAnAccounts = entry.isDirectory() && field.id.safeParse(entry.name).success
+    if (isAnAccounts) await removePartials(join(root, entry.name))
+  }
 
   const trial = join(root, `trial-${randomUUID()}`)
   try {
