@@ -110,3 +110,15 @@ it('does not list the backup’s text that a keeper has typed over', async () =>
 
   expect([await home.lostTexts(), await yard.lostTexts()]).toEqual([[], []])
 })
+
+it('lists a move that the backup lacks, into a hive that has been deleted since', async () => {
+  const { yard, home, h2, id, restore, syncBoth } = await backUpHarvest()
+  await yard.write((writer) => writer.update('event', id, { hiveId: h2.id }))
+  await yard.sync()
+  await restore()
+  await home.write((writer) => writer.remove('hive', h2.id))
+
+  await syncBoth()
+
+  expect(await yard.failures()).toMatchObject([{ id, refusal: { code: 'missing_parent' } }])
+})

@@ -17,6 +17,15 @@ export interface Phone {
   restartInMidSync(adapter: AxiosAdapter, statements: number): Promise<void>
 }
 
+const MOST_ROUND_TRIPS = 20
+
+function limitRoundTrips(): () => void {
+  let trips = 0
+  return () => {
+    if (++trips > MOST_ROUND_TRIPS) throw new Error('A sync never ends')
+  }
+}
+
 export async function newPhone(newId: () => string): Promise<Phone> {
   const sqlite = openSqlite()
   let statementsLeft = Infinity
@@ -35,7 +44,10 @@ export async function newPhone(newId: () => string): Promise<Phone> {
     daysWrong: 0,
     readCopy: copyReader(sqlite),
     sync: (adapter) =>
-      syncRecords(phone.journal, createApi({ url: '', adapter }), { clock }).catch((error) => {
+      syncRecords(phone.journal, createApi({ url: '', adapter }), {
+        clock,
+        onRoundTrip: limitRoundTrips(),
+      }).catch((error) => {
         const isOfNetwork = error instanceof Unreachable || error instanceof ServerError
         if (!isOfNetwork && statementsLeft >= 0) throw error
       }),

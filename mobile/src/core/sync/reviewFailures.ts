@@ -14,6 +14,7 @@ import {
   type Db,
   type Failure,
 } from '@/core/journal'
+import { REQUEST_REFUSED } from './giveUp'
 
 /** Updates the list of failed changes with what a reply says about their records. */
 export async function reviewFailures(db: Db, records: SyncedRecord[]): Promise<void> {
@@ -39,11 +40,14 @@ async function review(db: Db, failure: Failure, record: SyncedRecord): Promise<v
     await db.update(outbox).set(asBefore(record)).where(itsRefused)
   } else if (isOnlyHere(failure) && !(await hasTombstone(db, failure.id))) {
     // The server has the record after all, from a backup or from another phone.
-    // So the changes that failed for want of it are sent again, as edits.
-    await db
-      .update(outbox)
-      .set({ before: failure.fields })
-      .where(and(itsRefused, isNull(outbox.before), isNull(outbox.resent)))
+    // So the changes that failed for want of it are sent again, as edits. A copy that the server
+    // has not judged yet stays a copy.
+    if (failure.refusal.code !== REQUEST_REFUSED || !failure.entries[0]?.resent) {
+      await db
+        .update(outbox)
+        .set({ before: failure.fields })
+        .where(and(itsRefused, isNull(outbox.before)))
+    }
     await db.update(outbox).set({ refusal: null }).where(itsRefused)
   }
 }
