@@ -3,8 +3,7 @@ import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
 import { creation } from '@broodbook/dev/testing/records'
 import { expect, it } from 'vitest'
 import { draftKeyOf, moveDraft, outbox, readStrandedDrafts, writeLocal } from '@/core/journal'
-import { discardedWith } from '@/core/sync'
-import { takeRecords } from '@/core/sync/takeRecords'
+import { discardedWith, takeRecords } from '@/core/sync'
 import { readFailed } from './queries'
 
 /** H1 has a queen with an unsent observation, and then another phone deletes it. */
