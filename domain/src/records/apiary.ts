@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import type { Description } from './description'
-import { instant, name, note, optional } from './fields'
+import { instant, madeBy, name, note, optional } from './fields'
 
 export const latitude = z.number().min(-90).max(90)
 export const longitude = z.number().min(-180).max(180)
@@ -12,6 +12,7 @@ export const apiaryFields = z.object({
   notes: note,
   createdAt: instant,
   winterRest: optional(z.boolean()),
+  ...madeBy,
 })
 
 export const apiaryDescription = {

@@ -5,6 +5,12 @@ import type { RecordType } from './recordTypes'
 
 type FieldOf<Schema extends z.ZodObject> = keyof Schema['shape'] & string
 
+/** An act's new time, and how many calendar days later that is. Earlier is negative. */
+export interface NewDate {
+  at: string
+  days: number
+}
+
 /** All that sync, export and the other shared code know of a record type. */
 export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   /** Built from the parts in `fields.ts`, which say what is a photo, a link, a date or a weight. */
@@ -17,6 +23,10 @@ export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   mergeGroups: FieldOf<Schema>[][]
   /** The values that follow from other fields. They are worked out again after each merge. */
   workedOut?(fields: z.output<Schema>, preferences: Preferences): Partial<z.output<Schema>>
+  /** What changes when the act that made it is re-dated. Left out, `dateField` takes the new date. */
+  redated?(fields: z.output<Schema>, date: NewDate): Partial<z.output<Schema>>
+  /** Each field that names an act which changed the record, and the values that undo the change. */
+  undoValues?(fields: z.output<Schema>): Partial<Record<FieldOf<Schema>, Partial<z.output<Schema>>>>
   /** What a question to the assistant never sends. Photos need not be listed. */
   keptFromAssistant: FieldOf<Schema>[]
   /** What is wrong between the fields of a whole record, each of which is valid alone. */

@@ -1,11 +1,32 @@
 import { z } from 'zod'
+import { shiftDay } from '../dates'
 import { withdrawalEndToStore } from '../treatments/withdrawal'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { day, instant, kilograms, line, link, note, optional, photos } from './fields'
+import { day, instant, kilograms, line, link, madeBy, note, optional, photos } from './fields'
+import { HIVE_ORIGINS, HIVE_STATUSES } from './hive'
 
 export const EVENT_KINDS = ['treatment', 'feeding', 'harvest', 'note', 'colonyChange'] as const
-export const COLONY_CHANGES = ['split', 'merge', 'requeen', 'moved', 'died'] as const
+export const COLONY_CHANGES = [
+  'split',
+  'merge',
+  'requeen',
+  'moved',
+  'died',
+  'sold',
+  'restocked',
+  'renamed',
+] as const
+export const DEATH_CAUSES = [
+  'starvation',
+  'varroa',
+  'queenFailure',
+  'disease',
+  'robbing',
+  'predators',
+  'weather',
+  'poisoning',
+] as const
 
 export type EventKind = (typeof EVENT_KINDS)[number]
 export type ColonyChange = (typeof COLONY_CHANGES)[number]
@@ -15,6 +36,10 @@ const treatment = {
   dose: line,
   method: line,
   lastDayOn: optional(day),
+  /** True when the last day came from the length of an earlier use, and the keeper did not pick it. */
+  keepsLength: optional(z.boolean()),
+  /** The task to take it out, which the hives of one apiary share. */
+  takeOutTaskId: optional(link),
   withdrawalDays: optional(ofKind('days', z.int().min(0).max(1000))),
   withdrawalEndsOn: optional(day),
   quantity: line,
@@ -42,6 +67,13 @@ const colonyChange = {
   fromApiaryName: line,
   toApiaryId: optional(link),
   toApiaryName: line,
+  /** The hive's name until then, if the change gave it another. */
+  formerName: line,
+  /** The hive's recorded status until then, if the change set it. */
+  formerStatus: optional(z.enum(HIVE_STATUSES)),
+  deathCause: optional(z.enum(DEATH_CAUSES)),
+  /** Where the new bees of a restocked hive came from. */
+  origin: optional(z.enum(HIVE_ORIGINS)),
 }
 
 /** An event leaves the fields of the other kinds empty. */
@@ -55,6 +87,7 @@ export const eventFields = z.object({
   ...feeding,
   ...harvest,
   ...colonyChange,
+  ...madeBy,
 })
 
 const NEEDED_BY_KIND: Record<EventKind, keyof typeof eventFields.shape> = {
@@ -73,6 +106,9 @@ export const eventDescription = {
   workedOut(event) {
     // With no period, the end is a day that the keeper typed.
     return event.withdrawalDays === null ? {} : { withdrawalEndsOn: withdrawalEndToStore(event) }
+  },
+  redated({ keepsLength, lastDayOn }, { at, days }) {
+    return keepsLength && lastDayOn ? { at, lastDayOn: shiftDay(lastDayOn, days) } : { at }
   },
   keptFromAssistant: ['dose', 'quantity', 'supplierName', 'supplierAddress', 'vet', 'batchNumber'],
   inconsistencies(event) {

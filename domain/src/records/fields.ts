@@ -95,3 +95,11 @@ export const photos = {
   photoKeys: list(photo, LIMITS.mergedPhotos),
   removedPhotoKeys: list(ofKind('removedPhoto', id), LIMITS.mergedPhotos),
 }
+
+/** What made a record, together with others. Records of release 1.0 have neither. */
+export const madeBy = {
+  /** The records of one act share their date, and are undone together. */
+  actId: optional(group),
+  /** The records of one import can be undone together, and are otherwise independent. */
+  importId: optional(group),
+}

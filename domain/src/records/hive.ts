@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { Description } from './description'
-import { day, freeText, LIMITS, link, name } from './fields'
+import { ofKind } from './fieldKinds'
+import { day, freeText, group, LIMITS, link, madeBy, name, optional, text } from './fields'
 
 export const HIVE_TYPES = ['langstroth', 'dadant', 'warre', 'topBar', 'other'] as const
 export const HIVE_ORIGINS = ['swarm', 'package', 'split', 'nucleus', 'purchased'] as const
@@ -19,12 +20,31 @@ export const hiveFields = z.object({
   status: z.enum(HIVE_STATUSES),
   flag: z.enum(FLAGS).default('none'),
   flagNote: freeText(LIMITS.line),
+  /** The act that set the flag, and the flag that it replaced. */
+  flagActId: optional(group),
+  formerFlag: optional(z.enum(FLAGS)),
+  // It is of no kind, since nobody types it.
+  formerFlagNote: optional(ofKind(undefined, text(LIMITS.line))),
+  ...madeBy,
 })
 
 export const hiveDescription = {
   schema: hiveFields,
   parents: { apiaryId: 'apiary' },
   dateField: 'establishedOn',
-  mergeGroups: [],
+  // A flag that one phone sets by hand must not pass for that of another phone's act.
+  mergeGroups: [
+    ['flagActId', 'formerFlag', 'formerFlagNote'],
+    ['flag', 'flagActId'],
+    ['flagNote', 'flagActId'],
+  ],
+  undoValues: ({ formerFlag, formerFlagNote }) => ({
+    flagActId: {
+      flag: formerFlag ?? 'none',
+      flagNote: formerFlagNote ?? '',
+      formerFlag: null,
+      formerFlagNote: null,
+    },
+  }),
   keptFromAssistant: [],
 } satisfies Description<typeof hiveFields>

@@ -1,5 +1,6 @@
 export * from './apiary'
 export * from './chatMessage'
+export type { NewDate } from './description'
 export * from './descriptions'
 export * from './event'
 export * from './fieldErrors'

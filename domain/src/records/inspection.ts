@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { instant, kilograms, link, list, note, optional, photos } from './fields'
+import { instant, kilograms, link, list, madeBy, note, optional, photos } from './fields'
 
 export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
 export const SWARM_SIGNS = ['none', 'queenCups', 'chargedCells', 'swarmed'] as const
@@ -38,6 +38,7 @@ export const inspectionFields = z.object({
   healthSigns: list(z.enum(HEALTH_SIGNS), HEALTH_SIGNS.length),
   note,
   ...photos,
+  ...madeBy,
 })
 
 export const inspectionDescription = {

@@ -1,11 +1,11 @@
 import { z } from 'zod'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { day, LIMITS, link, optional, photos, requiredText, text } from './fields'
+import { day, group, LIMITS, link, madeBy, optional, photos, requiredText, text } from './fields'
 
 export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
 export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
-export const END_REASONS = ['superseded', 'replaced', 'lost', 'died', 'swarmed'] as const
+export const END_REASONS = ['superseded', 'replaced', 'lost', 'died', 'swarmed', 'sold'] as const
 
 export type MarkColor = (typeof MARK_COLORS)[number]
 export type EndReason = (typeof END_REASONS)[number]
@@ -21,14 +21,23 @@ export const queenFields = z.object({
   endReason: optional(z.enum(END_REASONS)),
   /** Set in place of a reason when she left with a split or a merge. */
   movedToHiveId: optional(link),
+  /** The act that ended her. */
+  endActId: optional(group),
+  /** The act that gave her hive new bees, which makes her a queen of the colony before them. */
+  restockActId: optional(group),
   ...photos,
+  ...madeBy,
 })
 
 export const queenDescription = {
   schema: queenFields,
   parents: { hiveId: 'hive' },
   dateField: 'startedOn',
-  mergeGroups: [['endedOn', 'endReason', 'movedToHiveId']],
+  mergeGroups: [['endedOn', 'endReason', 'movedToHiveId', 'endActId']],
+  undoValues: () => ({
+    endActId: { endedOn: null, endReason: null, movedToHiveId: null },
+    restockActId: {},
+  }),
   keptFromAssistant: [],
 } satisfies Description<typeof queenFields>
 
@@ -36,6 +45,7 @@ export const queenObservationFields = z.object({
   queenId: link,
   date: day,
   text: ofKind('note', requiredText(LIMITS.note)),
+  ...madeBy,
 })
 
 export const queenObservationDescription = {

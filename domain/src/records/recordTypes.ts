@@ -2,7 +2,7 @@
  * Goes up in each release that adds a type, a field or a choice, or widens a range. An older app
  * then asks to be updated, and does not call the archive damaged.
  */
-export const ARCHIVE_VERSION = 1
+export const ARCHIVE_VERSION = 2
 
 /** Parents come before their children. */
 export const RECORD_TYPES = [

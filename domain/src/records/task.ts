@@ -1,6 +1,7 @@
+import { addDays } from 'date-fns/addDays'
 import { z } from 'zod'
 import type { Description } from './description'
-import { instant, LIMITS, link, note, optional, requiredText } from './fields'
+import { group, instant, LIMITS, link, madeBy, note, optional, requiredText } from './fields'
 
 export const REPEATS = ['none', 'weekly', 'monthly'] as const
 
@@ -19,6 +20,9 @@ export const taskFields = z.object({
   firstDueAt: optional(instant),
   /** The occurrence whose completion made this one. */
   previousTaskId: optional(link),
+  /** The act that gave its hive new bees. It was for the colony before them, and stays hidden. */
+  restockActId: optional(group),
+  ...madeBy,
 })
 
 export const taskDescription = {
@@ -26,6 +30,10 @@ export const taskDescription = {
   parents: { hiveId: 'hive', apiaryId: 'apiary' },
   dateField: 'dueAt',
   mergeGroups: [['hiveId', 'apiaryId']],
+  redated({ dueAt, doneAt }, { days }) {
+    return doneAt === null ? { dueAt: addDays(dueAt, days).toISOString() } : {}
+  },
+  undoValues: () => ({ restockActId: {} }),
   keptFromAssistant: [],
   inconsistencies({ hiveId, apiaryId }) {
     return (hiveId === null) === (apiaryId === null) ? { hiveId: 'one_target' } : null

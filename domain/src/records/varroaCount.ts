@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { mitesPerDay, severityOf } from '../varroa/severity'
 import type { Description } from './description'
-import { instant, LIMITS, link, list, optional, photo } from './fields'
+import { instant, LIMITS, link, list, madeBy, optional, photo } from './fields'
 import { SEVERITIES } from './severities'
 
 export const MAX_DROP_DAYS = 14
@@ -30,6 +30,7 @@ export const varroaCountFields = z.object({
   days: z.int().min(1).max(MAX_DROP_DAYS),
   perDay: z.number().min(0).max(100_000),
   severity: z.enum(SEVERITIES),
+  ...madeBy,
 })
 
 export const varroaCountDescription = {

@@ -42,6 +42,9 @@ export const HEADINGS = {
     'otherHiveName',
     'fromApiaryName',
     'toApiaryName',
+    'formerName',
+    'deathCause',
+    'origin',
     'note',
     'photos',
   ],
@@ -79,6 +82,16 @@ type NotShown =
   | 'previousTaskId'
   | 'citations'
   | 'basis'
+  | 'actId'
+  | 'importId'
+  | 'endActId'
+  | 'restockActId'
+  | 'flagActId'
+  | 'formerFlag'
+  | 'formerFlagNote'
+  | 'formerStatus'
+  | 'keepsLength'
+  | 'takeOutTaskId'
 
 type HeadingOf<T extends RecordType> = (typeof HEADINGS)[(typeof SHEETS_OF)[T][number]][number]
 type None<Field extends never> = Field

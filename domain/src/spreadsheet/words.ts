@@ -32,6 +32,7 @@ export const wordsIn = memoize((language: Language): Partial<Record<Heading, Wor
     markColor: words(records.MARK_COLORS, (value) => term(`color.${value}`)),
     endReason: words(records.END_REASONS, (value) => term(`endReason.${value}`)),
     change: words(records.COLONY_CHANGES, (value) => term(`colonyChange.${value}`)),
+    deathCause: words(records.DEATH_CAUSES, (value) => term(`deathCause.${value}`)),
     severity: words(records.SEVERITIES, (value) => term(`severity.${value}`)),
     repeat: words(records.REPEATS, (value) => t(`word.${value}`)),
     role: words(['user', 'assistant'], (value) => t(`word.${value}`)),

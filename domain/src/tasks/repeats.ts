@@ -31,6 +31,8 @@ export function nextOccurrence(task: Task, now: Date): Task | null {
     firstDueAt: start.toISOString(),
     dueAt: firstInSeries(start, step, (date) => date > past).toISOString(),
     doneAt: null,
+    actId: null,
+    importId: null,
   }
 }
 

@@ -36,6 +36,8 @@ export const recordColumns = {
   jsonBytes: integer('json_bytes').notNull().default(0),
 }
 
+export const madeBy = { actId: uuid('act_id'), importId: uuid('import_id') }
+
 type RecordTable = Record<'ownerId' | 'id' | 'seq', ExtraConfigColumn>
 
 /**

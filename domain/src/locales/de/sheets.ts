@@ -82,6 +82,8 @@ export const sheets: Phrases['sheets'] = {
     doneAt: 'Erledigt',
     role: 'Von',
     text: 'Text',
+    formerName: 'Früherer Name',
+    deathCause: 'Todesursache',
   },
   word: {
     yes: 'Ja',

@@ -68,6 +68,7 @@ export const terms: Phrases['terms'] = {
     lost: 'Verloren',
     died: 'Gestorben',
     swarmed: 'Abgeschwärmt',
+    sold: 'Verkauft',
   },
   swarmSigns: {
     none: 'Keine Schwarmstimmung',
@@ -98,6 +99,9 @@ export const terms: Phrases['terms'] = {
     requeen: 'Umgeweiselt',
     moved: 'Umgestellt',
     died: 'Eingegangen',
+    sold: 'Verkauft',
+    restocked: 'Neu besetzt',
+    renamed: 'Umbenannt',
   },
   feed: {
     lightSyrup: 'Zuckerwasser (1:1)',
@@ -109,4 +113,14 @@ export const terms: Phrases['terms'] = {
     honey: 'Honig',
   },
   severity: { low: 'Gering', moderate: 'Mittel', high: 'Hoch' },
+  deathCause: {
+    starvation: 'Verhungert',
+    varroa: 'Varroa',
+    queenFailure: 'Königinproblem',
+    disease: 'Krankheit',
+    robbing: 'Räuberei',
+    predators: 'Fressfeinde',
+    weather: 'Witterung',
+    poisoning: 'Vergiftung',
+  },
 }

@@ -80,6 +80,8 @@ export const sheets = {
     doneAt: 'Done',
     role: 'From',
     text: 'Text',
+    formerName: 'Former name',
+    deathCause: 'Cause of death',
   },
   word: {
     yes: 'Yes',

@@ -66,6 +66,7 @@ export const terms = {
     lost: 'Lost',
     died: 'Died',
     swarmed: 'Swarmed',
+    sold: 'Sold',
   },
   swarmSigns: {
     none: 'No swarm signs',
@@ -96,6 +97,9 @@ export const terms = {
     requeen: 'Requeened',
     moved: 'Moved',
     died: 'Died',
+    sold: 'Sold',
+    restocked: 'New bees',
+    renamed: 'Renamed',
   },
   feed: {
     lightSyrup: 'Light syrup (1:1)',
@@ -107,4 +111,14 @@ export const terms = {
     honey: 'Honey',
   },
   severity: { low: 'Low', moderate: 'Moderate', high: 'High' },
+  deathCause: {
+    starvation: 'Starvation',
+    varroa: 'Varroa',
+    queenFailure: 'Queen failure',
+    disease: 'Disease',
+    robbing: 'Robbing',
+    predators: 'Predators',
+    weather: 'Weather',
+    poisoning: 'Poisoning',
+  },
 }

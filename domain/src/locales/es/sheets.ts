@@ -82,6 +82,8 @@ export const sheets: Phrases['sheets'] = {
     doneAt: 'Hecha',
     role: 'De',
     text: 'Texto',
+    formerName: 'Nombre anterior',
+    deathCause: 'Causa de la baja',
   },
   word: {
     yes: 'Sí',

@@ -68,6 +68,7 @@ export const terms: Phrases['terms'] = {
     lost: 'Perdida',
     died: 'Muerta',
     swarmed: 'Enjambró',
+    sold: 'Vendida',
   },
   swarmSigns: {
     none: 'Sin signos de enjambrazón',
@@ -98,6 +99,9 @@ export const terms: Phrases['terms'] = {
     requeen: 'Cambio de reina',
     moved: 'Traslado',
     died: 'Baja',
+    sold: 'Venta',
+    restocked: 'Repoblación',
+    renamed: 'Cambio de nombre',
   },
   feed: {
     lightSyrup: 'Jarabe ligero (1:1)',
@@ -109,4 +113,14 @@ export const terms: Phrases['terms'] = {
     honey: 'Miel',
   },
   severity: { low: 'Baja', moderate: 'Moderada', high: 'Alta' },
+  deathCause: {
+    starvation: 'Hambre',
+    varroa: 'Varroa',
+    queenFailure: 'Fallo de la reina',
+    disease: 'Enfermedad',
+    robbing: 'Pillaje',
+    predators: 'Depredadores',
+    weather: 'Mal tiempo',
+    poisoning: 'Intoxicación',
+  },
 }

@@ -82,6 +82,8 @@ export const sheets: Phrases['sheets'] = {
     doneAt: 'Terminée',
     role: 'De',
     text: 'Texte',
+    formerName: 'Ancien nom',
+    deathCause: 'Cause de la mort',
   },
   word: {
     yes: 'Oui',

@@ -68,6 +68,7 @@ export const terms: Phrases['terms'] = {
     lost: 'Perdue',
     died: 'Morte',
     swarmed: 'A essaimé',
+    sold: 'Vendue',
   },
   swarmSigns: {
     none: 'Aucun signe d’essaimage',
@@ -98,6 +99,9 @@ export const terms: Phrases['terms'] = {
     requeen: 'Remérage',
     moved: 'Déplacement',
     died: 'Mort',
+    sold: 'Vente',
+    restocked: 'Repeuplement',
+    renamed: 'Nouveau nom',
   },
   feed: {
     lightSyrup: 'Sirop léger (1:1)',
@@ -109,4 +113,14 @@ export const terms: Phrases['terms'] = {
     honey: 'Miel',
   },
   severity: { low: 'Faible', moderate: 'Modérée', high: 'Forte' },
+  deathCause: {
+    starvation: 'Famine',
+    varroa: 'Varroa',
+    queenFailure: 'Problème de reine',
+    disease: 'Maladie',
+    robbing: 'Pillage',
+    predators: 'Prédateurs',
+    weather: 'Intempéries',
+    poisoning: 'Intoxication',
+  },
 }

@@ -5,6 +5,7 @@ import type { Db } from './db'
 export interface Writer {
   /** The open transaction, for reading, and for tables that never sync. */
   db: Db
+  newId(): string
   /** Returns the new record's id. */
   create<T extends RecordType>(type: T, fields: NewFields<T>): Promise<string>
   /** Quick by the thousand. An id, where one is given, must be one that the journal lacks. */
@@ -17,6 +18,8 @@ export interface Writer {
   /** Corrects a record that `createOnce` made, but for the fields that a keeper has written. */
   amend<T extends RecordType>(type: T, id: string, fields: Partial<Fields<T>>): Promise<void>
   update<T extends RecordType>(type: T, id: string, fields: Partial<Fields<T>>): Promise<void>
+  /** Also writes the values that are unchanged here, so that all win over another phone's alike. */
+  overwrite<T extends RecordType>(type: T, id: string, fields: Partial<Fields<T>>): Promise<void>
   /** Saves what a form changed, and leaves alone what sync has changed since it was opened. */
   edit<T extends RecordType>(type: T, opened: RecordOf<T>, form: Partial<Fields<T>>): Promise<void>
   /** It takes only what this phone has pulled, or had pulled at the cursor `seen`. */

@@ -43,6 +43,7 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
 
   const writer: Writer = {
     db,
+    newId,
     async create(type, fields) {
       const id = newId()
       await saveNew(db, type, [{ id, fields, updatedAt: now }])
@@ -68,6 +69,9 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
     async update(type, id, fields) {
       const current = await existing(type, id)
       await change(current, changedFields(type, current.fields, fields))
+    },
+    async overwrite(type, id, fields) {
+      await change(await existing(type, id), fields)
     },
     async edit(type, { id, ...opened }, form) {
       const fields = changedFields(type, opened, form)

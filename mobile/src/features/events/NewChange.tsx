@@ -1,4 +1,3 @@
-import { COLONY_CHANGES, type ColonyChange } from '@broodbook/domain/records'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { CHANGE_ICONS } from '@/core/events'
@@ -13,6 +12,10 @@ import { MoveForm } from './MoveForm'
 import { SplitForm } from './SplitForm'
 import { readSurroundings, type Surroundings } from './surroundings'
 import { useText } from './useText'
+
+const COLONY_CHANGES = ['split', 'merge', 'requeen', 'moved', 'died'] as const
+
+type ColonyChange = (typeof COLONY_CHANGES)[number]
 
 const FORMS = { split: SplitForm, merge: MergeForm, moved: MoveForm, died: DeathForm }
 

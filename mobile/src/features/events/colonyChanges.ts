@@ -1,6 +1,6 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { hiveStatus, isLiving } from '@broodbook/domain/hives'
-import type { EndReason, Hive, HiveEvent } from '@broodbook/domain/records'
+import { hiveFields, type EndReason, type Hive, type HiveEvent } from '@broodbook/domain/records'
 import { and, eq, isNull } from 'drizzle-orm'
 import { pick } from 'es-toolkit/object/pick'
 import { endQueen, isNameTaken, readQueens } from '@/core/data'
@@ -77,7 +77,7 @@ async function addHalf(writer: Writer, hive: Hive, { name, apiaryId, at }: Split
     flag: 'none',
     flagNote: '',
   } as const
-  return { ...half, id: await writer.create('hive', half) }
+  return { ...hiveFields.parse(half), id: await writer.create('hive', half) }
 }
 
 async function endQueenOf(

@@ -32,6 +32,11 @@ export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
               status: 'active',
               flag: 'none',
               flagNote: '',
+              flagActId: null,
+              formerFlag: null,
+              formerFlagNote: null,
+              actId: null,
+              importId: null,
             }}
           />
         ) : (

@@ -1,10 +1,11 @@
 import { boolean, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core'
-import { belongsToAccount, instant, recordColumns, recordKeys } from '../columns'
+import { belongsToAccount, instant, madeBy, recordColumns, recordKeys } from '../columns'
 
 export const apiary = pgTable(
   'apiaries',
   {
     ...recordColumns,
+    ...madeBy,
     name: text('name').notNull(),
     lat: doublePrecision('lat'),
     lon: doublePrecision('lon'),

@@ -1,11 +1,21 @@
-import { date, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import {
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { belongsTo, instant, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
 export const event = pgTable(
   'events',
   {
     ...recordColumns,
+    ...madeBy,
     hiveId: uuid('hive_id').notNull(),
     at: instant('at').notNull(),
     kind: text('kind').notNull(),
@@ -16,6 +26,8 @@ export const event = pgTable(
     dose: text('dose'),
     method: text('method'),
     lastDayOn: date('last_day_on'),
+    keepsLength: boolean('keeps_length'),
+    takeOutTaskId: uuid('take_out_task_id'),
     withdrawalDays: integer('withdrawal_days'),
     withdrawalEndsOn: date('withdrawal_ends_on'),
     quantity: text('quantity'),
@@ -36,6 +48,10 @@ export const event = pgTable(
     fromApiaryName: text('from_apiary_name'),
     toApiaryId: uuid('to_apiary_id'),
     toApiaryName: text('to_apiary_name'),
+    formerName: text('former_name'),
+    formerStatus: text('former_status'),
+    deathCause: text('death_cause'),
+    origin: text('origin'),
   },
   (table) => [...recordKeys(table), ...belongsTo(hive, table.ownerId, table.hiveId)],
 )

@@ -1,11 +1,12 @@
 import { date, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, recordColumns, recordKeys } from '../columns'
+import { belongsTo, madeBy, recordColumns, recordKeys } from '../columns'
 import { apiary } from './apiary'
 
 export const hive = pgTable(
   'hives',
   {
     ...recordColumns,
+    ...madeBy,
     apiaryId: uuid('apiary_id').notNull(),
     name: text('name').notNull(),
     type: text('type').notNull(),
@@ -14,6 +15,9 @@ export const hive = pgTable(
     status: text('status').notNull(),
     flag: text('flag').notNull(),
     flagNote: text('flag_note').notNull(),
+    flagActId: uuid('flag_act_id'),
+    formerFlag: text('former_flag'),
+    formerFlagNote: text('former_flag_note'),
   },
   (table) => [...recordKeys(table), ...belongsTo(apiary, table.ownerId, table.apiaryId)],
 )

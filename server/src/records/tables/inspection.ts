@@ -1,11 +1,12 @@
 import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import { belongsTo, instant, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
 export const inspection = pgTable(
   'inspections',
   {
     ...recordColumns,
+    ...madeBy,
     hiveId: uuid('hive_id').notNull(),
     at: instant('at').notNull(),
     queenSeen: text('queen_seen'),

@@ -1,11 +1,12 @@
 import { date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, recordColumns, recordKeys } from '../columns'
+import { belongsTo, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
 export const queen = pgTable(
   'queens',
   {
     ...recordColumns,
+    ...madeBy,
     hiveId: uuid('hive_id').notNull(),
     year: integer('year').notNull(),
     origin: text('origin').notNull(),
@@ -15,6 +16,8 @@ export const queen = pgTable(
     endedOn: date('ended_on'),
     endReason: text('end_reason'),
     movedToHiveId: uuid('moved_to_hive_id'),
+    endActId: uuid('end_act_id'),
+    restockActId: uuid('restock_act_id'),
     photoKeys: jsonb('photo_keys').notNull(),
     removedPhotoKeys: jsonb('removed_photo_keys').notNull(),
   },

@@ -1,11 +1,12 @@
 import { date, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, recordColumns, recordKeys } from '../columns'
+import { belongsTo, madeBy, recordColumns, recordKeys } from '../columns'
 import { queen } from './queen'
 
 export const queenObservation = pgTable(
   'queen_observations',
   {
     ...recordColumns,
+    ...madeBy,
     queenId: uuid('queen_id').notNull(),
     date: date('date').notNull(),
     text: text('text').notNull(),

@@ -1,5 +1,5 @@
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import { belongsTo, instant, madeBy, recordColumns, recordKeys } from '../columns'
 import { apiary } from './apiary'
 import { hive } from './hive'
 
@@ -7,6 +7,7 @@ export const task = pgTable(
   'tasks',
   {
     ...recordColumns,
+    ...madeBy,
     hiveId: uuid('hive_id'),
     apiaryId: uuid('apiary_id'),
     title: text('title').notNull(),
@@ -17,6 +18,7 @@ export const task = pgTable(
     doneAt: instant('done_at'),
     firstDueAt: instant('first_due_at'),
     previousTaskId: uuid('previous_task_id'),
+    restockActId: uuid('restock_act_id'),
   },
   (table) => [
     ...recordKeys(table),

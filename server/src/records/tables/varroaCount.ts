@@ -1,11 +1,12 @@
 import { doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { belongsTo, instant, recordColumns, recordKeys } from '../columns'
+import { belongsTo, instant, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
 export const varroaCount = pgTable(
   'varroa_counts',
   {
     ...recordColumns,
+    ...madeBy,
     hiveId: uuid('hive_id').notNull(),
     at: instant('at').notNull(),
     photoKey: uuid('photo_key'),

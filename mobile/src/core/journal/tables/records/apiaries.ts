@@ -1,8 +1,9 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { version } from './columns'
+import { madeBy, version } from './columns'
 
 export const apiaries = sqliteTable('apiaries', {
   ...version,
+  ...madeBy,
   name: text('name').notNull(),
   lat: real('lat'),
   lon: real('lon'),

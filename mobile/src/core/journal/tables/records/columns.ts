@@ -1,4 +1,5 @@
-import { text } from 'drizzle-orm/sqlite-core'
+import { sql } from 'drizzle-orm'
+import { index, text, type IndexBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
 export const version = {
   id: text('id').primaryKey(),
@@ -9,4 +10,13 @@ export const version = {
 export const photos = {
   photoKeys: text('photo_keys', { mode: 'json' }).$type<string[]>().notNull(),
   removedPhotoKeys: text('removed_photo_keys', { mode: 'json' }).$type<string[]>().notNull(),
+}
+
+export const madeBy = { actId: text('act_id'), importId: text('import_id') }
+
+/** Leaves out the rows in which the column is empty. */
+export function indexOfFilled(name: string, column: SQLiteColumn): IndexBuilder {
+  return index(name)
+    .on(column)
+    .where(sql.raw(`${column.name} is not null`))
 }

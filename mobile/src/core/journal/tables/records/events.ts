@@ -1,12 +1,19 @@
-import { COLONY_CHANGES, EVENT_KINDS } from '@broodbook/domain/records'
+import {
+  COLONY_CHANGES,
+  DEATH_CAUSES,
+  EVENT_KINDS,
+  HIVE_ORIGINS,
+  HIVE_STATUSES,
+} from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { photos, version } from './columns'
+import { indexOfFilled, madeBy, photos, version } from './columns'
 
 export const events = sqliteTable(
   'events',
   {
     ...version,
+    ...madeBy,
     hiveId: text('hive_id').notNull(),
     at: text('at').notNull(),
     kind: text('kind', { enum: EVENT_KINDS }).notNull(),
@@ -16,6 +23,8 @@ export const events = sqliteTable(
     dose: text('dose'),
     method: text('method'),
     lastDayOn: text('last_day_on'),
+    keepsLength: integer('keeps_length', { mode: 'boolean' }),
+    takeOutTaskId: text('take_out_task_id'),
     withdrawalDays: integer('withdrawal_days'),
     withdrawalEndsOn: text('withdrawal_ends_on'),
     quantity: text('quantity'),
@@ -36,8 +45,14 @@ export const events = sqliteTable(
     fromApiaryName: text('from_apiary_name'),
     toApiaryId: text('to_apiary_id'),
     toApiaryName: text('to_apiary_name'),
+    formerName: text('former_name'),
+    formerStatus: text('former_status', { enum: HIVE_STATUSES }),
+    deathCause: text('death_cause', { enum: DEATH_CAUSES }),
+    origin: text('origin', { enum: HIVE_ORIGINS }),
   },
   (table) => [
+    indexOfFilled('events_of_act', table.actId),
+    indexOfFilled('treatments_of_task', table.takeOutTaskId),
     index('events_of_hive').on(table.hiveId, table.at, table.id),
     index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
     index('events_with_photos')

@@ -1,11 +1,12 @@
 import { FLAGS, HIVE_ORIGINS, HIVE_STATUSES, HIVE_TYPES } from '@broodbook/domain/records'
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { version } from './columns'
+import { madeBy, version } from './columns'
 
 export const hives = sqliteTable(
   'hives',
   {
     ...version,
+    ...madeBy,
     apiaryId: text('apiary_id').notNull(),
     name: text('name').notNull(),
     type: text('type', { enum: HIVE_TYPES }).notNull(),
@@ -14,6 +15,9 @@ export const hives = sqliteTable(
     status: text('status', { enum: HIVE_STATUSES }).notNull(),
     flag: text('flag', { enum: FLAGS }).notNull(),
     flagNote: text('flag_note').notNull(),
+    flagActId: text('flag_act_id'),
+    formerFlag: text('former_flag', { enum: FLAGS }),
+    formerFlagNote: text('former_flag_note'),
   },
   (table) => [index('hives_of_apiary').on(table.apiaryId)],
 )

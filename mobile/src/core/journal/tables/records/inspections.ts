@@ -1,12 +1,13 @@
 import { QUEEN_SEEN, SWARM_SIGNS, type HealthSign } from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { photos, version } from './columns'
+import { indexOfFilled, madeBy, photos, version } from './columns'
 
 export const inspections = sqliteTable(
   'inspections',
   {
     ...version,
+    ...madeBy,
     hiveId: text('hive_id').notNull(),
     at: text('at').notNull(),
     queenSeen: text('queen_seen', { enum: QUEEN_SEEN }),
@@ -22,6 +23,7 @@ export const inspections = sqliteTable(
     ...photos,
   },
   (table) => [
+    indexOfFilled('inspections_of_act', table.actId),
     index('inspections_of_hive').on(table.hiveId, table.at, table.id),
     index('inspections_with_photos')
       .on(table.updatedAt)

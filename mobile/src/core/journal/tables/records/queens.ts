@@ -1,11 +1,12 @@
 import { END_REASONS, MARK_COLORS, QUEEN_ORIGINS } from '@broodbook/domain/records'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { photos, version } from './columns'
+import { madeBy, photos, version } from './columns'
 
 export const queens = sqliteTable(
   'queens',
   {
     ...version,
+    ...madeBy,
     hiveId: text('hive_id').notNull(),
     year: integer('year').notNull(),
     origin: text('origin', { enum: QUEEN_ORIGINS }).notNull(),
@@ -15,6 +16,8 @@ export const queens = sqliteTable(
     endedOn: text('ended_on'),
     endReason: text('end_reason', { enum: END_REASONS }),
     movedToHiveId: text('moved_to_hive_id'),
+    endActId: text('end_act_id'),
+    restockActId: text('restock_act_id'),
     ...photos,
   },
   (table) => [index('queens_of_hive').on(table.hiveId, table.endedOn)],

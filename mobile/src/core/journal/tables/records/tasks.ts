@@ -1,11 +1,12 @@
 import { REPEATS } from '@broodbook/domain/records'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { version } from './columns'
+import { indexOfFilled, madeBy, version } from './columns'
 
 export const tasks = sqliteTable(
   'tasks',
   {
     ...version,
+    ...madeBy,
     hiveId: text('hive_id'),
     apiaryId: text('apiary_id'),
     title: text('title').notNull(),
@@ -16,8 +17,11 @@ export const tasks = sqliteTable(
     doneAt: text('done_at'),
     firstDueAt: text('first_due_at'),
     previousTaskId: text('previous_task_id'),
+    restockActId: text('restock_act_id'),
   },
   (table) => [
+    indexOfFilled('tasks_of_act', table.actId),
+    indexOfFilled('tasks_of_restock', table.restockActId),
     index('tasks_of_hive').on(table.hiveId, table.doneAt, table.dueAt),
     index('tasks_of_apiary').on(table.apiaryId, table.doneAt, table.dueAt),
     index('repeats_of_task').on(table.previousTaskId),

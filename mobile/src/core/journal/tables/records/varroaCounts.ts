@@ -1,11 +1,12 @@
 import { SEVERITIES, type MitePoint } from '@broodbook/domain/records'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { version } from './columns'
+import { indexOfFilled, madeBy, version } from './columns'
 
 export const varroaCounts = sqliteTable(
   'varroa_counts',
   {
     ...version,
+    ...madeBy,
     hiveId: text('hive_id').notNull(),
     at: text('at').notNull(),
     photoKey: text('photo_key'),
@@ -17,5 +18,8 @@ export const varroaCounts = sqliteTable(
     severity: text('severity', { enum: SEVERITIES }).notNull(),
     points: text('points', { mode: 'json' }).$type<MitePoint[]>().notNull(),
   },
-  (table) => [index('counts_of_hive').on(table.hiveId, table.at, table.id)],
+  (table) => [
+    indexOfFilled('counts_of_act', table.actId),
+    index('counts_of_hive').on(table.hiveId, table.at, table.id),
+  ],
 )
