@@ -4,6 +4,7 @@ import { applyChange, isDeletion, textsLostBy, type Refusal } from '@broodbook/d
 import { isEqual, sortBy, uniqBy } from 'es-toolkit'
 import { findUser } from '../accounts/accounts'
 import { refuse, type Incoming } from './incoming'
+import { pauses } from './pauses'
 import { saveRecords, type Author, type Ledger } from './saving'
 import { keyOf, type Held, type Stored } from './stored'
 
@@ -29,7 +30,10 @@ export async function applyWrites(
   const preferences = hasEdits ? await findUser(ledger.sql, ledger.ownerId) : undefined
   const changed: Held = new Map()
   const refused: Refusal[] = []
+  const letOthersRun = pauses()
   for (const write of sortBy(writes, [({ type }) => RECORD_TYPES.indexOf(type)])) {
+    // Checking a batch of large records takes seconds, and other accounts must not wait for it.
+    await letOthersRun()
     const key = keyOf(write)
     const result = mergeWrite(held, write, preferences)
     if ('code' in result) {
