@@ -1,4 +1,5 @@
 import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core'
+import { press } from './press'
 
 export interface Addresses {
   previewUrl: string
@@ -32,11 +33,10 @@ export function shown(page: Page, text: string | RegExp): Locator {
 
 /** Taps a button, choice, switch or tab by its whole name. */
 export async function tap(page: Page, name: string | RegExp): Promise<void> {
-  await (['button', 'radio', 'checkbox', 'switch', 'tab'] as const)
+  const controls = (['button', 'radio', 'checkbox', 'switch', 'tab'] as const)
     .map((role) => page.getByRole(role, { name, exact: true }))
     .reduce((either, other) => either.or(other))
-    .last()
-    .click()
+  await press(controls.last())
 }
 
 export async function fill(page: Page, label: string, text: string): Promise<void> {

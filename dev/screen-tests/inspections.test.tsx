@@ -11,6 +11,7 @@ import {
   saved,
   screen,
   tap,
+  touchAfter,
   type,
 } from './support'
 
@@ -95,8 +96,8 @@ describe('a new inspection', () => {
     const button = await control('Add inspection')
 
     await act(async () => {
-      fireEvent.press(button)
-      fireEvent.press(button)
+      fireEvent.press(button, touchAfter(1000))
+      fireEvent.press(button, touchAfter(1000))
     })
     await tap('Save')
 

@@ -15,9 +15,22 @@ export async function control(name: Name): Promise<Element> {
   return controls.at(-1) as Element
 }
 
+// A test has no layout, so every touch is on one spot, and only its time tells it from the last.
+let touchedAtMs = 0
+
+export function touchAfter(pauseMs: number): object {
+  touchedAtMs += pauseMs
+  return { timeStamp: touchedAtMs, nativeEvent: { pageX: 0, pageY: 0 } }
+}
+
 /** A choice is named with its field, as in `Queen seen: Yes`. */
 export async function tap(name: Name): Promise<void> {
-  await fireEventAsync.press(await control(name))
+  await fireEventAsync.press(await control(name), touchAfter(1000))
+}
+
+/** The second tap of a double tap, which lands on this control. */
+export async function slipOnto(name: Name): Promise<void> {
+  await fireEventAsync.press(await control(name), touchAfter(150))
 }
 
 export async function type(label: string, text: string): Promise<void> {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import type { Page } from 'playwright-core'
 import { tap } from '../../browser/device'
+import { press } from '../../browser/press'
 import type { Scene } from '../scene'
 
 const ARCHIVE = join(__dirname, '../../fixtures/1.0/archive.zip')
@@ -17,7 +18,7 @@ H1,01/08/2024,24
 H2,02/08/2024,31`
 
 function tapMainButton(page: Page): Promise<void> {
-  return page.getByRole('button').last().click()
+  return press(page.getByRole('button').last())
 }
 
 async function chooseFile(page: Page, name: string, buffer: Buffer): Promise<void> {

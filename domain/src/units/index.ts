@@ -1,2 +1,4 @@
 export * from './convert'
 export * from './parseDecimal'
+export * from './readNumber'
+export * from './usual'

@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useLogin } from '@/core/session'
-import { Contained, ToastHost, useNavigationTheme } from '@/core/ui'
+import { ToastTimer, useNavigationTheme } from '@/core/ui'
 
 export { ErrorBoundary } from '@/core/ui'
 
@@ -21,9 +21,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="(signed-out)" />
         </Stack.Protected>
       </Stack>
-      <Contained silent>
-        <ToastHost />
-      </Contained>
+      <ToastTimer />
     </ThemeProvider>
   )
 }

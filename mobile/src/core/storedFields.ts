@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
-const BROKEN_LIMITS = ['too_big', 'too_small', 'custom']
+export function breaksOnlyALimit({ code }: z.core.$ZodIssue): boolean {
+  return ['too_big', 'too_small', 'custom'].includes(code)
+}
 
 /**
  * Reads a stored object field by field, and leaves out only the fields that this app cannot use.
@@ -15,7 +17,7 @@ export function storedFields<Schema extends z.ZodObject>(
       if (!(name in stored)) continue
       const { data, error } = z.safeParse(field, stored[name])
       if (!error) kept[name] = data
-      else if (error.issues.every(({ code }) => BROKEN_LIMITS.includes(code))) {
+      else if (error.issues.every(breaksOnlyALimit)) {
         kept[name] = stored[name]
       }
     }

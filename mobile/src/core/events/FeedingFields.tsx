@@ -1,4 +1,5 @@
 import { feedName, isKnownFeed, isSyrup, KNOWN_FEEDS } from '@broodbook/domain/feeding'
+import { USUAL_MAX } from '@broodbook/domain/units'
 import type { ReactNode } from 'react'
 import { eventFieldsOf } from '@/core/data'
 import {
@@ -17,7 +18,7 @@ import { bindWork, type WorkFieldsProps } from './workForm'
 
 const BY_WEIGHT = { inLitres: false, litres: null }
 
-export function FeedingFields({ form, manyHives, saved }: WorkFieldsProps): ReactNode {
+export function FeedingFields({ form, manyHives, sharedBy, saved }: WorkFieldsProps): ReactNode {
   const t = useText()
   const term = useTerms()
   const format = useFormats()
@@ -57,12 +58,12 @@ export function FeedingFields({ form, manyHives, saved }: WorkFieldsProps): Reac
           onChange={(typed) => form.setValues({ feedType: typed })}
         />
       )}
-      <FeedAmount form={form} manyHives={manyHives} />
+      <FeedAmount form={form} manyHives={manyHives} sharedBy={sharedBy} />
     </>
   )
 }
 
-function FeedAmount({ form, manyHives }: WorkFieldsProps): ReactNode {
+function FeedAmount({ form, manyHives, sharedBy = 1 }: WorkFieldsProps): ReactNode {
   const t = useText()
   const format = useFormats()
   const { unitWeight } = usePreferences()
@@ -88,7 +89,11 @@ function FeedAmount({ form, manyHives }: WorkFieldsProps): ReactNode {
           {...bindWork(form, 'litres')}
         />
       ) : (
-        <WeightField {...amount} {...bindWork(form, 'amountKg')} />
+        <WeightField
+          usualMax={USUAL_MAX.feedKg * sharedBy}
+          {...amount}
+          {...bindWork(form, 'amountKg')}
+        />
       )}
     </>
   )

@@ -8,7 +8,7 @@ import { Fold } from '@/core/ui'
 import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
-export function LegalFields({ form, manyHives, unfolded, draftKey }: WorkFieldsProps): ReactNode {
+export function LegalFields({ form, manyHives, unfolded }: WorkFieldsProps): ReactNode {
   const t = useText()
   const { quantity, batchNumber, supplierName } = form.values
   return (
@@ -34,11 +34,7 @@ export function LegalFields({ form, manyHives, unfolded, draftKey }: WorkFieldsP
         {...bindWork(form, 'purchasedOn')}
         onClear={() => form.setValues({ purchasedOn: null })}
       />
-      <PhotosField
-        label={t('legal.proof')}
-        draftKey={draftKey && `${draftKey} proof`}
-        {...bindWork(form, 'photoKeys')}
-      />
+      <PhotosField label={t('legal.proof')} name="proof" {...bindWork(form, 'photoKeys')} />
     </Fold>
   )
 }

@@ -1,6 +1,7 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { eventFields } from '@broodbook/domain/records'
 import { repeatTreatment, withdrawalEnd } from '@broodbook/domain/treatments'
+import { USUAL_MAX } from '@broodbook/domain/units'
 import type { ReactNode } from 'react'
 import { DayField, NumberField, TextField } from '@/core/forms'
 import { useFormats } from '@/core/i18n'
@@ -68,6 +69,7 @@ function Withdrawal({ form }: WorkFieldsProps): ReactNode {
         hint={t('withdrawalHint')}
         unit={t('days')}
         whole
+        usualMax={USUAL_MAX.withdrawalDays}
         {...bindWork(form, 'withdrawalDays')}
       />
       {typeof days === 'number' && (

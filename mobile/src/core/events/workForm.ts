@@ -12,12 +12,12 @@ export interface WorkFieldsProps {
   form: WorkForm
   /** Says that amounts are for each hive. */
   manyHives?: boolean
+  /** How many hives share the amounts, where these are totals. */
+  sharedBy?: number
   /** For a record that exists: no earlier use and no task is offered. */
   saved?: boolean
   /** Starts with a treatment's legal fields unfolded. */
   unfolded?: boolean
-  /** The key of the form's draft, if it keeps one. */
-  draftKey?: string
 }
 
 export function bindWork<Name extends keyof Work>(form: WorkForm, name: Name): Binding<Work[Name]> {

@@ -33,7 +33,7 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
   return (
     <Field {...field}>
       <Row gap="hair" style={{ backgroundColor: card, borderRadius: corner.m }}>
-        <IconButton icon={Minus} label={t('fewer', { label })} onPress={() => step(-1)} />
+        <IconButton icon={Minus} label={t('fewer', { label })} onPress={() => step(-1)} repeats />
         <Touchable
           aria-label={`${label}: ${text ?? t('notSet')}`}
           onPress={() => setOpen(true)}
@@ -43,7 +43,7 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
             {text ?? '?'}
           </Text>
         </Touchable>
-        <IconButton icon={Plus} label={t('more', { label })} onPress={() => step(1)} />
+        <IconButton icon={Plus} label={t('more', { label })} onPress={() => step(1)} repeats />
       </Row>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { createContext, use, type ReactNode } from 'react'
 import type { ViewStyle } from 'react-native'
 import { corner, size, space, useColors } from '@/core/theme'
-import { Column, Icon, Text, Touchable } from '@/core/ui'
+import { Column, Icon, Revealed, Text, Touchable } from '@/core/ui'
 
 /** What `form.bind(name)` gives to a field. */
 export interface Binding<Value, Chosen = Value> {
@@ -18,12 +18,16 @@ export interface Labelled {
   error?: string
 }
 
+/** How often Save has checked the form. Each time, the errors are scrolled into view anew. */
+export const AttemptsContext = createContext(0)
+
 export function Field({
   label,
   hint,
   error,
   children,
 }: Labelled & { children: ReactNode }): ReactNode {
+  const attempts = use(AttemptsContext)
   return (
     <Column gap="xs">
       <Text kind="label" tone="inkSoft">
@@ -31,9 +35,11 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text kind="label" tone="danger" role="alert">
-          {error}
-        </Text>
+        <Revealed key={attempts} urgent>
+          <Text kind="label" tone="danger" role="alert">
+            {error}
+          </Text>
+        </Revealed>
       ) : null}
     </Column>
   )

@@ -1,11 +1,25 @@
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { useCommonText } from '@/core/i18n'
 import { space } from '@/core/theme'
-import { Button, Column, Page, Screen, type ScreenProps } from '@/core/ui'
+import { Button, Column, FormPage, Screen, type ScreenProps } from '@/core/ui'
+import { BeforeSaveContext, type BeforeSave } from './beforeSave'
+import { DraftNotice, OldDraftButtons } from './DraftNotice'
+import { AttemptsContext } from './Field'
+import { DraftKeyContext, type Draft } from './useDraft'
+
+/** What `useEditor` gives. A form that writes to the server has only the first two. */
+export interface ScreenEditor {
+  saving: boolean
+  save(): void
+  attempts?: number
+  draft?: Draft
+  beforeSave?: BeforeSave
+}
 
 interface Props extends ScreenProps {
-  editor: { saving: boolean; save(): void }
+  editor: ScreenEditor
   /** For a record that exists. The button stands at the end, away from Save. */
   deletion?: { label: string; onPress(): void }
 }
@@ -13,21 +27,41 @@ interface Props extends ScreenProps {
 /** A scrolling form. Its footer is Save, unless another is given. */
 export function FormScreen({ editor, deletion, footer, children, ...screen }: Props): ReactNode {
   const t = useCommonText()
+  const { draft } = editor
+  if (draft?.state === 'loading') return <Screen {...screen}>{null}</Screen>
+
+  const isOld = draft?.state === 'old'
+  const save = footer ?? (
+    <Button label={t('save')} busy={editor.saving} onPress={editor.save} grow />
+  )
   return (
     <Screen
       {...screen}
-      footer={
-        footer ?? <Button label={t('save')} busy={editor.saving} onPress={editor.save} grow />
-      }
+      footer={isOld ? <OldDraftButtons draft={draft} onSave={editor.save} /> : save}
     >
-      <Page>
-        {children}
+      <FormPage>
+        {draft && <DraftNotice draft={draft} />}
+        <Column style={isOld && styles.onHold}>
+          <ForFields editor={editor}>{children}</ForFields>
+        </Column>
         {deletion && (
           <Column style={{ paddingTop: space.xxl }}>
             <Button {...deletion} look="danger" icon={Trash} />
           </Column>
         )}
-      </Page>
+      </FormPage>
     </Screen>
   )
 }
+
+function ForFields({ editor, children }: Pick<Props, 'editor' | 'children'>): ReactNode {
+  return (
+    <BeforeSaveContext value={editor.beforeSave}>
+      <DraftKeyContext value={editor.draft?.key ?? null}>
+        <AttemptsContext value={editor.attempts ?? 0}>{children}</AttemptsContext>
+      </DraftKeyContext>
+    </BeforeSaveContext>
+  )
+}
+
+const styles = StyleSheet.create({ onHold: { opacity: 0.6, pointerEvents: 'none' } })

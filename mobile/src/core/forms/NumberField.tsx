@@ -1,49 +1,103 @@
-import { fromKg, parseDecimal, toKg } from '@broodbook/domain/units'
+import { fromKg, readNumber, toKg } from '@broodbook/domain/units'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
-import { Text } from '@/core/ui'
+import { Column, Revealed, Text } from '@/core/ui'
+import { useSaveQuestion } from './beforeSave'
+import { ChoiceField } from './ChoiceField'
 import type { Binding, Labelled } from './Field'
 import { TextField } from './TextField'
+import { useText } from './useText'
 
 interface Props extends Labelled, Binding<number | null> {
   unit?: string
   whole?: boolean
+  /** Save asks before it takes a value above this. */
+  usualMax?: number
   /** Between the stored number and the one that the keeper sees. */
   convert?: { show(stored: number): number; store(typed: number): number }
 }
 
+const UNCONVERTED = { show: (stored: number) => stored, store: (typed: number) => typed }
+
 /** Empty is null, and text that is no number is NaN. A value is converted only when it is typed. */
-export function NumberField({ value, onChange, unit, whole, convert, ...field }: Props): ReactNode {
+export function NumberField(props: Props): ReactNode {
+  const {
+    value,
+    onChange,
+    unit,
+    whole,
+    usualMax = Infinity,
+    convert = UNCONVERTED,
+    ...field
+  } = props
+  const t = useText()
   const format = useFormats()
   const [typed, setTyped] = useState<{ text: string; value: number | null }>()
+  const ownMark = format.number(0.5).includes(',') ? 'comma' : 'point'
+  const spell = (number: number): string => format.number(number, { max: 3, grouped: false })
+  const withUnit = (digits: string): string => (unit ? `${digits} ${unit}` : digits)
 
   function textOfValue(): string {
     if (typed && Object.is(typed.value, value)) return typed.text
-    if (value === null || Number.isNaN(value)) return ''
-    return format.number(convert?.show(value) ?? value, { max: 3, grouped: false })
+    return value === null || Number.isNaN(value) ? '' : spell(convert.show(value))
   }
 
-  function type(text: string): void {
-    const number = text.trim() === '' ? null : parseDecimal(text)
-    const stored = number !== null && convert ? convert.store(number) : number
+  function enter(text: string, stored: number | null): void {
     setTyped({ text, value: stored })
     onChange(stored)
   }
 
+  function type(text: string): void {
+    const [number = NaN] = readNumber(text, ownMark)
+    enter(text, text.trim() === '' ? null : convert.store(number))
+  }
+
+  const text = textOfValue()
+  const readings = readNumber(text, ownMark).filter((one) => !whole || Number.isInteger(one))
+  const isUnusual = value !== null && value > usualMax
+  useSaveQuestion(
+    isUnusual && {
+      title: t('unusual.title', {
+        label: field.label,
+        amount: withUnit(spell(convert.show(value))),
+      }),
+      message: t('unusual.message'),
+      confirmLabel: t('unusual.save'),
+      cancelLabel: t('unusual.correct'),
+    },
+  )
+
   return (
-    <TextField
-      {...field}
-      value={textOfValue()}
-      onChange={type}
-      keyboardType={whole ? 'number-pad' : 'decimal-pad'}
-      end={unit ? <Text tone="inkQuiet">{unit}</Text> : null}
-    />
+    <Column>
+      <TextField
+        {...field}
+        value={text}
+        onChange={type}
+        keyboardType={whole ? 'number-pad' : 'decimal-pad'}
+        end={unit ? <Text tone="inkQuiet">{unit}</Text> : null}
+      />
+      {readings.length > 1 && (
+        <Revealed>
+          <ChoiceField
+            label={t('whichNumber')}
+            options={readings.map((one) => ({
+              value: convert.store(one),
+              label: withUnit(spell(one)),
+            }))}
+            value={value}
+            onChange={(meant) => enter(text, meant)}
+          />
+        </Revealed>
+      )}
+    </Column>
   )
 }
 
 /** Holds kilograms, and shows and takes the keeper's own unit. */
-export function WeightField(props: Labelled & Binding<number | null>): ReactNode {
+export function WeightField(
+  props: Labelled & Binding<number | null> & { usualMax: number },
+): ReactNode {
   const { unitWeight } = usePreferences()
   return (
     <NumberField

@@ -1,4 +1,4 @@
-import type { FieldErrors as Codes } from '@broodbook/domain/records'
+import { futureFields, type FieldErrors as Codes } from '@broodbook/domain/records'
 import {
   get,
   set,
@@ -34,6 +34,10 @@ export interface Form<Values extends FieldValues> {
 }
 
 export interface SchemaForm<Values extends FieldValues, Valid> extends Form<Values> {
+  hasErrors: boolean
+  /** How often `submit` has run. */
+  attempts: number
+  reset(values: Values): void
   /**
    * Runs `work` if the values are valid. Field errors, from the schema, the journal or the
    * server, are shown inline and give false. Anything else is thrown.
@@ -45,31 +49,39 @@ export function useSchemaForm<Values extends FieldValues, Valid>(
   options: FormOptions<Values, Valid>,
 ): SchemaForm<Values, Valid> {
   const messages = useFieldMessages(options.messages)
-  const { control, getValues, setValue, setError, getFieldState, handleSubmit } = useForm<
-    Values,
-    unknown,
-    Valid
-  >({
-    defaultValues: options.initial as DefaultValues<Values>,
-    resolver(values) {
-      const parsed = options.schema.safeParse(values)
-      if (parsed.success) return { values: parsed.data, errors: {} }
-      const errors: FieldErrors<Values> = {}
-      for (const issue of parsed.error.issues) {
-        const path = issue.path.join('.')
-        if (!get(errors, path))
-          set(errors, path, { type: issue.code, message: messages.forIssue(issue) })
-      }
-      return { values: {}, errors }
-    },
-  })
+  const { control, getValues, setValue, setError, getFieldState, handleSubmit, reset, trigger } =
+    useForm<Values, unknown, Valid>({
+      defaultValues: options.initial as DefaultValues<Values>,
+      resolver(values) {
+        const parsed = options.schema.safeParse(values)
+        // A date that the record came with must not stop an edit of its other fields.
+        const ahead = futureFields(values, new Date()).filter(
+          (path) => get(values, path) !== get(options.initial, path),
+        )
+        if (parsed.success && ahead.length === 0) return { values: parsed.data, errors: {} }
+
+        const errors: FieldErrors<Values> = {}
+        for (const path of ahead)
+          set(errors, path, { type: 'custom', message: messages.forCode('in_future') })
+        for (const issue of parsed.error?.issues ?? []) {
+          const path = issue.path.join('.')
+          if (!get(errors, path))
+            set(errors, path, { type: issue.code, message: messages.forIssue(issue) })
+        }
+        return { values: {}, errors }
+      },
+    })
   const values = useWatch({ control }) as Values
   const state = useFormState({ control })
-  const { isSubmitted } = state
+  const { isSubmitted, errors } = state
 
   const bind: Form<Values>['bind'] = (name) => ({
     value: get(values, name),
-    onChange: (value) => setValue(name, value, { shouldValidate: isSubmitted }),
+    onChange(value) {
+      setValue(name, value)
+      // A change in one field can mend another, as a first day does a last day.
+      if (isSubmitted) void trigger([name, ...(Object.keys(errors) as FieldPath<Values>[])])
+    },
     error: getFieldState(name, state).error?.message,
   })
 
@@ -81,6 +93,9 @@ export function useSchemaForm<Values extends FieldValues, Valid>(
 
   return {
     values,
+    hasErrors: Object.keys(errors).length > 0,
+    attempts: state.submitCount,
+    reset,
     latestValues: getValues,
     bind,
     setValues(changed) {

@@ -45,9 +45,9 @@ export function Gallery({ photoKeys, onRemove }: Props): ReactNode {
   )
 }
 
-type FieldProps = Binding<string[]> & { label?: string; draftKey?: string }
+type FieldProps = Binding<string[]> & { label?: string; name?: string }
 
-export function PhotosField({ label, value, onChange, error, draftKey }: FieldProps): ReactNode {
+export function PhotosField({ label, value, onChange, error, name }: FieldProps): ReactNode {
   const t = useText()
   return (
     <Field label={label ?? t('photos')} error={error}>
@@ -56,7 +56,7 @@ export function PhotosField({ label, value, onChange, error, draftKey }: FieldPr
         onRemove={(key) => onChange(value.filter((other) => other !== key))}
       />
       <PhotoButtons
-        draftKey={draftKey}
+        name={name}
         held={value.length}
         onAdd={(added) => onChange([...value, ...added.map(({ key }) => key)])}
       />

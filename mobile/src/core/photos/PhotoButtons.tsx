@@ -2,9 +2,10 @@ import { LIMITS } from '@broodbook/domain/records'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useDraftKey, useFieldAction } from '@/core/forms'
 import { useServices, type PickedPhoto } from '@/core/services'
 import { useAccount } from '@/core/session'
-import { Button, Notice, Row, useAction } from '@/core/ui'
+import { Button, Notice, Row } from '@/core/ui'
 import { keepPhotos, type KeptPhoto } from './keepPhotos'
 import { RecoveredPhotos } from './RecoveredPhotos'
 import { noteCameraOpenFor } from './recovery'
@@ -16,16 +17,18 @@ interface Props {
   onAdd(photos: KeptPhoto[]): void
   /** Also keeps each photo's sharper pieces, which the form must release when it is done. */
   inPieces?: boolean
-  /** For a form with a draft, which then gets a photo taken as Android ended the app. */
-  draftKey?: string
+  /** Tells apart a form's sets of photos, for one that was taken as Android ended the app. */
+  name?: string
 }
 
 /** Takes or chooses photos, and keeps them in the account's folder under new keys. */
-export function PhotoButtons({ held, onAdd, draftKey, inPieces = false }: Props): ReactNode {
+export function PhotoButtons({ held, onAdd, name, inPieces = false }: Props): ReactNode {
   const t = useText()
   const { photoPicker, newId } = useServices()
   const { journal, photos } = useAccount()
   const [cameraDenied, setCameraDenied] = useState(false)
+  const formKey = useDraftKey()
+  const draftKey = formKey && name ? `${formKey} ${name}` : formKey
   const room = LIMITS.photosPerRecord - held
 
   // The keeper may type on while photos are shrunk, and an older `onAdd` would undo that.
@@ -39,13 +42,13 @@ export function PhotoButtons({ held, onAdd, draftKey, inPieces = false }: Props)
     if (kept.length > 0) latestOnAdd.current(kept)
   }
 
-  const take = useAction(async () => {
-    await noteCameraOpenFor(journal, draftKey ?? null, { inPieces })
+  const take = useFieldAction(async () => {
+    await noteCameraOpenFor(journal, draftKey, { inPieces })
     const taken = await photoPicker.take({ inPieces })
     setCameraDenied(taken === 'denied')
     if (taken !== 'denied') await keep(taken)
   })
-  const choose = useAction(async () => keep(await photoPicker.choose(room, { inPieces })))
+  const choose = useFieldAction(async () => keep(await photoPicker.choose(room, { inPieces })))
 
   if (room <= 0) return <Notice message={t('full')} />
   return (

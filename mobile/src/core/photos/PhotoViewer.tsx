@@ -28,9 +28,16 @@ export function PhotoViewer({ photoKey, title, onClose, onStep, onRemove }: Prop
       actions={
         <>
           {onStep && (
-            <IconButton icon={ChevronLeft} label={t('previous')} onPress={() => onStep(-1)} />
+            <IconButton
+              icon={ChevronLeft}
+              label={t('previous')}
+              onPress={() => onStep(-1)}
+              repeats
+            />
           )}
-          {onStep && <IconButton icon={ChevronRight} label={t('next')} onPress={() => onStep(1)} />}
+          {onStep && (
+            <IconButton icon={ChevronRight} label={t('next')} onPress={() => onStep(1)} repeats />
+          )}
           {onRemove && (
             <IconButton icon={Trash} tone="danger" label={t('remove')} onPress={onRemove} />
           )}

@@ -3,7 +3,7 @@ import { completeTask, reopenTask } from '@/core/data'
 import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
-import { showToast, useAction } from '@/core/ui'
+import { hideToast, showToast, useAction } from '@/core/ui'
 import { useText } from './useText'
 
 /** Completes an open task and offers Undo, or reopens one that is done. */
@@ -13,7 +13,10 @@ export function useTick(): (task: Task) => void {
   const { journal } = useAccount()
   const { haptic } = useServices()
 
-  const reopen = useAction(({ id }: Task) => journal.write((writer) => reopenTask(writer, id)))
+  const reopen = useAction(async ({ id }: Task) => {
+    await journal.write((writer) => reopenTask(writer, id))
+    hideToast()
+  })
   const complete = useAction(async (task: Task) => {
     await journal.write((writer) => completeTask(writer, task.id))
     haptic()

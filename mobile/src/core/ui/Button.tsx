@@ -30,7 +30,7 @@ export function Button(props: ButtonProps): ReactNode {
   const colors = useColors()
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, grow && styles.grow]}

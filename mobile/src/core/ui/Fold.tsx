@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react'
 import { corner, useColors } from '@/core/theme'
 import { Icon } from './Icon'
 import { MenuRow } from './MenuRow'
+import { Revealed } from './Revealed'
 import { Touchable } from './Touchable'
 
 interface Props {
@@ -31,7 +32,7 @@ export function Fold({ startOpen = false, forceOpen, children, ...row }: Props):
       >
         <MenuRow {...row} end={<Icon of={open ? ChevronUp : ChevronDown} tone="inkQuiet" />} />
       </Touchable>
-      {open && children}
+      {open && <Revealed>{children}</Revealed>}
     </>
   )
 }

@@ -13,15 +13,16 @@ interface Props {
   tone?: Tone
   solid?: boolean
   disabled?: boolean
+  /** Counts every tap however quick, as a stepper must. */
+  repeats?: boolean
 }
 
-export function IconButton({ icon, label, onPress, tone, solid, disabled }: Props): ReactNode {
+export function IconButton({ icon, label, tone, solid, ...touch }: Props): ReactNode {
   const colors = useColors()
   return (
     <Touchable
+      {...touch}
       aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
       style={[styles.button, solid && { backgroundColor: colors.action }]}
     >
       <Icon of={icon} tone={solid ? 'onAction' : tone} size="iconLarge" />

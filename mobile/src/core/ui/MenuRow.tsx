@@ -36,7 +36,7 @@ export function MenuRow({ title, detail, icon, tone, end, onPress }: Props): Rea
       {end ?? (onPress && <Icon of={ChevronRight} tone="inkQuiet" />)}
     </View>
   )
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content
 }
 
 interface ToggleProps extends Pick<Props, 'title' | 'detail' | 'icon'> {

@@ -4,6 +4,7 @@ import { corner, space, useColors, type Status } from '@/core/theme'
 import { Icon } from './Icon'
 import { Column, Row } from './layout'
 import { Pill } from './Pill'
+import { Revealed } from './Revealed'
 import { Text } from './Text'
 
 interface Props {
@@ -18,14 +19,16 @@ export function Notice({ message, status, icon, action }: Props): ReactNode {
   const backgroundColor = useColors()[status ? (`${status}Tint` as const) : 'raised']
   const tone = status ?? 'inkSoft'
   return (
-    <Column gap="s" style={{ backgroundColor, borderRadius: corner.m, padding: space.m }}>
-      <Row gap="gap">
-        {icon && <Icon of={icon} tone={tone} />}
-        <Text kind="label" tone={tone} aria-live="polite" grow>
-          {message}
-        </Text>
-      </Row>
-      {action && <Pill {...action} />}
-    </Column>
+    <Revealed>
+      <Column gap="s" style={{ backgroundColor, borderRadius: corner.m, padding: space.m }}>
+        <Row gap="gap">
+          {icon && <Icon of={icon} tone={tone} />}
+          <Text kind="label" tone={tone} aria-live="polite" grow>
+            {message}
+          </Text>
+        </Row>
+        {action && <Pill {...action} />}
+      </Column>
+    </Revealed>
   )
 }

@@ -5,6 +5,12 @@ import { size, space } from '@/core/theme'
 import { Column } from './layout'
 import { PullToSync } from './PullToSync'
 
+export const PAGE_PADDING = {
+  paddingHorizontal: space.l,
+  paddingTop: space.xxs,
+  paddingBottom: size.row + space.wide,
+}
+
 interface Scrolling {
   /** A pull down syncs. For what shows the journal, not for forms. */
   syncs?: boolean
@@ -15,7 +21,7 @@ export function Page({ children, syncs }: Scrolling & { children: ReactNode }): 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.page}
+      contentContainerStyle={PAGE_PADDING}
       refreshControl={syncs ? <PullToSync /> : undefined}
     >
       <Column>{children}</Column>
@@ -48,13 +54,12 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       // By default the list would hold its place, and hide a new record above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.page}
+      contentContainerStyle={PAGE_PADDING}
       refreshControl={syncs ? <PullToSync /> : undefined}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: space.l, paddingTop: space.xxs, paddingBottom: size.row + space.wide },
   spaced: { paddingBottom: space.gap },
 })

@@ -8,6 +8,7 @@ import { size, space } from '@/core/theme'
 import { Row } from './layout'
 import { PartialBanner } from './partial'
 import { Text } from './Text'
+import { ToastDock } from './ToastDock'
 
 export interface ScreenProps {
   title: string
@@ -53,6 +54,7 @@ export function Screen({ title, subtitle, actions, footer, children }: ScreenPro
       />
       {isSignedIn && <PartialBanner />}
       <View style={styles.fill}>{children}</View>
+      <ToastDock />
       {footer ? <Footer>{footer}</Footer> : null}
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
@@ -76,6 +78,7 @@ export function TabScreen({
         {actions}
       </Row>
       <View style={styles.fill}>{children}</View>
+      <ToastDock />
       {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   )

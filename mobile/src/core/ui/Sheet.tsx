@@ -2,13 +2,14 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetHandle,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState, type ReactNode } from 'react'
-import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCommonText } from '@/core/i18n'
@@ -16,6 +17,7 @@ import { corner, durationMs, space, useColors } from '@/core/theme'
 import { IconButton } from './IconButton'
 import { Column, Row } from './layout'
 import { Text } from './Text'
+import { useSingleTap } from './useSingleTap'
 
 interface Props {
   title: string
@@ -73,8 +75,14 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props): 
 const ANIMATION = { duration: durationMs.slow }
 const BACKDROP = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.6, accessible: false }
 
+// The library's own would close the sheet on the second tap of the two that opened it.
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} {...BACKDROP} />
+  const close = useSingleTap(useBottomSheet().close)
+  return (
+    <BottomSheetBackdrop {...props} {...BACKDROP} pressBehavior="none">
+      <Pressable accessible={false} onPress={close} style={styles.fill} />
+    </BottomSheetBackdrop>
+  )
 }
 
 function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {

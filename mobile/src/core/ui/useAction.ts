@@ -17,15 +17,17 @@ export function useAction<Args extends unknown[]>(
   const [busy, setBusy] = useState(false)
   // A glove can tap twice before the state has been drawn.
   const running = useRef(false)
+  const hideFailure = useRef<() => void>(null)
 
   function run(...args: Args): void {
     if (running.current) return
     running.current = true
     setBusy(true)
+    hideFailure.current?.()
     work(...args)
       .catch((error: unknown) => {
         reportError('action', error)
-        showToast({ text: explain(error), failure: true })
+        hideFailure.current = showToast({ text: explain(error), failure: true })
       })
       .finally(() => {
         running.current = false

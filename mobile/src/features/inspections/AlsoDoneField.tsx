@@ -9,17 +9,16 @@ import {
   type Binding,
 } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
-import { Section, useAction } from '@/core/ui'
+import { Revealed, Section, useAction } from '@/core/ui'
 import { useText } from './useText'
 
 interface Props extends Binding<Work[]> {
   /** The time of the visit. */
   at: string
-  draftKey?: string
 }
 
 /** A feeding, treatment or harvest done at the same visit. Ticking one brings up its fields. */
-export function AlsoDoneField({ at, draftKey, value, onChange, error }: Props): ReactNode {
+export function AlsoDoneField({ at, value, onChange, error }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const messages = useFieldMessages(useWork().messages)
@@ -54,9 +53,11 @@ export function AlsoDoneField({ at, draftKey, value, onChange, error }: Props): 
         onChange={tick.run}
       />
       {value.map((work) => (
-        <Section key={work.kind} title={term(`eventKind.${work.kind}`)}>
-          <WorkFields form={formOf(work)} draftKey={draftKey} />
-        </Section>
+        <Revealed key={work.kind}>
+          <Section title={term(`eventKind.${work.kind}`)}>
+            <WorkFields form={formOf(work)} />
+          </Section>
+        </Revealed>
       ))}
     </>
   )

@@ -1,7 +1,8 @@
+import { USUAL_MAX } from '@broodbook/domain/units'
 import Flag from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
 import type { HiveFlag } from '@/core/data'
-import { TextField, WeightField, type Form } from '@/core/forms'
+import { InstantField, TextField, WeightField, type Form } from '@/core/forms'
 import { FlagFields } from '@/core/hives'
 import { useCommonText, useTerms } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
@@ -15,25 +16,27 @@ import { useText } from './useText'
 interface Props {
   form: Form<InspectionValues>
   hive: HiveFlag
-  draftKey?: string
 }
 
-export function InspectionFields({ form, hive, draftKey }: Props): ReactNode {
+export function InspectionFields({ form, hive }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
   const flag = form.values.flag ?? hive
+  const at = form.bind('at')
   return (
     <>
+      {/* The header, where the time is set, has no room for its error. */}
+      {at.error ? <InstantField label={t('inspected')} notFuture {...at} /> : null}
       <Observations form={form} />
-      <WeightField label={t('weight')} {...form.bind('weightKg')} />
+      <WeightField label={t('weight')} usualMax={USUAL_MAX.hiveKg} {...form.bind('weightKg')} />
       <TextField label={common('note')} multiline {...form.bind('note')} />
-      <PhotosField draftKey={draftKey} {...form.bind('photoKeys')} />
+      <PhotosField {...form.bind('photoKeys')} />
       <HealthFields {...form.bind('healthSigns')} />
       <Fold icon={Flag} title={t('setFlag')} detail={term(`flag.${flag.flag}`)}>
         <FlagFields {...form.bind('flag')} value={flag} />
       </Fold>
-      <AlsoDoneField at={form.values.at} draftKey={draftKey} {...form.bind('alsoDone')} />
+      <AlsoDoneField at={form.values.at} {...form.bind('alsoDone')} />
     </>
   )
 }

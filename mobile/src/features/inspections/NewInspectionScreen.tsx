@@ -5,10 +5,10 @@ import { FormScreen, useEditor } from '@/core/forms'
 import type { RoundStep } from '@/core/hives'
 import { useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
-import { Button, Loaded, Notice } from '@/core/ui'
-import { draftKey, readDraft } from './draft'
+import { Button, Loaded } from '@/core/ui'
+import { draftKey, draftSchema } from './draft'
 import { InspectionFields } from './InspectionFields'
-import { emptyInspection, type InspectionValues } from './inspectionValues'
+import { emptyInspection } from './inspectionValues'
 import { LastTime } from './LastTime'
 import { findLastInspection } from './queries'
 import { useText } from './useText'
@@ -24,8 +24,7 @@ export function NewInspectionScreen({
 }): ReactNode {
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
-    const draft = await readDraft(db, hiveId)
-    return hive && { hive, draft, last: await findLastInspection(db, hiveId) }
+    return hive && { hive, last: await findLastInspection(db, hiveId) }
   })
   return (
     <Loaded query={query}>
@@ -36,12 +35,11 @@ export function NewInspectionScreen({
 
 interface Props {
   hive: PlacedHive
-  draft: Partial<InspectionValues> | null
   last: Inspection | null
   step?: RoundStep
 }
 
-function NewInspection({ hive, draft, last, step }: Props): ReactNode {
+function NewInspection({ hive, last, step }: Props): ReactNode {
   const t = useText()
   const visit = useVisit(hive, async (writer, fields) => {
     const id = await writer.create('inspection', fields)
@@ -50,7 +48,8 @@ function NewInspection({ hive, draft, last, step }: Props): ReactNode {
   const editor = useEditor({
     ...visit,
     initial: emptyInspection(hive.id),
-    draft: { key: draftKey(hive.id), found: draft },
+    draftKey: draftKey(hive.id),
+    draftSchema,
   })
   return (
     <FormScreen
@@ -74,10 +73,9 @@ function NewInspection({ hive, draft, last, step }: Props): ReactNode {
         )
       }
     >
-      {draft && <Notice message={t('draftRestored')} />}
       {last && <LastTime inspection={last} onRepeat={editor.setValues} />}
       <OpenTasks hiveId={hive.id} />
-      <InspectionFields form={editor} hive={hive} draftKey={draftKey(hive.id)} />
+      <InspectionFields form={editor} hive={hive} />
       {step?.moreButtons}
     </FormScreen>
   )

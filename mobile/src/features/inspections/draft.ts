@@ -16,10 +16,12 @@ const draftFields = inspectionFields.extend({
   alsoDone: storedWorks,
 }) satisfies z.ZodType<InspectionValues>
 
+export const draftSchema = storedFields(draftFields)
+
 export function draftKey(hiveId: string): string {
   return draftKeyOf('inspection', hiveId)
 }
 
 export function readDraft(db: Db, hiveId: string): Promise<Partial<InspectionValues> | null> {
-  return readLocal(db, draftKey(hiveId), storedFields(draftFields))
+  return readLocal(db, draftKey(hiveId), draftSchema)
 }

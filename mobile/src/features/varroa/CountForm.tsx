@@ -15,10 +15,12 @@ import {
   type Option,
 } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
+import { draftKeyOf } from '@/core/journal'
 import { PhotoButtons } from '@/core/photos'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, Column, Notice, Row, Section } from '@/core/ui'
 import { countSchema, countValues, rateOf, type CountValues } from './countValues'
+import { countDraft } from './draft'
 import { PhotoCard } from './PhotoCard'
 import { PhotoGuide } from './PhotoGuide'
 import { Result } from './Result'
@@ -36,10 +38,9 @@ interface Props {
   hives: Option<string>[]
   /** The count being edited. */
   count?: VarroaCount
-  draft?: { key: string; found: Partial<CountValues> | null }
 }
 
-export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
+export function CountForm({ hiveId, hives, count }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const thresholds = usePreferences()
@@ -49,7 +50,8 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
   const editor = useEditor({
     schema: countSchema,
     initial: countValues(hiveId, count),
-    draft,
+    draftKey: count ? null : draftKeyOf('varroaCount', hiveId),
+    draftSchema: countDraft,
     messages: { too_many_marks: t('tooManyMarks', { count: MAX_MITE_POINTS }) },
     confirm: ({ photos }) => lacks.confirmSaving(photos),
     write: (writer, valid) => saveCount(writer, valid, { opened: count, thresholds, ...texts }),
@@ -65,6 +67,8 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
     setReviewing(false)
   }
 
+  const save = (): void => (editor.values.isProposal ? setReviewing(true) : editor.save())
+
   const remove = ({ id }: VarroaCount): void =>
     editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>
       writer.remove('varroaCount', id),
@@ -73,7 +77,7 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
   return (
     <FormScreen
       title={term('record.varroaCount')}
-      editor={{ ...editor, saving: editor.saving || board.isTotalPending }}
+      editor={{ ...editor, save, saving: editor.saving || board.isTotalPending }}
       footer={
         editor.values.isProposal ? (
           <Button
@@ -110,14 +114,7 @@ export function CountForm({ hiveId, hives, count, draft }: Props): ReactNode {
         {board.photos.map((photo, index) => (
           <PhotoCard key={photo.key} photo={photo} number={index + 1} board={board} />
         ))}
-        {!board.analysing && (
-          <PhotoButtons
-            held={board.photos.length}
-            draftKey={draft?.key}
-            inPieces
-            onAdd={board.add}
-          />
-        )}
+        {!board.analysing && <PhotoButtons held={board.photos.length} inPieces onAdd={board.add} />}
       </Section>
       {reviewing && (
         <Review photos={board.photos} onConfirm={confirm} onClose={() => setReviewing(false)} />

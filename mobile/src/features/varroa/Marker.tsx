@@ -41,8 +41,13 @@ export function Marker({ photo, picture, onChange, onClose }: Props): ReactNode 
       onClose={onClose}
       actions={
         <>
-          <IconButton icon={ZoomOut} label={t('marker.zoomOut')} onPress={() => zoomBy(0.5)} />
-          <IconButton icon={ZoomIn} label={t('marker.zoomIn')} onPress={() => zoomBy(2)} />
+          <IconButton
+            icon={ZoomOut}
+            label={t('marker.zoomOut')}
+            onPress={() => zoomBy(0.5)}
+            repeats
+          />
+          <IconButton icon={ZoomIn} label={t('marker.zoomIn')} onPress={() => zoomBy(2)} repeats />
         </>
       }
       footer={<Button label={common('done')} onPress={onClose} grow />}

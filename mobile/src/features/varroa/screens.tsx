@@ -3,11 +3,10 @@ import type { ReactNode } from 'react'
 import { readHiveSummaries } from '@/core/data'
 import type { Option } from '@/core/forms'
 import { hiveOptions } from '@/core/hives'
-import { draftKeyOf, findRecord, readLocal, type Db } from '@/core/journal'
+import { findRecord, type Db } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { CountForm } from './CountForm'
-import { countDraft } from './draft'
 
 /** The living hives, and the count's own. Null when that one has been deleted. */
 async function hivesToChoose(db: Db, hiveId: string): Promise<Option<string>[] | null> {
@@ -17,10 +16,9 @@ async function hivesToChoose(db: Db, hiveId: string): Promise<Option<string>[] |
 }
 
 export function NewCountScreen({ hiveId }: { hiveId: string }): ReactNode {
-  const key = draftKeyOf('varroaCount', hiveId)
   const query = useJournalSnapshot([hiveId], async (db) => {
     const hives = await hivesToChoose(db, hiveId)
-    return hives && { hiveId, hives, draft: { key, found: await readLocal(db, key, countDraft) } }
+    return hives && { hiveId, hives }
   })
   return <Loaded query={query}>{(found) => <CountForm {...found} />}</Loaded>
 }

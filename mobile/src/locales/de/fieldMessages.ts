@@ -12,6 +12,7 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   too_long: 'Höchstens %{limit} Zeichen',
   bad_text: 'Ein Zeichen darin lässt sich nicht speichern. Tippe den Text neu.',
   bad_date: 'Prüfe das Jahr',
+  in_future: 'Das liegt in der Zukunft',
   one_target: 'Wähle ein Volk oder einen Stand',
   name_taken: 'Der Name ist an diesem Stand schon vergeben',
   bad_email: 'Gib eine E-Mail-Adresse ein, etwa name@example.org',

@@ -9,7 +9,6 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Durchgesehen',
   lastTime: 'Zuletzt · %{when}',
   nothingNoted: 'Es wurde nichts notiert.',
-  draftRestored: 'Deine angefangene Durchsicht ist wieder da.',
   queenSeen: 'Königin gesehen',
   unknown: 'Unklar',
   eggsSeen: 'Stifte gesehen',

@@ -11,6 +11,7 @@ export const fieldMessages = {
   too_long: 'At most %{limit} characters',
   bad_text: 'This holds a character that cannot be saved. Type it again.',
   bad_date: 'Check the year',
+  in_future: 'This lies in the future',
   one_target: 'Choose a hive or an apiary',
   name_taken: 'Name already used in this apiary',
   bad_email: 'Enter an e-mail address, such as name@example.org',

@@ -7,7 +7,6 @@ export const inspections = {
   inspected: 'Inspected',
   lastTime: 'Last time · %{when}',
   nothingNoted: 'Nothing was noted.',
-  draftRestored: 'Your unfinished inspection is back, as you left it.',
   queenSeen: 'Queen seen',
   unknown: 'Unknown',
   eggsSeen: 'Eggs seen',

@@ -12,6 +12,7 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   too_long: 'Como máximo %{limit} caracteres',
   bad_text: 'Contiene un carácter que no se puede guardar. Escríbelo de nuevo.',
   bad_date: 'Revisa el año',
+  in_future: 'Esta fecha está en el futuro',
   one_target: 'Elige una colmena o un colmenar',
   name_taken: 'Ese nombre ya se usa en este colmenar',
   bad_email: 'Escribe un correo, como nombre@example.org',

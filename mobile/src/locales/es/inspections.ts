@@ -9,7 +9,6 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Revisada',
   lastTime: 'Última vez · %{when}',
   nothingNoted: 'No se anotó nada.',
-  draftRestored: 'Tu revisión sin terminar está como la dejaste.',
   queenSeen: 'Reina vista',
   unknown: 'No sé',
   eggsSeen: 'Huevos vistos',

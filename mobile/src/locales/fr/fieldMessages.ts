@@ -12,6 +12,7 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   too_long: '%{limit} caractères au maximum',
   bad_text: 'Un caractère ne peut pas être enregistré. Saisissez le texte à nouveau.',
   bad_date: 'Vérifiez l’année',
+  in_future: 'Cette date est dans le futur',
   one_target: 'Choisissez une ruche ou un rucher',
   name_taken: 'Nom déjà utilisé dans ce rucher',
   bad_email: 'Saisissez une adresse e-mail, par exemple nom@example.org',

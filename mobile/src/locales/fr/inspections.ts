@@ -9,7 +9,6 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Visitée',
   lastTime: 'Dernière visite · %{when}',
   nothingNoted: 'Rien n’a été noté.',
-  draftRestored: 'Votre visite inachevée est là, telle que vous l’avez laissée.',
   queenSeen: 'Reine vue',
   unknown: 'Incertain',
   eggsSeen: 'Œufs vus',

@@ -1,0 +1,16 @@
+export const forms = {
+  draft: {
+    restored: 'Dein angefangener Eintrag ist wieder da.',
+    from: 'Dieser angefangene Eintrag gilt für den %{date} (%{ago}).',
+    carryOn: 'Weiter ausfüllen',
+    startAfresh: 'Neu anfangen',
+    saveFor: 'Für den %{date} speichern',
+  },
+  whichNumber: 'Was meinst du?',
+  unusual: {
+    title: '%{label}: %{amount}?',
+    message: 'Das ist weit mehr als üblich.',
+    save: 'Trotzdem speichern',
+    correct: 'Korrigieren',
+  },
+}

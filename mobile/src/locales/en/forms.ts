@@ -1,0 +1,16 @@
+export const forms = {
+  draft: {
+    restored: 'Your unfinished entry is back, as you left it.',
+    from: 'This unfinished entry is for %{date} (%{ago}).',
+    carryOn: 'Go on with it',
+    startAfresh: 'Start afresh',
+    saveFor: 'Save it for %{date}',
+  },
+  whichNumber: 'Which do you mean?',
+  unusual: {
+    title: '%{label}: %{amount}?',
+    message: 'That is far more than usual.',
+    save: 'Save anyway',
+    correct: 'Correct it',
+  },
+}

@@ -1,0 +1,16 @@
+export const forms = {
+  draft: {
+    restored: 'Tu registro sin terminar está como lo dejaste.',
+    from: 'Este registro sin terminar es del %{date} (%{ago}).',
+    carryOn: 'Seguir con él',
+    startAfresh: 'Empezar de nuevo',
+    saveFor: 'Guardar con fecha %{date}',
+  },
+  whichNumber: '¿Qué quieres decir?',
+  unusual: {
+    title: '%{label}: ¿%{amount}?',
+    message: 'Es mucho más de lo habitual.',
+    save: 'Guardar de todos modos',
+    correct: 'Corregir',
+  },
+}

@@ -1,0 +1,16 @@
+export const forms = {
+  draft: {
+    restored: 'Votre saisie inachevée est là, telle que vous l’avez laissée.',
+    from: 'Cette saisie inachevée est datée du %{date} (%{ago}).',
+    carryOn: 'La compléter',
+    startAfresh: 'Recommencer',
+    saveFor: 'Enregistrer pour le %{date}',
+  },
+  whichNumber: 'Que voulez-vous dire ?',
+  unusual: {
+    title: '%{label} : %{amount} ?',
+    message: 'C’est bien plus que d’habitude.',
+    save: 'Enregistrer quand même',
+    correct: 'Corriger',
+  },
+}
