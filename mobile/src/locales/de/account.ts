@@ -57,7 +57,7 @@ export const account: Phrases['account'] = {
   changePassword: {
     title: 'Passwort ändern',
     intro:
-      'Deine anderen angemeldeten Handys bieten einen Export an und entfernen dann ihre Kopie. Was dort noch wartet, wird nach der nächsten Anmeldung gesendet.',
+      'Deine anderen Handys werden abgemeldet. Was dort noch wartet, wird nach der nächsten Anmeldung gesendet.',
     current: 'Aktuelles Passwort',
     field: 'Neues Passwort',
     action: 'Passwort speichern',

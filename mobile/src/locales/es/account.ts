@@ -57,7 +57,7 @@ export const account: Phrases['account'] = {
   changePassword: {
     title: 'Cambiar contraseña',
     intro:
-      'Tus otros teléfonos con la sesión abierta ofrecen exportar y después quitan su copia. Su trabajo pendiente se envía cuando vuelvan a iniciarla.',
+      'Se cierra la sesión en tus otros teléfonos. Su trabajo pendiente se envía cuando vuelvan a iniciarla.',
     current: 'Contraseña actual',
     field: 'Nueva contraseña',
     action: 'Guardar contraseña',

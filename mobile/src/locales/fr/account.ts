@@ -57,7 +57,7 @@ export const account: Phrases['account'] = {
   changePassword: {
     title: 'Changer de mot de passe',
     intro:
-      'Vos autres téléphones connectés proposent un export, puis retirent leur copie. Leur travail en attente partira à leur prochaine connexion.',
+      'Vos autres téléphones sont déconnectés. Leur travail en attente partira à leur prochaine connexion.',
     current: 'Mot de passe actuel',
     field: 'Nouveau mot de passe',
     action: 'Enregistrer le mot de passe',
