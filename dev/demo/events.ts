@@ -1,3 +1,4 @@
+import { syrupKg } from '@broodbook/domain/feeding'
 import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
 import type { NewFields } from '@broodbook/domain/records'
 import type { Change } from '@broodbook/domain/sync'
@@ -41,7 +42,14 @@ export function eventsOf(hive: DemoHive, place: number): Change[] {
       frames: 9 + (place % 5),
     },
     treatment: thymolFrom(-305),
-    feeding: { kind: 'feeding', at: at(-270), feedType: 'heavySyrup', amountKg: 12 },
+    feeding: {
+      kind: 'feeding',
+      at: at(-270),
+      feedType: 'heavySyrup',
+      amountKg: syrupKg(9, 'heavySyrup'),
+      volume: 9,
+      volumeUnit: 'L',
+    },
     'winter treatment': {
       kind: 'treatment',
       at: at(-175),

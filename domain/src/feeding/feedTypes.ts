@@ -1,15 +1,8 @@
 import type { Terms } from '../language'
+import { SYRUPS } from './syrup'
 
 /** The feeds that the app offers, stored by these names. Any other feed is stored as typed. */
-export const KNOWN_FEEDS = [
-  'lightSyrup',
-  'mediumSyrup',
-  'heavySyrup',
-  'invertSyrup',
-  'fondant',
-  'pollenPatty',
-  'honey',
-] as const
+export const KNOWN_FEEDS = [...SYRUPS, 'fondant', 'pollenPatty', 'honey'] as const
 
 export type KnownFeed = (typeof KNOWN_FEEDS)[number]
 

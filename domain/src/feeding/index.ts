@@ -1,2 +1,4 @@
+export * from './amounts'
+export * from './amountText'
 export * from './feedTypes'
 export * from './syrup'

@@ -1,14 +1,14 @@
-import type { KnownFeed } from './feedTypes'
+export const SYRUPS = ['lightSyrup', 'mediumSyrup', 'heavySyrup', 'invertSyrup'] as const
+
+export type Syrup = (typeof SYRUPS)[number]
 
 /** At 20 °C, for 50%, 60%, 67% and 73% sugar by weight. */
-const KG_PER_LITRE = {
+const KG_PER_LITRE: Record<Syrup, number> = {
   lightSyrup: 1.23,
   mediumSyrup: 1.29,
   heavySyrup: 1.33,
   invertSyrup: 1.36,
-} satisfies Partial<Record<KnownFeed, number>>
-
-export type Syrup = keyof typeof KG_PER_LITRE
+}
 
 export function isSyrup(feedType: string | null): feedType is Syrup {
   return feedType !== null && Object.hasOwn(KG_PER_LITRE, feedType)

@@ -13,7 +13,7 @@ export function describeFindings(found: Fields<'inspection'>, options: FormatOpt
     found.framesOfBees !== null && t('bees', { count: found.framesOfBees }),
     found.framesOfStores !== null && t('stores', { count: found.framesOfStores }),
     found.temperament !== null && t('temperament', { count: found.temperament }),
-    found.weightKg !== null && formatsFor(options).weight(found.weightKg),
+    found.weightKg !== null && formatsFor(options).typedWeight(found.weightKg),
   ]
   return upperFirst(dotted(...parts))
 }

@@ -21,6 +21,9 @@ export interface Formats {
   number(value: number, digits?: Digits): string
   /** "48.2 kg" or "106.3 lb" */
   weight(kg: number): string
+  /** "12.25 kg". It keeps the digits that a keeper can have typed, and rounds any other figure. */
+  typedWeight(kg: number): string
+  typedAmount(amount: number, unit: string): string
   /** "34.6 °C" */
   temperature(celsius: number, digits?: Digits): string
   /** "14 May 2027" */
@@ -39,6 +42,8 @@ export interface Formats {
   percent(value: number): string
 }
 
+const TYPED_DECIMALS = 3
+
 /** Writes numbers, weights and dates in a keeper's language and units. */
 export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOptions): Formats {
   const zone = inZone(timeZone)
@@ -49,12 +54,20 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
       ...zone,
     })
 
+  function rounded(amount: number, unit: string, max = Math.abs(amount) < 10 ? 2 : 1): string {
+    return `${formatNumber(amount, locale, { max })} ${unit}`
+  }
+
+  function typedAmount(amount: number, unit: string): string {
+    const isShort = Math.abs(amount - Number(amount.toFixed(TYPED_DECIMALS))) < 1e-9
+    return isShort ? rounded(amount, unit, TYPED_DECIMALS) : rounded(amount, unit)
+  }
+
   return {
     number: (value, digits) => formatNumber(value, locale, digits),
-    weight(kg) {
-      const amount = fromKg(kg, unitWeight)
-      return `${formatNumber(amount, locale, { max: Math.abs(amount) < 10 ? 2 : 1 })} ${unitWeight}`
-    },
+    weight: (kg) => rounded(fromKg(kg, unitWeight), unitWeight),
+    typedWeight: (kg) => typedAmount(fromKg(kg, unitWeight), unitWeight),
+    typedAmount,
     temperature: (celsius, digits) =>
       `${formatNumber(fromCelsius(celsius, unitTemp), locale, digits)} °${unitTemp}`,
     date: (when) => spell(when, `${dayAndMonth} yyyy`),

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { shiftDay } from '../dates'
+import { reconcileAmount } from '../feeding/amounts'
 import { withdrawalEndToStore } from '../treatments/withdrawal'
+import { VOLUME_UNITS } from '../units'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, instant, kilograms, line, link, madeBy, note, optional, photos } from './fields'
@@ -50,7 +52,13 @@ const treatment = {
   purchasedOn: optional(day),
 }
 
-const feeding = { feedType: line, amountKg: optional(kilograms) }
+const feeding = {
+  feedType: line,
+  amountKg: optional(kilograms),
+  /** As it was typed, for syrup that was measured and not weighed. */
+  volume: optional(z.number().min(0).max(1000)),
+  volumeUnit: optional(z.enum(VOLUME_UNITS)),
+}
 
 const harvest = {
   honeyKg: optional(kilograms),
@@ -102,8 +110,9 @@ export const eventDescription = {
   schema: eventFields,
   parents: { hiveId: 'hive' },
   dateField: 'at',
-  mergeGroups: [],
+  mergeGroups: [['amountKg', 'volume', 'volumeUnit']],
   workedOut(event) {
+    if (event.kind === 'feeding') return reconcileAmount(event)
     // With no period, the end is a day that the keeper typed.
     return event.withdrawalDays === null ? {} : { withdrawalEndsOn: withdrawalEndToStore(event) }
   },

@@ -33,7 +33,7 @@ export const HEADINGS = {
   queenObservations: [...QUEEN, 'date', 'text'],
   inspections: [...DATED, ...DETAILS.inspections, 'photos'],
   treatments: [...DATED, ...DETAILS.treatments, 'photos'],
-  feedings: [...DATED, ...DETAILS.feedings, 'photos'],
+  feedings: [...DATED, ...DETAILS.feedings, 'volume', 'volumeUnit', 'photos'],
   harvests: [...DATED, ...DETAILS.harvests, 'photos'],
   notes: [...DATED, 'note', 'photos'],
   colonyChanges: [

@@ -4,6 +4,7 @@ export const USUAL_MAX = {
   honeyKg: 100,
   honeyFrames: 80,
   feedKg: 30,
+  syrupLitres: 25,
   pollenPattyKg: 3,
   withdrawalDays: 365,
 }

@@ -49,6 +49,8 @@ export const sheets: Phrases['sheets'] = {
     missing: 'Fehlende Angaben',
     feedType: 'Futter',
     amountKg: 'Menge',
+    volume: 'Eingegebenes Volumen',
+    volumeUnit: 'Einheit des Volumens',
     honeyKg: 'Honig',
     frames: 'Waben',
     type: 'Beutentyp',

@@ -47,6 +47,8 @@ export const sheets = {
     missing: 'Missing details',
     feedType: 'Feed',
     amountKg: 'Amount',
+    volume: 'Volume as entered',
+    volumeUnit: 'Unit of that volume',
     honeyKg: 'Honey',
     frames: 'Frames',
     type: 'Hive type',

@@ -49,6 +49,8 @@ export const sheets: Phrases['sheets'] = {
     missing: 'Datos que faltan',
     feedType: 'Alimento',
     amountKg: 'Cantidad',
+    volume: 'Volumen anotado',
+    volumeUnit: 'Unidad del volumen',
     honeyKg: 'Miel',
     frames: 'Cuadros',
     type: 'Tipo de colmena',

@@ -49,6 +49,8 @@ export const sheets: Phrases['sheets'] = {
     missing: 'Mentions manquantes',
     feedType: 'Aliment',
     amountKg: 'Quantité',
+    volume: 'Volume saisi',
+    volumeUnit: 'Unité du volume',
     honeyKg: 'Miel',
     frames: 'Cadres',
     type: 'Type de ruche',

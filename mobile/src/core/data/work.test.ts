@@ -17,7 +17,11 @@ it.each([
   [{ ...strips, lastDayOn: '2026-07-31' }, { lastDayOn: 'before_first_day' }],
   [{ ...strips, withdrawalEndsOn: '2026-09-11' }, { withdrawalEndsOn: 'before_last_day' }],
   [emptyWork('harvest'), { honeyKg: 'required' }],
-  [{ ...emptyWork('feeding'), inLitres: true }, { litres: 'required' }],
+  [{ ...emptyWork('feeding'), volumeUnit: 'L' }, { volume: 'required' }],
+  [
+    { ...emptyWork('feeding'), feedType: 'heavySyrup', volume: 900, volumeUnit: 'L' },
+    { volume: 'too_big' },
+  ],
 ])('names the field that is wrong, case %#', (work, errors) => {
   expect(fieldErrors(workSchema.safeParse(work).error?.issues ?? [])).toEqual(errors)
 })

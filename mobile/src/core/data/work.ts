@@ -1,5 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { isSyrup, syrupKg } from '@broodbook/domain/feeding'
+import { kgOfVolume } from '@broodbook/domain/feeding'
 import { eventFields, field, type Fields } from '@broodbook/domain/records'
 import { lastDayOf, withdrawalEndToStore } from '@broodbook/domain/treatments'
 import { omit } from 'es-toolkit/object/omit'
@@ -14,13 +14,8 @@ export function isWorkKind(kind: string | undefined): kind is WorkKind {
   return WORK_KINDS.some((one) => one === kind)
 }
 
-/** Of the thickest syrup, this stays under the heaviest weight that a record takes. */
-const MAX_LITRES = 700
-
 export const workFields = eventFields.omit({ hiveId: true }).extend({
   kind: z.enum(WORK_KINDS),
-  inLitres: z.boolean().default(false),
-  litres: field.optional(z.number().min(0).max(MAX_LITRES)),
   takeOutTask: z.boolean().default(false),
 })
 
@@ -30,8 +25,9 @@ export type Work = z.output<typeof workFields>
 function problemsOf(work: Work): Partial<Record<keyof Work, string | false>> {
   if (work.kind === 'harvest') return { honeyKg: work.honeyKg === null && 'required' }
   if (work.kind === 'feeding') {
-    const amount = work.inLitres ? 'litres' : 'amountKg'
-    return { [amount]: work[amount] === null && 'required' }
+    if (work.volumeUnit === null) return { amountKg: work.amountKg === null && 'required' }
+    if (work.volume === null) return { volume: 'required' }
+    return { volume: !field.kilograms.safeParse(kgOfVolume(work)).success && 'too_big' }
   }
   const typedEnd = work.withdrawalDays === null ? work.withdrawalEndsOn : null
   return {
@@ -60,14 +56,13 @@ export function workOf(event: Fields<'event'>): Work {
 }
 
 export function eventFieldsOf(work: Work): Omit<Fields<'event'>, 'hiveId'> {
-  const { inLitres, litres, ...fields } = omit(work, ['takeOutTask'])
+  const fields = omit(work, ['takeOutTask'])
   const { feedType, product, amountKg } = fields
   return {
     ...fields,
     product: product?.trim() || null,
     feedType: feedType?.trim() || null,
-    amountKg:
-      inLitres && litres !== null && isSyrup(feedType) ? syrupKg(litres, feedType) : amountKg,
+    amountKg: kgOfVolume(fields) ?? amountKg,
     withdrawalEndsOn: withdrawalEndToStore(fields),
   }
 }

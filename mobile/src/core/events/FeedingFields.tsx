@@ -1,7 +1,16 @@
-import { feedName, isKnownFeed, isSyrup, KNOWN_FEEDS } from '@broodbook/domain/feeding'
-import { USUAL_MAX } from '@broodbook/domain/units'
+import {
+  feedAmountText,
+  feedName,
+  isKnownFeed,
+  isSyrup,
+  kgOfVolume,
+  KNOWN_FEEDS,
+} from '@broodbook/domain/feeding'
+import { dotted } from '@broodbook/domain/language'
+import { toLitres, USUAL_MAX, type VolumeUnit } from '@broodbook/domain/units'
+import { uniq } from 'es-toolkit/array/uniq'
+import { pick } from 'es-toolkit/object/pick'
 import type { ReactNode } from 'react'
-import { eventFieldsOf } from '@/core/data'
 import {
   ChoiceField,
   NumberField,
@@ -13,20 +22,24 @@ import {
 import { useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { UsedBefore } from './UsedBefore'
+import { useMeasure, type Measure } from './useMeasure'
 import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
-const BY_WEIGHT = { inLitres: false, litres: null }
-
-export function FeedingFields({ form, manyHives, sharedBy, saved }: WorkFieldsProps): ReactNode {
+export function FeedingFields(props: WorkFieldsProps): ReactNode {
+  const { form, saved } = props
   const t = useText()
   const term = useTerms()
   const format = useFormats()
-  const { feedType } = form.values
+  const { unitWeight } = usePreferences()
+  const measure = useMeasure(form)
+  const { feedType, volumeUnit } = form.values
   const isOther = feedType !== null && !isKnownFeed(feedType)
+  const units = uniq<VolumeUnit | null>([null, 'L', volumeUnit])
 
   function chooseFeed(feed: string): void {
-    form.setValues({ feedType: feed === 'other' ? '' : feed, ...(!isSyrup(feed) && BY_WEIGHT) })
+    const amount = measure.amountIn(isSyrup(feed) ? volumeUnit : null)
+    form.setValues({ feedType: feed === 'other' ? '' : feed, ...amount })
   }
 
   return (
@@ -35,10 +48,8 @@ export function FeedingFields({ form, manyHives, sharedBy, saved }: WorkFieldsPr
         <UsedBefore
           kind="feeding"
           work={form.values}
-          labelOf={(use) =>
-            `${feedName(use.feedType ?? '', term)} · ${format.weight(use.amountKg ?? 0)}`
-          }
-          valuesOf={(use) => ({ feedType: use.feedType, amountKg: use.amountKg, ...BY_WEIGHT })}
+          labelOf={(use) => dotted(feedName(use.feedType ?? '', term), feedAmountText(use, format))}
+          valuesOf={(use) => pick(use, ['feedType', 'amountKg', 'volume', 'volumeUnit'])}
           onChoose={(values) => form.setValues(values)}
         />
       )}
@@ -58,43 +69,36 @@ export function FeedingFields({ form, manyHives, sharedBy, saved }: WorkFieldsPr
           onChange={(typed) => form.setValues({ feedType: typed })}
         />
       )}
-      <FeedAmount form={form} manyHives={manyHives} sharedBy={sharedBy} />
+      {isSyrup(feedType) && (
+        <ChoiceField
+          label={t('measuredIn')}
+          options={optionsOf(units, (unit) => (unit === 'L' ? t('litres') : (unit ?? unitWeight)))}
+          value={volumeUnit}
+          onChange={(unit) => form.setValues(measure.amountIn(unit))}
+        />
+      )}
+      <Amount {...props} measure={measure} />
     </>
   )
 }
 
-function FeedAmount({ form, manyHives, sharedBy = 1 }: WorkFieldsProps): ReactNode {
+function Amount({
+  form,
+  manyHives,
+  sharedBy = 1,
+  measure,
+}: WorkFieldsProps & { measure: Measure }): ReactNode {
   const t = useText()
   const format = useFormats()
-  const { unitWeight } = usePreferences()
-  const { feedType, inLitres } = form.values
-  const { amountKg } = eventFieldsOf(form.values)
-  const amount = { label: t('amount'), hint: manyHives ? t('perHive') : undefined }
-  return (
-    <>
-      {isSyrup(feedType) && (
-        <ChoiceField
-          label={t('measuredIn')}
-          options={optionsOf([false, true], (litres) => (litres ? t('litres') : unitWeight))}
-          value={inLitres}
-          onChange={(litres) =>
-            form.setValues(litres ? { inLitres: true, amountKg: null } : BY_WEIGHT)
-          }
-        />
-      )}
-      {inLitres ? (
-        <NumberField
-          {...amount}
-          unit={amountKg ? `L = ${format.weight(amountKg)}` : 'L'}
-          {...bindWork(form, 'litres')}
-        />
-      ) : (
-        <WeightField
-          usualMax={USUAL_MAX.feedKg * sharedBy}
-          {...amount}
-          {...bindWork(form, 'amountKg')}
-        />
-      )}
-    </>
-  )
+  const { feedType, volumeUnit } = form.values
+  const kg = kgOfVolume(form.values)
+  const hint = dotted(manyHives ? t('perHive') : null, kg ? format.weight(kg) : null)
+  const field = { label: t('amount'), hint, ...measure.binding }
+
+  if (volumeUnit) {
+    const usualMax = (USUAL_MAX.syrupLitres * sharedBy) / toLitres(1, volumeUnit)
+    return <NumberField {...field} unit={volumeUnit} usualMax={usualMax} />
+  }
+  const usualKg = feedType === 'pollenPatty' ? USUAL_MAX.pollenPattyKg : USUAL_MAX.feedKg
+  return <WeightField {...field} usualMax={usualKg * sharedBy} />
 }

@@ -6,7 +6,7 @@ export function shareOf(total: Work, index: number, hives: number): Work {
   return {
     ...total,
     amountKg: divide(total.amountKg),
-    litres: divide(total.litres),
+    volume: divide(total.volume),
     honeyKg: divide(total.honeyKg),
     frames: total.frames && Math.floor((total.frames + hives - 1 - index) / hives),
   }

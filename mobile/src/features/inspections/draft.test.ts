@@ -6,7 +6,8 @@ import { readDraft } from './draft'
 
 const hiveId = randomUUID()
 const at = '2026-06-01T10:00:00.000Z'
-const feeding = { kind: 'feeding', at, feedType: 'syrup', inLitres: true, litres: 2 }
+const feeding = { kind: 'feeding', at, feedType: 'heavySyrup', inLitres: true, litres: 2 }
+const opened = { kind: 'feeding', at, feedType: 'heavySyrup', volume: 2, volumeUnit: 'L' }
 const ofRelease1 = {
   hiveId,
   at,
@@ -34,7 +35,7 @@ async function readBack(changed = {}) {
 }
 
 it('opens a draft of release 1.0', async () => {
-  expect(await readBack()).toMatchObject(ofRelease1)
+  expect(await readBack()).toMatchObject({ ...ofRelease1, alsoDone: [opened] })
 })
 
 it.each(Object.keys(ofRelease1))('loses only %s when that field is bad', async (name) => {
@@ -52,11 +53,11 @@ it('keeps what breaks a limit, for the form to point out', async () => {
 it('keeps the rest of a feeding that has one bad field', async () => {
   const { alsoDone } = await readBack({ alsoDone: [{ ...feeding, litres: 'two' }] })
 
-  expect(alsoDone).toMatchObject([{ ...feeding, litres: null, photoKeys: [] }])
+  expect(alsoDone).toMatchObject([{ ...opened, volume: null, photoKeys: [] }])
 })
 
 it('keeps a feeding beside work of an unknown kind', async () => {
   const { alsoDone } = await readBack({ alsoDone: [{ kind: 'painting' }, null, feeding] })
 
-  expect(alsoDone).toMatchObject([feeding])
+  expect(alsoDone).toMatchObject([opened])
 })

@@ -5,8 +5,18 @@ import { draftKeyOf, readLocal, type Db } from '@/core/journal'
 import { storedFields } from '@/core/storedFields'
 import type { InspectionValues } from './inspectionValues'
 
+/** As release 1.0 held a volume. */
+const inLitres = z
+  .looseObject({ inLitres: z.literal(true) })
+  .transform((work) => ({ ...work, volume: work.litres, volumeUnit: 'L' }))
+
+const storedWork = z.preprocess(
+  (work) => inLitres.safeParse(work).data ?? work,
+  storedFields(workFields),
+)
+
 const storedWorks = z
-  .array(storedFields(workFields).catch({}))
+  .array(storedWork.catch({}))
   .transform((works) =>
     works.flatMap((work) => (work.kind ? { ...emptyWork(work.kind), ...work } : [])),
   )

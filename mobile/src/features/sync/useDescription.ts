@@ -1,3 +1,4 @@
+import { feedAmountText } from '@broodbook/domain/feeding'
 import { describeFindings } from '@broodbook/domain/inspections'
 import type { Fields, RecordType } from '@broodbook/domain/records'
 import type { LucideIcon } from 'lucide-react-native'
@@ -49,8 +50,9 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
     }
     case 'event': {
       const { kind, at, note } = fields
-      const kg = fields.amountKg ?? fields.honeyKg
-      const summary = kg === null ? fields.product : format.weight(kg)
+      const honey = fields.honeyKg === null ? null : format.typedWeight(fields.honeyKg)
+      const summary =
+        kind === 'feeding' ? feedAmountText(fields, format) : (honey ?? fields.product)
       return { icon: EVENT_ICONS[kind], title: term(`eventKind.${kind}`), when: at, summary, note }
     }
     case 'varroaCount':

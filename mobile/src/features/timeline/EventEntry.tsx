@@ -1,4 +1,4 @@
-import { feedName } from '@broodbook/domain/feeding'
+import { feedAmountText, feedName } from '@broodbook/domain/feeding'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { lastDayOf, withdrawalEnd } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
@@ -49,10 +49,10 @@ function useFacts(event: HiveEvent): (string | false | null)[] {
     ]
   }
   if (kind === 'feeding' && amountKg !== null) {
-    return [format.weight(amountKg), feedType && feedName(feedType, term)]
+    return [feedAmountText(event, format), feedType && feedName(feedType, term)]
   }
   if (kind === 'harvest' && honeyKg !== null) {
-    const weight = format.weight(honeyKg)
+    const weight = format.typedWeight(honeyKg)
     return [frames === null ? weight : t('harvest', { weight, count: frames })]
   }
   return [describeChange(event)]

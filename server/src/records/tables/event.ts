@@ -38,6 +38,8 @@ export const event = pgTable(
     purchasedOn: date('purchased_on'),
     feedType: text('feed_type'),
     amountKg: doublePrecision('amount_kg'),
+    volume: doublePrecision('volume'),
+    volumeUnit: text('volume_unit'),
     honeyKg: doublePrecision('honey_kg'),
     frames: integer('frames'),
     change: text('change'),

@@ -5,6 +5,7 @@ import {
   HIVE_ORIGINS,
   HIVE_STATUSES,
 } from '@broodbook/domain/records'
+import { VOLUME_UNITS } from '@broodbook/domain/units'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { indexOfFilled, madeBy, photos, version } from './columns'
@@ -35,6 +36,8 @@ export const events = sqliteTable(
     purchasedOn: text('purchased_on'),
     feedType: text('feed_type'),
     amountKg: real('amount_kg'),
+    volume: real('volume'),
+    volumeUnit: text('volume_unit', { enum: VOLUME_UNITS }),
     honeyKg: real('honey_kg'),
     frames: integer('frames'),
     change: text('change', { enum: COLONY_CHANGES }),
