@@ -56,7 +56,7 @@ export function RefusedDeleteCard({ failure }: { failure: FailedRecord }): React
       <IconLine icon={CloudAlert} tone="danger">
         {t(`reason.${reasonFor(failure)}`)}
       </IconLine>
-      <UnseenWork {...atStake} />
+      {atStake.unseen.some(({ id }) => id !== failure.id) && <UnseenWork {...atStake} />}
       <Row gap="xs" wrap>
         {remedyFor(failure) === 'deleteAnyway' ? (
           <Button
