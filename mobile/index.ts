@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization'
 import * as SplashScreen from 'expo-splash-screen'
 import type { Services } from '@/core/services'
 import { createApp } from '@/createApp'
+import { onWake } from '@/device/background'
 import { confirm } from '@/device/confirm'
 import { crop } from '@/device/crop'
 import { databases } from '@/device/databases'
@@ -29,6 +30,7 @@ const services: Services = {
   ...diagnostics,
   server: serverAt(process.env.EXPO_PUBLIC_SERVER_URL),
   onReconnect,
+  onWake,
   databases,
   secrets,
   storage: AsyncStorage,

@@ -25,6 +25,7 @@ const services: Services = {
     localStorage.getItem('serverUrl') ?? `http://${location.hostname}:${SERVER_PORT}`,
   ),
   onReconnect,
+  onWake: () => undefined,
   databases,
   secrets: AsyncStorage,
   storage: AsyncStorage,

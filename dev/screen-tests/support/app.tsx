@@ -29,6 +29,13 @@ export async function launch(phone: Phone, path = '/'): Promise<void> {
   await screen.findAllByRole('heading')
 }
 
+/** Starts the app with no screen, and waits for its background work. */
+export async function wakeShutApp(phone: Phone): Promise<void> {
+  await cleanupAsync()
+  createApp(phone.services, { context: routes })
+  await phone.wake()
+}
+
 export interface SignedInPhone extends Phone {
   user: User
   /** Puts a record into the journal as if it had synced long ago. Use it before `launch`. */

@@ -27,6 +27,8 @@ export interface Phone {
   files: TestFiles
   disconnect(): void
   reconnect(): void
+  /** Does the app's background work, as the system does now and then. */
+  wake(): Promise<void>
 }
 
 const folders: string[] = []
@@ -43,6 +45,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
   const dialogs = testDialogs()
   const camera = testCamera(folder)
   const listeners = new Set<() => void>()
+  let backgroundWork = (): Promise<void> => Promise.reject(new Error('The app is not loaded'))
   const parts = {
     notifications: testNotifications(),
     scanner: testScanner(),
@@ -58,6 +61,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },
+    onWake: (work) => void (backgroundWork = work),
     databases: databasesIn(folder),
     secrets: memoryStore(),
     storage: memoryStore(),
@@ -82,6 +86,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
     server,
     dialogs,
     camera,
+    wake: () => backgroundWork(),
     disconnect() {
       server.reachable = false
     },

@@ -1,6 +1,15 @@
 /** What the app was doing when an error came up. */
 export type Activity =
-  'start' | 'render' | 'query' | 'action' | 'draft' | 'sync' | 'photos' | 'reminders' | 'uncaught'
+  | 'start'
+  | 'render'
+  | 'query'
+  | 'action'
+  | 'draft'
+  | 'sync'
+  | 'photos'
+  | 'reminders'
+  | 'background'
+  | 'uncaught'
 
 /** Keeps an error's cause on this phone. It never throws, and shows the keeper nothing. */
 export type ReportError = (during: Activity, error: unknown) => void

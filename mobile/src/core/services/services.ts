@@ -16,6 +16,8 @@ export interface Services extends Diagnostics {
   server: { url: string; adapter: AxiosAdapter }
   /** Returns a function that stops listening. */
   onReconnect(listener: () => void): () => void
+  /** Has the system run `work` now and then, while the app is shut or out of sight. */
+  onWake(work: () => Promise<void>): void
   databases: Databases
   secrets: KeyValueStore
   storage: KeyValueStore

@@ -71,7 +71,11 @@ export async function openAccount(
   )
   const photos = services.photoFolder(journalId)
   const records = startSync({ journal, api, photos, signal, reportError })
-  const requestPreferences = retrying(async () => onEmail((await syncPreferences(settings, id, api)).email), signal, reportError)
+  const requestPreferences = retrying(
+    async () => onEmail((await syncPreferences(settings, id, api)).email),
+    signal,
+    reportError,
+  )
 
   const close = once(() => {
     disconnect()
@@ -98,12 +102,15 @@ export async function openAccount(
       status: records.status,
       request() {
         records.request()
-        requestPreferences()
+        void requestPreferences()
+      },
+      async run() {
+        await Promise.all([records.run(), requestPreferences()])
       },
     },
     changePreferences(changed) {
       changePreferences(settings, id, changed)
-      requestPreferences()
+      void requestPreferences()
     },
     disconnect,
     close,

@@ -1,5 +1,6 @@
 export type { Account } from './account'
 export * from './contexts'
 export * from './session'
+export * from './sharedSession'
 export * from './useJournalQuery'
 export * from './useSettings'

@@ -25,7 +25,7 @@ export interface Session {
   declineOffer(account: Account): Promise<void>
   noteEmail(account: Account, email: string): Promise<void>
   /** Tells the server of the sign-outs that it has not heard of. */
-  sendSignOuts(): void
+  sendSignOuts(): Promise<void>
   close(): Promise<void>
 }
 
@@ -94,7 +94,7 @@ export async function startSession(services: SessionServices): Promise<Session> 
       putPreferences(settings, id, { synced: preferences.parse(user), unsent })
       await enter({ id, email, token, ...(await journalFor(services, user)) })
       settings.setState({ lapsedEmail: null })
-      spentTokens.send()
+      void spentTokens.send()
     })
   }
 
@@ -142,7 +142,7 @@ export async function startSession(services: SessionServices): Promise<Session> 
 
   const saved = await readLogin(secrets)
   if (saved) await open(saved)
-  spentTokens.send()
+  void spentTokens.send()
   return {
     settings,
     state,

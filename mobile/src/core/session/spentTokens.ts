@@ -10,7 +10,7 @@ const KEY = 'spent-tokens'
 export interface SpentTokens {
   add(token: string): Promise<void>
   /** Tells the server now, without waiting out a backoff. */
-  send(): void
+  send(): Promise<void>
 }
 
 async function endOnServer(
@@ -49,7 +49,7 @@ export async function loadSpentTokens(
     async add(token) {
       tokens.add(token)
       await save()
-      send()
+      void send()
     },
   }
 }

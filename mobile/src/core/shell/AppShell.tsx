@@ -8,10 +8,10 @@ import {
   phonePreferences,
   PreferencesContext,
   SessionContext,
-  startSession,
   useAccountPreferences,
   usePreferences,
   useSetting,
+  type OpenSession,
   type Session,
 } from '@/core/session'
 import { TimeProvider } from '@/core/time'
@@ -19,8 +19,13 @@ import { FailedScreen } from '@/core/ui'
 import { Themed } from './Themed'
 import { Tidying } from './Tidying'
 
+interface Props {
+  openSession: OpenSession
+  children: ReactNode
+}
+
 /** Holds the app behind the splash screen until its fonts, settings and journal are open. */
-export function AppShell({ children }: { children: ReactNode }): ReactNode {
+export function AppShell({ openSession, children }: Props): ReactNode {
   const services = useServices()
   const [fontsLoaded, fontError] = useFonts({
     Manrope_500Medium,
@@ -35,9 +40,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       services.reportError('start', error)
       setSession('failed')
     }
-    if (session === 'starting') startSession(services).then(setSession, fail)
+    if (session === 'starting') openSession().then(setSession, fail)
     else if (session !== 'failed') return () => void session.close()
-  }, [services, session])
+  }, [services, openSession, session])
 
   const isReady = session !== 'starting' && (fontsLoaded || fontError !== null)
   useEffect(() => {

@@ -57,3 +57,12 @@ it('reports why a run failed', async () => {
 
   expect(reportError.mock.calls).toEqual([['sync', new Error('No signal')]])
 })
+
+it('lets one who asks during a run wait for the run after it', async () => {
+  const { seconds, ask } = failingJob()
+
+  void ask()
+  await ask()
+
+  expect(seconds).toEqual([0, 0])
+})

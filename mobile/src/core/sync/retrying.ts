@@ -5,14 +5,16 @@ const LONGEST_WAIT_MS = 5 * 60_000
 
 /**
  * Returns a function that asks for `job` to be run. Runs never overlap: asking during one
- * leads to one more. A failed run is tried again, after twice as long each time.
+ * leads to one more. A failed run is tried again, after twice as long each time. The function's
+ * promise resolves once the job has had its try, whether or not that worked.
  */
 export function retrying(
   job: () => Promise<void>,
   signal: AbortSignal,
   reportError: ReportError,
-): () => void {
+): () => Promise<void> {
   let running = false
+  let latestRun = Promise.resolve()
   let askedAgain = false
   let waitMs = FIRST_WAIT_MS
   let retry: ReturnType<typeof setTimeout> | undefined
@@ -32,13 +34,13 @@ export function retrying(
       waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS)
     }
     running = false
-    if (askedAgain) ask()
+    if (askedAgain) await ask()
   }
 
-  function ask(): void {
-    if (signal.aborted) return
+  function ask(): Promise<void> {
     if (running) askedAgain = true
-    else void run()
+    else if (!signal.aborted) latestRun = run()
+    return latestRun
   }
   return ask
 }

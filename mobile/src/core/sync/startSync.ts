@@ -26,6 +26,8 @@ export interface Sync {
   status: StoreApi<SyncStatus>
   /** Syncs now, without waiting out a backoff. */
   request(): void
+  /** Syncs now, and resolves once all has had its try. A failure shows in `status`. */
+  run(): Promise<void>
 }
 
 interface Parts {
@@ -85,26 +87,30 @@ export function startSync({ journal, api, photos, signal, reportError }: Parts):
 
   // Sync changes the outbox too, when it clears it. That must not start another round trip.
   const requestIfWaiting = retried(async () => {
-    if (await journal.read(hasMoreToSync)) requestRecords()
+    if (await journal.read(hasMoreToSync)) void requestRecords()
   })
 
   journal.onChange((tables) => {
-    if (tables.has(getTableName(outbox))) requestIfWaiting()
+    if (tables.has(getTableName(outbox))) void requestIfWaiting()
     if (tables.has(getTableName(photoUploads))) {
       status.setState({ photoFailure: null })
-      requestPhotos()
+      void requestPhotos()
     }
   })
 
   // This may be the first start after an update.
   const retake = retried(() => journal.write(({ db }) => retakeNewerRecords(db)))
-  retake()
+  void retake()
 
   return {
     status,
     request() {
-      requestRecords()
-      requestPhotos()
+      void requestRecords()
+      void requestPhotos()
+    },
+    async run() {
+      await requestRecords()
+      await requestPhotos()
     },
   }
 }

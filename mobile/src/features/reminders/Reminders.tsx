@@ -1,23 +1,16 @@
-import { planReminders, remindAt } from '@broodbook/domain/tasks'
-import { and, isNotNull } from 'drizzle-orm'
+import { planReminders } from '@broodbook/domain/tasks'
 import { router } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
-import { isOpenTask, readTasks, type PlacedTask } from '@/core/data'
 import { useFormats } from '@/core/i18n'
-import { tasks, type Db } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useJournalQuery, useSetting } from '@/core/session'
 import { usePermission } from '@/core/tasks'
 import { useNow, useOnForeground } from '@/core/time'
 import { showToast } from '@/core/ui'
 import { routeOfPath } from './paths'
-import { clearAll, reconcile } from './reconcile'
+import { clearAll } from './reconcile'
+import { readTasksToRemindOf, setReminders } from './setReminders'
 import { useText } from './useText'
-import { notificationFor } from './wording'
-
-function readTasksToRemindOf(db: Db): Promise<PlacedTask[]> {
-  return readTasks(db, and(isOpenTask, isNotNull(tasks.reminderOffsetMin)))
-}
 
 /** Keeps the phone's notifications in step with the tasks, whichever phone changed them. */
 export function Reminders(): null {
@@ -48,12 +41,7 @@ export function Reminders(): null {
   const update = useEffectEvent(async () => {
     if (!openTasks || !permission.data) return
     if (!isOn || permission.data !== 'granted') return clearAll(notifications)
-    const times = openTasks.flatMap((task) => remindAt(task) ?? [])
-    await reconcile(notifications, {
-      channelName: t('channel'),
-      coming: plan.map((reminder) => notificationFor(reminder, { t, format })),
-      pastIds: times.filter((at) => new Date(at) <= now),
-    })
+    await setReminders(notifications, openTasks, { t, format })
   })
   // The permission is read anew on each return, and a reminder that has come makes room for one more.
   const soonest = plan[0]?.at

@@ -8,7 +8,7 @@ import type { useText } from './useText'
 
 const TASKS_NAMED = 3
 
-interface Words {
+export interface Words {
   t: ReturnType<typeof useText>
   format: Formats
 }
