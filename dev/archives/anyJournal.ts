@@ -42,6 +42,10 @@ const inspection = fc.record({
   temperament: score,
   framesOfBees: fc.option(fc.nat(60).map((halves) => halves / 2)),
   swarmSigns: fc.option(oneOf(records.SWARM_SIGNS)),
+  cellStage: fc.option(oneOf(records.CELL_STAGES)),
+  cellPurpose: fc.option(oneOf(records.CELL_PURPOSES)),
+  framesOfBrood: fc.option(fc.nat(records.MAX_FRAMES_OF_BROOD)),
+  supers: fc.option(fc.nat(records.MAX_SUPERS)),
   healthSigns: fc.subarray([...records.HEALTH_SIGNS]),
   weightKg: fc.option(kg),
 })
@@ -81,6 +85,7 @@ const colony = fc.record({
   observations: some(fc.record({ date: day, text })),
   inspections: some(inspection),
   events: some(event),
+  boxChanges: some(fc.record({ at, supersAdded: fc.integer({ min: -3, max: 3 }) })),
   counts: some(fc.record({ at, perDay: fc.double({ min: 0, max: 500, noNaN: true }) })),
   task: fc.record({ title: text, dueAt: at, repeat: oneOf(records.REPEATS) }),
   message: fc.record({ at, text }),
@@ -106,6 +111,7 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
         ...given.events.map((one) => a('event', { ...one, hiveId })),
         a('event', { hiveId, kind: 'colonyChange', change: 'moved', toApiaryId: apiary.id }),
       ],
+      boxChange: given.boxChanges.map((one) => a('boxChange', { ...one, hiveId })),
       varroaCount: given.counts.map((one) => a('varroaCount', { ...one, hiveId })),
       task: [task, a('task', { apiaryId: apiary.id, previousTaskId: task.id })],
       chatMessage: [

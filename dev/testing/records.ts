@@ -32,6 +32,7 @@ const USUAL: { [T in RecordType]: NewFields<T> } = {
   queenObservation: { queenId: SOME_PARENT, date: '2025-05-01', text: 'Laying well' },
   inspection: { hiveId: SOME_PARENT, at: LONG_AGO },
   event: { hiveId: SOME_PARENT, at: LONG_AGO, kind: 'note' },
+  boxChange: { hiveId: SOME_PARENT, at: LONG_AGO },
   varroaCount: {
     hiveId: SOME_PARENT,
     at: LONG_AGO,

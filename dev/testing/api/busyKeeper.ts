@@ -16,6 +16,7 @@ export function oneOfEach(id: string, words: string): Change[] {
     creation('queenObservation', { id, queenId: id, text: words }),
     creation('inspection', { id, hiveId: id, note: words, photoKeys: [id] }),
     creation('event', { id, hiveId: id, note: words }),
+    creation('boxChange', { id, hiveId: id, note: words }),
     creation('varroaCount', { id, hiveId: id }),
     creation('task', { id, hiveId: id, title: words }),
     creation('chatMessage', { id, text: words }),

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LANGUAGES } from '../language'
-import { TEMPERATURE_UNITS, WEIGHT_UNITS } from '../units'
+import { TEMPERATURE_UNITS, WEIGHT_UNITS, WIND_UNITS } from '../units'
 
 export const INSPECTION_INTERVAL = { min: 7, max: 60 } as const
 
@@ -11,6 +11,9 @@ export const preferences = z.object({
   locale: z.enum(LANGUAGES),
   unitWeight: z.enum(WEIGHT_UNITS),
   unitTemp: z.enum(TEMPERATURE_UNITS),
+  /** With US gallons come quarts. */
+  unitVolume: z.enum(['L', 'gal']),
+  unitWind: z.enum(WIND_UNITS),
   inspectionIntervalDays: z.int().min(INSPECTION_INTERVAL.min).max(INSPECTION_INTERVAL.max),
   varroaModerateFrom: mitesPerDay,
   varroaHighAbove: mitesPerDay,
@@ -22,6 +25,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   locale: 'en',
   unitWeight: 'kg',
   unitTemp: 'C',
+  unitVolume: 'L',
+  unitWind: 'km/h',
   inspectionIntervalDays: 14,
   varroaModerateFrom: 3,
   varroaHighAbove: 10,

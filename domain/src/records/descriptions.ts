@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object/mapValues'
 import type { z } from 'zod'
 import { apiaryDescription } from './apiary'
+import { boxChangeDescription } from './boxChange'
 import { chatMessageDescription } from './chatMessage'
 import type { Description } from './description'
 import { eventDescription } from './event'
@@ -20,6 +21,7 @@ const DESCRIPTIONS = {
   queenObservation: queenObservationDescription,
   inspection: inspectionDescription,
   event: eventDescription,
+  boxChange: boxChangeDescription,
   varroaCount: varroaCountDescription,
   task: taskDescription,
   chatMessage: chatMessageDescription,
@@ -41,6 +43,7 @@ export type Queen = RecordOf<'queen'>
 export type QueenObservation = RecordOf<'queenObservation'>
 export type Inspection = RecordOf<'inspection'>
 export type HiveEvent = RecordOf<'event'>
+export type BoxChange = RecordOf<'boxChange'>
 export type VarroaCount = RecordOf<'varroaCount'>
 export type Task = RecordOf<'task'>
 export type ChatMessage = RecordOf<'chatMessage'>

@@ -3,7 +3,19 @@ import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, freeText, group, LIMITS, link, madeBy, name, optional, text } from './fields'
 
-export const HIVE_TYPES = ['langstroth', 'dadant', 'warre', 'topBar', 'other'] as const
+export const HIVE_TYPES = [
+  'langstroth',
+  'dadant',
+  'national',
+  'wbc',
+  'zander',
+  'deutschNormal',
+  'layens',
+  'warre',
+  'topBar',
+  'nucBox',
+  'other',
+] as const
 export const HIVE_ORIGINS = ['swarm', 'package', 'split', 'nucleus', 'purchased'] as const
 export const HIVE_STATUSES = ['active', 'queenless', 'dead', 'sold', 'merged'] as const
 export const FLAGS = ['none', 'red', 'yellow', 'green', 'blue'] as const

@@ -1,4 +1,5 @@
 export * from './apiary'
+export * from './boxChange'
 export * from './chatMessage'
 export type { NewDate } from './description'
 export * from './descriptions'

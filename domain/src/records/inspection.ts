@@ -1,10 +1,13 @@
 import { z } from 'zod'
+import { boxes } from './boxChange'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { instant, kilograms, link, list, madeBy, note, optional, photos } from './fields'
 
 export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
 export const SWARM_SIGNS = ['none', 'queenCups', 'chargedCells', 'swarmed'] as const
+export const CELL_STAGES = ['open', 'sealed'] as const
+export const CELL_PURPOSES = ['swarming', 'supersedure', 'emergency'] as const
 export const HEALTH_SIGNS = [
   'chalkbrood',
   'sacbrood',
@@ -16,6 +19,7 @@ export const HEALTH_SIGNS = [
   'suspectedFoulbrood',
 ] as const
 export const MAX_FRAMES_OF_BEES = 30
+export const MAX_FRAMES_OF_BROOD = 30
 export const MAX_FRAMES_OF_STORES = 60
 
 export type SwarmSigns = (typeof SWARM_SIGNS)[number]
@@ -31,9 +35,14 @@ export const inspectionFields = z.object({
   eggsSeen: optional(z.boolean()),
   broodPattern: optional(oneToFive),
   framesOfBees: optional(ofKind('frames', z.number().min(0).max(MAX_FRAMES_OF_BEES))),
+  framesOfBrood: optional(ofKind('frames', z.number().min(0).max(MAX_FRAMES_OF_BROOD))),
   temperament: optional(oneToFive),
   swarmSigns: optional(z.enum(SWARM_SIGNS)),
+  /** These two describe charged cells. */
+  cellStage: optional(z.enum(CELL_STAGES)),
+  cellPurpose: optional(z.enum(CELL_PURPOSES)),
   framesOfStores: optional(ofKind('frames', z.number().min(0).max(MAX_FRAMES_OF_STORES))),
+  ...boxes,
   weightKg: optional(kilograms),
   healthSigns: list(z.enum(HEALTH_SIGNS), HEALTH_SIGNS.length),
   note,

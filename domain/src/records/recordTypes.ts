@@ -12,6 +12,7 @@ export const RECORD_TYPES = [
   'queenObservation',
   'inspection',
   'event',
+  'boxChange',
   'varroaCount',
   'task',
   'chatMessage',

@@ -22,6 +22,8 @@ export const wordsIn = memoize((language: Language): Partial<Record<Heading, Wor
     ...Object.fromEntries(records.YES_OR_NO_FIELDS.map((name) => [name, yesOrNo])),
     proof: yesOrNo,
     swarmSigns: words(records.SWARM_SIGNS, (value) => term(`swarmSigns.${value}`)),
+    cellStage: words(records.CELL_STAGES, (value) => term(`cellStage.${value}`)),
+    cellPurpose: words(records.CELL_PURPOSES, (value) => term(`cellPurpose.${value}`)),
     healthSigns: words(records.HEALTH_SIGNS, (value) => term(`healthSign.${value}`)),
     feedType: words(KNOWN_FEEDS, (value) => term(`feed.${value}`)),
     type: words(records.HIVE_TYPES, (value) => term(`hiveType.${value}`)),

@@ -1,8 +1,10 @@
 export const WEIGHT_UNITS = ['kg', 'lb'] as const
 export const TEMPERATURE_UNITS = ['C', 'F'] as const
+export const WIND_UNITS = ['km/h', 'mph'] as const
 
 export type WeightUnit = (typeof WEIGHT_UNITS)[number]
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number]
+export type WindUnit = (typeof WIND_UNITS)[number]
 
 const KG_PER: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 }
 
@@ -16,4 +18,8 @@ export function fromKg(kg: number, unit: WeightUnit): number {
 
 export function fromCelsius(celsius: number, unit: TemperatureUnit): number {
   return unit === 'C' ? celsius : celsius * 1.8 + 32
+}
+
+export function fromKmh(kmh: number, unit: WindUnit): number {
+  return unit === 'mph' ? kmh / 1.609344 : kmh
 }

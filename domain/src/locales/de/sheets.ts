@@ -15,6 +15,7 @@ export const sheets: Phrases['sheets'] = {
     varroaCounts: 'Milbenzählungen',
     tasks: 'Aufgaben',
     chatMessages: 'Assistent',
+    boxChanges: 'Zargen',
   },
   column: {
     apiary: 'Bienenstand',
@@ -86,6 +87,12 @@ export const sheets: Phrases['sheets'] = {
     text: 'Text',
     formerName: 'Früherer Name',
     deathCause: 'Todesursache',
+    framesOfBrood: 'Brutwaben',
+    cellStage: 'Stadium der Zellen',
+    cellPurpose: 'Art der Zellen',
+    broodBoxes: 'Bruträume',
+    supers: 'Honigräume',
+    supersAdded: 'Aufgesetzte Honigräume',
   },
   word: {
     yes: 'Ja',

@@ -11,6 +11,7 @@ export const terms: Phrases['terms'] = {
     varroaCount: 'Milbenzählung',
     task: 'Aufgabe',
     chatMessage: 'Chatnachricht',
+    boxChange: 'Zargen',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -18,6 +19,12 @@ export const terms: Phrases['terms'] = {
     warre: 'Warré',
     topBar: 'Oberträgerbeute',
     other: 'Andere',
+    national: 'National',
+    wbc: 'WBC',
+    zander: 'Zander',
+    deutschNormal: 'Deutsch Normal',
+    layens: 'Layens',
+    nucBox: 'Ablegerkasten',
   },
   hiveOrigin: {
     swarm: 'Schwarm',
@@ -122,5 +129,14 @@ export const terms: Phrases['terms'] = {
     predators: 'Fressfeinde',
     weather: 'Witterung',
     poisoning: 'Vergiftung',
+  },
+  cellStage: {
+    open: 'Offen',
+    sealed: 'Verdeckelt',
+  },
+  cellPurpose: {
+    swarming: 'Schwarm',
+    supersedure: 'Umweiselung',
+    emergency: 'Nachschaffung',
   },
 }

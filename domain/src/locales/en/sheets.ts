@@ -13,6 +13,7 @@ export const sheets = {
     varroaCounts: 'Mite counts',
     tasks: 'Tasks',
     chatMessages: 'Assistant',
+    boxChanges: 'Boxes',
   },
   column: {
     apiary: 'Apiary',
@@ -84,6 +85,12 @@ export const sheets = {
     text: 'Text',
     formerName: 'Former name',
     deathCause: 'Cause of death',
+    framesOfBrood: 'Frames of brood',
+    cellStage: 'Stage of cells',
+    cellPurpose: 'Kind of cells',
+    broodBoxes: 'Brood boxes',
+    supers: 'Supers',
+    supersAdded: 'Supers added',
   },
   word: {
     yes: 'Yes',

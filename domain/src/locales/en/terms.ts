@@ -9,6 +9,7 @@ export const terms = {
     varroaCount: 'Mite count',
     task: 'Task',
     chatMessage: 'Chat message',
+    boxChange: 'Boxes',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -16,6 +17,12 @@ export const terms = {
     warre: 'Warré',
     topBar: 'Top-bar',
     other: 'Other',
+    national: 'National',
+    wbc: 'WBC',
+    zander: 'Zander',
+    deutschNormal: 'Deutsch Normal',
+    layens: 'Layens',
+    nucBox: 'Nuc box',
   },
   hiveOrigin: {
     swarm: 'Swarm',
@@ -120,5 +127,14 @@ export const terms = {
     predators: 'Predators',
     weather: 'Weather',
     poisoning: 'Poisoning',
+  },
+  cellStage: {
+    open: 'Open',
+    sealed: 'Sealed',
+  },
+  cellPurpose: {
+    swarming: 'Swarming',
+    supersedure: 'Supersedure',
+    emergency: 'Emergency',
   },
 }

@@ -15,6 +15,7 @@ export const sheets: Phrases['sheets'] = {
     varroaCounts: 'Conteos de varroa',
     tasks: 'Tareas',
     chatMessages: 'Asistente',
+    boxChanges: 'Cuerpos y alzas',
   },
   column: {
     apiary: 'Colmenar',
@@ -86,6 +87,12 @@ export const sheets: Phrases['sheets'] = {
     text: 'Texto',
     formerName: 'Nombre anterior',
     deathCause: 'Causa de la baja',
+    framesOfBrood: 'Cuadros de cría',
+    cellStage: 'Estado de las realeras',
+    cellPurpose: 'Tipo de realeras',
+    broodBoxes: 'Cámaras de cría',
+    supers: 'Alzas',
+    supersAdded: 'Alzas añadidas',
   },
   word: {
     yes: 'Sí',

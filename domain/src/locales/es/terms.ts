@@ -11,6 +11,7 @@ export const terms: Phrases['terms'] = {
     varroaCount: 'Conteo de varroa',
     task: 'Tarea',
     chatMessage: 'Mensaje',
+    boxChange: 'Cuerpos y alzas',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -18,6 +19,12 @@ export const terms: Phrases['terms'] = {
     warre: 'Warré',
     topBar: 'Keniana',
     other: 'Otra',
+    national: 'National',
+    wbc: 'WBC',
+    zander: 'Zander',
+    deutschNormal: 'Deutsch Normal',
+    layens: 'Layens',
+    nucBox: 'Portanúcleos',
   },
   hiveOrigin: {
     swarm: 'Enjambre',
@@ -122,5 +129,14 @@ export const terms: Phrases['terms'] = {
     predators: 'Depredadores',
     weather: 'Mal tiempo',
     poisoning: 'Intoxicación',
+  },
+  cellStage: {
+    open: 'Abiertas',
+    sealed: 'Operculadas',
+  },
+  cellPurpose: {
+    swarming: 'Enjambrazón',
+    supersedure: 'Renovación',
+    emergency: 'Emergencia',
   },
 }

@@ -15,6 +15,7 @@ export const sheets: Phrases['sheets'] = {
     varroaCounts: 'Comptages varroa',
     tasks: 'Tâches',
     chatMessages: 'Assistant',
+    boxChanges: 'Corps et hausses',
   },
   column: {
     apiary: 'Rucher',
@@ -86,6 +87,12 @@ export const sheets: Phrases['sheets'] = {
     text: 'Texte',
     formerName: 'Ancien nom',
     deathCause: 'Cause de la mort',
+    framesOfBrood: 'Cadres de couvain',
+    cellStage: 'Stade des cellules',
+    cellPurpose: 'Type de cellules',
+    broodBoxes: 'Corps',
+    supers: 'Hausses',
+    supersAdded: 'Hausses ajoutées',
   },
   word: {
     yes: 'Oui',

@@ -11,6 +11,7 @@ export const terms: Phrases['terms'] = {
     varroaCount: 'Comptage varroa',
     task: 'Tâche',
     chatMessage: 'Message',
+    boxChange: 'Corps et hausses',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -18,6 +19,12 @@ export const terms: Phrases['terms'] = {
     warre: 'Warré',
     topBar: 'Kényane',
     other: 'Autre',
+    national: 'National',
+    wbc: 'WBC',
+    zander: 'Zander',
+    deutschNormal: 'Deutsch Normal',
+    layens: 'Layens',
+    nucBox: 'Ruchette',
   },
   hiveOrigin: {
     swarm: 'Essaim',
@@ -122,5 +129,14 @@ export const terms: Phrases['terms'] = {
     predators: 'Prédateurs',
     weather: 'Intempéries',
     poisoning: 'Intoxication',
+  },
+  cellStage: {
+    open: 'Ouvertes',
+    sealed: 'Operculées',
+  },
+  cellPurpose: {
+    swarming: 'Essaimage',
+    supersedure: 'Supersédure',
+    emergency: 'Sauveté',
   },
 }

@@ -76,6 +76,7 @@ export const routes = {
     pathname: '/event/new',
     params: { hiveId, kind },
   }),
+  boxChange: (): Href => '/hives',
   varroaCount: (countId: string): Href => ({ pathname: '/varroa/[countId]', params: { countId } }),
   newVarroaCount: (hiveId: string): Href => ({ pathname: '/varroa/new', params: { hiveId } }),
   task: (taskId: string): Href => ({ pathname: '/task/[taskId]', params: { taskId } }),

@@ -25,10 +25,11 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
 
   const selections: Record<RecordType, SQL | null> = {
-    // Apiaries and hives always go, and earlier questions and answers never do.
+    // Apiaries and hives always go, and box changes and earlier messages never do.
     apiary: null,
     hive: null,
     chatMessage: null,
+    boxChange: null,
     inspection: sql`
       select id, hive_id, 'inspection' as series, at, false as is_current
       from ${inspections} where ${ofHives} and ${isRecent}`,

@@ -7,6 +7,7 @@ import Bug from 'lucide-react-native/icons/bug'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Crown from 'lucide-react-native/icons/crown'
 import Eye from 'lucide-react-native/icons/eye'
+import Layers from 'lucide-react-native/icons/layers'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
@@ -55,6 +56,8 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
         kind === 'feeding' ? feedAmountText(fields, format) : (honey ?? fields.product)
       return { icon: EVENT_ICONS[kind], title: term(`eventKind.${kind}`), when: at, summary, note }
     }
+    case 'boxChange':
+      return { icon: Layers, title, when: fields.at, note: fields.note }
     case 'varroaCount':
       return {
         icon: Bug,

@@ -72,6 +72,7 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   queen: readReigns,
   apiary: null,
   hive: null,
+  boxChange: null,
   task: null,
   chatMessage: null,
 }

@@ -63,6 +63,7 @@ export const importing: Phrases['importing'] = {
     varroaCount: 'Milbenzählungen',
     task: 'Aufgaben',
     chatMessage: 'Chatnachrichten',
+    boxChange: 'Zargenänderungen',
   },
   done: {
     title: { one: '%{count} Eintrag hinzugefügt', other: '%{count} Einträge hinzugefügt' },

@@ -56,6 +56,7 @@ export const importing = {
     varroaCount: 'Mite counts',
     task: 'Tasks',
     chatMessage: 'Chat messages',
+    boxChange: 'Box changes',
   },
   done: {
     title: { one: '%{count} record added', other: '%{count} records added' },

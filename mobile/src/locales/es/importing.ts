@@ -61,6 +61,7 @@ export const importing: Phrases['importing'] = {
     varroaCount: 'Conteos de varroa',
     task: 'Tareas',
     chatMessage: 'Mensajes',
+    boxChange: 'Cambios de alzas',
   },
   done: {
     title: { one: '%{count} registro añadido', other: '%{count} registros añadidos' },

@@ -61,6 +61,7 @@ export const importing: Phrases['importing'] = {
     varroaCount: 'Comptages varroa',
     task: 'Tâches',
     chatMessage: 'Messages',
+    boxChange: 'Changements de hausses',
   },
   done: {
     title: { one: '%{count} fiche ajoutée', other: '%{count} fiches ajoutées' },

@@ -10,6 +10,7 @@ const SHOWN = [
   ...['queenSeen', 'eggsSeen', 'broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'],
   ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
   ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
+  ...['framesOfBrood', 'cellStage', 'cellPurpose', 'broodBoxes', 'supers'],
   ...['weightKg', 'amountKg', 'honeyKg'],
 ]
 

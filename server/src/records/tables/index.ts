@@ -1,5 +1,6 @@
 // Each table is exported under the name of its record type.
 export * from './apiary'
+export * from './boxChange'
 export * from './chatMessage'
 export * from './event'
 export * from './hive'

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import { index, text, type IndexBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
 export const version = {
@@ -16,7 +16,18 @@ export const madeBy = { actId: text('act_id'), importId: text('import_id') }
 
 /** Leaves out the rows in which the column is empty. */
 export function indexOfFilled(name: string, column: SQLiteColumn): IndexBuilder {
-  return index(name)
-    .on(column)
-    .where(sql.raw(`${column.name} is not null`))
+  return index(name).on(column).where(isFilled(column))
+}
+
+/** Finds a hive's last record with this column filled, however many have left it empty since. */
+export function historyOfFilled(
+  name: string,
+  { hiveId, at, id }: Record<'hiveId' | 'at' | 'id', SQLiteColumn>,
+  column: SQLiteColumn,
+): IndexBuilder {
+  return index(name).on(hiveId, at, id).where(isFilled(column))
+}
+
+function isFilled(column: SQLiteColumn): SQL {
+  return sql.raw(`${column.name} is not null`)
 }

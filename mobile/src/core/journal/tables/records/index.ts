@@ -1,5 +1,6 @@
 import type { RecordOf, RecordType } from '@broodbook/domain/records'
 import { apiaries } from './apiaries'
+import { boxChanges } from './boxChanges'
 import { chatMessages } from './chatMessages'
 import { events } from './events'
 import { hives } from './hives'
@@ -11,6 +12,7 @@ import { varroaCounts } from './varroaCounts'
 
 export {
   apiaries,
+  boxChanges,
   chatMessages,
   events,
   hives,
@@ -29,6 +31,7 @@ export const recordTables = {
   queenObservation: queenObservations,
   inspection: inspections,
   event: events,
+  boxChange: boxChanges,
   varroaCount: varroaCounts,
   task: tasks,
   chatMessage: chatMessages,

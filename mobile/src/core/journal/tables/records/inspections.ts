@@ -1,7 +1,13 @@
-import { QUEEN_SEEN, SWARM_SIGNS, type HealthSign } from '@broodbook/domain/records'
+import {
+  CELL_PURPOSES,
+  CELL_STAGES,
+  QUEEN_SEEN,
+  SWARM_SIGNS,
+  type HealthSign,
+} from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { indexOfFilled, madeBy, photos, version } from './columns'
+import { historyOfFilled, indexOfFilled, madeBy, photos, version } from './columns'
 
 export const inspections = sqliteTable(
   'inspections',
@@ -14,9 +20,14 @@ export const inspections = sqliteTable(
     eggsSeen: integer('eggs_seen', { mode: 'boolean' }),
     broodPattern: integer('brood_pattern'),
     framesOfBees: real('frames_of_bees'),
+    framesOfBrood: real('frames_of_brood'),
     temperament: integer('temperament'),
     swarmSigns: text('swarm_signs', { enum: SWARM_SIGNS }),
+    cellStage: text('cell_stage', { enum: CELL_STAGES }),
+    cellPurpose: text('cell_purpose', { enum: CELL_PURPOSES }),
     framesOfStores: real('frames_of_stores'),
+    broodBoxes: integer('brood_boxes'),
+    supers: integer('supers'),
     weightKg: real('weight_kg'),
     healthSigns: text('health_signs', { mode: 'json' }).$type<HealthSign[]>().notNull(),
     note: text('note').notNull(),
@@ -28,8 +39,11 @@ export const inspections = sqliteTable(
     index('inspections_with_photos')
       .on(table.updatedAt)
       .where(sql`photo_keys <> '[]'`),
-    index('weighings_of_hive')
-      .on(table.hiveId, table.at, table.id)
-      .where(sql`weight_kg is not null`),
+    historyOfFilled('weighings_of_hive', table, table.weightKg),
+    historyOfFilled('bees_of_hive', table, table.framesOfBees),
+    historyOfFilled('brood_of_hive', table, table.framesOfBrood),
+    historyOfFilled('stores_of_hive', table, table.framesOfStores),
+    historyOfFilled('brood_boxes_of_hive', table, table.broodBoxes),
+    historyOfFilled('supers_of_hive', table, table.supers),
   ],
 )
