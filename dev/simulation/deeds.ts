@@ -1,33 +1,15 @@
 import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
-import { dayOf, shiftDay } from '@broodbook/domain/dates'
-import {
-  parentOf,
-  type RecordOf,
-  type RecordType,
-  type VarroaCount,
-} from '@broodbook/domain/records'
+import { shiftDay } from '@broodbook/domain/dates'
+import { parentOf, type VarroaCount } from '@broodbook/domain/records'
 import { withdrawalEndToStore, type Treatment } from '@broodbook/domain/treatments'
 import { eq } from 'drizzle-orm'
-import { completeTask, editTask, endQueen, moveHive, removeTask, reopenTask } from '@/core/data'
-import { hives, putTextBack, type Writer } from '@/core/journal'
+import { completeTask, editTask, removeTask, reopenTask } from '@/core/data'
+import { hives, putTextBack } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
-import { NEW_HIVE, splitHive } from '@/features/events/colonyChanges'
 import { rateOf } from '@/features/varroa/countValues'
 import { adder } from '../testing/journal'
-import type { View } from './view'
-
-/** What a deed is done with. Picking from nothing undoes the deed. */
-export interface Hands {
-  writer: Writer
-  view: View
-  choose<T>(options: T[]): T
-  pick<T extends RecordType>(type: T): RecordOf<T>
-  newId(): string
-  /** A number that has not been used before. */
-  number(): number
-  /** A text that has not been used before. */
-  text(): string
-}
+import { ACT_DEEDS } from './actDeeds'
+import type { Hands } from './hands'
 
 async function addHive({ writer, pick, newId, text }: Hands): Promise<void> {
   const add = adder(writer)
@@ -64,19 +46,6 @@ function editTreatment({ writer, pick }: Hands, form: Partial<Treatment>): Promi
   return writer.edit('event', opened, { ...form, withdrawalEndsOn })
 }
 
-async function requeen({ writer, pick, newId }: Hands): Promise<void> {
-  const hiveId = pick('hive').id
-  const today = dayOf(new Date())
-  await endQueen(writer, hiveId, { endedOn: today, endReason: 'replaced' }, 'endedOn')
-  await adder(writer)('queen', { id: newId(), hiveId, startedOn: today })
-}
-
-function split({ writer, pick, text }: Hands): Promise<void> {
-  const half = { otherHiveId: NEW_HIVE, name: text(), apiaryId: pick('apiary').id, queenGoes: true }
-  const details = { at: new Date().toISOString(), note: '', photoKeys: [] }
-  return splitHive(writer, pick('hive'), { ...half, ...details })
-}
-
 async function moveFailed({ writer, view, choose, pick }: Hands): Promise<void> {
   const failure = choose(view.failures)
   const type = parentOf(failure.type, failure.fields)?.type
@@ -107,8 +76,6 @@ export const DEEDS = {
     writer.edit('hive', pick('hive'), { flag: 'red', flagNote: text() }),
   changeFlag: ({ writer, pick, choose }) =>
     writer.edit('hive', pick('hive'), { flag: choose(['yellow', 'green', 'blue'] as const) }),
-  moveHive: ({ writer, pick, text }) =>
-    moveHive(writer, pick('hive'), { apiaryId: pick('apiary').id, name: text() }),
   editInspection: ({ writer, pick, text }) =>
     writer.edit('inspection', pick('inspection'), { note: text() }),
   addPhoto,
@@ -123,8 +90,7 @@ export const DEEDS = {
     editTask(writer, pick('task'), { hiveId: pick('hive').id, note: text() }),
   completeTask: ({ writer, pick }) => completeTask(writer, pick('task').id),
   reopenTask: ({ writer, pick }) => reopenTask(writer, pick('task').id),
-  requeen,
-  split,
+  ...ACT_DEEDS,
 
   deleteApiary,
   deleteHive: ({ writer, pick }) => writer.remove('hive', pick('hive').id),

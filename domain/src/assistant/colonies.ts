@@ -2,8 +2,10 @@ import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
+import { partition } from 'es-toolkit/array/partition'
+import { dayOf } from '../dates'
 import type { WeightDrop } from '../devices'
-import { hiveStatus, nameKey, sortByName } from '../hives'
+import { hiveStatus, isRestock, nameKey, sortByName } from '../hives'
 import type {
   Apiary,
   Hive,
@@ -23,7 +25,10 @@ export interface Colony extends Hive {
   apiary: Apiary | undefined
   queens: Queen[]
   observations: QueenObservation[]
+  /** Like `counts`, only those of its present colony. */
   inspections: Inspection[]
+  /** Those of the colonies that the hive held before. */
+  earlierInspections: Inspection[]
   events: HiveEvent[]
   counts: VarroaCount[]
   weights: DailyWeight[]
@@ -36,7 +41,10 @@ function byHive<T extends { hiveId: string; at: string; id?: string }>(
   return groupBy(orderBy(all, ['at', 'id'], ['desc', 'desc']), ({ hiveId }) => hiveId)
 }
 
-export function coloniesOf({ records, weights, suspectedSwarms = [] }: Extract): Colony[] {
+export function coloniesOf(
+  { records, weights, suspectedSwarms = [] }: Extract,
+  timeZone?: string,
+): Colony[] {
   const apiaries = keyBy(records.apiary, ({ id }) => id)
   const queensOf = groupBy(records.queen, ({ hiveId }) => hiveId)
   const observationsOf = groupBy(records.queenObservation, ({ queenId }) => queenId)
@@ -51,16 +59,21 @@ export function coloniesOf({ records, weights, suspectedSwarms = [] }: Extract):
     const apiary = apiaries[hive.apiaryId]
     const queens = queensOf[hive.id] ?? []
     const sharesName = namesakes[nameKey(hive.name)] !== 1
+    const restockedAt = eventsOf[hive.id]?.find(isRestock)?.at ?? ''
+    const isPresent = ({ at }: { at: string }): boolean => at >= restockedAt
+    const [inspections, earlierInspections] = partition(inspectionsOf[hive.id] ?? [], isPresent)
     return {
       ...hive,
+      establishedOn: restockedAt ? dayOf(restockedAt, timeZone) : hive.establishedOn,
       status: hiveStatus(hive.status, queens),
       label: sharesName && apiary ? `${hive.name} (${apiary.name})` : hive.name,
       apiary,
       queens,
       observations: queens.flatMap(({ id }) => observationsOf[id] ?? []),
-      inspections: inspectionsOf[hive.id] ?? [],
+      inspections,
+      earlierInspections,
       events: eventsOf[hive.id] ?? [],
-      counts: countsOf[hive.id] ?? [],
+      counts: countsOf[hive.id]?.filter(isPresent) ?? [],
       weights: weightsOf[hive.id] ?? [],
       suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,
     }

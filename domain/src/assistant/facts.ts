@@ -55,7 +55,9 @@ export function factsOf(extract: Extract, scope: Scope, keeper: Keeper): Facts {
   const everywhere = isEverywhere(scope)
   const isNamed = ({ id }: Colony): boolean => scope.hiveIds.includes(id)
   const covers = (apiaryId: string): boolean => everywhere || scope.apiaryIds.includes(apiaryId)
-  const colonies = coloniesOf(extract).filter((hive) => isNamed(hive) || covers(hive.apiaryId))
+  const colonies = coloniesOf(extract, keeper.timeZone).filter(
+    (hive) => isNamed(hive) || covers(hive.apiaryId),
+  )
   const apiaries = extract.records.apiary
     .filter(({ id }) => covers(id))
     .map(({ id, name }) => ({ id, label: name }))

@@ -1,3 +1,6 @@
 export * from './attention'
+export * from './changes'
+export * from './lives'
 export * from './names'
 export * from './status'
+export * from './whereabouts'

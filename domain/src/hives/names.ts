@@ -31,3 +31,10 @@ export function numberedNames(first: string, count: number): string[] {
     (_name, index) => stem + String(Number(digits) + index).padStart(digits.length, '0'),
   )
 }
+
+/** The first name that counts on from this one and is not taken: H10 after H4, or Borage 2. */
+export function nextFreeName(name: string, taken: string[]): string {
+  const keys = new Set(taken.map(nameKey))
+  const following = numberedNames(name, taken.length + 2).slice(1)
+  return following.find((one) => !keys.has(nameKey(one))) ?? name
+}

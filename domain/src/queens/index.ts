@@ -1,2 +1,3 @@
 export * from './markColor'
+export * from './profile'
 export * from './succession'

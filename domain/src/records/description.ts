@@ -11,6 +11,14 @@ export interface NewDate {
   days: number
 }
 
+/** Something that an act can do to a record which it did not make. */
+export interface ChangeByAct<Schema extends z.ZodObject = z.ZodObject> {
+  /** Holds the act's id, until it is undone. */
+  field: FieldOf<Schema>
+  undone?(fields: z.output<Schema>): Partial<z.output<Schema>>
+  redated?(fields: z.output<Schema>, date: NewDate): Partial<z.output<Schema>>
+}
+
 /** All that sync, export and the other shared code know of a record type. */
 export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   /** Built from the parts in `fields.ts`, which say what is a photo, a link, a date or a weight. */
@@ -25,8 +33,7 @@ export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   workedOut?(fields: z.output<Schema>, preferences: Preferences): Partial<z.output<Schema>>
   /** What changes when the act that made it is re-dated. Left out, `dateField` takes the new date. */
   redated?(fields: z.output<Schema>, date: NewDate): Partial<z.output<Schema>>
-  /** Each field that names an act which changed the record, and the values that undo the change. */
-  undoValues?(fields: z.output<Schema>): Partial<Record<FieldOf<Schema>, Partial<z.output<Schema>>>>
+  changesByActs?: ChangeByAct<Schema>[]
   /** What a question to the assistant never sends. Photos need not be listed. */
   keptFromAssistant: FieldOf<Schema>[]
   /** What is wrong between the fields of a whole record, each of which is valid alone. */

@@ -50,13 +50,16 @@ export const hiveDescription = {
     ['flag', 'flagActId'],
     ['flagNote', 'flagActId'],
   ],
-  undoValues: ({ formerFlag, formerFlagNote }) => ({
-    flagActId: {
-      flag: formerFlag ?? 'none',
-      flagNote: formerFlagNote ?? '',
-      formerFlag: null,
-      formerFlagNote: null,
+  changesByActs: [
+    {
+      field: 'flagActId',
+      undone: ({ formerFlag, formerFlagNote }) => ({
+        flag: formerFlag ?? 'none',
+        flagNote: formerFlagNote ?? '',
+        formerFlag: null,
+        formerFlagNote: null,
+      }),
     },
-  }),
+  ],
   keptFromAssistant: [],
 } satisfies Description<typeof hiveFields>

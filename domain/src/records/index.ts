@@ -1,7 +1,7 @@
 export * from './apiary'
 export * from './boxChange'
 export * from './chatMessage'
-export type { NewDate } from './description'
+export type { ChangeByAct, NewDate } from './description'
 export * from './descriptions'
 export * from './event'
 export * from './fieldErrors'

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { dayOf, shiftDay } from '../dates'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, group, LIMITS, link, madeBy, optional, photos, requiredText, text } from './fields'
@@ -29,15 +30,26 @@ export const queenFields = z.object({
   ...madeBy,
 })
 
+export const NOT_ENDED = { endedOn: null, endReason: null, movedToHiveId: null, endActId: null }
+
 export const queenDescription = {
   schema: queenFields,
   parents: { hiveId: 'hive' },
   dateField: 'startedOn',
   mergeGroups: [['endedOn', 'endReason', 'movedToHiveId', 'endActId']],
-  undoValues: () => ({
-    endActId: { endedOn: null, endReason: null, movedToHiveId: null },
-    restockActId: {},
-  }),
+  changesByActs: [
+    {
+      field: 'endActId',
+      undone: () => NOT_ENDED,
+      redated({ endedOn }, { at, days }) {
+        // An end before the act's own day is one that the keeper picked.
+        const stays =
+          endedOn !== null && endedOn < shiftDay(dayOf(at), -days) && endedOn < dayOf(at)
+        return stays ? {} : { endedOn: dayOf(at) }
+      },
+    },
+    { field: 'restockActId' },
+  ],
   keptFromAssistant: [],
 } satisfies Description<typeof queenFields>
 

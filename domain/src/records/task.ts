@@ -33,7 +33,7 @@ export const taskDescription = {
   redated({ dueAt, doneAt }, { days }) {
     return doneAt === null ? { dueAt: addDays(dueAt, days).toISOString() } : {}
   },
-  undoValues: () => ({ restockActId: {} }),
+  changesByActs: [{ field: 'restockActId' }],
   keptFromAssistant: [],
   inconsistencies({ hiveId, apiaryId }) {
     return (hiveId === null) === (apiaryId === null) ? { hiveId: 'one_target' } : null

@@ -2,11 +2,10 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { dayOf, daysBetween } from '../dates'
-import { sortByName } from '../hives'
+import { placeRecords, sortByName, type Place, type Placed, type Yards } from '../hives'
 import type { HiveEvent } from '../records'
 import { daysOfWithdrawal, lastDayOf, withdrawalEnd } from '../treatments'
 import { missingLegalFields, type LegalField } from './legalFields'
-import { placeRecords, type Place, type Placed, type Yards } from './whereabouts'
 
 /** A treatment with its days worked out. */
 export interface Entry extends Placed<HiveEvent> {
@@ -14,6 +13,8 @@ export interface Entry extends Placed<HiveEvent> {
   lastDayOn: string
   durationDays: number
   missing: LegalField[]
+  /** The name of the apiary where the hive stands now. */
+  apiaryNow: string
 }
 
 /** The treatments given at one apiary, oldest first. */
@@ -21,7 +22,7 @@ export interface RegisterPart extends Place {
   entries: Entry[]
 }
 
-function entryOf(treatment: Placed<HiveEvent>): Entry {
+function entryOf(treatment: Placed<HiveEvent>, { apiaries }: Yards): Entry {
   const firstDayOn = dayOf(treatment.at)
   const lastDayOn = lastDayOf(treatment)
   const withdrawalDays = daysOfWithdrawal(treatment)
@@ -33,15 +34,14 @@ function entryOf(treatment: Placed<HiveEvent>): Entry {
     withdrawalDays,
     withdrawalEndsOn: withdrawalDays === null ? null : withdrawalEnd(treatment),
     missing: missingLegalFields(treatment),
+    apiaryNow: apiaries.find(({ id }) => id === treatment.hive.apiaryId)?.name ?? '',
   }
 }
 
 export function registerOf(treatments: HiveEvent[], yards: Yards): RegisterPart[] {
   const rank = new Map(sortByName(yards.hives).map(({ id }, index) => [id, index]))
-  const entries = sortBy(placeRecords(treatments, yards).map(entryOf), [
-    'firstDayOn',
-    ({ hiveId }) => rank.get(hiveId),
-  ])
+  const unsorted = placeRecords(treatments, yards).map((treatment) => entryOf(treatment, yards))
+  const entries = sortBy(unsorted, ['firstDayOn', ({ hiveId }) => rank.get(hiveId)])
   const entriesAt = groupBy(entries, ({ place }) => place.id)
   const places = uniqBy(entries, ({ place }) => place.id).map(({ place }) => place)
   return sortByName(places).map((place) => ({ ...place, entries: entriesAt[place.id] ?? [] }))

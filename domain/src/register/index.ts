@@ -1,7 +1,7 @@
+export * from './colonyName'
 export * from './entries'
 export * from './legalFields'
 export { REGISTER_PAPER } from './pageStyle'
 export * from './phrases'
 export * from './registerCsv'
 export * from './registerHtml'
-export * from './whereabouts'

@@ -1,7 +1,8 @@
 import { a, localTime, type Given } from '@broodbook/dev/testing/records'
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_PREFERENCES } from '../accounts'
-import { missingLegalFields, registerCsv, registerHtml, registerOf, type Move } from '.'
+import type { Move } from '../hives'
+import { missingLegalFields, registerCsv, registerHtml, registerOf } from '.'
 
 const north = a('apiary', { name: 'North Field' })
 const h2 = a('hive', { name: 'H2', apiaryId: north.id })
@@ -28,6 +29,7 @@ describe('entries', () => {
       at: localTime('2026-09-01T12:00'),
       fromApiaryId: 'moor',
       fromApiaryName: 'Moor',
+      formerName: null,
     }
 
     const parts = register(
@@ -70,6 +72,21 @@ describe('the printed register', () => {
 
   it('puts colonies that were treated alike in one row, the dead too', () => {
     expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('H2</p> <p class="colony">H10')
+  })
+
+  it('names a hive as it was called then, and says where to find it now', () => {
+    const at = localTime('2026-09-01T12:00')
+    const move = {
+      hiveId: h2.id,
+      at,
+      fromApiaryId: 'moor',
+      fromApiaryName: 'Moor',
+      formerName: '1',
+    }
+
+    const page = registerHtml(2026, register([{}], [move]), DEFAULT_PREFERENCES)
+
+    expect(page).toContain('>1 (now “H2” at North Field)<')
   })
 
   it.each([

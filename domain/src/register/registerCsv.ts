@@ -1,6 +1,7 @@
 import type { Language } from '../language'
 import { sheetPhrases, type Heading } from '../spreadsheet/phrases'
 import { csvPieces, type CsvOptions } from '../spreadsheet/writeCsv'
+import { whereNow } from './colonyName'
 import type { RegisterPart } from './entries'
 import type { LegalField } from './legalFields'
 
@@ -24,6 +25,7 @@ const HEADINGS: Heading[] = [
   'vet',
   'note',
   'missing',
+  'whereNow',
 ]
 
 export function legalFieldName(name: LegalField, language: Language): string {
@@ -35,7 +37,8 @@ export function registerCsv(parts: RegisterPart[], options: CsvOptions): string 
     entries.map((entry) => ({
       ...entry,
       apiary: name,
-      hive: entry.hive.name,
+      hive: entry.hiveName,
+      whereNow: whereNow(entry, options.locale),
       proof: entry.photoKeys.length > 0,
       missing: entry.missing.map((field) => legalFieldName(field, options.locale)),
     })),

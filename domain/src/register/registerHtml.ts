@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { MARK_PATH } from '../brand'
 import type { FormatOptions } from '../language'
+import { colonyName } from './colonyName'
 import type { Entry, RegisterPart } from './entries'
 import { pageStyle } from './pageStyle'
 import { registerPhrases } from './phrases'
@@ -27,7 +28,7 @@ function table({ name, entries }: RegisterPart, options: PrintOptions): string {
   const widths = columns.map(({ width }) => `<col style="width: ${width}%">`)
   const alike = groupBy(entries, (entry) => allButTheColony(entry, columns))
   const rows = Object.entries(alike).map(([rest, treated]) => {
-    const colonies = treated.map(({ hive }) => paragraph(hive.name, 'colony'))
+    const colonies = treated.map((entry) => paragraph(colonyName(entry, options.locale), 'colony'))
     return `<tbody><tr><td rowspan="2">${colonies.join(' ')}</td>${rest}</tr></tbody>`
   })
   return `<table>

@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { dayOf } from '../dates'
+import { placeRecords, type Placed, type Yards } from '../hives'
 import { currentQueen, pastQueens } from '../queens'
 import type { Queen } from '../records'
-import { placeRecords, type Placed, type Yards } from '../register/whereabouts'
 
 export interface Harvest {
   hiveId: string

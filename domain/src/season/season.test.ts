@@ -1,5 +1,6 @@
-import { a } from '@broodbook/dev/testing/records'
+import { a, localTime } from '@broodbook/dev/testing/records'
 import { describe, expect, it } from 'vitest'
+import { livesOf, type HiveHistory } from '../hives'
 import {
   creditHarvests,
   hemisphereOf,
@@ -8,7 +9,6 @@ import {
   sharesBy,
   sharesByMonth,
   winterLosses,
-  type Colony,
 } from '.'
 
 describe('seasons', () => {
@@ -24,15 +24,17 @@ describe('seasons', () => {
 })
 
 describe('winter losses', () => {
-  const alive: Colony = {
+  const alive: HiveHistory = {
     status: 'active',
+    origin: 'swarm',
     establishedOn: '2024-05-01',
-    diedOn: [],
-    lastRecordOn: '2024-05-01',
+    changes: [],
+    recordTimes: [],
   }
-  const died = (day: string): Partial<Colony> => ({ status: 'dead', diedOn: [day] })
+  const on = (day, change) => a('event', { at: localTime(`${day}T12:00`), change })
+  const died = (day): Partial<HiveHistory> => ({ status: 'dead', changes: [on(day, 'died')] })
 
-  it.each<[string, 'north' | 'south', Partial<Colony>, number, number]>([
+  it.each<[string, 'north' | 'south', Partial<HiveHistory>, number, number]>([
     ['a survivor', 'north', {}, 1, 0],
     ['a death in February', 'north', died('2026-02-10'), 1, 1],
     ['a death in February', 'south', died('2026-02-10'), 0, 0],
@@ -42,22 +44,43 @@ describe('winter losses', () => {
     [
       'a colony sold the summer before',
       'north',
-      { status: 'sold', lastRecordOn: '2025-06-01' },
+      { status: 'sold', recordTimes: ['2025-06-01'] },
       0,
       0,
     ],
     [
       'an undated death, last seen in March',
       'north',
-      { status: 'dead', lastRecordOn: '2026-03-01' },
+      { status: 'dead', recordTimes: ['2026-03-01'] },
       1,
       1,
     ],
-    ['a death in a hive that has new bees', 'north', { diedOn: ['2026-02-10'] }, 1, 1],
+    [
+      'a death in a hive that has new bees',
+      'north',
+      { changes: [on('2026-02-10', 'died'), on('2026-05-20', 'restocked')] },
+      1,
+      1,
+    ],
+    [
+      'a hive that stood empty that winter',
+      'north',
+      { changes: [on('2025-02-10', 'died'), on('2026-05-20', 'restocked')] },
+      0,
+      0,
+    ],
+    ['a sale in March', 'north', { status: 'sold', changes: [on('2026-03-10', 'sold')] }, 1, 0],
+    [
+      'a hive with records from before it was entered',
+      'north',
+      { establishedOn: '2026-06-01', recordTimes: ['2025-06-01'] },
+      1,
+      0,
+    ],
   ])('counts %s in the %s', (_case, hemisphere, colony, wintered, lost) => {
     const { winter } = seasonOf(2026, hemisphere)
 
-    expect(winterLosses([{ ...alive, ...colony }], winter)).toEqual({ wintered, lost })
+    expect(winterLosses([livesOf({ ...alive, ...colony })], winter)).toEqual({ wintered, lost })
   })
 })
 

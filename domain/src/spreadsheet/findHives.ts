@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
-import { nameKey } from '../hives'
+import { nameKey, staysIn, type Yards } from '../hives'
 import type { Hive } from '../records'
-import { staysIn, type Yards } from '../register/whereabouts'
 
 export interface Address {
   apiary?: string
@@ -21,8 +20,12 @@ export function addressKey({ apiary = '', hive }: Address): string {
 
 export function hiveFinder(yards: Yards): (address: Address, at: string) => Namesakes {
   const byName = groupBy(yards.hives, ({ name }) => addressKey({ hive: name }))
-  const byAddress = groupBy(staysIn(yards), ({ hive, place }) =>
-    addressKey({ apiary: place.name, hive: hive.name }),
+  // A file may call a hive by the name that it had then, or by today's.
+  const underEachName = staysIn(yards).flatMap((stay) =>
+    stay.hiveName === stay.hive.name ? stay : [stay, { ...stay, hiveName: stay.hive.name }],
+  )
+  const byAddress = groupBy(underEachName, ({ hiveName, place }) =>
+    addressKey({ apiary: place.name, hive: hiveName }),
   )
   return (address, at) => {
     if (!address.apiary) return { standing: byName[addressKey(address)] ?? [], movedAway: [] }

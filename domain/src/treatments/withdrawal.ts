@@ -34,3 +34,9 @@ export function withdrawalEndToStore(treatment: Treatment): string | null {
   if (treatment.withdrawalDays === null) return treatment.withdrawalEndsOn
   return treatment.lastDayOn === null ? null : withdrawalEnd(treatment)
 }
+
+export function endsBeforeItBegins(treatment: Treatment): boolean {
+  return (
+    lastDayOf(treatment) < dayOf(treatment.at) || withdrawalEnd(treatment) < lastDayOf(treatment)
+  )
+}

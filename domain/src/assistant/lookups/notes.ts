@@ -34,7 +34,7 @@ function notesOf({ term }: Facts, hive: Colony): Note[] {
   }
   return [
     note('hive', hive.id, null, hive.flag === 'none' ? null : hive.flagNote),
-    ...hive.inspections.map((visit) => {
+    ...[...hive.inspections, ...hive.earlierInspections].map((visit) => {
       const signs = visit.healthSigns.map((sign) => term(`healthSign.${sign}`))
       return note('inspection', visit.id, visit.at, ...signs, visit.note)
     }),

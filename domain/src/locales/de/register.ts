@@ -31,4 +31,9 @@ export const register: Phrases['register'] = {
     signature: 'Unterschrift',
   },
   law: 'Aufzeichnungen über Tierarzneimittel nach Artikel 108 der Verordnung (EU) 2019/6. Mit den Kaufbelegen mindestens fünf Jahre aufbewahren.',
+  now: {
+    moved: 'jetzt am Stand %{apiary}',
+    renamed: 'jetzt „%{name}“',
+    both: 'jetzt „%{name}“ am Stand %{apiary}',
+  },
 }

@@ -93,6 +93,7 @@ export const sheets: Phrases['sheets'] = {
     broodBoxes: 'Bruträume',
     supers: 'Honigräume',
     supersAdded: 'Aufgesetzte Honigräume',
+    whereNow: 'Verbleib',
   },
   word: {
     yes: 'Ja',

@@ -29,4 +29,9 @@ export const register = {
     signature: 'Signature',
   },
   law: 'Record of veterinary medicines under Regulation (EU) 2019/6, article 108. Keep it, with the proofs of purchase, for at least five years.',
+  now: {
+    moved: 'now at %{apiary}',
+    renamed: 'now “%{name}”',
+    both: 'now “%{name}” at %{apiary}',
+  },
 }

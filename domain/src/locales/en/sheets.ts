@@ -91,6 +91,7 @@ export const sheets = {
     broodBoxes: 'Brood boxes',
     supers: 'Supers',
     supersAdded: 'Supers added',
+    whereNow: 'Whereabouts',
   },
   word: {
     yes: 'Yes',

@@ -31,4 +31,9 @@ export const register: Phrases['register'] = {
     signature: 'Firma',
   },
   law: 'Registro de medicamentos veterinarios según el artículo 108 del Reglamento (UE) 2019/6. Debe conservarse al menos cinco años, con los justificantes de compra.',
+  now: {
+    moved: 'ahora en %{apiary}',
+    renamed: 'ahora «%{name}»',
+    both: 'ahora «%{name}» en %{apiary}',
+  },
 }

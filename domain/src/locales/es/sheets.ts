@@ -93,6 +93,7 @@ export const sheets: Phrases['sheets'] = {
     broodBoxes: 'Cámaras de cría',
     supers: 'Alzas',
     supersAdded: 'Alzas añadidas',
+    whereNow: 'Paradero',
   },
   word: {
     yes: 'Sí',

@@ -31,4 +31,9 @@ export const register: Phrases['register'] = {
     signature: 'Signature',
   },
   law: 'Registre des médicaments vétérinaires prévu à l’article 108 du règlement (UE) 2019/6. À conserver au moins cinq ans, avec les preuves d’achat.',
+  now: {
+    moved: 'aujourd’hui au rucher %{apiary}',
+    renamed: 'aujourd’hui « %{name} »',
+    both: 'aujourd’hui « %{name} » au rucher %{apiary}',
+  },
 }

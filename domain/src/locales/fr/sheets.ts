@@ -93,6 +93,7 @@ export const sheets: Phrases['sheets'] = {
     broodBoxes: 'Corps',
     supers: 'Hausses',
     supersAdded: 'Hausses ajoutées',
+    whereNow: 'Situation actuelle',
   },
   word: {
     yes: 'Oui',

@@ -1,3 +1,4 @@
+import { dayOf } from '@broodbook/domain/dates'
 import { hiveStatus, isLiving, nameKey, sortByName, type HiveFacts } from '@broodbook/domain/hives'
 import { currentQueen } from '@broodbook/domain/queens'
 import type { Hive, Queen } from '@broodbook/domain/records'
@@ -7,12 +8,13 @@ import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
+import { restockedAt } from './lives'
 import { isOpenTask } from './openTasks'
 import { readSuspectedSwarms } from './scales'
 
 type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
 
-/** A hive with all that is worked out from its records. */
+/** A hive with all that is worked out from the records of its present colony. */
 export interface HiveSummary
   extends
     Omit<HiveFacts, 'hasOverdueTask'>,
@@ -32,7 +34,8 @@ const weighed = alias(inspections, 'weighed')
 
 function newestInspection(where: SQL): SQL {
   return sql`(select rowid from ${inspections}
-    where hive_id = ${hives.id} and ${where} order by at desc, id desc limit 1)`
+    where hive_id = ${hives.id} and at >= ${restockedAt(hives.id)} and ${where}
+    order by at desc, id desc limit 1)`
 }
 
 /** Living hives first, each group by name. `which` is a condition on the hives table. */
@@ -46,6 +49,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       flag: hives.flag,
       flagNote: hives.flagNote,
       establishedOn: hives.establishedOn,
+      restockedAt: restockedAt(hives.id),
       apiaryId: hives.apiaryId,
       apiaryName: apiaries.name,
       winterRest: apiaries.winterRest,
@@ -53,9 +57,8 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       lastSwarmSigns: latest.swarmSigns,
       weightKg: weighed.weightKg,
       weighedAt: weighed.at,
-      lastQueenEndedOn: sql<
-        string | null
-      >`(select max(ended_on) from ${queens} where ${queens.hiveId} = ${hives.id})`,
+      lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
+        where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
       nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and ${isOpenTask})`,
     })
@@ -71,11 +74,12 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, placeOf)
 
-  const summaries = rows.map(({ lastQueenEndedOn, ...row }) => {
+  const summaries = rows.map(({ lastQueenEndedOn, restockedAt, ...row }) => {
     const open = queensOf[row.id] ?? []
     const ended = lastQueenEndedOn ? [{ endedOn: lastQueenEndedOn }] : []
     return {
       ...row,
+      establishedOn: restockedAt ? dayOf(restockedAt) : row.establishedOn,
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
       suspectedSwarm: swarms.get(row.id) ?? null,

@@ -1,10 +1,11 @@
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import type { EndReason, Queen } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
-import { InvalidFields, queens, type Db, type Writer } from '@/core/journal'
+import { InvalidFields, queens, type Db } from '@/core/journal'
+import type { ActWriter } from './acts'
 
 export type QueenEnding = { endedOn: string } & (
-  { endReason: EndReason } | { movedToHiveId: string }
+  { endReason: EndReason | null } | { movedToHiveId: string }
 )
 
 export function readQueens(db: Db, hiveId: string): Promise<Queen[]> {
@@ -17,20 +18,20 @@ export function readQueens(db: Db, hiveId: string): Promise<Queen[]> {
  * reading, and a write could revive a hive that another phone has marked dead.
  */
 export async function endQueen(
-  writer: Writer,
+  act: ActWriter,
   hiveId: string,
   ending: QueenEnding,
   dayField: string,
 ): Promise<Queen | null> {
-  const all = await readQueens(writer.db, hiveId)
+  const all = await readQueens(act.db, hiveId)
   const current = currentQueen(all)
   if (!current) return null
   if (ending.endedOn < current.startedOn) throw new InvalidFields({ [dayField]: 'before_queen' })
 
   // One whom another phone left open would otherwise become the current queen again.
   for (const { id, endedOn, endReason } of pastQueens(all)) {
-    await writer.update('queen', id, { endedOn, endReason })
+    await act.update('queen', id, { endedOn, endReason })
   }
-  await writer.update('queen', current.id, ending)
+  await act.update('queen', current.id, { ...ending, endActId: act.actId })
   return current
 }

@@ -1,6 +1,6 @@
 import { mayHaveSwarmed, type WeightDrop } from '@broodbook/domain/devices'
 import { hemisphereOf } from '@broodbook/domain/season'
-import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm'
 import {
   apiaries,
   assignments,
@@ -13,6 +13,7 @@ import {
   type Db,
   type readings,
 } from '@/core/journal'
+import { restockedAt } from './lives'
 
 type OfDevice = typeof readings | typeof weightDrops
 
@@ -52,7 +53,7 @@ export async function readSuspectedSwarms(db: Db, which?: SQL): Promise<Map<stri
     .innerJoin(assignments, duringAssignment(weightDrops))
     .innerJoin(hives, eq(hives.id, assignments.hiveId))
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
-    .where(and(whileCalibrated(weightDrops), which))
+    .where(and(whileCalibrated(weightDrops), gte(weightDrops.at, restockedAt(hives.id)), which))
     .orderBy(weightDrops.at)
   if (rows.length === 0) return new Map()
 

@@ -3,6 +3,7 @@ import { a } from '@broodbook/dev/testing/records'
 import { fieldErrors } from '@broodbook/domain/records'
 import { expect, it } from 'vitest'
 import { tasks } from '@/core/journal'
+import { startAct } from './acts'
 import { hivesUnfitForHarvest, readLastUses } from './events'
 import { addWork } from './saveWork'
 import { emptyWork, workSchema, type Work } from './work'
@@ -30,7 +31,7 @@ it('makes one task for the apiary to take a treatment out of many hives', async 
   const journal = await emptyJournal()
 
   await journal.write((writer) =>
-    addWork(writer, [h1, h2], { ...strips, takeOutTask: true }, 'Take out Strips'),
+    addWork(startAct(writer), [h1, h2], { ...strips, takeOutTask: true }, 'Take out Strips'),
   )
 
   expect(await journal.read((db) => db.select().from(tasks))).toMatchObject([
@@ -40,7 +41,7 @@ it('makes one task for the apiary to take a treatment out of many hives', async 
 
 it('finds only the treated hives unfit for a harvest', async () => {
   const journal = await emptyJournal()
-  await journal.write((writer) => addWork(writer, [h2], strips, ''))
+  await journal.write((writer) => addWork(startAct(writer), [h2], strips, ''))
 
   expect(await journal.read((db) => hivesUnfitForHarvest(db, [h1, h2], [harvest]))).toEqual([h2])
 })
@@ -59,7 +60,7 @@ it('offers each product once, as it was last used', async () => {
     const hive = await adder(writer)('hive')
     for (const year of [2024, 2026, 2025]) {
       const use = { ...strips, at: new Date(year, 7, 1).toISOString(), dose: `as in ${year}` }
-      await addWork(writer, [hive], use, '')
+      await addWork(startAct(writer), [hive], use, '')
     }
   })
 

@@ -1,12 +1,12 @@
 import { shiftDay, startOf } from '@broodbook/domain/dates'
+import type { Yards } from '@broodbook/domain/hives'
 import type { EventKind } from '@broodbook/domain/records'
-import type { Yards } from '@broodbook/domain/register'
-import { and, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm'
 import { apiaries, events, hives, type Db } from '@/core/journal'
 import { readApiaries } from './hives'
 
 export async function readYards(db: Db): Promise<Yards> {
-  const { hiveId, at, fromApiaryId, fromApiaryName } = events
+  const { hiveId, at, fromApiaryId, fromApiaryName, formerName } = events
   return {
     apiaries: await readApiaries(db),
     hives: await db
@@ -14,9 +14,9 @@ export async function readYards(db: Db): Promise<Yards> {
       .from(hives)
       .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId)),
     moves: await db
-      .select({ hiveId, at, fromApiaryId, fromApiaryName })
+      .select({ hiveId, at, fromApiaryId, fromApiaryName, formerName })
       .from(events)
-      .where(and(eq(events.kind, 'colonyChange'), eq(events.change, 'moved'))),
+      .where(and(eq(events.kind, 'colonyChange'), inArray(events.change, ['moved', 'renamed']))),
   }
 }
 

@@ -16,8 +16,10 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
   const { form, saved } = props
   const t = useText()
   const format = useFormats()
-  const lastDay = useLastDay(form)
   const { at, lastDayOn } = form.values
+  const pickLastDay = (day: string | null): void =>
+    form.setValues({ lastDayOn: day, keepsLength: false })
+  useLastDay(form)
   return (
     <>
       {!saved && (
@@ -26,10 +28,7 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
           work={form.values}
           labelOf={(use) => use.product ?? ''}
           valuesOf={(use) => repeatTreatment(use, dayOf(at))}
-          onChoose={(values, use) => {
-            form.setValues(values)
-            lastDay.follow(use)
-          }}
+          onChoose={(values) => form.setValues({ ...values, keepsLength: true })}
         />
       )}
       <TextField label={t('product')} {...bindWork(form, 'product')} />
@@ -39,8 +38,8 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
         label={t('lastDay')}
         hint={t('lastDayHint')}
         {...bindWork(form, 'lastDayOn')}
-        onChange={lastDay.set}
-        onClear={() => lastDay.set(null)}
+        onChange={pickLastDay}
+        onClear={() => pickLastDay(null)}
       />
       {!saved && lastDayOn !== null && (
         <Card flush>

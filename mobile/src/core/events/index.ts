@@ -1,5 +1,7 @@
 export * from './icons'
 export * from './useChangeText'
+export * from './useConfirmNewDay'
+export * from './useNameList'
 export * from './useWork'
 export * from './WorkFields'
 export type { WorkForm } from './workForm'

@@ -1,12 +1,22 @@
+import { dotted } from '@broodbook/domain/language'
 import type { HiveEvent } from '@broodbook/domain/records'
+import { useTerms } from '@/core/i18n'
 import { useText } from './useText'
 
-/** Names the other hive or the apiaries of a colony change. Empty where there are none. */
+/** What there is to say of a colony change, such as its other hive or its apiaries. May be empty. */
 export function useChangeText(): (event: HiveEvent) => string {
   const t = useText()
-  return ({ change, direction, otherHiveName: name, fromApiaryName: from, toApiaryName: to }) => {
-    if (change === 'moved' && from && to) return t('change.moved', { from, to })
+  const term = useTerms()
+  return (event) => {
+    const { change, direction, formerName, deathCause, origin } = event
+    const { otherHiveName: name, fromApiaryName: from, toApiaryName: to } = event
     const linksHives = change === 'split' || change === 'merge'
-    return linksHives && direction && name ? t(`change.${change}.${direction}`, { name }) : ''
+    return dotted(
+      linksHives && direction && name && t(`change.${change}.${direction}`, { name }),
+      change === 'moved' && from && to && t('change.moved', { from, to }),
+      formerName && t('change.formerName', { name: formerName }),
+      deathCause && term(`deathCause.${deathCause}`),
+      origin && term(`hiveOrigin.${origin}`),
+    )
   }
 }

@@ -1,29 +1,18 @@
-import { dayOf } from '@broodbook/domain/dates'
-import { repeatTreatment, type ProductUse } from '@broodbook/domain/treatments'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { dayOf, daysBetween, shiftDay } from '@broodbook/domain/dates'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import type { WorkForm } from './workForm'
 
-interface LastDay {
-  /** Keeps the treatment as long as that use was, whatever its date is changed to. */
-  follow(use: ProductUse): void
-  /** A day that the keeper picks stays where it is. */
-  set(day: string | null): void
-}
-
-export function useLastDay(form: WorkForm): LastDay {
-  const [followed, follow] = useState<ProductUse | null>(null)
+/** Moves a last day that the keeper did not pick along with the treatment's date. */
+export function useLastDay(form: WorkForm): void {
   const firstDay = dayOf(form.values.at)
+  const formerFirstDay = useRef(firstDay)
 
   const keepLength = useEffectEvent((day: string) => {
-    if (followed) form.setValues({ lastDayOn: repeatTreatment(followed, day).lastDayOn })
+    const { keepsLength, lastDayOn } = form.values
+    const days = daysBetween(formerFirstDay.current, day)
+    formerFirstDay.current = day
+    if (keepsLength && lastDayOn && days !== 0)
+      form.setValues({ lastDayOn: shiftDay(lastDayOn, days) })
   })
   useEffect(() => keepLength(firstDay), [firstDay])
-
-  return {
-    follow,
-    set(lastDayOn) {
-      follow(null)
-      form.setValues({ lastDayOn })
-    },
-  }
 }

@@ -1,8 +1,13 @@
-import { sortByName } from '@broodbook/domain/hives'
-import { addWork, hivesUnfitForHarvest, type Work, type WorkedHive } from '@/core/data'
-import type { Writer } from '@/core/journal'
+import {
+  addWork,
+  hivesUnfitForHarvest,
+  type ActWriter,
+  type Work,
+  type WorkedHive,
+} from '@/core/data'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
+import { useNameList } from './useNameList'
 import { useText } from './useText'
 
 const MAX_NAMES = 30
@@ -13,22 +18,14 @@ export interface WorkOptions {
   /** Asks before a harvest under treatment or withdrawal, naming the hives. Otherwise true. */
   confirm(hives: WorkedHive[], works: Work[]): Promise<boolean>
   /** Writes each work for each hive, and any task to take a treatment out. */
-  write(writer: Writer, hives: WorkedHive[], works: Work[]): Promise<void>
+  write(act: ActWriter, hives: WorkedHive[], works: Work[]): Promise<void>
 }
 
 export function useWork(): WorkOptions {
   const t = useText()
   const { journal } = useAccount()
   const { confirm } = useServices()
-
-  function namesOf(hives: WorkedHive[]): string {
-    const names = sortByName(hives)
-      .slice(0, MAX_NAMES)
-      .map(({ name }) => name)
-      .join(', ')
-    const count = hives.length - MAX_NAMES
-    return count > 0 ? t('unfit.andMore', { names, count }) : names
-  }
+  const namesOf = useNameList(MAX_NAMES)
 
   return {
     messages: { before_first_day: t('beforeFirstDay'), before_last_day: t('beforeLastDay') },
@@ -43,9 +40,9 @@ export function useWork(): WorkOptions {
         destructive: true,
       })
     },
-    async write(writer, hives, works) {
+    async write(act, hives, works) {
       for (const work of works) {
-        await addWork(writer, hives, work, t('takeOut.title', { product: work.product ?? '' }))
+        await addWork(act, hives, work, t('takeOut.title', { product: work.product ?? '' }))
       }
     },
   }

@@ -5,23 +5,28 @@ import { ChoiceField, optionsOf, TextField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { useText } from './useText'
 
-export function FlagFields({ value, onChange }: Binding<HiveFlag>): ReactNode {
+/** Its flag is null until one is chosen. */
+export type FlagValues = Pick<HiveFlag, 'flagNote'> & { flag: HiveFlag['flag'] | null }
+
+export function FlagFields({ value, onChange, error }: Binding<FlagValues, HiveFlag>): ReactNode {
   const t = useText()
   const term = useTerms()
+  const chosen = value.flag
   return (
     <>
       <ChoiceField
         label={t('flag')}
         options={optionsOf(FLAGS, (flag) => term(`color.${flag}`))}
-        value={value.flag}
+        value={chosen}
+        error={error}
         onChange={(flag) => onChange({ flag, flagNote: flag === 'none' ? '' : value.flagNote })}
       />
-      {value.flag !== 'none' && (
+      {chosen !== null && chosen !== 'none' && (
         <TextField
           label={t('flagNote')}
           maxLength={LIMITS.line}
           value={value.flagNote}
-          onChange={(flagNote) => onChange({ flag: value.flag, flagNote })}
+          onChange={(flagNote) => onChange({ flag: chosen, flagNote })}
         />
       )}
     </>

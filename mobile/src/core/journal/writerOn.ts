@@ -4,7 +4,12 @@ import {
   type RecordRef,
   type RecordType,
 } from '@broodbook/domain/records'
-import { BEFORE_ANY_EDIT, changedFields, type Version } from '@broodbook/domain/sync'
+import {
+  BEFORE_ANY_EDIT,
+  changedFields,
+  withTheirGroups,
+  type Version,
+} from '@broodbook/domain/sync'
 import { pick } from 'es-toolkit/object/pick'
 import { saveAmendment, saveDelete, saveEdit, saveNew } from './changes'
 import type { Db } from './db'
@@ -71,7 +76,9 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
       await change(current, changedFields(type, current.fields, fields))
     },
     async overwrite(type, id, fields) {
-      await change(await existing(type, id), fields)
+      const current = await existing(type, id)
+      const names = withTheirGroups(type, Object.keys(fields))
+      await change(current, { ...pick(current.fields, names), ...fields })
     },
     async edit(type, { id, ...opened }, form) {
       const fields = changedFields(type, opened, form)

@@ -16,14 +16,8 @@ async function found(search: string) {
   return searchTargets(await journal.read(readTargets), search).map(placeName)
 }
 
-it('offers apiaries, then living hives as people count, then the others', async () => {
-  expect(await found('')).toEqual([
-    'Garden',
-    'Orchard',
-    'H2 · Orchard',
-    'H10 · Orchard',
-    'H1 · Garden',
-  ])
+it('offers apiaries, then living hives as people count, and no dead ones', async () => {
+  expect(await found('')).toEqual(['Garden', 'Orchard', 'H2 · Orchard', 'H10 · Orchard'])
 })
 
 it('finds a hive by words from its own name and its apiary’s', async () => {

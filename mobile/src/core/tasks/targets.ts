@@ -1,7 +1,6 @@
 import { isLiving, nameKey, sortByName } from '@broodbook/domain/hives'
 import type { Task } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
-import { partition } from 'es-toolkit/array/partition'
 import { placeName, readApiaries, type TaskPlace } from '@/core/data'
 import { apiaries, hives, type Db } from '@/core/journal'
 
@@ -21,18 +20,21 @@ export function findTarget(targets: Target[], ids: Partial<TargetIds>): Target |
   return targets.find(({ id }) => id === (ids.hiveId ?? ids.apiaryId))
 }
 
-/** Apiaries, then living hives, then the others, each by name. */
-export async function readTargets(db: Db): Promise<Target[]> {
+/**
+ * Apiaries, then living hives, each by name. A hive that is gone would hide its task, so it is
+ * offered only as the `ownHiveId` of a task that is there already.
+ */
+export async function readTargets(db: Db, ownHiveId?: string | null): Promise<Target[]> {
   const allApiaries = await readApiaries(db)
   const allHives = await db
     .select({ id: hives.id, name: hives.name, status: hives.status, apiaryName: apiaries.name })
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .orderBy(apiaries.name)
-  const livingFirst = partition(sortByName(allHives), (hive) => isLiving(hive.status)).flat()
+  const offered = allHives.filter(({ id, status }) => isLiving(status) || id === ownHiveId)
   return [
     ...allApiaries.map(({ id, name }) => ({ id, hiveName: null, apiaryName: name })),
-    ...livingFirst.map(({ id, name, apiaryName }) => ({ id, hiveName: name, apiaryName })),
+    ...sortByName(offered).map(({ id, name, apiaryName }) => ({ id, hiveName: name, apiaryName })),
   ]
 }
 

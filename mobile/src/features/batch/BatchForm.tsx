@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react'
-import { FormScreen } from '@/core/forms'
+import { FormScreen, type ScreenEditor } from '@/core/forms'
 import { HivesField, type HiveChoice } from '@/core/hives'
 import { Button } from '@/core/ui'
 import type { Job } from './jobs'
 import { useText } from './useText'
 
 interface Props {
-  job: Job
-  choice: HiveChoice
-  batch: { saving: boolean; save(): void }
+  batch: ScreenEditor & { job: Job; choice: HiveChoice }
   children: ReactNode
 }
 
-export function BatchForm({ job, choice, batch, children }: Props): ReactNode {
+export function BatchForm({ batch, children }: Props): ReactNode {
+  const { job, choice } = batch
   const t = useText()
   const count = choice.chosen.length
   return (

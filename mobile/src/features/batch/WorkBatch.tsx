@@ -3,47 +3,48 @@ import { z } from 'zod'
 import { emptyWork, eventFieldsOf, workSchema, type Work, type WorkKind } from '@/core/data'
 import { useWork, WorkFields } from '@/core/events'
 import { ChoiceField, InstantField, optionsOf, TextField } from '@/core/forms'
-import type { HiveChoice } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
 import { shareOf } from './shares'
-import { useBatch } from './useBatch'
+import { useBatch, type WithHives, type Yard } from './useBatch'
 import { useText } from './useText'
 
 type Values = Work & { inTotal: boolean }
 
-export function WorkBatch({ kind, choice }: { kind: WorkKind; choice: HiveChoice }): ReactNode {
+function forHive({ inTotal, ...entered }: Values, index: number, hives: number): Work {
+  return inTotal ? shareOf(entered, index, hives) : entered
+}
+
+// A record's limits apply to a hive's share, and a yard's total may be far above them.
+const schema = z.custom<WithHives<Values>>().superRefine((values, context) => {
+  const share = forHive(values, 0, values.hiveIds.length)
+  for (const issue of workSchema.safeParse(share).error?.issues ?? [])
+    context.addIssue({ ...issue })
+})
+
+export function WorkBatch({ kind, yard }: { kind: WorkKind; yard: Yard }): ReactNode {
   const t = useText()
   const common = useCommonText()
   const format = useFormats()
   const work = useWork()
-  const { chosen } = choice
-  const forHive = ({ inTotal, ...entered }: Values, index: number): Work =>
-    inTotal ? shareOf(entered, index, chosen.length) : entered
-
-  // A record's limits apply to a hive's share, and a yard's total may be far above them.
-  const schema = z.custom<Values>().superRefine((values, context) => {
-    for (const issue of workSchema.safeParse(forHive(values, 0)).error?.issues ?? [])
-      context.addIssue({ ...issue })
-  })
-
-  const batch = useBatch<Values, Values>(chosen, {
+  const batch = useBatch<Values, Values>(kind, yard, {
     schema,
     initial: { ...emptyWork(kind), inTotal: false },
     messages: work.messages,
-    confirm: (values) => work.confirm(chosen, [values]),
-    async write(writer, values) {
-      if (!values.inTotal) return work.write(writer, chosen, [forHive(values, 0)])
+    confirm: (values, chosen) => work.confirm(chosen, [values]),
+    async write(act, values, chosen) {
+      if (!values.inTotal) return work.write(act, chosen, [forHive(values, 0, 1)])
       for (const [index, hive] of chosen.entries())
-        await work.write(writer, [hive], [forHive(values, index)])
+        await work.write(act, [hive], [forHive(values, index, chosen.length)])
     },
   })
 
-  const { amountKg, honeyKg } = eventFieldsOf(forHive(batch.values, 0))
+  const { chosen } = batch.choice
+  const { amountKg, honeyKg } = eventFieldsOf(forHive(batch.values, 0, chosen.length))
   const eachKg = amountKg ?? honeyKg ?? NaN
   return (
-    <BatchForm job={kind} choice={choice} batch={batch}>
+    <BatchForm batch={batch}>
       {kind === 'treatment' ? (
         <Notice message={t('doseIsEach')} />
       ) : (

@@ -1,41 +1,84 @@
 import type { FieldValues } from 'react-hook-form'
-import type { HiveSummary } from '@/core/data'
-import { useEditor, type EditorOptions, type Form } from '@/core/forms'
+import { z } from 'zod'
+import { startAct, undoAct, type ActWriter, type HiveSummary } from '@/core/data'
+import { useEditor, type Editor, type FormOptions } from '@/core/forms'
+import type { HiveChoice } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
-import type { OutboxEntry } from '@/core/journal'
+import { draftKeyOf } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
 import { showToast, useAction } from '@/core/ui'
-import { changesMadeBy, undo } from './undo'
+import type { Job } from './jobs'
 import { useText } from './useText'
 
-export interface Batch<Values extends FieldValues> extends Form<Values> {
-  saving: boolean
-  save(): void
+const choiceSchema = z.object({ hiveIds: z.array(z.string()) })
+
+export type WithHives<Values> = Values & z.output<typeof choiceSchema>
+
+/** The apiary that a job is for, with its living hives. */
+export interface Yard {
+  apiaryId: string
+  hives: HiveSummary[]
 }
 
-/** An editor whose one save, for all of its hives, has one Undo. */
+interface BatchOptions<Values, Valid> extends FormOptions<Values, Valid> {
+  confirm?(valid: Valid, chosen: HiveSummary[]): Promise<boolean>
+  write(act: ActWriter, valid: Valid, chosen: HiveSummary[]): Promise<void>
+}
+
+export interface Batch<Values extends FieldValues> extends Editor<WithHives<Values>, string> {
+  job: Job
+  choice: HiveChoice
+}
+
+/** An editor whose one save, for all of its chosen hives, is one act. */
 export function useBatch<Values extends FieldValues, Valid>(
-  hives: HiveSummary[],
-  options: EditorOptions<Values, Valid, void>,
+  job: Job,
+  { apiaryId, hives }: Yard,
+  options: BatchOptions<Values, Valid>,
 ): Batch<Values> {
   const t = useText()
   const common = useCommonText()
   const { journal } = useAccount()
-  const editor = useEditor({
-    ...options,
-    write: (writer, valid: Valid) => changesMadeBy(writer, () => options.write(writer, valid)),
-  })
-  const takeBack = useAction((changes: OutboxEntry[]) =>
-    journal.write((writer) => undo(writer, changes)),
-  )
+  const undo = useAction((actId: string) => journal.write((writer) => undoAct(writer, { actId })))
 
-  function leave(changes: OutboxEntry[]): void {
+  function hivesWith(hiveIds: string[]): HiveSummary[] {
+    const ids = new Set(hiveIds)
+    return hives.filter(({ id }) => ids.has(id))
+  }
+
+  const editor = useEditor<WithHives<Values>, WithHives<Valid>, string>({
+    schema: options.schema.and(choiceSchema),
+    initial: { ...options.initial, hiveIds: hives.map(({ id }) => id) },
+    draftKey: draftKeyOf(job === 'task' ? 'task' : 'event', apiaryId, `batch-${job}`),
+    messages: options.messages,
+    confirm: async ({ hiveIds, ...valid }) =>
+      options.confirm?.(valid as Valid, hivesWith(hiveIds)) ?? true,
+    async write(writer, { hiveIds, ...valid }) {
+      const act = startAct(writer)
+      await options.write(act, valid as Valid, hivesWith(hiveIds))
+      return act.actId
+    },
+  })
+  const chosen = hivesWith(editor.values.hiveIds)
+
+  function leave(actId: string): void {
     goBack()
     showToast({
-      text: t('saved', { count: hives.length }),
-      action: { label: common('undo'), onPress: () => takeBack.run(changes) },
+      text: t('saved', { count: chosen.length }),
+      action: { label: common('undo'), onPress: () => undo.run(actId) },
     })
   }
-  return { ...editor, save: () => editor.save(leave) }
+
+  return {
+    ...editor,
+    job,
+    save: () => editor.save(leave),
+    choice: {
+      hives,
+      chosen,
+      value: chosen.map(({ id }) => id),
+      onChange: (hiveIds) => editor.setValues({ hiveIds } as Partial<WithHives<Values>>),
+    },
+  }
 }

@@ -1,11 +1,14 @@
 import type { HiveEvent } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import { ScopeField, VisitNotice } from '@/core/acts'
 import type { PlacedHive } from '@/core/data'
 import { FormScreen, InstantField, TextField, type Binding, type Editor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
 import type { Details } from './colonyChanges'
+import { UndoEvent } from './UndoEvent'
+import type { SavedEvent } from './useSavedEvent'
 import { useText } from './useText'
 
 /** An editor over any values that include an event's details. */
@@ -20,8 +23,7 @@ interface Props {
   title: string
   hive: PlacedHive
   editor: DetailsEditor
-  /** The event being edited. */
-  event?: HiveEvent
+  saved?: SavedEvent
   /** For a treatment, whose photos are its proof of purchase. */
   withoutPhotos?: boolean
   children?: ReactNode
@@ -32,7 +34,7 @@ export function EventForm({
   title,
   hive,
   editor,
-  event,
+  saved,
   withoutPhotos,
   children,
 }: Props): ReactNode {
@@ -57,12 +59,19 @@ export function EventForm({
       title={title}
       subtitle={fullName(hive)}
       editor={editor}
-      deletion={event && { label: t('delete.action'), onPress: () => remove(event) }}
+      deletion={
+        saved?.act === null
+          ? { label: t('delete.action'), onPress: () => remove(saved.event) }
+          : undefined
+      }
     >
+      {saved && <ScopeField {...saved.scope} />}
       <InstantField label={t('when')} notFuture {...bind('at')} />
+      {saved && <VisitNotice act={saved.act} record={saved.event} />}
       {children}
       <TextField label={common('note')} multiline {...bind('note')} />
       {!withoutPhotos && <PhotosField {...bind('photoKeys')} />}
+      {saved && <UndoEvent {...saved} editor={editor} />}
     </FormScreen>
   )
 }

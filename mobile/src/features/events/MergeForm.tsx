@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
+import { startAct } from '@/core/data'
 import { ChoiceField, PickerField, useEditor } from '@/core/forms'
 import { hiveOptions } from '@/core/hives'
+import { draftKeyOf } from '@/core/journal'
 import { Notice } from '@/core/ui'
 import { mergeHive, type Merge } from './colonyChanges'
 import { EventForm } from './EventForm'
@@ -18,8 +20,9 @@ export function MergeForm({ hive, isQueenless, others }: Surroundings): ReactNod
   const editor = useEditor({
     schema: mergeSchema,
     initial,
-    messages: { before_queen: t('beforeQueen'), needs_profile: t('needsProfile') },
-    write: (writer, merge) => mergeHive(writer, hive, merge),
+    draftKey: draftKeyOf('event', hive.id, 'merge'),
+    messages: { needs_profile: t('needsProfile') },
+    write: (writer, merge) => mergeHive(startAct(writer), hive.id, merge),
   })
   const other = others.find(({ id }) => id === editor.values.otherHiveId)
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import type { z } from 'zod'
-import { moveHive } from '@/core/data'
+import { moveHives, startAct } from '@/core/data'
 import { PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
+import { draftKeyOf } from '@/core/journal'
 import { EventForm } from './EventForm'
 import { emptyDetails, moveSchema, type Unanswered } from './eventValues'
 import type { Surroundings } from './surroundings'
@@ -18,8 +19,9 @@ export function MoveForm({ hive, apiaries }: Surroundings): ReactNode {
   const editor = useEditor({
     schema: moveSchema,
     initial,
+    draftKey: draftKeyOf('event', hive.id, 'moved'),
     write: (writer, { apiaryId, name, ...details }) =>
-      moveHive(writer, hive, { apiaryId, name }, details),
+      moveHives(startAct(writer), [{ id: hive.id, name }], apiaryId, details),
   })
   return (
     <EventForm title={t('moved.title')} hive={hive} editor={editor}>

@@ -1,3 +1,4 @@
+import { isLiving } from '@broodbook/domain/hives'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { CHANGE_ICONS } from '@/core/events'
@@ -6,18 +7,27 @@ import { useTerms } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, MenuRow, Page, Screen } from '@/core/ui'
-import { DeathForm } from './DeathForm'
+import { DeathForm, SaleForm } from './EndingForm'
 import { MergeForm } from './MergeForm'
 import { MoveForm } from './MoveForm'
+import { RestockForm } from './RestockForm'
 import { SplitForm } from './SplitForm'
 import { readSurroundings, type Surroundings } from './surroundings'
 import { useText } from './useText'
 
-const COLONY_CHANGES = ['split', 'merge', 'requeen', 'moved', 'died'] as const
+const FOR_A_COLONY = ['split', 'merge', 'requeen', 'moved', 'sold', 'died'] as const
+const FOR_AN_EMPTY_HIVE = ['restocked', 'moved'] as const
 
-type ColonyChange = (typeof COLONY_CHANGES)[number]
+type ColonyChange = (typeof FOR_A_COLONY | typeof FOR_AN_EMPTY_HIVE)[number]
 
-const FORMS = { split: SplitForm, merge: MergeForm, moved: MoveForm, died: DeathForm }
+const FORMS = {
+  split: SplitForm,
+  merge: MergeForm,
+  moved: MoveForm,
+  died: DeathForm,
+  sold: SaleForm,
+  restocked: RestockForm,
+}
 
 export function NewChange({ hiveId }: { hiveId: string }): ReactNode {
   const query = useJournalSnapshot([hiveId], (db) => readSurroundings(db, hiveId))
@@ -49,7 +59,7 @@ function ChangeMenu({ hive, others, apiaries, onChoose }: MenuProps): ReactNode 
     <Screen title={term('eventKind.colonyChange')} subtitle={fullName(hive)}>
       <Page>
         <Card flush>
-          {COLONY_CHANGES.map((change) => (
+          {(isLiving(hive.status) ? FOR_A_COLONY : FOR_AN_EMPTY_HIVE).map((change) => (
             <MenuRow
               key={change}
               icon={CHANGE_ICONS[change]}

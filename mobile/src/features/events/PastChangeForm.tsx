@@ -1,35 +1,41 @@
-import type { HiveEvent } from '@broodbook/domain/records'
+import { eventFields } from '@broodbook/domain/records'
 import Archive from 'lucide-react-native/icons/archive'
 import type { ReactNode } from 'react'
-import type { PlacedHive } from '@/core/data'
+import { editInAct, type PlacedHive } from '@/core/data'
 import { CHANGE_ICONS, useChangeText } from '@/core/events'
 import { useEditor } from '@/core/forms'
+import { DeathCauseField, NewBeesField } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import { Card, MenuRow } from '@/core/ui'
 import { EventForm } from './EventForm'
-import { detailsSchema } from './eventValues'
+import { endingSchema } from './eventValues'
+import type { SavedEvent } from './useSavedEvent'
 import { useText } from './useText'
+
+const schema = endingSchema.extend({ origin: eventFields.shape.origin })
 
 interface Props {
   hive: PlacedHive
-  event: HiveEvent
+  saved: SavedEvent
   /** The other hive of a split or merge, unless it has been deleted. */
   other: PlacedHive | null
 }
 
-/** What a colony change did is done. Only its time, note and photos can be edited. */
-export function PastChangeForm({ hive, event, other }: Props): ReactNode {
+/** To change which hives or queens it was about, the keeper undoes it and enters it again. */
+export function PastChangeForm({ hive, saved, other }: Props): ReactNode {
+  const { event, scope } = saved
   const t = useText()
   const term = useTerms()
   const describe = useChangeText()
   const editor = useEditor({
-    schema: detailsSchema,
+    schema,
     initial: event,
-    write: (writer, details) => writer.edit('event', event, details),
+    draftKey: null,
+    write: (writer, details) => editInAct(writer, 'event', event, details, scope.value),
   })
   return (
-    <EventForm title={term('eventKind.colonyChange')} hive={hive} editor={editor} event={event}>
+    <EventForm title={term('eventKind.colonyChange')} hive={hive} editor={editor} saved={saved}>
       <Card flush>
         {event.change && (
           <MenuRow
@@ -47,6 +53,8 @@ export function PastChangeForm({ hive, event, other }: Props): ReactNode {
           />
         )}
       </Card>
+      {event.change === 'died' && <DeathCauseField {...editor.bind('deathCause')} />}
+      {event.change === 'restocked' && <NewBeesField {...editor.bind('origin')} />}
     </EventForm>
   )
 }

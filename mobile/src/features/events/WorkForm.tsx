@@ -1,49 +1,55 @@
-import { dayOf } from '@broodbook/domain/dates'
-import type { HiveEvent } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import {
   editWork,
   emptyWork,
+  startAct,
   workOf,
   workSchema,
   type PlacedHive,
   type WorkKind,
 } from '@/core/data'
-import { useWork, WorkFields } from '@/core/events'
+import { useConfirmNewDay, useWork, WorkFields } from '@/core/events'
 import { useEditor } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
+import { draftKeyOf } from '@/core/journal'
 import { EventForm } from './EventForm'
+import type { SavedEvent } from './useSavedEvent'
 
 interface Props {
   hive: PlacedHive
   kind: WorkKind
-  event?: HiveEvent
+  saved?: SavedEvent
   unfolded?: boolean
 }
 
-export function WorkForm({ hive, kind, event, unfolded }: Props): ReactNode {
+export function WorkForm({ hive, kind, saved, unfolded }: Props): ReactNode {
   const term = useTerms()
   const { messages, confirm, write } = useWork()
+  const confirmNewDay = useConfirmNewDay()
   const editor = useEditor({
     schema: workSchema,
-    initial: event ? workOf(event) : emptyWork(kind),
+    initial: saved ? workOf(saved.event) : emptyWork(kind),
+    draftKey: saved ? null : draftKeyOf('event', hive.id, kind),
     messages,
-    async confirm(work) {
-      const keepsItsDay = event !== undefined && dayOf(event.at) === dayOf(work.at)
-      return keepsItsDay || confirm([hive], [work])
+    confirm(work) {
+      if (!saved) return confirm([hive], [work])
+      const { event, act, scope } = saved
+      return confirmNewDay(act && scope.value === 'all' ? act.made.event : [event], work.at)
     },
     write: (writer, work) =>
-      event ? editWork(writer, event, work) : write(writer, [hive], [work]),
+      saved
+        ? editWork(writer, saved.event, work, saved.scope.value)
+        : write(startAct(writer), [hive], [work]),
   })
   return (
     <EventForm
       title={term(`eventKind.${kind}`)}
       hive={hive}
       editor={editor}
-      event={event}
+      saved={saved}
       withoutPhotos={kind === 'treatment'}
     >
-      <WorkFields form={editor} saved={event !== undefined} unfolded={unfolded} />
+      <WorkFields form={editor} saved={saved !== undefined} unfolded={unfolded} />
     </EventForm>
   )
 }

@@ -1,10 +1,17 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { hiveStatus, isLiving } from '@broodbook/domain/hives'
-import { hiveFields, type EndReason, type Hive, type HiveEvent } from '@broodbook/domain/records'
-import { and, eq, isNull } from 'drizzle-orm'
-import { pick } from 'es-toolkit/object/pick'
-import { endQueen, isNameTaken, readQueens } from '@/core/data'
-import { findRecord, InvalidFields, tasks, type Writer } from '@/core/journal'
+import { hiveStatus } from '@broodbook/domain/hives'
+import { profileOf } from '@broodbook/domain/queens'
+import type { Hive, HiveEvent } from '@broodbook/domain/records'
+import {
+  endQueen,
+  isNameTaken,
+  keepingOrder,
+  livingHive,
+  readQueens,
+  withTakeOuts,
+  type ActWriter,
+} from '@/core/data'
+import { findRecord, InvalidFields } from '@/core/journal'
 
 export type Details = Pick<HiveEvent, 'at' | 'note' | 'photoKeys'>
 
@@ -14,119 +21,123 @@ export interface Merge extends Details {
   queenGoes: boolean
 }
 
-export interface Split extends Merge, Pick<Hive, 'name' | 'apiaryId'> {}
+export interface Split extends Merge, Pick<Hive, 'name' | 'apiaryId'> {
+  /** Must be said if the other hive has a queen. */
+  otherQueenStays?: boolean | null
+}
 
 /** In place of a split's other hive: one is made, with the split's name and apiary. */
 export const NEW_HIVE = 'new'
 
-export async function splitHive(writer: Writer, hive: Hive, split: Split): Promise<void> {
-  const other =
-    split.otherHiveId === NEW_HIVE
-      ? await addHalf(writer, hive, split)
-      : await otherHive(writer, split)
-  if (split.queenGoes) await sendQueen(writer, hive, other, split)
-  await setStatusIfNoProfile(writer, split.queenGoes ? hive : other, 'queenless')
-  await linkTimelines(writer, 'split', hive, other, split)
-}
+/** Returns the other hive's id. */
+export async function splitHive(act: ActWriter, hiveId: string, split: Split): Promise<string> {
+  const hive = await livingHive(act.db, hiveId, 'at')
+  const otherId =
+    split.otherHiveId === NEW_HIVE ? await addHalf(act, hive, split) : split.otherHiveId
+  const other = await livingHive(act.db, otherId, 'otherHiveId')
 
-export async function mergeHive(writer: Writer, hive: Hive, merge: Merge): Promise<void> {
-  const other = await otherHive(writer, merge)
-  if (merge.queenGoes) await sendQueen(writer, hive, other, merge)
-  else await endQueenOf(writer, hive, 'replaced', merge)
-  await writer.update('hive', hive.id, { status: 'merged' })
-  await linkTimelines(writer, 'merge', hive, other, merge)
-}
-
-export async function recordDeath(
-  writer: Writer,
-  hive: Hive,
-  { dropTasks, ...details }: Details & { dropTasks: boolean },
-): Promise<void> {
-  await endQueenOf(writer, hive, 'died', details)
-  await writer.update('hive', hive.id, { status: 'dead' })
-  await writer.create('event', {
-    ...details,
-    hiveId: hive.id,
-    kind: 'colonyChange',
-    change: 'died',
+  await keepingOrder(act.db, [hive.id, other.id], 'at', async () => {
+    if (await hasQueen(act, other)) await settleOtherQueen(act, other, split)
+    if (split.queenGoes) {
+      await sendQueen(act, hive, other, split)
+      await setStatusIfNoProfile(act, hive, 'queenless')
+    }
+    await linkTimelines(act, 'split', hive, other, split)
   })
-  if (!dropTasks) return
-  const undone = await writer.db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.hiveId, hive.id), isNull(tasks.doneAt)))
-  for (const { id } of undone) await writer.remove('task', id)
+  return other.id
 }
 
-async function otherHive({ db }: Writer, { otherHiveId }: Merge): Promise<Hive> {
-  const other = await findRecord(db, 'hive', otherHiveId)
-  if (!other) throw new InvalidFields({ otherHiveId: 'invalid' })
-  return other
+export async function mergeHive(act: ActWriter, hiveId: string, merge: Merge): Promise<void> {
+  const hive = await livingHive(act.db, hiveId, 'at')
+  const other = await livingHive(act.db, merge.otherHiveId, 'otherHiveId')
+
+  await keepingOrder(act.db, [hive.id, other.id], 'at', async () => {
+    if (merge.queenGoes) await sendQueen(act, hive, other, merge)
+    else await replaceQueen(act, hive, merge)
+    await withTakeOuts(act, () => act.update('hive', hive.id, { status: 'merged' }))
+    await linkTimelines(act, 'merge', hive, other, merge)
+  })
 }
 
-async function addHalf(writer: Writer, hive: Hive, { name, apiaryId, at }: Split): Promise<Hive> {
-  if (await isNameTaken(writer.db, { name, apiaryId }))
-    throw new InvalidFields({ name: 'name_taken' })
-  const half = {
+async function addHalf(
+  act: ActWriter,
+  { type }: Hive,
+  { name, apiaryId, at }: Split,
+): Promise<string> {
+  if (await isNameTaken(act.db, { name, apiaryId })) throw new InvalidFields({ name: 'name_taken' })
+  return act.create('hive', {
     name,
     apiaryId,
-    type: hive.type,
+    type,
     origin: 'split',
     establishedOn: dayOf(at),
     status: 'queenless',
-    flag: 'none',
-    flagNote: '',
-  } as const
-  return { ...hiveFields.parse(half), id: await writer.create('hive', half) }
+  })
 }
 
-async function endQueenOf(
-  writer: Writer,
-  hive: Hive,
-  endReason: EndReason,
-  { at }: Details,
-): Promise<void> {
-  await endQueen(writer, hive.id, { endedOn: dayOf(at), endReason }, 'at')
+async function hasQueen({ db }: ActWriter, hive: Hive): Promise<boolean> {
+  return hiveStatus(hive.status, await readQueens(db, hive.id)) === 'active'
+}
+
+async function keepsProfiles({ db }: ActWriter, hive: Hive): Promise<boolean> {
+  return (await readQueens(db, hive.id)).some(({ restockActId }) => !restockActId)
+}
+
+async function settleOtherQueen(act: ActWriter, other: Hive, split: Split): Promise<void> {
+  const { queenGoes, otherQueenStays = null } = split
+  if (otherQueenStays === null) throw new InvalidFields({ otherQueenStays: 'required' })
+  if (otherQueenStays && queenGoes) throw new InvalidFields({ otherQueenStays: 'one_queen' })
+  if (otherQueenStays) return
+  await replaceQueen(act, other, split)
+  await setStatusIfNoProfile(act, other, 'queenless')
+}
+
+async function replaceQueen(act: ActWriter, hive: Hive, { at }: Details): Promise<void> {
+  await endQueen(act, hive.id, { endedOn: dayOf(at), endReason: 'replaced' }, 'at')
 }
 
 /** She ends in one hive and gets a new profile in the other, so that both histories stay whole. */
-async function sendQueen(writer: Writer, from: Hive, to: Hive, details: Details): Promise<void> {
-  if (hiveStatus(from.status, await readQueens(writer.db, from.id)) === 'queenless') return
+async function sendQueen(act: ActWriter, from: Hive, to: Hive, details: Details): Promise<void> {
+  if (!(await hasQueen(act, from))) return
   const day = dayOf(details.at)
-  const queen = await endQueen(writer, from.id, { endedOn: day, movedToHiveId: to.id }, 'at')
-  await endQueenOf(writer, to, 'replaced', details)
-  await setStatusIfNoProfile(writer, to, 'active')
-  if (queen) {
-    const profile = pick(queen, ['year', 'origin', 'markColor', 'markNumber', 'photoKeys'])
-    await writer.create('queen', { ...profile, hiveId: to.id, startedOn: day })
-  } else if ((await readQueens(writer.db, to.id)).length > 0) {
-    // A hive with profiles would show as queenless for want of hers.
-    throw new InvalidFields({ queenGoes: 'needs_profile' })
-  }
+  const queen = await endQueen(act, from.id, { endedOn: day, movedToHiveId: to.id }, 'at')
+  await replaceQueen(act, to, details)
+  await setStatusIfNoProfile(act, to, 'active')
+  if (queen) await act.create('queen', { ...profileOf(queen), hiveId: to.id, startedOn: day })
+  // A hive with profiles would show as queenless for want of hers.
+  else if (await keepsProfiles(act, to)) throw new InvalidFields({ queenGoes: 'needs_profile' })
 }
 
 /** The status of a hive that has queen profiles follows from them. */
 async function setStatusIfNoProfile(
-  writer: Writer,
+  act: ActWriter,
   hive: Hive,
   status: 'active' | 'queenless',
 ): Promise<void> {
-  const hasProfiles = (await readQueens(writer.db, hive.id)).length > 0
-  if (!hasProfiles && isLiving(hive.status)) await writer.update('hive', hive.id, { status })
+  if (!(await keepsProfiles(act, hive))) await act.update('hive', hive.id, { status })
 }
 
+/** `from` and `to` are the hives as they were before the change. */
 async function linkTimelines(
-  writer: Writer,
+  act: ActWriter,
   change: 'split' | 'merge',
   from: Hive,
   to: Hive,
   { at, note, photoKeys }: Details,
 ): Promise<void> {
-  const sides = [
-    { hiveId: from.id, direction: 'to', otherHiveId: to.id, otherHiveName: to.name },
-    { hiveId: to.id, direction: 'from', otherHiveId: from.id, otherHiveName: from.name },
-  ] as const
-  for (const side of sides) {
-    await writer.create('event', { ...side, at, note, photoKeys, kind: 'colonyChange', change })
+  const shared = { at, note, photoKeys, kind: 'colonyChange', change } as const
+  for (const [hive, direction, other] of [
+    [from, 'to', to],
+    [to, 'from', from],
+  ] as const) {
+    const now = await findRecord(act.db, 'hive', hive.id)
+    await act.create('event', {
+      ...shared,
+      hiveId: hive.id,
+      direction,
+      otherHiveId: other.id,
+      otherHiveName: other.name,
+      formerStatus: now?.status === hive.status ? null : hive.status,
+    })
   }
 }

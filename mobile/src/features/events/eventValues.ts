@@ -10,7 +10,9 @@ export const noteSchema = detailsSchema.refine(
   { path: ['note'], message: 'required' },
 )
 
-export const deathSchema = detailsSchema.extend({ dropTasks: z.boolean() })
+export const endingSchema = detailsSchema.extend({ deathCause: eventFields.shape.deathCause })
+
+export const restockSchema = detailsSchema.extend({ origin: hiveFields.shape.origin })
 
 export const moveSchema = detailsSchema.extend(
   hiveFields.pick({ apiaryId: true, name: true }).shape,
@@ -19,7 +21,11 @@ export const moveSchema = detailsSchema.extend(
 export const mergeSchema = detailsSchema.extend({ otherHiveId: z.string(), queenGoes: z.boolean() })
 
 export const splitSchema = mergeSchema
-  .extend({ apiaryId: field.id, name: field.text(LIMITS.name).trim() })
+  .extend({
+    apiaryId: field.id,
+    name: field.text(LIMITS.name).trim(),
+    otherQueenStays: z.boolean().nullable(),
+  })
   .refine(({ otherHiveId, name }) => otherHiveId !== NEW_HIVE || name !== '', {
     path: ['name'],
     message: 'required',

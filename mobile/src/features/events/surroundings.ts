@@ -1,4 +1,4 @@
-import { isLiving } from '@broodbook/domain/hives'
+import { isLiving, nextFreeName } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
 import { and, eq } from 'drizzle-orm'
 import { partition } from 'es-toolkit/array/partition'
@@ -20,6 +20,8 @@ export interface Surroundings {
   apiaries: Apiary[]
   /** The other living hives, those of the same apiary first. */
   others: HiveSummary[]
+  /** For a new hive. No apiary has it, so that the hive can go to any. */
+  freeName: string
 }
 
 export async function readSurroundings(db: Db, hiveId: string): Promise<Surroundings | null> {
@@ -33,5 +35,9 @@ export async function readSurroundings(db: Db, hiveId: string): Promise<Surround
     openTasks: await db.$count(tasks, and(eq(tasks.hiveId, hiveId), isOpenTask)),
     apiaries: await readApiaries(db),
     others: partition(others, ({ apiaryId }) => apiaryId === hive.apiaryId).flat(),
+    freeName: nextFreeName(
+      hive.name,
+      all.map(({ name }) => name),
+    ),
   }
 }

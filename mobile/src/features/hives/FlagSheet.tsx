@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
-import type { HiveFlag, HiveView } from '@/core/data'
+import { flagHive, type HiveFlag, type HiveView } from '@/core/data'
 import { useConfirmDiscard } from '@/core/forms'
 import { FlagFields } from '@/core/hives'
 import { useCommonText, useFailureText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { Button, Notice, Sheet } from '@/core/ui'
+import { UndoFlags } from './UndoFlags'
 import { useText } from './useText'
 
 export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }): ReactNode {
@@ -20,7 +21,7 @@ export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }
   const edited = flag.flag !== hive.flag || flag.flagNote !== hive.flagNote
 
   const save = useMutation({
-    mutationFn: () => journal.write((writer) => writer.update('hive', hive.id, flag)),
+    mutationFn: () => journal.write((writer) => flagHive(writer, hive.id, flag)),
     onSuccess() {
       haptic()
       onClose()
@@ -36,6 +37,7 @@ export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }
       <FlagFields value={flag} onChange={setFlag} />
       {save.isError && <Notice status="danger" message={explain(save.error)} />}
       <Button label={common('save')} busy={save.isPending} onPress={save.mutate} />
+      <UndoFlags hiveId={hive.id} onDone={onClose} />
     </Sheet>
   )
 }

@@ -2,26 +2,27 @@ import {
   HIVE_ORIGINS,
   HIVE_STATUSES,
   HIVE_TYPES,
-  hiveFields,
   type Apiary,
-  type Fields,
   type Hive,
 } from '@broodbook/domain/records'
-import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
+import { withTakeOuts } from '@/core/data'
 import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions, KeepRecordsSheet } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
-import { routes } from '@/core/navigation'
+import { draftKeyOf } from '@/core/journal'
+import { leaveDeletedHive } from '@/core/navigation'
+import { PlaceChangeFields, StatusChangeFields } from './ChangeFields'
+import { hiveSchema, hiveValues, type OpenedHive, type OwnFields } from './hiveValues'
 import { addHives, editHive } from './saveHive'
 import { SeveralFields } from './SeveralFields'
 import { useText } from './useText'
 
 interface Props {
   apiaries: Apiary[]
-  initial: Fields<'hive'>
+  initial: OwnFields
   /** The hive being edited. */
-  hive?: Hive
+  hive?: OpenedHive
   recentTreatments?: number
 }
 
@@ -29,20 +30,24 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
   const t = useText()
   const term = useTerms()
   const [warning, setWarning] = useState(false)
-  const [count, setCount] = useState(1)
   const editor = useEditor({
-    schema: hiveFields,
-    initial,
-    messages: { needs_queen: t('form.needsQueen') },
-    write: (writer, fields) =>
-      hive ? editHive(writer, hive, fields) : addHives(writer, fields, count),
+    schema: hiveSchema,
+    initial: hiveValues(initial),
+    draftKey: hive ? null : draftKeyOf('hive', initial.apiaryId),
+    messages: {
+      needs_queen: t('form.needsQueen'),
+      undo_move: t('form.undoMove'),
+      undo_merge: t('form.undoMerge'),
+    },
+    write: (writer, values) => (hive ? editHive(writer, hive, values) : addHives(writer, values)),
   })
+  const ofFirstColony = hive?.wasRestocked ? t('form.ofFirstColony') : undefined
 
   function remove({ id, name, apiaryId }: Hive): void {
     editor.remove(
       { title: t('delete.title', { name }), message: t('delete.message') },
-      (writer) => writer.remove('hive', id),
-      () => (router.canDismiss() ? router.dismiss(2) : router.replace(routes.apiary(apiaryId))),
+      (writer) => withTakeOuts(writer, () => writer.remove('hive', id)),
+      () => leaveDeletedHive(apiaryId),
     )
   }
 
@@ -68,6 +73,7 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
         options={apiaryOptions(apiaries)}
         {...editor.bind('apiaryId')}
       />
+      {hive && <PlaceChangeFields hive={hive} form={editor} />}
       <PickerField
         label={t('form.type')}
         options={optionsOf(HIVE_TYPES, (type) => term(`hiveType.${type}`))}
@@ -75,16 +81,26 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
       />
       <PickerField
         label={t('form.origin')}
+        hint={ofFirstColony}
         options={optionsOf(HIVE_ORIGINS, (origin) => term(`hiveOrigin.${origin}`))}
         {...editor.bind('origin')}
       />
-      <DayField label={t('form.established')} notFuture {...editor.bind('establishedOn')} />
+      <DayField
+        label={t('form.established')}
+        hint={ofFirstColony}
+        notFuture
+        {...editor.bind('establishedOn')}
+      />
       <PickerField
         label={t('form.status')}
         options={optionsOf(HIVE_STATUSES, (status) => term(`hiveStatus.${status}`))}
         {...editor.bind('status')}
       />
-      {!hive && <SeveralFields first={editor.values} value={count} onChange={setCount} />}
+      {hive ? (
+        <StatusChangeFields hive={hive} form={editor} />
+      ) : (
+        <SeveralFields first={editor.values} {...editor.bind('count')} />
+      )}
       {hive && warning && (
         <KeepRecordsSheet
           treatments={recentTreatments}

@@ -30,13 +30,6 @@ export function NewHiveScreen({ apiaryId }: { apiaryId?: string }): ReactNode {
               origin: 'nucleus',
               establishedOn: today,
               status: 'active',
-              flag: 'none',
-              flagNote: '',
-              flagActId: null,
-              formerFlag: null,
-              formerFlagNote: null,
-              actId: null,
-              importId: null,
             }}
           />
         ) : (

@@ -1,25 +1,28 @@
 import type { Fields } from '@broodbook/domain/records'
-import { flagHive, type PlacedHive } from '@/core/data'
+import { flagHive, joinAct, type ActWriter, type PlacedHive } from '@/core/data'
 import { useWork } from '@/core/events'
 import type { EditorOptions } from '@/core/forms'
-import type { Writer } from '@/core/journal'
 import { worksOfVisit } from './alsoDone'
 import { inspectionSchema, type InspectionValues } from './inspectionValues'
 
-/** Saves an inspection together with the flag and the work of the same visit. */
+type Options = EditorOptions<InspectionValues, InspectionValues, void>
+
+/** Saves an inspection as one act with the flag and the work of the same visit. */
 export function useVisit(
   hive: PlacedHive,
-  writeInspection: (writer: Writer, fields: Fields<'inspection'>) => Promise<void>,
-): Omit<EditorOptions<InspectionValues, InspectionValues, void>, 'initial'> {
+  writeInspection: (act: ActWriter, fields: Fields<'inspection'>) => Promise<void>,
+): Required<Pick<Options, 'schema' | 'confirm' | 'write'>> {
   const work = useWork()
   return {
     schema: inspectionSchema,
     confirm: (values) => work.confirm([hive], worksOfVisit(values)),
     async write(writer, values) {
       const { flag, alsoDone, ...fields } = values
-      await writeInspection(writer, fields)
-      await work.write(writer, [hive], worksOfVisit(values))
-      if (flag) await flagHive(writer, hive.id, flag)
+      const act = joinAct(writer, fields.actId ?? writer.newId())
+      // An inspection with no act gets one once work is added to it.
+      await writeInspection(act, alsoDone.length > 0 ? { ...fields, actId: act.actId } : fields)
+      await work.write(act, [hive], worksOfVisit(values))
+      if (flag) await flagHive(act, hive.id, flag)
     },
   }
 }

@@ -1,7 +1,7 @@
 import { isLiving } from '@broodbook/domain/hives'
 import type { Queen } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { endQueen } from '@/core/data'
+import { endQueen, startAct } from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
@@ -24,8 +24,9 @@ function EndQueen({ hive }: Colony): ReactNode {
   const editor = useEditor({
     schema: endingSchema,
     initial,
+    draftKey: null,
     messages: { before_queen: t('beforeArrival'), invalid: t('chooseReason') },
-    write: (writer, ending) => endQueen(writer, hive.id, ending, 'endedOn'),
+    write: (writer, ending) => endQueen(startAct(writer), hive.id, ending, 'endedOn'),
   })
   return (
     <FormScreen title={t('end')} subtitle={fullName(hive)} editor={editor}>

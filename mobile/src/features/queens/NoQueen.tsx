@@ -1,3 +1,4 @@
+import { isLiving } from '@broodbook/domain/hives'
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
@@ -9,7 +10,7 @@ import { useText } from './useText'
 export function NoQueen({ hive, past }: Colony): ReactNode {
   const t = useText()
   const isQueenless = hive.status === 'queenless'
-  const otherwise = past.length === 0 ? 'unrecorded' : 'gone'
+  const otherwise = isLiving(hive.status) || past.length === 0 ? 'unrecorded' : 'gone'
   const state = isQueenless ? 'queenless' : otherwise
   return (
     <Card attention={isQueenless}>

@@ -1,10 +1,8 @@
-import type { Hive } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { useFormats, useTerms } from '@/core/i18n'
 import { useJournalQuery } from '@/core/session'
-import { Card, Column, Loaded, Page, Section } from '@/core/ui'
+import { Card, Loaded, Page, Section } from '@/core/ui'
+import { Colonies } from './Colonies'
 import { CurrentQueen } from './CurrentQueen'
-import { Fact } from './Fact'
 import { NoQueen } from './NoQueen'
 import { PastQueen } from './PastQueen'
 import { findColony } from './queries'
@@ -27,26 +25,9 @@ export function QueenAndColony({ hiveId }: { hiveId: string }): ReactNode {
               </Card>
             </Section>
           )}
-          <ColonyFacts hive={colony.hive} />
+          <Colonies {...colony} />
         </Page>
       )}
     </Loaded>
-  )
-}
-
-function ColonyFacts({ hive }: { hive: Hive }): ReactNode {
-  const t = useText()
-  const term = useTerms()
-  const format = useFormats()
-  return (
-    <Section title={t('colony')}>
-      <Card>
-        <Column gap="s">
-          <Fact label={t('status')} value={term(`hiveStatus.${hive.status}`)} />
-          <Fact label={t('origin')} value={term(`hiveOrigin.${hive.origin}`)} />
-          <Fact label={t('established')} value={format.date(hive.establishedOn)} />
-        </Column>
-      </Card>
-    </Section>
   )
 }

@@ -1,4 +1,8 @@
+import { sizeOf, type Act } from '@broodbook/domain/acts'
+import { NOT_ENDED } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import { UndoButton, useActText } from '@/core/acts'
+import { findActOf } from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useJournalSnapshot } from '@/core/session'
@@ -6,28 +10,44 @@ import { Loaded, Section } from '@/core/ui'
 import { Observations } from './Observations'
 import { QueenFields } from './QueenFields'
 import { queenSchema, type QueenValues } from './queenValues'
-import { findQueen, type QueenInColony } from './queries'
+import { findQueen, mayReturn, type QueenInColony } from './queries'
 import { ReasonField } from './ReasonField'
+import { editQueen } from './saveQueen'
 import { useText } from './useText'
 
-const NOT_ENDED = { endedOn: null, endReason: null, movedToHiveId: null }
-
 export function QueenScreen({ queenId }: { queenId: string }): ReactNode {
-  const query = useJournalSnapshot([queenId], (db) => findQueen(db, queenId))
+  const query = useJournalSnapshot([queenId], async (db) => {
+    const found = await findQueen(db, queenId)
+    return (
+      found && {
+        ...found,
+        act: await findActOf(db, found.queen),
+        canReturn: await mayReturn(db, found),
+      }
+    )
+  })
   return <Loaded query={query}>{(found) => <QueenProfile {...found} />}</Loaded>
 }
 
-function QueenProfile({ queen, hive, current }: QueenInColony): ReactNode {
+interface Props extends QueenInColony {
+  /** The act that brought her. */
+  act: Act | null
+  canReturn: boolean
+}
+
+function QueenProfile({ queen, hive, act, canReturn }: Props): ReactNode {
   const t = useText()
+  const say = useActText()
   const initial: QueenValues = { ...queen, previous: null }
   const editor = useEditor({
     schema: queenSchema,
     initial,
-    messages: { before_queen: t('beforeArrival') },
-    write: (writer, fields) => writer.edit('queen', queen, fields),
+    draftKey: null,
+    messages: { before_arrival: t('beforeArrival') },
+    write: (writer, fields) => editQueen(writer, queen, fields),
   })
-  // A queen given up for lost is sometimes found again.
-  const mayReturn = current === null && queen.movedToHiveId === null
+  // Deleting only her would leave the rest of that act behind.
+  const cameWithMore = act !== null && sizeOf(act) > 1
 
   const remove = (): void =>
     editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>
@@ -39,7 +59,7 @@ function QueenProfile({ queen, hive, current }: QueenInColony): ReactNode {
       title={t('named', { year: queen.year })}
       subtitle={fullName(hive)}
       editor={editor}
-      deletion={{ label: t('delete.action'), onPress: remove }}
+      deletion={cameWithMore ? undefined : { label: t('delete.action'), onPress: remove }}
     >
       <QueenFields form={editor} />
       {queen.endedOn !== null && (
@@ -47,14 +67,22 @@ function QueenProfile({ queen, hive, current }: QueenInColony): ReactNode {
           {queen.movedToHiveId === null && <ReasonField {...editor.bind('endReason')} />}
           <DayField
             label={t('endedOn')}
-            hint={mayReturn ? t('clearIfBack') : undefined}
+            hint={canReturn ? t('clearIfBack') : undefined}
             notFuture
             {...editor.bind('endedOn')}
-            onClear={mayReturn ? () => editor.setValues(NOT_ENDED) : undefined}
+            onClear={canReturn ? () => editor.setValues(NOT_ENDED) : undefined}
           />
         </Section>
       )}
       <Observations queenId={queen.id} />
+      {cameWithMore && (
+        <UndoButton
+          act={{ actId: act.id }}
+          label={say(`undo.${act.made.event[0]?.change ?? 'requeen'}`)}
+          hiveId={hive.id}
+          editor={editor}
+        />
+      )}
     </FormScreen>
   )
 }

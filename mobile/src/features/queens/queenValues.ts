@@ -3,6 +3,7 @@ import { markColorOf } from '@broodbook/domain/queens'
 import {
   END_REASONS,
   field,
+  NOT_ENDED,
   queenFields,
   type Fields,
   type MarkColor,
@@ -11,24 +12,31 @@ import { z } from 'zod'
 
 export const endingSchema = z.object({ endedOn: field.day, endReason: z.enum(END_REASONS) })
 
-export type Ending = z.output<typeof endingSchema>
+const previousSchema = endingSchema.extend({ endedOn: field.day.nullable() })
+
+/** How the queen who is replaced ends. Her day is null until the keeper picks one. */
+export type Previous = z.output<typeof previousSchema>
+
+/** She has gone by the day on which the new queen comes. */
+export function previousEndsOn({ endedOn }: Previous, arrivalOn: string): string {
+  return endedOn !== null && endedOn < arrivalOn ? endedOn : arrivalOn
+}
 
 export interface QueenValues extends Omit<Fields<'queen'>, 'year' | 'markColor'> {
   year: number | null
   /** Null follows the year. */
   markColor: MarkColor | null
-  /** How the queen whom she replaces ends. */
-  previous: Ending | null
+  previous: Previous | null
 }
 
 export const queenSchema = queenFields
   .extend({
     markColor: queenFields.shape.markColor.nullable(),
-    previous: endingSchema.nullable(),
+    previous: previousSchema.nullable(),
   })
   .refine(({ startedOn, endedOn }) => endedOn === null || startedOn <= endedOn, {
     path: ['endedOn'],
-    message: 'before_queen',
+    message: 'before_arrival',
   })
   .transform((queen) => ({ ...queen, markColor: queen.markColor ?? markColorOf(queen.year) }))
 
@@ -40,16 +48,13 @@ export function newQueen(hiveId: string, today: string, isReplacing: boolean): Q
     markColor: null,
     markNumber: null,
     startedOn: today,
-    endedOn: null,
-    endReason: null,
-    movedToHiveId: null,
-    endActId: null,
+    ...NOT_ENDED,
     restockActId: null,
     actId: null,
     importId: null,
     photoKeys: [],
     removedPhotoKeys: [],
-    previous: isReplacing ? { endedOn: today, endReason: 'replaced' } : null,
+    previous: isReplacing ? { endedOn: null, endReason: 'replaced' } : null,
   }
 }
 

@@ -1,5 +1,5 @@
 import { dotted } from '@broodbook/domain/language'
-import { legalFieldName, type Entry } from '@broodbook/domain/register'
+import { legalFieldName, whereNow, type Entry } from '@broodbook/domain/register'
 import { router } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
@@ -18,6 +18,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   const route = routes.event(entry.id, lacking ? { complete: '1' } : undefined)
   const facts = [
     entry.place.name,
+    whereNow(entry, locale),
     say('days', { count: entry.durationDays }),
     entry.withdrawalEndsOn && t('withdrawal', { day: format.dayAndMonth(entry.withdrawalEndsOn) }),
   ]
@@ -26,7 +27,7 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
     <Card attention={lacking !== ''} onPress={() => router.navigate(route)}>
       <Column gap="hair">
         <Row justify="space-between" gap="hair" wrap>
-          <Text kind="strong">{`${entry.hive.name} · ${entry.product}`}</Text>
+          <Text kind="strong">{`${entry.hiveName} · ${entry.product}`}</Text>
           <Text kind="small" tone="inkQuiet">
             {format.dayAndMonth(entry.firstDayOn)}
           </Text>

@@ -10,11 +10,12 @@ import {
   type Season,
   type WinterLosses,
 } from '@broodbook/domain/season'
-import { eq, inArray, min, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, min, or, sql } from 'drizzle-orm'
 import { range } from 'es-toolkit/math/range'
-import { eventsDuring, readYards } from '@/core/data'
+import { eventsDuring, readLives, readYards } from '@/core/data'
 import { apiaries, events, hives, queens, type Db } from '@/core/journal'
-import { isDeath, readColonies } from './colonies'
+
+const isDeath = and(eq(events.kind, 'colonyChange'), eq(events.change, 'died'))
 
 export interface SeasonRecords {
   season: Season
@@ -47,7 +48,7 @@ export async function readSeasonRecords(
 ): Promise<Both<SeasonRecords>> {
   const yards = await readYards(db)
   const allQueens = await db.select().from(queens)
-  const colonies = await readColonies(db, yards.hives)
+  const lives = [...(await readLives(db)).values()]
 
   async function recordsOf(season: Season): Promise<SeasonRecords> {
     const harvests = await db
@@ -64,7 +65,7 @@ export async function readSeasonRecords(
       season,
       harvests: creditHarvests(harvests, yards, allQueens),
       feeds,
-      losses: winterLosses(colonies, season.winter),
+      losses: winterLosses(lives, season.winter),
     }
   }
   return { now: await recordsOf(seasons.now), before: await recordsOf(seasons.before) }

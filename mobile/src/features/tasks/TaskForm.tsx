@@ -1,5 +1,7 @@
+import { editForTwin } from '@broodbook/domain/acts'
 import { inconsistencies, taskFields, type Task } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
 import { editTask, removeTask } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import { useCommonText, useTerms } from '@/core/i18n'
@@ -27,19 +29,28 @@ interface Props {
   initial: TaskValues & TargetIds
   /** Left out for a new task. */
   task?: Task
+  /** The same task of the other hives that it was added to at once. */
+  twins?: Task[]
 }
 
-export function TaskForm({ targets, initial, task }: Props): ReactNode {
+export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
+  const say = useActText()
   const tick = useTick()
+  const scope = useScope(twins.length + 1)
+  const others = scope.value === 'all' ? twins : []
+  const batchId = others.length > 0 ? task?.actId : null
   const editor = useEditor({
     schema,
     initial,
     async write(writer, values) {
       if (task) await editTask(writer, task, values)
       else await writer.create('task', values)
+      for (const twin of others.filter(({ doneAt }) => doneAt === null)) {
+        await editTask(writer, twin, editForTwin('task', initial, values, twin))
+      }
       return values
     },
   })
@@ -62,7 +73,9 @@ export function TaskForm({ targets, initial, task }: Props): ReactNode {
     <FormScreen
       title={task ? term('record.task') : t('new')}
       editor={editor}
-      deletion={task && { label: t('delete.action'), onPress: () => remove(task) }}
+      deletion={
+        task && !batchId ? { label: t('delete.action'), onPress: () => remove(task) } : undefined
+      }
       footer={
         task && (
           <>
@@ -76,6 +89,7 @@ export function TaskForm({ targets, initial, task }: Props): ReactNode {
         )
       }
     >
+      <ScopeField {...scope} />
       <TaskFields
         form={editor}
         target={
@@ -87,6 +101,13 @@ export function TaskForm({ targets, initial, task }: Props): ReactNode {
           />
         }
       />
+      {batchId ? (
+        <UndoButton
+          act={{ actId: batchId }}
+          label={say('undo.all', { count: scope.count })}
+          editor={editor}
+        />
+      ) : null}
     </FormScreen>
   )
 }

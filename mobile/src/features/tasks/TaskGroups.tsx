@@ -9,7 +9,7 @@ import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { useNow } from '@/core/time'
-import { Button, EmptyPrompt, Fab, List, Loaded, Page, SectionTitle } from '@/core/ui'
+import { Button, EmptyPrompt, Fab, List, Loaded, Notice, Page, SectionTitle } from '@/core/ui'
 import { readGroups, type GroupPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
 import { SwipeableTask } from './SwipeableTask'
@@ -33,7 +33,7 @@ function itemsOf({ group, tasks, hasMore }: GroupPage): Item[] {
  * One hive's tasks, or all of them. Each group is paged by itself, so that a thousand overdue
  * tasks do not bury today's.
  */
-export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
+export function TaskGroups({ hiveId, isGone }: { hiveId?: string; isGone?: boolean }): ReactNode {
   const t = useText()
   const limits = dueLimits(useNow())
   const [lengths, setLengths] = useState(FIRST_LENGTHS)
@@ -62,7 +62,7 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
     }
   }
 
-  if (query.data?.length === 0) {
+  if (query.data?.length === 0 && !isGone) {
     return (
       <Page syncs>
         <EmptyPrompt
@@ -86,7 +86,8 @@ export function TaskGroups({ hiveId }: { hiveId?: string }): ReactNode {
             render={render}
             header={
               <>
-                {hiveId ? <Button {...add} icon={Plus} look="secondary" /> : null}
+                {isGone && <Notice message={t('hiddenWhileGone')} />}
+                {hiveId && !isGone ? <Button {...add} icon={Plus} look="secondary" /> : null}
                 <ReminderBanner tasks={pages.flatMap((page) => page.tasks)} />
               </>
             }

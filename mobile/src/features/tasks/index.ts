@@ -1,7 +1,7 @@
 export { ApiaryTasks } from './ApiaryTasks'
 export { EditTaskScreen } from './EditTaskScreen'
+export { HiveTasks } from './HiveTasks'
 export { NewTaskScreen } from './NewTaskScreen'
 export { NextTaskLine } from './NextTaskLine'
-export { TaskGroups as HiveTasks } from './TaskGroups'
 export { TasksScreen } from './TasksScreen'
 export { useTaskCounts } from './useTaskCounts'

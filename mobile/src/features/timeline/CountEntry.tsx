@@ -8,9 +8,10 @@ import { useText } from './useText'
 interface Props {
   count: Omit<VarroaCount, 'points'>
   underTreatment: boolean
+  ofEarlierColony: boolean
 }
 
-export function CountEntry({ count, underTreatment }: Props): ReactNode {
+export function CountEntry({ count, underTreatment, ofEarlierColony }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const format = useFormats()
@@ -28,6 +29,7 @@ export function CountEntry({ count, underTreatment }: Props): ReactNode {
       chips={[
         { label: rate, status: SEVERITY_STATUS[count.severity] },
         ...(underTreatment ? [{ label: t('duringTreatment') }] : []),
+        ...(ofEarlierColony ? [{ label: t('earlierColony') }] : []),
       ]}
     />
   )

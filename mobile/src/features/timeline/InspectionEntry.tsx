@@ -6,8 +6,15 @@ import { useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
 import { usePreferences } from '@/core/session'
+import { useText } from './useText'
 
-export function InspectionEntry({ inspection }: { inspection: Inspection }): ReactNode {
+interface Props {
+  inspection: Inspection
+  ofEarlierColony: boolean
+}
+
+export function InspectionEntry({ inspection, ofEarlierColony }: Props): ReactNode {
+  const t = useText()
   const term = useTerms()
   return (
     <RecordCard
@@ -17,7 +24,10 @@ export function InspectionEntry({ inspection }: { inspection: Inspection }): Rea
       when={inspection.at}
       summary={describeFindings(inspection, usePreferences())}
       note={inspection.note}
-      chips={warningsOf(inspection, term).map((label) => ({ label, status: 'attention' }))}
+      chips={[
+        ...warningsOf(inspection, term).map((label) => ({ label, status: 'attention' }) as const),
+        ...(ofEarlierColony ? [{ label: t('earlierColony') }] : []),
+      ]}
     >
       <PhotoStrip photoKeys={inspection.photoKeys} />
     </RecordCard>

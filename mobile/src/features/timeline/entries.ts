@@ -27,7 +27,7 @@ import {
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readTreatments } from '@/core/data'
+import { readRestockedAt, readTreatments } from '@/core/data'
 import {
   events,
   inspections,
@@ -42,9 +42,14 @@ export const FILTERS = ['all', 'inspection', ...EVENT_KINDS, 'varroaCount', 'que
 export type Filter = (typeof FILTERS)[number]
 
 export type Entry = { id: string; at: string } & (
-  | { type: 'inspection'; inspection: Inspection }
+  | { type: 'inspection'; inspection: Inspection; ofEarlierColony: boolean }
   | { type: 'event'; event: HiveEvent; underTreatment: boolean }
-  | { type: 'count'; count: Omit<VarroaCount, 'points'>; underTreatment: boolean }
+  | {
+      type: 'count'
+      count: Omit<VarroaCount, 'points'>
+      underTreatment: boolean
+      ofEarlierColony: boolean
+    }
   | { type: 'arrival' | 'end'; queen: Queen }
   | { type: 'observation'; observation: QueenObservation }
 )
@@ -59,6 +64,7 @@ interface Page extends Wanted {
   /** The instant of the oldest record that can be on the page. */
   since: string
   treatments: Treatment[]
+  restockedAt: string
 }
 
 const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
@@ -85,6 +91,7 @@ export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
     ...wanted,
     since,
     treatments: await readTreatments(db, [wanted.hiveId], firstBoardIn),
+    restockedAt: await readRestockedAt(db, wanted.hiveId),
   }
   const readers = compact(Object.values(READERS))
   const found = await Promise.all(readers.map((read) => read(db, page)))
@@ -113,7 +120,13 @@ function onPage({ hiveId, since, filter }: Page, kind: Filter | SQLWrapper): SQL
 
 async function readInspections(db: Db, page: Page): Promise<Entry[]> {
   const rows = await db.select().from(inspections).where(onPage(page, 'inspection'))
-  return rows.map((row) => ({ type: 'inspection', id: row.id, at: row.at, inspection: row }))
+  return rows.map((row) => ({
+    type: 'inspection',
+    id: row.id,
+    at: row.at,
+    inspection: row,
+    ofEarlierColony: row.at < page.restockedAt,
+  }))
 }
 
 async function readEvents(db: Db, page: Page): Promise<Entry[]> {
@@ -140,6 +153,7 @@ async function readCounts(db: Db, page: Page): Promise<Entry[]> {
     at: count.at,
     count,
     underTreatment: page.treatments.some((one) => overlapsCount(one, count)),
+    ofEarlierColony: count.at < page.restockedAt,
   }))
 }
 

@@ -1,5 +1,6 @@
 import type { HiveEvent, VarroaCount } from '@broodbook/domain/records'
 import { and, eq, gte } from 'drizzle-orm'
+import { restockedAt } from '@/core/data'
 import { events, varroaCounts, type Db } from '@/core/journal'
 
 export interface MiteYear {
@@ -14,11 +15,18 @@ export async function readMitesSince(db: Db, hiveId: string, since: string): Pro
     counts: await db
       .select({ at, perDay, severity })
       .from(varroaCounts)
-      .where(and(eq(varroaCounts.hiveId, hiveId), gte(at, since)))
+      .where(and(eq(varroaCounts.hiveId, hiveId), gte(at, since), gte(at, restockedAt(hiveId))))
       .orderBy(at),
     treatments: await db
       .select({ at: events.at })
       .from(events)
-      .where(and(eq(events.hiveId, hiveId), eq(events.kind, 'treatment'), gte(events.at, since))),
+      .where(
+        and(
+          eq(events.hiveId, hiveId),
+          eq(events.kind, 'treatment'),
+          gte(events.at, since),
+          gte(events.at, restockedAt(hiveId)),
+        ),
+      ),
   }
 }

@@ -22,4 +22,9 @@ export const batch: Phrases['batch'] = {
   moveTo: 'Zum Stand',
   noOtherApiary: 'Lege zuerst einen weiteren Stand an.',
   clashes: 'Dort schon vergeben: %{names}. Benenne diese Völker um oder lass sie weg.',
+  chooseFlag: 'Wähle eine Markierung',
+  replacesFlags: {
+    one: 'Das ersetzt %{count} Markierung:',
+    other: 'Das ersetzt %{count} Markierungen:',
+  },
 }

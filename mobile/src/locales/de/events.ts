@@ -8,7 +8,6 @@ export const events: Phrases['events'] = {
   underTreatment:
     'Bis %{lastDay} in Behandlung mit %{product}. Keine Ernte bis einschließlich %{end}.',
   underWithdrawal: 'Wartezeit nach %{product}. Keine Ernte bis einschließlich %{end}.',
-  beforeQueen: 'Da war die aktuelle Königin noch nicht im Volk',
   needsProfile:
     'Das andere Volk führt Königinnenprofile. Trage diese Königin zuerst bei ihrem Volk ein.',
   split: {
@@ -19,6 +18,10 @@ export const events: Phrases['events'] = {
     name: 'Name des neuen Volkes',
     queen: 'Welcher Teil hat die Königin?',
     otherHalf: 'Der Ableger',
+    otherQueen: 'Und die Königin von %{name}?',
+    sheStays: 'Sie bleibt',
+    sheGoes: 'Sie ist weg',
+    oneQueen: 'Das Volk hätte dann zwei Königinnen',
   },
   merge: {
     title: 'Vereinigen',
@@ -42,10 +45,6 @@ export const events: Phrases['events'] = {
     title: 'Volk eingegangen',
     detail: 'Schließt das Volk ab, der Verlauf bleibt',
     effect: '%{name} und seine Königin gelten dann als eingegangen. Der Verlauf bleibt.',
-    dropTasks: {
-      one: 'Seine offene Aufgabe löschen',
-      other: 'Seine %{count} offenen Aufgaben löschen',
-    },
   },
   delete: {
     action: 'Ereignis löschen',
@@ -54,5 +53,18 @@ export const events: Phrases['events'] = {
     treatment: 'Es verschwindet auch aus dem Bestandsbuch, das du fünf Jahre aufbewahren musst.',
     colonyChange:
       'Nur dieser Eintrag wird gelöscht. Völker und Königinnen bleiben, wie sie jetzt sind.',
+  },
+  hidesTasks: {
+    one: 'Seine offene Aufgabe wird ausgeblendet.',
+    other: 'Seine %{count} offenen Aufgaben werden ausgeblendet.',
+  },
+  sold: {
+    title: 'Verkauft',
+    detail: 'Das Volk wird abgegeben und zählt nicht als Verlust',
+    effect: '%{name} und seine Königin gelten dann als verkauft. Der Verlauf bleibt.',
+  },
+  restocked: {
+    title: 'Neu besetzen',
+    detail: 'Ein neues Volk zieht in diese Beute',
   },
 }

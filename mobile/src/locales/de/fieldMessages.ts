@@ -19,4 +19,13 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   email_taken: 'Für diese Adresse gibt es schon ein Konto. Melde dich an.',
   password_too_short: 'Verwende mindestens 8 Zeichen',
   wrong_credentials: 'E-Mail oder Passwort ist falsch',
+  before_queen: 'Da war die Königin noch nicht im Volk',
+  after_queen: 'Da war die Königin schon nicht mehr im Volk',
+  two_queens: 'Da hatte das Volk eine andere Königin. Korrigiere zuerst deren Daten.',
+  before_bees: 'Die Königin wäre dann vor ihrem Volk in der Beute',
+  out_of_order:
+    'Das vertauscht die Reihenfolge mit einer anderen Veränderung. Korrigiere zuerst deren Datum.',
+  after_last_day: 'Das liegt nach dem letzten Tag einer Behandlung. Ändere zuerst diesen Tag.',
+  colony_gone: 'Dieses Volk ist eingegangen, verkauft oder vereinigt',
+  colony_living: 'In dieser Beute lebt ein Volk',
 }

@@ -17,4 +17,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   nameClash: 'Name doppelt vergeben',
   inspected: 'Durchsicht %{when}',
   neverInspected: 'Noch keine Durchsicht',
+  deathCause: 'Ursache',
+  unknownCause: 'Unbekannt',
+  newBeesOrigin: 'Herkunft der neuen Bienen',
 }

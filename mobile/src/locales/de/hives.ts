@@ -59,6 +59,10 @@ export const hives: Phrases['hives'] = {
     status: 'Status',
     needsQueen:
       'Die letzte Königin ist nicht mehr da. Wähle Weisellos und trage unter Königin & Volk eine neue ein.',
+    when: 'Wann',
+    ofFirstColony: 'des ersten Volkes',
+    undoMove: 'Von dort kam es. Nimm das letzte Umstellen im Verlauf zurück.',
+    undoMerge: 'Nimm zuerst die Vereinigung im Verlauf zurück.',
   },
   delete: {
     action: 'Volk löschen',
@@ -76,5 +80,19 @@ export const hives: Phrases['hives'] = {
       other:
         'Dieses Volk hat %{count} Behandlungen aus den letzten fünf Jahren, die du womöglich nachweisen musst. Ein eingegangenes oder verkauftes Volk behält seinen Verlauf und zählt nicht mehr mit.',
     },
+  },
+  correction: 'Eine Korrektur',
+  moved: {
+    question: 'Warum ein anderer Stand?',
+    change: 'Umgestellt',
+  },
+  renamed: {
+    question: 'Warum ein anderer Name?',
+    change: 'Umbenannt',
+  },
+  revive: {
+    question: 'Ein Irrtum oder neue Bienen?',
+    mistake: 'Ein Irrtum',
+    newBees: 'Neue Bienen',
   },
 }

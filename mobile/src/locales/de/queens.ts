@@ -52,4 +52,6 @@ export const queens: Phrases['queens'] = {
     delete: 'Beobachtung löschen',
     deleteTitle: 'Diese Beobachtung löschen?',
   },
+  colonyUntil: 'Bis',
+  earlierColonies: 'Frühere Völker',
 }

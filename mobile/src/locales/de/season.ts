@@ -28,7 +28,7 @@ export const season: Phrases['season'] = {
     shareSoFar: 'Bisher %{percent} %, der Winter ist noch nicht vorbei',
     before: 'Im Winter davor: %{lost} von %{count} (%{percent} %)',
     none: 'In diesen Winter ging kein Volk.',
-    rule: 'Als Winter gilt %{from} bis %{to}, nach der Erdhalbkugel deiner Stände. Trage einen Verlust als Veränderung „Eingegangen“ ein, damit er ein Datum hat.',
+    rule: 'Als Winter gilt %{from} bis %{to}, nach der Erdhalbkugel deiner Stände. Ein verkauftes oder vereinigtes Volk ist kein Verlust.',
   },
   empty: {
     title: 'Noch keine Bilanz',

@@ -40,4 +40,5 @@ export const timeline: Phrases['timeline'] = {
     number: 'Nr. %{number}',
     moved: 'In ein anderes Volk gewechselt',
   },
+  earlierColony: 'Früheres Volk',
 }

@@ -54,5 +54,6 @@ export const work: Phrases['work'] = {
     split: { to: 'Bienen an %{name} abgegeben', from: 'Bienen aus %{name} entnommen' },
     merge: { to: 'In %{name} aufgegangen', from: '%{name} aufgenommen' },
     moved: 'Von %{from} nach %{to}',
+    formerName: 'Bis dahin „%{name}“',
   },
 }

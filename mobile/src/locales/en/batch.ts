@@ -20,4 +20,6 @@ export const batch = {
   moveTo: 'To apiary',
   noOtherApiary: 'Add another apiary first.',
   clashes: 'Name already used there: %{names}. Rename these hives, or leave them out.',
+  chooseFlag: 'Choose a flag',
+  replacesFlags: { one: 'This replaces %{count} flag:', other: 'This replaces %{count} flags:' },
 }

@@ -6,7 +6,6 @@ export const events = {
   underTreatment:
     'Under treatment with %{product} until %{lastDay}. No harvest up to and including %{end}.',
   underWithdrawal: 'Under withdrawal after %{product}. No harvest up to and including %{end}.',
-  beforeQueen: 'This is before the current queen came to the hive',
   needsProfile: 'The other hive keeps queen profiles. Add this queen under Queen & Colony first.',
   split: {
     title: 'Split',
@@ -16,6 +15,10 @@ export const events = {
     name: 'Name of the new hive',
     queen: 'Which half has the queen?',
     otherHalf: 'The new half',
+    otherQueen: 'What about the queen of %{name}?',
+    sheStays: 'She stays',
+    sheGoes: 'She is gone',
+    oneQueen: 'That hive would have two queens',
   },
   merge: {
     title: 'Merge',
@@ -39,7 +42,6 @@ export const events = {
     title: 'Colony died',
     detail: 'Closes the hive and keeps its history',
     effect: '%{name} and its queen will be marked as dead. Their history stays.',
-    dropTasks: { one: 'Delete its open task', other: 'Delete its %{count} open tasks' },
   },
   delete: {
     action: 'Delete event',
@@ -48,5 +50,18 @@ export const events = {
     treatment:
       'It also leaves the medicine register, which the law asks you to keep for five years.',
     colonyChange: 'Only this entry goes. The hives and their queens stay as they are now.',
+  },
+  hidesTasks: {
+    one: 'Its open task will be hidden.',
+    other: 'Its %{count} open tasks will be hidden.',
+  },
+  sold: {
+    title: 'Sold',
+    detail: 'The colony leaves you, and is no loss',
+    effect: '%{name} and its queen will be marked as sold. Their history stays.',
+  },
+  restocked: {
+    title: 'New bees',
+    detail: 'A new colony moves into this hive',
   },
 }

@@ -18,4 +18,12 @@ export const fieldMessages = {
   email_taken: 'This address already has an account. Sign in instead.',
   password_too_short: 'Use 8 characters or more',
   wrong_credentials: 'The e-mail or password is wrong',
+  before_queen: 'This is before the queen came to the hive',
+  after_queen: 'The queen had already gone by then',
+  two_queens: 'The hive had another queen then. Correct her dates first.',
+  before_bees: 'The queen would be in the hive before her colony',
+  out_of_order: 'This would swap it with another colony change. Correct that one’s date first.',
+  after_last_day: 'This is after a treatment’s last day. Change that day first.',
+  colony_gone: 'This colony has died, or has been sold or merged',
+  colony_living: 'This hive holds a living colony',
 }

@@ -15,4 +15,7 @@ export const hiveParts = {
   nameClash: 'Name used twice',
   inspected: 'Inspected %{when}',
   neverInspected: 'Not inspected yet',
+  deathCause: 'Cause',
+  unknownCause: 'Not known',
+  newBeesOrigin: 'Origin of the new bees',
 }

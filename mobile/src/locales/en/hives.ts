@@ -56,6 +56,10 @@ export const hives = {
     status: 'Status',
     needsQueen:
       'Its last queen has ended. Choose Queenless, then add a queen under Queen & Colony.',
+    when: 'When',
+    ofFirstColony: 'of its first colony',
+    undoMove: 'It came from there. Undo its last move on the Timeline.',
+    undoMerge: 'Undo its merge on the Timeline first.',
   },
   delete: {
     action: 'Delete hive',
@@ -73,5 +77,19 @@ export const hives = {
       other:
         'This hive has %{count} treatments from the last five years, which the law may ask you to keep. A dead or sold hive keeps its history and leaves your counts.',
     },
+  },
+  correction: 'A correction',
+  moved: {
+    question: 'Why another apiary?',
+    change: 'It moved',
+  },
+  renamed: {
+    question: 'Why another name?',
+    change: 'It was renamed',
+  },
+  revive: {
+    question: 'A mistake, or new bees?',
+    mistake: 'A mistake',
+    newBees: 'New bees',
   },
 }

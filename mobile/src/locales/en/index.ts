@@ -1,4 +1,5 @@
 export * from './account'
+export * from './acts'
 export * from './apiaries'
 export * from './assistant'
 export * from './batch'

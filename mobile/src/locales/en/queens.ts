@@ -49,4 +49,6 @@ export const queens = {
     delete: 'Delete observation',
     deleteTitle: 'Delete this observation?',
   },
+  colonyUntil: 'Until',
+  earlierColonies: 'Earlier colonies',
 }

@@ -26,7 +26,7 @@ export const season = {
     shareSoFar: '%{percent}% so far, with winter not yet over',
     before: 'The winter before: %{lost} of %{count} (%{percent}%)',
     none: 'No colony went into this winter.',
-    rule: 'Winter is %{from} to %{to}, by the hemisphere of your apiaries. Record a loss as the colony change “Died”, so that it has a date.',
+    rule: 'Winter is %{from} to %{to}, by the hemisphere of your apiaries. A colony that was sold or merged is no loss.',
   },
   empty: {
     title: 'No season to sum up yet',

@@ -17,4 +17,5 @@ export const tasks = {
     message: 'Its note and its reminder go with it.',
     series: 'Its note and its reminder go with it, and it will not repeat again.',
   },
+  hiddenWhileGone: 'This colony is gone, so its open tasks are hidden.',
 }

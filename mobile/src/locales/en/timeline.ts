@@ -37,4 +37,5 @@ export const timeline = {
     number: 'no. %{number}',
     moved: 'Went to another hive',
   },
+  earlierColony: 'Earlier colony',
 }

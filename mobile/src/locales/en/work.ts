@@ -52,5 +52,6 @@ export const work = {
     split: { to: 'Bees taken to %{name}', from: 'Bees taken from %{name}' },
     merge: { to: 'Merged into %{name}', from: 'Took in %{name}' },
     moved: 'From %{from} to %{to}',
+    formerName: 'Until then “%{name}”',
   },
 }

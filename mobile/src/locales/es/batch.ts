@@ -22,4 +22,9 @@ export const batch: Phrases['batch'] = {
   moveTo: 'Al colmenar',
   noOtherApiary: 'Añade primero otro colmenar.',
   clashes: 'Nombre ya usado allí: %{names}. Cambia el nombre de estas colmenas o déjalas fuera.',
+  chooseFlag: 'Elige una marca',
+  replacesFlags: {
+    one: 'Esto sustituye %{count} marca:',
+    other: 'Esto sustituye %{count} marcas:',
+  },
 }

@@ -8,7 +8,6 @@ export const events: Phrases['events'] = {
   underTreatment:
     'En tratamiento con %{product} hasta el %{lastDay}. Sin cosecha hasta el %{end}, incluido.',
   underWithdrawal: 'En tiempo de espera tras %{product}. Sin cosecha hasta el %{end}, incluido.',
-  beforeQueen: 'Es anterior a la llegada de la reina actual',
   needsProfile: 'La otra colmena lleva fichas de reina. Crea primero la ficha de esta reina.',
   split: {
     title: 'Dividir',
@@ -18,6 +17,10 @@ export const events: Phrases['events'] = {
     name: 'Nombre de la nueva colmena',
     queen: '¿Qué mitad tiene la reina?',
     otherHalf: 'La nueva mitad',
+    otherQueen: '¿Y la reina de %{name}?',
+    sheStays: 'Se queda',
+    sheGoes: 'Ya no está',
+    oneQueen: 'Esa colmena tendría dos reinas',
   },
   merge: {
     title: 'Fusionar',
@@ -41,10 +44,6 @@ export const events: Phrases['events'] = {
     title: 'Colonia muerta',
     detail: 'Cierra la colmena y conserva su historial',
     effect: '%{name} y su reina quedarán como muertas. Su historial se conserva.',
-    dropTasks: {
-      one: 'Eliminar su tarea pendiente',
-      other: 'Eliminar sus %{count} tareas pendientes',
-    },
   },
   delete: {
     action: 'Eliminar evento',
@@ -53,5 +52,18 @@ export const events: Phrases['events'] = {
     treatment:
       'También desaparece del registro de tratamientos, que la ley pide guardar cinco años.',
     colonyChange: 'Solo se elimina esta entrada. Las colmenas y sus reinas quedan como están.',
+  },
+  hidesTasks: {
+    one: 'Su tarea pendiente se ocultará.',
+    other: 'Sus %{count} tareas pendientes se ocultarán.',
+  },
+  sold: {
+    title: 'Colonia vendida',
+    detail: 'La colonia se cede y no cuenta como baja',
+    effect: '%{name} y su reina quedarán como vendidas. Su historial se conserva.',
+  },
+  restocked: {
+    title: 'Repoblar',
+    detail: 'Una colonia nueva ocupa esta colmena',
   },
 }

@@ -19,4 +19,12 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   email_taken: 'Este correo ya tiene una cuenta. Inicia sesión.',
   password_too_short: 'Usa 8 caracteres o más',
   wrong_credentials: 'El correo o la contraseña no son correctos',
+  before_queen: 'Es anterior a la llegada de la reina',
+  after_queen: 'La reina ya no estaba en esa fecha',
+  two_queens: 'La colmena tenía entonces otra reina. Corrige antes sus fechas.',
+  before_bees: 'La reina estaría en la colmena antes que su colonia',
+  out_of_order: 'Esto lo cruzaría con otro cambio de la colonia. Corrige antes la fecha de aquel.',
+  after_last_day: 'Es posterior al último día de un tratamiento. Cambia antes ese día.',
+  colony_gone: 'Esta colonia ha muerto, o se ha vendido o fusionado',
+  colony_living: 'Esta colmena tiene una colonia viva',
 }

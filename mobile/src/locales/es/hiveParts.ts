@@ -17,4 +17,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   nameClash: 'Nombre repetido',
   inspected: 'Revisada %{when}',
   neverInspected: 'Aún sin revisar',
+  deathCause: 'Causa',
+  unknownCause: 'Desconocida',
+  newBeesOrigin: 'Origen de las nuevas abejas',
 }

@@ -57,6 +57,10 @@ export const hives: Phrases['hives'] = {
     established: 'Instalada el',
     status: 'Estado',
     needsQueen: 'Su última reina ya no está. Elige Huérfana y añade una reina en Reina y colonia.',
+    when: 'Cuándo',
+    ofFirstColony: 'de su primera colonia',
+    undoMove: 'Venía de allí. Deshaz su último traslado en el historial.',
+    undoMerge: 'Deshaz antes su fusión en el historial.',
   },
   delete: {
     action: 'Eliminar colmena',
@@ -74,5 +78,19 @@ export const hives: Phrases['hives'] = {
       other:
         'Esta colmena tiene %{count} tratamientos de los últimos cinco años, que la ley puede exigirte conservar. Una colmena muerta o vendida mantiene su historial y deja de contarse.',
     },
+  },
+  correction: 'Una corrección',
+  moved: {
+    question: '¿Por qué otro colmenar?',
+    change: 'Un traslado',
+  },
+  renamed: {
+    question: '¿Por qué otro nombre?',
+    change: 'Un nombre nuevo',
+  },
+  revive: {
+    question: '¿Un error, o abejas nuevas?',
+    mistake: 'Un error',
+    newBees: 'Abejas nuevas',
   },
 }

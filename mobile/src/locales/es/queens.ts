@@ -52,4 +52,6 @@ export const queens: Phrases['queens'] = {
     delete: 'Eliminar observación',
     deleteTitle: '¿Eliminar esta observación?',
   },
+  colonyUntil: 'Hasta',
+  earlierColonies: 'Colonias anteriores',
 }

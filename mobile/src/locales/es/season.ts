@@ -28,7 +28,7 @@ export const season: Phrases['season'] = {
     shareSoFar: 'El %{percent} % hasta ahora; el invierno no ha terminado',
     before: 'El invierno anterior: %{lost} de %{count} (%{percent} %)',
     none: 'Ninguna colonia entró en este invierno.',
-    rule: 'El invierno va del %{from} al %{to}, según el hemisferio de tus colmenares. Anota cada pérdida como el cambio «Baja», para que tenga fecha.',
+    rule: 'El invierno va del %{from} al %{to}, según el hemisferio de tus colmenares. Una colonia vendida o fusionada no es una pérdida.',
   },
   empty: {
     title: 'Aún no hay nada que resumir',

@@ -19,4 +19,5 @@ export const tasks: Phrases['tasks'] = {
     message: 'Su nota y su recordatorio también se eliminarán.',
     series: 'Su nota y su recordatorio también se eliminarán, y no volverá a repetirse.',
   },
+  hiddenWhileGone: 'Esta colonia ya no está, así que sus tareas pendientes están ocultas.',
 }

@@ -39,4 +39,5 @@ export const timeline: Phrases['timeline'] = {
     number: 'n.º %{number}',
     moved: 'Pasó a otra colmena',
   },
+  earlierColony: 'Colonia anterior',
 }

@@ -54,5 +54,6 @@ export const work: Phrases['work'] = {
     split: { to: 'Abejas pasadas a %{name}', from: 'Abejas tomadas de %{name}' },
     merge: { to: 'Unida a %{name}', from: 'Recibió a %{name}' },
     moved: 'De %{from} a %{to}',
+    formerName: 'Hasta entonces «%{name}»',
   },
 }

@@ -22,4 +22,9 @@ export const batch: Phrases['batch'] = {
   moveTo: 'Vers le rucher',
   noOtherApiary: 'Ajoutez d’abord un autre rucher.',
   clashes: 'Nom déjà utilisé là-bas : %{names}. Renommez ces ruches ou retirez-les.',
+  chooseFlag: 'Choisissez un repère',
+  replacesFlags: {
+    one: 'Cela remplace %{count} repère :',
+    other: 'Cela remplace %{count} repères :',
+  },
 }

@@ -8,7 +8,6 @@ export const events: Phrases['events'] = {
   underTreatment:
     'En traitement jusqu’au %{lastDay} (%{product}). Pas de récolte jusqu’au %{end} inclus.',
   underWithdrawal: 'Temps d’attente après %{product}. Pas de récolte jusqu’au %{end} inclus.',
-  beforeQueen: 'C’est avant l’arrivée de la reine actuelle',
   needsProfile: 'L’autre ruche a des fiches de reine. Créez d’abord la fiche de cette reine.',
   split: {
     title: 'Diviser',
@@ -18,6 +17,10 @@ export const events: Phrases['events'] = {
     name: 'Nom de la nouvelle ruche',
     queen: 'Quelle moitié a la reine ?',
     otherHalf: 'La nouvelle moitié',
+    otherQueen: 'Et la reine de %{name} ?',
+    sheStays: 'Elle reste',
+    sheGoes: 'Elle n’y est plus',
+    oneQueen: 'Cette ruche aurait deux reines',
   },
   merge: {
     title: 'Réunir',
@@ -41,10 +44,6 @@ export const events: Phrases['events'] = {
     title: 'Colonie morte',
     detail: 'Clôt la ruche et garde son historique',
     effect: '%{name} et sa reine seront marquées comme mortes. Leur historique reste.',
-    dropTasks: {
-      one: 'Supprimer sa tâche en cours',
-      other: 'Supprimer ses %{count} tâches en cours',
-    },
   },
   delete: {
     action: 'Supprimer l’événement',
@@ -53,5 +52,18 @@ export const events: Phrases['events'] = {
     treatment: 'Il disparaîtra aussi du registre d’élevage, que la loi demande de garder cinq ans.',
     colonyChange:
       'Seule cette entrée disparaît. Les ruches et leurs reines restent telles quelles.',
+  },
+  hidesTasks: {
+    one: 'Sa tâche en cours sera masquée.',
+    other: 'Ses %{count} tâches en cours seront masquées.',
+  },
+  sold: {
+    title: 'Colonie vendue',
+    detail: 'La colonie est cédée, sans compter comme perte',
+    effect: '%{name} et sa reine seront marquées comme vendues. Leur historique reste.',
+  },
+  restocked: {
+    title: 'Repeupler',
+    detail: 'Une nouvelle colonie s’installe dans cette ruche',
   },
 }

@@ -19,4 +19,13 @@ export const fieldMessages: Phrases['fieldMessages'] = {
   email_taken: 'Cette adresse a déjà un compte. Connectez-vous.',
   password_too_short: 'Utilisez au moins 8 caractères',
   wrong_credentials: 'E-mail ou mot de passe incorrect',
+  before_queen: 'C’est avant l’arrivée de la reine',
+  after_queen: 'La reine était déjà partie à cette date',
+  two_queens: 'La ruche avait alors une autre reine. Corrigez d’abord ses dates.',
+  before_bees: 'La reine serait dans la ruche avant sa colonie',
+  out_of_order:
+    'Cela l’inverserait avec un autre changement. Corrigez d’abord la date de celui-ci.',
+  after_last_day: 'C’est après le dernier jour d’un traitement. Modifiez d’abord ce jour.',
+  colony_gone: 'Cette colonie est morte, vendue ou réunie',
+  colony_living: 'Cette ruche abrite une colonie vivante',
 }

@@ -17,4 +17,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   nameClash: 'Nom en double',
   inspected: 'Visitée %{when}',
   neverInspected: 'Pas encore visitée',
+  deathCause: 'Cause',
+  unknownCause: 'Inconnue',
+  newBeesOrigin: 'Origine des nouvelles abeilles',
 }

@@ -58,6 +58,10 @@ export const hives: Phrases['hives'] = {
     status: 'État',
     needsQueen:
       'Sa dernière reine n’est plus là. Choisissez Orpheline, puis ajoutez une reine dans Reine et colonie.',
+    when: 'Quand',
+    ofFirstColony: 'de sa première colonie',
+    undoMove: 'Elle venait de là. Défaites son dernier déplacement dans l’historique.',
+    undoMerge: 'Défaites d’abord sa réunion dans l’historique.',
   },
   delete: {
     action: 'Supprimer la ruche',
@@ -75,5 +79,19 @@ export const hives: Phrases['hives'] = {
       other:
         'Cette ruche a %{count} traitements de moins de cinq ans, que la loi peut vous demander de conserver. Une ruche morte ou vendue garde son historique et n’est plus comptée.',
     },
+  },
+  correction: 'Une correction',
+  moved: {
+    question: 'Pourquoi un autre rucher ?',
+    change: 'Un déplacement',
+  },
+  renamed: {
+    question: 'Pourquoi un autre nom ?',
+    change: 'Un nouveau nom',
+  },
+  revive: {
+    question: 'Une erreur, ou de nouvelles abeilles ?',
+    mistake: 'Une erreur',
+    newBees: 'Nouvelles abeilles',
   },
 }

@@ -52,4 +52,6 @@ export const queens: Phrases['queens'] = {
     delete: 'Supprimer l’observation',
     deleteTitle: 'Supprimer cette observation ?',
   },
+  colonyUntil: 'Jusqu’au',
+  earlierColonies: 'Colonies précédentes',
 }

@@ -28,7 +28,7 @@ export const season: Phrases['season'] = {
     shareSoFar: '%{percent} % à ce jour, l’hiver n’est pas fini',
     before: 'L’hiver précédent : %{lost} sur %{count} (%{percent} %)',
     none: 'Aucune colonie n’a été mise en hivernage.',
-    rule: 'L’hiver va du %{from} au %{to}, selon l’hémisphère de vos ruchers. Notez une perte par le changement « Mort », pour qu’elle ait une date.',
+    rule: 'L’hiver va du %{from} au %{to}, selon l’hémisphère de vos ruchers. Une colonie vendue ou réunie n’est pas une perte.',
   },
   empty: {
     title: 'Pas encore de bilan',

@@ -39,4 +39,5 @@ export const timeline: Phrases['timeline'] = {
     number: 'n° %{number}',
     moved: 'Partie dans une autre ruche',
   },
+  earlierColony: 'Colonie précédente',
 }

@@ -54,5 +54,6 @@ export const work: Phrases['work'] = {
     split: { to: 'Abeilles transférées dans %{name}', from: 'Abeilles prélevées dans %{name}' },
     merge: { to: 'Réunie à %{name}', from: 'A accueilli %{name}' },
     moved: 'De %{from} à %{to}',
+    formerName: 'Jusque-là « %{name} »',
   },
 }

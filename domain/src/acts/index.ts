@@ -1,0 +1,5 @@
+export * from './act'
+export * from './batches'
+export * from './order'
+export * from './redate'
+export * from './undo'

@@ -1,0 +1,21 @@
+import type { Language } from '../language'
+import type { Entry } from './entries'
+import { registerPhrases } from './phrases'
+
+/** How to find a treated hive that has since moved or been renamed. Null for any other. */
+export function whereNow(
+  { hive, hiveName, place, apiaryNow }: Entry,
+  language: Language,
+): string | null {
+  const t = registerPhrases[language]
+  const now = { name: hive.name, apiary: apiaryNow }
+  const isRenamed = hive.name !== hiveName
+  if (hive.apiaryId === place.id) return isRenamed ? t('now.renamed', now) : null
+  return t(isRenamed ? 'now.both' : 'now.moved', now)
+}
+
+/** The hive's name on the day of its treatment: `1 (now “2” at Home)`. */
+export function colonyName(entry: Entry, language: Language): string {
+  const now = whereNow(entry, language)
+  return now ? `${entry.hiveName} (${now})` : entry.hiveName
+}

@@ -1,0 +1,7 @@
+export * from './ScopeField'
+export * from './UndoButton'
+export * from './useScope'
+export * from './useUndoQuestion'
+export * from './useUndoSentences'
+export * from './VisitNotice'
+export { useText as useActText } from './useText'

@@ -1,0 +1,14 @@
+import { useState } from 'react'
+import type { Scope } from '@/core/data'
+import type { Binding } from '@/core/forms'
+
+export interface ScopeChoice extends Binding<Scope> {
+  /** How many hives the work was done on. */
+  count: number
+}
+
+/** An entry of work on many hives starts with its own hive. Any other entry stands for its whole act. */
+export function useScope(count: number): ScopeChoice {
+  const [value, onChange] = useState<Scope>(count > 1 ? 'one' : 'all')
+  return { value, onChange, count }
+}

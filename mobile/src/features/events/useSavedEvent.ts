@@ -1,0 +1,17 @@
+import { twinsOf, type Act } from '@broodbook/domain/acts'
+import { joinsTwoHives } from '@broodbook/domain/hives'
+import type { HiveEvent } from '@broodbook/domain/records'
+import { useScope, type ScopeChoice } from '@/core/acts'
+
+/** An event that is being edited. */
+export interface SavedEvent {
+  event: HiveEvent
+  /** Null for an event from release 1.0 or from a file. */
+  act: Act | null
+  scope: ScopeChoice
+}
+
+export function useSavedEvent(event: HiveEvent, act: Act | null): SavedEvent {
+  const twins = act && !joinsTwoHives(event) ? twinsOf(act, 'event', event) : []
+  return { event, act, scope: useScope(twins.length + 1) }
+}

@@ -1,0 +1,58 @@
+export const acts = {
+  sameVisit: 'At the same visit: %{parts}. A new date moves it all.',
+  onlyInspection: 'Its note and photos go with it. The rest of the visit stays.',
+  newLife:
+    '%{name} keeps its name and label, and starts a new colony. The old colony’s findings, queens, flag and open tasks do not carry over.',
+  scope: {
+    label: 'Changes apply to',
+    thisHive: 'This hive',
+    all: 'All %{count}',
+  },
+  undo: {
+    title: 'Undo this?',
+    confirm: 'Undo',
+    all: 'Undo for all %{count}',
+    visit: 'Undo the whole visit',
+    split: 'Undo split',
+    merge: 'Undo merge',
+    requeen: 'Undo requeening',
+    moved: 'Undo move',
+    died: 'Undo death',
+    sold: 'Undo sale',
+    restocked: 'Undo new bees',
+    renamed: 'Undo renaming',
+  },
+  obstacle: {
+    title: 'Undo the later entry first',
+    message: 'Something that was recorded later builds on this.',
+    open: 'Open it',
+  },
+  will: {
+    live: '%{names} is a living colony again, with any open tasks.',
+    mark: '%{names} is marked “%{status}” again.',
+    reign: 'The %{year} queen heads %{names} again.',
+    reignUntil: 'The %{year} queen is shown in %{names} until %{date}.',
+    keepObservations: 'Later queen observations are kept, with the queen who comes back.',
+    moveBack: { one: '%{names} goes back to %{apiary}.', other: '%{names} go back to %{apiary}.' },
+    stand: { one: '%{names} stays where it is now.', other: '%{names} stay where they are now.' },
+    rename: '“%{names}” is called “%{name}” again.',
+    flag: {
+      one: 'The flag of %{names} is as it was before.',
+      other: 'The flags of %{names} are as they were before.',
+    },
+    deleteEntry: '“%{title}” of %{date} is removed from %{names}.',
+    deleteContent: 'Its note and photos go with it.',
+    leaveRegister:
+      'The treatment leaves the medicine register, which the law asks you to keep for five years.',
+    deleteApiary: 'The apiary %{name} is deleted.',
+    deleteHive: { one: 'The hive %{names} is deleted.', other: 'The hives %{names} are deleted.' },
+    deleteQueen: 'The %{year} queen’s profile in %{names} is deleted.',
+    deleteTask: 'The task “%{title}” is deleted.',
+    keepHive: {
+      one: '%{names} stays, since it has later records.',
+      other: '%{names} stay, since they have later records.',
+    },
+    keepQueen: 'The %{year} queen stays in %{names}, since she has later observations.',
+    keepTask: 'The task “%{title}” stays where it has been done.',
+  },
+}
