@@ -54,7 +54,11 @@ export function WorkBatch({ kind, yard }: { kind: WorkKind; yard: Yard }): React
           {...batch.bind('inTotal')}
         />
       )}
-      <WorkFields form={batch} manyHives={!batch.values.inTotal} />
+      <WorkFields
+        form={batch}
+        manyHives={!batch.values.inTotal}
+        sharedBy={batch.values.inTotal ? chosen.length : 1}
+      />
       {Number.isFinite(eachKg) && (
         <Notice
           message={t('eachAndTotal', {

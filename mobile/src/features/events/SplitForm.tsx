@@ -19,7 +19,7 @@ export function SplitForm({
 }: Surroundings): ReactNode {
   const t = useText()
   const term = useTerms()
-  const initial: Unanswered<Split, 'queenGoes'> = {
+  const initial: Unanswered<Required<Split>, 'queenGoes'> = {
     ...emptyDetails(),
     otherHiveId: NEW_HIVE,
     name: freeName,
