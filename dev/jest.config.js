@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@react-native',
   'expo',
   '@expo',
+  '@borewit/text-codec',
   '@gorhom',
   '@shopify/flash-list',
   '@zip.js',
