@@ -49,15 +49,15 @@ async function start(): Promise<void> {
 
   console.log(`
   Server      ${publicUrl}
-  Phone       exp://${host}:${EXPO_PORT} in Expo Go
+  Phone       exp://${host}:${EXPO_PORT} in Expo Go 57 (for an iPhone, see the README)
   Preview     http://localhost:${PREVIEW_PORT}
   Test login  ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}
 `)
 
+  // EXPO_OFFLINE would hide the developer's Expo account, which Expo Go on an iPhone asks for.
   const env = {
     EXPO_PUBLIC_SERVER_URL: publicUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
-    EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
     BROWSER: 'none',
@@ -70,7 +70,12 @@ async function start(): Promise<void> {
         cwd: join(__dirname, '../mobile'),
         env,
       },
-      { name: 'preview', command: `expo start --web --port ${PREVIEW_PORT}`, cwd: __dirname, env },
+      {
+        name: 'preview',
+        command: `expo start --web --port ${PREVIEW_PORT}`,
+        cwd: __dirname,
+        env: { ...env, EXPO_OFFLINE: '1' },
+      },
     ],
     { killOthersOn: ['success', 'failure'] },
   ).result.catch(() => {

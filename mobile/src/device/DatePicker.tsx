@@ -17,6 +17,8 @@ function AndroidDialog({ mode, value, maximum, onPick, onCancel }: DatePickerPro
       is24Hour: true,
       onValueChange: (_event, picked) => onPick(picked),
       onDismiss: onCancel,
+      // The field would otherwise count its picker as open, and never open it again.
+      onError: onCancel,
     }),
   )
   useEffect(() => {

@@ -3,6 +3,7 @@ import { File, FileMode, Paths, type FileHandle } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import type { Files } from '@/core/services'
+import { failWrite, writing } from './fullDisk'
 
 function withOpen<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
   const handle = file.open(mode)
@@ -13,14 +14,20 @@ function withOpen<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T
   }
 }
 
+async function bringIntoCache(picked: File): Promise<File> {
+  const file = new File(Paths.cache, 'picked')
+  // iOS hands over a copy, which must not stay behind. Android hands over the keeper's own file.
+  if (Platform.OS === 'ios') await picked.move(file, { overwrite: true })
+  else await picked.copy(file, { overwrite: true })
+  return file
+}
+
 export const files: Files = {
   async pick() {
-    // iOS always hands over a copy, outside the cache, and the module would leave that one behind.
-    const copyToCacheDirectory = Platform.OS === 'android'
-    const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0]
+    // The module's own copy would be made on Android's main thread, and freeze the app.
+    const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0]
     if (!picked) return null
-    const file = new File(Paths.cache, 'picked')
-    await new File(picked.uri).move(file, { overwrite: true })
+    const file = await bringIntoCache(new File(picked.uri)).catch(failWrite)
     return {
       name: picked.name,
       size: file.size,
@@ -33,10 +40,11 @@ export const files: Files = {
   },
   create(name, mimeType) {
     const file = new File(Paths.cache, name)
-    file.create({ overwrite: true })
+    writing(() => file.create({ overwrite: true }))
     return {
       // On a full iPhone a handle throws, where appending with `file.write` would end the app.
-      append: (bytes) => withOpen(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
+      append: (bytes) =>
+        writing(() => withOpen(file, FileMode.Append, (handle) => handle.writeBytes(bytes))),
       share: () => shareAsync(file.uri, { mimeType }),
     }
   },

@@ -5,6 +5,7 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator'
+import { failWrite } from './fullDisk'
 
 const DETAIL_QUALITY = 0.9
 
@@ -28,7 +29,7 @@ export async function saveJpeg(
   compress: number,
 ): Promise<string> {
   const saved = await withImage(editing, (image) =>
-    image.saveAsync({ format: SaveFormat.JPEG, compress }),
+    image.saveAsync({ format: SaveFormat.JPEG, compress }).catch(failWrite),
   )
   return saved.uri
 }

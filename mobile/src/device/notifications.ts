@@ -4,6 +4,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Expo from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 import type { Notifications } from '@/core/services'
+import { diagnostics } from './diagnostics'
 
 const CHANNEL = 'reminders'
 const ASKED_KEY = 'askedForNotifications'
@@ -30,10 +31,11 @@ async function openAlarmSettings(): Promise<void> {
 export const notifications: Notifications = {
   async setUpChannel(name) {
     if (Platform.OS !== 'android') return
+    // This fails in Expo Go. A reminder with no channel goes to the library's own.
     await Expo.setNotificationChannelAsync(CHANNEL, {
       name,
       importance: Expo.AndroidImportance.HIGH,
-    })
+    }).catch((error: unknown) => diagnostics.reportError('reminders', error))
   },
   async permission() {
     const { status, canAskAgain } = await Expo.getPermissionsAsync()

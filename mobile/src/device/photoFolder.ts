@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import type { PhotoFolder } from '@/core/services'
+import { writing } from './fullDisk'
 
 declare global {
   interface FormData {
@@ -24,7 +25,7 @@ export function photoFolder(accountId: string): PhotoFolder {
     async write(key, jpeg) {
       // Written aside and moved, so that a full phone never keeps half a photo.
       const partial = new File(Paths.cache, `${key}.jpg`)
-      partial.write(jpeg)
+      writing(() => partial.write(jpeg))
       await partial.move(fileOf(key), { overwrite: true })
     },
     keys: async () => folder.list().map((file) => file.name.replace('.jpg', '')),

@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker'
 import pLimit from 'p-limit'
 import type { PhotoPicker, PickedPhoto, PickOptions } from '@/core/services'
+import { failWrite } from './fullDisk'
 import { shrink } from './shrink'
 import { removePickedOriginals } from './temporaryFiles'
 
@@ -12,7 +13,7 @@ function pick(
   options: PickOptions,
 ): Promise<PickedPhoto[]> {
   return inTurn(async () => {
-    const result = await launch()
+    const result = await launch().catch(failWrite)
     const originals = result && 'assets' in result ? result.assets : null
     const photos: PickedPhoto[] = []
     try {

@@ -9,9 +9,11 @@ export class InvalidFields extends Error {
 
 export class RecordGone extends Error {}
 
-/** SQLite's complaint may arrive wrapped in Drizzle's error. */
+/** As SQLite, Android and iOS word it. SQLite's complaint may arrive wrapped in Drizzle's error. */
 export function isStorageFull(error: unknown): boolean {
   if (!error) return false
   const { message = '', cause }: Partial<Error> = error
-  return /disk is full|no space left/i.test(message) || isStorageFull(cause)
+  return (
+    /disk is full|no space left|out of space|enough space/i.test(message) || isStorageFull(cause)
+  )
 }

@@ -20,15 +20,24 @@ export interface Journal {
   close(): Promise<void>
 }
 
+async function prepare(connection: SqlConnection, newId: () => string): Promise<void> {
+  await connection.query('pragma journal_mode = wal', [])
+  await connection.query('pragma synchronous = full', [])
+  await migrate(connection, migrations, newId)
+}
+
 export async function openJournal(
   connection: SqlConnection,
   newId: () => string,
   clock: Clock = () => Date.now(),
 ): Promise<Journal> {
-  await connection.query('pragma journal_mode = wal', [])
-  await connection.query('pragma synchronous = full', [])
-  await migrate(connection, migrations, newId)
-  const tableNames = await readTableNames(connection)
+  const tableNames = await prepare(connection, newId)
+    .then(() => readTableNames(connection))
+    .catch(async (error: unknown) => {
+      // A database that is left open can never be removed.
+      await connection.close()
+      throw error
+    })
 
   // Statements on one connection join whichever transaction is open, so all work takes turns.
   const inTurn = pLimit(1)

@@ -8,6 +8,8 @@ export interface Printable {
 }
 
 export interface Printer {
+  /** Whether the print dialog starts out double-sided. */
+  printsBothSides?: boolean
   /** Opens the system's print dialog. Closing it without printing is no failure. */
   print(pages: Printable): Promise<void>
   /** Makes a PDF and opens the share sheet. */

@@ -65,11 +65,11 @@ export async function openAccount(
   if (hold) disconnect()
 
   const api = createApi(services.server, { token, signal, onUnauthorized })
+  const photos = services.photoFolder(journalId)
   const journal = await openJournal(
     await services.databases.open(databaseName(journalId)),
     services.newId,
   )
-  const photos = services.photoFolder(journalId)
   const records = startSync({ journal, api, photos, signal, reportError })
   const requestPreferences = retrying(
     async () => onEmail((await syncPreferences(settings, id, api)).email),

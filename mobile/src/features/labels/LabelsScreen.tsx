@@ -6,7 +6,7 @@ import { HivesField, useHiveChoice } from '@/core/hives'
 import { useServices } from '@/core/services'
 import { useJournalSnapshot } from '@/core/session'
 import { Button, Loaded, Page, Screen, Text, useAction } from '@/core/ui'
-import { labelSheet, PAPERS, type Paper } from './labelSheet'
+import { LABELS_PER_PAGE, labelSheet, PAPERS, type Paper } from './labelSheet'
 import { useText } from './useText'
 
 export function LabelsScreen({ apiaryId }: { apiaryId: string }): ReactNode {
@@ -21,7 +21,9 @@ function Labels({ hives }: { hives: HiveSummary[] }): ReactNode {
   const [paper, setPaper] = useState<Paper>(
     /-(US|CA|MX)$/.test(languageTags[0] ?? '') ? 'Letter' : 'A4',
   )
-  const print = useAction(() => printer.print(labelSheet(choice.chosen, paper)))
+  const print = useAction(() =>
+    printer.print(labelSheet(choice.chosen, paper, printer.printsBothSides)),
+  )
   const count = choice.chosen.length
   return (
     <Screen
@@ -47,6 +49,9 @@ function Labels({ hives }: { hives: HiveSummary[] }): ReactNode {
           value={paper}
           onChange={setPaper}
         />
+        {printer.printsBothSides && count > LABELS_PER_PAGE && (
+          <Text tone="inkSoft">{t('blankBacks')}</Text>
+        )}
       </Page>
     </Screen>
   )

@@ -14,8 +14,9 @@ const POINTS: Record<Paper, { width: number; height: number }> = {
   Letter: { width: 612, height: 792 },
 }
 const MARGIN = 28
-const LABELS_PER_PAGE = 12
+export const LABELS_PER_PAGE = 12
 const LONG_NAME = 14
+const BLANK_PAGE = '<section>&nbsp;</section>'
 
 function label({ id, name }: Pick<Hive, 'id' | 'name'>): string {
   // Level Q still reads with a quarter of the code under propolis.
@@ -26,7 +27,12 @@ function label({ id, name }: Pick<Hive, 'id' | 'name'>): string {
     <b class="${name.length > LONG_NAME ? 'long' : 'short'}">${escape(name)}</b><small>Broodbook</small></div>`
 }
 
-export function labelSheet(hives: Pick<Hive, 'id' | 'name'>[], paper: Paper): Printable {
+/** Labels are cut out, so on paper that is printed on both sides each back stays blank. */
+export function labelSheet(
+  hives: Pick<Hive, 'id' | 'name'>[],
+  paper: Paper,
+  bothSides = false,
+): Printable {
   const pages = chunk(hives, LABELS_PER_PAGE).map(
     (some) => `<section>${some.map(label).join('')}</section>`,
   )
@@ -43,6 +49,6 @@ export function labelSheet(hives: Pick<Hive, 'id' | 'name'>[], paper: Paper): Pr
       .short { font-size: 18pt }
       .long { font-size: 9pt }
       small { font-size: 7pt; color: #555 }
-    </style>${pages.join('')}`
+    </style>${pages.join(bothSides ? BLANK_PAGE : '')}`
   return { html, ...POINTS[paper], margin: MARGIN }
 }

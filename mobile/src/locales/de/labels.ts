@@ -5,6 +5,8 @@ export const labels: Phrases['labels'] = {
   about:
     'Scanne ein Etikett, um das Volk zu öffnen. Es gilt auch nach dem Umbenennen oder Umstellen. Zwölf passen auf eine Seite; laminiere sie gegen das Wetter.',
   paper: 'Papier',
+  blankBacks:
+    'Jede zweite Seite bleibt leer, damit kein Etikett auf der Rückseite eines anderen landet.',
   print: { one: '%{count} Etikett drucken', other: '%{count} Etiketten drucken' },
   scan: 'Etikett scannen',
   aim: 'Richte die Kamera auf das Etikett eines Volks.',

@@ -3,6 +3,7 @@ export const labels = {
   about:
     'Scan a label to open its hive. It keeps working when the hive is renamed or moved. Twelve fit on a page; laminate them against the weather.',
   paper: 'Paper',
+  blankBacks: 'Every second page is blank, so that no label is printed on the back of another.',
   print: { one: 'Print %{count} label', other: 'Print %{count} labels' },
   scan: 'Scan a label',
   aim: 'Point the camera at a hive’s label.',

@@ -5,6 +5,8 @@ export const labels: Phrases['labels'] = {
   about:
     'Escanea una etiqueta para abrir su colmena. Sigue valiendo si la colmena cambia de nombre o de lugar. Caben doce por página; plastifícalas contra la intemperie.',
   paper: 'Papel',
+  blankBacks:
+    'Una de cada dos páginas queda en blanco, para que ninguna etiqueta se imprima al dorso de otra.',
   print: { one: 'Imprimir %{count} etiqueta', other: 'Imprimir %{count} etiquetas' },
   scan: 'Escanear una etiqueta',
   aim: 'Apunta la cámara a la etiqueta de una colmena.',

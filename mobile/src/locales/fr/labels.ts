@@ -5,6 +5,8 @@ export const labels: Phrases['labels'] = {
   about:
     'Scannez une étiquette pour ouvrir sa ruche. Elle reste valable si la ruche est renommée ou déplacée. Douze tiennent sur une page ; plastifiez-les contre les intempéries.',
   paper: 'Papier',
+  blankBacks:
+    'Une page sur deux reste blanche, pour qu’aucune étiquette ne soit imprimée au dos d’une autre.',
   print: { one: 'Imprimer %{count} étiquette', other: 'Imprimer %{count} étiquettes' },
   scan: 'Scanner une étiquette',
   aim: 'Visez l’étiquette d’une ruche.',
