@@ -1,20 +1,18 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { creation } from '@broodbook/dev/testing/records'
 import { range } from 'es-toolkit'
 import { expect, it, onTestFinished, vi } from 'vitest'
 import { applyWrites } from './writes'
 
-it('lets other requests run while it checks a slow batch', async () => {
+it('pauses on the database between the changes of a slow batch', async () => {
   let now = 0
   const clock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 50))
   onTestFinished(() => clock.mockRestore())
-  // All are refused, so nothing waits for the database.
+  // All are refused, so nothing is saved.
   const writes = range(10).map((index) => ({ ...creation('apiary'), fields: {}, index }))
 
-  const first = await Promise.race([
-    applyWrites({}, new Map(), writes, {}),
-    nextTurn('another request'),
-  ])
+  const query = vi.fn(async () => [])
 
-  expect(first).toBe('another request')
+  await applyWrites({ sql: { query } }, new Map(), writes, {})
+
+  expect(query).toHaveBeenCalledTimes(10)
 })

@@ -30,7 +30,7 @@ export async function applyWrites(
   const preferences = hasEdits ? await findUser(ledger.sql, ledger.ownerId) : undefined
   const changed: Held = new Map()
   const refused: Refusal[] = []
-  const letOthersRun = pauses()
+  const letOthersRun = pauses(ledger.sql)
   for (const write of sortBy(writes, [({ type }) => RECORD_TYPES.indexOf(type)])) {
     // Checking a batch of large records takes seconds, and other accounts must not wait for it.
     await letOthersRun()
