@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { mitesPerDay, severityOf } from '../varroa/severity'
 import type { Description } from './description'
-import { instant, LIMITS, link, list, madeBy, optional, photo } from './fields'
+import { instant, LIMITS, link, list, madeBy, optional, photo, photos } from './fields'
 import { SEVERITIES } from './severities'
 
 export const MAX_DROP_DAYS = 14
@@ -14,7 +14,7 @@ const mitePoint = z.object({
   x: fraction,
   y: fraction,
   /** Which of the count's photos the point is on. Left out, it is on the first. */
-  photo: z.int().min(0).lt(LIMITS.photosPerRecord).optional(),
+  photo: z.int().min(0).lt(LIMITS.mergedPhotos).optional(),
 })
 
 export type MitePoint = z.output<typeof mitePoint>
@@ -23,7 +23,8 @@ export const varroaCountFields = z.object({
   hiveId: link,
   at: instant,
   photoKey: optional(photo),
-  morePhotoKeys: list(photo, LIMITS.photosPerRecord - 1),
+  morePhotoKeys: list(photo, LIMITS.mergedPhotos - 1),
+  removedPhotoKeys: photos.removedPhotoKeys,
   points: list(mitePoint, MAX_MITE_POINTS),
   detectedCount: optional(mites),
   finalCount: mites,

@@ -25,7 +25,13 @@ it('sends a count’s days without its mites or its photos', () => {
 it('sends a count’s marks with its photos', () => {
   const changed = changedFields('varroaCount', a('varroaCount'), { photoKey: 'a' })
 
-  expect(changed).toEqual({ photoKey: 'a', morePhotoKeys: [], points: [], detectedCount: null })
+  expect(changed).toEqual({
+    photoKey: 'a',
+    morePhotoKeys: [],
+    points: [],
+    detectedCount: null,
+    removedPhotoKeys: [],
+  })
 })
 
 it('sends a treatment’s last day without its period, or the end that follows from both', () => {

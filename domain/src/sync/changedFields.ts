@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit/object/omit'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { DEFAULT_PREFERENCES } from '../accounts'
 import { descriptionOf, type AnyFields, type RecordType } from '../records'
-import type { PhotoLists } from './merge'
+import { changedPhotos } from './photos'
 
 export function withTheirGroups(type: RecordType, names: string[]): string[] {
   const { mergeGroups } = descriptionOf(type)
@@ -21,12 +21,4 @@ export function changedFields(type: RecordType, before: AnyFields, wanted: AnyFi
   // Sent along, a value that only follows from others could undo one that another phone typed.
   const workedOut = description.workedOut?.({ ...before, ...changed }, DEFAULT_PREFERENCES) ?? {}
   return { ...omit(changed, Object.keys(workedOut)), ...changedPhotos(before, changed) }
-}
-
-function changedPhotos({ photoKeys: had }: PhotoLists, { photoKeys: has }: PhotoLists): PhotoLists {
-  if (!had || !has) return {}
-  return {
-    photoKeys: has.filter((key) => !had.includes(key)),
-    removedPhotoKeys: had.filter((key) => !has.includes(key)),
-  }
 }

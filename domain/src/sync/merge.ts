@@ -1,4 +1,5 @@
 import type { AnyFields } from '../records'
+import { mergePhotos } from './photos'
 
 /** A record's fields, with the time at which each was last written. */
 export interface Version {
@@ -42,25 +43,10 @@ export function merge(current: Version, edit: Edit): Version {
     if (writtenAt < updatedAt) fieldTimes[name] = writtenAt
   }
 
+  const hasLaterMarks = edit.updatedAt >= timeOf(current, 'points')
   return {
-    fields: { ...fields, ...mergePhotos(current.fields, edit.fields) },
+    fields: { ...fields, ...mergePhotos(current.fields, edit.fields, hasLaterMarks) },
     updatedAt,
     fieldTimes: Object.keys(fieldTimes).length > 0 ? fieldTimes : null,
-  }
-}
-
-export interface PhotoLists {
-  photoKeys?: string[]
-  removedPhotoKeys?: string[]
-}
-
-/** A photo stays until some phone removes it by name, whichever edit is later. */
-function mergePhotos(current: PhotoLists, edit: PhotoLists): PhotoLists {
-  if (!current.photoKeys) return {}
-  const removed = new Set([...(current.removedPhotoKeys ?? []), ...(edit.removedPhotoKeys ?? [])])
-  const added = new Set([...current.photoKeys, ...(edit.photoKeys ?? [])])
-  return {
-    photoKeys: [...added].filter((key) => !removed.has(key)),
-    removedPhotoKeys: [...removed],
   }
 }

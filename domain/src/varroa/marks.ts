@@ -21,7 +21,7 @@ export interface BoardPhoto {
   isReliedOn?: boolean
 }
 
-type PhotoFields = Pick<VarroaCount, 'photoKey' | 'morePhotoKeys' | 'points'>
+export type PhotoFields = Pick<VarroaCount, 'photoKey' | 'morePhotoKeys' | 'points'>
 
 export function boardPhotosOf(count: PhotoFields): BoardPhoto[] {
   return photoKeysOf(count).map((key, index) => ({

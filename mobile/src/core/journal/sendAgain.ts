@@ -5,7 +5,7 @@ import {
   type RecordRef,
   type RecordType,
 } from '@broodbook/domain/records'
-import { isStampOfTheApp } from '@broodbook/domain/sync'
+import { isStampOfTheApp, PHOTO_FIELDS } from '@broodbook/domain/sync'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
@@ -57,9 +57,8 @@ async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): P
   // The server took none of them, so each replaces what was there before the first.
   const { before, beforeTimes } = entries[0] ?? {}
   const changes = entries.map(({ seq, refusal, ...change }, place) => {
-    const later = entries.slice(place + 1).map(({ fields }) => fields)
-    // Photo lists add up, so a later one replaces nothing.
-    const rewritten = later.flatMap(({ photoKeys, removedPhotoKeys, ...rest }) => Object.keys(rest))
+    const later = entries.slice(place + 1)
+    const rewritten = later.flatMap(({ fields }) => Object.keys(omit(fields, PHOTO_FIELDS)))
     const fields = omit(change.fields, rewritten)
     return {
       ...change,

@@ -70,7 +70,7 @@ export function countFields(
   valid: ValidCount,
   thresholds: Thresholds,
   opened?: VarroaCount,
-): Omit<Fields<'varroaCount'>, 'actId' | 'importId'> {
+): Omit<Fields<'varroaCount'>, 'actId' | 'importId' | 'removedPhotoKeys'> {
   const { hiveId, at, days, finalCount, photos } = valid
   const detectedCount = photos.reduce(
     (sum, { detected }) => (detected === undefined ? sum : (sum ?? 0) + detected),

@@ -11,6 +11,7 @@ export const varroaCount = pgTable(
     at: instant('at').notNull(),
     photoKey: uuid('photo_key'),
     morePhotoKeys: jsonb('more_photo_keys').notNull(),
+    removedPhotoKeys: jsonb('removed_photo_keys').notNull().default([]),
     points: jsonb('points').notNull(),
     detectedCount: integer('detected_count'),
     finalCount: integer('final_count').notNull(),

@@ -11,6 +11,10 @@ export const varroaCounts = sqliteTable(
     at: text('at').notNull(),
     photoKey: text('photo_key'),
     morePhotoKeys: text('more_photo_keys', { mode: 'json' }).$type<string[]>().notNull(),
+    removedPhotoKeys: text('removed_photo_keys', { mode: 'json' })
+      .$type<string[]>()
+      .notNull()
+      .default([]),
     detectedCount: integer('detected_count'),
     finalCount: integer('final_count').notNull(),
     days: integer('days').notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE `varroa_counts` ADD `removed_photo_keys` text DEFAULT '[]' NOT NULL;

@@ -1,0 +1,1 @@
+ALTER TABLE "varroa_counts" ADD COLUMN "removed_photo_keys" jsonb DEFAULT '[]'::jsonb NOT NULL;
