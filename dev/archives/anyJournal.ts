@@ -87,6 +87,7 @@ const colony = fc.record({
   events: some(event),
   boxChanges: some(fc.record({ at, supersAdded: fc.integer({ min: -3, max: 3 }) })),
   counts: some(fc.record({ at, perDay: fc.double({ min: 0, max: 500, noNaN: true }) })),
+  washes: some(fc.record({ at, mites: fc.nat(60), washMethod: oneOf(records.WASH_METHODS) })),
   task: fc.record({ title: text, dueAt: at, repeat: oneOf(records.REPEATS) }),
   message: fc.record({ at, text }),
 })
@@ -113,6 +114,7 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
       ],
       boxChange: given.boxChanges.map((one) => a('boxChange', { ...one, hiveId })),
       varroaCount: given.counts.map((one) => a('varroaCount', { ...one, hiveId })),
+      miteWash: given.washes.map((one) => a('miteWash', { ...one, hiveId })),
       task: [task, a('task', { apiaryId: apiary.id, previousTaskId: task.id })],
       chatMessage: [
         a('chatMessage', {

@@ -33,6 +33,7 @@ const USUAL: { [T in RecordType]: NewFields<T> } = {
   inspection: { hiveId: SOME_PARENT, at: LONG_AGO },
   event: { hiveId: SOME_PARENT, at: LONG_AGO, kind: 'note' },
   boxChange: { hiveId: SOME_PARENT, at: LONG_AGO },
+  miteWash: { hiveId: SOME_PARENT, at: LONG_AGO, mites: 3, bees: 300 },
   varroaCount: {
     hiveId: SOME_PARENT,
     at: LONG_AGO,

@@ -18,6 +18,7 @@ export function oneOfEach(id: string, words: string): Change[] {
     creation('event', { id, hiveId: id, note: words }),
     creation('boxChange', { id, hiveId: id, note: words }),
     creation('varroaCount', { id, hiveId: id }),
+    creation('miteWash', { id, hiveId: id, note: words }),
     creation('task', { id, hiveId: id, title: words }),
     creation('chatMessage', { id, text: words }),
   ]

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { LANGUAGES } from '../language'
+import { LIMITS, text } from '../records/fields'
 import { TEMPERATURE_UNITS, WEIGHT_UNITS, WIND_UNITS } from '../units'
 
 export const INSPECTION_INTERVAL = { min: 7, max: 60 } as const
@@ -17,6 +18,14 @@ export const preferences = z.object({
   inspectionIntervalDays: z.int().min(INSPECTION_INTERVAL.min).max(INSPECTION_INTERVAL.max),
   varroaModerateFrom: mitesPerDay,
   varroaHighAbove: mitesPerDay,
+  /** Whether mite counts are held against the month's limit. */
+  miteLimits: z.boolean(),
+  /** Whether the medicine register marks what EU law asks for and an entry lacks. */
+  legalMarks: z.boolean(),
+  /** These three are printed on the medicine register. */
+  keeperName: text(LIMITS.line),
+  keeperAddress: text(LIMITS.line),
+  keeperNumber: text(LIMITS.name),
 })
 
 export type Preferences = z.output<typeof preferences>
@@ -30,6 +39,11 @@ export const DEFAULT_PREFERENCES: Preferences = {
   inspectionIntervalDays: 14,
   varroaModerateFrom: 3,
   varroaHighAbove: 10,
+  miteLimits: true,
+  legalMarks: true,
+  keeperName: '',
+  keeperAddress: '',
+  keeperNumber: '',
 }
 
 export function hasThresholdsInOrder(given: Partial<Preferences>): boolean {

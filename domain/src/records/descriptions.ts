@@ -9,6 +9,7 @@ import type { FieldErrors } from './fieldErrors'
 import { kindOf, type FieldKind } from './fieldKinds'
 import { hiveDescription } from './hive'
 import { inspectionDescription } from './inspection'
+import { miteWashDescription } from './miteWash'
 import { queenDescription, queenObservationDescription } from './queen'
 import type { AnyFields, RecordType } from './recordTypes'
 import { taskDescription } from './task'
@@ -23,6 +24,7 @@ const DESCRIPTIONS = {
   event: eventDescription,
   boxChange: boxChangeDescription,
   varroaCount: varroaCountDescription,
+  miteWash: miteWashDescription,
   task: taskDescription,
   chatMessage: chatMessageDescription,
 } satisfies Record<RecordType, Description>
@@ -45,6 +47,7 @@ export type Inspection = RecordOf<'inspection'>
 export type HiveEvent = RecordOf<'event'>
 export type BoxChange = RecordOf<'boxChange'>
 export type VarroaCount = RecordOf<'varroaCount'>
+export type MiteWash = RecordOf<'miteWash'>
 export type Task = RecordOf<'task'>
 export type ChatMessage = RecordOf<'chatMessage'>
 

@@ -3,6 +3,7 @@ import { shiftDay } from '../dates'
 import { reconcileAmount } from '../feeding/amounts'
 import { withdrawalEndToStore } from '../treatments/withdrawal'
 import { VOLUME_UNITS } from '../units'
+import { course, series } from './course'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, instant, kilograms, line, link, madeBy, note, optional, photos } from './fields'
@@ -50,6 +51,8 @@ const treatment = {
   vet: line,
   batchNumber: line,
   purchasedOn: optional(day),
+  ...course,
+  ...series,
 }
 
 const feeding = {

@@ -14,6 +14,7 @@ export const RECORD_TYPES = [
   'event',
   'boxChange',
   'varroaCount',
+  'miteWash',
   'task',
   'chatMessage',
 ] as const

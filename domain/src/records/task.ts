@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays'
 import { z } from 'zod'
+import { course } from './course'
 import type { Description } from './description'
 import { group, instant, LIMITS, link, madeBy, note, optional, requiredText } from './fields'
 
@@ -22,6 +23,9 @@ export const taskFields = z.object({
   previousTaskId: optional(link),
   /** The act that gave its hive new bees. It was for the colony before them, and stays hidden. */
   restockActId: optional(group),
+  ...course,
+  /** The act that recorded its pass. Undoing that act opens the task again. */
+  doneActId: optional(group),
   ...madeBy,
 })
 
@@ -33,7 +37,14 @@ export const taskDescription = {
   redated({ dueAt, doneAt }, { days }) {
     return doneAt === null ? { dueAt: addDays(dueAt, days).toISOString() } : {}
   },
-  changesByActs: [{ field: 'restockActId' }],
+  changesByActs: [
+    { field: 'restockActId' },
+    {
+      field: 'doneActId',
+      undone: () => ({ doneAt: null }),
+      redated: (_task, { at }) => ({ doneAt: at }),
+    },
+  ],
   keptFromAssistant: [],
   inconsistencies({ hiveId, apiaryId }) {
     return (hiveId === null) === (apiaryId === null) ? { hiveId: 'one_target' } : null

@@ -15,6 +15,7 @@ const SHEETS_OF = {
   event: ['treatments', 'feedings', 'harvests', 'notes', 'colonyChanges'],
   boxChange: ['boxChanges'],
   varroaCount: ['varroaCounts'],
+  miteWash: ['miteWashes'],
   task: ['tasks'],
   chatMessage: ['chatMessages'],
 } satisfies Record<RecordType, [SheetName, ...SheetName[]]>
@@ -33,7 +34,7 @@ export const HEADINGS = {
   queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', 'photos'],
   queenObservations: [...QUEEN, 'date', 'text'],
   inspections: [...DATED, ...DETAILS.inspections, 'photos'],
-  treatments: [...DATED, ...DETAILS.treatments, 'photos'],
+  treatments: [...DATED, ...DETAILS.treatments, 'pass', 'passes', 'passEveryDays', 'photos'],
   feedings: [...DATED, ...DETAILS.feedings, 'volume', 'volumeUnit', 'photos'],
   harvests: [...DATED, ...DETAILS.harvests, 'photos'],
   notes: [...DATED, 'note', 'photos'],
@@ -51,7 +52,8 @@ export const HEADINGS = {
   ],
   boxChanges: [...DATED, 'supersAdded', 'broodBoxes', 'supers', 'note'],
   varroaCounts: [...DATED, 'finalCount', 'days', 'perDay', 'severity', 'photos'],
-  tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note'],
+  miteWashes: [...DATED, 'washMethod', 'mites', 'bees', 'percent', 'note'],
+  tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note', 'pass'],
   chatMessages: ['at', 'role', 'text'],
 } satisfies Record<SheetName, Heading[]>
 
@@ -94,6 +96,8 @@ type NotShown =
   | 'formerStatus'
   | 'keepsLength'
   | 'takeOutTaskId'
+  | 'courseId'
+  | 'doneActId'
 
 type HeadingOf<T extends RecordType> = (typeof HEADINGS)[(typeof SHEETS_OF)[T][number]][number]
 type None<Field extends never> = Field

@@ -3,6 +3,7 @@ import { keyBy } from 'es-toolkit/array/keyBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { photoPath, placesIn, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
+import { percentOf } from '../mites'
 import { dateOf, photoKeysOf, type EventKind, type RecordOf, type RecordType } from '../records'
 import { typeShownBy } from './headings'
 import type { SheetName } from './phrases'
@@ -46,6 +47,7 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
     harvests: () => eventRows('harvest'),
     notes: () => eventRows('note'),
     colonyChanges: () => eventRows('colonyChange'),
+    miteWashes: () => rowsOf('miteWash').map((wash) => ({ ...wash, percent: percentOf(wash) })),
   }
 
   return (sheet) => ownRows[sheet]?.() ?? rowsOf(typeShownBy(sheet))

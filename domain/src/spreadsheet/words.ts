@@ -24,6 +24,7 @@ export const wordsIn = memoize((language: Language): Partial<Record<Heading, Wor
     swarmSigns: words(records.SWARM_SIGNS, (value) => term(`swarmSigns.${value}`)),
     cellStage: words(records.CELL_STAGES, (value) => term(`cellStage.${value}`)),
     cellPurpose: words(records.CELL_PURPOSES, (value) => term(`cellPurpose.${value}`)),
+    washMethod: words(records.WASH_METHODS, (value) => term(`washMethod.${value}`)),
     healthSigns: words(records.HEALTH_SIGNS, (value) => term(`healthSign.${value}`)),
     feedType: words(KNOWN_FEEDS, (value) => term(`feed.${value}`)),
     type: words(records.HIVE_TYPES, (value) => term(`hiveType.${value}`)),

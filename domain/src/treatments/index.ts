@@ -1,3 +1,4 @@
+export * from './courses'
 export * from './miteDrop'
 export * from './repeat'
 export * from './takeOuts'

@@ -9,6 +9,7 @@ export const terms: Phrases['terms'] = {
     inspection: 'Durchsicht',
     event: 'Ereignis',
     varroaCount: 'Milbenzählung',
+    miteWash: 'Bienenprobe',
     task: 'Aufgabe',
     chatMessage: 'Chatnachricht',
     boxChange: 'Zargen',
@@ -119,6 +120,7 @@ export const terms: Phrases['terms'] = {
     pollenPatty: 'Pollenteig',
     honey: 'Honig',
   },
+  washMethod: { alcohol: 'Auswaschung', sugar: 'Puderzucker' },
   severity: { low: 'Gering', moderate: 'Mittel', high: 'Hoch' },
   deathCause: {
     starvation: 'Verhungert',

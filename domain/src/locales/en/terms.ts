@@ -7,6 +7,7 @@ export const terms = {
     inspection: 'Inspection',
     event: 'Event',
     varroaCount: 'Mite count',
+    miteWash: 'Mite wash',
     task: 'Task',
     chatMessage: 'Chat message',
     boxChange: 'Boxes',
@@ -117,6 +118,7 @@ export const terms = {
     pollenPatty: 'Pollen patty',
     honey: 'Honey',
   },
+  washMethod: { alcohol: 'Alcohol wash', sugar: 'Sugar roll' },
   severity: { low: 'Low', moderate: 'Moderate', high: 'High' },
   deathCause: {
     starvation: 'Starvation',

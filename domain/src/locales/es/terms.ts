@@ -9,6 +9,7 @@ export const terms: Phrases['terms'] = {
     inspection: 'Revisión',
     event: 'Evento',
     varroaCount: 'Conteo de varroa',
+    miteWash: 'Muestra de abejas',
     task: 'Tarea',
     chatMessage: 'Mensaje',
     boxChange: 'Cuerpos y alzas',
@@ -119,6 +120,7 @@ export const terms: Phrases['terms'] = {
     pollenPatty: 'Torta proteica',
     honey: 'Miel',
   },
+  washMethod: { alcohol: 'Lavado con alcohol', sugar: 'Azúcar glas' },
   severity: { low: 'Baja', moderate: 'Moderada', high: 'Alta' },
   deathCause: {
     starvation: 'Hambre',

@@ -9,6 +9,7 @@ export const terms: Phrases['terms'] = {
     inspection: 'Visite',
     event: 'Événement',
     varroaCount: 'Comptage varroa',
+    miteWash: 'Échantillon d’abeilles',
     task: 'Tâche',
     chatMessage: 'Message',
     boxChange: 'Corps et hausses',
@@ -119,6 +120,7 @@ export const terms: Phrases['terms'] = {
     pollenPatty: 'Pâte protéinée',
     honey: 'Miel',
   },
+  washMethod: { alcohol: 'Lavage à l’alcool', sugar: 'Sucre glace' },
   severity: { low: 'Faible', moderate: 'Modérée', high: 'Forte' },
   deathCause: {
     starvation: 'Famine',

@@ -79,6 +79,7 @@ export const routes = {
   boxChange: (): Href => '/hives',
   varroaCount: (countId: string): Href => ({ pathname: '/varroa/[countId]', params: { countId } }),
   newVarroaCount: (hiveId: string): Href => ({ pathname: '/varroa/new', params: { hiveId } }),
+  miteWash: (): Href => '/hives',
   task: (taskId: string): Href => ({ pathname: '/task/[taskId]', params: { taskId } }),
   newTask: (params: { hiveId?: string; apiaryId?: string; title?: string }): Href => ({
     pathname: '/task/new',

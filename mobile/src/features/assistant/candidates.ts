@@ -30,6 +30,7 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     hive: null,
     chatMessage: null,
     boxChange: null,
+    miteWash: null,
     inspection: sql`
       select id, hive_id, 'inspection' as series, at, false as is_current
       from ${inspections} where ${ofHives} and ${isRecent}`,

@@ -65,6 +65,10 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
         when: fields.at,
         summary: t('mites', { count: fields.finalCount }),
       }
+    case 'miteWash': {
+      const summary = t('mites', { count: fields.mites })
+      return { icon: Bug, title, when: fields.at, summary, note: fields.note }
+    }
     case 'task':
       return {
         icon: ListChecks,

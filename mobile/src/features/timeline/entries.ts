@@ -79,6 +79,7 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   apiary: null,
   hive: null,
   boxChange: null,
+  miteWash: null,
   task: null,
   chatMessage: null,
 }

@@ -61,6 +61,7 @@ export const importing: Phrases['importing'] = {
     inspection: 'Durchsichten',
     event: 'Ereignisse',
     varroaCount: 'Milbenzählungen',
+    miteWash: 'Bienenproben',
     task: 'Aufgaben',
     chatMessage: 'Chatnachrichten',
     boxChange: 'Zargenänderungen',

@@ -54,6 +54,7 @@ export const importing = {
     inspection: 'Inspections',
     event: 'Events',
     varroaCount: 'Mite counts',
+    miteWash: 'Mite washes',
     task: 'Tasks',
     chatMessage: 'Chat messages',
     boxChange: 'Box changes',

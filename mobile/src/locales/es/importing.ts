@@ -59,6 +59,7 @@ export const importing: Phrases['importing'] = {
     inspection: 'Revisiones',
     event: 'Eventos',
     varroaCount: 'Conteos de varroa',
+    miteWash: 'Muestras de abejas',
     task: 'Tareas',
     chatMessage: 'Mensajes',
     boxChange: 'Cambios de alzas',

@@ -59,6 +59,7 @@ export const importing: Phrases['importing'] = {
     inspection: 'Visites',
     event: 'Événements',
     varroaCount: 'Comptages varroa',
+    miteWash: 'Échantillons d’abeilles',
     task: 'Tâches',
     chatMessage: 'Messages',
     boxChange: 'Changements de hausses',

@@ -19,6 +19,9 @@ export const task = pgTable(
     firstDueAt: instant('first_due_at'),
     previousTaskId: uuid('previous_task_id'),
     restockActId: uuid('restock_act_id'),
+    courseId: uuid('course_id'),
+    pass: integer('pass'),
+    doneActId: uuid('done_act_id'),
   },
   (table) => [
     ...recordKeys(table),

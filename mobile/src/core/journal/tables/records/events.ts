@@ -34,6 +34,10 @@ export const events = sqliteTable(
     vet: text('vet'),
     batchNumber: text('batch_number'),
     purchasedOn: text('purchased_on'),
+    courseId: text('course_id'),
+    pass: integer('pass'),
+    passes: integer('passes'),
+    passEveryDays: integer('pass_every_days'),
     feedType: text('feed_type'),
     amountKg: real('amount_kg'),
     volume: real('volume'),
@@ -56,6 +60,7 @@ export const events = sqliteTable(
   (table) => [
     indexOfFilled('events_of_act', table.actId),
     indexOfFilled('treatments_of_task', table.takeOutTaskId),
+    indexOfFilled('treatments_of_course', table.courseId),
     index('events_of_hive').on(table.hiveId, table.at, table.id),
     index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
     index('events_with_photos')

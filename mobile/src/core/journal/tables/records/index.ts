@@ -5,6 +5,7 @@ import { chatMessages } from './chatMessages'
 import { events } from './events'
 import { hives } from './hives'
 import { inspections } from './inspections'
+import { miteWashes } from './miteWashes'
 import { queenObservations } from './queenObservations'
 import { queens } from './queens'
 import { tasks } from './tasks'
@@ -17,6 +18,7 @@ export {
   events,
   hives,
   inspections,
+  miteWashes,
   queenObservations,
   queens,
   tasks,
@@ -33,6 +35,7 @@ export const recordTables = {
   event: events,
   boxChange: boxChanges,
   varroaCount: varroaCounts,
+  miteWash: miteWashes,
   task: tasks,
   chatMessage: chatMessages,
 } satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }

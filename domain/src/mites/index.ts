@@ -1,0 +1,4 @@
+export * from './levels'
+export * from './limits'
+export * from './outcome'
+export * from './standing'
