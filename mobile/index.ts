@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import { randomUUID } from 'expo-crypto'
-import { getLocales } from 'expo-localization'
+import { getCalendars, getLocales } from 'expo-localization'
 import * as SplashScreen from 'expo-splash-screen'
 import type { Services } from '@/core/services'
 import { createApp } from '@/createApp'
@@ -36,6 +36,8 @@ const services: Services = {
   storage: AsyncStorage,
   newId: randomUUID,
   languageTags: getLocales().map(({ languageTag }) => languageTag),
+  region: getLocales()[0].regionCode,
+  hour12: getCalendars()[0].uses24hourClock === false,
   hideSplash: SplashScreen.hide,
   setAppearance,
   confirm,

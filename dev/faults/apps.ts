@@ -26,6 +26,7 @@ export function newHandset(server: TestServer, adapter = overHttp): Handset {
     secrets: memoryStore(),
     storage: memoryStore(),
     newId: randomUUID,
+    region: null,
     photoFolder: (id) => diskPhotoFolder(join(folder, id)),
     removeTemporaryFiles: async () => undefined,
     reportError: () => undefined,

@@ -31,6 +31,8 @@ const services: Services = {
   storage: AsyncStorage,
   newId: () => crypto.randomUUID(),
   languageTags: [...navigator.languages],
+  region: new Intl.Locale(navigator.language).region ?? null,
+  hour12: new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12 === true,
   hideSplash: nothing,
   setAppearance: nothing,
   confirm,

@@ -67,6 +67,8 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
     storage: memoryStore(),
     newId: randomUUID,
     languageTags: ['en-GB'],
+    region: null,
+    hour12: false,
     hideSplash: jest.fn(),
     setAppearance: jest.fn(),
     haptic: jest.fn(),

@@ -15,11 +15,10 @@ export const newPassword = field.text(256).min(8, 'password_too_short')
 
 const password = field.text(256).min(1, 'required')
 
-export const signUpRequest = z.object({
-  email,
-  password: newPassword,
-  locale: preferences.shape.locale.optional(),
-})
+export const signUpRequest = preferences
+  .pick({ locale: true, unitWeight: true, unitTemp: true, unitVolume: true, unitWind: true })
+  .partial()
+  .extend({ email, password: newPassword })
 
 export const signInRequest = z.object({ email, password })
 

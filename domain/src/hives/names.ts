@@ -38,3 +38,9 @@ export function nextFreeName(name: string, taken: string[]): string {
   const following = numberedNames(name, taken.length + 2).slice(1)
   return following.find((one) => !keys.has(nameKey(one))) ?? name
 }
+
+/** Every word must occur, so that "h1 north" tells one H1 from the others. */
+export function searchByName<T>(items: T[], search: string, nameOf: (item: T) => string): T[] {
+  const words = nameKey(search).split(/\s+/)
+  return items.filter((item) => words.every((word) => nameKey(nameOf(item)).includes(word)))
+}

@@ -1,7 +1,13 @@
 import type { Inspection } from '../records'
 
 /** What changes slowly. Queen, eggs and swarm signs are always looked for afresh. */
-const CARRIED_OVER = ['broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'] as const
+const CARRIED_OVER = [
+  'broodPattern',
+  'framesOfBees',
+  'framesOfBrood',
+  'framesOfStores',
+  'temperament',
+] as const
 
 type CarriedOver = Partial<Pick<Inspection, (typeof CARRIED_OVER)[number]>>
 

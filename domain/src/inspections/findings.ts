@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit/array/compact'
 import { upperFirst } from 'es-toolkit/string/upperFirst'
+import { describeBoxes } from '../boxes'
 import { dotted, formatsFor, type FormatOptions, type Terms } from '../language'
 import type { Fields } from '../records'
 import { findingPhrases } from './phrases'
@@ -11,20 +13,33 @@ export function describeFindings(found: Fields<'inspection'>, options: FormatOpt
     found.eggsSeen !== null && t(found.eggsSeen ? 'eggs' : 'noEggs'),
     found.broodPattern !== null && t('brood', { count: found.broodPattern }),
     found.framesOfBees !== null && t('bees', { count: found.framesOfBees }),
+    found.framesOfBrood !== null && t('framesOfBrood', { count: found.framesOfBrood }),
     found.framesOfStores !== null && t('stores', { count: found.framesOfStores }),
     found.temperament !== null && t('temperament', { count: found.temperament }),
+    describeBoxes(found, options.locale),
     found.weightKg !== null && formatsFor(options).typedWeight(found.weightKg),
   ]
   return upperFirst(dotted(...parts))
 }
 
-/** The swarm signs and health signs that an inspection found. */
-export function warningsOf(
-  { swarmSigns, healthSigns }: Fields<'inspection'>,
+/** "Sealed queen cells · Supersedure". Null when there were no signs. */
+function swarmWarning(
+  { swarmSigns, cellStage, cellPurpose }: Fields<'inspection'>,
   term: Terms,
-): string[] {
-  return [
-    ...(swarmSigns && swarmSigns !== 'none' ? [term(`swarmSigns.${swarmSigns}`)] : []),
-    ...healthSigns.map((sign) => term(`healthSign.${sign}`)),
-  ]
+): string | null {
+  if (swarmSigns === null || swarmSigns === 'none') return null
+  const sign = term(`swarmSigns.${swarmSigns}`)
+  if (swarmSigns !== 'chargedCells') return sign
+  return dotted(
+    cellStage ? term(`cells.${cellStage}`) : sign,
+    cellPurpose && term(`cellPurpose.${cellPurpose}`),
+  )
+}
+
+/** The swarm signs and health signs that an inspection found. */
+export function warningsOf(found: Fields<'inspection'>, term: Terms): string[] {
+  return compact([
+    swarmWarning(found, term),
+    ...found.healthSigns.map((sign) => term(`healthSign.${sign}`)),
+  ])
 }

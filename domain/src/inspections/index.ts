@@ -1,2 +1,3 @@
 export * from './asLastTime'
+export * from './cells'
 export * from './findings'

@@ -24,3 +24,12 @@ it('never shows minus zero', () => {
 it('writes a calendar day in the language', () => {
   expect(metric.date('2027-05-01')).toBe('1. Mai 2027')
 })
+
+it('writes times on a 12-hour clock', () => {
+  const format = formatsFor({ locale: 'en', unitWeight: 'lb', unitTemp: 'F', hour12: true })
+
+  expect([format.time('2027-05-14T00:05'), format.hour('2027-05-14T14:00')]).toEqual([
+    '12:05\u00a0AM',
+    '2\u00a0PM',
+  ])
+})

@@ -12,6 +12,7 @@ export interface FormatOptions {
   unitWeight: WeightUnit
   unitTemp: TemperatureUnit
   timeZone?: string
+  hour12?: boolean
 }
 
 /** A Date, an ISO instant or a `YYYY-MM-DD` day. */
@@ -34,8 +35,10 @@ export interface Formats {
   month(when: When): string
   /** "Saturday" */
   weekday(when: When): string
-  /** "11:42" */
+  /** "14:42" or "2:42 PM" */
   time(when: When): string
+  /** "14:00" or "2 PM" */
+  hour(when: When): string
   /** "3 hours ago" */
   ago(instant: When, now: Date): string
   /** "58 %" */
@@ -45,7 +48,8 @@ export interface Formats {
 const TYPED_DECIMALS = 3
 
 /** Writes numbers, weights and dates in a keeper's language and units. */
-export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOptions): Formats {
+export function formatsFor(options: FormatOptions): Formats {
+  const { locale, unitWeight, unitTemp, timeZone, hour12 } = options
   const zone = inZone(timeZone)
   const { dates, dayAndMonth } = conventionsOf(locale)
   const spell = (when: When, pattern: string): string =>
@@ -53,6 +57,7 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
       locale: dates,
       ...zone,
     })
+  const time = (when: When): string => spell(when, hour12 ? 'h:mm\u00a0a' : 'HH:mm')
 
   function rounded(amount: number, unit: string, max = Math.abs(amount) < 10 ? 2 : 1): string {
     return `${formatNumber(amount, locale, { max })} ${unit}`
@@ -74,7 +79,8 @@ export function formatsFor({ locale, unitWeight, unitTemp, timeZone }: FormatOpt
     dayAndMonth: (when) => spell(when, dayAndMonth),
     month: (when) => spell(when, 'LLLL yyyy'),
     weekday: (when) => spell(when, 'EEEE'),
-    time: (when) => spell(when, 'HH:mm'),
+    time,
+    hour: (when) => (hour12 ? time(when).replace(':00', '') : time(when)),
     ago: (instant, now) =>
       formatDistanceStrict(min([instant, now]), now, {
         addSuffix: true,

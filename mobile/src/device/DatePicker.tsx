@@ -2,19 +2,20 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { useCommonText } from '@/core/i18n'
-import type { DatePickerProps } from '@/core/services'
+import { useServices, type DatePickerProps } from '@/core/services'
 import { usePreferences } from '@/core/session'
 import { useColors } from '@/core/theme'
 import { Button, Column, Sheet } from '@/core/ui'
 
 function AndroidDialog({ mode, value, maximum, onPick, onCancel }: DatePickerProps): ReactNode {
+  const { hour12 } = useServices()
   // The library's component opens its dialog anew on each render, which would undo a choice.
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
       value,
       maximumDate: maximum,
-      is24Hour: true,
+      is24Hour: !hour12,
       onValueChange: (_event, picked) => onPick(picked),
       onDismiss: onCancel,
       // The field would otherwise count its picker as open, and never open it again.
@@ -30,6 +31,8 @@ function AndroidDialog({ mode, value, maximum, onPick, onCancel }: DatePickerPro
 function IosSheet({ title, mode, value, maximum, onPick, onCancel }: DatePickerProps): ReactNode {
   const t = useCommonText()
   const { locale } = usePreferences()
+  // The wheel takes its clock from the locale that it is given.
+  const english = useServices().hour12 && mode === 'time' ? 'en-US' : 'en-GB'
   const { attentionEdge } = useColors()
   const [picked, setPicked] = useState(value)
   return (
@@ -38,7 +41,7 @@ function IosSheet({ title, mode, value, maximum, onPick, onCancel }: DatePickerP
         <DateTimePicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          locale={locale === 'en' ? 'en-GB' : locale}
+          locale={locale === 'en' ? english : locale}
           accentColor={attentionEdge}
           value={picked}
           maximumDate={maximum}

@@ -8,4 +8,10 @@ export const findings: Phrases['findings'] = {
   bees: { one: '%{count} besetzte Wabe', other: '%{count} besetzte Waben' },
   stores: { one: '%{count} Futterwabe', other: '%{count} Futterwaben' },
   temperament: 'Sanftmut %{count} von 5',
+  framesOfBrood: { one: '%{count} Brutwabe', other: '%{count} Brutwaben' },
+  seen: {
+    yes: 'Ja',
+    no: 'Nein',
+    unknown: '?',
+  },
 }

@@ -1,4 +1,5 @@
 export * from './assistant'
+export * from './boxes'
 export * from './conventions'
 export * from './findings'
 export * from './privacy'

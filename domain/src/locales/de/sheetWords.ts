@@ -48,7 +48,7 @@ export const sheetWords: Phrases['sheetWords'] = {
     swarmSigns: {
       none: 'nein',
       queenCups: 'näpfchen',
-      chargedCells: 'weiselzellen',
+      chargedCells: 'schwarmzellen, weiselzellen',
       swarmed: 'geschwärmt',
     },
     feedType: {

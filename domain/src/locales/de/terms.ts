@@ -59,7 +59,7 @@ export const terms: Phrases['terms'] = {
   attention: {
     flag: 'Markiert',
     queenless: 'Weisellos',
-    chargedCells: 'Schwarmzellen',
+    chargedCells: 'Weiselzellen',
     mayHaveSwarmed: 'Vielleicht geschwärmt',
     overdueTask: 'Aufgabe überfällig',
     inspectionDue: 'Durchsicht fällig',
@@ -81,7 +81,7 @@ export const terms: Phrases['terms'] = {
   swarmSigns: {
     none: 'Keine Schwarmstimmung',
     queenCups: 'Spielnäpfchen',
-    chargedCells: 'Schwarmzellen',
+    chargedCells: 'Weiselzellen',
     swarmed: 'Abgeschwärmt',
   },
   healthSign: {
@@ -140,5 +140,31 @@ export const terms: Phrases['terms'] = {
     swarming: 'Schwarm',
     supersedure: 'Umweiselung',
     emergency: 'Nachschaffung',
+  },
+  cells: {
+    open: 'Offene Weiselzellen',
+    sealed: 'Verdeckelte Weiselzellen',
+  },
+  figure: {
+    queenSeen: 'Königin',
+    eggsSeen: 'Stifte',
+    framesOfBees: 'Bienen',
+    framesOfBrood: 'Brut',
+    framesOfStores: 'Futter',
+    broodPattern: 'Brutbild',
+    temperament: 'Sanftmut',
+    broodBoxes: 'Bruträume',
+    supers: 'Honigräume',
+    mites: 'Milben',
+    weightKg: 'Gewicht',
+  },
+  columnHead: {
+    queenSeen: 'Kön.',
+    eggsSeen: 'Stifte',
+    framesOfBees: 'Bienen',
+    framesOfBrood: 'Brut',
+    framesOfStores: 'Futter',
+    supers: 'HR',
+    mites: 'Milben',
   },
 }

@@ -6,4 +6,10 @@ export const findings = {
   bees: { one: '%{count} frame of bees', other: '%{count} frames of bees' },
   stores: { one: '%{count} frame of stores', other: '%{count} frames of stores' },
   temperament: 'calm %{count} of 5',
+  framesOfBrood: { one: '%{count} frame of brood', other: '%{count} frames of brood' },
+  seen: {
+    yes: 'Yes',
+    no: 'No',
+    unknown: '?',
+  },
 }

@@ -8,4 +8,10 @@ export const findings: Phrases['findings'] = {
   bees: { one: '%{count} cuadro de abejas', other: '%{count} cuadros de abejas' },
   stores: { one: '%{count} cuadro de reservas', other: '%{count} cuadros de reservas' },
   temperament: 'mansedumbre %{count} de 5',
+  framesOfBrood: { one: '%{count} cuadro de cría', other: '%{count} cuadros de cría' },
+  seen: {
+    yes: 'Sí',
+    no: 'No',
+    unknown: '?',
+  },
 }

@@ -8,4 +8,10 @@ export const findings: Phrases['findings'] = {
   bees: { one: '%{count} cadre d’abeilles', other: '%{count} cadres d’abeilles' },
   stores: { one: '%{count} cadre de réserves', other: '%{count} cadres de réserves' },
   temperament: 'douceur %{count} sur 5',
+  framesOfBrood: { one: '%{count} cadre de couvain', other: '%{count} cadres de couvain' },
+  seen: {
+    yes: 'Oui',
+    no: 'Non',
+    unknown: '?',
+  },
 }

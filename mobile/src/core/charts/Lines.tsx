@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { LineChart, type DataSet } from 'react-native-gifted-charts'
 import { size, space, useColors } from '@/core/theme'
-import { stretchesOf, type Threshold, type TimeSeries } from './timeSeries'
+import { DASHES, stretchesOf, type Threshold, type TimeSeries } from './timeSeries'
 import type { ChartFrame } from './useChartFrame'
 
 interface Props {
@@ -37,6 +37,7 @@ export function Lines({ series, thresholds, frame, lowest, xOf }: Props): ReactN
       })),
       color: one.look === 'dots' ? 'transparent' : color,
       thickness: space.hair,
+      strokeDashArray: one.stroke && DASHES[one.stroke],
       hideDataPoints: one.look === 'line' && stretch.length > 1,
       dataPointsColor: color,
       dataPointsRadius: one.look === 'line' ? space.hair : space.xxs,

@@ -8,7 +8,7 @@ import { dayTicks } from './dayTicks'
 import { Legend, type LegendEntry } from './Legend'
 import { Lines } from './Lines'
 import { Pinned } from './Pinned'
-import type { Mark, Threshold, TimeSeries } from './timeSeries'
+import { DASHES, type Mark, type Threshold, type TimePoint, type TimeSeries } from './timeSeries'
 import { Upright, ValueOnTouch } from './ValueOnTouch'
 import { useChartFrame } from './useChartFrame'
 import { useSpokenSummary } from './useSpokenSummary'
@@ -28,10 +28,13 @@ interface Props {
   marks?: Mark[]
   fromZero?: boolean
   formatValue(value: number): string
+  /** What a touch on a point says, where its value alone is not enough. */
+  describe?(point: TimePoint): string
 }
 
 export function TimeChart(props: Props): ReactNode {
   const { title, thresholds = [], fromZero, formatValue } = props
+  const { describe = ({ value }) => formatValue(value) } = props
   const colors = useColors()
   const formats = useFormats()
 
@@ -57,10 +60,12 @@ export function TimeChart(props: Props): ReactNode {
   const ticks = dayTicks(from, lastLabelAt, Math.floor(frame.plotWidth / labelWidth))
 
   const legend: LegendEntry[] = [
-    ...series.map(({ label, look, status }) => ({
+    ...series.map(({ label, look, status, stroke }) => ({
       label,
       color: colors[status ?? 'action'],
-      shape: look === 'line' ? ('line' as const) : ('dot' as const),
+      ...(stroke
+        ? { dashes: DASHES[stroke] }
+        : { shape: look === 'line' ? ('line' as const) : ('dot' as const) }),
     })),
     ...thresholds.map(({ label, status }) => ({
       label,
@@ -73,7 +78,7 @@ export function TimeChart(props: Props): ReactNode {
   return (
     <Column gap="s" accessible role="img" aria-label={summary}>
       <View>
-        <ValueOnTouch points={points} frame={frame} xOf={xOf} formatValue={formatValue}>
+        <ValueOnTouch points={points} frame={frame} xOf={xOf} describe={describe}>
           {marks.length > 0 && (
             <Pinned
               left={frame.axisWidth}

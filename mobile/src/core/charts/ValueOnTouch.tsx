@@ -13,12 +13,12 @@ interface Props {
   points: TimePoint[]
   frame: ChartFrame
   xOf(at: string): number
-  formatValue(value: number): string
+  describe(point: TimePoint): string
   /** The plot, which is not drawn again as the finger moves. */
   children: ReactNode
 }
 
-export function ValueOnTouch({ points, frame, xOf, formatValue, children }: Props): ReactNode {
+export function ValueOnTouch({ points, frame, xOf, describe, children }: Props): ReactNode {
   const t = useText()
   const colors = useColors()
   const formats = useFormats()
@@ -29,7 +29,7 @@ export function ValueOnTouch({ points, frame, xOf, formatValue, children }: Prop
     <>
       <Text kind="label" tone={touched ? 'ink' : 'inkQuiet'}>
         {touched
-          ? `${formatValue(touched.value)} · ${formats.day(touched.at)} ${formats.time(touched.at)}`
+          ? `${describe(touched)} · ${formats.day(touched.at)} ${formats.time(touched.at)}`
           : t('touch')}
       </Text>
       <View onLayout={frame.onLayout} style={{ marginTop: space.s }}>

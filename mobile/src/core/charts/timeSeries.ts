@@ -7,6 +7,8 @@ import type { Status } from '@/core/theme'
 /** The chart library slows down, and Android's canvas breaks, with many more. */
 const MOST_POINTS = 200
 
+export const DASHES = { dashed: [7, 4], dotted: [2, 3] }
+
 export interface TimePoint {
   /** An ISO instant. */
   at: string
@@ -22,6 +24,8 @@ export interface TimeSeries {
   points: TimePoint[]
   /** A plain line suits a sensor. Dots suit what is recorded now and then. */
   look: 'line' | 'dots' | 'joinedDots'
+  /** Tells apart the lines of one chart, since colour is kept for status. */
+  stroke?: keyof typeof DASHES
   status?: Status
 }
 

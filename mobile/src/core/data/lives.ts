@@ -5,9 +5,10 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { apiaries, events, hives, inspections, queens, varroaCounts, type Db } from '@/core/journal'
 
 /** When a hive last got new bees, or `''`. Its records from before then are another colony's. */
-export function restockedAt(hiveId: string | SQLWrapper): SQL<string> {
+export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<string> {
+  const byThen = before ? sql`and restock.at < ${before}` : sql``
   return sql`coalesce((select max(restock.at) from ${events} as restock where restock.hive_id = ${hiveId}
-    and restock.kind = 'colonyChange' and restock.change = 'restocked'), '')`
+    and restock.kind = 'colonyChange' and restock.change = 'restocked' ${byThen}), '')`
 }
 
 export async function readRestockedAt(db: Db, hiveId: string): Promise<string> {

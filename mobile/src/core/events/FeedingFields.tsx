@@ -26,16 +26,18 @@ import { useMeasure, type Measure } from './useMeasure'
 import { useText } from './useText'
 import { bindWork, type WorkFieldsProps } from './workForm'
 
+const VOLUMES = { L: ['L'], gal: ['qt', 'gal'] } as const
+
 export function FeedingFields(props: WorkFieldsProps): ReactNode {
   const { form, saved } = props
   const t = useText()
   const term = useTerms()
   const format = useFormats()
-  const { unitWeight } = usePreferences()
+  const { unitWeight, unitVolume } = usePreferences()
   const measure = useMeasure(form)
   const { feedType, volumeUnit } = form.values
   const isOther = feedType !== null && !isKnownFeed(feedType)
-  const units = uniq<VolumeUnit | null>([null, 'L', volumeUnit])
+  const units = uniq<VolumeUnit | null>([null, ...VOLUMES[unitVolume], volumeUnit])
 
   function chooseFeed(feed: string): void {
     const amount = measure.amountIn(isSyrup(feed) ? volumeUnit : null)
@@ -72,7 +74,7 @@ export function FeedingFields(props: WorkFieldsProps): ReactNode {
       {isSyrup(feedType) && (
         <ChoiceField
           label={t('measuredIn')}
-          options={optionsOf(units, (unit) => (unit === 'L' ? t('litres') : (unit ?? unitWeight)))}
+          options={optionsOf(units, (unit) => (unit ? t(`volume.${unit}`) : unitWeight))}
           value={volumeUnit}
           onChange={(unit) => form.setValues(measure.amountIn(unit))}
         />

@@ -34,7 +34,14 @@ export function Choice({ field, label, chosen, role, onPress, style }: Props): R
       aria-label={`${field}: ${label}`}
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.choice, { backgroundColor: chosen ? colors.action : colors.card }, style]}
+      style={[
+        styles.choice,
+        {
+          backgroundColor: chosen ? colors.action : colors.card,
+          borderColor: chosen ? colors.action : colors.edge,
+        },
+        style,
+      ]}
     >
       <Text kind="strong" tone={chosen ? 'onAction' : 'ink'} centered>
         {label}
@@ -50,8 +57,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.gap,
+    paddingHorizontal: space.s,
     paddingVertical: space.s,
     borderRadius: corner.m,
+    borderWidth: size.line,
   },
 })

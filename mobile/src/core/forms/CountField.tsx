@@ -18,7 +18,7 @@ interface Props extends Labelled, Binding<number | null> {
 export function CountField({ value, onChange, min = 0, max, ...field }: Props): ReactNode {
   const t = useCommonText()
   const format = useFormats()
-  const { card } = useColors()
+  const { card, edge } = useColors()
   const [open, setOpen] = useState(false)
   const { label } = field
   const text = value === null ? null : format.number(value, { max: 2 })
@@ -32,7 +32,7 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
 
   return (
     <Field {...field}>
-      <Row gap="hair" style={{ backgroundColor: card, borderRadius: corner.m }}>
+      <Row style={[styles.stepper, { backgroundColor: card, borderColor: edge }]}>
         <IconButton icon={Minus} label={t('fewer', { label })} onPress={() => step(-1)} repeats />
         <Touchable
           aria-label={`${label}: ${text ?? t('notSet')}`}
@@ -68,6 +68,7 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
 }
 
 const styles = StyleSheet.create({
+  stepper: { gap: 0, borderRadius: corner.m, borderWidth: size.line },
   middle: { flex: 1, minHeight: size.button, justifyContent: 'center', borderRadius: corner.m },
   cell: { flexBasis: '17%', maxWidth: '19%', paddingHorizontal: 0 },
 })

@@ -48,7 +48,7 @@ export function Field({
 /** The box that a field's value stands in. */
 export function useBoxStyle(error?: string, focused = false): ViewStyle {
   const colors = useColors()
-  const restingEdge = focused ? colors.inkQuiet : 'transparent'
+  const restingEdge = focused ? colors.ink : colors.edge
   return {
     minHeight: size.button,
     flexDirection: 'row',
@@ -56,7 +56,7 @@ export function useBoxStyle(error?: string, focused = false): ViewStyle {
     gap: space.s,
     paddingHorizontal: space.m,
     borderRadius: corner.m,
-    borderWidth: size.edge,
+    borderWidth: error || focused ? size.edge : size.line,
     borderColor: error ? colors.danger : restingEdge,
     backgroundColor: colors.card,
   }

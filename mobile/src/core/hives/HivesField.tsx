@@ -1,23 +1,26 @@
+import { searchByName } from '@broodbook/domain/hives'
 import { xor } from 'es-toolkit/array/xor'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import { useState, type ReactNode } from 'react'
-import { Field, Opener } from '@/core/forms'
+import { FEW_TO_CHOOSE, Field, Opener, SearchBox } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { Button, Card, Cover, Icon, List, Row, Text } from '@/core/ui'
+import { space } from '@/core/theme'
+import { Button, Card, Column, Cover, List, Notice, Row, Text, Tick } from '@/core/ui'
+import { fullName, spansApiaries } from './options'
+import { TickHelpers } from './TickHelpers'
 import type { HiveChoice } from './useHiveChoice'
 import { useText } from './useText'
 
-export function HivesField({ hives, value, onChange }: HiveChoice): ReactNode {
+export function HivesField(choice: HiveChoice): ReactNode {
+  const { hives, value } = choice
   const t = useText()
   const common = useCommonText()
   const [open, setOpen] = useState(false)
   const label = common('tabs.hives')
-  const isAll = value.length === hives.length
-  const text = isAll
-    ? t('chosen.all', { count: hives.length })
-    : t('chosen.some', { count: value.length, total: hives.length })
+  const text =
+    value.length === hives.length
+      ? t('chosen.all', { count: hives.length })
+      : t('chosen.some', { count: value.length, total: hives.length })
 
   return (
     <Field label={label}>
@@ -28,35 +31,47 @@ export function HivesField({ hives, value, onChange }: HiveChoice): ReactNode {
         icon={ListChecks}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <Cover
-          title={text}
-          onClose={() => setOpen(false)}
-          footer={
-            <>
-              <Button
-                label={t(isAll ? 'chooseNone' : 'chooseAll')}
-                look="secondary"
-                onPress={() => onChange(isAll ? [] : hives.map(({ id }) => id))}
-              />
-              <Button label={common('done')} onPress={() => setOpen(false)} grow />
-            </>
-          }
-        >
-          <List
-            items={hives}
-            keyOf={({ id }) => id}
-            render={({ id, name }) => (
-              <Card checked={value.includes(id)} onPress={() => onChange(xor(value, [id]))}>
-                <Row gap="m">
-                  <Icon of={value.includes(id) ? CircleCheck : Circle} size="iconLarge" />
-                  <Text kind="lead">{name}</Text>
-                </Row>
-              </Card>
-            )}
-          />
-        </Cover>
-      )}
+      {open && <HiveList {...choice} title={text} onClose={() => setOpen(false)} />}
     </Field>
+  )
+}
+
+function HiveList(props: HiveChoice & { title: string; onClose(): void }): ReactNode {
+  const { hives, value, onChange, title, onClose } = props
+  const t = useText()
+  const common = useCommonText()
+  const [search, setSearch] = useState('')
+  const nameOf = spansApiaries(hives) ? fullName : ({ name }: { name: string }) => name
+  const found = searchByName(hives, search, nameOf)
+  return (
+    <Cover
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <TickHelpers hives={found} value={value} onChange={onChange} />
+          <Button label={common('done')} onPress={onClose} grow />
+        </>
+      }
+    >
+      {hives.length > FEW_TO_CHOOSE && (
+        <Column style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+          <SearchBox value={search} onChange={setSearch} />
+        </Column>
+      )}
+      <List
+        items={found}
+        keyOf={({ id }) => id}
+        render={(hive) => (
+          <Card checked={value.includes(hive.id)} onPress={() => onChange(xor(value, [hive.id]))}>
+            <Row gap="m">
+              <Tick checked={value.includes(hive.id)} />
+              <Text kind="lead">{nameOf(hive)}</Text>
+            </Row>
+          </Card>
+        )}
+        empty={<Notice message={t('noMatch')} />}
+      />
+    </Cover>
   )
 }

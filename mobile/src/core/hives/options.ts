@@ -14,3 +14,7 @@ export function hiveOptions(hives: HiveSummary[]): Option<string>[] {
 export function apiaryOptions(apiaries: Pick<Apiary, 'id' | 'name'>[]): Option<string>[] {
   return apiaries.map(({ id, name }) => ({ value: id, label: name }))
 }
+
+export function spansApiaries(hives: Pick<HiveSummary, 'apiaryId'>[]): boolean {
+  return hives.some(({ apiaryId }) => apiaryId !== hives[0]?.apiaryId)
+}

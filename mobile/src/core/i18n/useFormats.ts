@@ -1,6 +1,7 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import { formatsFor, terms, type Formats, type Terms } from '@broodbook/domain/language'
 import { useMemo } from 'react'
+import { useServices } from '@/core/services'
 import { usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
 import { useCommonText } from './useCommonText'
@@ -14,11 +15,12 @@ export interface ScreenFormats extends Formats {
 
 export function useFormats(): ScreenFormats {
   const preferences = usePreferences()
+  const { hour12 } = useServices()
   const t = useCommonText()
   const today = useToday()
 
   return useMemo(() => {
-    const formats = formatsFor(preferences)
+    const formats = formatsFor({ ...preferences, hour12 })
     return {
       ...formats,
       day(when) {
@@ -33,7 +35,7 @@ export function useFormats(): ScreenFormats {
         return count <= 0 ? t('ago.today') : t('ago.days', { count })
       },
     }
-  }, [preferences, t, today])
+  }, [preferences, hour12, t, today])
 }
 
 /** Beekeeping's own words: the names of record types and of enum values. */

@@ -24,6 +24,10 @@ export interface Services extends Diagnostics {
   newId(): string
   /** The phone's languages, best first. */
   languageTags: string[]
+  /** The country of the phone's settings, as in `US`. */
+  region: string | null
+  /** The phone shows 14:00 as 2:00 PM. */
+  hour12: boolean
   hideSplash(): void
   /** Makes the system's own alerts, pickers and keyboard follow the app's theme. */
   setAppearance(appearance: 'system' | 'light' | 'dark'): void

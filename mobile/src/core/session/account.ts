@@ -21,6 +21,7 @@ export type SessionServices = Pick<
   | 'secrets'
   | 'storage'
   | 'newId'
+  | 'region'
   | 'photoFolder'
   | 'removeTemporaryFiles'
   | 'reportError'

@@ -122,7 +122,7 @@ export async function startSession(services: SessionServices): Promise<Session> 
   function acceptOffer(account: Account): Promise<void> {
     return ifStillOpen(account, async ({ hold, ...login }) => {
       const earlier = (await readOwners(storage))[login.journalId]
-      if (earlier) carryPreferences(settings, earlier.id, login.id)
+      if (earlier) carryPreferences(settings, earlier.id, login.id, services.region)
       await account.close()
       await enter(login)
     })

@@ -6,7 +6,13 @@ import { getAdapter } from 'axios'
 import { noop } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
 import { createApi } from '@/core/api'
-import { changePreferences, loadSettings, putPreferences, syncPreferences } from '.'
+import {
+  carryPreferences,
+  changePreferences,
+  loadSettings,
+  putPreferences,
+  syncPreferences,
+} from '.'
 
 const server = await startServer()
 afterAll(server.stop)
@@ -56,4 +62,17 @@ it('goes back to the server’s value when its own is refused', async () => {
   await phone.sync()
 
   expect(phone.held()).toEqual({ synced: DEFAULT_PREFERENCES, unsent: {} })
+})
+
+it('keeps a keeper’s kilograms when their lost account is made again in the United States', async () => {
+  const settings = await loadSettings(memoryStore())
+  putPreferences(settings, 'lost', { synced: DEFAULT_PREFERENCES, unsent: {} })
+  putPreferences(settings, 'new', {
+    synced: { ...DEFAULT_PREFERENCES, unitWeight: 'lb' },
+    unsent: {},
+  })
+
+  carryPreferences(settings, 'lost', 'new', 'US')
+
+  expect(settings.getState().preferences.new.unsent).toMatchObject({ unitWeight: 'kg' })
 })

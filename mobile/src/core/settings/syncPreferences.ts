@@ -2,6 +2,7 @@ import {
   applyPreferences,
   DEFAULT_PREFERENCES,
   preferences,
+  unitsOfRegion,
   user,
   type Preferences,
   type User,
@@ -20,12 +21,20 @@ export function changePreferences(
 }
 
 /** Moves what the keeper had chosen. A value left alone must not undo another phone's choice. */
-export function carryPreferences(settings: SettingsStore, fromId: string, toId: string): void {
+export function carryPreferences(
+  settings: SettingsStore,
+  fromId: string,
+  toId: string,
+  region: string | null,
+): void {
   const held = settings.getState().preferences[fromId]
   if (!held || fromId === toId) return
+  // The new account took the units of this phone's region, which must not replace the keeper's.
+  const atSignUp = { ...DEFAULT_PREFERENCES, ...unitsOfRegion(region) }
   const chosen = pickBy(
     applyPreferences(held.synced, held.unsent),
-    (value, name) => name === 'locale' || value !== DEFAULT_PREFERENCES[name],
+    (value, name) =>
+      name === 'locale' || value !== DEFAULT_PREFERENCES[name] || value !== atSignUp[name],
   )
   changePreferences(settings, toId, chosen)
   putPreferences(settings, fromId, undefined)

@@ -1,4 +1,4 @@
-import { isLiving, nameKey, sortByName } from '@broodbook/domain/hives'
+import { isLiving, searchByName, sortByName } from '@broodbook/domain/hives'
 import type { Task } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import { placeName, readApiaries, type TaskPlace } from '@/core/data'
@@ -38,10 +38,6 @@ export async function readTargets(db: Db, ownHiveId?: string | null): Promise<Ta
   ]
 }
 
-/** Every word must occur, so that "h1 north" tells one H1 from the others. */
 export function searchTargets(targets: Target[], search: string): Target[] {
-  const words = nameKey(search).split(/\s+/)
-  return targets.filter((target) =>
-    words.every((word) => nameKey(placeName(target)).includes(word)),
-  )
+  return searchByName(targets, search, placeName)
 }

@@ -32,4 +32,8 @@ describe.each([
   it.each(PAIRS)('keeps %s on %s at 4.5:1 or more', (ink, surface) => {
     expect(contrast(palette[ink], palette[surface])).toBeGreaterThanOrEqual(4.5)
   })
+
+  it.each(['page', 'card'])('keeps the edge of a control on the %s at 3:1 or more', (surface) => {
+    expect(contrast(palette.edge, palette[surface])).toBeGreaterThanOrEqual(3)
+  })
 })

@@ -4,6 +4,8 @@ export const light = {
   raised: '#E9E3D8',
   well: '#F8F5EF',
   selected: '#DAD2C5',
+  /** Around a control, since no fill alone stands out from the page in sunlight. */
+  edge: '#928673',
   ink: '#1B1610',
   inkSoft: '#453C30',
   inkQuiet: '#5E5446',
@@ -29,6 +31,7 @@ export const dark: Palette = {
   raised: '#29231C',
   well: '#100D0A',
   selected: '#332C22',
+  edge: '#706555',
   ink: '#F4EEE4',
   inkSoft: '#C4BAAB',
   inkQuiet: '#A09585',

@@ -21,11 +21,14 @@ export const size = {
   touch: 48,
   button: 52,
   row: 56,
+  /** The width of a figure with its label. */
+  cell: 64,
   iconSmall: 15,
   icon: 20,
   iconLarge: 24,
   dot: 12,
   edge: 1.5,
+  line: 1,
   thumbnail: 88,
 } as const
 

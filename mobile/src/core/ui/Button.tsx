@@ -15,6 +15,8 @@ const LOOKS = {
 
 export interface ButtonProps {
   label: string
+  /** For a screen reader, where the label is shortened. */
+  spoken?: string
   onPress(): void
   look?: keyof typeof LOOKS
   icon?: LucideIcon
@@ -25,7 +27,7 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, look = 'primary', icon, busy, disabled, grow } = props
+  const { label, spoken, onPress, look = 'primary', icon, busy, disabled, grow } = props
   const { fill, tone } = LOOKS[look]
   const colors = useColors()
   return (
@@ -33,7 +35,13 @@ export function Button(props: ButtonProps): ReactNode {
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, grow && styles.grow]}
+      aria-label={spoken}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        look === 'secondary' && { borderWidth: size.line, borderColor: colors.edge },
+        grow && styles.grow,
+      ]}
     >
       {busy ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon of={icon} tone={tone} />}
       <Text kind="strong" tone={tone} centered>

@@ -12,15 +12,20 @@ interface Props {
   checked?: boolean
   /** No padding, for a stack of rows. */
   flush?: boolean
+  /** Less padding, for a tile. */
+  tight?: boolean
+  /** For a screen reader, in place of all that the card holds. */
+  spoken?: string
   /** Fills its parent, to be as tall as its neighbour in a grid. */
   grow?: boolean
 }
 
 export function Card(props: Props): ReactNode {
-  const { children, onPress, attention, checked, flush, grow } = props
+  const { children, onPress, attention, checked, flush, tight, spoken, grow } = props
   const colors = useColors()
   const style = [
     flush ? styles.flush : styles.padded,
+    tight && styles.tight,
     {
       flexGrow: grow ? 1 : 0,
       borderRadius: corner.l,
@@ -33,6 +38,7 @@ export function Card(props: Props): ReactNode {
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
+      aria-label={spoken}
       onPress={onPress}
       style={style}
     >
@@ -43,5 +49,6 @@ export function Card(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   padded: { borderWidth: size.edge, padding: space.l - size.edge, gap: space.s },
+  tight: { padding: space.m - size.edge, gap: space.xs },
   flush: { overflow: 'hidden' },
 })

@@ -29,7 +29,10 @@ export function Pill({ label, onPress, selected, icon, role, inHeader }: Props):
       style={[
         styles.pill,
         inHeader && styles.inHeader,
-        { backgroundColor: selected ? colors.selected : colors.card },
+        {
+          backgroundColor: selected ? colors.selected : colors.card,
+          borderColor: selected ? colors.action : colors.edge,
+        },
       ]}
     >
       {icon && <Icon of={icon} tone={tone} size="iconSmall" />}
@@ -63,8 +66,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.m - size.line,
     borderRadius: corner.pill,
+    borderWidth: size.line,
   },
   inHeader: { maxWidth: size.touch * 2.75 },
   bar: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,9 @@
-import { sessionReply, signInRequest, signUpRequest } from '@broodbook/domain/accounts'
+import {
+  sessionReply,
+  signInRequest,
+  signUpRequest,
+  unitsOfRegion,
+} from '@broodbook/domain/accounts'
 import { router } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -29,7 +34,7 @@ interface Props {
 
 export function CredentialsScreen({ mode, email }: Props): ReactNode {
   const t = useText()
-  const { server } = useServices()
+  const { server, region } = useServices()
   const session = useSession()
   const { locale } = usePreferences()
   const lapsedEmail = useSetting('lapsedEmail')
@@ -43,7 +48,8 @@ export function CredentialsScreen({ mode, email }: Props): ReactNode {
 
   const submit = useSubmit(() =>
     form.submit(async (credentials) => {
-      const data = { ...credentials, locale }
+      const firstPreferences = mode === 'signUp' && { locale, ...unitsOfRegion(region) }
+      const data = { ...credentials, ...firstPreferences }
       await session.signIn(await createApi(server)(sessionReply, { method: 'post', url, data }))
     }),
   )

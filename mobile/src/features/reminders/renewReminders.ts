@@ -8,7 +8,7 @@ import { readTasksToRemindOf, setReminders } from './setReminders'
 
 /** Does once, with no screen, what `Reminders` keeps doing in the open app. */
 export async function renewReminders(
-  { notifications, languageTags }: Services,
+  { notifications, languageTags, hour12 }: Services,
   { state, settings }: Session,
 ): Promise<void> {
   const permission = await notifications.permission()
@@ -26,6 +26,6 @@ export async function renewReminders(
   const chosen = held ? applyPreferences(held.synced, held.unsent) : phonePreferences(languageTags)
   await setReminders(notifications, openTasks, {
     t: phrasebook(PHRASES, 'reminders')[chosen.locale],
-    format: formatsFor(chosen),
+    format: formatsFor({ ...chosen, hour12 }),
   })
 }

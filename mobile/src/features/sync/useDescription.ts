@@ -1,8 +1,8 @@
+import { describeBoxes } from '@broodbook/domain/boxes'
 import { feedAmountText } from '@broodbook/domain/feeding'
 import { describeFindings } from '@broodbook/domain/inspections'
 import type { Fields, RecordType } from '@broodbook/domain/records'
 import type { LucideIcon } from 'lucide-react-native'
-import Archive from 'lucide-react-native/icons/archive'
 import Bug from 'lucide-react-native/icons/bug'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Crown from 'lucide-react-native/icons/crown'
@@ -15,6 +15,7 @@ import { EVENT_ICONS } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
 import type { Failure } from '@/core/journal'
 import { usePreferences } from '@/core/session'
+import { HiveIcon } from '@/core/ui'
 import { useText } from './useText'
 
 /** Enough for a keeper to recognise a record that no other screen may show. */
@@ -40,7 +41,7 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
     case 'apiary':
       return { icon: MapPin, title, summary: fields.name, note: fields.notes }
     case 'hive':
-      return { icon: Archive, title, summary: fields.name, note: fields.flagNote }
+      return { icon: HiveIcon, title, summary: fields.name, note: fields.flagNote }
     case 'queen':
       return { icon: Crown, title: `${title} ${fields.year}`, when: fields.startedOn }
     case 'queenObservation':
@@ -57,7 +58,13 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
       return { icon: EVENT_ICONS[kind], title: term(`eventKind.${kind}`), when: at, summary, note }
     }
     case 'boxChange':
-      return { icon: Layers, title, when: fields.at, note: fields.note }
+      return {
+        icon: Layers,
+        title,
+        when: fields.at,
+        summary: describeBoxes(fields, preferences.locale),
+        note: fields.note,
+      }
     case 'varroaCount':
       return {
         icon: Bug,

@@ -11,7 +11,7 @@ export function Days({ days }: { days: DayOutlook[] }): ReactNode {
   const formats = useFormats()
   const say = useWording()
   return (
-    <Column gap="s" style={{ padding: space.l, paddingTop: space.xxs }}>
+    <Column gap="s" style={{ padding: space.l, paddingBottom: space.xs }}>
       {days.map((day, index) => (
         <Row key={day.day} gap="m" accessible>
           <Icon of={iconFor(day.obstacle)} tone={toneFor(day.rating)} />

@@ -4,7 +4,7 @@ import { Text } from '@/core/ui'
 import { hasForecasts } from './cache'
 import { useText } from './useText'
 
-/** The data's licence asks for this on every screen that shows a forecast. */
+/** The data's licence asks for this under the forecasts on the apiaries' cards. */
 export function WeatherCredit(): ReactNode {
   const t = useText()
   const isOwed = useJournalQuery(['has forecasts'], hasForecasts).data

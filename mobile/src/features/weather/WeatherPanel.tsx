@@ -8,23 +8,13 @@ import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { ServerError } from '@/core/api'
 import { useCommonText, useFailureText, useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { space } from '@/core/theme'
+import { size, space } from '@/core/theme'
 import { useNow } from '@/core/time'
-import {
-  Card,
-  Column,
-  Icon,
-  IconLine,
-  MenuRow,
-  Notice,
-  Row,
-  Spinner,
-  Text,
-  Touchable,
-} from '@/core/ui'
+import { Card, Column, Icon, IconLine, Notice, Row, Spinner, Text, Touchable } from '@/core/ui'
 import type { Site } from './cache'
 import { Days } from './Days'
 import { Hours } from './Hours'
@@ -32,7 +22,6 @@ import { toneFor } from './look'
 import { useForecast } from './useForecast'
 import { useText } from './useText'
 import { useWording } from './useWording'
-import { WeatherCredit } from './WeatherCredit'
 
 export function WeatherPanel({ apiary: { id, lat, lon } }: { apiary: Apiary }): ReactNode {
   const t = useText()
@@ -52,7 +41,7 @@ function Panel(site: Site): ReactNode {
   const explain = useFailureText()
   const now = useNow()
   const say = useWording()
-  const [showsWeek, setShowsWeek] = useState(false)
+  const [inFull, setInFull] = useState(false)
   const { hours, days, staleFrom, failure, retry } = useForecast(site)
   const [today, ...later] = days
 
@@ -66,31 +55,30 @@ function Panel(site: Site): ReactNode {
     )
   return (
     <Card flush>
-      <Touchable aria-expanded={showsWeek} onPress={() => setShowsWeek(!showsWeek)}>
-        <MenuRow
-          title={upperFirst(say.advice(today, later))}
-          detail={dotted(formats.day(today.day), say.temperatures(today))}
+      <Touchable aria-expanded={inFull} onPress={() => setInFull(!inFull)} style={styles.head}>
+        <Text
+          kind="strong"
           tone={today.window ? toneFor(today.rating) : 'ink'}
-          end={
-            <Row gap="hair">
-              <Text kind="label" tone="inkSoft">
-                {t('days', { count: days.length })}
-              </Text>
-              <Icon of={showsWeek ? ChevronUp : ChevronDown} tone="inkQuiet" />
-            </Row>
-          }
-        />
+          style={styles.advice}
+        >
+          {upperFirst(say.advice(today, later))}
+        </Text>
+        <Row gap="hair">
+          <Text kind="label" tone="inkSoft">
+            {t('days', { count: days.length })}
+          </Text>
+          <Icon of={inFull ? ChevronUp : ChevronDown} tone="inkQuiet" />
+        </Row>
       </Touchable>
-      {showsWeek && <Days days={days} />}
-      <Hours hours={hours} />
-      <Column gap="xs" style={{ paddingHorizontal: space.l, paddingVertical: space.gap }}>
+      <Hours hours={hours} inFull={inFull} />
+      {inFull && <Days days={days} />}
+      <Column gap="xs" style={styles.foot}>
         {staleFrom && (
           <IconLine icon={Clock} tone="attention">
             {t('age', { age: formats.ago(staleFrom, now) })}
           </IconLine>
         )}
         {failure && <IconLine icon={CloudOff}>{explain(failure)}</IconLine>}
-        <WeatherCredit />
       </Column>
     </Card>
   )
@@ -111,3 +99,17 @@ function NoForecast({ failure, onRetry }: { failure: Error; onRetry(): void }): 
     />
   )
 }
+
+const styles = StyleSheet.create({
+  head: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  advice: { flexGrow: 1, flexBasis: '60%' },
+  foot: { paddingHorizontal: space.l, paddingTop: space.xxs, paddingBottom: space.xs },
+})

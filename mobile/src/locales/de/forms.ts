@@ -13,4 +13,8 @@ export const forms = {
     save: 'Trotzdem speichern',
     correct: 'Korrigieren',
   },
+  search: {
+    label: 'Nach Namen suchen',
+    more: 'Den Rest (%{count}) findest du über die Suche.',
+  },
 }

@@ -6,8 +6,6 @@ export const hiveParts: Phrases['hiveParts'] = {
     message: 'Völker und Aufgaben gehören zu einem Stand.',
     action: 'Stand anlegen',
   },
-  chooseAll: 'Alle',
-  chooseNone: 'Keines',
   chosen: {
     all: { one: '%{count} Volk', other: 'Alle %{count} Völker' },
     some: '%{count} von %{total} Völkern',
@@ -20,4 +18,11 @@ export const hiveParts: Phrases['hiveParts'] = {
   deathCause: 'Ursache',
   unknownCause: 'Unbekannt',
   newBeesOrigin: 'Herkunft der neuen Bienen',
+  chooseAll: 'Alle',
+  chooseNone: 'Keine',
+  noMatch: 'Kein Volk heißt so.',
+  range: {
+    fill: '%{first} bis %{last}',
+    hint: 'Für eine Reihe: erstes und letztes Volk antippen.',
+  },
 }

@@ -9,7 +9,17 @@ export const settings: Phrases['settings'] = {
     account: 'Konto',
   },
   language: { title: 'Sprache', label: 'App und E-Mails' },
-  units: { title: 'Einheiten', weight: 'Gewicht', temperature: 'Temperatur' },
+  units: {
+    title: 'Einheiten',
+    weight: 'Gewicht',
+    temperature: 'Temperatur',
+    syrup: 'Sirup',
+    wind: 'Wind',
+    volume: {
+      L: 'Liter',
+      gal: 'US-Gallonen und Quarts',
+    },
+  },
   theme: {
     title: 'Darstellung',
     label: 'Auf diesem Handy',

@@ -31,9 +31,7 @@ export const taskParts: Phrases['taskParts'] = {
   },
   target: {
     wholeApiary: 'Ganzer Bienenstand',
-    search: 'Nach Namen suchen',
     noMatch: 'Kein Volk und kein Bienenstand heißt so.',
-    more: 'Den Rest (%{count}) findest du über die Suche.',
   },
   tick: 'Erledigt: %{title}',
   done: 'Erledigt · %{when}',

@@ -35,7 +35,6 @@ export const work: Phrases['work'] = {
   otherFeed: 'Anderes Futter',
   feedName: 'Name des Futters',
   measuredIn: 'Gemessen in',
-  litres: 'Liter',
   amount: 'Menge',
   honey: 'Honig',
   frames: 'Entnommene Waben',
@@ -55,5 +54,10 @@ export const work: Phrases['work'] = {
     merge: { to: 'In %{name} aufgegangen', from: '%{name} aufgenommen' },
     moved: 'Von %{from} nach %{to}',
     formerName: 'Bis dahin „%{name}“',
+  },
+  volume: {
+    L: 'Liter',
+    qt: 'US-Quarts',
+    gal: 'US-Gallonen',
   },
 }

@@ -13,4 +13,8 @@ export const forms = {
     save: 'Save anyway',
     correct: 'Correct it',
   },
+  search: {
+    label: 'Search by name',
+    more: 'Search to find the rest (%{count}).',
+  },
 }

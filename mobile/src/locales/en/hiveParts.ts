@@ -4,8 +4,6 @@ export const hiveParts = {
     message: 'Hives and tasks belong to an apiary.',
     action: 'Add apiary',
   },
-  chooseAll: 'Select all',
-  chooseNone: 'Select none',
   chosen: {
     all: { one: '%{count} hive', other: 'All %{count} hives' },
     some: '%{count} of %{total} hives',
@@ -18,4 +16,11 @@ export const hiveParts = {
   deathCause: 'Cause',
   unknownCause: 'Not known',
   newBeesOrigin: 'Origin of the new bees',
+  chooseAll: 'Select all',
+  chooseNone: 'Select none',
+  noMatch: 'No hive has that name.',
+  range: {
+    fill: '%{first} to %{last}',
+    hint: 'For a range, tick its first and its last hive.',
+  },
 }

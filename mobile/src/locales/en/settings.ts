@@ -7,7 +7,17 @@ export const settings = {
     account: 'Account',
   },
   language: { title: 'Language', label: 'App and e-mails' },
-  units: { title: 'Units', weight: 'Weight', temperature: 'Temperature' },
+  units: {
+    title: 'Units',
+    weight: 'Weight',
+    temperature: 'Temperature',
+    syrup: 'Syrup',
+    wind: 'Wind',
+    volume: {
+      L: 'Litres',
+      gal: 'US gallons and quarts',
+    },
+  },
   theme: {
     title: 'Theme',
     label: 'On this phone',

@@ -24,9 +24,7 @@ export const taskParts = {
   },
   target: {
     wholeApiary: 'Whole apiary',
-    search: 'Search by name',
     noMatch: 'No hive or apiary has that name.',
-    more: 'Search to find the rest (%{count}).',
   },
   tick: 'Done: %{title}',
   done: 'Done · %{when}',

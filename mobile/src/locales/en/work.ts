@@ -33,7 +33,6 @@ export const work = {
   otherFeed: 'Something else',
   feedName: 'Name of the feed',
   measuredIn: 'Measured in',
-  litres: 'Litres',
   amount: 'Amount',
   honey: 'Honey',
   frames: 'Frames taken',
@@ -53,5 +52,10 @@ export const work = {
     merge: { to: 'Merged into %{name}', from: 'Took in %{name}' },
     moved: 'From %{from} to %{to}',
     formerName: 'Until then “%{name}”',
+  },
+  volume: {
+    L: 'Litres',
+    qt: 'US quarts',
+    gal: 'US gallons',
   },
 }

@@ -13,4 +13,8 @@ export const forms = {
     save: 'Guardar de todos modos',
     correct: 'Corregir',
   },
+  search: {
+    label: 'Buscar por nombre',
+    more: 'Usa la búsqueda para encontrar el resto (%{count}).',
+  },
 }

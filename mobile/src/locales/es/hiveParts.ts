@@ -6,8 +6,6 @@ export const hiveParts: Phrases['hiveParts'] = {
     message: 'Las colmenas y las tareas pertenecen a un colmenar.',
     action: 'Añadir colmenar',
   },
-  chooseAll: 'Todas',
-  chooseNone: 'Ninguna',
   chosen: {
     all: { one: '%{count} colmena', other: 'Las %{count} colmenas' },
     some: '%{count} de %{total} colmenas',
@@ -20,4 +18,11 @@ export const hiveParts: Phrases['hiveParts'] = {
   deathCause: 'Causa',
   unknownCause: 'Desconocida',
   newBeesOrigin: 'Origen de las nuevas abejas',
+  chooseAll: 'Todas',
+  chooseNone: 'Ninguna',
+  noMatch: 'Ninguna colmena se llama así.',
+  range: {
+    fill: 'De %{first} a %{last}',
+    hint: 'Para un tramo, marca la primera y la última.',
+  },
 }

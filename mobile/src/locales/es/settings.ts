@@ -9,7 +9,17 @@ export const settings: Phrases['settings'] = {
     account: 'Cuenta',
   },
   language: { title: 'Idioma', label: 'Aplicación y correos' },
-  units: { title: 'Unidades', weight: 'Peso', temperature: 'Temperatura' },
+  units: {
+    title: 'Unidades',
+    weight: 'Peso',
+    temperature: 'Temperatura',
+    syrup: 'Jarabe',
+    wind: 'Viento',
+    volume: {
+      L: 'Litros',
+      gal: 'Galones y cuartos de EE. UU.',
+    },
+  },
   theme: {
     title: 'Tema',
     label: 'En este teléfono',

@@ -31,9 +31,7 @@ export const taskParts: Phrases['taskParts'] = {
   },
   target: {
     wholeApiary: 'Todo el colmenar',
-    search: 'Buscar por nombre',
     noMatch: 'No hay colmena ni colmenar con ese nombre.',
-    more: 'Usa la búsqueda para encontrar el resto (%{count}).',
   },
   tick: 'Hecha: %{title}',
   done: 'Hecha · %{when}',

@@ -35,7 +35,6 @@ export const work: Phrases['work'] = {
   otherFeed: 'Otro',
   feedName: 'Nombre del alimento',
   measuredIn: 'Medido en',
-  litres: 'Litros',
   amount: 'Cantidad',
   honey: 'Miel',
   frames: 'Cuadros cosechados',
@@ -55,5 +54,10 @@ export const work: Phrases['work'] = {
     merge: { to: 'Unida a %{name}', from: 'Recibió a %{name}' },
     moved: 'De %{from} a %{to}',
     formerName: 'Hasta entonces «%{name}»',
+  },
+  volume: {
+    L: 'Litros',
+    qt: 'Cuartos (EE. UU.)',
+    gal: 'Galones (EE. UU.)',
   },
 }

@@ -13,4 +13,8 @@ export const forms = {
     save: 'Enregistrer quand même',
     correct: 'Corriger',
   },
+  search: {
+    label: 'Rechercher par nom',
+    more: 'Utilisez la recherche pour trouver le reste (%{count}).',
+  },
 }

@@ -6,8 +6,6 @@ export const hiveParts: Phrases['hiveParts'] = {
     message: 'Les ruches et les tâches dépendent d’un rucher.',
     action: 'Ajouter un rucher',
   },
-  chooseAll: 'Toutes',
-  chooseNone: 'Aucune',
   chosen: {
     all: { one: '%{count} ruche', other: 'Les %{count} ruches' },
     some: '%{count} sur %{total} ruches',
@@ -20,4 +18,11 @@ export const hiveParts: Phrases['hiveParts'] = {
   deathCause: 'Cause',
   unknownCause: 'Inconnue',
   newBeesOrigin: 'Origine des nouvelles abeilles',
+  chooseAll: 'Toutes',
+  chooseNone: 'Aucune',
+  noMatch: 'Aucune ruche ne porte ce nom.',
+  range: {
+    fill: 'De %{first} à %{last}',
+    hint: 'Pour une série, cochez la première et la dernière.',
+  },
 }

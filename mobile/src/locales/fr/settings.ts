@@ -9,7 +9,17 @@ export const settings: Phrases['settings'] = {
     account: 'Compte',
   },
   language: { title: 'Langue', label: 'Application et e-mails' },
-  units: { title: 'Unités', weight: 'Poids', temperature: 'Température' },
+  units: {
+    title: 'Unités',
+    weight: 'Poids',
+    temperature: 'Température',
+    syrup: 'Sirop',
+    wind: 'Vent',
+    volume: {
+      L: 'Litres',
+      gal: 'Gallons et quarts US',
+    },
+  },
   theme: {
     title: 'Thème',
     label: 'Sur ce téléphone',

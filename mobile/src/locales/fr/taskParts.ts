@@ -31,9 +31,7 @@ export const taskParts: Phrases['taskParts'] = {
   },
   target: {
     wholeApiary: 'Tout le rucher',
-    search: 'Rechercher par nom',
     noMatch: 'Aucune ruche ni aucun rucher ne porte ce nom.',
-    more: 'Utilisez la recherche pour trouver le reste (%{count}).',
   },
   tick: 'Terminée : %{title}',
   done: 'Terminée · %{when}',

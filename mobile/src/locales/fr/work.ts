@@ -35,7 +35,6 @@ export const work: Phrases['work'] = {
   otherFeed: 'Autre chose',
   feedName: 'Nom de la nourriture',
   measuredIn: 'Mesuré en',
-  litres: 'Litres',
   amount: 'Quantité',
   honey: 'Miel',
   frames: 'Cadres récoltés',
@@ -55,5 +54,10 @@ export const work: Phrases['work'] = {
     merge: { to: 'Réunie à %{name}', from: 'A accueilli %{name}' },
     moved: 'De %{from} à %{to}',
     formerName: 'Jusque-là « %{name} »',
+  },
+  volume: {
+    L: 'Litres',
+    qt: 'Quarts US',
+    gal: 'Gallons US',
   },
 }

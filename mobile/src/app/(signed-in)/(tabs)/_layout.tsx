@@ -1,12 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs'
-import Archive from 'lucide-react-native/icons/archive'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
-import { Contained, PillTabs, type Tab } from '@/core/ui'
+import { Contained, HiveIcon, PillTabs, type Tab } from '@/core/ui'
 import { SyncBanner } from '@/features/sync'
 import { useTaskCounts } from '@/features/tasks'
 
@@ -17,7 +16,7 @@ export default function TabsLayout(): ReactNode {
   const { waiting } = useTaskCounts()
   const tabs: Tab[] = [
     { route: 'index', label: t('tabs.apiaries'), icon: MapPin },
-    { route: 'hives', label: t('tabs.hives'), icon: Archive },
+    { route: 'hives', label: t('tabs.hives'), icon: HiveIcon },
     { route: 'tasks', label: t('tabs.tasks'), icon: ListChecks, waiting },
     { route: 'assistant', label: t('tabs.assistant'), icon: MessageCircle },
     { route: 'settings', label: t('tabs.settings'), icon: Settings },

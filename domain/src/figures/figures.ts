@@ -1,0 +1,49 @@
+import { dayOf, daysBetween } from '../dates'
+import type { Severity } from '../records'
+
+/** The last value that was checked, and when that was. */
+export interface Figure {
+  value: number
+  at: string
+}
+
+/** What is known of a colony. Each may come from a different visit. */
+export interface Figures {
+  framesOfBees: Figure | null
+  framesOfBrood: Figure | null
+  framesOfStores: Figure | null
+  broodBoxes: Figure | null
+  supers: Figure | null
+  /** Mites a day. */
+  mites: (Figure & { severity: Severity }) | null
+  weightKg: Figure | null
+}
+
+export const NO_FIGURES: Figures = {
+  framesOfBees: null,
+  framesOfBrood: null,
+  framesOfStores: null,
+  broodBoxes: null,
+  supers: null,
+  mites: null,
+  weightKg: null,
+}
+
+export const FRESH_FOR_DAYS = 30
+export const ENOUGH_FRAMES_OF_STORES = 2
+
+export function ageInDays({ at }: Figure, today: string): number {
+  return daysBetween(dayOf(at), today)
+}
+
+export function isOldFigure(figure: Figure, today: string): boolean {
+  return ageInDays(figure, today) > FRESH_FOR_DAYS
+}
+
+/** An old figure raises no alarm, since it may long since have been dealt with. */
+export function isAlarming(figures: Figures, name: keyof Figures, today: string): boolean {
+  const figure = figures[name]
+  if (!figure || isOldFigure(figure, today)) return false
+  if (name === 'mites') return figures.mites?.severity !== 'low'
+  return name === 'framesOfStores' && figure.value < ENOUGH_FRAMES_OF_STORES
+}

@@ -1,0 +1,69 @@
+import { latestWeight } from '@broodbook/domain/devices'
+import type { Figure, Figures } from '@broodbook/domain/figures'
+import { sql, type SQL } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
+import { hives, inspections, readings, varroaCounts, type Db } from '@/core/journal'
+import { readBoxFigures } from './boxes'
+import { restockedAt } from './lives'
+import { readNewestReadings } from './newestReadings'
+import { whileCalibrated } from './scales'
+
+function lastChecked(column: SQLiteColumn): SQL<Figure | null> {
+  return sql`(select json_object('value', ${column}, 'at', at) from ${inspections}
+    where hive_id = hives.id and ${column} is not null
+    order by at desc, id desc limit 1)`.mapWith(JSON.parse)
+}
+
+const lastMites: SQL<Figures['mites']> = sql`(
+  select json_object('value', per_day, 'at', at, 'severity', severity) from ${varroaCounts}
+  where hive_id = hives.id order by at desc, id desc limit 1)`.mapWith(JSON.parse)
+
+/** The figures of each hive's present colony, by its id. `which` is a condition on the hives table. */
+export async function readFigures(db: Db, which?: SQL): Promise<Map<string, Figures>> {
+  const rows = await db
+    .select({
+      id: hives.id,
+      since: restockedAt(sql`hives.id`),
+      visitedAt: sql<string | null>`(select max(at) from ${inspections} where hive_id = hives.id)`,
+      bees: lastChecked(inspections.framesOfBees),
+      brood: lastChecked(inspections.framesOfBrood),
+      stores: lastChecked(inspections.framesOfStores),
+      weight: lastChecked(inspections.weightKg),
+      mites: lastMites,
+    })
+    .from(hives)
+    .where(which)
+  const boxes = await readBoxFigures(db, which)
+  const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
+
+  return new Map(
+    rows.map((row): [string, Figures] => {
+      const ofThisColony = <F extends Figure>(figure: F | null): F | null =>
+        figure && figure.at >= row.since ? figure : null
+      const figures = {
+        framesOfBees: ofThisColony(row.bees),
+        framesOfBrood: ofThisColony(row.brood),
+        framesOfStores: ofThisColony(row.stores),
+        broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
+        supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
+        mites: ofThisColony(row.mites),
+        weightKg: ofThisColony(newerWeight(row.weight, scales.get(row.id))),
+      }
+      return [row.id, figures]
+    }),
+  )
+}
+
+/** Every inspection shows the boxes, so one that leaves them as they are has checked them. */
+function confirmedAt(visitedAt: string | null, count: Figure | null = null): Figure | null {
+  return count && visitedAt && visitedAt > count.at ? { value: count.value, at: visitedAt } : count
+}
+
+function newerWeight(inspected: Figure | null, onScale?: Figure): Figure | null {
+  if (!onScale) return inspected
+  const newer = latestWeight(inspected && { at: inspected.at, weightKg: inspected.value }, {
+    at: onScale.at,
+    weightKg: onScale.value,
+  })
+  return newer && { at: newer.at, value: newer.weightKg }
+}
