@@ -3,7 +3,7 @@ import { shiftDay } from '@broodbook/domain/dates'
 import { parentOf, type VarroaCount } from '@broodbook/domain/records'
 import { withdrawalEndToStore, type Treatment } from '@broodbook/domain/treatments'
 import { eq } from 'drizzle-orm'
-import { completeTask, editTask, removeTask, reopenTask } from '@/core/data'
+import { completeTask, editInAct, editTask, removeTask, reopenTask } from '@/core/data'
 import { hives, putTextBack } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
 import { rateOf } from '@/features/varroa/countValues'
@@ -43,7 +43,7 @@ function changeRepeat({ writer, pick }: Hands): Promise<void> {
 function editTreatment({ writer, pick }: Hands, form: Partial<Treatment>): Promise<void> {
   const opened = pick('event')
   const withdrawalEndsOn = withdrawalEndToStore({ ...opened, ...form })
-  return writer.edit('event', opened, { ...form, withdrawalEndsOn })
+  return editInAct(writer, 'event', opened, { ...form, withdrawalEndsOn }, 'one')
 }
 
 async function moveFailed({ writer, view, choose, pick }: Hands): Promise<void> {

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { ACT_DEEDS } from './actDeeds'
 import { DEEDS, type DeedName } from './deeds'
 import { FAULTS, type Fault } from './network'
 
@@ -35,6 +36,13 @@ const NOTE_DEEDS: DeedName[] = [
   'flagHive',
   'deleteInspection',
 ]
+const ACTS: DeedName[] = [
+  ...(Object.keys(ACT_DEEDS) as DeedName[]),
+  'redate',
+  'redate',
+  'undo',
+  'undo',
+]
 
 const upset = fc.oneof(
   fc.record({ step: fc.constant('restart in mid-sync'), phone, afterStatements: fc.nat(20) }),
@@ -59,12 +67,13 @@ function historyOf(names: DeedName[]): fc.Arbitrary<Step[]> {
   return fc.array(step, { maxLength: 40, size: 'max' })
 }
 
-/** Some histories keep to a few deeds, so that the phones meet on one series or one note. */
+/** Some histories keep to a few deeds, so that the phones meet on one series, note or act. */
 export const history = fc.noBias(
   fc.oneof(
     { arbitrary: historyOf(ANY_DEED), weight: 4 },
     { arbitrary: historyOf([...TASK_DEEDS, ...REMEDIES]), weight: 1 },
     { arbitrary: historyOf([...NOTE_DEEDS, ...REMEDIES]), weight: 1 },
+    { arbitrary: historyOf([...ACTS, ...REMEDIES]), weight: 2 },
   ),
 )
 

@@ -2,6 +2,7 @@ import { startSession } from '@broodbook/server/accounts/sessions'
 import { randomUUID } from 'node:crypto'
 import { readSyncState } from '@/core/journal'
 import { administer } from '../postgres'
+import { countingIds } from '../testing/ids'
 import { startServer, type TestServer } from '../testing/server'
 import { backUp } from './backup'
 import type { DeedName } from './deeds'
@@ -22,6 +23,7 @@ const OPENING: DeedName[] = [
   'treat',
   'countMites',
   'addApiary',
+  'split',
 ]
 
 const MOST_ROUNDS = 10
@@ -41,11 +43,6 @@ async function newAccount({ services }: TestServer): Promise<{ id: string; token
     [id, `${id}@example.org`],
   )
   return { id, token: await startSession(services.database, id) }
-}
-
-function countingIds(): () => string {
-  let count = 0
-  return () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`
 }
 
 /** The phones sync in turn, until all of them in a row are given the same cursor. */

@@ -16,3 +16,7 @@ export function isListed({ phones }: Ending, recordId: string): boolean {
 export function everFailed(ending: Ending, recordId: string): boolean {
   return ending.diary.troubled.has(recordId) || isListed(ending, recordId)
 }
+
+export function hadRequestRefused({ steps }: Ending): boolean {
+  return steps.some((step) => step.step === 'sync' && step.fault === 'refused whole')
+}

@@ -1,4 +1,5 @@
 import type { Ending } from '../ending'
+import { actsWithTwoDates, endedByUndoneAct } from './acts'
 import { differing, hivesWithTwoQueens } from './agreement'
 import { notAddingUp, undoneEdits, wonByEarlierWrite } from './edits'
 import { deletedUnseen, overwrittenUnseen, returned } from './losses'
@@ -16,4 +17,6 @@ export const PROMISES: Record<string, (ending: Ending) => string[]> = {
   'no task repeats twice': repeatedTwice,
   'a next task follows the task before it': repeatedWrongly,
   'no hive shows two current queens': hivesWithTwoQueens,
+  'the entries of an act keep one date': actsWithTwoDates,
+  'no queen stays ended by an act that was undone': endedByUndoneAct,
 }

@@ -1,6 +1,6 @@
 import type { Ending } from '../ending'
 import { contentsOf, listedIn } from '../view'
-import { countSteps, everFailed, isListed } from './circumstances'
+import { countSteps, everFailed, hadRequestRefused, isListed } from './circumstances'
 
 /** The records of the texts and photos that are nowhere, although no keeper gave them up. */
 function withContentsDropped({ diary, server, phones }: Ending): string[] {
@@ -27,12 +27,9 @@ export function returned(ending: Ending): string[] {
   const holdsNewWork = (id: string): boolean =>
     diary.workedOnSinceRestore?.has(id) ||
     diary.links.some(([child, parent]) => parent === id && holdsNewWork(child))
-  const hadRequestRefused = ending.steps.some(
-    (step) => step.step === 'sync' && step.fault === 'refused whole',
-  )
   // Such a delete is listed for the keeper to decide.
   const wasStopped = (id: string): boolean =>
-    everFailed(ending, id) && (holdsNewWork(id) || hadRequestRefused)
+    everFailed(ending, id) && (holdsNewWork(id) || hadRequestRefused(ending))
 
   const copies = [server, ...phones.map(({ copy }) => copy)]
   return [

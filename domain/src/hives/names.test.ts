@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { numberedNames, sameName, sortByName } from './names'
+import { nextFreeName, numberedNames, sameName, sortByName } from './names'
 
 const sorted = (...names) => sortByName(names.map((name) => ({ name }))).map(({ name }) => name)
 
@@ -25,4 +25,11 @@ it.each([
   ['Nuc', ['Nuc 1', 'Nuc 2']],
 ])('counts on from %s', (first, names) => {
   expect(numberedNames(first, 2)).toEqual(names)
+})
+
+it.each([
+  ['H4', ['H4', 'h5', 'H7'], 'H6'],
+  ['Borage', ['Borage'], 'Borage 2'],
+])('suggests a free name after %s', (name, taken, free) => {
+  expect(nextFreeName(name, taken)).toBe(free)
 })

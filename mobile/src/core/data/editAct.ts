@@ -33,7 +33,10 @@ export async function redateAct(
   const act = await readAct(writer.db, { actId })
   const edits = planRedating(act, change, new Date())
   const passesLastDay = edits.some(
-    ({ type, record, fields }) => type === 'event' && endsBeforeItBegins({ ...record, ...fields }),
+    ({ type, record, fields }) =>
+      type === 'event' &&
+      record.kind === 'treatment' &&
+      endsBeforeItBegins({ ...record, ...fields }),
   )
   if (passesLastDay) throw new InvalidFields({ [dateField]: 'after_last_day' })
 

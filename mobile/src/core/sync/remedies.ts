@@ -1,13 +1,17 @@
+import type { Undo } from '@broodbook/domain/acts'
 import type { RecordRef } from '@broodbook/domain/records'
 import { eq, inArray } from 'drizzle-orm'
+import { applyUndo, readUndo } from '@/core/data'
 import {
   followersOf,
   photoUploads,
   readFailures,
   sendAgain,
+  type Db,
   type Failure,
   type Writer,
 } from '@/core/journal'
+import { actEnteredAs } from './acts'
 import { giveUp } from './giveUp'
 
 /** Names a failure. It is read afresh, since a sync may have changed it while it was on screen. */
@@ -28,8 +32,20 @@ export async function retryFailures(
   const chosen = all.filter((failure) => keys.has(failureKey(failure)))
   const following = new Set(chosen.flatMap((failure) => descendants(failure, all)))
   for (const failure of chosen) {
-    if (!following.has(failure)) await sendAgain(writer, failure, all, parent)
+    if (following.has(failure)) continue
+    const undo = await readUndoAgain(writer.db, failure)
+    if (undo) await applyUndo(writer, undo)
+    else await sendAgain(writer, failure, all, parent)
   }
+}
+
+/** The undo that a refused delete was part of, if it can be done again and takes that record. */
+export async function readUndoAgain(db: Db, failure: Failure): Promise<Undo | null> {
+  const act = failure.refusal.code === 'changed_later' && actEnteredAs(failure, failure.fields)
+  const undo = act ? await readUndo(db, act) : null
+  return !undo?.obstacle && undo?.removals.some(({ record }) => record.id === failure.id)
+    ? undo
+    : null
 }
 
 function descendants(failure: Failure, all: Failure[]): Failure[] {

@@ -8,6 +8,7 @@ import {
   type Writer,
 } from '@/core/journal'
 import type { ReportError } from '@/core/services'
+import { mendActs } from './acts'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { reviewFailures } from './reviewFailures'
@@ -98,6 +99,7 @@ async function takeReply(
   await takeRecords(db, reply.records)
   await reviewFailures(db, reply.records)
   await mendSeries()
+  await mendActs(writer, batch.entries, reply.refused)
   await updateSyncState(db, {
     cursor: reply.cursor,
     progress: reply.more ? (reply.progress ?? 0) : 1,

@@ -1,10 +1,14 @@
+import { isLiving } from '@broodbook/domain/hives'
 import CloudAlert from 'lucide-react-native/icons/cloud-alert'
 import { useState, type ReactNode } from 'react'
+import { useUndoSentences } from '@/core/acts'
+import { endColony, startAct } from '@/core/data'
 import { KeepRecordsSheet } from '@/core/hives'
 import { useCommonText, useTerms } from '@/core/i18n'
+import { findRecord } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
-import { discardFailure, retryFailures } from '@/core/sync'
+import { discardFailure, readUndoAgain, retryFailures } from '@/core/sync'
 import { Button, Card, IconLine, Row, Text, useAction, useConfirmDelete } from '@/core/ui'
 import { readAtStake } from './atStake'
 import type { FailedRecord } from './queries'
@@ -20,6 +24,7 @@ export function RefusedDeleteCard({ failure }: { failure: FailedRecord }): React
   const { journal } = useAccount()
   const { haptic } = useServices()
   const confirmDelete = useConfirmDelete()
+  const sentencesOf = useUndoSentences()
   const [warning, setWarning] = useState(false)
   const key = ['atStake', failure.id, failure.refusal]
   const atStake = useJournalQuery(key, (db) => readAtStake(db, failure)).data
@@ -34,14 +39,18 @@ export function RefusedDeleteCard({ failure }: { failure: FailedRecord }): React
 
   const insist = useAction(async () => {
     setWarning(false)
-    if (await confirmDelete({ title: t('insist.title'), message: t('insist.message') }))
-      await sendAgain()
+    const undo = await journal.read((db) => readUndoAgain(db, failure))
+    const message = [t('insist.message'), ...(undo ? sentencesOf(undo) : [])].join('\n')
+    if (await confirmDelete({ title: t('insist.title'), message })) await sendAgain()
   })
 
   const keep = useAction((status?: 'dead' | 'sold') =>
     journal.write(async (writer) => {
       await discardFailure(writer, failure)
-      if (status) await writer.update('hive', failure.id, { status })
+      const hive = status && (await findRecord(writer.db, 'hive', failure.id))
+      if (!hive) return
+      if (!isLiving(hive.status)) return writer.update('hive', hive.id, { status })
+      await endColony(startAct(writer), hive.id, status, { at: new Date().toISOString() })
     }),
   )
 
