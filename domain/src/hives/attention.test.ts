@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest'
-import { attentionReasons, cutoffFor } from './attention'
+import { attentionReasons, cutoffsFor } from './attention'
 
 const inMay = (day, hour) => new Date(2027, 4, day, hour)
-const cutoff = cutoffFor(14, inMay(20, 7))
+const cutoffs = cutoffsFor(14, inMay(20, 7))
 
 const reasons = (given) =>
   attentionReasons(
@@ -11,13 +11,13 @@ const reasons = (given) =>
       flag: 'none',
       establishedOn: '2025-05-01',
       lastInspectionAt: inMay(19, 12).toISOString(),
-      lastSwarmSigns: 'none',
+      chargedCellsAt: null,
       suspectedSwarm: null,
       hasOverdueTask: false,
       winterRest: false,
       ...given,
     },
-    cutoff,
+    cutoffs,
   )
 
 it.each([
@@ -25,12 +25,24 @@ it.each([
   [{ flag: 'yellow' }, ['flag']],
   [{ flag: 'green' }, []],
   [{ status: 'queenless' }, ['queenless']],
-  [{ lastSwarmSigns: 'chargedCells' }, ['chargedCells']],
-  [{ lastSwarmSigns: 'queenCups' }, []],
   [{ suspectedSwarm: { at: '2027-05-20T11:00:00.000Z', kg: 2 } }, ['mayHaveSwarmed']],
   [{ hasOverdueTask: true }, ['overdueTask']],
 ])('gives %j the reasons %j', (facts, expected) => {
   expect(reasons(facts)).toEqual(expected)
+})
+
+it('leaves charged cells standing for 21 days when later visits did not check', () => {
+  expect(reasons({ chargedCellsAt: new Date(2027, 3, 29).toISOString() })).toEqual(['chargedCells'])
+})
+
+it('lets them go on the 22nd day', () => {
+  expect(reasons({ chargedCellsAt: new Date(2027, 3, 28, 23).toISOString() })).toEqual([])
+})
+
+it('keeps the charged cells of the last inspection, however old', () => {
+  const at = new Date(2027, 3, 1).toISOString()
+
+  expect(reasons({ chargedCellsAt: at, lastInspectionAt: at })).toContain('chargedCells')
 })
 
 it('is not yet due 14 calendar days after an inspection', () => {

@@ -1,6 +1,6 @@
 import { dayOf, shiftDay, startOf } from '../dates'
 import type { WeightDrop } from '../devices'
-import type { Flag, HiveStatus, SwarmSigns } from '../records'
+import type { Flag, HiveStatus } from '../records'
 import { isLiving } from './status'
 
 const ATTENTION_REASONS = [
@@ -20,7 +20,8 @@ export interface HiveFacts {
   flag: Flag
   establishedOn: string
   lastInspectionAt: string | null
-  lastSwarmSigns: SwarmSigns | null
+  /** When charged cells were seen, if no inspection has checked for swarm signs since. */
+  chargedCellsAt: string | null
   /** The latest drop on its scale that `mayHaveSwarmed` holds for. */
   suspectedSwarm: WeightDrop | null
   hasOverdueTask: boolean
@@ -48,15 +49,35 @@ export function notInspectedSince(
   return hive.lastInspectionAt < cutoff.instant
 }
 
-export function attentionReasons(hive: HiveFacts, cutoff: Cutoff): AttentionReason[] {
+/** By then the cells have hatched, and whatever was to come of them has come. */
+export const CHARGED_CELLS_DAYS = 21
+
+export type Cutoffs = Record<'inspection' | 'chargedCells', Cutoff>
+
+export function cutoffsFor(inspectionIntervalDays: number, now: Date, timeZone?: string): Cutoffs {
+  return {
+    inspection: cutoffFor(inspectionIntervalDays, now, timeZone),
+    chargedCells: cutoffFor(CHARGED_CELLS_DAYS, now, timeZone),
+  }
+}
+
+/** A later visit that did not check for swarm signs leaves recent cells standing. */
+function hasChargedCells(
+  { chargedCellsAt: seenAt, lastInspectionAt }: HiveFacts,
+  cutoff: Cutoff,
+): boolean {
+  return seenAt !== null && (seenAt === lastInspectionAt || seenAt >= cutoff.instant)
+}
+
+export function attentionReasons(hive: HiveFacts, cutoffs: Cutoffs): AttentionReason[] {
   if (!isLiving(hive.status)) return []
   const applies: Record<AttentionReason, boolean> = {
     flag: hive.flag === 'red' || hive.flag === 'yellow',
     queenless: hive.status === 'queenless',
-    chargedCells: hive.lastSwarmSigns === 'chargedCells',
+    chargedCells: hasChargedCells(hive, cutoffs.chargedCells),
     mayHaveSwarmed: hive.suspectedSwarm !== null,
     overdueTask: hive.hasOverdueTask,
-    inspectionDue: !hive.winterRest && notInspectedSince(hive, cutoff),
+    inspectionDue: !hive.winterRest && notInspectedSince(hive, cutoffs.inspection),
   }
   return ATTENTION_REASONS.filter((reason) => applies[reason])
 }

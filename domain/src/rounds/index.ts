@@ -1,11 +1,37 @@
+import { dayOf } from '../dates'
+
 /** One walk through an apiary's hives. */
 export interface Round {
   apiaryId: string
   startedAt: string
+  /** The day on which the keeper was last at it. */
+  walkedOn: string
+  /** The time that its next inspections get, when it is typed up after the day. */
+  backDatedTo: string | null
   /** For each hive that has been passed: its inspection's id, or null if it was skipped. */
   passed: Record<string, string | null>
   /** The hive that the keeper last stood at, or jumped to. */
   atHiveId: string | null
+}
+
+export function newRound(apiaryId: string, now: Date): Round {
+  return {
+    apiaryId,
+    startedAt: now.toISOString(),
+    walkedOn: dayOf(now),
+    backDatedTo: null,
+    passed: {},
+    atHiveId: null,
+  }
+}
+
+export function isFromEarlierDay(round: Round, today: string): boolean {
+  return round.walkedOn < today
+}
+
+/** When the keeper was in the yard. */
+export function timeOfRound(round: Round): string {
+  return round.backDatedTo ?? round.startedAt
 }
 
 /** The first hive not yet passed, from where the keeper is and then from the start. */

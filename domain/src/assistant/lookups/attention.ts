@@ -1,11 +1,11 @@
 import {
   attentionReasons,
-  cutoffFor,
+  cutoffsFor,
   type AttentionReason,
-  type Cutoff,
+  type Cutoffs,
 } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
-import type { Task } from '@broodbook/domain/records'
+import type { Inspection, Task } from '@broodbook/domain/records'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Colony } from '../colonies'
 import type { Facts } from '../facts'
@@ -13,19 +13,29 @@ import { cite, type Finding, type Line } from '../finding'
 import { overdueTasks } from './tasks'
 import { quoted } from './wording'
 
-function reasonsOf(facts: Facts, hive: Colony, overdue: Task[], cutoff: Cutoff): AttentionReason[] {
+function lastSwarmCheck(hive: Colony): Inspection | undefined {
+  return hive.inspections.find(({ swarmSigns }) => swarmSigns)
+}
+
+function reasonsOf(
+  facts: Facts,
+  hive: Colony,
+  overdue: Task[],
+  cutoffs: Cutoffs,
+): AttentionReason[] {
   const [latest] = hive.inspections
+  const check = lastSwarmCheck(hive)
   const reasons = attentionReasons(
     {
       ...hive,
       lastInspectionAt: latest?.at ?? null,
-      lastSwarmSigns: latest?.swarmSigns ?? null,
+      chargedCellsAt: check?.swarmSigns === 'chargedCells' ? check.at : null,
       hasOverdueTask: overdue.length > 0,
       winterRest: hive.apiary?.winterRest === true,
     },
-    cutoff,
+    cutoffs,
   )
-  const mayHaveBeenDropped = !latest && facts.knownFrom > cutoff.day
+  const mayHaveBeenDropped = !latest && facts.knownFrom > cutoffs.inspection.day
   return reasons.filter((reason) => reason !== 'inspectionDue' || !mayHaveBeenDropped)
 }
 
@@ -43,6 +53,10 @@ function explain(
     const text = `${term(`flag.${hive.flag}`)} ${quoted(facts, hive.flagNote)}`.trim()
     return { text, citations: cite('hive', hive) }
   }
+  const check = lastSwarmCheck(hive)
+  if (reason === 'chargedCells' && check && check !== latest) {
+    return { text: `${name} (${formats.date(check.at)})`, citations: cite('inspection', check) }
+  }
   if (reason === 'queenless' || reason === 'mayHaveSwarmed' || !latest) {
     return { text: name, citations: cite('hive', hive) }
   }
@@ -54,11 +68,11 @@ function explain(
 
 function attentionLines(facts: Facts, only?: AttentionReason): Line[] {
   const { inspectionIntervalDays, now, timeZone } = facts.keeper
-  const cutoff = cutoffFor(inspectionIntervalDays, now, timeZone)
+  const cutoffs = cutoffsFor(inspectionIntervalDays, now, timeZone)
   const overdueOf = groupBy(overdueTasks(facts), ({ hiveId }) => hiveId ?? '')
   return facts.current.flatMap((hive) => {
     const overdue = overdueOf[hive.id] ?? []
-    const reasons = reasonsOf(facts, hive, overdue, cutoff)
+    const reasons = reasonsOf(facts, hive, overdue, cutoffs)
       .filter((reason) => reason === (only ?? reason))
       .map((reason) => explain(facts, hive, overdue, reason))
     if (reasons.length === 0) return []

@@ -1,4 +1,4 @@
-import { attentionReasons, cutoffFor, type AttentionReason } from '@broodbook/domain/hives'
+import { attentionReasons, cutoffsFor, type AttentionReason } from '@broodbook/domain/hives'
 import type { HiveSummary } from './overview'
 
 /** A hive's summary, with what depends on the time of day. */
@@ -12,11 +12,11 @@ export function withAttention(
   inspectionIntervalDays: number,
   now: Date,
 ): HiveView[] {
-  const cutoff = cutoffFor(inspectionIntervalDays, now)
+  const cutoffs = cutoffsFor(inspectionIntervalDays, now)
   const instant = now.toISOString()
   return summaries.map((summary) => {
     const hasOverdueTask = summary.nextTaskDueAt !== null && summary.nextTaskDueAt < instant
     const hive = { ...summary, hasOverdueTask }
-    return { ...hive, reasons: attentionReasons(hive, cutoff) }
+    return { ...hive, reasons: attentionReasons(hive, cutoffs) }
   })
 }

@@ -29,6 +29,7 @@ export interface Draft {
   startAfresh(): void
   /** Runs `work` and removes the draft for good, in one transaction. */
   finishWith<T>(work: (writer: Writer) => Promise<T>): Promise<T>
+  discard(): Promise<void>
   isFinished(): boolean
 }
 
@@ -60,6 +61,15 @@ export function useDraft<Values extends object>(
     reset(options.initial)
     setDraftedOn(today)
     setOrigin('new')
+  }
+
+  async function finishWith<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    const result = await journal.write(async (writer) => {
+      if (key) await writeDraft(writer.db, key, null)
+      return work(writer)
+    })
+    finished.current = true
+    return result
   }
 
   const load = useEffectEvent((from: string) => {
@@ -104,14 +114,8 @@ export function useDraft<Values extends object>(
       setDraftedOn(today)
       setOrigin('restored')
     },
-    async finishWith(work) {
-      const result = await journal.write(async (writer) => {
-        if (key) await writeDraft(writer.db, key, null)
-        return work(writer)
-      })
-      finished.current = true
-      return result
-    },
+    finishWith,
+    discard: () => finishWith(async () => undefined),
     isFinished: () => finished.current,
   }
 }

@@ -44,9 +44,7 @@ export function useEditor<Values extends FieldValues, Valid, Saved>(
   const beforeSave = useBeforeSave()
   const edited = draft.edited || beforeSave.isWorking
   // An old draft that was only looked at stays as it is.
-  const liftGuard = useLeaveGuard(edited && draft.state !== 'old', () =>
-    draft.finishWith(async () => undefined),
-  )
+  const liftGuard = useLeaveGuard(edited && draft.state !== 'old', draft.discard)
 
   const complaint = form.hasErrors && t('failure.checkFields')
   useEffect(() => {

@@ -4,12 +4,13 @@ import { router } from 'expo-router'
 import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import { FormScreen, TextField, useEditor } from '@/core/forms'
-import { findRecord, hives } from '@/core/journal'
+import { draftKeyOf, findRecord, hives } from '@/core/journal'
 import { routes } from '@/core/navigation'
 import { useAccount, useJournalSnapshot } from '@/core/session'
 import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
 import { apiarySchema, apiaryValues } from './apiaryValues'
 import { LocationFields } from './LocationFields'
+import { NameInUse } from './NameInUse'
 import { useText } from './useText'
 
 export function EditApiaryScreen({ apiaryId }: { apiaryId: string }): ReactNode {
@@ -23,6 +24,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
   const editor = useEditor({
     schema: apiarySchema,
     initial: apiaryValues(apiary),
+    draftKey: apiary ? null : draftKeyOf('apiary', 'new'),
     async write(writer, values) {
       if (apiary) await writer.edit('apiary', apiary, values)
       else await writer.create('apiary', { ...values, createdAt: new Date().toISOString() })
@@ -46,6 +48,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
       deletion={apiary && { label: t('delete.action'), onPress: () => remove.run(apiary) }}
     >
       <TextField label={t('form.name')} autoFocus={!apiary} {...editor.bind('name')} />
+      <NameInUse name={editor.values.name} ownId={apiary?.id} />
       <LocationFields form={editor} />
       <TextField label={t('form.notes')} multiline {...editor.bind('notes')} />
       <Card flush>

@@ -1,6 +1,7 @@
 import { isLiving } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
 import { chunk } from 'es-toolkit/array/chunk'
+import { partition } from 'es-toolkit/array/partition'
 import { router } from 'expo-router'
 import Archive from 'lucide-react-native/icons/archive'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -15,6 +16,7 @@ import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import {
   Button,
+  Column,
   EmptyPrompt,
   IconButton,
   List,
@@ -59,7 +61,8 @@ function Yard({
   const t = useText()
   const { width, fontScale } = useWindowDimensions()
   const columns = width / fontScale < WIDTH_FOR_TWO_TILES ? 1 : 2
-  const count = hives.filter((hive) => isLiving(hive.status)).length
+  const [living, gone] = partition(hives, (hive) => isLiving(hive.status))
+  const count = living.length
   return (
     <Screen
       title={apiary.name}
@@ -89,9 +92,14 @@ function Yard({
     >
       <List
         syncs
-        items={chunk(hives, columns)}
+        items={[...chunk(living, columns), ...chunk(gone, columns)]}
         keyOf={(row) => row.map(({ id }) => id).join()}
-        render={(row) => <HiveTiles hives={row} columns={columns} />}
+        render={(row) => (
+          <Column>
+            {row[0] === gone[0] && <SectionTitle title={t('goneTitle')} />}
+            <HiveTiles hives={row} columns={columns} />
+          </Column>
+        )}
         header={
           <>
             {apiary.winterRest && <Notice icon={Snowflake} message={t('winterRestNotice')} />}

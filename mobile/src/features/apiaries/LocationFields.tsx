@@ -2,7 +2,8 @@ import { splitPair } from '@broodbook/domain/apiaries'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import { useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
-import { TextField, type Form } from '@/core/forms'
+import { TextField, useSaveQuestion, type Form } from '@/core/forms'
+import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { Button, Column, Notice, Row, useAction } from '@/core/ui'
 import type { ApiaryValues } from './apiaryValues'
@@ -13,6 +14,7 @@ const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
 
 export function LocationFields({ form }: { form: Form<ApiaryValues> }): ReactNode {
   const t = useText()
+  const common = useCommonText()
   const { locate, reportError } = useServices()
   const [problem, setProblem] = useState<'denied' | 'unavailable' | null>(null)
 
@@ -26,7 +28,17 @@ export function LocationFields({ form }: { form: Form<ApiaryValues> }): ReactNod
     form.setValues({ lat: place.lat.toFixed(5), lon: place.lon.toFixed(5) })
   })
 
+  // Save does not wait for it, since a phone can search for satellites without end.
+  useSaveQuestion(
+    find.busy && {
+      title: t('location.stillSearching'),
+      confirmLabel: common('save'),
+      cancelLabel: common('leave.stay'),
+    },
+  )
+
   function type(name: 'lat' | 'lon', text: string): void {
+    setProblem(null)
     const wasPasted = Math.abs(text.length - form.values[name].length) > 1
     form.setValues((wasPasted && splitPair(text)) || { [name]: text })
   }

@@ -21,7 +21,9 @@ export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {
   const sentences: Record<AttentionReason, string | null> = {
     flag: dotted(term(`flag.${hive.flag}`), hive.flagNote),
     queenless: t('reason.queenless'),
-    chargedCells: t('reason.chargedCells', { date: format.dayAndMonth(lastSeen) }),
+    chargedCells: t('reason.chargedCells', {
+      date: format.dayAndMonth(hive.chargedCellsAt ?? lastSeen),
+    }),
     mayHaveSwarmed:
       swarm &&
       t('reason.mayHaveSwarmed', {

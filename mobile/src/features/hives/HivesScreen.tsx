@@ -49,7 +49,7 @@ export function HivesScreen(slots: Slots): ReactNode {
 function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const [selection, change] = useSelection()
+  const [selection, change] = useSelection(hives)
   const [searching, setSearching] = useState(false)
   const [filtering, setFiltering] = useState(false)
   const shown = selectHives(hives, selection, useNow())

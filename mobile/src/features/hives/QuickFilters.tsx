@@ -1,10 +1,10 @@
-import { isLiving } from '@broodbook/domain/hives'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
+import { useNow } from '@/core/time'
 import { Pill, PillBar } from '@/core/ui'
-import { countFilters, NO_FILTERS, type Selection } from './filters'
+import { countFilters, NO_FILTERS, selectHives, type Selection } from './filters'
 import { useText } from './useText'
 
 interface Props {
@@ -13,9 +13,14 @@ interface Props {
   onChange(changed: Partial<Selection>): void
 }
 
+const ALL = { ...NO_FILTERS, attention: false }
+
 export function QuickFilters({ hives, selection, onChange }: Props): ReactNode {
   const t = useText()
   const filters = countFilters(selection)
+  const now = useNow()
+  const countWith = (changed: Partial<Selection>): number =>
+    selectHives(hives, { ...selection, ...changed, sort: 'name' }, now).length
   return (
     <PillBar>
       {filters > 0 && (
@@ -27,16 +32,14 @@ export function QuickFilters({ hives, selection, onChange }: Props): ReactNode {
         />
       )}
       <Pill
-        label={t('all', { count: hives.filter((hive) => isLiving(hive.status)).length })}
+        label={t('all', { count: countWith(ALL) })}
         selected={!selection.attention && filters === 0}
-        onPress={() => onChange({ ...NO_FILTERS, attention: false })}
+        onPress={() => onChange(ALL)}
       />
       <Pill
-        label={t('needAttention', {
-          count: hives.filter((hive) => hive.reasons.length > 0).length,
-        })}
+        label={t('needAttention', { count: countWith({ attention: true }) })}
         selected={selection.attention}
-        onPress={() => onChange({ attention: true })}
+        onPress={() => onChange({ attention: !selection.attention })}
       />
       <Pill
         icon={ArrowUpDown}

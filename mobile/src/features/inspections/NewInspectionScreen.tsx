@@ -1,16 +1,21 @@
+import { dayOf } from '@broodbook/domain/dates'
 import type { Inspection } from '@broodbook/domain/records'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { findPlacedHive, readOpenTasksOfHive, type PlacedHive } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import type { RoundStep } from '@/core/hives'
+import { useCommonText, useFormats } from '@/core/i18n'
 import { useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
-import { Button, Loaded } from '@/core/ui'
+import { useToday } from '@/core/time'
+import { Button, Loaded, showToast } from '@/core/ui'
 import { draftKey, draftSchema } from './draft'
 import { InspectionFields } from './InspectionFields'
 import { emptyInspection } from './inspectionValues'
 import { LastTime } from './LastTime'
 import { findLastInspection } from './queries'
+import { useConfirmEmpty } from './useConfirmEmpty'
+import { isFilled, useExits } from './useExits'
 import { useText } from './useText'
 import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
@@ -22,13 +27,21 @@ export function NewInspectionScreen({
   hiveId: string
   step?: RoundStep
 }): ReactNode {
-  const query = useJournalSnapshot([hiveId], async (db) => {
+  const [opening, setOpening] = useState(0)
+  const query = useJournalSnapshot([hiveId, opening], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
     return hive && { hive, last: await findLastInspection(db, hiveId) }
   })
   return (
     <Loaded query={query}>
-      {(found) => <NewInspection key={hiveId} {...found} step={step} />}
+      {(found) => (
+        <NewInspection
+          key={`${hiveId} ${opening}`}
+          {...found}
+          step={step}
+          reopen={() => setOpening(opening + 1)}
+        />
+      )}
     </Loaded>
   )
 }
@@ -37,36 +50,60 @@ interface Props {
   hive: PlacedHive
   last: Inspection | null
   step?: RoundStep
+  /** Opens a blank form for the same hive. */
+  reopen(): void
 }
 
-function NewInspection({ hive, last, step }: Props): ReactNode {
+function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
   const t = useText()
+  const common = useCommonText()
+  const format = useFormats()
+  const today = useToday()
+  const confirmEmpty = useConfirmEmpty()
+  const isOfRound = (at: string): boolean => dayOf(at) === dayOf(step?.backDatedTo ?? today)
   const visit = useVisit(hive, async (writer, fields) => {
     const id = await writer.create('inspection', fields)
-    await step?.onWrite(writer, id)
+    if (isOfRound(fields.at)) await step?.onWrite(writer, id)
   })
   const editor = useEditor({
     ...visit,
-    initial: emptyInspection(hive.id),
+    initial: emptyInspection(hive.id, step?.backDatedTo ?? new Date().toISOString()),
     draftKey: draftKey(hive.id),
     draftSchema,
+    confirm: async (values) => (await confirmEmpty(values)) && (visit.confirm?.(values) ?? true),
   })
+  const exits = useExits(editor)
+  const { at } = editor.values
+  // Once another day's draft is saved, this visit is still to be written.
+  const isLeftOver = step ? !isOfRound(at) : editor.draft.state === 'old'
+
+  function beginThisVisit(): void {
+    showToast({ text: t('savedFor', { date: format.dayAndMonth(at) }) })
+    reopen()
+  }
+
+  function setTime(picked: string): void {
+    editor.setValues({ at: picked })
+    step?.onDate(picked)
+  }
+
+  const save = (): void => editor.save(isLeftOver ? beginThisVisit : step?.onSaved)
   return (
     <FormScreen
       title={t('inspect', { name: hive.name })}
+      wholeTitle
       subtitle={step ? `${step.position} · ${hive.apiaryName}` : hive.apiaryName}
-      actions={<WhenPill {...editor.bind('at')} />}
-      editor={editor}
+      actions={<WhenPill value={at} onChange={setTime} />}
+      editor={{ ...editor, save }}
       footer={
         step && (
           <>
-            {step.footerButtons}
-            {/* Off while the form is empty, or a double tap would pass the next hive unseen. */}
+            {step.footerButtons(exits)}
             <Button
-              label={step.saveLabel}
+              label={isLeftOver ? common('save') : step.saveLabel}
               busy={editor.saving}
-              disabled={!editor.edited}
-              onPress={() => editor.save(step.onSaved)}
+              disabled={!isFilled(editor)}
+              onPress={save}
               grow
             />
           </>
@@ -76,7 +113,7 @@ function NewInspection({ hive, last, step }: Props): ReactNode {
       {last && <LastTime inspection={last} onRepeat={editor.setValues} />}
       <OpenTasks hiveId={hive.id} />
       <InspectionFields form={editor} hive={hive} />
-      {step?.moreButtons}
+      {step?.moreButtons(exits)}
     </FormScreen>
   )
 }

@@ -1,7 +1,9 @@
+import { dayOf } from '@broodbook/domain/dates'
 import Clock from 'lucide-react-native/icons/clock'
 import { useState, type ReactNode } from 'react'
 import { InstantField, type Binding } from '@/core/forms'
 import { useCommonText, useFormats } from '@/core/i18n'
+import { useToday } from '@/core/time'
 import { Button, Pill, Sheet } from '@/core/ui'
 import { useText } from './useText'
 
@@ -10,12 +12,14 @@ export function WhenPill(at: Binding<string>): ReactNode {
   const t = useText()
   const common = useCommonText()
   const format = useFormats()
+  const today = useToday()
   const [open, setOpen] = useState(false)
   return (
     <>
       <Pill
         inHeader
         icon={Clock}
+        selected={dayOf(at.value) !== today}
         label={`${format.day(at.value)} ${format.time(at.value)}`}
         onPress={() => setOpen(true)}
       />

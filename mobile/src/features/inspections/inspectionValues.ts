@@ -1,4 +1,5 @@
 import { inspectionFields, type Fields } from '@broodbook/domain/records'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { flagSchema, type HiveFlag, type Work } from '@/core/data'
 import { alsoDoneSchema } from './alsoDone'
 
@@ -16,6 +17,11 @@ export function inspectionValues(fields: Fields<'inspection'>): InspectionValues
   return { ...fields, flag: null, alsoDone: [] }
 }
 
-export function emptyInspection(hiveId: string): InspectionValues {
-  return inspectionValues(inspectionFields.parse({ hiveId, at: new Date().toISOString() }))
+export function emptyInspection(hiveId: string, at: string): InspectionValues {
+  return inspectionValues(inspectionFields.parse({ hiveId, at }))
+}
+
+export function saysNothing(values: InspectionValues): boolean {
+  const blank = emptyInspection(values.hiveId, new Date().toISOString())
+  return isEqual({ ...values, at: blank.at, note: values.note.trim() }, blank)
 }

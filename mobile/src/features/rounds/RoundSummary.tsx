@@ -3,17 +3,19 @@ import type { Inspection } from '@broodbook/domain/records'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
+import { openRecord } from '@/core/navigation'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, Card, Chip, List, Loaded, Row, Screen, Text } from '@/core/ui'
 import { readInspectionsOf, type RoundInYard } from './storedRound'
 import { useText } from './useText'
 
 interface Props extends RoundInYard {
-  onHive(hiveId: string): void
+  /** For a hive that has no inspection. */
+  onVisit(hiveId: string): void
   onFinish(): void
 }
 
-export function RoundSummary({ round, hives, onHive, onFinish }: Props): ReactNode {
+export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactNode {
   const t = useText()
   const query = useJournalQuery(['roundSummary', round], (db) => readInspectionsOf(db, round), {
     select: (inspections) => keyBy(inspections, ({ hiveId }) => hiveId),
@@ -37,7 +39,7 @@ export function RoundSummary({ round, hives, onHive, onFinish }: Props): ReactNo
             items={hives}
             keyOf={({ id }) => id}
             render={({ id, name }) => (
-              <Outcome name={name} inspection={byHive[id]} onPress={() => onHive(id)} />
+              <Outcome name={name} inspection={byHive[id]} onVisit={() => onVisit(id)} />
             )}
           />
         )}
@@ -49,11 +51,11 @@ export function RoundSummary({ round, hives, onHive, onFinish }: Props): ReactNo
 function Outcome({
   name,
   inspection,
-  onPress,
+  onVisit,
 }: {
   name: string
   inspection?: Inspection
-  onPress(): void
+  onVisit(): void
 }): ReactNode {
   const t = useText()
   const term = useTerms()
@@ -61,7 +63,10 @@ function Outcome({
   const warnings = inspection ? warningsOf(inspection, term) : []
   const lines = inspection ? [describeFindings(inspection, preferences), inspection.note] : []
   return (
-    <Card attention={warnings.length > 0} onPress={onPress}>
+    <Card
+      attention={warnings.length > 0}
+      onPress={inspection ? () => openRecord({ type: 'inspection', id: inspection.id }) : onVisit}
+    >
       <Row gap="xs" wrap>
         <Text kind="lead" style={{ flexGrow: 1 }}>
           {name}

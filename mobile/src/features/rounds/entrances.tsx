@@ -1,43 +1,57 @@
+import { dotted } from '@broodbook/domain/language'
+import { isFromEarlierDay, timeOfRound } from '@broodbook/domain/rounds'
 import { router } from 'expo-router'
 import Footprints from 'lucide-react-native/icons/footprints'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
+import { useToday } from '@/core/time'
 import { Button, Card, MenuRow } from '@/core/ui'
-import { readRoundUnderWay } from './storedRound'
+import { readRoundsUnderWay, type RoundInYard } from './storedRound'
 import { useText } from './useText'
 
 const openRound = (apiaryId: string): void => router.navigate(routes.round(apiaryId))
 
+function useRoundsUnderWay(apiaryId?: string): RoundInYard[] {
+  const today = useToday()
+  const query = useJournalQuery(['rounds', today, apiaryId], (db) =>
+    readRoundsUnderWay(db, today, apiaryId),
+  )
+  return query.data ?? []
+}
+
 export function StartRoundButton({ apiaryId }: { apiaryId: string }): ReactNode {
   const t = useText()
-  const underWay = useJournalQuery(['round'], readRoundUnderWay).data
-  const label = t(underWay?.round.apiaryId === apiaryId ? 'resume' : 'start')
+  const today = useToday()
+  const resumes = useRoundsUnderWay(apiaryId).some(({ round }) => !isFromEarlierDay(round, today))
+  const label = t(resumes ? 'resume' : 'start')
   return <Button label={label} icon={Footprints} onPress={() => openRound(apiaryId)} grow />
 }
 
 export function ResumeRound(): ReactNode {
   const t = useText()
   const format = useFormats()
-  const underWay = useJournalQuery(['round'], readRoundUnderWay).data
-  if (!underWay?.hives[0]) return null
+  const underWay = useRoundsUnderWay()
+  if (underWay.length === 0) return null
 
-  const { round, hives } = underWay
-  const place = hives.filter(({ id }) => id in round.passed).length
-  const detail = [
-    underWay.hives[0].apiaryName,
-    t('position', { place, total: hives.length }),
-    format.day(round.startedAt),
-  ]
+  function detailOf({ round, hives }: RoundInYard): string {
+    const place = hives.filter(({ id }) => id in round.passed).length
+    const position = t('position', { place, total: hives.length })
+    return dotted(hives[0]?.apiaryName, position, format.day(timeOfRound(round)))
+  }
+
   return (
     <Card flush>
-      <MenuRow
-        icon={Footprints}
-        title={t('resume')}
-        detail={detail.join(' · ')}
-        onPress={() => openRound(round.apiaryId)}
-      />
+      {underWay.map((one) => (
+        <MenuRow
+          key={one.round.apiaryId}
+          icon={Footprints}
+          title={t('resume')}
+          detail={detailOf(one)}
+          onPress={() => openRound(one.round.apiaryId)}
+        />
+      ))}
     </Card>
   )
 }

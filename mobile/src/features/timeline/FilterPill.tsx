@@ -1,4 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter'
+import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
 import { ChoiceField, optionsOf, type Binding } from '@/core/forms'
 import { Pill, Sheet } from '@/core/ui'
@@ -8,6 +9,7 @@ import { useText } from './useText'
 export function FilterPill({ value, onChange }: Binding<Filter>): ReactNode {
   const t = useText()
   const [open, setOpen] = useState(false)
+  const isOn = value !== 'all'
 
   function choose(filter: Filter): void {
     setOpen(false)
@@ -17,10 +19,10 @@ export function FilterPill({ value, onChange }: Binding<Filter>): ReactNode {
   return (
     <>
       <Pill
-        icon={ListFilter}
+        icon={isOn ? X : ListFilter}
         label={t(`filter.${value}`)}
-        selected={value !== 'all'}
-        onPress={() => setOpen(true)}
+        selected={isOn}
+        onPress={() => (isOn ? onChange('all') : setOpen(true))}
       />
       {open && (
         <Sheet title={t('filterTitle')} onClose={() => setOpen(false)}>

@@ -6,6 +6,7 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Stand bearbeiten',
   yours: 'Deine Bienenstände',
   addHive: 'Neues Volk',
+  goneTitle: 'Eingegangen, verkauft oder vereinigt',
   hivesTitle: 'Völker',
   hives: { one: '%{count} Volk', other: '%{count} Völker' },
   flagged: { one: '%{count} markiert', other: '%{count} markiert' },
@@ -23,6 +24,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   form: {
     name: 'Name',
+    nameInUse: 'Du hast schon einen Bienenstand namens %{name}.',
     lat: 'Breitengrad',
     lon: 'Längengrad',
     notes: 'Notizen',
@@ -30,6 +32,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   location: {
     use: 'Meinen Standort verwenden',
+    stillSearching: 'Speichern, bevor dein Standort gefunden ist?',
     denied:
       'Der Standort ist nicht freigegeben. Du kannst die Koordinaten eintippen oder einfügen.',
     unavailable:

@@ -9,6 +9,11 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Durchgesehen',
   lastTime: 'Zuletzt · %{when}',
   nothingNoted: 'Es wurde nichts notiert.',
+  savedFor: 'Für den %{date} gespeichert',
+  empty: {
+    title: 'Leere Durchsicht speichern?',
+    message: 'Nichts ist ausgefüllt, aber das Volk würde als durchgesehen gelten.',
+  },
   queenSeen: 'Königin gesehen',
   unknown: 'Unklar',
   eggsSeen: 'Stifte gesehen',

@@ -4,6 +4,7 @@ export const apiaries = {
   edit: 'Edit apiary',
   yours: 'Your apiaries',
   addHive: 'Add hive',
+  goneTitle: 'Dead, sold or merged',
   hivesTitle: 'Hives',
   hives: { one: '%{count} hive', other: '%{count} hives' },
   flagged: { one: '%{count} flagged', other: '%{count} flagged' },
@@ -17,6 +18,7 @@ export const apiaries = {
   noHives: { title: 'No hives here yet', message: 'Add a hive to start its history.' },
   form: {
     name: 'Name',
+    nameInUse: 'You already have an apiary named %{name}.',
     lat: 'Latitude',
     lon: 'Longitude',
     notes: 'Notes',
@@ -24,6 +26,7 @@ export const apiaries = {
   },
   location: {
     use: 'Use my location',
+    stillSearching: 'Save before your location is found?',
     denied: 'Location is not allowed. You can type or paste the coordinates instead.',
     unavailable: 'The phone could not find its position. Try again, or type the coordinates.',
   },

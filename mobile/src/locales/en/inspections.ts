@@ -7,6 +7,11 @@ export const inspections = {
   inspected: 'Inspected',
   lastTime: 'Last time · %{when}',
   nothingNoted: 'Nothing was noted.',
+  savedFor: 'Saved for %{date}',
+  empty: {
+    title: 'Save an empty inspection?',
+    message: 'Nothing is filled in, but the hive would count as inspected.',
+  },
   queenSeen: 'Queen seen',
   unknown: 'Unknown',
   eggsSeen: 'Eggs seen',

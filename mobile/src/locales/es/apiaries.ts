@@ -6,6 +6,7 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Editar colmenar',
   yours: 'Tus colmenares',
   addHive: 'Colmena',
+  goneTitle: 'Muertas, vendidas o fusionadas',
   hivesTitle: 'Colmenas',
   hives: { one: '%{count} colmena', other: '%{count} colmenas' },
   flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
@@ -22,6 +23,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   form: {
     name: 'Nombre',
+    nameInUse: 'Ya tienes un colmenar llamado %{name}.',
     lat: 'Latitud',
     lon: 'Longitud',
     notes: 'Notas',
@@ -29,6 +31,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   location: {
     use: 'Usar mi ubicación',
+    stillSearching: '¿Guardar sin esperar a tu ubicación?',
     denied: 'La ubicación no está permitida. Puedes escribir o pegar las coordenadas.',
     unavailable: 'El teléfono no encuentra su posición. Reinténtalo o escribe las coordenadas.',
   },

@@ -9,6 +9,11 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Revisada',
   lastTime: 'Última vez · %{when}',
   nothingNoted: 'No se anotó nada.',
+  savedFor: 'Guardada con fecha %{date}',
+  empty: {
+    title: '¿Guardar una revisión vacía?',
+    message: 'No hay nada anotado, pero la colmena contaría como revisada.',
+  },
   queenSeen: 'Reina vista',
   unknown: 'No sé',
   eggsSeen: 'Huevos vistos',

@@ -10,6 +10,15 @@ export const rounds: Phrases['rounds'] = {
   end: 'Terminar la ronda aquí',
   summary: 'Ronda',
   finish: 'Cerrar ronda',
+  old: {
+    message: {
+      one: 'A la ronda del %{date} (%{ago}) le falta una colmena.',
+      other: 'A la ronda del %{date} (%{ago}) le faltan %{count} colmenas.',
+    },
+    goOnToday: 'Hacer el resto hoy',
+    finishFor: 'Anotar el resto con fecha %{date}',
+    startAfresh: 'Empezar de nuevo',
+  },
   wasSkipped: 'Saltada',
   inspected: { one: '%{count} revisada', other: '%{count} revisadas' },
   skipped: { one: '%{count} saltada', other: '%{count} saltadas' },

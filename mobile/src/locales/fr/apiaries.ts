@@ -6,6 +6,7 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Modifier le rucher',
   yours: 'Vos ruchers',
   addHive: 'Ruche',
+  goneTitle: 'Mortes, vendues ou réunies',
   hivesTitle: 'Ruches',
   hives: { one: '%{count} ruche', other: '%{count} ruches' },
   flagged: { one: '%{count} signalée', other: '%{count} signalées' },
@@ -22,6 +23,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   form: {
     name: 'Nom',
+    nameInUse: 'Vous avez déjà un rucher nommé %{name}.',
     lat: 'Latitude',
     lon: 'Longitude',
     notes: 'Notes',
@@ -29,6 +31,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   location: {
     use: 'Utiliser ma position',
+    stillSearching: 'Enregistrer sans attendre votre position ?',
     denied: 'La localisation n’est pas autorisée. Vous pouvez saisir ou coller les coordonnées.',
     unavailable: 'Le téléphone ne trouve pas sa position. Réessayez ou saisissez les coordonnées.',
   },

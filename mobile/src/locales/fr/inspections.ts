@@ -9,6 +9,11 @@ export const inspections: Phrases['inspections'] = {
   inspected: 'Visitée',
   lastTime: 'Dernière visite · %{when}',
   nothingNoted: 'Rien n’a été noté.',
+  savedFor: 'Enregistrée pour le %{date}',
+  empty: {
+    title: 'Enregistrer une visite vide ?',
+    message: 'Rien n’est rempli, mais la ruche compterait comme visitée.',
+  },
   queenSeen: 'Reine vue',
   unknown: 'Incertain',
   eggsSeen: 'Œufs vus',

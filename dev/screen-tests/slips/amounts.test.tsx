@@ -1,0 +1,84 @@
+import { events } from '@/core/journal'
+import { expectShown, launch, phoneWithHive, pick, saved, screen, tap, type } from '../support'
+
+async function newEvent(kind, preferences) {
+  const { phone, hive } = await phoneWithHive(preferences)
+  await launch(phone, `/hive/${hive.id}`)
+  for (const name of ['Add event', kind]) await tap(name)
+  return phone
+}
+
+async function openFeeding(fields) {
+  const { phone, hive } = await phoneWithHive()
+  const syrup = { kind: 'feeding', feedType: 'heavySyrup', amountKg: 3.325 }
+  const { id } = await phone.add('event', { hiveId: hive.id, ...syrup, ...fields })
+  await launch(phone, `/event/${id}`)
+  return phone
+}
+
+describe('"1,200" in English', () => {
+  it('is twelve hundred', async () => {
+    await newEvent('Harvest', { unitWeight: 'lb' })
+
+    await type('Honey', '1,200')
+    await tap('Save')
+
+    await expectShown('1,200 lb')
+  })
+
+  it('is 1.2 for a keeper who says so', async () => {
+    const phone = await newEvent('Harvest')
+
+    await type('Honey', '1,200')
+    for (const name of ['Which do you mean?: 1.2 kg', 'Save']) await tap(name)
+
+    expect(await saved(phone)).toMatchObject([{ fields: { honeyKg: 1.2 } }])
+  })
+})
+
+it('asks before it gives one hive 500 kg of pollen patty', async () => {
+  const phone = await newEvent('Feeding')
+  phone.dialogs.answer = false
+  await pick('Feed', 'Pollen patty')
+  await type('Amount', '500')
+
+  await tap('Save')
+
+  expect(phone.dialogs.asked).toMatchObject([{ title: 'Amount: 500 kg?' }])
+  expect(await phone.read((db) => db.$count(events))).toBe(0)
+})
+
+describe('syrup', () => {
+  it('keeps a figure that was typed before Litres was tapped, and shows it so', async () => {
+    await newEvent('Feeding')
+    await pick('Feed', 'Heavy syrup (2:1)')
+
+    await type('Amount', '2.5')
+    for (const name of ['Measured in: Litres', 'Save']) await tap(name)
+
+    await expectShown('2.5 L · Heavy syrup (2:1)')
+  })
+
+  it('reopens with its volume', async () => {
+    await openFeeding({ volume: 2.5, volumeUnit: 'L' })
+
+    await screen.findByDisplayValue('2.5')
+  })
+
+  it('is weighed again when its strength is changed', async () => {
+    const phone = await openFeeding({ volume: 2.5, volumeUnit: 'L' })
+
+    await pick('Feed', 'Light syrup (1:1)')
+    await tap('Save')
+
+    expect(await saved(phone)).toMatchObject([{ fields: { amountKg: 3.075, volume: 2.5 } }])
+  })
+
+  it('that release 1.0 stored by weight turns into litres', async () => {
+    await openFeeding()
+
+    await tap('Measured in: Litres')
+
+    await screen.findByDisplayValue('2.5')
+  })
+})

@@ -1,0 +1,85 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { writeLocal } from '@/core/journal'
+import { inDays } from '../../testing/records'
+import {
+  act,
+  expectShown,
+  KEEPER,
+  launch,
+  phoneWithHive,
+  saved,
+  screen,
+  tap,
+  type,
+} from '../support'
+import { Refused } from '../../memoryServer/calls'
+
+it('waits with a save for photos that are still being shrunk', async () => {
+  const { phone, hive } = await phoneWithHive()
+  const { choose } = phone.camera
+  let finishShrinking
+  phone.camera.choose = (...asked) =>
+    new Promise((resolve) => (finishShrinking = () => resolve(choose(...asked))))
+  await launch(phone, `/inspection/new?hiveId=${hive.id}`)
+  await tap(/^Choose/)
+
+  await tap('Save')
+  await act(async () => finishShrinking())
+
+  expect(await saved(phone)).toMatchObject([{ fields: { photoKeys: [expect.any(String)] } }])
+})
+
+it('keeps a half-typed treatment through a forced sign-out', async () => {
+  const { phone, hive } = await phoneWithHive()
+  const form = `/event/new?hiveId=${hive.id}&kind=treatment`
+  const accept = phone.server.handlers['POST /sync']
+  await launch(phone, form)
+  await type('Product', 'Thymol g')
+
+  phone.server.handlers['POST /sync'] = () => {
+    phone.server.handlers['POST /sync'] = accept
+    throw new Refused(401, 'unauthorized')
+  }
+  await act(async () => phone.reconnect())
+  await type('Password', KEEPER.password)
+  await tap('Sign in')
+  await expectShown('Your apiaries')
+  await launch(phone, form)
+
+  await screen.findByDisplayValue('Thymol g')
+})
+
+describe('a draft of release 1.0 that is nine days old', () => {
+  const at = inDays(-9)
+
+  async function openIt() {
+    const { phone, hive } = await phoneWithHive()
+    const draft = { hiveId: hive.id, at, note: 'Calm' }
+    await phone.write(({ db }) => writeLocal(db, `draft inspection ${hive.id}`, draft))
+    await launch(phone, `/inspection/new?hiveId=${hive.id}`)
+    await expectShown(/^This unfinished entry is for .* \(9 days ago\)/)
+    return phone
+  }
+
+  it('is saved for its day, and leaves a blank form for today', async () => {
+    const phone = await openIt()
+
+    await tap(/^Save it for/)
+    await expectShown('Last time · 9 days ago')
+    for (const name of ['Queen seen: Yes', 'Save']) await tap(name)
+
+    expect(await saved(phone)).toMatchObject([
+      { fields: { at, note: 'Calm' } },
+      { fields: { queenSeen: 'yes', note: '' } },
+    ])
+  })
+
+  it('does not date a visit that starts afresh', async () => {
+    const phone = await openIt()
+
+    for (const name of ['Start afresh', 'Queen seen: Yes', 'Save']) await tap(name)
+
+    const [{ fields }] = await saved(phone)
+    expect([dayOf(fields.at), fields.note]).toEqual([dayOf(new Date()), ''])
+  })
+})

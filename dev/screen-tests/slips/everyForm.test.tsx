@@ -1,0 +1,19 @@
+import { launch, phoneWithYard, screen, type } from '../support'
+
+it.each([
+  ['/apiary/new', 'Name'],
+  ['/task/new?hiveId=HIVE', 'Title'],
+])('the form at %s keeps a draft', async (route, field) => {
+  const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2'])
+  const queen = await phone.add('queen', { hiveId: hives[0].id })
+  const path = route
+    .replace('HIVE', hives[0].id)
+    .replace('APIARY', apiary.id)
+    .replace('QUEEN', queen.id)
+  await launch(phone, path)
+  await type(field, 'Half')
+
+  await launch(phone, path)
+
+  await screen.findByDisplayValue('Half')
+})
