@@ -21,7 +21,7 @@ it('waits with a save for photos that are still being shrunk', async () => {
   phone.camera.choose = (...asked) =>
     new Promise((resolve) => (finishShrinking = () => resolve(choose(...asked))))
   await launch(phone, `/inspection/new?hiveId=${hive.id}`)
-  await tap(/^Choose/)
+  await tap('Gallery')
 
   await tap('Save')
   await act(async () => finishShrinking())

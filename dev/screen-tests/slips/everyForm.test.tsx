@@ -3,6 +3,13 @@ import { launch, phoneWithYard, screen, type } from '../support'
 it.each([
   ['/apiary/new', 'Name'],
   ['/task/new?hiveId=HIVE', 'Title'],
+  ['/hive/new?apiaryId=APIARY', 'Name'],
+  ['/queen/new?hiveId=HIVE', 'Marking number'],
+  ['/queen-observation/new?queenId=QUEEN', 'What did you see?'],
+  ['/event/new?hiveId=HIVE&kind=note', 'Note'],
+  ['/event/new?hiveId=HIVE&kind=harvest', 'Note'],
+  ['/apiary/APIARY/batch?job=treatment', 'Product'],
+  ['/apiary/APIARY/batch?job=task', 'Title'],
 ])('the form at %s keeps a draft', async (route, field) => {
   const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2'])
   const queen = await phone.add('queen', { hiveId: hives[0].id })

@@ -56,10 +56,11 @@ it('keeps a back-dated day for the next hives', async () => {
 
 it('makes an inspection again that was deleted from the summary', async () => {
   await openRound()
-  for (const name of ['Queen seen: Yes', 'End the round here', /^H1.*Queen/, 'Delete inspection'])
+  for (const name of ['Queen seen: Yes', 'End the round here', 'H1', 'Delete inspection'])
     await tap(name)
+  await expectShown('0 inspected · 3 skipped')
 
-  await tap(/^H1.*Skipped/)
+  await tap('H1')
 
   await expectShown('Inspect H1')
 })

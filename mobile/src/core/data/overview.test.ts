@@ -43,6 +43,18 @@ it('takes the weight from the last inspection that has one', async () => {
   expect(summary).toMatchObject({ weightKg: 41.5, weighedAt: MAY })
 })
 
+it.each([
+  ['leaves charged cells standing when the next visit did not check', null, MAY],
+  ['clears charged cells when the next visit found none', 'none', null],
+])('%s', async (_title, swarmSigns, chargedCellsAt) => {
+  const summary = await summaryAfter(async (add) => {
+    await add('inspection', { at: MAY, swarmSigns: 'chargedCells' })
+    await add('inspection', { at: '2027-05-22T20:00:00.000Z', swarmSigns })
+  })
+
+  expect(summary.chargedCellsAt).toBe(chargedCellsAt)
+})
+
 it('passes over a repeat whose task before it is open again', async () => {
   const summary = await summaryAfter(async (add) => {
     const reopened = await add('task', { dueAt: JUNE })

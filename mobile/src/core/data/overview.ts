@@ -1,5 +1,12 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { hiveStatus, isLiving, nameKey, sortByName, type HiveFacts } from '@broodbook/domain/hives'
+import {
+  CHARGED_CELLS_DAYS,
+  hiveStatus,
+  isLiving,
+  nameKey,
+  sortByName,
+  type HiveFacts,
+} from '@broodbook/domain/hives'
 import { currentQueen } from '@broodbook/domain/queens'
 import type { Hive, Queen } from '@broodbook/domain/records'
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
@@ -30,7 +37,12 @@ export interface HiveSummary
 }
 
 const latest = alias(inspections, 'latest')
+const swarmCheck = alias(inspections, 'swarm_check')
 const weighed = alias(inspections, 'weighed')
+
+// Older cells never stand. With no bound, a keeper who never checks would have every year read.
+const isRecentSwarmCheck = sql`swarm_signs is not null
+  and at >= date(latest.at, ${`-${CHARGED_CELLS_DAYS + 2} days`})`
 
 function newestInspection(where: SQL): SQL {
   return sql`(select rowid from ${inspections}
@@ -54,7 +66,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       apiaryName: apiaries.name,
       winterRest: apiaries.winterRest,
       lastInspectionAt: latest.at,
-      lastSwarmSigns: latest.swarmSigns,
+      chargedCellsAt: swarmCheck.at,
       weightKg: weighed.weightKg,
       weighedAt: weighed.at,
       lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
@@ -65,6 +77,13 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .leftJoin(latest, sql`latest.rowid = ${newestInspection(sql`true`)}`)
+    .leftJoin(
+      swarmCheck,
+      and(
+        sql`swarm_check.rowid = ${newestInspection(isRecentSwarmCheck)}`,
+        eq(swarmCheck.swarmSigns, 'chargedCells'),
+      ),
+    )
     .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
 

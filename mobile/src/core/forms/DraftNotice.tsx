@@ -21,14 +21,23 @@ export function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   const format = useFormats()
   const startAfresh = useStartAfresh(draft)
   const day = draft.earlierDay
-  const message = day
-    ? t('draft.from', { date: format.date(day), ago: format.daysAgo(day) })
-    : t('draft.restored')
+  const named = (one: string): { date: string; ago: string } => ({
+    date: format.date(one),
+    ago: format.daysAgo(one),
+  })
+  const dated = day && t('draft.from', named(day))
 
-  if (draft.state === 'restored') return <Notice message={message} action={startAfresh} />
+  if (draft.state === 'restored')
+    return <Notice message={dated ?? t('draft.restored')} action={startAfresh} />
   if (draft.state !== 'old') return null
-  const carryOn = { label: t('draft.carryOn'), onPress: draft.carryOn }
-  return <Notice icon={History} status="attention" message={message} action={carryOn} />
+  return (
+    <Notice
+      icon={History}
+      status="attention"
+      message={dated ?? t('draft.left', named(draft.draftedOn))}
+      action={{ label: t('draft.carryOn'), onPress: draft.carryOn }}
+    />
+  )
 }
 
 /** They stand in for Save, so that no old entry is saved as today's work. */

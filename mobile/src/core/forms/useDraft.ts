@@ -13,7 +13,7 @@ export interface DraftOptions<Values> {
   schema: z.ZodType
   initial: Values
   /** From `draftKeyOf` for a new record, whose entries then outlive the app. Null for an edit. */
-  draftKey?: string | null
+  draftKey: string | null
   /** Reads the draft, where the form's own schema does not look inside every field. */
   draftSchema?: z.ZodType<Partial<NoInfer<Values>>>
 }
@@ -22,6 +22,7 @@ export interface Draft {
   key: string | null
   /** `old` holds entries from an earlier day, until the keeper says what is to become of them. */
   state: 'loading' | 'new' | 'restored' | 'old'
+  draftedOn: string
   /** The day that the record would get, unless that is today. */
   earlierDay: string | null
   edited: boolean
@@ -106,6 +107,7 @@ export function useDraft<Values extends object>(
   return {
     key,
     state: isFromEarlierDay && edited ? 'old' : origin,
+    draftedOn,
     earlierDay: day !== null && day < today ? day : null,
     edited,
     startAfresh,

@@ -4,7 +4,7 @@ import { useRef, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
 import { useSchemaForm } from '@/core/forms'
 import { useAccount, useLogin } from '@/core/session'
-import { Page, Screen, Text } from '@/core/ui'
+import { FormPage, Screen, Text } from '@/core/ui'
 import { PasswordField } from './fields'
 import { SubmitBar } from './SubmitBar'
 import { useFinish } from './useFinish'
@@ -36,7 +36,7 @@ export function ChangePasswordScreen(): ReactNode {
       subtitle={login?.email}
       footer={<SubmitBar label={t('changePassword.action')} submit={submit} />}
     >
-      <Page>
+      <FormPage>
         <Text tone="inkSoft">{t('changePassword.intro')}</Text>
         <PasswordField
           label={t('changePassword.current')}
@@ -54,7 +54,7 @@ export function ChangePasswordScreen(): ReactNode {
           onSubmitEditing={submit.run}
           {...form.bind('newPassword')}
         />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

@@ -10,7 +10,7 @@ import { TextField, useSchemaForm } from '@/core/forms'
 import { usePartialText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useAccount, useLogin, usePreferences, useSession } from '@/core/session'
-import { Button, Card, Page, Screen, showToast, Text, useGap } from '@/core/ui'
+import { Button, Card, FormPage, Screen, showToast, Text, useGap } from '@/core/ui'
 import { deleteAccount } from './leaving'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
@@ -49,7 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
       subtitle={login?.email}
       footer={<SubmitBar label={t('deletion.action')} look="danger" icon={Trash} submit={submit} />}
     >
-      <Page>
+      <FormPage>
         <Card>
           <Text kind="lead">{t('deletion.exportTitle')}</Text>
           {gap ? (
@@ -76,7 +76,7 @@ export function DeleteAccountScreen(): ReactNode {
           autoCorrect={false}
           {...form.bind('confirmation')}
         />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

@@ -6,7 +6,7 @@ import { createApi } from '@/core/api'
 import { useSchemaForm } from '@/core/forms'
 import { goBack } from '@/core/navigation'
 import { useServices } from '@/core/services'
-import { Page, Prompt, Screen, Text } from '@/core/ui'
+import { FormPage, Prompt, Screen, Text } from '@/core/ui'
 import { EmailField } from './fields'
 import { SubmitBar } from './SubmitBar'
 import { useSubmit } from './useSubmit'
@@ -28,14 +28,14 @@ export function ResetScreen({ email = '' }: { email?: string }): ReactNode {
   if (sentTo) {
     return (
       <Screen title={t('reset.title')}>
-        <Page>
+        <FormPage>
           <Prompt
             icon={MailCheck}
             title={t('reset.sentTitle')}
             message={t('reset.sent', { email: sentTo })}
             action={{ label: t('reset.back'), onPress: goBack }}
           />
-        </Page>
+        </FormPage>
       </Screen>
     )
   }
@@ -44,10 +44,10 @@ export function ResetScreen({ email = '' }: { email?: string }): ReactNode {
       title={t('reset.title')}
       footer={<SubmitBar label={t('reset.action')} submit={submit} />}
     >
-      <Page>
+      <FormPage>
         <Text tone="inkSoft">{t('reset.intro')}</Text>
         <EmailField returnKeyType="send" onSubmitEditing={submit.run} {...form.bind('email')} />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { TextField, useLeaveGuard, useSchemaForm } from '@/core/forms'
 import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
-import { Button, Page, Screen, Text, useAction } from '@/core/ui'
+import { Button, FormPage, Screen, Text, useAction } from '@/core/ui'
 import { link } from './actions'
 import { useText } from './useText'
 
@@ -31,7 +31,7 @@ export function LinkScreen(): ReactNode {
       title={t('link.title')}
       footer={<Button label={t('link.action')} busy={submit.busy} onPress={submit.run} grow />}
     >
-      <Page>
+      <FormPage>
         <Text tone="inkSoft">{t('link.message')}</Text>
         <TextField
           label={t('link.email')}
@@ -49,7 +49,7 @@ export function LinkScreen(): ReactNode {
           onSubmitEditing={submit.run}
           {...form.bind('password')}
         />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

@@ -70,7 +70,7 @@ function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
     initial: emptyInspection(hive.id, step?.backDatedTo ?? new Date().toISOString()),
     draftKey: draftKey(hive.id),
     draftSchema,
-    confirm: async (values) => (await confirmEmpty(values)) && (visit.confirm?.(values) ?? true),
+    confirm: async (values) => (await confirmEmpty(values)) && visit.confirm(values),
   })
   const exits = useExits(editor)
   const { at } = editor.values

@@ -2,7 +2,7 @@ import { queenObservationFields, type QueenObservation } from '@broodbook/domain
 import type { ReactNode } from 'react'
 import { DayField, FormScreen, TextField, useEditor } from '@/core/forms'
 import { useCommonText, useTerms } from '@/core/i18n'
-import { findRecord } from '@/core/journal'
+import { draftKeyOf, findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Loaded } from '@/core/ui'
@@ -33,6 +33,7 @@ function ObservationForm({ hive, queen, observation }: Props): ReactNode {
   const editor = useEditor({
     schema: queenObservationFields,
     initial: observation ?? { queenId: queen.id, date: today, text: '' },
+    draftKey: observation ? null : draftKeyOf('queenObservation', queen.id),
     async write(writer, fields) {
       if (observation) await writer.edit('queenObservation', observation, fields)
       else await writer.create('queenObservation', fields)

@@ -5,6 +5,7 @@ import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
 import { editTask, removeTask } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import { useCommonText, useTerms } from '@/core/i18n'
+import { draftKeyOf } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import {
   findTarget,
@@ -45,6 +46,7 @@ export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNo
   const editor = useEditor({
     schema,
     initial,
+    draftKey: task ? null : draftKeyOf('task', initial.hiveId ?? initial.apiaryId ?? 'new'),
     async write(writer, values) {
       if (task) await editTask(writer, task, values)
       else await writer.create('task', values)

@@ -9,7 +9,7 @@ import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { useNow } from '@/core/time'
-import { Button, EmptyPrompt, Fab, List, Loaded, Notice, Page, SectionTitle } from '@/core/ui'
+import { Button, EmptyPrompt, Fab, List, Loaded, Notice, Page, SectionTitle, Text } from '@/core/ui'
 import { readGroups, type GroupPage } from './queries'
 import { ReminderBanner } from './ReminderBanner'
 import { SwipeableTask } from './SwipeableTask'
@@ -19,12 +19,16 @@ const FIRST_LENGTHS: Record<TaskGroup, number> = { overdue: 30, today: 30, upcom
 const MORE = 100
 
 type Item = { key: string } & (
-  { kind: 'title' | 'more'; group: TaskGroup } | { kind: 'open' | 'done'; task: PlacedTask }
+  | { kind: 'title' | 'later' | 'more'; group: TaskGroup }
+  | { kind: 'open' | 'done'; task: PlacedTask }
 )
 
-function itemsOf({ group, tasks, hasMore }: GroupPage): Item[] {
+function itemsOf({ group, tasks, hasMore }: GroupPage, weekEndsAt: string): Item[] {
   const kind = group === 'done' ? 'done' : 'open'
   const rows = tasks.map((task): Item => ({ key: task.id, kind, task }))
+  // The tasks above this line are those that the first tab counts as due this week.
+  const later = group === 'upcoming' ? tasks.findIndex(({ dueAt }) => dueAt >= weekEndsAt) : -1
+  if (later >= 0) rows.splice(later, 0, { key: 'later', kind: 'later', group })
   const more: Item[] = hasMore ? [{ key: `more ${group}`, kind: 'more', group }] : []
   return [{ key: group, kind: 'title', group }, ...rows, ...more]
 }
@@ -51,6 +55,12 @@ export function TaskGroups({ hiveId, isGone }: { hiveId?: string; isGone?: boole
     switch (item.kind) {
       case 'title':
         return <SectionTitle title={t(`group.${item.group}`)} />
+      case 'later':
+        return (
+          <Text kind="label" tone="inkQuiet">
+            {t('afterThisWeek')}
+          </Text>
+        )
       case 'open':
         return <SwipeableTask task={item.task} showPlace={!hiveId} />
       case 'done':
@@ -80,7 +90,7 @@ export function TaskGroups({ hiveId, isGone }: { hiveId?: string; isGone?: boole
         <>
           <List
             syncs
-            items={pages.flatMap(itemsOf)}
+            items={pages.flatMap((page) => itemsOf(page, limits.thisWeek))}
             keyOf={(item) => item.key}
             getItemType={(item) => item.kind}
             render={render}

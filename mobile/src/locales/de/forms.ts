@@ -2,6 +2,7 @@ export const forms = {
   draft: {
     restored: 'Dein angefangener Eintrag ist wieder da.',
     from: 'Dieser angefangene Eintrag gilt für den %{date} (%{ago}).',
+    left: 'Diesen Eintrag hast du am %{date} angefangen (%{ago}).',
     carryOn: 'Weiter ausfüllen',
     startAfresh: 'Neu anfangen',
     saveFor: 'Für den %{date} speichern',

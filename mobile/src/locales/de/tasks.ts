@@ -5,6 +5,7 @@ export const tasks: Phrases['tasks'] = {
   new: 'Neue Aufgabe',
   markDone: 'Erledigt',
   reopen: 'Wieder öffnen',
+  afterThisWeek: 'Nach dieser Woche',
   showMore: 'Mehr anzeigen',
   noneDue: 'Keine Aufgaben fällig',
   group: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Demnächst', done: 'Erledigt' },

@@ -2,6 +2,7 @@ export const forms = {
   draft: {
     restored: 'Your unfinished entry is back, as you left it.',
     from: 'This unfinished entry is for %{date} (%{ago}).',
+    left: 'You left this unfinished on %{date} (%{ago}).',
     carryOn: 'Go on with it',
     startAfresh: 'Start afresh',
     saveFor: 'Save it for %{date}',

@@ -3,6 +3,7 @@ export const tasks = {
   new: 'New task',
   markDone: 'Mark done',
   reopen: 'Reopen',
+  afterThisWeek: 'After this week',
   showMore: 'Show more',
   noneDue: 'No tasks due',
   group: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', done: 'Done' },

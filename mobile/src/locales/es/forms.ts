@@ -2,6 +2,7 @@ export const forms = {
   draft: {
     restored: 'Tu registro sin terminar está como lo dejaste.',
     from: 'Este registro sin terminar es del %{date} (%{ago}).',
+    left: 'Dejaste esto sin terminar el %{date} (%{ago}).',
     carryOn: 'Seguir con él',
     startAfresh: 'Empezar de nuevo',
     saveFor: 'Guardar con fecha %{date}',

@@ -5,6 +5,7 @@ export const tasks: Phrases['tasks'] = {
   new: 'Nueva tarea',
   markDone: 'Completar',
   reopen: 'Reabrir',
+  afterThisWeek: 'Después de esta semana',
   showMore: 'Mostrar más',
   noneDue: 'Sin tareas pendientes',
   group: { overdue: 'Atrasadas', today: 'Hoy', upcoming: 'Próximas', done: 'Hechas' },

@@ -2,6 +2,7 @@ export const forms = {
   draft: {
     restored: 'Votre saisie inachevée est là, telle que vous l’avez laissée.',
     from: 'Cette saisie inachevée est datée du %{date} (%{ago}).',
+    left: 'Vous avez laissé cette saisie inachevée le %{date} (%{ago}).',
     carryOn: 'La compléter',
     startAfresh: 'Recommencer',
     saveFor: 'Enregistrer pour le %{date}',

@@ -5,6 +5,7 @@ export const tasks: Phrases['tasks'] = {
   new: 'Nouvelle tâche',
   markDone: 'Terminer',
   reopen: 'Rouvrir',
+  afterThisWeek: 'Après cette semaine',
   showMore: 'Afficher plus',
   noneDue: 'Aucune tâche à faire',
   group: { overdue: 'En retard', today: 'Aujourd’hui', upcoming: 'À venir', done: 'Terminées' },
