@@ -19,13 +19,13 @@ const UNCOMPILED = [
   'yocto-queue',
 ]
 
-function project(platform) {
+function project(folder, platform) {
   const caller = { name: 'metro', bundler: 'metro', platform }
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: `${__dirname}/..`,
-    roots: ['<rootDir>/dev/screen-tests'],
+    roots: [`<rootDir>/dev/${folder}`],
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/dev/screen-tests/support/resolver.js',
     // The same `@/` that tsconfig.json gives to TypeScript and Metro.
@@ -36,12 +36,15 @@ function project(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/dev/screen-tests/support/setup.ts'],
+    setupFilesAfterEnv: [`<rootDir>/dev/${folder}/support/setup.ts`],
   }
 }
 
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: ['screen-tests', 'device-tests'].flatMap((folder) => [
+    project(folder, 'ios'),
+    project(folder, 'android'),
+  ]),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '700MB',
 }

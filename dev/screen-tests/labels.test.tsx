@@ -25,6 +25,20 @@ it('prints a hive’s name as it was typed', async () => {
   expect((await print('<b>Bee & Co', 'A4')).html).toContain('&lt;b&gt;Bee &amp; Co')
 })
 
+it.each([
+  [false, [12, 1]],
+  [true, [12, 0, 1]],
+])('leaves the backs blank if the printer uses both sides: %s', async (printsBothSides, counts) => {
+  const { phone, apiary } = await phoneWithYard(Array.from({ length: 13 }, (_, n) => `H${n}`))
+  phone.printer.printsBothSides = printsBothSides
+  await launch(phone, `/apiary/${apiary.id}/labels`)
+
+  await tap('Print 13 labels')
+
+  const pages = phone.printer.printed[0].html.split('<section>').slice(1)
+  expect(pages.map((page) => page.split('<svg').length - 1)).toEqual(counts)
+})
+
 it('opens the hive whose label is scanned', async () => {
   const { phone, hive } = await phoneWithHive()
 

@@ -14,11 +14,10 @@ export async function withImage<T>(
   editing: ImageManipulatorContext,
   work: (image: ImageRef) => Promise<T>,
 ): Promise<T> {
-  const image = await editing.renderAsync()
   try {
-    return await work(image)
+    const image = await editing.renderAsync()
+    return await work(image).finally(() => image.release())
   } finally {
-    image.release()
     editing.release()
   }
 }

@@ -1,16 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import Constants from 'expo-constants'
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Expo from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 import type { Notifications } from '@/core/services'
+import { alarmSettings } from './alarmSettings'
 import { diagnostics } from './diagnostics'
 
 const CHANNEL = 'reminders'
 const ASKED_KEY = 'askedForNotifications'
-const ANDROID_12 = 31
-
-const restrictsAlarms = Platform.OS === 'android' && Platform.Version >= ANDROID_12
 
 // Without a handler nothing shows while the app is open, and Android shows no silent banner.
 Expo.setNotificationHandler({
@@ -21,12 +17,6 @@ Expo.setNotificationHandler({
     shouldSetBadge: false,
   }),
 })
-
-async function openAlarmSettings(): Promise<void> {
-  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-    data: `package:${Constants.expoConfig?.android?.package}`,
-  })
-}
 
 export const notifications: Notifications = {
   async setUpChannel(name) {
@@ -48,7 +38,7 @@ export const notifications: Notifications = {
     await AsyncStorage.setItem(ASKED_KEY, 'true')
   },
   openSettings: () => Linking.openSettings(),
-  openAlarmSettings: restrictsAlarms ? openAlarmSettings : undefined,
+  openAlarmSettings: alarmSettings(),
   scheduledIds: async () =>
     (await Expo.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async schedule({ id, at, title, body, path }) {

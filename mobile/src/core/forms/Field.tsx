@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import { createContext, use, type ReactNode } from 'react'
 import type { ViewStyle } from 'react-native'
 import { corner, size, space, useColors } from '@/core/theme'
-import { Column, Icon, Revealed, Text, Touchable } from '@/core/ui'
+import { Announcement, Column, Icon, Revealed, Text, Touchable } from '@/core/ui'
 
 /** What `form.bind(name)` gives to a field. */
 export interface Binding<Value, Chosen = Value> {
@@ -36,6 +36,7 @@ export function Field({
       {children}
       {error ? (
         <Revealed key={attempts} urgent>
+          <Announcement text={`${label}: ${error}`} />
           <Text kind="label" tone="danger" role="alert">
             {error}
           </Text>

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_SIDE } from '@broodbook/domain/media'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ImageOff from 'lucide-react-native/icons/image-off'
@@ -7,6 +8,7 @@ import { Image, View } from 'react-native'
 import { ResumableZoom } from 'react-native-zoom-toolkit'
 import { useCommonText } from '@/core/i18n'
 import { Cover, IconButton, Prompt, Spinner } from '@/core/ui'
+import { FullDetail } from './FullDetail'
 import { usePhotoUri } from './usePhotoUri'
 import { useText } from './useText'
 
@@ -73,13 +75,15 @@ function ZoomablePhoto({ photoKey, title }: Pick<Props, 'photoKey' | 'title'>): 
       onLayout={(event) => setRoom(event.nativeEvent.layout)}
     >
       <ResumableZoom>
-        <Image
-          source={{ uri }}
-          accessible
-          aria-label={title}
-          resizeMode="contain"
-          style={{ width, height }}
-        />
+        <FullDetail width={width} height={height} pixelsWide={MAX_PHOTO_SIDE}>
+          <Image
+            source={{ uri }}
+            accessible
+            aria-label={title}
+            resizeMode="contain"
+            style={{ flex: 1 }}
+          />
+        </FullDetail>
       </ResumableZoom>
     </View>
   )

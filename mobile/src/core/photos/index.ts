@@ -1,3 +1,4 @@
+export * from './FullDetail'
 export * from './Gallery'
 export type { KeptPhoto } from './keepPhotos'
 export * from './PhotoButtons'

@@ -1,3 +1,4 @@
+export * from './announce'
 export * from './boundaries'
 export * from './Button'
 export * from './Card'

@@ -21,7 +21,7 @@ export function PartialBanner(): ReactNode {
   return (
     <Row gap="m" style={[styles.banner, { backgroundColor: attentionTint }]}>
       <Icon of={GAP_ICONS[gap]} tone="attention" />
-      <Text kind="label" tone="attention" maxFontSizeMultiplier={1.3} aria-live="polite" grow>
+      <Text kind="label" tone="attention" maxFontSizeMultiplier={1.3} grow>
         {t(`${gap}.line`)}
       </Text>
     </Row>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
 import { create } from 'zustand'
+import { announce } from './announce'
 
 export interface ToastMessage {
   text: string
@@ -17,7 +17,7 @@ export function hideToast(): void {
 /** Returns a function that takes the message back, for when it is no longer true. */
 export function showToast(message: ToastMessage): () => void {
   useToastMessage.setState(message, true)
-  AccessibilityInfo.announceForAccessibility(message.text)
+  announce(message.text)
   return () => {
     if (useToastMessage.getState() === message) hideToast()
   }

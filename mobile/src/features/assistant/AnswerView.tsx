@@ -20,7 +20,7 @@ export function AnswerView({ message, cited, onPick }: Props): ReactNode {
   return (
     <Column>
       <Column gap="xs">
-        <Text kind={items.length > 0 ? 'strong' : 'body'} aria-live="polite" selectable>
+        <Text kind={items.length > 0 ? 'strong' : 'body'} selectable>
           {opening}
         </Text>
         <FirstFew

@@ -5,9 +5,10 @@ import {
   type Suggestion,
 } from '@broodbook/domain/assistant'
 import { useState } from 'react'
+import { useFailureText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { useAccount, usePreferences } from '@/core/session'
-import { useAction, useCaveat } from '@/core/ui'
+import { announce, useAction, useCaveat } from '@/core/ui'
 import { answerOnPhone, answerOnServer, type WeightReader } from './answers'
 import { saveAnswer, saveQuestion, type Question } from './chat'
 
@@ -26,6 +27,7 @@ export function useAsking(readWeights: WeightReader): Asking {
   const { journal, api } = useAccount()
   const { reportError } = useServices()
   const preferences = usePreferences()
+  const explain = useFailureText()
   const readCaveat = useCaveat()
   const means = { journal, api, preferences, readWeights }
   const [attempts, setAttempts] = useState<Asking['attempts']>({})
@@ -38,9 +40,11 @@ export function useAsking(readWeights: WeightReader): Asking {
       const [answer, { sentence }] = await Promise.all([coming, readCaveat()])
       const text = sentence ? `${sentence}\n${answer.text}` : answer.text
       await journal.write((writer) => saveAnswer(writer, question, { ...answer, text }))
+      announce(text)
     } catch (error) {
       reportError('action', error)
       note({ state: 'failed', error })
+      announce(explain(error))
     }
   }
 

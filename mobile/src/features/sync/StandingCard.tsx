@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Card, Column, IconTile, Row, Text } from '@/core/ui'
+import { Announcement, Card, Column, IconTile, Row, Text } from '@/core/ui'
 import { useStanding } from './useStanding'
 
 export function StandingCard(): ReactNode {
@@ -8,10 +8,11 @@ export function StandingCard(): ReactNode {
 
   return (
     <Card>
+      <Announcement text={standing.headline} />
       <Row gap="m" align="flex-start">
         <IconTile icon={standing.icon} />
         <Column gap="hair" grow>
-          <Text kind="lead" tone={standing.status} aria-live="polite">
+          <Text kind="lead" tone={standing.status}>
             {standing.headline}
           </Text>
           {standing.details.map((detail) => (

@@ -25,8 +25,7 @@ export function MarkedPicture({
   const radius = ringRadiusOn(photo) * width
   return (
     <View aria-hidden style={{ width: '100%', aspectRatio: width / height, pointerEvents: 'none' }}>
-      {/* Android would otherwise decode it at the screen's size, too coarse to zoom into. */}
-      <Image source={{ uri }} resizeMethod="none" style={StyleSheet.absoluteFill} />
+      <Image source={{ uri }} style={StyleSheet.absoluteFill} />
       <Svg viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
         {uncountedParts(photo).map((part) => (
           <Rect

@@ -5,6 +5,7 @@ import { useRef, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit'
 import { useCommonText } from '@/core/i18n'
+import { FullDetail } from '@/core/photos'
 import { space } from '@/core/theme'
 import { Button, Cover, IconButton, Text } from '@/core/ui'
 import { MarkedPicture, ringRadiusOn } from './MarkedPicture'
@@ -59,9 +60,9 @@ export function Marker({ photo, picture, onChange, onClose }: Props): ReactNode 
         }
       >
         <ResumableZoom ref={zoom} maxScale={MOST_ZOOM} onTap={tap}>
-          <View style={{ width }}>
+          <FullDetail width={width} height={width / aspect} pixelsWide={picture.width}>
             <MarkedPicture photo={photo} picture={picture} />
-          </View>
+          </FullDetail>
         </ResumableZoom>
       </View>
       <Text kind="small" tone="inkSoft" centered style={{ padding: space.s }}>
