@@ -34,8 +34,9 @@ export const taskDescription = {
   parents: { hiveId: 'hive', apiaryId: 'apiary' },
   dateField: 'dueAt',
   mergeGroups: [['hiveId', 'apiaryId']],
-  redated({ dueAt, doneAt }, { days }) {
-    return doneAt === null ? { dueAt: addDays(dueAt, days).toISOString() } : {}
+  redated({ dueAt, doneAt, courseId }, { days }) {
+    // A course's task follows its treatments, whichever act made it.
+    return doneAt === null && courseId === null ? { dueAt: addDays(dueAt, days).toISOString() } : {}
   },
   changesByActs: [
     { field: 'restockActId' },

@@ -17,6 +17,11 @@ export function hemisphereOf(apiaries: Pick<Apiary, 'lat'>[]): Hemisphere {
   return sumBy(apiaries, ({ lat }) => Math.sign(lat ?? 0)) < 0 ? 'south' : 'north'
 }
 
+/** An apiary with no location is taken to lie where the keeper's others do. */
+export function hemisphereAt(apiary: Pick<Apiary, 'lat'>, all: Pick<Apiary, 'lat'>[]): Hemisphere {
+  return hemisphereOf(apiary.lat === null ? all : [apiary])
+}
+
 /** A season runs from midwinter to midwinter, so that one summer's honey is never split. */
 export function seasonOf(year: number, hemisphere: Hemisphere): Season {
   if (hemisphere === 'north') {

@@ -33,6 +33,9 @@ export function nextOccurrence(task: Task, now: Date): Task | null {
     doneAt: null,
     actId: null,
     importId: null,
+    courseId: null,
+    pass: null,
+    doneActId: null,
   }
 }
 

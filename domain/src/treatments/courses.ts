@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit/array/sortBy'
 import { dayOf } from '../dates'
 import type { HiveEvent, Task } from '../records'
 import { daysOfWithdrawal } from './repeat'
+import { lastPassOf } from './series'
 import { lastDayOf, type Treatment } from './withdrawal'
 
 export type Pass = Treatment & Pick<HiveEvent, 'id' | 'product' | 'courseId' | 'pass'>
@@ -18,7 +19,7 @@ export type Course<P extends Pass = Pass> = P & {
 }
 
 function seriesOf<P extends Pass>(first: P, given: P[], openTasks: PlannedPass[]): Course<P> {
-  const lastPass = Math.max(...given.map(({ pass }) => pass ?? 0))
+  const lastPass = lastPassOf(given)?.pass ?? 0
   const planned = sortBy(
     openTasks.filter((task) => task.courseId === first.courseId && (task.pass ?? 0) > lastPass),
     ['dueAt'],

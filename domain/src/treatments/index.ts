@@ -1,5 +1,6 @@
 export * from './courses'
 export * from './miteDrop'
 export * from './repeat'
+export * from './series'
 export * from './takeOuts'
 export * from './withdrawal'

@@ -14,7 +14,7 @@ export const LEGAL_FIELDS = [
   'photoKeys',
 ] as const
 
-const COPIED = ['product', 'dose', 'method', ...LEGAL_FIELDS] as const
+const COPIED = ['product', 'dose', 'method', 'passes', 'passEveryDays', ...LEGAL_FIELDS] as const
 
 export type ProductUse = Treatment & Pick<HiveEvent, (typeof COPIED)[number]>
 

@@ -15,7 +15,7 @@ import {
   type Task,
 } from '../records'
 
-const TAKE_OUT_HOUR = 9
+export const TASK_HOUR = 9
 
 type TreatedHive = Pick<Hive, 'id' | 'name' | 'apiaryId'>
 
@@ -33,7 +33,7 @@ export interface TakeOut {
 }
 
 /** Never ends on half of an emoji, which could not be saved. */
-function shortened(text: string, length: number): string {
+export function shortened(text: string, length: number): string {
   return text.slice(0, length).replace(/[\ud800-\udbff]$/, '')
 }
 
@@ -54,7 +54,7 @@ export function takeOutTask(
   return {
     ...placeOf(hives),
     title: shortened(title, LIMITS.line),
-    dueAt: setHours(startOf(lastDay), TAKE_OUT_HOUR).toISOString(),
+    dueAt: setHours(startOf(lastDay), TASK_HOUR).toISOString(),
     reminderOffsetMin: 0,
   }
 }

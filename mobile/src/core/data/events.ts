@@ -1,8 +1,17 @@
 import { dayOf } from '@broodbook/domain/dates'
-import type { HiveEvent } from '@broodbook/domain/records'
-import { restrictsHarvestOn, type Treatment } from '@broodbook/domain/treatments'
-import { and, desc, eq, inArray, isNotNull, max, sql, type SQL } from 'drizzle-orm'
-import { events, hives, type Db } from '@/core/journal'
+import type { HiveEvent, Task } from '@broodbook/domain/records'
+import {
+  asPlanned,
+  coursesOf,
+  restrictsHarvestOn,
+  type Course,
+  type Treatment,
+} from '@broodbook/domain/treatments'
+import { and, desc, eq, getTableColumns, inArray, isNotNull, max, sql, type SQL } from 'drizzle-orm'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { pick } from 'es-toolkit/object/pick'
+import { events, hives, tasks, type Db } from '@/core/journal'
+import { hivesAwaitingTask, isOpenTask } from './openTasks'
 import type { Work } from './work'
 
 const MAX_CHOICES = 6
@@ -22,26 +31,57 @@ export async function readLastUses(db: Db, kind: 'treatment' | 'feeding'): Promi
   return rows.map(({ event }) => event)
 }
 
-export type GivenTreatment = Treatment & Pick<HiveEvent, 'id' | 'hiveId' | 'product'>
+const PASS_FIELDS = [
+  ...['id', 'hiveId', 'product', 'at', 'lastDayOn', 'withdrawalDays', 'withdrawalEndsOn'],
+  ...['courseId', 'pass', 'passes', 'passEveryDays'],
+] as const
 
-/** Whether a treatment or its withdrawal may last until a day. It errs by a day, for time zones. */
+export type GivenTreatment = Course<Pick<HiveEvent, (typeof PASS_FIELDS)[number]>>
+
+/** An open task of a course, with the hives that it is for. */
+export type CourseTask = Task & { hiveIds: string[] }
+
+/**
+ * Whether a treatment or its withdrawal may last until a day. A pass lasts as long as its series.
+ * It errs by a day, for time zones.
+ */
 export function mayLastUntil(day: string): SQL {
-  return sql`(withdrawal_ends_on >= ${day} or
+  const byItself = sql`(withdrawal_ends_on >= ${day} or
     julianday(coalesce(last_day_on, at)) + coalesce(withdrawal_days, 0) + 1 >= julianday(${day}))`
+  return sql`(${byItself} or course_id in (
+    select course_id from ${events} where course_id is not null and ${byItself}
+    union select course_id from ${tasks} where course_id is not null and ${isOpenTask}))`
 }
 
-/** Leaves out those that were over, withdrawal and all, before `fromDay`. */
-export function readTreatments(
+export function readCourseTasks(db: Db): Promise<CourseTask[]> {
+  const hiveIds = sql`(select json_group_array(hive_id) from (${hivesAwaitingTask}))`
+  return db
+    .select({ ...getTableColumns(tasks), hiveIds: hiveIds.mapWith(JSON.parse) })
+    .from(tasks)
+    .where(and(isNotNull(tasks.courseId), isOpenTask))
+}
+
+/** A series is one treatment. Those that were over before `fromDay`, withdrawal and all, may be left out. */
+export async function readTreatments(
   db: Db,
   hiveIds: string[],
   fromDay: string,
 ): Promise<GivenTreatment[]> {
-  const { id, hiveId, product, at, lastDayOn, withdrawalDays, withdrawalEndsOn } = events
-  return db
-    .select({ id, hiveId, product, at, lastDayOn, withdrawalDays, withdrawalEndsOn })
+  if (hiveIds.length === 0) return []
+  const passes = await db
+    .select(pick(getTableColumns(events), PASS_FIELDS))
     .from(events)
-    .where(and(inArray(hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)))
-    .orderBy(hiveId, at, id)
+    .where(
+      and(inArray(events.hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)),
+    )
+    .orderBy(events.hiveId, events.at, events.id)
+  const awaited = (await readCourseTasks(db)).flatMap((task) =>
+    task.hiveIds.map((hiveId) => ({ ...pick(task, ['id', 'courseId', 'pass', 'dueAt']), hiveId })),
+  )
+  const tasksOf = groupBy(awaited, ({ hiveId }) => hiveId)
+  return Object.entries(groupBy(passes, ({ hiveId }) => hiveId)).flatMap(([hiveId, ofHive]) =>
+    coursesOf(ofHive, tasksOf[hiveId] ?? []),
+  )
 }
 
 /** The hives in which a harvest among `works` falls under a treatment, old or among `works` too. */
@@ -55,7 +95,7 @@ export async function hivesUnfitForHarvest<H extends { id: string }>(
   if (!firstDay) return []
   const restricts = (treatment: Treatment): boolean =>
     days.some((day) => restrictsHarvestOn(treatment, day))
-  if (works.some((work) => work.kind === 'treatment' && restricts(work))) return targets
+  if (works.some((work) => work.kind === 'treatment' && restricts(asPlanned(work)))) return targets
 
   const given = await readTreatments(
     db,

@@ -1,27 +1,33 @@
 import type { Hive, HiveEvent } from '@broodbook/domain/records'
-import { takeOutTask } from '@broodbook/domain/treatments'
+import { takeOutTask, type CourseTitles } from '@broodbook/domain/treatments'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Writer } from '@/core/journal'
 import type { ActWriter } from './acts'
+import { startCourse } from './courses'
 import { editInAct, type Scope } from './editAct'
 import { eventFieldsOf, workOf, type Work } from './work'
 
 export type WorkedHive = Pick<Hive, 'id' | 'name' | 'apiaryId'>
 
+export type TaskTitles = CourseTitles & { takeOut: string }
+
 export async function addWork(
   act: ActWriter,
   hives: WorkedHive[],
   work: Work,
-  takeOutTitle: string,
+  titles: TaskTitles,
 ): Promise<void> {
   const event = eventFieldsOf(work)
   const takeOutOn = work.takeOutTask ? work.lastDayOn : null
   for (const neighbours of Object.values(groupBy(hives, ({ apiaryId }) => apiaryId))) {
     const takeOutTaskId =
-      takeOutOn && (await act.create('task', takeOutTask(neighbours, takeOutOn, takeOutTitle)))
+      takeOutOn && (await act.create('task', takeOutTask(neighbours, takeOutOn, titles.takeOut)))
+    const recount = work.recountTask ? titles.recount : null
+    const courseId = await startCourse(act, neighbours, work, { ...titles, recount })
+    const links = { takeOutTaskId, courseId, pass: work.passes === null ? null : 1 }
     await act.createMany(
       'event',
-      neighbours.map(({ id }) => ({ fields: { ...event, hiveId: id, takeOutTaskId } })),
+      neighbours.map(({ id }) => ({ fields: { ...event, ...links, hiveId: id } })),
     )
   }
 }

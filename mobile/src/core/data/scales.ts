@@ -1,5 +1,5 @@
 import { mayHaveSwarmed, type WeightDrop } from '@broodbook/domain/devices'
-import { hemisphereOf } from '@broodbook/domain/season'
+import { hemisphereAt } from '@broodbook/domain/season'
 import { and, eq, gte, sql, type SQL } from 'drizzle-orm'
 import {
   apiaries,
@@ -8,6 +8,7 @@ import {
   events,
   hives,
   inspections,
+  miteWashes,
   varroaCounts,
   weightDrops,
   type Db,
@@ -33,6 +34,7 @@ const visitsAroundDrop = sql`(select json_group_array(at) from (
     select at from ${events}
       where (hive_id = ${hives.id} or other_hive_id = ${hives.id}) and kind <> 'note'
     union all select at from ${varroaCounts} where hive_id = ${hives.id}
+    union all select at from ${miteWashes} where hive_id = ${hives.id}
   ) where abs(julianday(at) - julianday(${weightDrops.at})) < 1)`
 
 /** By hive id, for those that may have swarmed. `which` is a condition on the hives table. */
@@ -59,7 +61,7 @@ export async function readSuspectedSwarms(db: Db, which?: SQL): Promise<Map<stri
 
   const everyApiary = await db.select({ lat: apiaries.lat }).from(apiaries)
   const suspected = rows.filter((row) => {
-    const hemisphere = hemisphereOf(row.lat === null ? everyApiary : [row])
+    const hemisphere = hemisphereAt(row, everyApiary)
     return mayHaveSwarmed(row.drop, { ...row, hemisphere })
   })
   return new Map(suspected.map(({ hiveId, drop }) => [hiveId, drop]))

@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit/array/uniq'
 import { xorBy } from 'es-toolkit/array/xorBy'
 import { events, hives, tasks, type Db, type Writer } from '@/core/journal'
 import { readRecordsWhere } from './acts'
+import { withCourseTasks } from './courseTasks'
 import { removeTask } from './taskChanges'
 
 function readTreated(db: Db): Promise<Treated[]> {
@@ -21,10 +22,10 @@ function readTreated(db: Db): Promise<Treated[]> {
     .where(and(isNull(tasks.doneAt), isNull(tasks.restockActId)))
 }
 
-/** Runs writes to treatments or hives, and makes the open tasks to take treatments out follow. */
+/** Runs writes to treatments or hives, and makes their open tasks follow, a course's among them. */
 export async function withTakeOuts(writer: Writer, work: () => Promise<void>): Promise<void> {
   const before = await readTreated(writer.db)
-  await work()
+  await withCourseTasks(writer, work)
   const after = await readTreated(writer.db)
 
   const changed = xorBy(before, after, (treated) => JSON.stringify(treated))

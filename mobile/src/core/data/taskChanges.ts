@@ -3,6 +3,7 @@ import { changedFields, isStampOfTheApp, timeOf } from '@broodbook/domain/sync'
 import { nextOccurrence } from '@broodbook/domain/tasks'
 import { omitBy } from 'es-toolkit/object/omitBy'
 import { findRecord, readVersion, RecordGone, type Db, type Writer } from '@/core/journal'
+import { withCourseTasks } from './courseTasks'
 import { followTask, nextUsableId, repeatOf } from './taskSeries'
 
 /** The next occurrence that an Undo left behind, and that `isOpenTask` hides. */
@@ -47,7 +48,8 @@ export async function editTask(
   form: Partial<Fields<'task'>>,
   now = new Date(),
 ): Promise<void> {
-  await writer.edit('task', opened, form)
+  const edit = (): Promise<void> => writer.edit('task', opened, form)
+  await (opened.pass ? withCourseTasks(writer, edit) : edit())
   if (opened.doneAt !== null) return
   await followTask(writer, opened.id, { now })
 

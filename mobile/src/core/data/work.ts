@@ -17,6 +17,9 @@ export function isWorkKind(kind: string | undefined): kind is WorkKind {
 export const workFields = eventFields.omit({ hiveId: true }).extend({
   kind: z.enum(WORK_KINDS),
   takeOutTask: z.boolean().default(false),
+  recountTask: z.boolean().default(false),
+  /** A new treatment that is the first pass of a series. */
+  startsSeries: z.boolean().default(false),
 })
 
 /** A feeding, treatment or harvest as a form holds it, for any number of hives. */
@@ -32,6 +35,8 @@ function problemsOf(work: Work): Partial<Record<keyof Work, string | false>> {
   const typedEnd = work.withdrawalDays === null ? work.withdrawalEndsOn : null
   return {
     product: !work.product?.trim() && 'required',
+    passEveryDays: work.startsSeries && work.passEveryDays === null && 'required',
+    passes: work.startsSeries && work.passes === null && 'required',
     lastDayOn: lastDayOf(work) < dayOf(work.at) && 'before_first_day',
     withdrawalEndsOn: typedEnd !== null && typedEnd < lastDayOf(work) && 'before_last_day',
   }
@@ -56,7 +61,7 @@ export function workOf(event: Fields<'event'>): Work {
 }
 
 export function eventFieldsOf(work: Work): Omit<Fields<'event'>, 'hiveId'> {
-  const fields = omit(work, ['takeOutTask'])
+  const fields = omit(work, ['takeOutTask', 'recountTask', 'startsSeries'])
   const { feedType, product, amountKg } = fields
   return {
     ...fields,

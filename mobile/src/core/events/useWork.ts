@@ -17,7 +17,7 @@ export interface WorkOptions {
   messages: Record<string, string>
   /** Asks before a harvest under treatment or withdrawal, naming the hives. Otherwise true. */
   confirm(hives: WorkedHive[], works: Work[]): Promise<boolean>
-  /** Writes each work for each hive, and any task to take a treatment out. */
+  /** Writes each work for each hive, and the tasks that follow from a treatment. */
   write(act: ActWriter, hives: WorkedHive[], works: Work[]): Promise<void>
 }
 
@@ -42,7 +42,12 @@ export function useWork(): WorkOptions {
     },
     async write(act, hives, works) {
       for (const work of works) {
-        await addWork(act, hives, work, t('takeOut.title', { product: work.product ?? '' }))
+        const product = work.product?.trim() ?? ''
+        await addWork(act, hives, work, {
+          takeOut: t('takeOut.title', { product }),
+          pass: (pass) => t('series.task', { product, pass, passes: work.passes ?? pass }),
+          recount: t('recount.title', { product }),
+        })
       }
     },
   }

@@ -20,6 +20,40 @@ export const work: Phrases['work'] = {
     detail: 'Legt eine Aufgabe für den %{date} an',
     title: '%{product} entnehmen',
   },
+  methods: {
+    strips: 'Streifen',
+    trickled: 'Geträufelt',
+    vaporised: 'Verdampft',
+    sprayed: 'Gesprüht',
+    evaporator: 'Verdunster',
+    gel: 'Gel oder Pad',
+    other: 'Andere',
+    name: 'Name der Methode',
+  },
+  series: {
+    offer: 'Als Serie wiederholen',
+    detail: 'Legt für jeden weiteren Durchgang eine Aufgabe an',
+    every: 'Alle … Tage',
+    times: 'Durchgänge',
+    plan: {
+      one: 'Täglich, %{passes}-mal. Der letzte Durchgang ist am %{date}.',
+      other: 'Alle %{count} Tage, %{passes}-mal. Der letzte Durchgang ist am %{date}.',
+    },
+    pass: 'Durchgang %{pass} von %{passes}',
+    task: '%{product}, Durchgang %{pass} von %{passes}',
+  },
+  recount: {
+    offer: 'An die Erfolgskontrolle erinnern',
+    detail: 'Legt eine Aufgabe für den %{date} an, wenn der Milbenfall wieder natürlich ist',
+    title: 'Milben zählen nach %{product}',
+  },
+  supersOn: {
+    title: 'Mit aufgesetztem Honigraum behandeln?',
+    message: {
+      one: '%{names} hat einen Honigraum. Prüfe, ob die Packungsbeilage das erlaubt.',
+      other: '%{names} haben Honigräume. Prüfe, ob die Packungsbeilage das erlaubt.',
+    },
+  },
   legal: {
     title: 'Für das Bestandsbuch',
     detail: 'Menge, Charge, Lieferant, Beleg',

@@ -18,6 +18,40 @@ export const work = {
     detail: 'Adds a task for %{date}',
     title: 'Take out %{product}',
   },
+  methods: {
+    strips: 'Strips',
+    trickled: 'Trickled',
+    vaporised: 'Vaporised',
+    sprayed: 'Sprayed',
+    evaporator: 'Evaporator',
+    gel: 'Gel or pad',
+    other: 'Other',
+    name: 'Name of the method',
+  },
+  series: {
+    offer: 'Repeat it as a series',
+    detail: 'Adds a task for each later pass',
+    every: 'Every … days',
+    times: 'Times in all',
+    plan: {
+      one: 'Every day, %{passes} times. The last pass is on %{date}.',
+      other: 'Every %{count} days, %{passes} times. The last pass is on %{date}.',
+    },
+    pass: 'Pass %{pass} of %{passes}',
+    task: '%{product}, pass %{pass} of %{passes}',
+  },
+  recount: {
+    offer: 'Remind me to count again',
+    detail: 'Adds a task for %{date}, when the drop is natural again',
+    title: 'Count mites again after %{product}',
+  },
+  supersOn: {
+    title: 'Treat with supers on?',
+    message: {
+      one: '%{names} has supers on. Check that the product’s label allows it.',
+      other: '%{names} have supers on. Check that the product’s label allows it.',
+    },
+  },
   legal: {
     title: 'For the medicine register',
     detail: 'Quantity, batch, supplier, receipt',

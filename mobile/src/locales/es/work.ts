@@ -20,6 +20,40 @@ export const work: Phrases['work'] = {
     detail: 'Añade una tarea para el %{date}',
     title: 'Retirar %{product}',
   },
+  methods: {
+    strips: 'Tiras',
+    trickled: 'Goteo',
+    vaporised: 'Sublimación',
+    sprayed: 'Pulverización',
+    evaporator: 'Evaporador',
+    gel: 'Gel o tableta',
+    other: 'Otro',
+    name: 'Nombre del método',
+  },
+  series: {
+    offer: 'Repetir en serie',
+    detail: 'Añade una tarea por cada aplicación siguiente',
+    every: 'Cada … días',
+    times: 'Veces en total',
+    plan: {
+      one: 'Cada día, %{passes} veces. La última aplicación es el %{date}.',
+      other: 'Cada %{count} días, %{passes} veces. La última aplicación es el %{date}.',
+    },
+    pass: 'Aplicación %{pass} de %{passes}',
+    task: '%{product}, aplicación %{pass} de %{passes}',
+  },
+  recount: {
+    offer: 'Recordarme volver a contar',
+    detail: 'Añade una tarea para el %{date}, cuando la caída vuelve a ser natural',
+    title: 'Volver a contar ácaros tras %{product}',
+  },
+  supersOn: {
+    title: '¿Tratar con alzas puestas?',
+    message: {
+      one: '%{names} tiene alzas puestas. Comprueba que el prospecto lo permite.',
+      other: '%{names} tienen alzas puestas. Comprueba que el prospecto lo permite.',
+    },
+  },
   legal: {
     title: 'Para el registro de tratamientos',
     detail: 'Cantidad, lote, proveedor, comprobante',

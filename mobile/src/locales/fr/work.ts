@@ -20,6 +20,40 @@ export const work: Phrases['work'] = {
     detail: 'Ajoute une tâche pour le %{date}',
     title: 'Retirer %{product}',
   },
+  methods: {
+    strips: 'Lanières',
+    trickled: 'Dégouttement',
+    vaporised: 'Sublimation',
+    sprayed: 'Pulvérisation',
+    evaporator: 'Diffuseur',
+    gel: 'Gel ou plaquette',
+    other: 'Autre',
+    name: 'Nom de la méthode',
+  },
+  series: {
+    offer: 'Répéter en série',
+    detail: 'Ajoute une tâche pour chaque passage suivant',
+    every: 'Tous les … jours',
+    times: 'Passages en tout',
+    plan: {
+      one: 'Chaque jour, %{passes} fois. Le dernier passage a lieu le %{date}.',
+      other: 'Tous les %{count} jours, %{passes} fois. Le dernier passage a lieu le %{date}.',
+    },
+    pass: 'Passage %{pass} sur %{passes}',
+    task: '%{product}, passage %{pass} sur %{passes}',
+  },
+  recount: {
+    offer: 'Me rappeler de recompter',
+    detail: 'Ajoute une tâche pour le %{date}, quand la chute redevient naturelle',
+    title: 'Recompter les varroas après %{product}',
+  },
+  supersOn: {
+    title: 'Traiter avec les hausses en place ?',
+    message: {
+      one: '%{names} porte des hausses. Vérifiez que la notice du produit le permet.',
+      other: '%{names} portent des hausses. Vérifiez que la notice du produit le permet.',
+    },
+  },
   legal: {
     title: 'Pour le registre d’élevage',
     detail: 'Quantité, lot, fournisseur, justificatif',

@@ -1,0 +1,13 @@
+import type { Phrases } from '../phrases'
+
+export const miteLevels: Phrases['miteLevels'] = {
+  perDay: '%{value} al día',
+  percent: '%{value}\u00a0%',
+  limit: { is: 'Límite del mes: %{limit}', over: 'Supera el límite del mes (%{limit})' },
+  treated: { during: 'Durante el tratamiento', after: 'En los 14 días tras tratar' },
+  outcome: {
+    afterwards: 'Después, %{amount}',
+    over: '%{change}, por encima del límite',
+    within: '%{change}, dentro del límite',
+  },
+}
