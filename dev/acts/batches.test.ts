@@ -17,6 +17,7 @@ import {
 import { tasks } from '@/core/journal'
 import { strips } from './doings'
 import { newYard, noonOf, type Yard } from './yard'
+import { TASK_TITLES } from '../testing/series'
 
 const later = { at: noonOf('2026-08-20') }
 
@@ -26,7 +27,7 @@ let batch: Act
 beforeEach(async () => {
   yard = await newYard()
   const treatment = { ...strips(noonOf('2026-08-01')), keepsLength: false }
-  batch = await yard.act((act) => addWork(act, yard.hives.slice(0, 3), treatment, 'Take out'))
+  batch = await yard.act((act) => addWork(act, yard.hives.slice(0, 3), treatment, TASK_TITLES))
 })
 
 function edit(index: number, scope: Scope, changes: Partial<Work>) {

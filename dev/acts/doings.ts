@@ -16,6 +16,7 @@ import {
 import { mergeHive, NEW_HIVE, splitHive, type Split } from '@/features/events/colonyChanges'
 import { addQueen } from '@/features/queens/saveQueen'
 import { a } from '../testing/records'
+import { TASK_TITLES } from '../testing/series'
 
 /** Six weeks as last time, with ten days' wait and a task to take them out. */
 export function strips(at: string): Work {
@@ -53,8 +54,8 @@ export async function visit(
   treatment = strips(at),
 ): Promise<void> {
   await act.create('inspection', { hiveId: hive.id, at })
-  await addWork(act, [hive], { ...emptyWork('feeding'), at, amountKg: 2 }, '')
-  await addWork(act, [hive], treatment, 'Take out Strips')
+  await addWork(act, [hive], { ...emptyWork('feeding'), at, amountKg: 2 }, TASK_TITLES)
+  await addWork(act, [hive], treatment, TASK_TITLES)
   await flagHive(act, hive.id, { flag: 'yellow', flagNote: 'Recount' })
 }
 
@@ -89,9 +90,9 @@ export const DOINGS: Record<string, (act: ActWriter, picks: Picks) => Promise<un
     moveHives(act, [{ id: hive.id, name: newName }], yes ? otherApiaryId : hive.apiaryId, { at }),
   visit: (act, { hive, at }) => visit(act, hive, at),
   moveYard: (act, picks) => moveHives(act, yardOf(picks), picks.otherApiaryId, { at: picks.at }),
-  treatYard: (act, picks) => addWork(act, yardOf(picks), strips(picks.at), 'Take out Strips'),
+  treatYard: (act, picks) => addWork(act, yardOf(picks), strips(picks.at), TASK_TITLES),
   harvestYard: (act, picks) =>
-    addWork(act, yardOf(picks), { ...emptyWork('harvest'), at: picks.at, honeyKg: 9 }, ''),
+    addWork(act, yardOf(picks), { ...emptyWork('harvest'), at: picks.at, honeyKg: 9 }, TASK_TITLES),
   async flagYard(act, picks) {
     for (const { id } of yardOf(picks)) await flagHive(act, id, { flag: 'blue', flagNote: '' })
   },

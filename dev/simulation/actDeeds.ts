@@ -19,6 +19,7 @@ import { addQueen } from '@/features/queens/saveQueen'
 import { a } from '../testing/records'
 import type { Held } from './copy'
 import type { Hands } from './hands'
+import { TASK_TITLES } from '../testing/series'
 
 /** Each time is later than the last, and every third is on another day. */
 function nextTime({ number }: Hands): string {
@@ -79,7 +80,7 @@ async function treatYard(hands: Hands): Promise<void> {
     keepsLength: true,
     takeOutTask: true,
   }
-  await addWork(act, hives, { ...emptyWork('treatment'), ...strips }, 'Take out Strips')
+  await addWork(act, hives, { ...emptyWork('treatment'), ...strips }, TASK_TITLES)
 }
 
 async function redate(hands: Hands): Promise<void> {

@@ -17,7 +17,7 @@ import type { Db, Writer } from '@/core/journal'
 import { localTime } from './records'
 
 export const TASK_TITLES: TaskTitles = {
-  takeOut: 'Take out',
+  takeOut: 'Take out Strips',
   pass: (pass) => `Pass ${pass}`,
   recount: 'Recount',
 }

@@ -1,6 +1,7 @@
 import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
 import { a } from '@broodbook/dev/testing/records'
 import { fieldErrors } from '@broodbook/domain/records'
+import { TASK_TITLES } from '@broodbook/dev/testing/series'
 import { expect, it } from 'vitest'
 import { tasks } from '@/core/journal'
 import { startAct } from './acts'
@@ -31,7 +32,7 @@ it('makes one task for the apiary to take a treatment out of many hives', async 
   const journal = await emptyJournal()
 
   await journal.write((writer) =>
-    addWork(startAct(writer), [h1, h2], { ...strips, takeOutTask: true }, 'Take out Strips'),
+    addWork(startAct(writer), [h1, h2], { ...strips, takeOutTask: true }, TASK_TITLES),
   )
 
   expect(await journal.read((db) => db.select().from(tasks))).toMatchObject([
@@ -41,7 +42,7 @@ it('makes one task for the apiary to take a treatment out of many hives', async 
 
 it('finds only the treated hives unfit for a harvest', async () => {
   const journal = await emptyJournal()
-  await journal.write((writer) => addWork(startAct(writer), [h2], strips, ''))
+  await journal.write((writer) => addWork(startAct(writer), [h2], strips, TASK_TITLES))
 
   expect(await journal.read((db) => hivesUnfitForHarvest(db, [h1, h2], [harvest]))).toEqual([h2])
 })
@@ -60,7 +61,7 @@ it('offers each product once, as it was last used', async () => {
     const hive = await adder(writer)('hive')
     for (const year of [2024, 2026, 2025]) {
       const use = { ...strips, at: new Date(year, 7, 1).toISOString(), dose: `as in ${year}` }
-      await addWork(startAct(writer), [hive], use, '')
+      await addWork(startAct(writer), [hive], use, TASK_TITLES)
     }
   })
 
