@@ -70,7 +70,7 @@ it('no longer moves a hive that was given a date of its own', async () => {
 describe('the task to take it out', () => {
   async function takeOuts() {
     const open = await yard.read((db) =>
-      readTasks(db, and(isOpenTask, eq(tasks.title, 'Take out'))),
+      readTasks(db, and(isOpenTask, eq(tasks.title, 'Take out Strips'))),
     )
     return open.map((task) => [placeName(task), dayOf(task.dueAt), task.note])
   }
