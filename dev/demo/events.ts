@@ -61,6 +61,8 @@ export function eventsOf(hive: DemoHive, place: number): Change[] {
       kind: 'colonyChange',
       at: at(-110),
       change: 'died',
+      deathCause: 'starvation',
+      formerStatus: 'active',
       note: 'Small cluster, cut off from its stores.',
     },
     'spring harvest': hive.story !== 'died' && {
@@ -71,8 +73,13 @@ export function eventsOf(hive: DemoHive, place: number): Change[] {
     },
     'summer treatment': hive.story === 'mites' && thymolFrom(-5),
   }
+  // Each job was done for a whole apiary at once.
+  const ofAct = (name: string): { hiveId: string; actId: string } => ({
+    hiveId: demoId(hive.name),
+    actId: demoId(`${hive.apiary} ${name}`),
+  })
   return Object.entries(events).flatMap(([name, fields]) =>
-    fields ? entry('event', `${hive.name} ${name}`, { hiveId: demoId(hive.name), ...fields }) : [],
+    fields ? entry('event', `${hive.name} ${name}`, { ...ofAct(name), ...fields }) : [],
   )
 }
 

@@ -1,5 +1,6 @@
 import type { NewFields } from '@broodbook/domain/records'
 import type { Change } from '@broodbook/domain/sync'
+import { colonyChanges } from './changes'
 import { at, demoId, entry, on } from './entry'
 import { eventsOf, miteCountsOf } from './events'
 import { inspectionsOf } from './inspections'
@@ -51,6 +52,7 @@ export function demoJournal(): Change[] {
   return [
     ...APIARIES.map((apiary) => entry('apiary', apiary.name, { ...apiary, createdAt: at(-770) })),
     ...HIVES.flatMap(historyOf),
+    ...colonyChanges(),
     ...TASKS.map((task) => entry('task', task.title, task)),
   ]
 }

@@ -8,7 +8,7 @@ import type { DemoHive } from './yards'
 const ENDINGS: Record<string, Partial<NewFields<'queen'>>> = {
   queenless: { endedOn: on(-19), endReason: 'lost' },
   requeened: { endedOn: on(-4), endReason: 'replaced' },
-  died: { endedOn: on(-110), endReason: 'died' },
+  died: { endedOn: on(-110), endReason: 'died', endActId: demoId('North Field death') },
 }
 
 export function queensOf(hive: DemoHive, place: number): Change[] {

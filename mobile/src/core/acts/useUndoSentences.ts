@@ -59,11 +59,12 @@ export function useUndoSentences(): (undo: Undo) => string[] {
     ]
   }
 
-  function ofRemoval(member: Member, goingBack: Set<string>): Said[] {
+  function ofRemoval(member: Member, removed: Set<string>, goingBack: Set<string>): Said[] {
     const { type, record } = member
     if (type === 'hive') return [['will.deleteHive']]
     if (type === 'apiary') return [['will.deleteApiary', { name: record.name }]]
-    if (type === 'queen') return [['will.deleteQueen', { year: record.year }]]
+    if (type === 'queen')
+      return [!removed.has(record.hiveId) && ['will.deleteQueen', { year: record.year }]]
     if (type === 'task') return [['will.deleteTask', { title: record.title }]]
     const hasContent = ('note' in record && record.note !== '') || photoKeysOf(record).length > 0
     return [
@@ -86,6 +87,7 @@ export function useUndoSentences(): (undo: Undo) => string[] {
 
   return (undo) => {
     const hives = keyBy(undo.setting.hives, ({ id }) => id)
+    const removed = new Set(undo.removals.map(({ record }) => record.id))
     const goingBack = new Set(
       undo.edits.filter(({ fields }) => 'apiaryId' in fields).map(({ record }) => record.id),
     )
@@ -93,7 +95,7 @@ export function useUndoSentences(): (undo: Undo) => string[] {
       compact(all).map((said) => ({ said, hive: hives[hiveIdOf(member) ?? ''] }))
     const statements = [
       ...undo.edits.flatMap((edit) => about(edit, ofEdit(edit, undo))),
-      ...undo.removals.flatMap((member) => about(member, ofRemoval(member, goingBack))),
+      ...undo.removals.flatMap((member) => about(member, ofRemoval(member, removed, goingBack))),
       ...undo.kept.flatMap((member) => about(member, ofKept(member))),
     ]
     return Object.values(groupBy(statements, ({ said }) => JSON.stringify(said))).flatMap(

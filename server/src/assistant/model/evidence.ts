@@ -11,7 +11,7 @@ const SHOWN = [
   ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
   ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
   ...['framesOfBrood', 'cellStage', 'cellPurpose', 'broodBoxes', 'supers'],
-  ...['weightKg', 'amountKg', 'honeyKg'],
+  ...['weightKg', 'amountKg', 'honeyKg', 'deathCause', 'formerName'],
 ]
 
 export interface Evidence {
