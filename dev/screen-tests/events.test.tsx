@@ -173,7 +173,7 @@ describe('a colony change', () => {
     await type('Its name there', 'H9')
     await tap('Save')
 
-    await expectShown('From North Field to Heath')
+    await expectShown('From North Field to Heath · Until then “H1”')
   })
 
   it('requeens through Replace queen', async () => {
