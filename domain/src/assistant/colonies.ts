@@ -5,16 +5,19 @@ import { orderBy } from 'es-toolkit/array/orderBy'
 import { partition } from 'es-toolkit/array/partition'
 import { dayOf } from '../dates'
 import type { WeightDrop } from '../devices'
-import { hiveStatus, isRestock, nameKey, sortByName } from '../hives'
+import { hiveStatus, isLiving, isRestock, nameKey, sortByName } from '../hives'
 import type {
   Apiary,
   Hive,
   HiveEvent,
   Inspection,
+  MiteWash,
   Queen,
   QueenObservation,
+  Task,
   VarroaCount,
 } from '../records'
+import type { Hemisphere } from '../season'
 import type { DailyWeight } from './contract'
 import type { Extract } from './extract'
 
@@ -31,6 +34,10 @@ export interface Colony extends Hive {
   earlierInspections: Inspection[]
   events: HiveEvent[]
   counts: VarroaCount[]
+  washes: MiteWash[]
+  /** The open tasks for later passes, its own and its apiary's. */
+  plannedPasses: Task[]
+  hemisphere: Hemisphere
   weights: DailyWeight[]
   suspectedSwarm: WeightDrop | null
 }
@@ -42,7 +49,7 @@ function byHive<T extends { hiveId: string; at: string; id?: string }>(
 }
 
 export function coloniesOf(
-  { records, weights, suspectedSwarms = [] }: Extract,
+  { records, weights, suspectedSwarms = [], southernApiaryIds = [] }: Extract,
   timeZone?: string,
 ): Colony[] {
   const apiaries = keyBy(records.apiary, ({ id }) => id)
@@ -51,6 +58,8 @@ export function coloniesOf(
   const inspectionsOf = byHive(records.inspection)
   const eventsOf = byHive(records.event)
   const countsOf = byHive(records.varroaCount)
+  const washesOf = byHive(records.miteWash)
+  const plannedPasses = records.task.filter(({ pass, doneAt }) => pass !== null && doneAt === null)
   const weightsOf = byHive(weights)
   const swarmsOf = byHive(suspectedSwarms)
   const namesakes = countBy(records.hive, ({ name }) => nameKey(name))
@@ -74,6 +83,12 @@ export function coloniesOf(
       earlierInspections,
       events: eventsOf[hive.id] ?? [],
       counts: countsOf[hive.id]?.filter(isPresent) ?? [],
+      washes: washesOf[hive.id]?.filter(isPresent) ?? [],
+      plannedPasses: plannedPasses.filter(
+        ({ hiveId, apiaryId }) =>
+          isLiving(hive.status) && (hiveId === hive.id || apiaryId === hive.apiaryId),
+      ),
+      hemisphere: southernApiaryIds.includes(hive.apiaryId) ? 'south' : 'north',
       weights: weightsOf[hive.id] ?? [],
       suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,
     }

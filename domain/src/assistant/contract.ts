@@ -32,14 +32,21 @@ const summary = z.object({
     .describe(`Up to ${MAX_SUMMARY_RECORDS} of { type, id, updatedAt, fields }`),
   weights: field.list(dailyWeight, MAX_DAILY_WEIGHTS),
   suspectedSwarms: field.list(suspectedSwarm, MAX_SUMMARY_RECORDS).optional(),
+  /** The mite limits depend on it, and coordinates are never sent. */
+  southernApiaryIds: field.list(field.id, MAX_SUMMARY_RECORDS).optional(),
   leftOut: field.optional(leftOut),
 })
+
+/** An older app knows fewer preferences, and no answer needs to know who the keeper is. */
+export const askingPreferences = preferences
+  .omit({ keeperName: true, keeperAddress: true, keeperNumber: true })
+  .partial()
 
 export const assistantRequest = z.object({
   question: field.requiredText(MAX_QUESTION_LENGTH),
   summary,
   timeZone: field.optional(field.text(100)).describe('Such as Europe/Berlin. UTC if unknown.'),
-  preferences: field.optional(preferences).describe('The account’s, if left out.'),
+  preferences: field.optional(askingPreferences).describe('The account’s, for any left out.'),
 })
 
 export const assistantReply = z.object({

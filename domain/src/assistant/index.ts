@@ -1,4 +1,5 @@
 export type { Colony } from './colonies'
+export * from './colonyMites'
 export * from './contract'
 export * from './extract'
 export * from './facts'

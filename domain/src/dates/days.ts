@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz'
 import type { ContextOptions } from 'date-fns'
+import { format } from 'date-fns/format'
 import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
 
@@ -14,6 +15,11 @@ export function inZone(timeZone?: string): ContextOptions<Date> {
 export function dayOf(when: Date | string, timeZone?: string): string {
   const isDay = typeof when === 'string' && !when.includes('T')
   return isDay ? when : formatISO(when, { representation: 'date', ...inZone(timeZone) })
+}
+
+/** What the keeper's clock showed. Rules that know no time zone find the keeper's day in it. */
+export function wallTime(instant: string, timeZone?: string): string {
+  return format(instant, "yyyy-MM-dd'T'HH:mm:ss.SSS", inZone(timeZone))
 }
 
 export function yearOf(day: string): number {

@@ -84,3 +84,9 @@ export function levelsOf(counts: (Board | Wash)[], setting: MiteSetting): MiteLe
 export function isOverLimit({ value, limit }: Pick<MiteLevel, 'value' | 'limit'>): boolean {
   return limit !== null && value > limit
 }
+
+/** For sorting hives. Washes stand apart from boards, since their figures do not compare. */
+export function compareLevels(one: MiteLevel, other: MiteLevel): number {
+  if (one.type === other.type) return one.value - other.value
+  return one.type === 'miteWash' ? 1 : -1
+}

@@ -22,7 +22,7 @@ export const assistantRoutes: Routes = async (app, { database, languageModel }) 
       if (body.summary.records.length > MAX_SUMMARY_RECORDS) {
         throw tooLarge(`A summary holds at most ${MAX_SUMMARY_RECORDS} records.`)
       }
-      const preferences = body.preferences ?? (await findUser(database, ownerId))
+      const preferences = { ...(await findUser(database, ownerId)), ...body.preferences }
       const asked = readRequest(body, preferences, new Date())
       return answer(asked, languageModel).catch((error: unknown) => {
         if (!(error instanceof ModelFailed)) throw error

@@ -147,3 +147,9 @@ it('refuses more than 5,000 records', async () => {
 it('refuses an empty question', async () => {
   expect(await post(' ')).toMatchObject({ status: 422, data: { fields: { question: 'required' } } })
 })
+
+it('answers an older app, which sends fewer preferences', async () => {
+  const { data } = await post('How heavy is the mite load?', { preferences: { locale: 'en' } })
+
+  expect(data.text).toContain('I found no mite count.')
+})

@@ -1,35 +1,61 @@
 import { dotted } from '@broodbook/domain/language'
-import { SEVERITIES, type Severity } from '@broodbook/domain/records'
-import { mitesPerDay, severityOf } from '@broodbook/domain/varroa'
-import { orderBy } from 'es-toolkit/array/orderBy'
+import {
+  compareLevels,
+  isOverLimit,
+  miteWording,
+  outcomeOf,
+  type MiteLevel,
+} from '@broodbook/domain/mites'
+import type { Colony } from '../colonies'
+import { mitesIn } from '../colonyMites'
 import type { Facts } from '../facts'
-import { cite, type Finding } from '../finding'
+import { cite, type Finding, type Line } from '../finding'
 import { gap } from './wording'
+
+/** A hive's latest count with its limit, and the treatment whose effect it shows. */
+function latestOf(facts: Facts, hive: Colony): (Line & { level: MiteLevel }) | [] {
+  const { term, formats, keeper } = facts
+  const say = miteWording(keeper.locale)
+  const { levels, courses } = mitesIn(hive, keeper)
+  const level = levels.at(-1)
+  if (!level) return []
+
+  const cure = courses
+    .map((course) => ({ course, ...outcomeOf(course, levels, courses) }))
+    .find(({ before, after }) => before && after === level)
+  const text = dotted(
+    say.amount(level),
+    term(`severity.${level.severity}`),
+    formats.date(level.at),
+    say.remark(level),
+    cure && `${cure.course.product} (${say.outcome(cure)})`,
+  )
+  const grounds = cure?.before
+    ? [...cite('event', cure.course), ...cite(cure.before.type, cure.before)]
+    : []
+  return { label: hive.label, text, citations: [...cite(level.type, level), ...grounds], level }
+}
 
 function latestCounts(
   facts: Facts,
-  wanted: readonly Severity[],
+  isWanted: (level: MiteLevel) => boolean,
 ): Pick<Finding, 'lines' | 'remarks'> {
-  const { t, term, formats, current, keeper } = facts
-  const lines = current.flatMap(({ label, counts: [latest] }) => {
-    if (!latest) return []
-    const perDay = mitesPerDay(latest.finalCount, latest.days)
-    const severity = severityOf(perDay, keeper)
-    if (!wanted.includes(severity)) return []
-    const rate = t('miteLoad.perDay', { rate: formats.number(perDay, { min: 1 }) })
-    const text = dotted(rate, term(`severity.${severity}`), formats.date(latest.at))
-    return { label, text, citations: cite('varroaCount', latest), perDay }
-  })
-  const uncounted = current.filter(({ counts }) => counts.length === 0)
-  return { lines: orderBy(lines, ['perDay'], ['desc']), remarks: gap(facts, 'noCount', uncounted) }
+  const lines = facts.current
+    .flatMap((hive) => latestOf(facts, hive))
+    .filter(({ level }) => isWanted(level))
+    .sort((one, other) => compareLevels(other.level, one.level))
+  const uncounted = facts.current.filter(
+    ({ counts, washes }) => counts.length + washes.length === 0,
+  )
+  return { lines, remarks: gap(facts, 'noCount', uncounted) }
 }
 
 export function miteLoad(facts: Facts): Finding {
-  const found = latestCounts(facts, SEVERITIES)
+  const found = latestCounts(facts, () => true)
   return { heading: facts.t('miteLoad.heading'), none: facts.t('miteLoad.none'), ...found }
 }
 
 export function highMites(facts: Facts): Finding {
-  const found = latestCounts(facts, ['high'])
+  const found = latestCounts(facts, (level) => level.severity === 'high' || isOverLimit(level))
   return { heading: facts.t('highMites.heading'), none: facts.t('highMites.none'), ...found }
 }

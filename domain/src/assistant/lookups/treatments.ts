@@ -1,19 +1,27 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { dotted } from '@broodbook/domain/language'
 import type { HiveEvent } from '@broodbook/domain/records'
-import { lastDayOf, restrictsHarvestOn, withdrawalEnd } from '@broodbook/domain/treatments'
+import {
+  lastDayOf,
+  restrictsHarvestOn,
+  withdrawalEnd,
+  type Course,
+} from '@broodbook/domain/treatments'
 import { orderBy } from 'es-toolkit/array/orderBy'
+import { coursesIn } from '../colonyMites'
 import type { Facts } from '../facts'
 import { cite, type Finding, type Line } from '../finding'
 import type { Period } from '../period'
 import { describePeriod, inKnownPart } from './wording'
 
-function describe(facts: Facts, treatment: HiveEvent): string {
+function describe(facts: Facts, treatment: Course<HiveEvent>): string {
   const { t, formats } = facts
   const hasWithdrawal = treatment.withdrawalDays !== null || treatment.withdrawalEndsOn !== null
   return dotted(
     treatment.product,
     describePeriod(facts, { from: treatment.at, to: lastDayOf(treatment) }),
+    treatment.passes !== null &&
+      t('treatments.passes', { given: treatment.given.length, passes: treatment.passes }),
     hasWithdrawal
       ? t('withdrawal.through', { date: formats.date(withdrawalEnd(treatment)) })
       : t('withdrawal.notRecorded'),
@@ -21,16 +29,17 @@ function describe(facts: Facts, treatment: HiveEvent): string {
 }
 
 function treatmentLines(facts: Facts, wanted: (treatment: HiveEvent) => boolean): Line[] {
-  const all = facts.colonies.flatMap(({ label, events }) =>
-    events
-      .filter(({ kind }) => kind === 'treatment')
-      // Given a day in place of an instant, the withdrawal rules need no time zone.
-      .map((event) => ({ ...event, label, at: dayOf(event.at, facts.keeper.timeZone) })),
+  const all = facts.colonies.flatMap((hive) =>
+    coursesIn(hive, facts.keeper).map((course) => ({
+      ...course,
+      label: hive.label,
+      at: dayOf(course.at),
+    })),
   )
   return orderBy(all.filter(wanted), ['at'], ['desc']).map((treatment) => ({
     label: treatment.label,
     text: describe(facts, treatment),
-    citations: cite('event', treatment),
+    citations: cite('event', ...treatment.given),
   }))
 }
 

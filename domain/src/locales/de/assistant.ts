@@ -108,13 +108,13 @@ export const assistant: Phrases['assistant'] = {
     ask: 'Wie stark ist der Milbenbefall?',
     heading: 'Die letzten Milbenzählungen, die höchste zuerst:',
     none: 'Ich habe keine Milbenzählung gefunden.',
-    perDay: '%{rate} pro Tag',
   },
   highMites: {
-    heading: 'Hoch bei der letzten Milbenzählung:',
+    heading: 'Bei der letzten Milbenzählung hoch oder über der Monatsgrenze:',
     none: 'Ich habe kein Volk gefunden, dessen letzte Milbenzählung hoch ist.',
   },
   treatments: {
+    passes: '%{given} von %{passes} Durchgängen erfolgt',
     heading: 'Behandlungen mit Beginn %{period}:',
     none: 'Ich habe keine Behandlung mit Beginn %{period} gefunden.',
   },

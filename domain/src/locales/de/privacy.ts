@@ -11,7 +11,7 @@ export const privacy: Phrases['privacy'] = {
     },
     account: {
       title: 'Dein Konto',
-      text: 'Der Server speichert deine E-Mail-Adresse, den Zeitpunkt deiner Registrierung und deine Einstellungen. Von deinem Passwort und von dem Schlüssel, mit dem ein Handy angemeldet bleibt, speichert er nur einen Hashwert.',
+      text: 'Der Server speichert deine E-Mail-Adresse, den Zeitpunkt deiner Registrierung und deine Einstellungen. Von deinem Passwort und von dem Schlüssel, mit dem ein Handy angemeldet bleibt, speichert er nur einen Hashwert. Wenn du Name, Anschrift und Registriernummer für das Bestandsbuch einträgst, speichert er auch diese.',
     },
     journal: {
       title: 'Dein Stockbuch',

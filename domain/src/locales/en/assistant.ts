@@ -97,13 +97,13 @@ export const assistant = {
     ask: 'How heavy is the mite load?',
     heading: 'The latest mite counts, heaviest first:',
     none: 'I found no mite count.',
-    perDay: '%{rate} a day',
   },
   highMites: {
-    heading: 'High at the latest mite count:',
+    heading: 'High, or over the month’s limit, at the latest mite count:',
     none: 'I found no hive whose latest mite count is high.',
   },
   treatments: {
+    passes: '%{given} of %{passes} passes given',
     heading: 'Treatments begun %{period}:',
     none: 'I found no treatment begun %{period}.',
   },

@@ -10,7 +10,7 @@ export const privacy = {
     },
     account: {
       title: 'Your account',
-      text: 'The server stores your e-mail address, the time you signed up and your settings. Of your password, and of the key that keeps each phone signed in, it stores only a hash.',
+      text: 'The server stores your e-mail address, the time you signed up and your settings. Of your password, and of the key that keeps each phone signed in, it stores only a hash. If you enter your name, address and registration number for the medicine register, it stores those too.',
     },
     journal: {
       title: 'Your journal',

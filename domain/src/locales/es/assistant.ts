@@ -107,13 +107,13 @@ export const assistant: Phrases['assistant'] = {
     ask: '¿Cuál es la carga de varroa?',
     heading: 'Los últimos conteos, de mayor a menor:',
     none: 'No he encontrado ningún conteo de varroa.',
-    perDay: '%{rate} al día',
   },
   highMites: {
-    heading: 'Carga alta en el último conteo:',
+    heading: 'Último recuento alto o por encima del límite del mes:',
     none: 'No he encontrado ninguna colmena cuyo último conteo sea alto.',
   },
   treatments: {
+    passes: 'aplicaciones hechas: %{given} de %{passes}',
     heading: 'Tratamientos iniciados %{period}:',
     none: 'No he encontrado ningún tratamiento iniciado %{period}.',
   },

@@ -12,7 +12,7 @@ export const privacy: Phrases['privacy'] = {
     },
     account: {
       title: 'Tu cuenta',
-      text: 'El servidor guarda tu correo, el momento en que te registraste y tus ajustes. De tu contraseña, y de la clave que mantiene la sesión de cada teléfono, solo guarda un hash.',
+      text: 'El servidor guarda tu correo, el momento en que te registraste y tus ajustes. De tu contraseña, y de la clave que mantiene la sesión de cada teléfono, solo guarda un hash. Si introduces tu nombre, dirección y número de registro para el registro de tratamientos, también los guarda.',
     },
     journal: {
       title: 'Tu cuaderno',

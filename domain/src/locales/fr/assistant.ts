@@ -104,13 +104,13 @@ export const assistant: Phrases['assistant'] = {
     ask: 'Quelle est la pression varroa ?',
     heading: 'Les derniers comptages, du plus fort au plus faible :',
     none: 'Je n’ai trouvé aucun comptage varroa.',
-    perDay: '%{rate} par jour',
   },
   highMites: {
-    heading: 'Infestation forte au dernier comptage :',
+    heading: 'Dernier comptage élevé ou au-dessus du seuil du mois :',
     none: 'Je n’ai trouvé aucune ruche dont le dernier comptage est fort.',
   },
   treatments: {
+    passes: 'passages faits : %{given} sur %{passes}',
     heading: 'Traitements commencés %{period} :',
     none: 'Je n’ai trouvé aucun traitement commencé %{period}.',
   },

@@ -12,7 +12,7 @@ export const privacy: Phrases['privacy'] = {
     },
     account: {
       title: 'Votre compte',
-      text: 'Le serveur conserve votre adresse e-mail, la date de votre inscription et vos réglages. De votre mot de passe, et de la clé qui garde chaque téléphone connecté, il ne conserve qu’une empreinte.',
+      text: 'Le serveur conserve votre adresse e-mail, la date de votre inscription et vos réglages. De votre mot de passe, et de la clé qui garde chaque téléphone connecté, il ne conserve qu’une empreinte. Si vous saisissez vos nom, adresse et numéro d’apiculteur pour le registre, il les conserve aussi.',
     },
     journal: {
       title: 'Votre carnet',

@@ -1,5 +1,6 @@
 import type { Preferences } from '@broodbook/domain/accounts'
 import {
+  askingPreferences,
   assistantReply,
   factsOf,
   lookUp,
@@ -65,7 +66,7 @@ export async function answerOnServer(means: Means, question: string): Promise<An
     question,
     summary: toSummary({ ...extract, weights: await weightsOf(means, extract.records.hive, now) }),
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    preferences: means.preferences,
+    preferences: askingPreferences.parse(means.preferences),
   }
   return means.api(assistantReply, { method: 'post', url: '/assistant', data, timeout: TIMEOUT_MS })
 }

@@ -3,7 +3,15 @@ import type { RecordType } from '@broodbook/domain/records'
 import { sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { isOpenTask, mayLastUntil } from '@/core/data'
-import { events, inspections, queenObservations, queens, tasks, varroaCounts } from '@/core/journal'
+import {
+  events,
+  inspections,
+  miteWashes,
+  queenObservations,
+  queens,
+  tasks,
+  varroaCounts,
+} from '@/core/journal'
 import { isAmong } from './isAmong'
 
 /** The places and the time that a question is about. */
@@ -15,7 +23,8 @@ export interface Reach {
 }
 
 /**
- * Selects every record that may go with a question. Its `series` is its type, or an event's kind.
+ * Selects every record that may go with a question. Its `series` is its type, an event's kind, or
+ * `pass` for the task of a planned pass.
  * An open task, a reigning queen or a running treatment `is_current`, and is taken however old.
  */
 export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
@@ -30,7 +39,6 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     hive: null,
     chatMessage: null,
     boxChange: null,
-    miteWash: null,
     inspection: sql`
       select id, hive_id, 'inspection' as series, at, false as is_current
       from ${inspections} where ${ofHives} and ${isRecent}`,
@@ -40,6 +48,9 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     varroaCount: sql`
       select id, hive_id, 'varroaCount' as series, at, false as is_current
       from ${varroaCounts} where ${ofHives} and ${isRecent}`,
+    miteWash: sql`
+      select id, hive_id, 'miteWash' as series, at, false as is_current
+      from ${miteWashes} where ${ofHives} and ${isRecent}`,
     queen: sql`
       select id, hive_id, 'queen' as series, coalesce(ended_on, ${today}) as at,
         ended_on is null as is_current
@@ -49,7 +60,8 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
       from ${queenObservations} as seen join ${queens} on ${queens.id} = queen_id
       where ${ofHives} and date >= ${since.day}`,
     task: sql`
-      select id, hive_id, 'task' as series, due_at as at, true as is_current
+      select id, hive_id, iif(pass is null, 'task', 'pass') as series, due_at as at,
+        true as is_current
       from ${tasks} where ${isOpenTask} and (${ofHives} or ${ofApiaries})`,
   }
   return sql.join(compact(Object.values(selections)), sql` union all `)

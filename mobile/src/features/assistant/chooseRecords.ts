@@ -5,14 +5,17 @@ import { sql } from 'drizzle-orm'
 import type { Db } from '@/core/journal'
 import { candidates, type Reach } from './candidates'
 
-type Series = RecordType | EventKind
+type Series = RecordType | EventKind | 'pass'
+
+/** A count cannot be judged without the treatments around it. */
+const MITES: Series[] = ['varroaCount', 'miteWash', 'treatment', 'pass']
 
 const SERIES_OF: Record<Exclude<Source, 'notes'>, Series[]> = {
   inspections: ['inspection'],
-  overview: ['inspection', 'task'],
-  tasks: ['task'],
-  counts: ['varroaCount'],
-  treatments: ['treatment'],
+  overview: ['inspection', 'task', ...MITES],
+  tasks: ['task', 'pass'],
+  counts: MITES,
+  treatments: ['treatment', 'pass'],
   harvests: ['harvest'],
   feedings: ['feeding'],
   queens: ['queen'],

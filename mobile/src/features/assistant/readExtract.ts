@@ -9,6 +9,7 @@ import {
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodbook/domain/records'
+import { hemisphereAt } from '@broodbook/domain/season'
 import { readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
 import { hives, recordTables, type Db } from '@/core/journal'
 import { chooseRecords, type Choice } from './chooseRecords'
@@ -64,8 +65,11 @@ export async function readExtract(
   const suspectedSwarms = summaries.flatMap(({ id, suspectedSwarm }) =>
     suspectedSwarm && hiveIds.includes(id) ? { hiveId: id, ...suspectedSwarm } : [],
   )
+  const everyApiary = await readApiaries(db)
+  const southern = places.apiary.filter((one) => hemisphereAt(one, everyApiary) === 'south')
   return {
     leftOut,
+    southernApiaryIds: southern.map(({ id }) => id),
     suspectedSwarms,
     records: { ...journalOf((type) => chosen.get(type) ?? []), ...places },
   }
