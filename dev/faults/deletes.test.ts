@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest'
+import { updateSyncState } from '@/core/journal'
 import { retryFailures } from '@/core/sync'
 import { startServer } from '../testing/server'
 import { answering, losingTheReply } from './adapters'
@@ -94,4 +95,18 @@ it('does not count a phone’s own writes against it, though it never heard that
   await syncBoth()
 
   expect([await home.find('hive', h1.id), await yard.countUnsent()]).toEqual([null, 0])
+})
+
+it('lists what a phone saved in a hive after deleting it, and lets the delete stand', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  await yard.write((writer) => writer.remove('hive', h1.id))
+  await yard.write(({ db }) => updateSyncState(db, { clockOffsetMs: 1000 }))
+  const { id } = await yard.add('inspection', { hiveId: h1.id, note: 'Calm' })
+
+  await syncBoth()
+
+  expect([await home.find('hive', h1.id), await yard.failures()]).toMatchObject([
+    null,
+    [{ id, kind: 'creation', fields: { note: 'Calm' } }],
+  ])
 })

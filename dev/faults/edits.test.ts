@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as wait } from 'node:timers/promises'
+import { photoKeysOf } from '@broodbook/domain/records'
 import { afterAll, describe, expect, it } from 'vitest'
 import { putTextBack, updateSyncState } from '@/core/journal'
 import { startServer } from '../testing/server'
-import { losingTheReply } from './adapters'
+import { answering, losingTheReply } from './adapters'
 import { twoPhones, type Phone } from './phones'
 
 const server = await startServer()
@@ -112,6 +113,18 @@ describe('a note that two phones hold', () => {
     expect(await yard.lostTexts()).toMatchObject([{ text: 'Typed meanwhile' }])
   })
 
+  it('lists a refused text that was no longer in the note when it was edited again', async () => {
+    const { yard, home, type } = await shareNote()
+    await type(home, 'From home')
+    await home.sync()
+    await type(yard, 'Refused')
+    await yard.sync({ adapter: answering(413) })
+
+    await type(yard, 'From home, and more')
+
+    expect(await yard.lostTexts()).toMatchObject([{ text: 'Refused' }])
+  })
+
   it('lists nothing that a keeper saw and typed over', async () => {
     const { yard, home, type, syncBoth } = await shareNote()
     await type(home, 'First')
@@ -123,4 +136,17 @@ describe('a note that two phones hold', () => {
 
     expect([await home.lostTexts(), await yard.lostTexts()]).toEqual([[], []])
   })
+})
+
+it('keeps the photo that each phone adds to one count', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  const { id } = await home.add('varroaCount', { hiveId: h1.id })
+  await syncBoth()
+  const keys = [await home.takePhoto(), await yard.takePhoto()]
+  await home.write((writer) => writer.update('varroaCount', id, { photoKey: keys[0] }))
+  await yard.write((writer) => writer.update('varroaCount', id, { photoKey: keys[1] }))
+
+  await syncBoth()
+
+  expect(photoKeysOf(await home.find('varroaCount', id))).toEqual(keys)
 })

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import type { SyncReply } from '@broodbook/domain/sync'
+import { router } from 'expo-router'
 import { updateSyncState } from '@/core/journal'
 import { creation } from '../testing/records'
 import {
+  act,
   expectGone,
   expectShown,
   launch,
@@ -71,6 +73,20 @@ describe('after a first sync that was cut off', () => {
     await expectShown(CAVEAT)
     await expectGone(/whole journal/)
     expect(phone.files.shared[0].name).toMatch(/-incomplete\.zip$/)
+  })
+
+  it('still calls that export a part when it is restored under another name', async () => {
+    const phone = await cutOffWithTreatment()
+    await launch(phone, '/export')
+    await tap('Export this part')
+    await expectShown(CAVEAT)
+    phone.files.next = { name: 'backup.zip', bytes: phone.files.shared[0].bytes }
+    phone.reconnect()
+
+    await act(async () => router.navigate('/import'))
+    await tap('Choose a file')
+
+    await expectShown(/This archive was made on a phone that held only part/)
   })
 
   it('warns that the copy before deleting the account is not a full one', async () => {

@@ -3,7 +3,7 @@ import { isDeletion, type SyncReply, type SyncRequest } from '@broodbook/domain/
 import { difference, differenceBy, isEqual } from 'es-toolkit'
 import type { Held } from './copy'
 import type { DeedName } from './deeds'
-import { contentsOf, listedIn, textsIn, type View } from './view'
+import { contentsOf, failedFieldsIn, listedIn, textsIn, type View } from './view'
 
 export interface Value {
   id: string
@@ -22,6 +22,8 @@ export interface Diary {
   rescued: Set<string>
   /** Records with a change that failed at some time. */
   troubled: Set<string>
+  /** The fields of those changes, as `failedFieldsIn` names them. */
+  troubledFields: Set<string>
   /** Tasks that a keeper edited while the phone showed them as done. */
   editedWhenDone: Set<string>
   /** Every `[child, parent]` that there has been. */
@@ -48,6 +50,7 @@ export function newDiary(): Diary {
     removed: new Set(),
     rescued: new Set(),
     troubled: new Set(),
+    troubledFields: new Set(),
     editedWhenDone: new Set(),
     links: [],
     contents: new Map(),
@@ -97,7 +100,10 @@ function noteSave(diary: Diary, old: Held | undefined, record: Held): void {
 
 function noteSyncScreen(diary: Diary, name: DeedName, before: View, after: View): void {
   for (const { id } of before.failures) diary.troubled.add(id)
-  if (RESCUES.includes(name)) return
+  for (const field of failedFieldsIn(before)) diary.troubledFields.add(field)
+  // An edit gives up only what its form showed, and not what the sync screen lists.
+  const isDelete = [...before.records.keys()].some((id) => !after.records.has(id))
+  if (RESCUES.includes(name) || !(isDelete || name === 'discardFailed')) return
   for (const content of difference(listedIn(before), listedIn(after))) diary.givenUp.add(content)
   if (name !== 'discardFailed') return
   const discarded = differenceBy(before.failures, after.failures, ({ id, kind }) => id + kind)
@@ -105,7 +111,7 @@ function noteSyncScreen(diary: Diary, name: DeedName, before: View, after: View)
 }
 
 export function noteExchange(diary: Diary, request: SyncRequest, reply: SyncReply): void {
-  for (const change of request.changes) {
+  for (const change of reply.clockAhead ? [] : request.changes) {
     const { id, fields, updatedAt } = change
     if (!change.resent && !isDeletion(change)) diary.workedOnSinceRestore?.add(id)
     for (const [field, value] of Object.entries(fields)) {

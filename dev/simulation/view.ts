@@ -19,14 +19,19 @@ export function textsIn(value: unknown): string[] {
 }
 
 /** A record's texts and photos. None is entered twice, so each can be followed through a history. */
-export function contentsOf({ type, fields }: Pick<Held, 'type' | 'fields'>): string[] {
-  // A count's photos are one value with their marks, so there the later edit wins.
-  return [...textsIn(fields), ...(type === 'varroaCount' ? [] : photoKeysOf(fields))]
+export function contentsOf({ fields }: Pick<Held, 'fields'>): string[] {
+  return [...textsIn(fields), ...photoKeysOf(fields)]
 }
 
 /** The texts and photos that the sync screen lists. */
 export function listedIn({ failures, lostTexts }: Omit<View, 'records'>): string[] {
   return [...failures.flatMap(contentsOf), ...lostTexts.flatMap(({ text }) => textsIn(text))]
+}
+
+/** Each field with a failed change, as its record's id followed by its name. */
+export function failedFieldsIn({ failures }: View): string[] {
+  const changes = failures.flatMap(({ entries }) => entries)
+  return changes.flatMap(({ id, fields }) => Object.keys(fields).map((field) => id + field))
 }
 
 /** No screen shows a record whose parent is gone. */

@@ -6,7 +6,7 @@ import { groupBy, isEqual } from 'es-toolkit'
 import type { Held } from '../copy'
 import type { Value } from '../diary'
 import type { Ending } from '../ending'
-import { textsIn } from '../view'
+import { failedFieldsIn, textsIn } from '../view'
 import { everFailed, had } from './circumstances'
 
 /** The fields beside texts that the deeds edit one at a time. */
@@ -16,9 +16,16 @@ function stands({ server }: Ending, { id, field, value }: Value): boolean {
   return server.get(id)?.fields[field] === value
 }
 
+/** After a restore, a delete that fails can also leave the backup's values in its record. */
+function hadFailedChange(ending: Ending, { id, field }: Value): boolean {
+  if (had(ending, 'restore')) return everFailed(ending, id)
+  const { diary, phones } = ending
+  return [...diary.troubledFields, ...phones.flatMap(failedFieldsIn)].includes(id + field)
+}
+
 export function wonByEarlierWrite(ending: Ending): string[] {
-  if (had(ending, 'set clock', 'restore')) return []
-  const writes = ending.diary.sentTexts.filter(({ id }) => !everFailed(ending, id))
+  if (had(ending, 'set clock')) return []
+  const writes = ending.diary.sentTexts.filter((write) => !hadFailedChange(ending, write))
   return Object.values(groupBy(writes, ({ id, field }) => id + field)).flatMap((rivals) => {
     const winners = rivals.filter((write) => stands(ending, write))
     const isLatest = winners.some((won) => rivals.every((one) => one.updatedAt <= won.updatedAt))
@@ -28,15 +35,12 @@ export function wonByEarlierWrite(ending: Ending): string[] {
 
 /** A value that was entered once, and then typed over, can only be back because sync sent it. */
 export function undoneEdits(ending: Ending): string[] {
-  // A time in the future counts as the moment of arrival, so arriving twice makes it later.
-  if (had(ending, 'set clock') && had(ending, 'restore', 'deliver late requests')) return []
-
   const { typed, replaced } = ending.diary
   return replaced
     .filter(({ field, value }) => FIGURES.includes(field) || textsIn(value).length > 0)
     .filter((old) => stands(ending, old) && typed.filter((one) => isEqual(one, old)).length === 1)
+    .filter((old) => !hadFailedChange(ending, old))
     .map(({ id }) => id)
-    .filter((id) => !everFailed(ending, id))
 }
 
 function addsUp({ type, fields }: Held): boolean {

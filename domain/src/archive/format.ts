@@ -31,8 +31,13 @@ export class UnreadableArchive extends Error {
 }
 
 /** The JSON file in pieces, so that it is never held whole. Empty fields are left out. */
-export function* journalJson(journal: WholeJournal, exportedAt: string): Generator<string> {
-  yield `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}","records":{`
+export function* journalJson(
+  journal: WholeJournal,
+  exportedAt: string,
+  isPartial = false,
+): Generator<string> {
+  const mark = isPartial ? '"partial":true,' : ''
+  yield `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}",${mark}"records":{`
   for (const [place, type] of RECORD_TYPES.entries()) {
     yield `${place > 0 ? ',' : ''}\n"${type}":[\n`
     for (const [index, records] of chunk<object>(journal[type], RECORDS_PER_PIECE).entries()) {
@@ -56,6 +61,11 @@ function archived(type: RecordType): z.ZodType {
 }
 
 const envelope = z.object({ format: z.literal(FORMAT), version: z.int(), records: z.unknown() })
+
+/** Whether the phone that wrote it held only a part of the journal. */
+export function isMarkedPartial(json: unknown): boolean {
+  return z.object({ partial: z.literal(true) }).safeParse(json).success
+}
 
 export function parseJournalJson(json: unknown): WholeJournal {
   const outside = envelope.safeParse(json).data

@@ -116,3 +116,9 @@ it('writes a German CSV file in which a formula is text', () => {
 
   expect(csv).toContain("North Field;H2;2026-08-01 12:00:00;2026-08-01;1;'=2+2;;;;;0;2026-08-01;")
 })
+
+it('starts the CSV file of a partial journal with its warning', () => {
+  const csv = registerCsv(register([{}]), { ...DEFAULT_PREFERENCES, caveat: 'Only a part.' })
+
+  expect(csv).toMatch(/\r\nOnly a part\.,+\r\nNorth Field,H2,/)
+})

@@ -32,7 +32,11 @@ export function legalFieldName(name: LegalField, language: Language): string {
   return sheetPhrases[language](`column.${name === 'photoKeys' ? 'proof' : name}`)
 }
 
-export function registerCsv(parts: RegisterPart[], options: CsvOptions): string {
+/** A caveat stands in the first row, under the headings, so that it outlives the file's name. */
+export function registerCsv(
+  parts: RegisterPart[],
+  options: CsvOptions & { caveat?: string },
+): string {
   const rows = parts.flatMap(({ name, entries }) =>
     entries.map((entry) => ({
       ...entry,
@@ -43,5 +47,6 @@ export function registerCsv(parts: RegisterPart[], options: CsvOptions): string 
       missing: entry.missing.map((field) => legalFieldName(field, options.locale)),
     })),
   )
-  return [...csvPieces(HEADINGS, rows, options)].join('')
+  const warning = options.caveat ? [{ apiary: options.caveat }] : []
+  return [...csvPieces(HEADINGS, [...warning, ...rows], options)].join('')
 }

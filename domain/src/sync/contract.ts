@@ -27,6 +27,7 @@ export const syncRequest = z.object({
   sender: field.id.optional().describe('The same on each request of one phone, to spot a repeat'),
   pageBytes: z.int().min(1).optional().describe('Asks for a smaller page, on a weak signal'),
   fromStart: z.boolean().optional().describe('Check the cursor, but pull from the start'),
+  canRestamp: z.boolean().optional().describe('Answer a time in the future with clockAhead'),
 })
 
 /** A whole record, or the marker of a deleted one. A newer server may send a type we don't know. */
@@ -69,6 +70,8 @@ export const syncReply = z.object({
   serverTime: field.instant,
   /** The database never issued the request's cursor, as after a restore from a backup. */
   reset: z.boolean().optional(),
+  /** No change was taken, because one is stamped in the future. */
+  clockAhead: z.boolean().optional(),
   /** How far the cursor is through the account's changes, from 0 to 1. */
   progress: z.number().optional(),
 })
@@ -85,6 +88,7 @@ export interface SyncRequest {
   sender?: string
   pageBytes?: number
   fromStart?: boolean
+  canRestamp?: boolean
 }
 
 /** True of a change that deletes a record, and of the marker that it leaves. */

@@ -74,7 +74,9 @@ export async function applyDeletes(
 
 /** Whether a record holds work that the keeper did not have in front of them when they deleted. */
 function isUnseen(record: Trace, deletion: Incoming, sender: string, pulledTo: number): boolean {
-  if (record.updatedAt > deletion.updatedAt) return true
+  const isOwnWork = record.sender === sender && record.workSeq === record.seq
+  const isJudgedByTime = !isOwnWork || deletion.seen === undefined
+  if (isJudgedByTime && record.updatedAt > deletion.updatedAt) return true
   // A delete that is sent back after a restore was granted once, so other phones' copies do not
   // count against it. Each child that it took then has a tombstone of its own, and is gone by now.
   if (deletion.resent) return record.id !== deletion.id || record.workSeq > pulledTo

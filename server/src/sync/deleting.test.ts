@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { at, deletionOf, editOf, fieldsIn } from '@broodbook/dev/testing/changes'
 import { newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
@@ -108,6 +109,17 @@ it('does not hold a request’s own writes against its delete, though it names n
   const reply = await keeper.sync([creation('inspection', { hiveId: hive.id }), deletion], cursor)
 
   expect(reply.refused).toEqual([])
+})
+
+it('does not hold a phone’s own write against its delete, though that is stamped later', async () => {
+  const { cursor } = await keeper.sync()
+  const phone = { cursor, sender: randomUUID() }
+  const edit = editOf(observation, { text: 'Limping' }, at('11:00'))
+  await keeper.http.post('/sync', { ...phone, changes: [edit] })
+
+  const { data } = await keeper.http.post('/sync', { ...phone, changes: [deletion] })
+
+  expect([data.refused, fieldsIn(data, observation)]).toEqual([[], deletion.fields])
 })
 
 it.each(['', 'yesterday'])(

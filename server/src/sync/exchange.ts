@@ -5,7 +5,7 @@ import { lockAccount } from '../accounts/accounts'
 import type { Sql } from '../database/database'
 import type { Quota } from '../quota/settings'
 import { addCommit, lastCommit, readCursor, writeCursor } from './cursor'
-import { readBatch, withoutDeletes } from './incoming'
+import { isStampedAfter, readBatch, withoutDeletes } from './incoming'
 import { checkNamedSize } from './namedSize'
 import { PAGE_SIZE, readPage } from './page'
 import { push } from './push'
@@ -25,7 +25,7 @@ export async function exchange(
   request: z.output<typeof syncRequest>,
   quota: Quota,
 ): Promise<Exchanged> {
-  const { cursor, sender, fromStart, pageBytes } = request
+  const { cursor, sender, fromStart, pageBytes, canRestamp } = request
   await lockAccount(sql, ownerId)
   const serverTime = new Date().toISOString()
   const before = await lastCommit(sql, ownerId)
@@ -34,7 +34,9 @@ export async function exchange(
   const reset = pulledTo === null
   const position = reset || fromStart ? 0 : pulledTo
 
-  const read = readBatch(request, serverTime)
+  // Taken as now, a time in the future would be later each time it arrived. So the phone mends it.
+  const clockAhead = canRestamp && request.changes.some((one) => isStampedAfter(serverTime, one))
+  const read = readBatch(clockAhead ? { ...request, changes: [] } : request, serverTime)
   const batch = await withinQuota(ledger, reset ? withoutDeletes(read) : read, quota)
   await checkNamedSize(ledger, batch)
   const pushed =
@@ -57,6 +59,7 @@ export async function exchange(
     progress: head.seq === 0 ? 1 : page.position / head.seq,
     serverTime,
     ...(reset && { reset }),
+    ...(clockAhead && { clockAhead }),
   }
   return { reply, releasedPhotos: pushed.releasedPhotos }
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { field, fieldErrors, type FieldErrors, type RecordRef } from '@broodbook/domain/records'
+import {
+  field,
+  fieldErrors,
+  type AnyFields,
+  type FieldErrors,
+  type RecordRef,
+} from '@broodbook/domain/records'
 import {
   change,
   isDeletion,
@@ -43,6 +49,11 @@ export function refuse(
   fields?: FieldErrors,
 ): Refusal {
   return { type, id, code, fields, index }
+}
+
+export function isStampedAfter(now: string, sent: unknown): boolean {
+  const { updatedAt }: AnyFields = Object(sent)
+  return typeof updatedAt === 'string' && updatedAt > now
 }
 
 /** Reads each change on its own. A time in the future is taken as `now`. */

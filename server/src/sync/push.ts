@@ -1,12 +1,12 @@
-import { isDeletion } from '@broodbook/domain/sync'
-import { partition } from 'es-toolkit'
+import { isDeletion, type Refusal } from '@broodbook/domain/sync'
+import { partition, uniqBy } from 'es-toolkit'
 import { trackPhotoUses } from '../media/uses'
 import { reviewCopies } from './copies'
 import { applyDeletes } from './deletes'
-import type { Batch } from './incoming'
+import { refuse, type Batch, type Incoming } from './incoming'
 import { readRecords } from './reading'
 import type { Ledger } from './saving'
-import { keyOf, type Stored } from './stored'
+import { keyOf, type Held, type Stored } from './stored'
 import { applyWrites, namedParents, type Outcome } from './writes'
 
 export interface Pushed extends Outcome {
@@ -36,12 +36,22 @@ export async function push(ledger: Ledger, batch: Batch): Promise<Pushed> {
 
   const changed = lastOfEach(outcomes.flatMap((outcome) => outcome.changed))
   const replaced = changed.filter((record) => isDeletion(record) || existing.has(keyOf(record)))
+  const refused = [...batch.refused, ...outcomes.flatMap((outcome) => outcome.refused)]
   return {
     changed,
-    refused: [...batch.refused, ...outcomes.flatMap((outcome) => outcome.refused)],
+    refused: uniqBy([...refused, ...savedAfterDelete(held, writes)], ({ index }) => index),
     current: batch.named.flatMap((ref) => held.get(keyOf(ref)) ?? []),
     releasedPhotos: await trackPhotoUses(sql, ownerId, { replaced, saved: changed }),
   }
+}
+
+/** A phone's own work does not stop its delete. What it saved afterwards is handed back to it. */
+function savedAfterDelete(held: Held, writes: Incoming[]): Refusal[] {
+  return writes.flatMap((write) => {
+    const stored = held.get(keyOf(write))
+    const isLost = stored && isDeletion(stored) && write.updatedAt > stored.updatedAt
+    return isLost ? refuse(write, 'deleted') : []
+  })
 }
 
 /** One request can edit a record and then delete it. */

@@ -5,11 +5,19 @@ import {
   type RecordRef,
   type RecordType,
 } from '@broodbook/domain/records'
-import { isStampOfTheApp, PHOTO_FIELDS } from '@broodbook/domain/sync'
+import {
+  holdsText,
+  isStampOfTheApp,
+  PHOTO_FIELDS,
+  textFields,
+  textOf,
+  type FieldText,
+} from '@broodbook/domain/sync'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { enqueue } from './enqueue'
 import { dropFailure, followersOf, isOnlyHere, type Failure } from './failures'
+import { keepLostTexts } from './lostTexts'
 import { checkEditable } from './newerRecords'
 import { readVersion } from './rows'
 import type { Writer } from './writer'
@@ -48,8 +56,23 @@ async function deleteAgain(writer: Writer, failure: Failure): Promise<void> {
 }
 
 async function editAgain(writer: Writer, failure: Failure, link: AnyFields): Promise<void> {
+  await keepLostTexts(writer.db, failure, textsPassedOver(failure))
   await requeue(writer, failure, link)
   if (await readVersion(writer.db, failure)) await writer.update(failure.type, failure.id, link)
+}
+
+/** A refused text leaves its row, so the keeper may write that field again without seeing it. */
+function textsPassedOver({ type, entries }: Failure): FieldText[] {
+  return textFields(type).flatMap((field) => {
+    const writes = entries.filter(({ fields }) => field in fields)
+    return writes.flatMap(({ fields, refusal }, place) => {
+      const next = writes[place + 1]
+      if (!next || refusal?.fields?.[field]) return []
+      const text = textOf(fields[field])
+      const wasSeen = holdsText(next.before?.[field], text) || holdsText(next.fields[field], text)
+      return wasSeen ? [] : { field, text }
+    })
+  })
 }
 
 /** Each change keeps its time, and loses the fields that the keeper has written again since. */

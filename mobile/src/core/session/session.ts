@@ -1,7 +1,13 @@
-import { ACCOUNT_DELETED, preferences, type SessionReply } from '@broodbook/domain/accounts'
+import { ACCOUNT_DELETED } from '@broodbook/domain/accounts'
 import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import { carryPreferences, loadSettings, putPreferences, type SettingsStore } from '@/core/settings'
+import {
+  carryPreferences,
+  loadSettings,
+  takePreferences,
+  type AnsweredSession,
+  type SettingsStore,
+} from '@/core/settings'
 import { openAccount, type Account, type SessionServices } from './account'
 import { journalFor, noteOwner, readOwners } from './journalOwners'
 import { readLogin, removeLogin, saveLogin, type Login } from './login'
@@ -14,7 +20,7 @@ const SIGNED_OUT: SessionState = { account: null, login: null }
 export interface Session {
   settings: SettingsStore
   state: StoreApi<SessionState>
-  signIn(reply: SessionReply): Promise<void>
+  signIn(reply: AnsweredSession): Promise<void>
   /** Keeps the account's journal and its unsent work for its next sign-in. */
   signOut(account: Account): Promise<void>
   /** Signs out, and removes all that this phone holds of the account. */
@@ -87,11 +93,11 @@ export async function startSession(services: SessionServices): Promise<Session> 
     })
   }
 
-  function signIn({ token, user }: SessionReply): Promise<void> {
+  function signIn({ token, user }: AnsweredSession): Promise<void> {
     return inTurn(async () => {
       const { id, email } = user
       const unsent = settings.getState().preferences[id]?.unsent ?? {}
-      putPreferences(settings, id, { synced: preferences.parse(user), unsent })
+      takePreferences(settings, user, unsent)
       await enter({ id, email, token, ...(await journalFor(services, user)) })
       settings.setState({ lapsedEmail: null })
       void spentTokens.send()

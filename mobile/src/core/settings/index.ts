@@ -1,2 +1,3 @@
+export * from './answeredUser'
 export * from './settingsStore'
 export * from './syncPreferences'

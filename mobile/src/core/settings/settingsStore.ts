@@ -13,6 +13,8 @@ const accountPreferences = z.object({
     .catch({})
     .transform((stored) => ({ ...DEFAULT_PREFERENCES, ...stored })),
   unsent: storedFields(preferences).catch({}),
+  /** The server has a value that only a newer app can use. */
+  hasNewer: z.boolean().optional().catch(undefined),
 })
 
 const storedSettings = z.object({

@@ -1,12 +1,14 @@
+import { beforeEachReply } from '@broodbook/dev/faults/adapters'
 import { newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { memoryStore } from '@broodbook/dev/testing/storage'
 import { DEFAULT_PREFERENCES, type Preferences } from '@broodbook/domain/accounts'
 import { getAdapter } from 'axios'
 import { noop } from 'es-toolkit'
-import { afterAll, expect, it } from 'vitest'
+import { afterAll, describe, expect, it } from 'vitest'
 import { createApi } from '@/core/api'
 import {
+  answeredSession,
   carryPreferences,
   changePreferences,
   loadSettings,
@@ -17,11 +19,11 @@ import {
 const server = await startServer()
 afterAll(server.stop)
 
-async function phoneOf({ id, token }: Keeper) {
+async function phoneOf({ id, token }: Keeper, adapter = getAdapter('fetch')) {
   const settings = await loadSettings(memoryStore())
   putPreferences(settings, id, { synced: DEFAULT_PREFERENCES, unsent: {} })
   const api = createApi(
-    { url: server.url, adapter: getAdapter('fetch') },
+    { url: server.url, adapter },
     { token, signal: new AbortController().signal, onUnauthorized: noop },
   )
   return {
@@ -75,4 +77,33 @@ it('keeps a keeper’s kilograms when their lost account is made again in the Un
   carryPreferences(settings, 'lost', 'new', 'US')
 
   expect(settings.getState().preferences.new.unsent).toMatchObject({ unitWeight: 'kg' })
+})
+
+describe.each([
+  ['a language', { locale: 'tlh' }],
+  ['a unit', { unitWeight: 'stone' }],
+  ['a wider range', { inspectionIntervalDays: 90 }],
+])('when a newer app has chosen %s', (_what, novelty) => {
+  const withNovelty = beforeEachReply((user) => Object.assign(user, novelty))
+
+  it('keeps its last value, takes the others, and asks for an update', async () => {
+    const keeper = await newKeeper(server)
+    const phone = await phoneOf(keeper, withNovelty)
+    await keeper.http.patch('/account', { unitTemp: 'F' })
+
+    await phone.sync()
+
+    const synced = { ...DEFAULT_PREFERENCES, unitTemp: 'F' }
+    expect(phone.held()).toEqual({ synced, unsent: {}, hasNewer: true })
+  })
+
+  it('can still sign in', async () => {
+    const { id, email, password } = await newKeeper(server)
+    const adapter = beforeEachReply(({ user }) => Object.assign(user, novelty))
+    const call = { method: 'post', url: '/auth/login', data: { email, password } }
+
+    const { user } = await createApi({ url: server.url, adapter })(answeredSession, call)
+
+    expect(user.id).toBe(id)
+  })
 })

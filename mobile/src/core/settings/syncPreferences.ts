@@ -1,14 +1,12 @@
-import {
-  applyPreferences,
-  DEFAULT_PREFERENCES,
-  preferences,
-  unitsOfRegion,
-  user,
-  type Preferences,
-  type User,
-} from '@broodbook/domain/accounts'
+import { applyPreferences, DEFAULT_PREFERENCES, unitsOfRegion, type Preferences } from '@broodbook/domain/accounts'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { ServerError, type Api } from '@/core/api'
+import {
+  answeredUser,
+  newerPreferences,
+  usablePreferences,
+  type AnsweredUser,
+} from './answeredUser'
 import { putPreferences, type SettingsStore } from './settingsStore'
 
 export function changePreferences(
@@ -40,10 +38,24 @@ export function carryPreferences(
   putPreferences(settings, fromId, undefined)
 }
 
-async function exchange(api: Api, changed: Partial<Preferences>): Promise<User> {
-  if (Object.keys(changed).length === 0) return api(user, { url: '/account' })
+/** In place of a value that it cannot use, the phone keeps its last one, and never sends that. */
+export function takePreferences(
+  settings: SettingsStore,
+  answered: AnsweredUser,
+  unsent: Partial<Preferences>,
+): void {
+  const last = settings.getState().preferences[answered.id]?.synced ?? DEFAULT_PREFERENCES
+  putPreferences(settings, answered.id, {
+    synced: applyPreferences(last, usablePreferences(answered)),
+    unsent,
+    ...(newerPreferences(answered).length > 0 && { hasNewer: true }),
+  })
+}
+
+async function exchange(api: Api, changed: Partial<Preferences>): Promise<AnsweredUser> {
+  if (Object.keys(changed).length === 0) return api(answeredUser, { url: '/account' })
   try {
-    return await api(user, { method: 'patch', url: '/account', data: changed })
+    return await api(answeredUser, { method: 'patch', url: '/account', data: changed })
   } catch (error) {
     // A refused value would hold up every later change for good, so the server's values stand.
     if (error instanceof ServerError && error.isRefusal) return exchange(api, {})
@@ -56,7 +68,7 @@ export async function syncPreferences(
   settings: SettingsStore,
   accountId: string,
   api: Api,
-): Promise<User> {
+): Promise<AnsweredUser> {
   const unsentNow = (): Partial<Preferences> =>
     settings.getState().preferences[accountId]?.unsent ?? {}
 
@@ -64,9 +76,6 @@ export async function syncPreferences(
   const answered = await exchange(api, sent)
 
   const changedMeanwhile = pickBy(unsentNow(), (value, name) => value !== sent[name])
-  putPreferences(settings, accountId, {
-    synced: preferences.parse(answered),
-    unsent: changedMeanwhile,
-  })
+  takePreferences(settings, answered, changedMeanwhile)
   return answered
 }

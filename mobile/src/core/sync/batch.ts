@@ -27,7 +27,8 @@ export async function nextBatch(db: Db): Promise<Batch> {
     size += JSON.stringify(toChange(entry)).length
   }
   const changes = entries.map(toChange)
-  return { entries, request: { cursor, changes, sender, fromStart, pageBytes: tripBytes } }
+  const request = { cursor, changes, sender, fromStart, pageBytes: tripBytes, canRestamp: true }
+  return { entries, request }
 }
 
 export async function hasMoreToSync(db: Db): Promise<boolean> {

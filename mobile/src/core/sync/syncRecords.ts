@@ -11,6 +11,7 @@ import type { ReportError } from '@/core/services'
 import { mendActs } from './acts'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
+import { restamp } from './restamp'
 import { reviewFailures } from './reviewFailures'
 import { settleRivalTexts } from './rivalTexts'
 import { watchSeries } from './series'
@@ -87,10 +88,13 @@ async function takeReply(
 ): Promise<void> {
   const { db } = writer
   const clockOffsetMs = Date.parse(reply.serverTime) - now
+  if (reply.clockAhead) await restamp(db, reply.serverTime)
   if (reply.reset) {
     await resendEverything(db)
     return updateSyncState(db, { cursor: null, clockOffsetMs })
   }
+  // The server took no change, so all go again with their new stamps.
+  if (reply.clockAhead) return updateSyncState(db, { clockOffsetMs })
 
   const mendSeries = await watchSeries(writer, reply.records)
   await settle(db, batch.entries, reply)

@@ -1,8 +1,9 @@
-import { emailChangeRequest, user } from '@broodbook/domain/accounts'
+import { emailChangeRequest } from '@broodbook/domain/accounts'
 import { useRef, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
 import { useSchemaForm } from '@/core/forms'
 import { useAccount, useLogin, useSession } from '@/core/session'
+import { answeredUser } from '@/core/settings'
 import { Page, Screen, Text } from '@/core/ui'
 import { EmailField, PasswordField } from './fields'
 import { SubmitBar } from './SubmitBar'
@@ -25,7 +26,11 @@ export function ChangeEmailScreen(): ReactNode {
 
   const submit = useSubmit(() =>
     form.submit(async (data) => {
-      const { email } = await account.api(user, { method: 'post', url: '/account/email', data })
+      const { email } = await account.api(answeredUser, {
+        method: 'post',
+        url: '/account/email',
+        data,
+      })
       await session.noteEmail(account, email)
       finish(t('changeEmail.done', { email }))
     }),

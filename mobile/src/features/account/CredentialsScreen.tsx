@@ -1,9 +1,4 @@
-import {
-  sessionReply,
-  signInRequest,
-  signUpRequest,
-  unitsOfRegion,
-} from '@broodbook/domain/accounts'
+import { signInRequest, signUpRequest, unitsOfRegion } from '@broodbook/domain/accounts'
 import { router } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -13,6 +8,7 @@ import { useSchemaForm } from '@/core/forms'
 import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { usePreferences, useSession, useSetting } from '@/core/session'
+import { answeredSession } from '@/core/settings'
 import { Button, Notice, Page, Screen, Text } from '@/core/ui'
 import { Benefits } from './Benefits'
 import { Brand } from './Brand'
@@ -50,7 +46,7 @@ export function CredentialsScreen({ mode, email }: Props): ReactNode {
     form.submit(async (credentials) => {
       const firstPreferences = mode === 'signUp' && { locale, ...unitsOfRegion(region) }
       const data = { ...credentials, ...firstPreferences }
-      await session.signIn(await createApi(server)(sessionReply, { method: 'post', url, data }))
+      await session.signIn(await createApi(server)(answeredSession, { method: 'post', url, data }))
     }),
   )
 

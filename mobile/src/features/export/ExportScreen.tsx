@@ -50,7 +50,8 @@ export function ExportScreen(): ReactNode {
     setExported(null)
     const { sentence, fileSuffix } = await readCaveat()
     const file = files.create(`broodbook-${today}${fileSuffix}.zip`, 'application/zip')
-    const contents = await exportJournal(account, file, { ...preferences, withPhotos, onProgress })
+    const options = { ...preferences, withPhotos, caveat: sentence, onProgress }
+    const contents = await exportJournal(account, file, options)
     setExported({ ...contents, caveat: sentence })
     await file.share()
   })

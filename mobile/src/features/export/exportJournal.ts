@@ -4,7 +4,10 @@ import type { OutgoingFile, PhotoFolder } from '@/core/services'
 import { missingPhotos, type MissingPhotos } from './missingPhotos'
 import { writeArchive, type Packing } from './writeArchive'
 
-export interface ExportOptions extends Pick<Packing, 'locale' | 'unitWeight' | 'onProgress'> {
+export interface ExportOptions extends Pick<
+  Packing,
+  'locale' | 'unitWeight' | 'caveat' | 'onProgress'
+> {
   withPhotos: boolean
 }
 

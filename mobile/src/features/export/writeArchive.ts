@@ -15,15 +15,24 @@ export interface Packing extends CsvOptions {
   /** The photos to include, all of which are in `photos`. */
   photoKeys: string[]
   photos: Pick<PhotoFolder, 'read'>
+  /** The warning that this is only a part of the journal, if it is. */
+  caveat?: string
   onProgress?(fraction: number): Promise<void>
 }
 
-function textFiles(packing: Packing): [name: string, pieces: Iterable<string>][] {
+type TextFile = [name: string, pieces: Iterable<string>]
+
+const CAVEAT_FILE = 'README.txt'
+
+function textFiles(packing: Packing): TextFile[] {
   const t = sheetPhrases[packing.locale]
-  const rowsOf = journalSheets(packing.journal)
+  const { journal, caveat } = packing
+  const rowsOf = journalSheets(journal)
+  const warnings: TextFile[] = caveat ? [[CAVEAT_FILE, [`${caveat}\r\n`]]] : []
   return [
-    [JOURNAL_FILE, journalJson(packing.journal, new Date().toISOString())],
-    ...SHEET_NAMES.map((name): [string, Iterable<string>] => [
+    ...warnings,
+    [JOURNAL_FILE, journalJson(journal, new Date().toISOString(), Boolean(caveat))],
+    ...SHEET_NAMES.map((name): TextFile => [
       `${t(`sheet.${name}`)}.csv`,
       csvPieces(HEADINGS[name], rowsOf(name), packing),
     ]),

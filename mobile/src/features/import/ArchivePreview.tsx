@@ -1,7 +1,9 @@
 import { countRecords } from '@broodbook/domain/archive'
 import { RECORD_TYPES } from '@broodbook/domain/records'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
+import { usePartialText } from '@/core/i18n'
 import { readSyncState } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery, useJournalSnapshot } from '@/core/session'
@@ -17,6 +19,7 @@ export function ArchivePreview({
   ...frame
 }: PreviewProps & { archive: Archive }): ReactNode {
   const t = useText()
+  const partial = usePartialText()
   const { journal, photos } = useAccount()
   const { newId } = useServices()
   const restoring = { archive, photos, newId }
@@ -34,6 +37,9 @@ export function ArchivePreview({
       add={(onProgress) => restoreArchive(journal, restoring, onProgress)}
     >
       <Page>
+        {archive.isPartial && (
+          <Notice status="attention" icon={TriangleAlert} message={partial('archive')} />
+        )}
         {neverSynced && <Notice status="attention" icon={CloudOff} message={t('neverSynced')} />}
         <Loaded query={plan}>
           {({ records, photoKeys }) => (

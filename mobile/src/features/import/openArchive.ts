@@ -1,4 +1,5 @@
 import {
+  isMarkedPartial,
   JOURNAL_FILE,
   MAX_JOURNAL_MB,
   parseJournalJson,
@@ -14,6 +15,7 @@ import { readZip } from './readZip'
 
 export interface Archive {
   journal: WholeJournal
+  isPartial: boolean
   hasPhoto(key: string): boolean
   readPhoto(key: string): Promise<Uint8Array>
 }
@@ -41,9 +43,10 @@ async function open(file: PickedFile): Promise<Archive> {
   const photoBytes = sumBy([...entries], ([path, { size }]) => (path.endsWith('.jpg') ? size : 0))
   if (photoBytes > 2 * file.size + MAX_UPLOAD_BYTES) throw new UnreadableArchive('tooLarge')
 
-  const json = strFromU8(await read(JOURNAL_FILE, MAX_JOURNAL_MB * 1e6))
+  const json: unknown = JSON.parse(strFromU8(await read(JOURNAL_FILE, MAX_JOURNAL_MB * 1e6)))
   return {
-    journal: parseJournalJson(JSON.parse(json)),
+    journal: parseJournalJson(json),
+    isPartial: isMarkedPartial(json),
     hasPhoto: (key) => entries.has(folder + photoPath(key)),
     readPhoto: (key) => read(photoPath(key), MAX_UPLOAD_BYTES).catch(asDamage),
   }

@@ -27,9 +27,9 @@ export function ShareButtons({ year, parts }: { year: number; parts: RegisterPar
     await printer.sharePdf({ html, ...REGISTER_PAPER }, `${name}${fileSuffix}.pdf`)
   })
   const csv = useAction(async () => {
-    const { fileSuffix } = await readCaveat()
+    const { sentence, fileSuffix } = await readCaveat()
     const file = files.create(`${name}${fileSuffix}.csv`, 'text/csv')
-    file.append(strToU8(registerCsv(parts, preferences)))
+    file.append(strToU8(registerCsv(parts, { ...preferences, caveat: sentence })))
     await file.share()
   })
 

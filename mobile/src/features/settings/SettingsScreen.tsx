@@ -11,6 +11,7 @@ import { Card, MenuRow, Page, Section, TabScreen } from '@/core/ui'
 import { DiagnosticsRow } from './DiagnosticsRow'
 import { IntervalRow } from './IntervalRow'
 import { LanguageRow } from './LanguageRow'
+import { NewerSettingsNotice } from './NewerSettingsNotice'
 import { ThemeRow } from './ThemeRow'
 import { ThresholdsRow } from './ThresholdsRow'
 import { UnitsRow } from './UnitsRow'
@@ -37,6 +38,7 @@ export function SettingsScreen({ syncRow, reminderRows, accountRows }: Props): R
     <TabScreen title={common('tabs.settings')}>
       <Page>
         <Card flush>{syncRow}</Card>
+        <NewerSettingsNotice />
         <Group title={t('groups.app')}>
           <LanguageRow />
           <UnitsRow />

@@ -13,6 +13,10 @@ export const partial: Phrases['partial'] = {
       'Eine neuere Version hat Einträge geschrieben, die diese nicht ganz lesen kann. Sie sind sicher und erscheinen nach dem Update.',
   },
   caveat: 'Dies umfasst nur einen Teil der Aufzeichnungen. Es können Einträge fehlen.',
+  archive:
+    'Dieses Archiv stammt von einem Handy, das nur einen Teil der Einträge hatte. Darin können Einträge fehlen.',
+  newerSetting:
+    'Aktualisiere Broodbook, um eine Einstellung aus einer neueren Version zu nutzen. Bis dahin gelten auf diesem Handy die Einstellungen unten.',
   inFileName: 'unvollstaendig',
   noImport:
     'Für den Import müssen alle Einträge auf diesem Handy sein, sonst könnten welche doppelt entstehen.',

@@ -11,6 +11,10 @@ export const partial = {
       'A newer version has written records that this one cannot read in full. They are safe, and appear after the update.',
   },
   caveat: 'This covers only part of the journal. Records may be missing.',
+  archive:
+    'This archive was made on a phone that held only part of the journal. Records may be missing from it.',
+  newerSetting:
+    'Update Broodbook to use a setting that a newer version chose. Until then, this phone uses the settings below.',
   inFileName: 'incomplete',
   noImport: 'Importing needs your whole journal on this phone, or it could add records twice.',
   locked:

@@ -13,6 +13,10 @@ export const partial: Phrases['partial'] = {
       'Una versión más reciente ha escrito registros que esta no puede leer por completo. Están a salvo y aparecerán al actualizar.',
   },
   caveat: 'Esto abarca solo una parte del cuaderno. Pueden faltar registros.',
+  archive:
+    'Este archivo se creó en un teléfono que solo tenía parte del cuaderno. Pueden faltarle registros.',
+  newerSetting:
+    'Actualiza Broodbook para usar un ajuste elegido en una versión más reciente. Mientras tanto, este teléfono usa los ajustes de abajo.',
   inFileName: 'incompleto',
   noImport:
     'Para importar, todo tu cuaderno debe estar en este teléfono; si no, podrían duplicarse registros.',

@@ -13,6 +13,10 @@ export const partial: Phrases['partial'] = {
       'Une version plus récente a écrit des fiches que celle-ci ne peut pas lire en entier. Elles sont conservées et apparaîtront après la mise à jour.',
   },
   caveat: 'Ceci ne couvre qu’une partie du carnet. Des fiches peuvent manquer.',
+  archive:
+    'Cette archive vient d’un téléphone qui n’avait qu’une partie du carnet. Des fiches peuvent y manquer.',
+  newerSetting:
+    'Mettez Broodbook à jour pour utiliser un réglage choisi dans une version plus récente. En attendant, ce téléphone utilise les réglages ci-dessous.',
   inFileName: 'incomplet',
   noImport:
     'Pour importer, tout votre carnet doit être sur ce téléphone, sinon des fiches pourraient être ajoutées en double.',
