@@ -1,12 +1,20 @@
 import type { Ending } from '../ending'
 import type { Step } from '../history'
 
-export function countSteps({ steps }: Ending, ...names: Step['step'][]): number {
-  return steps.filter(({ step }) => names.includes(step)).length
+export function had({ steps }: Ending, ...names: Step['step'][]): boolean {
+  return steps.some(({ step }) => names.includes(step))
 }
 
-export function had(ending: Ending, ...names: Step['step'][]): boolean {
-  return countSteps(ending, ...names) > 0
+/** Whether a restore came before each of the three phones had synced since the last one. */
+export function hadUnnoticedRestore({ steps }: Ending): boolean {
+  let unsynced = new Set<number>()
+  for (const step of steps) {
+    if (step.step === 'sync' && !step.fault) unsynced.delete(step.phone)
+    if (step.step !== 'restore') continue
+    if (unsynced.size > 0) return true
+    unsynced = new Set([0, 1, 2])
+  }
+  return false
 }
 
 export function isListed({ phones }: Ending, recordId: string): boolean {

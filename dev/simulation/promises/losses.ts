@@ -1,6 +1,6 @@
 import type { Ending } from '../ending'
 import { contentsOf, listedIn } from '../view'
-import { countSteps, everFailed, hadRequestRefused, isListed } from './circumstances'
+import { everFailed, hadRequestRefused, hadUnnoticedRestore, isListed } from './circumstances'
 
 /** The records of the texts and photos that are nowhere, although no keeper gave them up. */
 function withContentsDropped({ diary, server, phones }: Ending): string[] {
@@ -14,7 +14,7 @@ export function deletedUnseen(ending: Ending): string[] {
   const { diary, server } = ending
   const records = [...diary.saved].filter((id) => !diary.removed.has(id) && !isListed(ending, id))
   // The docs name this limit: a second restore can hide which edits a delete had seen.
-  const edits = countSteps(ending, 'restore') > 1 ? [] : withContentsDropped(ending)
+  const edits = hadUnnoticedRestore(ending) ? [] : withContentsDropped(ending)
   return [...records, ...edits].filter((id) => !server.has(id))
 }
 

@@ -1,4 +1,9 @@
-import { applyPreferences, DEFAULT_PREFERENCES, unitsOfRegion, type Preferences } from '@broodbook/domain/accounts'
+import {
+  applyPreferences,
+  DEFAULT_PREFERENCES,
+  unitsOfRegion,
+  type Preferences,
+} from '@broodbook/domain/accounts'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { ServerError, type Api } from '@/core/api'
 import {
