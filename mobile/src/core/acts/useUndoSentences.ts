@@ -49,6 +49,8 @@ export function useUndoSentences(): (undo: Undo) => string[] {
           : ['will.reign', { year: record.year }],
       ]
     }
+    if (type === 'task' && fields.doneAt === null)
+      return [['will.reopenTask', { title: record.title }]]
     if (type !== 'hive') return []
     const apiary = undo.setting.apiaries.find(({ id }) => id === fields.apiaryId)
     return [

@@ -58,6 +58,7 @@ export const acts: Phrases['acts'] = {
       other: 'Die Völker %{names} werden gelöscht.',
     },
     deleteQueen: 'Das Profil der Königin von %{year} in %{names} wird gelöscht.',
+    reopenTask: 'Die Aufgabe „%{title}“ ist wieder offen.',
     deleteTask: 'Die Aufgabe „%{title}“ wird gelöscht.',
     keepHive: {
       one: '%{names} bleibt, weil es spätere Einträge hat.',

@@ -47,6 +47,7 @@ export const acts = {
     deleteApiary: 'The apiary %{name} is deleted.',
     deleteHive: { one: 'The hive %{names} is deleted.', other: 'The hives %{names} are deleted.' },
     deleteQueen: 'The %{year} queen’s profile in %{names} is deleted.',
+    reopenTask: 'The task “%{title}” is open again.',
     deleteTask: 'The task “%{title}” is deleted.',
     keepHive: {
       one: '%{names} stays, since it has later records.',

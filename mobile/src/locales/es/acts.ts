@@ -51,6 +51,7 @@ export const acts: Phrases['acts'] = {
       other: 'Se eliminan las colmenas %{names}.',
     },
     deleteQueen: 'Se elimina la ficha de la reina de %{year} en %{names}.',
+    reopenTask: 'La tarea «%{title}» vuelve a abrirse.',
     deleteTask: 'Se elimina la tarea «%{title}».',
     keepHive: {
       one: '%{names} se conserva, porque tiene registros posteriores.',

@@ -56,6 +56,7 @@ export const acts: Phrases['acts'] = {
       other: 'Les ruches %{names} sont supprimées.',
     },
     deleteQueen: 'La fiche de la reine de %{year} dans %{names} est supprimée.',
+    reopenTask: 'La tâche « %{title} » est rouverte.',
     deleteTask: 'La tâche « %{title} » est supprimée.',
     keepHive: {
       one: '%{names} reste, car elle a des entrées plus récentes.',

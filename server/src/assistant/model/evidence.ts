@@ -1,4 +1,6 @@
-import { excerpt, type Colony, type Facts } from '@broodbook/domain/assistant'
+import { excerpt, mitesIn, type Colony, type Facts } from '@broodbook/domain/assistant'
+import { dotted } from '@broodbook/domain/language'
+import { miteWording } from '@broodbook/domain/mites'
 import { kindOfField, type Citation, type RecordType } from '@broodbook/domain/records'
 import { groupBy, orderBy, sortBy } from 'es-toolkit'
 
@@ -10,6 +12,7 @@ const SHOWN = [
   ...['queenSeen', 'eggsSeen', 'broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'],
   ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
   ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
+  ...['washMethod', 'mites', 'bees', 'pass', 'passes', 'level'],
   ...['framesOfBrood', 'cellStage', 'cellPurpose', 'broodBoxes', 'supers'],
   ...['weightKg', 'amountKg', 'honeyKg', 'deathCause', 'formerName'],
 ]
@@ -43,16 +46,24 @@ function evidence<R extends { id: string }>(
 }
 
 function historyOf(facts: Facts, hive: Colony): Evidence[] {
+  const say = miteWording(facts.keeper.locale)
+  const readings = new Map(
+    mitesIn(hive, facts.keeper).levels.map((level) => [
+      level.id,
+      dotted(say.amount(level), say.remark(level)),
+    ]),
+  )
   const dated = [
     ...hive.inspections.map((record) => ({ type: 'inspection', at: record.at, record }) as const),
     ...hive.events.map((record) => ({ type: 'event', at: record.at, record }) as const),
     ...hive.counts.map((record) => ({ type: 'varroaCount', at: record.at, record }) as const),
+    ...hive.washes.map((record) => ({ type: 'miteWash', at: record.at, record }) as const),
     ...hive.observations.map(
       (record) => ({ type: 'queenObservation', at: record.date, record }) as const,
     ),
   ]
   return orderBy(dated, ['at'], ['desc']).map(({ type, record }) =>
-    evidence(facts, type, hive.label, record),
+    evidence(facts, type, hive.label, { ...record, level: readings.get(record.id) }),
   )
 }
 
