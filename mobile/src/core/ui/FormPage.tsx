@@ -6,8 +6,8 @@ import { offsetToShow, type Stretch } from './offsetToShow'
 import { PAGE_PADDING } from './Page'
 import { RevealContext } from './Revealed'
 
-/** What is shown around a thing: above it stands the field or the fold that it belongs to. */
-const MARGIN = { above: size.row * 2, below: space.l }
+/** Room for the field or fold that a thing belongs to, and for what comes after it. */
+const MARGIN = { above: size.row * 2, below: size.row * 1.5 }
 
 /** In place of `Page`, for a form. It scrolls to whatever is `Revealed` in it. */
 export function FormPage({ children }: { children: ReactNode }): ReactNode {
