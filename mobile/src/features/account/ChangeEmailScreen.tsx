@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native'
 import { useSchemaForm } from '@/core/forms'
 import { useAccount, useLogin, useSession } from '@/core/session'
 import { answeredUser } from '@/core/settings'
-import { Page, Screen, Text } from '@/core/ui'
+import { FormPage, Screen, Text } from '@/core/ui'
 import { EmailField, PasswordField } from './fields'
 import { SubmitBar } from './SubmitBar'
 import { useFinish } from './useFinish'
@@ -42,7 +42,7 @@ export function ChangeEmailScreen(): ReactNode {
       subtitle={login?.email}
       footer={<SubmitBar label={t('changeEmail.action')} submit={submit} />}
     >
-      <Page>
+      <FormPage>
         <Text tone="inkSoft">{t('changeEmail.intro')}</Text>
         <EmailField
           label={t('changeEmail.field')}
@@ -58,7 +58,7 @@ export function ChangeEmailScreen(): ReactNode {
           onSubmitEditing={submit.run}
           {...form.bind('password')}
         />
-      </Page>
+      </FormPage>
     </Screen>
   )
 }

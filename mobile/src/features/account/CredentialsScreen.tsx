@@ -9,7 +9,7 @@ import { routes } from '@/core/navigation'
 import { useServices } from '@/core/services'
 import { usePreferences, useSession, useSetting } from '@/core/session'
 import { answeredSession } from '@/core/settings'
-import { Button, Notice, Page, Screen, Text } from '@/core/ui'
+import { Button, FormPage, Notice, Screen, Text } from '@/core/ui'
 import { Benefits } from './Benefits'
 import { Brand } from './Brand'
 import { EmailField, PasswordField } from './fields'
@@ -65,7 +65,7 @@ export function CredentialsScreen({ mode, email }: Props): ReactNode {
       }
     >
       <View style={{ height: top }} />
-      <Page>
+      <FormPage>
         <Brand />
         <Text kind="title" role="heading">
           {t(`${mode}.title`)}
@@ -102,7 +102,7 @@ export function CredentialsScreen({ mode, email }: Props): ReactNode {
             <Benefits />
           </>
         )}
-      </Page>
+      </FormPage>
     </Screen>
   )
 }
