@@ -1,5 +1,6 @@
 import { dayOf, daysBetween } from '../dates'
-import type { Severity } from '../records'
+import { isLiving } from '../hives'
+import type { Hive, Severity } from '../records'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -27,6 +28,17 @@ export const NO_FIGURES: Figures = {
   supers: null,
   mites: null,
   weightKg: null,
+}
+
+/** A colony that is gone has no figures. */
+export function withFigures<T extends Pick<Hive, 'id' | 'status'>>(
+  hives: T[],
+  byHive?: Map<string, Figures>,
+): (T & { figures: Figures })[] {
+  return hives.map((hive) => ({
+    ...hive,
+    figures: (isLiving(hive.status) && byHive?.get(hive.id)) || NO_FIGURES,
+  }))
 }
 
 export const FRESH_FOR_DAYS = 30

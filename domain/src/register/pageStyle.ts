@@ -1,5 +1,11 @@
+import { MARK_PATH } from '../brand'
+
 /** A4 on its side, in points. */
 export const REGISTER_PAPER = { width: 842, height: 595, margin: 36 } as const
+
+export const BRAND = `<div class="brand">
+  <svg viewBox="0 0 100 100"><path fill-rule="evenodd" d="${MARK_PATH}"/></svg>Broodbook
+</div>`
 
 export const pageStyle = (footer: string): string => `
 @page {

@@ -1,9 +1,8 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
-import { MARK_PATH } from '../brand'
 import type { FormatOptions } from '../language'
 import { colonyName } from './colonyName'
 import type { Entry, RegisterPart } from './entries'
-import { pageStyle } from './pageStyle'
+import { BRAND, pageStyle } from './pageStyle'
 import { registerPhrases } from './phrases'
 import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
 
@@ -57,9 +56,7 @@ export function registerHtml(year: number, parts: RegisterPart[], options: Print
 <body>
   <header>
     <div><h1>${title}</h1>${paragraph(counts.join(' · '), 'quiet')}</div>
-    <div class="brand">
-      <svg viewBox="0 0 100 100"><path fill-rule="evenodd" d="${MARK_PATH}"/></svg>Broodbook
-    </div>
+    ${BRAND}
   </header>
   <div class="blanks"><span>${t('blank.keeper')}</span><span>${t('blank.number')}</span></div>
   ${parts.map((part) => table(part, options)).join('\n')}

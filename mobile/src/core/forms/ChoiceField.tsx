@@ -5,6 +5,8 @@ import { Field, type Binding, type Labelled } from './Field'
 
 interface Props<Value> extends Labelled, Binding<NoInfer<Value> | null, NoInfer<Value>> {
   options: Option<Value>[]
+  /** How many stand side by side, where not all of them should. */
+  inRow?: number
 }
 
 /** A row of buttons, of which one is chosen. */
@@ -12,10 +14,11 @@ export function ChoiceField<Value>({
   value,
   onChange,
   options,
+  inRow = options.length,
   ...field
 }: Props<Value>): ReactNode {
   // Short labels get even widths, and long ones take what they need or wrap.
-  const minWidth = `${88 / options.length}%` as const
+  const minWidth = `${88 / inRow}%` as const
   return (
     <Field {...field}>
       <Row gap="xs" align="stretch" role="radiogroup" wrap>

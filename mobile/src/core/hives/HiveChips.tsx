@@ -1,12 +1,13 @@
 import { isLiving } from '@broodbook/domain/hives'
 import type { Flag } from '@broodbook/domain/records'
+import { compact } from 'es-toolkit/array/compact'
 import FlagIcon from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { useTerms } from '@/core/i18n'
 import { SyncChip, useSyncMark } from '@/core/records'
 import type { Status } from '@/core/theme'
-import { Chip, Row } from '@/core/ui'
+import { Chip, Row, type ChipProps } from '@/core/ui'
 import { useText } from './useText'
 
 export const FLAG_STATUS: Record<Flag, Status | undefined> = {
@@ -17,32 +18,38 @@ export const FLAG_STATUS: Record<Flag, Status | undefined> = {
   blue: 'info',
 }
 
-/** A hive's flag, why it needs attention, and its state. Nothing for a hive with no news. */
-export function HiveChips({ hive }: { hive: HiveView }): ReactNode {
+/** A hive's state, its flag and why it needs attention, the most pressing first. */
+export function useHiveChips(hive: HiveView): ChipProps[] {
   const t = useText()
   const term = useTerms()
-  const unsent = useSyncMark(hive.id)
-  const flag = term(`flag.${hive.flag}`)
-  const reasons = hive.reasons.filter((reason) => reason !== 'flag')
-  const isFlagged = hive.flag !== 'none'
-  const isGone = !isLiving(hive.status)
-  if (!isFlagged && reasons.length === 0 && !isGone && !hive.nameClash && !unsent) return null
+  const flagName = term(`flag.${hive.flag}`)
+  const flag = {
+    icon: FlagIcon,
+    status: FLAG_STATUS[hive.flag],
+    label: hive.flagNote || flagName,
+    spoken: hive.flagNote ? `${flagName}: ${hive.flagNote}` : undefined,
+  }
+  const warning = (label: string): ChipProps => ({ label, status: 'attention' })
+  return compact([
+    !isLiving(hive.status) && { label: term(`hiveStatus.${hive.status}`) },
+    ...hive.reasons.map((reason) =>
+      reason === 'flag' ? flag : warning(term(`attention.${reason}`)),
+    ),
+    hive.nameClash && warning(t('nameClash')),
+    hive.flag !== 'none' && !hive.reasons.includes('flag') && flag,
+  ])
+}
 
+/** Nothing for a hive with no news. */
+export function HiveChips({ hive }: { hive: HiveView }): ReactNode {
+  const chips = useHiveChips(hive)
+  const unsent = useSyncMark(hive.id)
+  if (chips.length === 0 && !unsent) return null
   return (
     <Row gap="xs" wrap>
-      {isGone && <Chip label={term(`hiveStatus.${hive.status}`)} />}
-      {isFlagged && (
-        <Chip
-          icon={FlagIcon}
-          status={FLAG_STATUS[hive.flag]}
-          label={hive.flagNote || flag}
-          spoken={hive.flagNote ? `${flag}: ${hive.flagNote}` : undefined}
-        />
-      )}
-      {reasons.map((reason) => (
-        <Chip key={reason} status="attention" label={term(`attention.${reason}`)} />
+      {chips.map((chip, index) => (
+        <Chip key={index} {...chip} />
       ))}
-      {hive.nameClash && <Chip status="attention" label={t('nameClash')} />}
       <SyncChip id={hive.id} />
     </Row>
   )

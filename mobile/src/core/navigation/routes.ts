@@ -39,10 +39,13 @@ export const routes = {
     pathname: '/apiary/[apiaryId]/labels',
     params: { apiaryId },
   }),
-  batch: (apiaryId: string, job: string): Href => ({
-    pathname: '/apiary/[apiaryId]/batch',
-    params: { apiaryId, job },
-  }),
+  /** With no `hiveIds` it takes the whole apiary, and with no apiary it offers every hive. */
+  batch(job: string, { apiaryId, hiveIds }: { apiaryId?: string; hiveIds?: string[] }): Href {
+    const params = { job, hiveIds: hiveIds?.join() }
+    return apiaryId
+      ? { pathname: '/apiary/[apiaryId]/batch', params: { ...params, apiaryId } }
+      : { pathname: '/batch', params }
+  },
 
   hive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]', params: { hiveId } }),
   newHive: (apiaryId?: string): Href => ({ pathname: '/hive/new', params: { apiaryId } }),
@@ -76,7 +79,8 @@ export const routes = {
     pathname: '/event/new',
     params: { hiveId, kind },
   }),
-  boxChange: (): Href => '/hives',
+  boxChange: (changeId: string): Href => ({ pathname: '/boxes/[changeId]', params: { changeId } }),
+  newBoxChange: (hiveId: string): Href => ({ pathname: '/boxes/new', params: { hiveId } }),
   varroaCount: (countId: string): Href => ({ pathname: '/varroa/[countId]', params: { countId } }),
   newVarroaCount: (hiveId: string): Href => ({ pathname: '/varroa/new', params: { hiveId } }),
   miteWash: (): Href => '/hives',

@@ -1,10 +1,19 @@
 import type { RecordRef } from '@broodbook/domain/records'
 import type { LucideIcon } from 'lucide-react-native'
-import type { ComponentProps, ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
-import { space } from '@/core/theme'
-import { Card, Chip, Column, IconTile, Row, Text } from '@/core/ui'
+import {
+  Card,
+  Cells,
+  Chip,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  type Cell,
+  type ChipProps,
+} from '@/core/ui'
 import { SyncChip, useSyncMark } from './SyncChip'
 
 interface Props {
@@ -14,8 +23,9 @@ interface Props {
   /** An instant or a day. */
   when: string
   summary?: string
+  cells?: Cell[]
   note?: string
-  chips?: ComponentProps<typeof Chip>[]
+  chips?: ChipProps[]
   /** Drawn between the note and the chips. */
   children?: ReactNode
 }
@@ -27,6 +37,7 @@ export function RecordCard({
   title,
   when,
   summary,
+  cells = [],
   note,
   chips = [],
   children,
@@ -35,7 +46,7 @@ export function RecordCard({
   const unsent = useSyncMark(record.id)
   return (
     <Card onPress={() => openRecord(record)}>
-      <Row gap="m" align="flex-start">
+      <Row gap="m">
         <IconTile icon={icon} />
         <Column gap="hair" grow>
           <Row justify="space-between" gap="hair" wrap>
@@ -49,22 +60,23 @@ export function RecordCard({
               {summary}
             </Text>
           ) : null}
-          {note ? (
-            <Text kind="small" numberOfLines={3}>
-              {note}
-            </Text>
-          ) : null}
-          {children}
-          {(chips.length > 0 || unsent) && (
-            <Row gap="xs" style={{ paddingTop: space.xxs }} wrap>
-              {chips.map((chip) => (
-                <Chip key={chip.label} {...chip} />
-              ))}
-              <SyncChip id={record.id} />
-            </Row>
-          )}
         </Column>
       </Row>
+      <Cells cells={cells} />
+      {note ? (
+        <Text kind="small" numberOfLines={3}>
+          {note}
+        </Text>
+      ) : null}
+      {children}
+      {(chips.length > 0 || unsent) && (
+        <Row gap="xs" wrap>
+          {chips.map((chip) => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+          <SyncChip id={record.id} />
+        </Row>
+      )}
     </Card>
   )
 }

@@ -1,3 +1,4 @@
 export * from './RecordCard'
 export * from './SyncChip'
 export * from './severity'
+export * from './useFindings'

@@ -20,6 +20,8 @@ const accountPreferences = z.object({
 const storedSettings = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   notificationsOn: z.boolean().catch(true),
+  apiaryAsTable: z.boolean().catch(false),
+  hivesAsTable: z.boolean().catch(false),
   /** The address of the account that the server signed out, until somebody signs in. */
   lapsedEmail: z.string().nullable().catch(null),
   /** Who runs the server, as it last said. */

@@ -20,6 +20,8 @@ export const light = {
   dangerTint: '#F8E4DF',
   info: '#1D4E89',
   infoTint: '#E0EAF6',
+  /** A super in a hive's drawing. */
+  super: '#CBBD9F',
   pressed: '#80786A40',
 }
 
@@ -46,6 +48,7 @@ export const dark: Palette = {
   dangerTint: '#37201A',
   info: '#8FB8EE',
   infoTint: '#1A2533',
+  super: '#665A45',
   pressed: '#80786A50',
 }
 

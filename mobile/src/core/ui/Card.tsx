@@ -14,14 +14,12 @@ interface Props {
   flush?: boolean
   /** Less padding, for a tile. */
   tight?: boolean
-  /** For a screen reader, in place of all that the card holds. */
-  spoken?: string
   /** Fills its parent, to be as tall as its neighbour in a grid. */
   grow?: boolean
 }
 
 export function Card(props: Props): ReactNode {
-  const { children, onPress, attention, checked, flush, tight, spoken, grow } = props
+  const { children, onPress, attention, checked, flush, tight, grow } = props
   const colors = useColors()
   const style = [
     flush ? styles.flush : styles.padded,
@@ -38,7 +36,6 @@ export function Card(props: Props): ReactNode {
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      aria-label={spoken}
       onPress={onPress}
       style={style}
     >

@@ -6,16 +6,18 @@ import { Icon } from './Icon'
 import { Row } from './layout'
 import { Text } from './Text'
 
-interface Props {
+export interface ChipProps {
   label: string
   status?: Status
   icon?: LucideIcon
   /** For a screen reader, where the colour says more than the label. */
   spoken?: string
+  /** For a tile. */
+  small?: boolean
 }
 
 /** A small fact or status. For something to tap, use `Pill`. */
-export function Chip({ label, status, icon, spoken }: Props): ReactNode {
+export function Chip({ label, status, icon, spoken, small }: ChipProps): ReactNode {
   const colors = useColors()
   const tone = status ?? 'inkSoft'
   return (
@@ -23,11 +25,12 @@ export function Chip({ label, status, icon, spoken }: Props): ReactNode {
       gap="xxs"
       style={[
         styles.chip,
+        small && styles.small,
         { backgroundColor: colors[status ? (`${status}Tint` as const) : 'raised'] },
       ]}
     >
       {icon && <Icon of={icon} tone={tone} size="iconSmall" />}
-      <Text kind="label" tone={tone} aria-label={spoken} numberOfLines={2}>
+      <Text kind={small ? 'caption' : 'label'} tone={tone} aria-label={spoken} numberOfLines={2}>
         {label}
       </Text>
     </Row>
@@ -41,4 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: corner.l,
   },
+  small: { paddingHorizontal: space.s },
 })

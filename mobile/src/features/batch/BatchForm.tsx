@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq'
 import type { ReactNode } from 'react'
 import { FormScreen, type ScreenEditor } from '@/core/forms'
 import { HivesField, type HiveChoice } from '@/core/hives'
@@ -17,7 +18,7 @@ export function BatchForm({ batch, children }: Props): ReactNode {
   return (
     <FormScreen
       title={t(`job.${job}`)}
-      subtitle={choice.hives[0]?.apiaryName}
+      subtitle={uniq(choice.chosen.map(({ apiaryName }) => apiaryName)).join(', ')}
       editor={batch}
       footer={
         <Button

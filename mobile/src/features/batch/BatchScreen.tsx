@@ -4,20 +4,29 @@ import { useJournalSnapshot } from '@/core/session'
 import { emptyTask, TaskFields, taskSchema } from '@/core/tasks'
 import { Loaded } from '@/core/ui'
 import { BatchForm } from './BatchForm'
+import { BoxBatch } from './BoxBatch'
 import { FlagBatch } from './FlagBatch'
 import type { Job } from './jobs'
 import { MoveBatch } from './MoveBatch'
+import { CheckedBatch, NoteBatch } from './NoteBatches'
 import { useBatch, type Yard } from './useBatch'
 import { WorkBatch } from './WorkBatch'
 
-export function BatchScreen({ apiaryId, job }: { apiaryId: string; job: Job }): ReactNode {
-  const query = useJournalSnapshot([apiaryId], (db) => readLivingHives(db, apiaryId))
-  return (
-    <Loaded query={query}>{(hives) => <JobForm job={job} yard={{ apiaryId, hives }} />}</Loaded>
-  )
+/** `hiveIds` has commas between the ids. */
+export type BatchLink = { job: Job; apiaryId?: string; hiveIds?: string }
+
+export function BatchScreen({ job, apiaryId, hiveIds }: BatchLink): ReactNode {
+  const query = useJournalSnapshot([apiaryId, hiveIds], async (db): Promise<Yard> => {
+    const hives = await readLivingHives(db, apiaryId)
+    return { apiaryId, hives, chosenIds: hiveIds?.split(',') ?? hives.map(({ id }) => id) }
+  })
+  return <Loaded query={query}>{(yard) => <JobForm job={job} yard={yard} />}</Loaded>
 }
 
 function JobForm({ job, yard }: { job: Job; yard: Yard }): ReactNode {
+  if (job === 'boxes') return <BoxBatch yard={yard} />
+  if (job === 'checked') return <CheckedBatch yard={yard} />
+  if (job === 'note') return <NoteBatch yard={yard} />
   if (job === 'move') return <MoveBatch yard={yard} />
   if (job === 'flag') return <FlagBatch yard={yard} />
   if (job === 'task') return <TaskBatch yard={yard} />

@@ -1,6 +1,7 @@
 import { nameKey } from '@broodbook/domain/hives'
 import { field } from '@broodbook/domain/records'
 import { countBy } from 'es-toolkit/array/countBy'
+import { unionBy } from 'es-toolkit/array/unionBy'
 import type { ReactNode } from 'react'
 import { z } from 'zod'
 import { moveHives, readApiaries } from '@/core/data'
@@ -36,7 +37,10 @@ export function MoveBatch({ yard }: { yard: Yard }): ReactNode {
 
   const { chosen } = batch.choice
   const there = useHives().data?.filter(({ apiaryId }) => apiaryId === batch.values.apiaryId) ?? []
-  const uses = countBy([...there, ...chosen], ({ name }) => nameKey(name))
+  const uses = countBy(
+    unionBy(chosen, there, ({ id }) => id),
+    ({ name }) => nameKey(name),
+  )
   const clashes = chosen.map(({ name }) => name).filter((name) => uses[nameKey(name)] !== 1)
 
   return (

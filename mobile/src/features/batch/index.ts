@@ -1,3 +1,3 @@
-export { BatchScreen } from './BatchScreen'
-export type { Job } from './jobs'
+export { BatchScreen, type BatchLink } from './BatchScreen'
+export { SelectionActions } from './SelectionActions'
 export { YardWorkButton } from './YardWorkButton'

@@ -8,17 +8,20 @@ import { draftKeyOf } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
 import { showToast, useAction } from '@/core/ui'
-import type { Job } from './jobs'
+import { stopTicking } from '@/core/yard'
+import { JOB_DETAILS, type Job } from './jobs'
 import { useText } from './useText'
 
 const choiceSchema = z.object({ hiveIds: z.array(z.string()) })
 
 export type WithHives<Values> = Values & z.output<typeof choiceSchema>
 
-/** The apiary that a job is for, with its living hives. */
+/** The living hives that a job can be for, and those that it starts with. */
 export interface Yard {
-  apiaryId: string
+  /** Left out when they are those of every apiary. */
+  apiaryId?: string
   hives: HiveSummary[]
+  chosenIds: string[]
 }
 
 interface BatchOptions<Values, Valid> extends FormOptions<Values, Valid> {
@@ -34,7 +37,7 @@ export interface Batch<Values extends FieldValues> extends Editor<WithHives<Valu
 /** An editor whose one save, for all of its chosen hives, is one act. */
 export function useBatch<Values extends FieldValues, Valid>(
   job: Job,
-  { apiaryId, hives }: Yard,
+  { apiaryId = 'everywhere', hives, chosenIds }: Yard,
   options: BatchOptions<Values, Valid>,
 ): Batch<Values> {
   const t = useText()
@@ -49,8 +52,8 @@ export function useBatch<Values extends FieldValues, Valid>(
 
   const editor = useEditor<WithHives<Values>, WithHives<Valid>, string>({
     schema: options.schema.and(choiceSchema),
-    initial: { ...options.initial, hiveIds: hives.map(({ id }) => id) },
-    draftKey: draftKeyOf(job === 'task' ? 'task' : 'event', apiaryId, `batch-${job}`),
+    initial: { ...options.initial, hiveIds: chosenIds },
+    draftKey: draftKeyOf(JOB_DETAILS[job].type, apiaryId, `batch-${job}`),
     messages: options.messages,
     confirm: async ({ hiveIds, ...valid }) =>
       options.confirm?.(valid as Valid, hivesWith(hiveIds)) ?? true,
@@ -63,6 +66,7 @@ export function useBatch<Values extends FieldValues, Valid>(
   const chosen = hivesWith(editor.values.hiveIds)
 
   function leave(actId: string): void {
+    stopTicking()
     goBack()
     showToast({
       text: t('saved', { count: chosen.length }),

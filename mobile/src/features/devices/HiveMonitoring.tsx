@@ -20,12 +20,22 @@ import { WeightCard } from './WeightCard'
 
 const PERIODS = [7, 30, 90]
 
-export function HiveMonitoring({ hiveId }: { hiveId: string }): ReactNode {
-  const query = useJournalQuery(['devices on', hiveId], (db) => readDevicesOn(db, hiveId))
-  return <Loaded query={query}>{(devices) => <Monitor hiveId={hiveId} devices={devices} />}</Loaded>
+interface Props {
+  hiveId: string
+  /** What the inspections show. It comes first for a hive with no device. */
+  findings: ReactNode
 }
 
-function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] }): ReactNode {
+export function HiveMonitoring({ hiveId, findings }: Props): ReactNode {
+  const query = useJournalQuery(['devices on', hiveId], (db) => readDevicesOn(db, hiveId))
+  return (
+    <Loaded query={query}>
+      {(devices) => <Monitor hiveId={hiveId} findings={findings} devices={devices} />}
+    </Loaded>
+  )
+}
+
+function Monitor({ hiveId, findings, devices }: Props & { devices: StoredDevice[] }): ReactNode {
   const t = useText()
   const now = useNow()
   const { isPending } = usePoll()
@@ -38,7 +48,7 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
 
   return (
     <Column>
-      {hasDevices && <PollNotice />}
+      {hasDevices ? <PollNotice /> : findings}
       {troubled.map(cardOf)}
       <Row gap="xs" role="tablist" wrap>
         {PERIODS.map((count) => (
@@ -55,6 +65,7 @@ function Monitor({ hiveId, devices }: { hiveId: string; devices: StoredDevice[] 
       <Charts hiveId={hiveId} days={days} />
       {hasDevices && isPending && <Spinner />}
       {working.map(cardOf)}
+      {hasDevices && findings}
       {!hasDevices && (
         <Card flush>
           <MenuRow

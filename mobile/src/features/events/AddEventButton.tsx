@@ -1,7 +1,9 @@
 import { EVENT_KINDS } from '@broodbook/domain/records'
 import { router, type Href } from 'expo-router'
 import Bug from 'lucide-react-native/icons/bug'
+import Layers from 'lucide-react-native/icons/layers'
 import { useState, type ReactNode } from 'react'
+import { useBoxText } from '@/core/boxes'
 import { EVENT_ICONS } from '@/core/events'
 import { useTerms } from '@/core/i18n'
 import { routes } from '@/core/navigation'
@@ -11,6 +13,7 @@ import { useText } from './useText'
 export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()
   const term = useTerms()
+  const boxText = useBoxText()
   const [open, setOpen] = useState(false)
 
   function go(route: Href): void {
@@ -32,6 +35,11 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
                 onPress={() => go(routes.newEvent(hiveId, kind))}
               />
             ))}
+            <MenuRow
+              icon={Layers}
+              title={boxText('title')}
+              onPress={() => go(routes.newBoxChange(hiveId))}
+            />
             <MenuRow
               icon={Bug}
               title={term('record.varroaCount')}

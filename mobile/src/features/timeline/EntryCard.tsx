@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { BoxEntry } from './BoxEntry'
 import { CountEntry } from './CountEntry'
 import type { Entry } from './entries'
 import { EventEntry } from './EventEntry'
@@ -8,6 +9,7 @@ import { ObservationEntry, QueenEntry } from './QueenEntries'
 export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   if (entry.type === 'inspection') return <InspectionEntry {...entry} />
   if (entry.type === 'event') return <EventEntry {...entry} />
+  if (entry.type === 'boxChange') return <BoxEntry {...entry} />
   if (entry.type === 'count') return <CountEntry {...entry} />
   if (entry.type === 'observation') return <ObservationEntry {...entry} />
   return <QueenEntry {...entry} />

@@ -1,19 +1,16 @@
-import { describeFindings, warningsOf } from '@broodbook/domain/inspections'
-import type { Inspection } from '@broodbook/domain/records'
+import { warningsOf, type Visit } from '@broodbook/domain/inspections'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
-import { RecordCard } from '@/core/records'
-import { usePreferences } from '@/core/session'
+import { RecordCard, useFindings } from '@/core/records'
 import { useText } from './useText'
 
-interface Props {
-  inspection: Inspection
+interface Props extends Visit {
   ofEarlierColony: boolean
 }
 
-export function InspectionEntry({ inspection, ofEarlierColony }: Props): ReactNode {
+export function InspectionEntry({ inspection, boxes, ofEarlierColony }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   return (
@@ -22,7 +19,7 @@ export function InspectionEntry({ inspection, ofEarlierColony }: Props): ReactNo
       icon={ClipboardCheck}
       title={term('record.inspection')}
       when={inspection.at}
-      summary={describeFindings(inspection, usePreferences())}
+      cells={useFindings({ inspection, boxes })}
       note={inspection.note}
       chips={[
         ...warningsOf(inspection, term).map((label) => ({ label, status: 'attention' }) as const),

@@ -1,9 +1,11 @@
+import type { BoxStep } from '@broodbook/domain/boxes'
 import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import {
   EVENT_KINDS,
   LIMITS,
   MAX_DROP_DAYS,
+  type BoxChange,
   type HiveEvent,
   type Inspection,
   type Queen,
@@ -27,8 +29,9 @@ import {
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readRestockedAt, readTreatments } from '@/core/data'
+import { readBoxSteps, readRestockedAt, readTreatments } from '@/core/data'
 import {
+  boxChanges,
   events,
   inspections,
   queenObservations,
@@ -37,12 +40,20 @@ import {
   type Db,
 } from '@/core/journal'
 
-export const FILTERS = ['all', 'inspection', ...EVENT_KINDS, 'varroaCount', 'queen'] as const
+export const FILTERS = [
+  'all',
+  'inspection',
+  ...EVENT_KINDS,
+  'boxChange',
+  'varroaCount',
+  'queen',
+] as const
 
 export type Filter = (typeof FILTERS)[number]
 
 export type Entry = { id: string; at: string } & (
-  | { type: 'inspection'; inspection: Inspection; ofEarlierColony: boolean }
+  | { type: 'inspection'; inspection: Inspection; boxes: BoxStep; ofEarlierColony: boolean }
+  | { type: 'boxChange'; change: BoxChange; boxes: BoxStep }
   | { type: 'event'; event: HiveEvent; underTreatment: boolean }
   | {
       type: 'count'
@@ -73,12 +84,12 @@ const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
 const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | null> = {
   inspection: readInspections,
   event: readEvents,
+  boxChange: readBoxChanges,
   varroaCount: readCounts,
   queenObservation: readObservations,
   queen: readReigns,
   apiary: null,
   hive: null,
-  boxChange: null,
   miteWash: null,
   task: null,
   chatMessage: null,
@@ -110,6 +121,8 @@ async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise
     union all
     select at from ${events} where hive_id = ${hiveId} and ${shows(filter, events.kind)}
     union all
+    select at from ${boxChanges} where hive_id = ${hiveId} and ${shows(filter, 'boxChange')}
+    union all
     select at from ${varroaCounts} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
     order by at desc limit 1 offset ${limit - 1}`)
   return last?.[0] ?? THE_BEGINNING
@@ -121,12 +134,26 @@ function onPage({ hiveId, since, filter }: Page, kind: Filter | SQLWrapper): SQL
 
 async function readInspections(db: Db, page: Page): Promise<Entry[]> {
   const rows = await db.select().from(inspections).where(onPage(page, 'inspection'))
+  const stepOf = await readBoxSteps(db, page.hiveId, rows)
   return rows.map((row) => ({
     type: 'inspection',
     id: row.id,
     at: row.at,
     inspection: row,
+    boxes: stepOf(row),
     ofEarlierColony: row.at < page.restockedAt,
+  }))
+}
+
+async function readBoxChanges(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(boxChanges).where(onPage(page, 'boxChange'))
+  const stepOf = await readBoxSteps(db, page.hiveId, rows)
+  return rows.map((change) => ({
+    type: 'boxChange',
+    id: change.id,
+    at: change.at,
+    change,
+    boxes: stepOf(change),
   }))
 }
 

@@ -11,6 +11,9 @@ export const batch: Phrases['batch'] = {
     move: 'Umstellen',
     flag: 'Markieren',
     task: 'Aufgabe für jedes Volk',
+    boxes: 'Honigräume und Zargen',
+    checked: 'Nachgesehen, alles gut',
+    note: 'Notiz hinzufügen',
   },
   save: { one: 'Für %{count} Volk speichern', other: 'Für %{count} Völker speichern' },
   saved: { one: 'Für %{count} Volk gespeichert', other: 'Für %{count} Völker gespeichert' },
@@ -27,4 +30,8 @@ export const batch: Phrases['batch'] = {
     one: 'Das ersetzt %{count} Markierung:',
     other: 'Das ersetzt %{count} Markierungen:',
   },
+  more: 'Mehr',
+  feed: { one: '%{count} Volk füttern', other: '%{count} Völker füttern' },
+  forHives: { one: 'Für %{count} Volk', other: 'Für %{count} Völker' },
+  countsAsInspection: 'Jedes Volk erhält eine Durchsicht mit dieser Notiz und ohne Befunde.',
 }

@@ -12,6 +12,7 @@ export const timeline: Phrases['timeline'] = {
     colonyChange: 'Veränderungen',
     varroaCount: 'Milbenzählungen',
     queen: 'Königinnen',
+    boxChange: 'Zargen',
   },
   filterTitle: 'Verlauf filtern',
   older: 'Ältere Einträge anzeigen',

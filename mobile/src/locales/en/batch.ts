@@ -9,6 +9,9 @@ export const batch = {
     move: 'Move',
     flag: 'Set flag',
     task: 'Add a task to each',
+    boxes: 'Supers and boxes',
+    checked: 'Checked, all fine',
+    note: 'Add a note',
   },
   save: { one: 'Save for %{count} hive', other: 'Save for %{count} hives' },
   saved: { one: 'Saved for %{count} hive', other: 'Saved for %{count} hives' },
@@ -22,4 +25,8 @@ export const batch = {
   clashes: 'Name already used there: %{names}. Rename these hives, or leave them out.',
   chooseFlag: 'Choose a flag',
   replacesFlags: { one: 'This replaces %{count} flag:', other: 'This replaces %{count} flags:' },
+  more: 'More',
+  feed: { one: 'Feed %{count} hive', other: 'Feed %{count} hives' },
+  forHives: { one: 'For %{count} hive', other: 'For %{count} hives' },
+  countsAsInspection: 'Each hive gets an inspection with this note and no observations.',
 }

@@ -10,6 +10,7 @@ export const timeline = {
     colonyChange: 'Colony changes',
     varroaCount: 'Mite counts',
     queen: 'Queens',
+    boxChange: 'Supers and boxes',
   },
   filterTitle: 'Filter the timeline',
   older: 'Show older records',

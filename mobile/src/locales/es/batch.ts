@@ -11,6 +11,9 @@ export const batch: Phrases['batch'] = {
     move: 'Trasladar',
     flag: 'Poner marca',
     task: 'Una tarea para cada una',
+    boxes: 'Alzas y cámaras',
+    checked: 'Revisado, todo bien',
+    note: 'Añadir una nota',
   },
   save: { one: 'Guardar para %{count} colmena', other: 'Guardar para %{count} colmenas' },
   saved: { one: 'Guardado para %{count} colmena', other: 'Guardado para %{count} colmenas' },
@@ -27,4 +30,8 @@ export const batch: Phrases['batch'] = {
     one: 'Esto sustituye %{count} marca:',
     other: 'Esto sustituye %{count} marcas:',
   },
+  more: 'Más',
+  feed: { one: 'Alimentar %{count}', other: 'Alimentar %{count}' },
+  forHives: { one: 'Para %{count} colmena', other: 'Para %{count} colmenas' },
+  countsAsInspection: 'Cada colmena recibe una revisión con esta nota y sin observaciones.',
 }

@@ -12,6 +12,7 @@ export const timeline: Phrases['timeline'] = {
     colonyChange: 'Cambios',
     varroaCount: 'Recuentos de varroa',
     queen: 'Reinas',
+    boxChange: 'Alzas y cámaras',
   },
   filterTitle: 'Filtrar el historial',
   older: 'Mostrar registros anteriores',

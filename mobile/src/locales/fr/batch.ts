@@ -11,6 +11,9 @@ export const batch: Phrases['batch'] = {
     move: 'Déplacer',
     flag: 'Poser un repère',
     task: 'Une tâche pour chacune',
+    boxes: 'Hausses et corps',
+    checked: 'Vérifié, tout va bien',
+    note: 'Ajouter une note',
   },
   save: { one: 'Enregistrer pour %{count} ruche', other: 'Enregistrer pour %{count} ruches' },
   saved: { one: 'Enregistré pour %{count} ruche', other: 'Enregistré pour %{count} ruches' },
@@ -27,4 +30,8 @@ export const batch: Phrases['batch'] = {
     one: 'Cela remplace %{count} repère :',
     other: 'Cela remplace %{count} repères :',
   },
+  more: 'Plus',
+  feed: { one: 'Nourrir %{count} ruche', other: 'Nourrir %{count} ruches' },
+  forHives: { one: 'Pour %{count} ruche', other: 'Pour %{count} ruches' },
+  countsAsInspection: 'Chaque ruche reçoit une visite avec cette note, sans observations.',
 }

@@ -12,6 +12,7 @@ export const timeline: Phrases['timeline'] = {
     colonyChange: 'Changements',
     varroaCount: 'Comptages de varroas',
     queen: 'Reines',
+    boxChange: 'Hausses et corps',
   },
   filterTitle: 'Filtrer l’historique',
   older: 'Afficher les plus anciens',

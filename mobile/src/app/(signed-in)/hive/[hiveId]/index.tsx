@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Contained, Page } from '@/core/ui'
+import { HiveCard, StrengthChart } from '@/features/colony'
 import { HiveMonitoring } from '@/features/devices'
 import { AddEventButton, TreatmentNotice } from '@/features/events'
 import { HiveScreen, type HiveTab } from '@/features/hives'
@@ -25,6 +26,7 @@ export default function HiveRoute(): ReactNode {
             <>
               {news}
               <TreatmentNotice hiveId={hiveId} />
+              <HiveCard hiveId={hiveId} />
             </>
           }
         />
@@ -33,7 +35,7 @@ export default function HiveRoute(): ReactNode {
       monitoring={
         <Page>
           <Contained>
-            <HiveMonitoring hiveId={hiveId} />
+            <HiveMonitoring hiveId={hiveId} findings={<StrengthChart hiveId={hiveId} />} />
           </Contained>
           <Contained>
             <MiteHistory hiveId={hiveId} />

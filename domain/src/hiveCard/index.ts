@@ -1,0 +1,3 @@
+export * from './cardHtml'
+export type { SeasonCard } from './lines'
+export * from './visits'

@@ -1,0 +1,8 @@
+import type { Phrases } from '../phrases'
+
+export const hiveCard: Phrases['hiveCard'] = {
+  title: 'Stockkarte',
+  date: 'Datum',
+  remarks: 'Befunde und Notizen',
+  perDay: '%{rate} pro Tag',
+}

@@ -1,0 +1,6 @@
+export const hiveCard = {
+  title: 'Hive card',
+  date: 'Date',
+  remarks: 'Signs and notes',
+  perDay: '%{rate} a day',
+}

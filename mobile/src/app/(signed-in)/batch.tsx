@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { BatchScreen, type BatchLink } from '@/features/batch'
+
+export { ErrorBoundary } from '@/core/ui'
+
+export default function BatchAcrossApiariesRoute(): ReactNode {
+  return <BatchScreen {...useLocalSearchParams<BatchLink>()} />
+}

@@ -1,0 +1,5 @@
+export * from './BoxChangeFields'
+export * from './BoxCounts'
+export * from './boxValues'
+export * from './useBoxesFound'
+export { useText as useBoxText } from './useText'

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { Column, Row } from '@/core/ui'
+import { HiveTile } from './HiveTile'
+import type { Yard, YardHive } from './useYard'
+
+/** On less, a chip would break in the middle of a word. */
+const WIDTH_FOR_TWO_TILES = 315
+
+export function useTilesInRow(): number {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < WIDTH_FOR_TWO_TILES ? 1 : 2
+}
+
+/** One row of an apiary's hive grid. */
+export function HiveTiles({ hives, yard }: { hives: YardHive[]; yard: Yard }): ReactNode {
+  const hasGap = hives.length < useTilesInRow()
+  return (
+    <Row gap="gap" align="stretch">
+      {hives.map((hive) => (
+        <Column key={hive.id} grow>
+          <HiveTile hive={hive} {...yard.ticking.controlOf(hive)} />
+        </Column>
+      ))}
+      {hasGap && <Column grow />}
+    </Row>
+  )
+}

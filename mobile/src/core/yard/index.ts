@@ -1,0 +1,7 @@
+export * from './HiveTiles'
+export * from './selecting'
+export { useText as useYardText } from './useText'
+export { stopTicking, type Ticking } from './useTicking'
+export * from './useYard'
+export * from './ViewSwitch'
+export * from './YardList'

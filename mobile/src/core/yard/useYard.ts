@@ -1,0 +1,59 @@
+import { sortByFigure, withFigures, type Figures, type Order } from '@broodbook/domain/figures'
+import { isLiving } from '@broodbook/domain/hives'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { eq } from 'drizzle-orm'
+import { useState } from 'react'
+import { readFigures, type HiveView } from '@/core/data'
+import { hives as hivesTable } from '@/core/journal'
+import { useJournalQuery, useSession, useSetting } from '@/core/session'
+import { useTicking, type Ticking } from './useTicking'
+
+export interface YardHive extends HiveView {
+  figures: Figures
+}
+
+/** The hives of an apiary, or of all of them, as the keeper is looking at them. */
+export interface Yard {
+  /** In the order in which they are shown. */
+  hives: YardHive[]
+  figures: UseQueryResult<Map<string, Figures>>
+  isTable: boolean
+  showTable(isTable: boolean): void
+  order: Order | null
+  setOrder(order: Order | null): void
+  ticking: Ticking
+}
+
+interface Options {
+  /** Left out on the Hives tab. */
+  apiaryId?: string
+  all: HiveView[]
+  /** What a search or a filter leaves. A hive that it hides keeps its tick. */
+  shown?: HiveView[]
+}
+
+export function useYard({ apiaryId, all, shown = all }: Options): Yard {
+  const { settings } = useSession()
+  const setting = apiaryId ? 'apiaryAsTable' : 'hivesAsTable'
+  const isTable = useSetting(setting)
+  const [order, setOrder] = useState<Order | null>(null)
+  const ticking = useTicking(all)
+
+  const showsFigures = isTable || apiaryId !== undefined
+  const figures = useJournalQuery(['figures', apiaryId, showsFigures], async (db) =>
+    showsFigures
+      ? readFigures(db, apiaryId ? eq(hivesTable.apiaryId, apiaryId) : undefined)
+      : new Map<string, Figures>(),
+  )
+  const listed = ticking.isOn ? shown.filter(({ status }) => isLiving(status)) : shown
+
+  return {
+    hives: sortByFigure(withFigures(listed, figures.data), isTable ? order : null),
+    figures,
+    isTable,
+    showTable: (wanted) => settings.setState({ [setting]: wanted }),
+    order,
+    setOrder,
+    ticking,
+  }
+}

@@ -1,0 +1,38 @@
+import { router, type Href } from 'expo-router'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import type { ReactNode } from 'react'
+import { routes } from '@/core/navigation'
+import { Card, MenuRow, Sheet } from '@/core/ui'
+import { JOB_DETAILS, JOBS, type Chosen } from './jobs'
+import { useText } from './useText'
+
+export function JobSheet({ chosen, onClose }: { chosen: Chosen; onClose(): void }): ReactNode {
+  const t = useText()
+  const { apiaryId, hiveIds } = chosen
+
+  function go(route: Href): void {
+    onClose()
+    router.navigate(route)
+  }
+
+  return (
+    <Sheet
+      title={hiveIds ? t('forHives', { count: hiveIds.length }) : t('title')}
+      onClose={onClose}
+    >
+      <Card flush>
+        {JOBS.map((job) => (
+          <MenuRow
+            key={job}
+            icon={JOB_DETAILS[job].icon}
+            title={t(`job.${job}`)}
+            onPress={() => go(routes.batch(job, chosen))}
+          />
+        ))}
+        {apiaryId && !hiveIds ? (
+          <MenuRow icon={QrCode} title={t('labels')} onPress={() => go(routes.labels(apiaryId))} />
+        ) : null}
+      </Card>
+    </Sheet>
+  )
+}

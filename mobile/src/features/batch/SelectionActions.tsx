@@ -1,0 +1,25 @@
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { routes } from '@/core/navigation'
+import { Button } from '@/core/ui'
+import type { Chosen, Job } from './jobs'
+import { JobSheet } from './JobSheet'
+import { useText } from './useText'
+
+export function SelectionActions(chosen: Chosen & { hiveIds: string[] }): ReactNode {
+  const t = useText()
+  const [open, setOpen] = useState(false)
+  const start = (job: Job): void => router.navigate(routes.batch(job, chosen))
+  return (
+    <>
+      <Button label={t('more')} look="secondary" onPress={() => setOpen(true)} />
+      <Button label={t('job.treatment')} look="secondary" onPress={() => start('treatment')} />
+      <Button
+        label={t('feed', { count: chosen.hiveIds.length })}
+        onPress={() => start('feeding')}
+        grow
+      />
+      {open && <JobSheet chosen={chosen} onClose={() => setOpen(false)} />}
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+export { EditBoxChangeScreen, NewBoxChangeScreen } from './screens'

@@ -1,0 +1,2 @@
+export { HiveCard } from './HiveCard'
+export { StrengthChart } from './StrengthChart'

@@ -1,0 +1,121 @@
+import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
+import { fromVisitToVisit, VISITS_ON_CARD, type SeasonCard } from '@broodbook/domain/hiveCard'
+import type { Visit } from '@broodbook/domain/inspections'
+import type { Inspection } from '@broodbook/domain/records'
+import { hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
+import { and, desc, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
+import { asVisits, findPlacedHive, readApiaries, restockedAt } from '@/core/data'
+import {
+  boxChanges,
+  events,
+  findRecord,
+  inspections,
+  queens,
+  RecordGone,
+  varroaCounts,
+  type Db,
+} from '@/core/journal'
+
+/** Those of the present colony, newest first. */
+export async function readLastVisits(db: Db, hiveId: string): Promise<Visit[]> {
+  const found = await db
+    .select()
+    .from(inspections)
+    .where(and(eq(inspections.hiveId, hiveId), gte(inspections.at, restockedAt(hiveId))))
+    .orderBy(desc(inspections.at), desc(inspections.id))
+    // The oldest on the card is compared with the one before it.
+    .limit(VISITS_ON_CARD + 1)
+  return fromVisitToVisit(await asVisits(db, hiveId, found)).slice(0, VISITS_ON_CARD)
+}
+
+/** The seasons in which a hive was inspected, newest first. */
+export async function readSeasonsOfHive(db: Db, hiveId: string): Promise<Season[]> {
+  const hive = await findRecord(db, 'hive', hiveId)
+  const apiaries = await readApiaries(db)
+  const located = apiaries.filter(({ id, lat }) => id === hive?.apiaryId && lat !== null)
+  const hemisphere = hemisphereOf(located.length > 0 ? located : apiaries)
+
+  async function seasonsBefore(later?: Season): Promise<Season[]> {
+    const [last] = await db
+      .select({ at: max(inspections.at) })
+      .from(inspections)
+      .where(
+        and(
+          eq(inspections.hiveId, hiveId),
+          later && lt(inspections.at, startOf(later.from).toISOString()),
+        ),
+      )
+    if (!last?.at) return []
+    const season = seasonOn(dayOf(last.at), hemisphere)
+    return [season, ...(await seasonsBefore(season))]
+  }
+  return seasonsBefore()
+}
+
+function inSeason(
+  table: Record<'hiveId' | 'at', SQLiteColumn>,
+  hiveId: string,
+  { from, to }: Season,
+): SQL | undefined {
+  return and(
+    eq(table.hiveId, hiveId),
+    gte(table.at, startOf(from).toISOString()),
+    lt(table.at, startOf(shiftDay(to, 1)).toISOString()),
+  )
+}
+
+export async function readSeasonCard(db: Db, hiveId: string, season: Season): Promise<SeasonCard> {
+  const hive = await findPlacedHive(db, hiveId)
+  if (!hive) throw new RecordGone()
+  const reigned = and(
+    eq(queens.hiveId, hiveId),
+    lte(queens.startedOn, season.to),
+    or(isNull(queens.endedOn), gte(queens.endedOn, season.from)),
+  )
+  const inspected = await db
+    .select()
+    .from(inspections)
+    .where(inSeason(inspections, hiveId, season))
+    .orderBy(inspections.at, inspections.id)
+  return {
+    hive,
+    season,
+    queens: await db.select().from(queens).where(reigned).orderBy(queens.startedOn),
+    visits: await asVisits(db, hiveId, inspected),
+    events: await db
+      .select()
+      .from(events)
+      .where(inSeason(events, hiveId, season)),
+    boxChanges: await db
+      .select()
+      .from(boxChanges)
+      .where(inSeason(boxChanges, hiveId, season)),
+    counts: await db
+      .select({ at: varroaCounts.at, perDay: varroaCounts.perDay })
+      .from(varroaCounts)
+      .where(inSeason(varroaCounts, hiveId, season)),
+  }
+}
+
+export interface Strength {
+  /** Oldest first. */
+  counted: Pick<Inspection, 'at' | 'framesOfBees' | 'framesOfBrood' | 'framesOfStores'>[]
+  /** When the hive got new bees. */
+  restocks: string[]
+}
+
+export async function readStrength(db: Db, hiveId: string, season: Season): Promise<Strength> {
+  const { at, framesOfBees, framesOfBrood, framesOfStores } = inspections
+  const hasCount = or(isNotNull(framesOfBees), isNotNull(framesOfBrood), isNotNull(framesOfStores))
+  const counted = await db
+    .select({ at, framesOfBees, framesOfBrood, framesOfStores })
+    .from(inspections)
+    .where(and(inSeason(inspections, hiveId, season), hasCount))
+    .orderBy(at)
+  const restocks = await db
+    .select({ at: events.at })
+    .from(events)
+    .where(and(inSeason(events, hiveId, season), eq(events.change, 'restocked')))
+  return { counted, restocks: restocks.map((restock) => restock.at) }
+}

@@ -1,0 +1,22 @@
+import type { Phrases } from '../phrases'
+
+export const yard: Phrases['yard'] = {
+  view: {
+    tiles: 'Kacheln',
+    list: 'Liste',
+    table: 'Tabelle',
+  },
+  select: 'Auswahl',
+  stop: 'Auswahl beenden',
+  selected: '%{count} von %{total} gewählt',
+  sortBy: 'Nach %{column} sortieren',
+  ascending: 'aufsteigend',
+  descending: 'absteigend',
+  needsAttention: 'Braucht Aufmerksamkeit',
+  age: {
+    days: '%{count} T.',
+    months: '%{count} Mon.',
+  },
+  legend:
+    'Jeder Wert ist der zuletzt erfasste: Waben, Honigräume (HR), Milben pro Tag und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
+}

@@ -1,0 +1,20 @@
+export const yard = {
+  view: {
+    tiles: 'Tiles',
+    list: 'List',
+    table: 'Table',
+  },
+  select: 'Select',
+  stop: 'Stop selecting',
+  selected: '%{count} of %{total} selected',
+  sortBy: 'Sort by %{column}',
+  ascending: 'least first',
+  descending: 'most first',
+  needsAttention: 'Needs attention',
+  age: {
+    days: '%{count} d',
+    months: '%{count} mo',
+  },
+  legend:
+    'Each figure is the last that was checked: frames, supers, mites a day and weight. One older than %{count} days shows its age.',
+}

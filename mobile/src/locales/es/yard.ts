@@ -1,0 +1,22 @@
+import type { Phrases } from '../phrases'
+
+export const yard: Phrases['yard'] = {
+  view: {
+    tiles: 'Fichas',
+    list: 'Lista',
+    table: 'Tabla',
+  },
+  select: 'Elegir',
+  stop: 'Terminar la selección',
+  selected: 'Selección: %{count} de %{total}',
+  sortBy: 'Ordenar por %{column}',
+  ascending: 'de menor a mayor',
+  descending: 'de mayor a menor',
+  needsAttention: 'Necesita atención',
+  age: {
+    days: '%{count} d',
+    months: '%{count} m.',
+  },
+  legend:
+    'Cada cifra es la última comprobada: cuadros, alzas, ácaros al día y peso. Si tiene más de %{count} días, se indica su antigüedad.',
+}
