@@ -1,6 +1,7 @@
 import type { NewFields } from '@broodbook/domain/records'
 import type { Change } from '@broodbook/domain/sync'
 import { range } from 'es-toolkit'
+import { takesSupers } from './boxes'
 import { at, demoId, entry } from './entry'
 import type { DemoHive } from './yards'
 
@@ -15,7 +16,12 @@ const NOTES = [
 ]
 
 const LAST_FINDINGS: Record<string, Partial<NewFields<'inspection'>>> = {
-  swarming: { swarmSigns: 'chargedCells', note: 'Five cells along the bottom bars.' },
+  swarming: {
+    swarmSigns: 'chargedCells',
+    cellStage: 'open',
+    cellPurpose: 'swarming',
+    note: 'Five cells along the bottom bars.',
+  },
   queenless: {
     queenSeen: 'no',
     eggsSeen: false,
@@ -23,6 +29,19 @@ const LAST_FINDINGS: Record<string, Partial<NewFields<'inspection'>>> = {
     note: 'Only capped brood. Bees restless.',
   },
   mites: { healthSigns: ['deformedWings'], broodPattern: 3 },
+  hungry: {
+    framesOfBees: 4,
+    framesOfBrood: 2,
+    framesOfStores: 1,
+    weightKg: 14.5,
+    note: 'Robbed out. Moved into a nuc box.',
+  },
+}
+
+/** The strongest hives got more supers at their last visits. */
+function supersAt(hive: DemoHive, place: number, visit: number): number | null {
+  const supers = 3 - (place % 3) - visit
+  return takesSupers(hive) && supers > 1 ? supers : null
 }
 
 /** Every twelve days through this season and the last, newest first. */
@@ -42,6 +61,8 @@ export function inspectionsOf(hive: DemoHive, place: number): Change[] {
       eggsSeen: true,
       broodPattern: 4 + ((variety + 1) % 2),
       framesOfBees,
+      // Brood in the garden was last counted weeks ago.
+      framesOfBrood: hive.apiary === 'Garden' && visit < 3 ? null : Math.round(framesOfBees / 2),
       framesOfStores: 3 + (variety % 3),
       temperament: 3 + (place % 3),
       swarmSigns: daysFromPeak < 40 && variety % 5 === 2 ? 'queenCups' : 'none',
@@ -49,6 +70,7 @@ export function inspectionsOf(hive: DemoHive, place: number): Change[] {
         hive.apiary === 'North Field'
           ? Math.round(140 + framesOfBees * 19 + variety * 3) / 10
           : null,
+      supers: supersAt(hive, place, visit),
       note: NOTES[variety % NOTES.length],
       ...(showsItsStory && LAST_FINDINGS[hive.story ?? '']),
     })

@@ -15,7 +15,7 @@ export interface DemoHive extends Partial<Pick<Hive, 'type' | 'origin' | 'flag' 
   apiary: string
   /** Days since its last inspection. */
   lastSeen: number
-  story?: 'swarming' | 'queenless' | 'requeened' | 'died' | 'mites'
+  story?: 'swarming' | 'queenless' | 'requeened' | 'died' | 'mites' | 'hungry'
 }
 
 export const HIVES: DemoHive[] = [
@@ -30,10 +30,17 @@ export const HIVES: DemoHive[] = [
   },
   { name: 'H3', apiary: 'North Field', lastSeen: 19, story: 'queenless', origin: 'swarm' },
   { name: 'H4', apiary: 'North Field', lastSeen: 6, story: 'requeened' },
-  { name: 'H5', apiary: 'North Field', lastSeen: 6, origin: 'split' },
+  {
+    name: 'H5',
+    apiary: 'North Field',
+    lastSeen: 6,
+    origin: 'split',
+    story: 'hungry',
+    type: 'nucBox',
+  },
   { name: 'H6', apiary: 'North Field', lastSeen: 6, flag: 'green', flagNote: 'Breed from her' },
   { name: 'H7', apiary: 'North Field', lastSeen: 6, story: 'requeened' },
-  { name: 'H8', apiary: 'North Field', lastSeen: 6, origin: 'purchased' },
+  { name: 'H8', apiary: 'North Field', lastSeen: 6, origin: 'purchased', type: 'national' },
   { name: 'H9', apiary: 'North Field', lastSeen: 6, story: 'died' },
   { name: 'H10', apiary: 'Old Orchard', lastSeen: 8 },
   { name: 'H11', apiary: 'Old Orchard', lastSeen: 8, origin: 'swarm' },

@@ -1,6 +1,5 @@
 import { dayOf, daysBetween } from '../dates'
-import { isLiving } from '../hives'
-import type { Hive, Severity } from '../records'
+import type { Severity } from '../records'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -30,15 +29,11 @@ export const NO_FIGURES: Figures = {
   weightKg: null,
 }
 
-/** A colony that is gone has no figures. */
-export function withFigures<T extends Pick<Hive, 'id' | 'status'>>(
+export function withFigures<T extends { id: string }>(
   hives: T[],
   byHive?: Map<string, Figures>,
 ): (T & { figures: Figures })[] {
-  return hives.map((hive) => ({
-    ...hive,
-    figures: (isLiving(hive.status) && byHive?.get(hive.id)) || NO_FIGURES,
-  }))
+  return hives.map((hive) => ({ ...hive, figures: byHive?.get(hive.id) ?? NO_FIGURES }))
 }
 
 export const FRESH_FOR_DAYS = 30

@@ -3,18 +3,24 @@ import { escape } from 'es-toolkit/string/escape'
 import { findingCells, FINDINGS, warningsOf, type FindingCell, type Visit } from '../inspections'
 import { dotted, formatsFor, terms, type FormatOptions } from '../language'
 import type { Queen } from '../records'
-import { BRAND, pageStyle } from '../register/pageStyle'
+import { BRAND, pageStyle, REGISTER_PAPER } from '../register/pageStyle'
 import { paragraph } from '../register/printedColumns'
 import { linesOf, type SeasonCard } from './lines'
 import { cardPhrases } from './phrases'
+
+/** A4, in points. It is upright, since the print dialogs of both systems start that way. */
+export const CARD_PAPER = { ...REGISTER_PAPER, width: 595, height: 842 }
 
 /** For visits that are written in by hand. */
 const BLANK_ROWS = 3
 
 const STYLE = `
-table { margin-top: 14pt; font-size: 9.5pt; }
+table { margin-top: 14pt; font-size: 9pt; }
 tbody tr { height: 20pt; }
-.figure { text-align: center; padding-inline: 0; }
+th { vertical-align: bottom; }
+th:first-child, th.weightKg { width: 46pt; }
+th span { writing-mode: vertical-rl; transform: rotate(180deg); }
+.figure { width: 26pt; padding-inline: 0; text-align: center; white-space: nowrap; }
 .remarks p { white-space: pre-wrap; }`
 
 function cellHtml(cell?: FindingCell): string {
@@ -64,7 +70,7 @@ export function cardHtml(card: SeasonCard, options: FormatOptions & { caveat?: s
   const title = `${t('title')} ${season.name}`
   const heading = escape(dotted(hive.name, title))
   const figures = FINDINGS.map(
-    (name) => `<th class="figure" style="width: 6.4%">${term(`figure.${name}`)}</th>`,
+    (name) => `<th class="figure ${name}"><span>${term(`figure.${name}`)}</span></th>`,
   )
 
   return `<!doctype html>

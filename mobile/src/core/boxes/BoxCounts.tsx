@@ -8,8 +8,7 @@ import {
 } from '@broodbook/domain/boxes'
 import { MAX_BROOD_BOXES, MAX_SUPERS } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { CountField, type Binding } from '@/core/forms'
-import { Column, Row } from '@/core/ui'
+import { CountField, SideBySide, type Binding } from '@/core/forms'
 import { useText } from './useText'
 
 const RANGES = { broodBoxes: { min: 1, max: MAX_BROOD_BOXES }, supers: { min: 0, max: MAX_SUPERS } }
@@ -24,22 +23,21 @@ export function BoxCounts({ form, carried = UNKNOWN_BOXES }: Props): ReactNode {
   const t = useText()
   const step = { before: carried, after: boxesAfter(carried, form.values) }
   return (
-    <Row align="flex-end">
+    <SideBySide>
       {BOX_KINDS.map((kind) => {
         const { onChange, error } = form.bind(kind)
         return (
-          <Column key={kind} grow>
-            <CountField
-              {...RANGES[kind]}
-              label={t(kind)}
-              hint={changeIn(step, kind)}
-              error={error}
-              value={step.after[kind]}
-              onChange={(count) => onChange(count === carried[kind] ? null : count)}
-            />
-          </Column>
+          <CountField
+            key={kind}
+            {...RANGES[kind]}
+            label={t(kind)}
+            hint={changeIn(step, kind)}
+            error={error}
+            value={step.after[kind]}
+            onChange={(count) => onChange(count === carried[kind] ? null : count)}
+          />
         )
       })}
-    </Row>
+    </SideBySide>
   )
 }

@@ -5,8 +5,6 @@ import {
   type BoxRecord,
   type BoxStep,
 } from '@broodbook/domain/boxes'
-import type { Visit } from '@broodbook/domain/inspections'
-import type { Inspection } from '@broodbook/domain/records'
 import { and, between, eq, type SQL } from 'drizzle-orm'
 import { boxChanges, events, inspections, type Db } from '@/core/journal'
 import { readBoxesOfHive } from './boxes'
@@ -50,11 +48,6 @@ export async function readBoxSteps(
   const start = await readBoxesOfHive(db, hiveId, from)
   const steps = carryBoxes(start, await readBoxRecords(db, hiveId, from, to))
   return ({ id }) => steps.get(id) ?? NO_STEP
-}
-
-export async function asVisits(db: Db, hiveId: string, found: Inspection[]): Promise<Visit[]> {
-  const stepOf = await readBoxSteps(db, hiveId, found)
-  return found.map((inspection) => ({ inspection, boxes: stepOf(inspection) }))
 }
 
 /** The boxes that a form's record finds at its time. Its own `saved` version does not count. */

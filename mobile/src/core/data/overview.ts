@@ -8,7 +8,7 @@ import {
   type HiveFacts,
 } from '@broodbook/domain/hives'
 import { currentQueen } from '@broodbook/domain/queens'
-import type { Hive, Queen } from '@broodbook/domain/records'
+import type { Hive, Inspection, Queen } from '@broodbook/domain/records'
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { countBy } from 'es-toolkit/array/countBy'
@@ -28,6 +28,8 @@ export interface HiveSummary
     Pick<Hive, 'id' | 'name' | 'apiaryId' | 'type' | 'flagNote'> {
   apiaryName: string
   queen: QueenGlance | null
+  /** Of the cells seen at `chargedCellsAt`. */
+  cellStage: Inspection['cellStage']
   /** From its last weighed inspection. */
   weightKg: number | null
   weighedAt: string | null
@@ -67,6 +69,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       winterRest: apiaries.winterRest,
       lastInspectionAt: latest.at,
       chargedCellsAt: swarmCheck.at,
+      cellStage: swarmCheck.cellStage,
       weightKg: weighed.weightKg,
       weighedAt: weighed.at,
       lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}

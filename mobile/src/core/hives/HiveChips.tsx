@@ -1,4 +1,4 @@
-import { isLiving } from '@broodbook/domain/hives'
+import { isLiving, type AttentionReason } from '@broodbook/domain/hives'
 import type { Flag } from '@broodbook/domain/records'
 import { compact } from 'es-toolkit/array/compact'
 import FlagIcon from 'lucide-react-native/icons/flag'
@@ -30,11 +30,16 @@ export function useHiveChips(hive: HiveView): ChipProps[] {
     spoken: hive.flagNote ? `${flagName}: ${hive.flagNote}` : undefined,
   }
   const warning = (label: string): ChipProps => ({ label, status: 'attention' })
+
+  function chipFor(reason: AttentionReason): ChipProps {
+    if (reason === 'flag') return flag
+    if (reason === 'chargedCells' && hive.cellStage) return warning(term(`cells.${hive.cellStage}`))
+    return warning(term(`attention.${reason}`))
+  }
+
   return compact([
     !isLiving(hive.status) && { label: term(`hiveStatus.${hive.status}`) },
-    ...hive.reasons.map((reason) =>
-      reason === 'flag' ? flag : warning(term(`attention.${reason}`)),
-    ),
+    ...hive.reasons.map(chipFor),
     hive.nameClash && warning(t('nameClash')),
     hive.flag !== 'none' && !hive.reasons.includes('flag') && flag,
   ])

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { InstantField, optionsOf, PickerField, TextField, type Binding } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { ReminderWarning } from './ReminderWarning'
+import { CommonTitles, DaysAhead } from './Shortcuts'
 import type { TaskValues } from './taskValues'
 import { useText } from './useText'
 
@@ -30,8 +31,10 @@ export function TaskFields({ form, target }: Props): ReactNode {
   return (
     <>
       <TextField label={t('title')} placeholder={t('titlePrompt')} {...form.bind('title')} />
+      <CommonTitles {...form.bind('title')} />
       {target}
       <InstantField label={t('due')} {...form.bind('dueAt')} />
+      <DaysAhead {...form.bind('dueAt')} />
       <PickerField
         label={t('reminder.label')}
         options={optionsOf(REMINDERS, (name) => t(`reminder.${name}`))}

@@ -1,5 +1,6 @@
 import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
 import { taskFields } from '@broodbook/domain/records'
+import { REMINDER_OFFSETS } from '@broodbook/domain/tasks'
 import { set } from 'date-fns/set'
 import type { z } from 'zod'
 
@@ -16,9 +17,9 @@ export const taskSchema = taskFields.pick({
 
 export type TaskValues = z.output<typeof taskSchema>
 
-/** Due tomorrow morning. */
+/** Due tomorrow morning, with a reminder then. */
 export function emptyTask(title = ''): TaskValues {
   const tomorrow = startOf(shiftDay(dayOf(new Date()), 1))
   const dueAt = set(tomorrow, { hours: USUAL_HOUR }).toISOString()
-  return { title, dueAt, reminderOffsetMin: null, repeat: 'none', note: '' }
+  return { title, dueAt, reminderOffsetMin: REMINDER_OFFSETS.atTime, repeat: 'none', note: '' }
 }

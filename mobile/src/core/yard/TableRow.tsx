@@ -1,9 +1,7 @@
 import { TABLE_COLUMNS } from '@broodbook/domain/figures'
-import { isLiving } from '@broodbook/domain/hives'
 import { compact } from 'es-toolkit/array/compact'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useTerms } from '@/core/i18n'
 import { corner, size, space, useColors } from '@/core/theme'
 import { Row, Text, Tick, Touchable } from '@/core/ui'
 import { useShownFigure } from './useShownFigure'
@@ -21,16 +19,13 @@ interface Props {
 
 export function TableRow({ hive, shape, isLast, checked, onPress }: Props): ReactNode {
   const t = useText()
-  const term = useTerms()
   const colors = useColors()
   const show = useShownFigure()
   const needsAttention = hive.reasons.length > 0
-  const fate = !isLiving(hive.status) && term(`hiveStatus.${hive.status}`)
-  const figures = fate ? [] : TABLE_COLUMNS.map((column) => show(hive.figures, column))
+  const figures = TABLE_COLUMNS.map((column) => show(hive.figures, column))
   const spoken = [
     hive.name,
     shape.namesApiary && hive.apiaryName,
-    fate,
     ...figures.map((figure) => figure.spoken),
     needsAttention && t('needsAttention'),
   ]
@@ -60,11 +55,6 @@ export function TableRow({ hive, shape, isLast, checked, onPress }: Props): Reac
           )}
         </View>
       </Row>
-      {fate && (
-        <Text kind="small" tone="inkQuiet" centered grow>
-          {fate}
-        </Text>
-      )}
       {figures.map(({ label, text, tone, age }) => (
         <View key={label} style={shape.cell}>
           <Text kind={tone === 'attention' ? 'strong' : 'body'} tone={tone}>

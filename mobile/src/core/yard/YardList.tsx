@@ -1,8 +1,9 @@
 import { FRESH_FOR_DAYS } from '@broodbook/domain/figures'
 import { chunk } from 'es-toolkit/array/chunk'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { space } from '@/core/theme'
-import { List, Loaded, Text } from '@/core/ui'
+import { List, Loaded, SectionTitle, Text } from '@/core/ui'
 import { TableHead } from './TableHead'
 import { TableRow } from './TableRow'
 import { useTableShape } from './useTableShape'
@@ -10,7 +11,9 @@ import { useText } from './useText'
 import type { Yard, YardHive } from './useYard'
 
 type Item = { key: string } & (
-  { kind: 'head' } | { kind: 'row'; hive: YardHive } | { kind: 'cards'; hives: YardHive[] }
+  | { kind: 'head' | 'legend' | 'goneTitle' }
+  | { kind: 'row'; hive: YardHive }
+  | { kind: 'cards'; hives: YardHive[] }
 )
 
 interface Props {
@@ -25,14 +28,13 @@ interface Props {
 
 const HEAD_STICKS = [0]
 
-function itemsOf({ hives, isTable }: Yard, cardsInRow: number): Item[] {
-  if (isTable && hives.length > 0) {
-    return [
-      { key: 'head', kind: 'head' },
-      ...hives.map((hive): Item => ({ key: `row ${hive.id}`, kind: 'row', hive })),
-    ]
-  }
-  return chunk(hives, cardsInRow).map((row) => ({
+function tableOf(hives: YardHive[]): Item[] {
+  const rows = hives.map((hive): Item => ({ key: `row ${hive.id}`, kind: 'row', hive }))
+  return [{ key: 'head', kind: 'head' }, ...rows, { key: 'legend', kind: 'legend' }]
+}
+
+function cardsOf(hives: YardHive[], inRow: number): Item[] {
+  return chunk(hives, inRow).map((row) => ({
     key: row.map(({ id }) => id).join(),
     kind: 'cards',
     hives: row,
@@ -40,23 +42,42 @@ function itemsOf({ hives, isTable }: Yard, cardsInRow: number): Item[] {
 }
 
 /** A yard's hives, as cards or as the table. */
-export function YardList({ yard, cardsInRow, renderCards, footer, ...list }: Props): ReactNode {
+export function YardList({ yard, cardsInRow, renderCards, ...list }: Props): ReactNode {
   const t = useText()
   const shape = useTableShape(yard)
-  const hasTable = yard.isTable && yard.hives.length > 0
+  const { hives, gone, ticking } = yard
+  const hasTable = yard.isTable && hives.length > 0
+  const items = hasTable ? tableOf(hives) : cardsOf(hives, cardsInRow)
+  if (gone.length > 0) items.push({ key: 'gone', kind: 'goneTitle' }, ...cardsOf(gone, cardsInRow))
 
   function render(item: Item): ReactNode {
-    if (item.kind === 'cards') return renderCards(item.hives)
-    if (item.kind === 'head') return <TableHead yard={yard} shape={shape} />
-    const { hive } = item
-    return (
-      <TableRow
-        hive={hive}
-        shape={shape}
-        isLast={hive.id === yard.hives.at(-1)?.id}
-        {...yard.ticking.controlOf(hive)}
-      />
-    )
+    switch (item.kind) {
+      case 'head':
+        return <TableHead yard={yard} shape={shape} />
+      case 'row':
+        return (
+          <TableRow
+            hive={item.hive}
+            shape={shape}
+            isLast={item.hive.id === hives.at(-1)?.id}
+            {...ticking.controlOf(item.hive)}
+          />
+        )
+      case 'legend':
+        return (
+          <Text kind="small" tone="inkQuiet" style={styles.legend}>
+            {t('legend', { count: FRESH_FOR_DAYS })}
+          </Text>
+        )
+      case 'goneTitle':
+        return (
+          <View style={styles.spaced}>
+            <SectionTitle title={t('gone')} />
+          </View>
+        )
+      case 'cards':
+        return <View style={styles.spaced}>{renderCards(item.hives)}</View>
+    }
   }
 
   return (
@@ -65,24 +86,19 @@ export function YardList({ yard, cardsInRow, renderCards, footer, ...list }: Pro
         <List
           {...list}
           syncs
-          items={itemsOf(yard, cardsInRow)}
+          joined
+          items={items}
           keyOf={({ key }) => key}
           getItemType={({ kind }) => kind}
           render={render}
-          joined={hasTable}
           stickyHeaderIndices={hasTable ? HEAD_STICKS : undefined}
-          footer={
-            <>
-              {hasTable && (
-                <Text kind="small" tone="inkQuiet" style={{ paddingTop: space.gap }}>
-                  {t('legend', { count: FRESH_FOR_DAYS })}
-                </Text>
-              )}
-              {footer}
-            </>
-          }
         />
       )}
     </Loaded>
   )
 }
+
+const styles = StyleSheet.create({
+  legend: { paddingVertical: space.gap },
+  spaced: { paddingBottom: space.gap },
+})

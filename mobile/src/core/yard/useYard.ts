@@ -2,6 +2,7 @@ import { sortByFigure, withFigures, type Figures, type Order } from '@broodbook/
 import { isLiving } from '@broodbook/domain/hives'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { eq } from 'drizzle-orm'
+import { partition } from 'es-toolkit/array/partition'
 import { useState } from 'react'
 import { readFigures, type HiveView } from '@/core/data'
 import { hives as hivesTable } from '@/core/journal'
@@ -14,8 +15,10 @@ export interface YardHive extends HiveView {
 
 /** The hives of an apiary, or of all of them, as the keeper is looking at them. */
 export interface Yard {
-  /** In the order in which they are shown. */
+  /** The living ones, in the order in which they are shown. */
   hives: YardHive[]
+  /** Those that are dead, sold or merged. They have no figures, and cannot be selected. */
+  gone: YardHive[]
   figures: UseQueryResult<Map<string, Figures>>
   isTable: boolean
   showTable(isTable: boolean): void
@@ -45,10 +48,11 @@ export function useYard({ apiaryId, all, shown = all }: Options): Yard {
       ? readFigures(db, apiaryId ? eq(hivesTable.apiaryId, apiaryId) : undefined)
       : new Map<string, Figures>(),
   )
-  const listed = ticking.isOn ? shown.filter(({ status }) => isLiving(status)) : shown
+  const [living, gone] = partition(shown, ({ status }) => isLiving(status))
 
   return {
-    hives: sortByFigure(withFigures(listed, figures.data), isTable ? order : null),
+    hives: sortByFigure(withFigures(living, figures.data), isTable ? order : null),
+    gone: ticking.isOn ? [] : withFigures(gone),
     figures,
     isTable,
     showTable: (wanted) => settings.setState({ [setting]: wanted }),

@@ -11,6 +11,7 @@ import { useJournalQuery } from '@/core/session'
 import { EmptyPrompt, Fab, List, Loaded, Page, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
 import { Counts } from './Counts'
+import { Reports } from './Reports'
 import { useText } from './useText'
 
 interface Props {
@@ -77,7 +78,12 @@ function ApiaryList({
                   <SectionTitle title={t('yours')} />
                 </>
               }
-              footer={credit}
+              footer={
+                <>
+                  {credit}
+                  {hives.length > 0 && <Reports />}
+                </>
+              }
               render={(apiary) => (
                 <ApiaryCard
                   apiary={apiary}

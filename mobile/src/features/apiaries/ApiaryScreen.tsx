@@ -1,44 +1,50 @@
-import { isLiving } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
-import { chunk } from 'es-toolkit/array/chunk'
-import { partition } from 'es-toolkit/array/partition'
 import { router } from 'expo-router'
-import Archive from 'lucide-react-native/icons/archive'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import type { HiveView } from '@/core/data'
 import { useHives } from '@/core/hives'
+import { useTerms } from '@/core/i18n'
 import { findRecord } from '@/core/journal'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import {
   Button,
-  Column,
   EmptyPrompt,
+  HiveIcon,
   IconButton,
-  List,
   Loaded,
   Notice,
   Screen,
+  Section,
   SectionTitle,
   Text,
 } from '@/core/ui'
-import { HiveTiles } from './HiveTiles'
+import {
+  HiveTiles,
+  SelectionFooter,
+  StopSelecting,
+  useTilesInRow,
+  useYard,
+  useYardText,
+  ViewSwitch,
+  YardList,
+  type ActionsFor,
+  type Yard,
+} from '@/core/yard'
 import { useText } from './useText'
 
-/** On less, a chip would break in the middle of a word. */
-const WIDTH_FOR_TWO_TILES = 330
-
 interface Slots {
-  weather(apiary: Apiary): ReactNode
-  tasks: ReactNode
+  /** Stands above the hives, where every line pushes a tile off the first screen. */
+  above(apiary: Apiary): ReactNode
+  below(apiary: Apiary): ReactNode
   /** Beside Edit in the header, once the apiary has living hives. */
   actions: ReactNode
   /** The main button of an apiary with living hives. */
   mainAction: ReactNode
+  actionsFor: ActionsFor
 }
 
 export function ApiaryScreen({ apiaryId, ...slots }: Slots & { apiaryId: string }): ReactNode {
@@ -47,72 +53,98 @@ export function ApiaryScreen({ apiaryId, ...slots }: Slots & { apiaryId: string 
   return (
     <Loaded query={apiary}>
       {(found) => (
-        <Loaded query={hives}>{(all) => <Yard apiary={found} hives={all} {...slots} />}</Loaded>
+        <Loaded query={hives}>{(all) => <WithHives apiary={found} all={all} {...slots} />}</Loaded>
       )}
     </Loaded>
   )
 }
 
-function Yard({
+function WithHives({
   apiary,
-  hives,
+  all,
   ...slots
-}: Slots & { apiary: Apiary; hives: HiveView[] }): ReactNode {
+}: Slots & { apiary: Apiary; all: HiveView[] }): ReactNode {
   const t = useText()
-  const { width, fontScale } = useWindowDimensions()
-  const columns = width / fontScale < WIDTH_FOR_TWO_TILES ? 1 : 2
-  const [living, gone] = partition(hives, (hive) => isLiving(hive.status))
-  const count = living.length
+  const say = useYardText()
+  const tilesInRow = useTilesInRow()
+  const yard = useYard({ apiaryId: apiary.id, all })
+  const count = yard.hives.length
+
+  const looking = {
+    subtitle: t('hives', { count }),
+    actions: (
+      <>
+        <IconButton
+          icon={Pencil}
+          label={t('edit')}
+          onPress={() => router.navigate(routes.editApiary(apiary.id))}
+        />
+        {count > 0 && slots.actions}
+      </>
+    ),
+    footer: <Buttons apiaryId={apiary.id} yard={yard} main={slots.mainAction} />,
+  }
+  const selecting = {
+    subtitle: say('selected', { count: yard.ticking.value.length, total: count }),
+    actions: <StopSelecting />,
+    footer: <SelectionFooter yard={yard} actionsFor={slots.actionsFor} />,
+  }
+
   return (
-    <Screen
-      title={apiary.name}
-      subtitle={t('hives', { count })}
-      actions={
-        <>
-          <IconButton
-            icon={Pencil}
-            label={t('edit')}
-            onPress={() => router.navigate(routes.editApiary(apiary.id))}
-          />
-          {count > 0 && slots.actions}
-        </>
-      }
-      footer={
-        <>
-          <Button
-            label={t('addHive')}
-            icon={Plus}
-            look={count > 0 ? 'secondary' : 'primary'}
-            grow={count === 0}
-            onPress={() => router.navigate(routes.newHive(apiary.id))}
-          />
-          {count > 0 && slots.mainAction}
-        </>
-      }
-    >
-      <List
-        syncs
-        items={[...chunk(living, columns), ...chunk(gone, columns)]}
-        keyOf={(row) => row.map(({ id }) => id).join()}
-        render={(row) => (
-          <Column>
-            {row[0] === gone[0] && <SectionTitle title={t('goneTitle')} />}
-            <HiveTiles hives={row} columns={columns} />
-          </Column>
-        )}
+    <Screen title={apiary.name} {...(yard.ticking.isOn ? selecting : looking)}>
+      <YardList
+        yard={yard}
+        cardsInRow={tilesInRow}
+        renderCards={(row) => <HiveTiles hives={row} yard={yard} />}
         header={
           <>
             {apiary.winterRest && <Notice icon={Snowflake} message={t('winterRestNotice')} />}
-            {apiary.notes ? <Text tone="inkSoft">{apiary.notes}</Text> : null}
-            {slots.weather(apiary)}
-            <SectionTitle title={t('hivesTitle')} />
+            {slots.above(apiary)}
+            <SectionTitle
+              title={t('hivesTitle')}
+              action={count > 0 && <ViewSwitch yard={yard} usual="tiles" />}
+            />
           </>
         }
         empty={
-          <EmptyPrompt icon={Archive} title={t('noHives.title')} message={t('noHives.message')} />
+          <EmptyPrompt icon={HiveIcon} title={t('noHives.title')} message={t('noHives.message')} />
         }
-        footer={slots.tasks}
+        footer={
+          <>
+            {apiary.notes ? (
+              <Section title={t('form.notes')}>
+                <Text tone="inkSoft">{apiary.notes}</Text>
+              </Section>
+            ) : null}
+            {slots.below(apiary)}
+          </>
+        }
       />
     </Screen>
+  )
+}
+
+function Buttons({
+  apiaryId,
+  yard,
+  main,
+}: {
+  apiaryId: string
+  yard: Yard
+  main: ReactNode
+}): ReactNode {
+  const t = useText()
+  const say = useYardText()
+  const term = useTerms()
+  const add = { icon: Plus, onPress: () => router.navigate(routes.newHive(apiaryId)) }
+  if (yard.hives.length === 0) return <Button {...add} label={t('addHive')} grow />
+  return (
+    <>
+      <Button {...add} label={term('record.hive')} spoken={t('addHive')} look="secondary" />
+      {yard.hives.length > 1 && (
+        <Button label={say('select')} look="secondary" onPress={yard.ticking.start} />
+      )}
+      {main}
+    </>
   )
 }

@@ -7,13 +7,13 @@ import { useJournalQuery, usePreferences } from '@/core/session'
 import { space, textStyles } from '@/core/theme'
 import { Card, CellValue, Row, spokenCells, Text } from '@/core/ui'
 import { PrintButton } from './PrintButton'
-import { readLastVisits } from './queries'
+import { readCardVisits } from './queries'
 import { useText } from './useText'
 
 /** A colony's last visits, as on a paper card. */
 export function HiveCard({ hiveId }: { hiveId: string }): ReactNode {
   const t = useText()
-  const visits = useJournalQuery(['last visits', hiveId], (db) => readLastVisits(db, hiveId)).data
+  const visits = useJournalQuery(['last visits', hiveId], (db) => readCardVisits(db, hiveId)).data
   if (!visits?.length) return null
   return (
     <Card flush>

@@ -1,5 +1,4 @@
-import { cardHtml } from '@broodbook/domain/hiveCard'
-import { REGISTER_PAPER } from '@broodbook/domain/register'
+import { CARD_PAPER, cardHtml } from '@broodbook/domain/hiveCard'
 import type { Season } from '@broodbook/domain/season'
 import Printer from 'lucide-react-native/icons/printer'
 import { useState, type ReactNode } from 'react'
@@ -22,7 +21,7 @@ export function PrintButton({ hiveId }: { hiveId: string }): ReactNode {
     const card = await journal.read((db) => readSeasonCard(db, hiveId, season))
     const { sentence } = await readCaveat()
     await printer.print({
-      ...REGISTER_PAPER,
+      ...CARD_PAPER,
       html: cardHtml(card, { ...preferences, caveat: sentence }),
     })
   }

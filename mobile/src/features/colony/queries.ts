@@ -3,9 +3,9 @@ import { fromVisitToVisit, VISITS_ON_CARD, type SeasonCard } from '@broodbook/do
 import type { Visit } from '@broodbook/domain/inspections'
 import type { Inspection } from '@broodbook/domain/records'
 import { hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
-import { and, desc, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
+import { and, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import { asVisits, findPlacedHive, readApiaries, restockedAt } from '@/core/data'
+import { asVisits, findPlacedHive, readApiaries, readLastVisits } from '@/core/data'
 import {
   boxChanges,
   events,
@@ -17,16 +17,10 @@ import {
   type Db,
 } from '@/core/journal'
 
-/** Those of the present colony, newest first. */
-export async function readLastVisits(db: Db, hiveId: string): Promise<Visit[]> {
-  const found = await db
-    .select()
-    .from(inspections)
-    .where(and(eq(inspections.hiveId, hiveId), gte(inspections.at, restockedAt(hiveId))))
-    .orderBy(desc(inspections.at), desc(inspections.id))
-    // The oldest on the card is compared with the one before it.
-    .limit(VISITS_ON_CARD + 1)
-  return fromVisitToVisit(await asVisits(db, hiveId, found)).slice(0, VISITS_ON_CARD)
+export async function readCardVisits(db: Db, hiveId: string): Promise<Visit[]> {
+  // The oldest on the card is compared with the one before it.
+  const visits = await readLastVisits(db, hiveId, VISITS_ON_CARD + 1)
+  return fromVisitToVisit(visits).slice(0, VISITS_ON_CARD)
 }
 
 /** The seasons in which a hive was inspected, newest first. */

@@ -8,6 +8,7 @@ import { z } from 'zod'
 import { ServerError } from '@/core/api'
 import { readHiveSummaries, type HiveSummary } from '@/core/data'
 import { FormScreen, PickerField, useLeaveGuard, useSchemaForm, type Option } from '@/core/forms'
+import { HivePicker } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { InvalidFields } from '@/core/journal'
 import { goBack } from '@/core/navigation'
@@ -95,7 +96,7 @@ function AssignForm({ device, stays, hives }: Props): ReactNode {
           onChange={(apiaryId) => form.setValues({ apiaryId, hiveId: null })}
         />
       )}
-      <PickerField
+      <HivePicker
         label={terms('record.hive')}
         options={toOptions(hives.filter(({ apiaryId }) => apiaryId === form.values.apiaryId))}
         {...form.bind('hiveId')}

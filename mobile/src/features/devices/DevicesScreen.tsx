@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import Archive from 'lucide-react-native/icons/archive'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Unlink from 'lucide-react-native/icons/unlink'
 import Weight from 'lucide-react-native/icons/weight'
@@ -10,6 +9,7 @@ import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
 import {
   Card,
+  HiveIcon,
   IconLine,
   List,
   Loaded,
@@ -78,7 +78,7 @@ function PlacedCard({ device }: { device: PlacedDevice }): ReactNode {
   const { hive, apiary } = device
   return (
     <DeviceCard device={device}>
-      <IconLine icon={Archive}>
+      <IconLine icon={HiveIcon}>
         {hive && apiary ? `${hive.name} · ${apiary.name}` : t('assign.prompt')}
       </IconLine>
     </DeviceCard>

@@ -1,5 +1,4 @@
 import { eventFields } from '@broodbook/domain/records'
-import Archive from 'lucide-react-native/icons/archive'
 import type { ReactNode } from 'react'
 import { editInAct, type PlacedHive } from '@/core/data'
 import { CHANGE_ICONS, useChangeText } from '@/core/events'
@@ -7,7 +6,7 @@ import { useEditor } from '@/core/forms'
 import { DeathCauseField, NewBeesField } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
-import { Card, MenuRow } from '@/core/ui'
+import { Card, HiveIcon, MenuRow } from '@/core/ui'
 import { EventForm } from './EventForm'
 import { endingSchema } from './eventValues'
 import type { SavedEvent } from './useSavedEvent'
@@ -46,7 +45,7 @@ export function PastChangeForm({ hive, saved, other }: Props): ReactNode {
         )}
         {other && (
           <MenuRow
-            icon={Archive}
+            icon={HiveIcon}
             title={t('open', { name: other.name })}
             detail={other.apiaryName}
             onPress={() => openRecord({ type: 'hive', id: other.id })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { startAct } from '@/core/data'
 import { ChoiceField, PickerField, TextField, useEditor } from '@/core/forms'
-import { apiaryOptions, hiveOptions } from '@/core/hives'
+import { apiaryOptions, hiveOptions, HivePicker } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { NEW_HIVE, splitHive, type Split } from './colonyChanges'
@@ -39,7 +39,7 @@ export function SplitForm({
   return (
     <EventForm title={t('split.title')} hive={hive} editor={editor}>
       {others.length > 0 && (
-        <PickerField
+        <HivePicker
           label={t('split.into')}
           options={[{ value: NEW_HIVE, label: t('split.newHive') }, ...hiveOptions(others)]}
           {...editor.bind('otherHiveId')}

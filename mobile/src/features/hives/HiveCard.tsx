@@ -1,25 +1,24 @@
-import { memo, type ComponentType, type ReactNode } from 'react'
+import type { ComponentType, ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { HiveChips, LastInspected, QueenMark } from '@/core/hives'
-import { openRecord } from '@/core/navigation'
-import { Card, Contained, Row, Text } from '@/core/ui'
+import { Card, Contained, Row, Text, Tick } from '@/core/ui'
 import { useText } from './useText'
 
 export interface HiveCardProps {
   hive: HiveView
   /** Shows the hive's latest weight and temperature. */
   Readings: ComponentType<{ hive: HiveView }>
+  checked?: boolean
+  onPress(): void
 }
 
-export const HiveCard = memo(function HiveCard({ hive, Readings }: HiveCardProps): ReactNode {
+export function HiveCard({ hive, Readings, checked, onPress }: HiveCardProps): ReactNode {
   const t = useText()
   return (
-    <Card
-      attention={hive.reasons.length > 0}
-      onPress={() => openRecord({ type: 'hive', id: hive.id })}
-    >
+    <Card attention={hive.reasons.length > 0} checked={checked} onPress={onPress}>
       <Row justify="space-between" gap="xxs" wrap>
-        <Row align="baseline" style={{ rowGap: 0 }} wrap>
+        <Row style={{ rowGap: 0 }} wrap>
+          {checked !== undefined && <Tick checked={checked} />}
           <Text kind="lead">{hive.name}</Text>
           <Text kind="small" tone="inkQuiet">
             {hive.apiaryName}
@@ -41,4 +40,4 @@ export const HiveCard = memo(function HiveCard({ hive, Readings }: HiveCardProps
       </Row>
     </Card>
   )
-})
+}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import Archive from 'lucide-react-native/icons/archive'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Search from 'lucide-react-native/icons/search'
 import SearchX from 'lucide-react-native/icons/search-x'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
@@ -11,7 +11,27 @@ import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { space } from '@/core/theme'
 import { useNow } from '@/core/time'
-import { Column, EmptyPrompt, Fab, IconButton, List, Loaded, Page, TabScreen } from '@/core/ui'
+import {
+  Column,
+  EmptyPrompt,
+  Fab,
+  HiveIcon,
+  IconButton,
+  Loaded,
+  Page,
+  Pill,
+  Row,
+  TabScreen,
+} from '@/core/ui'
+import {
+  SelectionFooter,
+  StopSelecting,
+  useYard,
+  useYardText,
+  ViewSwitch,
+  YardList,
+  type ActionsFor,
+} from '@/core/yard'
 import { EVERY_HIVE, selectHives } from './filters'
 import { FilterSheet } from './FilterSheet'
 import { HiveCard, type HiveCardProps } from './HiveCard'
@@ -19,7 +39,7 @@ import { QuickFilters } from './QuickFilters'
 import { useSelection } from './useSelection'
 import { useText } from './useText'
 
-type Slots = Pick<HiveCardProps, 'Readings'>
+type Slots = Pick<HiveCardProps, 'Readings'> & { actionsFor: ActionsFor }
 
 const addHive = (): void => router.navigate(routes.newHive())
 
@@ -34,7 +54,7 @@ export function HivesScreen(slots: Slots): ReactNode {
         <Loaded query={hives}>
           {() => (
             <EmptyPrompt
-              icon={Archive}
+              icon={HiveIcon}
               title={t('empty.title')}
               message={t('empty.message')}
               action={{ label: t('add'), onPress: addHive }}
@@ -46,13 +66,16 @@ export function HivesScreen(slots: Slots): ReactNode {
   )
 }
 
-function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode {
+function Overview({ hives, Readings, actionsFor }: Slots & { hives: HiveView[] }): ReactNode {
   const t = useText()
   const common = useCommonText()
+  const say = useYardText()
   const [selection, change] = useSelection(hives)
   const [searching, setSearching] = useState(false)
   const [filtering, setFiltering] = useState(false)
   const shown = selectHives(hives, selection, useNow())
+  const yard = useYard({ all: hives, shown })
+  const { ticking } = yard
 
   function toggleSearch(): void {
     change({ search: '' })
@@ -62,6 +85,7 @@ function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode
   return (
     <TabScreen
       title={common('tabs.hives')}
+      footer={ticking.isOn && <SelectionFooter yard={yard} actionsFor={actionsFor} />}
       actions={
         <>
           <IconButton
@@ -74,6 +98,7 @@ function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode
             label={t('filter.title')}
             onPress={() => setFiltering(true)}
           />
+          {ticking.isOn && <StopSelecting />}
         </>
       }
     >
@@ -89,12 +114,26 @@ function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode
           />
         </Column>
       )}
-      <QuickFilters hives={hives} selection={selection} onChange={change} />
-      <List
-        syncs
-        items={shown}
-        keyOf={(hive) => hive.id}
-        render={(hive) => <HiveCard hive={hive} Readings={Readings} />}
+      <QuickFilters
+        hives={hives}
+        selection={selection}
+        onChange={change}
+        sortedByColumn={yard.isTable && yard.order !== null}
+      />
+      <YardList
+        yard={yard}
+        cardsInRow={1}
+        renderCards={([hive]) =>
+          hive && <HiveCard hive={hive} Readings={Readings} {...ticking.controlOf(hive)} />
+        }
+        header={
+          <Row justify="space-between" wrap>
+            <ViewSwitch yard={yard} usual="list" />
+            {!ticking.isOn && yard.hives.length > 1 && (
+              <Pill icon={CircleCheck} label={say('select')} onPress={ticking.start} />
+            )}
+          </Row>
+        }
         empty={
           <EmptyPrompt
             icon={SearchX}
@@ -108,7 +147,7 @@ function Overview({ hives, Readings }: Slots & { hives: HiveView[] }): ReactNode
           />
         }
       />
-      <Fab label={t('add')} onPress={addHive} />
+      {!ticking.isOn && <Fab label={t('add')} onPress={addHive} />}
       {filtering && (
         <FilterSheet
           filters={selection}

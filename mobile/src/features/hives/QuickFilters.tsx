@@ -10,12 +10,14 @@ import { useText } from './useText'
 interface Props {
   hives: HiveView[]
   selection: Selection
+  /** The table has an order of its own. */
+  sortedByColumn: boolean
   onChange(changed: Partial<Selection>): void
 }
 
 const ALL = { ...NO_FILTERS, attention: false }
 
-export function QuickFilters({ hives, selection, onChange }: Props): ReactNode {
+export function QuickFilters({ hives, selection, sortedByColumn, onChange }: Props): ReactNode {
   const t = useText()
   const filters = countFilters(selection)
   const now = useNow()
@@ -41,11 +43,13 @@ export function QuickFilters({ hives, selection, onChange }: Props): ReactNode {
         selected={selection.attention}
         onPress={() => onChange({ attention: !selection.attention })}
       />
-      <Pill
-        icon={ArrowUpDown}
-        label={t(`sort.${selection.sort}`)}
-        onPress={() => onChange({ sort: selection.sort === 'name' ? 'lastInspection' : 'name' })}
-      />
+      {!sortedByColumn && (
+        <Pill
+          icon={ArrowUpDown}
+          label={t(`sort.${selection.sort}`)}
+          onPress={() => onChange({ sort: selection.sort === 'name' ? 'lastInspection' : 'name' })}
+        />
+      )}
     </PillBar>
   )
 }

@@ -1,7 +1,7 @@
-import { sizeOf, type Act } from '@broodbook/domain/acts'
+import { sizeOf, twinsOf, type Act } from '@broodbook/domain/acts'
 import type { Inspection } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { UndoButton, useActText, VisitNotice } from '@/core/acts'
+import { ScopeField, UndoButton, useActText, useScope, VisitNotice } from '@/core/acts'
 import { editInAct, findActOf, findPlacedHive, type PlacedHive } from '@/core/data'
 import { useConfirmNewDay } from '@/core/events'
 import { FormScreen, useEditor } from '@/core/forms'
@@ -36,17 +36,23 @@ function EditInspection({ inspection, hive, act }: Props): ReactNode {
   const say = useActText()
   const term = useTerms()
   const confirmNewDay = useConfirmNewDay()
-  const visit = useVisit(hive, (writer, fields) =>
-    editInAct(writer, 'inspection', inspection, fields),
-  )
+  const scope = useScope(1 + (act ? twinsOf(act, 'inspection', inspection).length : 0))
+  const isOfMany = scope.count > 1
+  const visit = useVisit(hive, async (writer, fields) => {
+    await editInAct(writer, 'inspection', inspection, fields, scope.value)
+    // Work that is added to one of many hives makes that hive's visit an act of its own.
+    if (isOfMany && fields.actId)
+      await writer.update('inspection', inspection.id, { actId: fields.actId })
+  })
   const editor = useEditor({
     ...visit,
-    initial: inspectionValues(inspection),
+    initial: inspectionValues(isOfMany ? { ...inspection, actId: null } : inspection),
     draftKey: null,
     confirm: async (values) =>
       (await confirmNewDay(act?.made.event ?? [], values.at)) && visit.confirm(values),
   })
-  const hasMore = act !== null && sizeOf(act) > 1
+  const hasMore = act !== null && sizeOf(act) > 1 && !isOfMany
+  const isForAll = act !== null && isOfMany && scope.value === 'all'
 
   const remove = (): void =>
     editor.remove(
@@ -60,10 +66,18 @@ function EditInspection({ inspection, hive, act }: Props): ReactNode {
       subtitle={fullName(hive)}
       actions={<WhenPill {...editor.bind('at')} />}
       editor={editor}
-      deletion={{ label: t('delete.action'), onPress: remove }}
+      deletion={isForAll ? undefined : { label: t('delete.action'), onPress: remove }}
     >
+      <ScopeField {...scope} />
       <VisitNotice act={act} record={inspection} />
-      <InspectionFields form={editor} hive={hive} />
+      <InspectionFields form={editor} hive={hive} saved={inspection} />
+      {isForAll && (
+        <UndoButton
+          act={{ actId: act.id }}
+          label={say('undo.all', { count: scope.count })}
+          editor={editor}
+        />
+      )}
       {hasMore && <UndoButton act={{ actId: act.id }} label={say('undo.visit')} editor={editor} />}
     </FormScreen>
   )

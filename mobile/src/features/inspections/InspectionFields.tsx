@@ -1,6 +1,8 @@
+import type { Inspection } from '@broodbook/domain/records'
 import { USUAL_MAX } from '@broodbook/domain/units'
 import Flag from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
+import { BoxCounts, useBoxesFound } from '@/core/boxes'
 import type { HiveFlag } from '@/core/data'
 import { InstantField, TextField, WeightField, type Form } from '@/core/forms'
 import { FlagFields } from '@/core/hives'
@@ -16,19 +18,22 @@ import { useText } from './useText'
 interface Props {
   form: Form<InspectionValues>
   hive: HiveFlag
+  saved?: Inspection
 }
 
-export function InspectionFields({ form, hive }: Props): ReactNode {
+export function InspectionFields({ form, hive, saved }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
   const flag = form.values.flag ?? hive
   const at = form.bind('at')
+  const carried = useBoxesFound(form.values.hiveId, at.value, saved)
   return (
     <>
       {/* The header, where the time is set, has no room for its error. */}
       {at.error ? <InstantField label={t('inspected')} notFuture {...at} /> : null}
       <Observations form={form} />
+      <BoxCounts form={form} carried={carried} />
       <WeightField label={t('weight')} usualMax={USUAL_MAX.hiveKg} {...form.bind('weightKg')} />
       <TextField label={common('note')} multiline {...form.bind('note')} />
       <PhotosField {...form.bind('photoKeys')} />

@@ -1,38 +1,45 @@
-import { asLastTime, describeFindings, warningsOf } from '@broodbook/domain/inspections'
-import { dotted } from '@broodbook/domain/language'
+import { asLastTime, warningsOf, type Visit } from '@broodbook/domain/inspections'
 import type { Inspection } from '@broodbook/domain/records'
 import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { useCommonText, useFormats, useTerms } from '@/core/i18n'
-import { usePreferences } from '@/core/session'
-import { Button, Card, Column, Text } from '@/core/ui'
+import { useFindings } from '@/core/records'
+import { Button, Card, Cells, Chip, Row, Text } from '@/core/ui'
 import { useText } from './useText'
 
 interface Props {
-  inspection: Inspection
+  visit: Visit
   onRepeat(findings: Partial<Inspection>): void
 }
 
-export function LastTime({ inspection, onRepeat }: Props): ReactNode {
+export function LastTime({ visit, onRepeat }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const format = useFormats()
+  const { inspection } = visit
+  const cells = useFindings(visit)
+  const warnings = warningsOf(inspection, useTerms())
   const repeatable = asLastTime(inspection)
-  const findings = [
-    describeFindings(inspection, usePreferences()),
-    ...warningsOf(inspection, useTerms()),
-    inspection.note && common('quoted', { text: inspection.note }),
-  ]
+  const isBlank = cells.length === 0 && warnings.length === 0 && !inspection.note
   return (
     <Card>
-      <Column gap="hair">
-        <Text kind="heading" tone="inkQuiet">
-          {t('lastTime', { when: format.daysAgo(inspection.at) })}
+      <Text kind="heading" tone="inkQuiet">
+        {t('lastTime', { when: format.daysAgo(inspection.at) })}
+      </Text>
+      <Cells cells={cells} />
+      {warnings.length > 0 && (
+        <Row gap="xs" wrap>
+          {warnings.map((label) => (
+            <Chip key={label} label={label} status="attention" />
+          ))}
+        </Row>
+      )}
+      {inspection.note ? (
+        <Text kind="small" numberOfLines={4}>
+          {common('quoted', { text: inspection.note })}
         </Text>
-        <Text kind="small" numberOfLines={6}>
-          {dotted(...findings) || t('nothingNoted')}
-        </Text>
-      </Column>
+      ) : null}
+      {isBlank && <Text kind="small">{t('nothingNoted')}</Text>}
       {Object.keys(repeatable).length > 0 && (
         <Button
           label={t('asLastTime')}

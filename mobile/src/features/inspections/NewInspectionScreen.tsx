@@ -1,7 +1,7 @@
 import { dayOf } from '@broodbook/domain/dates'
-import type { Inspection } from '@broodbook/domain/records'
+import type { Visit } from '@broodbook/domain/inspections'
 import { useState, type ReactNode } from 'react'
-import { findPlacedHive, readOpenTasksOfHive, type PlacedHive } from '@/core/data'
+import { findPlacedHive, readLastVisits, readOpenTasksOfHive, type PlacedHive } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import type { RoundStep } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'
@@ -13,7 +13,6 @@ import { draftKey, draftSchema } from './draft'
 import { InspectionFields } from './InspectionFields'
 import { emptyInspection } from './inspectionValues'
 import { LastTime } from './LastTime'
-import { findLastInspection } from './queries'
 import { useConfirmEmpty } from './useConfirmEmpty'
 import { isFilled, useExits } from './useExits'
 import { useText } from './useText'
@@ -30,7 +29,8 @@ export function NewInspectionScreen({
   const [opening, setOpening] = useState(0)
   const query = useJournalSnapshot([hiveId, opening], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
-    return hive && { hive, last: await findLastInspection(db, hiveId) }
+    const [last] = await readLastVisits(db, hiveId, 1)
+    return hive && { hive, last }
   })
   return (
     <Loaded query={query}>
@@ -48,7 +48,7 @@ export function NewInspectionScreen({
 
 interface Props {
   hive: PlacedHive
-  last: Inspection | null
+  last?: Visit
   step?: RoundStep
   /** Opens a blank form for the same hive. */
   reopen(): void
@@ -110,7 +110,7 @@ function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
         )
       }
     >
-      {last && <LastTime inspection={last} onRepeat={editor.setValues} />}
+      {last && <LastTime visit={last} onRepeat={editor.setValues} />}
       <OpenTasks hiveId={hive.id} />
       <InspectionFields form={editor} hive={hive} />
       {step?.moreButtons(exits)}

@@ -1,19 +1,19 @@
 import {
   MAX_FRAMES_OF_BEES,
+  MAX_FRAMES_OF_BROOD,
   MAX_FRAMES_OF_STORES,
   QUEEN_SEEN,
-  SWARM_SIGNS,
 } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { CountField, OptionalChoiceField, optionsOf, type Form } from '@/core/forms'
+import { CountField, OptionalChoiceField, optionsOf, SideBySide, type Form } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { Column, Row } from '@/core/ui'
 import type { InspectionValues } from './inspectionValues'
+import { SwarmFields } from './SwarmFields'
 import { useText } from './useText'
 
 const ONE_TO_FIVE = optionsOf([1, 2, 3, 4, 5], String)
 
-/** The seven things a keeper looks for. None needs the keyboard. */
+/** What a keeper looks for. None of it needs the keyboard. */
 export function Observations({ form }: { form: Form<InspectionValues> }): ReactNode {
   const t = useText()
   const common = useCommonText()
@@ -37,27 +37,24 @@ export function Observations({ form }: { form: Form<InspectionValues> }): ReactN
         options={ONE_TO_FIVE}
         {...form.bind('broodPattern')}
       />
-      <Row align="flex-end">
-        <Column grow>
-          <CountField
-            label={t('framesOfBees')}
-            max={MAX_FRAMES_OF_BEES}
-            {...form.bind('framesOfBees')}
-          />
-        </Column>
-        <Column grow>
-          <CountField
-            label={t('framesOfStores')}
-            max={MAX_FRAMES_OF_STORES}
-            {...form.bind('framesOfStores')}
-          />
-        </Column>
-      </Row>
-      <OptionalChoiceField
-        label={t('swarmSigns')}
-        options={optionsOf(SWARM_SIGNS, (sign) => t(`swarm.${sign}`))}
-        {...form.bind('swarmSigns')}
-      />
+      <SideBySide>
+        <CountField
+          label={t('framesOfBees')}
+          max={MAX_FRAMES_OF_BEES}
+          {...form.bind('framesOfBees')}
+        />
+        <CountField
+          label={t('framesOfBrood')}
+          max={MAX_FRAMES_OF_BROOD}
+          {...form.bind('framesOfBrood')}
+        />
+        <CountField
+          label={t('framesOfStores')}
+          max={MAX_FRAMES_OF_STORES}
+          {...form.bind('framesOfStores')}
+        />
+      </SideBySide>
+      <SwarmFields form={form} />
       <OptionalChoiceField
         label={t('temperament')}
         hint={t('temperamentScale')}

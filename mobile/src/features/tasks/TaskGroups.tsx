@@ -33,22 +33,28 @@ function itemsOf({ group, tasks, hasMore }: GroupPage, weekEndsAt: string): Item
   return [{ key: group, kind: 'title', group }, ...rows, ...more]
 }
 
+interface Props {
+  hiveId?: string
+  apiaryId?: string
+  isGone?: boolean
+}
+
 /**
- * One hive's tasks, or all of them. Each group is paged by itself, so that a thousand overdue
- * tasks do not bury today's.
+ * The tasks of a hive, of an apiary or of all. Each group is paged by itself, so that a thousand
+ * overdue tasks do not bury today's.
  */
-export function TaskGroups({ hiveId, isGone }: { hiveId?: string; isGone?: boolean }): ReactNode {
+export function TaskGroups({ hiveId, apiaryId, isGone }: Props): ReactNode {
   const t = useText()
   const limits = dueLimits(useNow())
   const [lengths, setLengths] = useState(FIRST_LENGTHS)
   const query = useJournalQuery<GroupPage[]>(
-    ['taskGroups', hiveId, limits, lengths],
-    (db) => readGroups(db, limits, lengths, hiveId),
+    ['taskGroups', hiveId, apiaryId, limits, lengths],
+    (db) => readGroups(db, limits, lengths, { hiveId, apiaryId }),
     { placeholderData: keepPreviousData },
   )
   const add = {
     label: t('add'),
-    onPress: () => router.navigate(routes.newTask({ hiveId })),
+    onPress: () => router.navigate(routes.newTask({ hiveId, apiaryId })),
   }
 
   function render(item: Item): ReactNode {

@@ -22,14 +22,15 @@ async function readPage(
   return { tasks: found.slice(0, length), hasMore: found.length > length }
 }
 
-/** The start of each group that has tasks, for one hive or for the whole journal. */
+/** The start of each group that has tasks, for one hive, one apiary or the whole journal. */
 export async function readGroups(
   db: Db,
   { overdue, today }: DueLimits,
   lengths: Record<TaskGroup, number>,
-  hiveId?: string,
+  { hiveId, apiaryId }: { hiveId?: string; apiaryId?: string } = {},
 ): Promise<GroupPage[]> {
   const ofHive = hiveId ? eq(tasks.hiveId, hiveId) : undefined
+  const ofApiary = apiaryId ? eq(apiaries.id, apiaryId) : undefined
   const inGroup = {
     overdue: and(isOpenTask, lt(tasks.dueAt, overdue)),
     today: and(isOpenTask, gte(tasks.dueAt, overdue), lt(tasks.dueAt, today)),
@@ -39,7 +40,7 @@ export async function readGroups(
   const pages: GroupPage[] = []
   for (const group of TASK_GROUPS) {
     const order = group === 'done' ? LAST_DONE_FIRST : undefined
-    const page = await readPage(db, and(ofHive, inGroup[group]), lengths[group], order)
+    const page = await readPage(db, and(ofHive, ofApiary, inGroup[group]), lengths[group], order)
     if (page.tasks.length > 0) pages.push({ group, ...page })
   }
   return pages

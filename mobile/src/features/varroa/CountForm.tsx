@@ -10,10 +10,10 @@ import {
   FormScreen,
   InstantField,
   NumberField,
-  PickerField,
   useEditor,
   type Option,
 } from '@/core/forms'
+import { HivePicker } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { PhotoButtons } from '@/core/photos'
@@ -90,7 +90,7 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
       }
       deletion={count && { label: t('delete.action'), onPress: () => remove(count) }}
     >
-      <PickerField label={term('record.hive')} options={hives} {...editor.bind('hiveId')} />
+      <HivePicker label={term('record.hive')} options={hives} {...editor.bind('hiveId')} />
       <InstantField label={t('pulled')} notFuture {...editor.bind('at')} />
       <Row align="flex-start">
         <Column grow>

@@ -6,7 +6,6 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Stand bearbeiten',
   yours: 'Deine Bienenstände',
   addHive: 'Neues Volk',
-  goneTitle: 'Eingegangen, verkauft oder vereinigt',
   hivesTitle: 'Völker',
   hives: { one: '%{count} Volk', other: '%{count} Völker' },
   flagged: { one: '%{count} markiert', other: '%{count} markiert' },
@@ -46,5 +45,10 @@ export const apiaries: Phrases['apiaries'] = {
       one: 'An diesem Stand steht noch ein Volk. Stelle es erst um oder lösche es.',
       other: 'An diesem Stand stehen noch %{count} Völker. Stelle sie erst um oder lösche sie.',
     },
+  },
+  reports: {
+    title: 'Berichte',
+    season: 'Saisonbilanz',
+    register: 'Bestandsbuch',
   },
 }

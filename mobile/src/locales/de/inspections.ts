@@ -37,4 +37,7 @@ export const inspections: Phrases['inspections'] = {
     title: 'Diese Durchsicht löschen?',
     message: 'Notiz und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
   },
+  framesOfBrood: 'Brutwaben',
+  cellStage: 'Die Zellen sind',
+  cellPurpose: 'Art der Zellen',
 }

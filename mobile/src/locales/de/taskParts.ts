@@ -36,4 +36,13 @@ export const taskParts: Phrases['taskParts'] = {
   tick: 'Erledigt: %{title}',
   done: 'Erledigt · %{when}',
   completed: '„%{title}“ ist erledigt',
+  inDays: { one: 'Morgen', other: 'In %{count} Tagen' },
+  common: {
+    cells: 'Schwarmkontrolle',
+    eggs: 'Nach Stiften sehen',
+    feed: 'Füttern',
+    super: 'Honigraum aufsetzen',
+    mites: 'Milben zählen',
+    honey: 'Honig ernten',
+  },
 }

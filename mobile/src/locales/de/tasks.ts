@@ -22,4 +22,5 @@ export const tasks: Phrases['tasks'] = {
       'Ihre Notiz und ihre Erinnerung werden mit gelöscht, und sie wiederholt sich nicht mehr.',
   },
   hiddenWhileGone: 'Dieses Volk gibt es nicht mehr. Seine offenen Aufgaben sind ausgeblendet.',
+  allApiaries: 'Alle Stände',
 }

@@ -19,4 +19,5 @@ export const yard: Phrases['yard'] = {
   },
   legend:
     'Jeder Wert ist der zuletzt erfasste: Waben, Honigräume (HR), Milben pro Tag und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
+  gone: 'Eingegangen, verkauft oder vereinigt',
 }

@@ -4,7 +4,6 @@ export const apiaries = {
   edit: 'Edit apiary',
   yours: 'Your apiaries',
   addHive: 'Add hive',
-  goneTitle: 'Dead, sold or merged',
   hivesTitle: 'Hives',
   hives: { one: '%{count} hive', other: '%{count} hives' },
   flagged: { one: '%{count} flagged', other: '%{count} flagged' },
@@ -38,5 +37,10 @@ export const apiaries = {
       one: 'This apiary still has a hive. Move or delete it first.',
       other: 'This apiary still has %{count} hives. Move or delete them first.',
     },
+  },
+  reports: {
+    title: 'Reports',
+    season: 'Season summary',
+    register: 'Medicine register',
   },
 }

@@ -35,4 +35,7 @@ export const inspections = {
     title: 'Delete this inspection?',
     message: 'Its note and photos go with it. This cannot be undone.',
   },
+  framesOfBrood: 'Frames of brood',
+  cellStage: 'The cells are',
+  cellPurpose: 'Kind of cells',
 }

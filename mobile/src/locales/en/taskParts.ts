@@ -29,4 +29,13 @@ export const taskParts = {
   tick: 'Done: %{title}',
   done: 'Done · %{when}',
   completed: '“%{title}” is done',
+  inDays: { one: 'Tomorrow', other: 'In %{count} days' },
+  common: {
+    cells: 'Check for queen cells',
+    eggs: 'Look for eggs',
+    feed: 'Feed',
+    super: 'Add a super',
+    mites: 'Count mites',
+    honey: 'Take honey',
+  },
 }

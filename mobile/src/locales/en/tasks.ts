@@ -19,4 +19,5 @@ export const tasks = {
     series: 'Its note and its reminder go with it, and it will not repeat again.',
   },
   hiddenWhileGone: 'This colony is gone, so its open tasks are hidden.',
+  allApiaries: 'All apiaries',
 }

@@ -17,4 +17,5 @@ export const yard = {
   },
   legend:
     'Each figure is the last that was checked: frames, supers, mites a day and weight. One older than %{count} days shows its age.',
+  gone: 'Dead, sold or merged',
 }

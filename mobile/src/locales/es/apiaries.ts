@@ -6,7 +6,6 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Editar colmenar',
   yours: 'Tus colmenares',
   addHive: 'Colmena',
-  goneTitle: 'Muertas, vendidas o fusionadas',
   hivesTitle: 'Colmenas',
   hives: { one: '%{count} colmena', other: '%{count} colmenas' },
   flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
@@ -43,5 +42,10 @@ export const apiaries: Phrases['apiaries'] = {
       one: 'Este colmenar aún tiene una colmena. Trasládala o elimínala primero.',
       other: 'Este colmenar aún tiene %{count} colmenas. Trasládalas o elimínalas primero.',
     },
+  },
+  reports: {
+    title: 'Informes',
+    season: 'Resumen de temporada',
+    register: 'Registro de tratamientos',
   },
 }

@@ -37,4 +37,7 @@ export const inspections: Phrases['inspections'] = {
     title: '¿Eliminar esta revisión?',
     message: 'También se eliminarán su nota y sus fotos. No se puede deshacer.',
   },
+  framesOfBrood: 'Cuadros de cría',
+  cellStage: 'Las realeras están',
+  cellPurpose: 'Tipo de realeras',
 }

@@ -36,4 +36,13 @@ export const taskParts: Phrases['taskParts'] = {
   tick: 'Hecha: %{title}',
   done: 'Hecha · %{when}',
   completed: 'Tarea «%{title}» hecha',
+  inDays: { one: 'Mañana', other: 'En %{count} días' },
+  common: {
+    cells: 'Buscar realeras',
+    eggs: 'Buscar puesta',
+    feed: 'Alimentar',
+    super: 'Poner un alza',
+    mites: 'Contar ácaros',
+    honey: 'Cosechar miel',
+  },
 }

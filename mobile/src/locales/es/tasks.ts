@@ -21,4 +21,5 @@ export const tasks: Phrases['tasks'] = {
     series: 'Su nota y su recordatorio también se eliminarán, y no volverá a repetirse.',
   },
   hiddenWhileGone: 'Esta colonia ya no está, así que sus tareas pendientes están ocultas.',
+  allApiaries: 'Todos los colmenares',
 }

@@ -19,4 +19,5 @@ export const yard: Phrases['yard'] = {
   },
   legend:
     'Cada cifra es la última comprobada: cuadros, alzas, ácaros al día y peso. Si tiene más de %{count} días, se indica su antigüedad.',
+  gone: 'Muertas, vendidas o fusionadas',
 }

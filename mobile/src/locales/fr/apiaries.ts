@@ -6,7 +6,6 @@ export const apiaries: Phrases['apiaries'] = {
   edit: 'Modifier le rucher',
   yours: 'Vos ruchers',
   addHive: 'Ruche',
-  goneTitle: 'Mortes, vendues ou réunies',
   hivesTitle: 'Ruches',
   hives: { one: '%{count} ruche', other: '%{count} ruches' },
   flagged: { one: '%{count} signalée', other: '%{count} signalées' },
@@ -43,5 +42,10 @@ export const apiaries: Phrases['apiaries'] = {
       one: 'Ce rucher a encore une ruche. Déplacez-la ou supprimez-la d’abord.',
       other: 'Ce rucher a encore %{count} ruches. Déplacez-les ou supprimez-les d’abord.',
     },
+  },
+  reports: {
+    title: 'Bilans',
+    season: 'Bilan de la saison',
+    register: 'Registre des traitements',
   },
 }

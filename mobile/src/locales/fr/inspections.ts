@@ -37,4 +37,7 @@ export const inspections: Phrases['inspections'] = {
     title: 'Supprimer cette visite ?',
     message: 'Sa note et ses photos seront aussi supprimées. C’est irréversible.',
   },
+  framesOfBrood: 'Cadres de couvain',
+  cellStage: 'Les cellules sont',
+  cellPurpose: 'Type de cellules',
 }

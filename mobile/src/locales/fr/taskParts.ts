@@ -36,4 +36,13 @@ export const taskParts: Phrases['taskParts'] = {
   tick: 'Terminée : %{title}',
   done: 'Terminée · %{when}',
   completed: 'Tâche « %{title} » terminée',
+  inDays: { one: 'Demain', other: 'Dans %{count} jours' },
+  common: {
+    cells: 'Chercher les cellules',
+    eggs: 'Vérifier la ponte',
+    feed: 'Nourrir',
+    super: 'Poser une hausse',
+    mites: 'Compter les varroas',
+    honey: 'Récolter le miel',
+  },
 }

@@ -21,4 +21,5 @@ export const tasks: Phrases['tasks'] = {
     series: 'Sa note et son rappel seront supprimés aussi, et elle ne se répétera plus.',
   },
   hiddenWhileGone: 'Cette colonie n’est plus là : ses tâches en cours sont masquées.',
+  allApiaries: 'Tous les ruchers',
 }

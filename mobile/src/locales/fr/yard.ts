@@ -19,4 +19,5 @@ export const yard: Phrases['yard'] = {
   },
   legend:
     'Chaque valeur est la dernière relevée : cadres, hausses, varroas par jour et poids. Au-delà de %{count} jours, son âge est indiqué.',
+  gone: 'Mortes, vendues ou réunies',
 }

@@ -1,0 +1,38 @@
+import { CELL_PURPOSES, CELL_STAGES, SWARM_SIGNS } from '@broodbook/domain/records'
+import type { ReactNode } from 'react'
+import { OptionalChoiceField, optionsOf, type Form } from '@/core/forms'
+import { useTerms } from '@/core/i18n'
+import { Revealed } from '@/core/ui'
+import type { InspectionValues } from './inspectionValues'
+import { useText } from './useText'
+
+export function SwarmFields({ form }: { form: Form<InspectionValues> }): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  return (
+    <>
+      <OptionalChoiceField
+        label={t('swarmSigns')}
+        options={optionsOf(SWARM_SIGNS, (sign) => t(`swarm.${sign}`))}
+        {...form.bind('swarmSigns')}
+        onChange={(swarmSigns) =>
+          form.setValues({ swarmSigns, cellStage: null, cellPurpose: null })
+        }
+      />
+      {form.values.swarmSigns === 'chargedCells' && (
+        <Revealed>
+          <OptionalChoiceField
+            label={t('cellStage')}
+            options={optionsOf(CELL_STAGES, (stage) => term(`cellStage.${stage}`))}
+            {...form.bind('cellStage')}
+          />
+          <OptionalChoiceField
+            label={t('cellPurpose')}
+            options={optionsOf(CELL_PURPOSES, (purpose) => term(`cellPurpose.${purpose}`))}
+            {...form.bind('cellPurpose')}
+          />
+        </Revealed>
+      )}
+    </>
+  )
+}
