@@ -1,5 +1,6 @@
 import type { NewFields } from '@broodbook/domain/records'
 import type { Change } from '@broodbook/domain/sync'
+import { boxChangesOf } from './boxes'
 import { colonyChanges } from './changes'
 import { at, demoId, entry, on } from './entry'
 import { eventsOf, miteCountsOf } from './events'
@@ -43,7 +44,9 @@ function historyOf(hive: DemoHive, place: number): Change[] {
       status: story === 'died' ? 'dead' : 'active',
       ...given,
     }),
-    ...[queensOf, inspectionsOf, eventsOf, miteCountsOf].flatMap((part) => part(hive, place)),
+    ...[queensOf, inspectionsOf, boxChangesOf, eventsOf, miteCountsOf].flatMap((part) =>
+      part(hive, place),
+    ),
   ]
 }
 
