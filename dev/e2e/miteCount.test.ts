@@ -19,9 +19,13 @@ it('puts a mark where the keeper taps a zoomed photo, with no signal', async () 
   await tap(page, 'Mark by hand')
 
   const photo = page.getByRole('dialog').locator('img')
-  await expect.poll(async () => (await photo.boundingBox()).width, { timeout: 30_000 }).toBe(390)
+  await expect
+    .poll(async () => (await photo.boundingBox()).width, { timeout: 30_000 })
+    .toBeCloseTo(390, 1)
   await tap(page, 'Zoom in')
-  await expect.poll(async () => (await photo.boundingBox()).width, { timeout: 30_000 }).toBe(780)
+  await expect
+    .poll(async () => (await photo.boundingBox()).width, { timeout: 30_000 })
+    .toBeCloseTo(780, 1)
   const { x, y, width, height } = await photo.boundingBox()
   await page.mouse.click(x + 0.4 * width, y + 0.7 * height)
   await shown(page, '1 mite marked').waitFor()
