@@ -29,7 +29,10 @@ it('names the treatment that stopped a hive’s delete, and offers to keep the m
   await tap('Mark as sold')
 
   await expectShown('Everything is synced')
-  expect(phone.server.changes).toMatchObject([{ fields: { status: 'sold' } }])
+  expect(phone.server.changes).toMatchObject([
+    { fields: { change: 'sold' } },
+    { fields: { status: 'sold' } },
+  ])
 })
 
 it('lists the text that lost to a later one, and adds it to the note', async () => {
