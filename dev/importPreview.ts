@@ -1,44 +1,98 @@
-import { readFileSync, statSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { readFileSync } from 'node:fs'
+import { basename, resolve } from 'node:path'
+import { parseArgs } from 'node:util'
+import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
+import { journalJson, journalOf } from '@broodbook/domain/archive'
 import {
+  askingInto,
   describeProblem,
   describeRefusal,
-  readSheet,
-  readTable,
-  refuseIfTooLarge,
-  suggestChoices,
-  UnreadableSheet,
-  unreadColumns,
-} from '@broodbook/domain/spreadsheet'
+  hasNoValue,
+  importPhrases,
+  type Guess,
+  type Problem,
+} from '@broodbook/domain/importing'
+import { dotted } from '@broodbook/domain/language'
+import { readSheet } from '@broodbook/domain/sheetImport'
+import { findTables, UnreadableSheet, type Table } from '@broodbook/domain/spreadsheet'
+import type { PickedFile } from '@/core/services'
+import { openCsv, openFile } from '@/features/import/openFile'
+import { runImport } from '@/features/import/runImport'
+import { accountWith } from './archives/account'
+import { pickedFile } from './archives/pickedFile'
+import { previewSource } from './testing/imports'
 
-/** The rows that the app reads from a file of inspections. Throws what it would ask or refuse. */
-function previewRows(path: string): object[] {
-  refuseIfTooLarge(statSync(path).size)
-  const table = readTable(readFileSync(path))
-  const choices = suggestChoices(table.headers, 'kg', 'inspections')
-  const { rows, problems, questions, waitingFor } = readSheet(table, choices, 'en')
-
-  const complaints = [
-    ...waitingFor.map((asked) => {
-      const answers = questions.find(({ text }) => text === asked)?.options
-      return answers ? `${asked} ${answers.map(({ label }) => label).join(' or ')}?` : asked
-    }),
-    ...problems.map((problem) => `Line ${problem.line}: ${describeProblem(problem, 'en')}`),
-  ]
-  if (complaints.length > 0) throw new Error(complaints.join('\n'))
-
-  for (const place of unreadColumns(table, choices)) {
-    console.error(`Column ${place + 1} is not read: ${table.headers[place]}`)
-  }
-  return rows.map(({ line, ...row }) => row)
+function lineOf(problem: Problem): string {
+  return `${dotted(problem.sheet, `Line ${problem.line}`)}: ${describeProblem(problem, 'en')}`
 }
 
-try {
-  const file = process.argv[2]
-  if (!file) throw new Error('Usage: npm run -s import:preview -- FILE')
-  console.log(JSON.stringify(previewRows(resolve(process.env.INIT_CWD ?? '.', file)), null, 2))
-} catch (error) {
+/** Throws the questions that have no preselected answer, and prints the doubtful answers. */
+function takePreselected(guesses: Guess[]): void {
+  const questions = guesses.filter(hasNoValue).map(({ sheet, question, options }) => {
+    return `${dotted(sheet, question)} ${options.map(({ label }) => label).join(' or ')}?`
+  })
+  if (questions.length > 0) throw new Error(questions.join('\n'))
+
+  for (const { sheet, question, options, value } of guesses.filter(({ doubtful }) => doubtful)) {
+    const answer = options.find((option) => option.value === value)?.label ?? value
+    console.error(`To confirm: ${dotted(sheet, question)} → ${answer}`)
+  }
+}
+
+/** The `records` of `journal.json`, once the file is imported into an empty journal. */
+async function importedRecords(file: PickedFile): Promise<unknown> {
+  const account = await accountWith()
+  const opened = await openFile(file)
+  if ('archive' in opened) await account.restore(await file.read(0, file.size))
+  else {
+    const preview = await previewSource(account.journal, opened.source)
+    takePreselected(preview.guesses)
+    for (const problem of preview.problems) console.error(lineOf(problem))
+    await runImport(account.journal, { ...preview, name: file.name })
+  }
+  return JSON.parse([...journalJson(await account.records(), '')].join('')).records
+}
+
+/** The values that the app reads from a table of inspections. Throws what it cannot read. */
+function inspectionRows(table: Table): object[] {
+  const guesses = new Map<string, Guess>()
+  const answers = { kind: 'inspections' }
+  const { rows, problems, reading } = readSheet({
+    table,
+    answers,
+    ask: askingInto(guesses, answers),
+    held: journalOf(() => []),
+    preferences: DEFAULT_PREFERENCES,
+    now: new Date().toISOString(),
+    t: importPhrases.en,
+  })
+  takePreselected([...guesses.values()])
+  const faults = problems.filter(({ outcome }) => outcome !== 'passedOver')
+  if (faults.length > 0) throw new Error(faults.map(lineOf).join('\n'))
+
+  const read = Object.values(reading.matching)
+  table.headers.forEach((header, place) => {
+    const isUnread = !read.includes(place) && table.rows.some(({ cells }) => cells[place])
+    if (isUnread) console.error(`Column ${place + 1} is not read: ${header}`)
+  })
+  return rows.map(({ values: { time, ...values } }) => values)
+}
+
+async function main(): Promise<void> {
+  const {
+    positionals: [path],
+    values,
+  } = parseArgs({ options: { records: { type: 'boolean' } }, allowPositionals: true })
+  if (!path) throw new Error('Usage: npm run -s import:preview -- FILE [--records]')
+  const file = pickedFile(basename(path), readFileSync(resolve(process.env.INIT_CWD ?? '.', path)))
+  const result = values.records
+    ? await importedRecords(file)
+    : findTables(await openCsv(file)).flatMap(inspectionRows)
+  console.log(JSON.stringify(result, null, 2))
+}
+
+main().catch((error: unknown) => {
   if (!(error instanceof Error)) throw error
   console.error(error instanceof UnreadableSheet ? describeRefusal(error, 'en') : error.message)
   process.exitCode = 1
-}
+})

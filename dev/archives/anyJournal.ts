@@ -27,7 +27,7 @@ const text = some(fc.oneof(oneOf(AWKWARD), fc.string({ unit: 'grapheme', maxLeng
   (parts) => parts.join('').normalize().trim() || 'a',
 )
 const at = fc
-  .date({ min: new Date('1990-01-01'), max: new Date('2040-01-01'), noInvalidDate: true })
+  .date({ min: new Date('1990-01-01'), max: new Date('2026-01-01'), noInvalidDate: true })
   .map((date) => date.toISOString())
 const day = at.map((instant) => instant.slice(0, 10))
 const kg = fc.nat(999_999).map((grams) => grams / 1000)

@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker'
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp'
 import { router } from 'expo-router'
 import { Children, type ReactElement } from 'react'
 import { Platform } from 'react-native'
@@ -39,7 +40,7 @@ export async function type(label: string, text: string): Promise<void> {
 
 /** Chooses from a `PickerField`. */
 export async function pick(label: string, optionLabel: string): Promise<void> {
-  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}: `))
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${escapeRegExp(label)}: `))
   const [picker, value] = await waitFor(() => {
     const found = screen
       .UNSAFE_getAllByType(Picker)

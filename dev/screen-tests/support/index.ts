@@ -1,5 +1,6 @@
 export { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
 export * from './app'
+export * from './chooseFile'
 export * from './gestures'
 export * from './phone'
 export * from './yard'

@@ -13,6 +13,11 @@ North Field,H2,14/05/2024,no,7,41.5,Sunny,
 Heather Moor,M1,21/08/2024,x,5,52.8,Windy,Nearly ready for a second super
 Heather Moor,M2,31/09/2024,yes,3,44,Rain,`
 
+const CARD = `Hive H3 record card
+Date,Queen,Eggs,Temper,Stores
+14/05/2024,Y,Y,Calm,Plenty
+21/05/2024,X,Y,4,3½`
+
 const UNCLEAR = `Box,Date,Honey
 H1,01/08/2024,24
 H2,02/08/2024,31`
@@ -47,6 +52,25 @@ export const scenes: Scene[] = [
     name: 'import-questions',
     path: '/import',
     prepare: (page) => chooseFile(page, 'Honey.csv', Buffer.from(UNCLEAR)),
+  },
+  {
+    name: 'import-doubts',
+    path: '/import',
+    prepare: (page) => chooseFile(page, 'H3.csv', Buffer.from(CARD)),
+  },
+  {
+    name: 'import-done',
+    path: '/import',
+    account: 'empty',
+    async prepare(page) {
+      await chooseFile(
+        page,
+        'Hives.csv',
+        Buffer.from(`Hive,Hive type\nH${Date.now() % 1000},National`),
+      )
+      await page.getByText('National').waitFor()
+      await tapMainButton(page)
+    },
   },
   {
     name: 'import-archive',

@@ -1,10 +1,27 @@
+import { uniq } from 'es-toolkit/array/uniq'
 import { isNumberField, kindOfField, type FieldKind } from '../records'
 
-export const SHEET_KINDS = ['inspections', 'treatments', 'feedings', 'harvests', 'hives'] as const
+/** Where a file's columns fit several kinds equally well, it is taken for the first. */
+export const SHEET_KINDS = [
+  'inspections',
+  'treatments',
+  'feedings',
+  'harvests',
+  'varroaCounts',
+  'miteWashes',
+  'notes',
+  'boxChanges',
+  'colonyChanges',
+  'tasks',
+  'hives',
+  'queens',
+  'queenObservations',
+  'apiaries',
+] as const
 
 export type SheetKind = (typeof SHEET_KINDS)[number]
 
-/** What a row says beyond its apiary, hive and time. Each is a field of the record it becomes. */
+/** What a row says beyond its apiary, hive and time. The app's own sheets have these columns. */
 export const DETAILS = {
   inspections: [
     'queenSeen',
@@ -41,28 +58,65 @@ export const DETAILS = {
   feedings: ['feedType', 'amountKg', 'note'],
   harvests: ['honeyKg', 'frames', 'note'],
   hives: ['type', 'origin', 'establishedOn', 'status', 'flag', 'flagNote'],
+  varroaCounts: ['finalCount', 'days'],
+  miteWashes: ['washMethod', 'mites', 'bees', 'percent', 'note'],
+  notes: ['note'],
+  boxChanges: ['supersAdded', 'broodBoxes', 'supers', 'note'],
+  colonyChanges: ['change', 'fromApiaryName', 'toApiaryName', 'deathCause', 'origin', 'note'],
+  tasks: ['title', 'repeat', 'doneAt', 'note'],
+  queens: ['year', 'markColor', 'markNumber', 'queenOrigin', 'startedOn', 'endedOn', 'endReason'],
+  queenObservations: ['year', 'markColor', 'markNumber'],
+  apiaries: ['lat', 'lon', 'winterRest', 'note'],
+} as const
+
+/** Other ways to say those things, which an import reads too. */
+const ALSO_READ = {
+  treatments: ['durationDays'],
+  feedings: ['volume', 'volumeUnit'],
+  hives: ['goneOn', 'deathCause'],
 } as const
 
 export type Column =
-  'apiary' | 'hive' | 'at' | 'time' | 'durationDays' | (typeof DETAILS)[SheetKind][number]
+  | 'apiary'
+  | 'hive'
+  | 'at'
+  | 'time'
+  | (typeof DETAILS)[SheetKind][number]
+  | (typeof ALSO_READ)[keyof typeof ALSO_READ][number]
 
-export const REQUIRED: Record<SheetKind, Column[]> = {
-  inspections: ['hive', 'at'],
-  treatments: ['hive', 'at', 'product'],
-  feedings: ['hive', 'at', 'amountKg'],
-  harvests: ['hive', 'at', 'honeyKg'],
-  hives: ['hive'],
+type ColumnsByKind = Partial<Record<SheetKind, readonly Column[]>>
+
+/** A row that has none of these is no record of its kind, and becomes a note. */
+export const NEEDS_ONE_OF: ColumnsByKind = {
+  treatments: ['product'],
+  feedings: ['amountKg'],
+  harvests: ['honeyKg'],
+  varroaCounts: ['finalCount'],
+  miteWashes: ['mites', 'percent'],
+  notes: ['note'],
+  boxChanges: ['supersAdded', 'broodBoxes', 'supers'],
+  colonyChanges: ['change'],
+  tasks: ['title'],
+  queens: ['year', 'startedOn', 'markColor'],
+  queenObservations: ['markColor', 'markNumber'],
+}
+
+export function isDated(kind: SheetKind): boolean {
+  return kind !== 'hives' && kind !== 'queens' && kind !== 'apiaries'
 }
 
 export function columnsOf(kind: SheetKind): Column[] {
-  const when: Column[] = kind === 'hives' ? [] : ['at', 'time']
-  const duration: Column[] = kind === 'treatments' ? ['durationDays'] : []
-  return ['apiary', 'hive', ...when, ...DETAILS[kind], ...duration]
+  const where: Column[] = kind === 'apiaries' ? ['apiary'] : ['apiary', 'hive']
+  const when: Column[] = isDated(kind) ? ['at', 'time'] : []
+  const others: ColumnsByKind = ALSO_READ
+  return uniq<Column>([...where, ...when, ...DETAILS[kind], ...(others[kind] ?? []), 'note'])
 }
 
-/** A treatment's duration is read from a file, but is no field: it becomes the last day. */
+/** These are read from a file, but are no fields. */
+const OWN_KINDS: Record<string, FieldKind> = { durationDays: 'days', goneOn: 'day' }
+
 export function kindOfColumn(column: string): FieldKind | undefined {
-  return column === 'durationDays' ? 'days' : kindOfField(column)
+  return OWN_KINDS[column] ?? kindOfField(column)
 }
 
 export function isWeight(column: string): boolean {
@@ -75,5 +129,5 @@ export function isDate(column: Column): boolean {
 }
 
 export function isNumber(column: Column): boolean {
-  return column === 'durationDays' || isNumberField(column)
+  return column === 'durationDays' || column === 'percent' || isNumberField(column)
 }

@@ -2,18 +2,19 @@ import type { Day, Month } from 'date-fns'
 import { isExists } from 'date-fns/isExists'
 import { parseISO } from 'date-fns/parseISO'
 import { range } from 'es-toolkit/math/range'
+import { mapValues } from 'es-toolkit/object/mapValues'
 import { shiftDay } from '../dates'
 import { conventionsOf, LANGUAGES } from '../language'
 import { LIMITS } from '../records'
 import { anyOf, exactly, inAnyLanguage } from './anyLanguage'
-import type { Readings } from './conventions'
 import { plain } from './fold'
+import type { Readings } from './table'
 import { readTime, twoDigits } from './times'
 
 const LONGEST_DATE = 60
 const SPREADSHEET_DAY_ZERO = '1899-12-30'
 
-const WITH_TIME = /^(.*\d)(?:t|,? )(\d{1,2}[:h]\d\d.*?) ?(z|utc|[-+][01]\d(?::?[0-5]\d)?)?$/
+const WITH_TIME = /^(.+?)(?:t|,? )(\d{1,2}[:h]\d\d.*?) ?(z|utc|[-+][01]\d(?::?[0-5]\d)?)?$/
 const NUMERIC = /^(\d{1,4})([-./ ]) ?(\d{1,2})\2 ?(\d{1,4})\.?$/
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/
 const DAY = String.raw`(\d{1,2})${anyOf(({ dates }) => dates.afterDay)}?`
@@ -87,4 +88,30 @@ export function dateReadings(written: string): Readings<string> {
     return zone ? parseISO(local + zone.replace(/z|utc/, 'Z')).toISOString() : local
   }
   return Object.fromEntries(dayReadings(date).map(([order, day]) => [order, spell(day)]))
+}
+
+/** Stands for the year in the readings of a date that has none. */
+export const NO_YEAR = '0000'
+
+const LEAP_YEAR = '1904'
+const DAY_AND_MONTH = /^(\d{1,2}([-./]) ?\d{1,2})\.?(?=$|,? \d{1,2}[:h])/
+const BEFORE_TIME = /(?=,? \d{1,2}[:h]\d\d)|$/
+
+/** The readings of "14-Sep" or "10/2". */
+export function yearlessReadings(written: string): Readings<string> {
+  const dated = DAY_AND_MONTH.test(written)
+    ? written.replace(DAY_AND_MONTH, (_all, day, separator) => day + separator + LEAP_YEAR)
+    : written.replace(BEFORE_TIME, ` ${LEAP_YEAR}`)
+  return mapValues(dateReadings(dated), (day) => day.replace(LEAP_YEAR, NO_YEAR))
+}
+
+/** A bare number can be a spreadsheet's date, but is as likely an id. */
+export function looksLikeDate(text: string): boolean {
+  return /\d/.test(text) && /\D/.test(text) && Object.keys(dateReadings(text)).length > 0
+}
+
+/** The date within a title, such as "Round of 14 May 2026". */
+export function dateWithin(title: string): string | undefined {
+  const words = title.slice(0, 2 * LONGEST_DATE).split(/\s+/)
+  return words.flatMap((word, at) => [words.slice(at, at + 3).join(' '), word]).find(looksLikeDate)
 }

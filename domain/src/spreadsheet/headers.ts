@@ -1,22 +1,10 @@
-import { maxBy } from 'es-toolkit/array/maxBy'
 import { memoize } from 'es-toolkit/function/memoize'
 import { LANGUAGES } from '../language'
 import { exactly, inAnyLanguage } from './anyLanguage'
-import {
-  columnsOf,
-  isNumber,
-  isWeight,
-  REQUIRED,
-  SHEET_KINDS,
-  type Column,
-  type SheetKind,
-} from './columns'
+import { columnsOf, SHEET_KINDS, type Column } from './columns'
 import { fold, plain } from './fold'
-import { sheetPhrases } from './phrases'
-import { BEFORE_UNIT, isMeasureOf, unitNamed } from './units'
-
-/** The place in the file of each column that is read. */
-export type Matching = Partial<Record<Column, number>>
+import { sheetPhrases, type Heading } from './phrases'
+import { BEFORE_UNIT, unitNamed } from './units'
 
 const LONGEST_HEADER = 100
 const START_AND_LAST_WORD = exactly(String.raw`(.+?)(?: ${BEFORE_UNIT})?[\s_/,]+([a-z]+)`)
@@ -24,7 +12,8 @@ const START_AND_LAST_WORD = exactly(String.raw`(.+?)(?: ${BEFORE_UNIT})?[\s_/,]+
 /** "Weight (kg)", "Gewicht in kg" and "weightKg" are each a name with the remark "kg". */
 export function splitHeader(header: string): { name: string; remark: string } {
   const text = plain(header.slice(0, LONGEST_HEADER).replace(/([a-z])(kg|lbs?)\s*$/i, '$1 $2'))
-  const [, name, bracketed] = /^(.+)[([](.*)[)\]]$/.exec(text) ?? []
+  const [, name, bracketed] =
+    /^(.+)[([](.*)[)\]]$/.exec(text) ?? /^(.+) (1[-–]\d+)$/.exec(text) ?? []
   if (name && bracketed) return { name: fold(name), remark: bracketed.trim() }
   const [, start = '', lastWord = ''] = START_AND_LAST_WORD.exec(text) ?? []
   return unitNamed(lastWord)
@@ -32,47 +21,38 @@ export function splitHeader(header: string): { name: string; remark: string } {
     : { name: fold(text), remark: '' }
 }
 
-/** The most exact name comes first. */
-const namesOf = memoize((column: Column): string[] => {
-  const titles = LANGUAGES.map((language) => sheetPhrases[language](`column.${column}`))
+/** Some of the app's own sheets have their date or their note under another heading. */
+const OTHER_HEADINGS: Partial<Record<Column, Heading[]>> = { at: ['dueAt', 'date'], note: ['text'] }
+
+export function titlesOf(heading: Heading): string[] {
+  return LANGUAGES.map((language) => sheetPhrases[language](`column.${heading}`))
+}
+
+function asNames(headers: string[]): string[] {
+  return headers.map((header) => splitHeader(header).name)
+}
+
+/** Names that can as well mean something else. */
+export const vagueNamesOf = memoize((column: Column): string[] => {
   const listed = (names: Partial<Record<Column, string>>): string | undefined => names[column]
-  const others = inAnyLanguage(({ columns }) => listed(columns))
-  const vague = inAnyLanguage(({ vagueColumns }) => listed(vagueColumns))
-  return [...titles, column, ...others, ...vague].map((name) => splitHeader(name).name)
+  return asNames(inAnyLanguage(({ vagueColumns }) => listed(vagueColumns)))
 })
 
-/** "Stores (kg)" is not frames, and "Temperament (1–10)" is not our scale. */
-function measuresTheSame(column: Column, remark: string): boolean {
-  return !isNumber(column) || isWeight(column) || isMeasureOf(column, remark)
+/** What a column is plainly called, as it is written. */
+export function spellingsOf(column: Column): string[] {
+  const listed = (names: Partial<Record<Column, string>>): string | undefined => names[column]
+  const titles = [column, ...(OTHER_HEADINGS[column] ?? [])].flatMap(titlesOf)
+  return [...titles, column, ...inAnyLanguage(({ columns }) => listed(columns))]
 }
 
-export function matchColumns(kind: SheetKind, headers: string[]): Matching {
-  const unmatched = new Set(headers.map((header, place) => ({ ...splitHeader(header), place })))
-  const matching: Matching = {}
-  for (const column of columnsOf(kind)) {
-    const names = namesOf(column)
-    const fitting = [...unmatched].filter(
-      ({ name, remark }) => names.includes(name) && measuresTheSame(column, remark),
-    )
-    // "Remarks" is as much a note as "Notes" is, but "Name" gives way to "Hive".
-    const best = column === 'note' ? fitting[0] : maxBy(fitting, ({ name }) => -names.indexOf(name))
-    if (!best) continue
-    matching[column] = best.place
-    unmatched.delete(best)
-  }
-  return matching
-}
+/** The most exact name comes first. */
+export const namesOf = memoize((column: Column): string[] => [
+  ...asNames(spellingsOf(column)),
+  ...vagueNamesOf(column),
+])
 
-export function unmatchedRequired(kind: SheetKind, matching: Matching): Column[] {
-  return REQUIRED[kind].filter((column) => matching[column] === undefined)
-}
-
-export function likeliestKind(headers: string[]): SheetKind {
-  return maxBy(SHEET_KINDS, (kind) => {
-    const matching = matchColumns(kind, headers)
-    const isComplete = unmatchedRequired(kind, matching).length === 0
-    return Object.keys(matching).length + (isComplete ? 0.5 : 0)
-  })
+export function isNameOf(column: Column, header: string): boolean {
+  return namesOf(column).includes(splitHeader(header).name)
 }
 
 const everyName = memoize(() => new Set(SHEET_KINDS.flatMap(columnsOf).flatMap((c) => namesOf(c))))

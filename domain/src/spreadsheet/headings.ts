@@ -1,4 +1,10 @@
-import { RECORD_TYPES, type Fields, type RecordType } from '../records'
+import {
+  RECORD_TYPES,
+  type AnyFields,
+  type EventKind,
+  type Fields,
+  type RecordType,
+} from '../records'
 import { DETAILS } from './columns'
 import type { Heading, SheetName } from './phrases'
 
@@ -26,6 +32,19 @@ export function typeShownBy(sheet: SheetName): RecordType {
   const type = RECORD_TYPES.find((one) => SHEETS_OF[one].some((name) => name === sheet))
   if (!type) throw new Error(`No record type has the sheet ${sheet}`)
   return type
+}
+
+export const EVENT_KIND_OF: Partial<Record<SheetName, EventKind>> = {
+  treatments: 'treatment',
+  feedings: 'feeding',
+  harvests: 'harvest',
+  notes: 'note',
+  colonyChanges: 'colonyChange',
+}
+
+export function sheetOf(type: RecordType, { kind }: AnyFields): SheetName {
+  const [first, ...others] = SHEETS_OF[type]
+  return others.find((sheet) => EVENT_KIND_OF[sheet] === kind) ?? first
 }
 
 export const HEADINGS = {

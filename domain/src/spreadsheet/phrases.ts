@@ -11,4 +11,6 @@ export type SheetName = Under<'sheet', Phrase>
 /** Any column that the app writes, which is more than it reads. */
 export type Heading = Under<'column', Phrase>
 
-export type Cause = Under<'cause', Phrase>
+export function isHeading(name: string): name is Heading {
+  return Object.hasOwn(PHRASES.en.sheets.column, name)
+}

@@ -1,9 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize'
 import { KNOWN_FEEDS } from '../feeding'
-import { LANGUAGES, terms, type Language } from '../language'
+import { terms, type Language } from '../language'
 import * as records from '../records'
-import { inAnyLanguage } from './anyLanguage'
-import { fold } from './fold'
 import { sheetPhrases, type Heading } from './phrases'
 
 type Words = Record<string, string>
@@ -45,44 +43,4 @@ export const wordsIn = memoize((language: Language): Partial<Record<Heading, Wor
 export function wordFor(column: Heading, value: string, language: Language): string | undefined {
   const known = wordsIn(language)[column]
   return known && Object.hasOwn(known, value) ? known[value] : undefined
-}
-
-const YES = ['x', '1', '✓', '✔', '✅', ...inAnyLanguage(({ seen }) => seen.yes)]
-const NO = ['0', '✗', '✘', '❌', ...inAnyLanguage(({ seen }) => seen.no)]
-const UNKNOWN = ['?', ...inAnyLanguage(({ seen }) => seen.unknown)]
-
-/** What keepers write for a value besides the app's own word. */
-function otherWordsFor(column: Heading, value: string): string[] {
-  if (value === 'yes' || value === 'true') return YES
-  if (value === 'no' || value === 'false') return NO
-  if (value === 'unknown') return UNKNOWN
-  const listed = (choices: Partial<Record<Heading, Words>>): string | undefined =>
-    choices[column]?.[value]
-  const others = inAnyLanguage(({ choices }) => listed(choices))
-  return column === 'swarmSigns' && value === 'none' ? [...NO, ...others] : others
-}
-
-export function isTick(word: string): boolean {
-  return /^[✓✔✅]/.test(word)
-}
-
-/** A tick has no letters, and stands for itself. "Yes?" is not yes. */
-function keyOf(word: string): string {
-  if (word.includes('?')) return word
-  return fold(word) || word.replace(/\ufe0f/g, '')
-}
-
-const meaningsIn = memoize((column: Heading): Map<string, string> => {
-  const ours = LANGUAGES.flatMap((language) => Object.entries(wordsIn(language)[column] ?? {}))
-  const meanings = new Map<string, string>()
-  for (const [value, word] of ours) {
-    const others = otherWordsFor(column, value)
-    for (const spelling of [value, word, ...others]) meanings.set(keyOf(spelling), value)
-  }
-  return meanings
-})
-
-/** The value that a word stands for, in any language. */
-export function meaningOf(column: Heading, word: string): string | undefined {
-  return meaningsIn(column).get(keyOf(word))
 }

@@ -27,7 +27,7 @@ function numberText(value: number, locale: Language): string {
   return hasDecimalComma(locale) ? clear.replace('.', ',') : clear
 }
 
-function cellText(heading: Heading, value: unknown, options: CsvOptions): string {
+export function cellText(heading: Heading, value: unknown, options: CsvOptions): string {
   if (value === null || value === undefined) return ''
   if (Array.isArray(value)) return value.map((one) => cellText(heading, one, options)).join(', ')
   if (typeof value === 'number') {

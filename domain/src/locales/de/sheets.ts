@@ -58,6 +58,7 @@ export const sheets: Phrases['sheets'] = {
     type: 'Beutentyp',
     origin: 'Herkunft',
     establishedOn: 'Gegründet am',
+    goneOn: 'Gestorben oder verkauft am',
     status: 'Status',
     flag: 'Markierung',
     flagNote: 'Notiz zur Markierung',
@@ -113,41 +114,4 @@ export const sheets: Phrases['sheets'] = {
     user: 'Ich',
     assistant: 'Assistent',
   },
-  refusal: {
-    tooLarge:
-      'Diese Datei ist zu groß. Teile sie in Dateien mit höchstens %{megabytes} MB und %{count} Zeilen.',
-    notUtf8:
-      'Diese Datei ist kein UTF-8-Text. Wähle in deiner Tabelle „Speichern unter“ und dann „CSV UTF-8“.',
-    noRows:
-      'Diese Datei hat keine Zeilen zum Importieren. Sie braucht eine Zeile mit Spaltennamen und darunter die Einträge.',
-    noHeader:
-      'Die Spalten haben keine Namen. Füge über Zeile %{line} eine Zeile mit Namen wie Volk und Datum ein.',
-    badQuotes:
-      'In Zeile %{line} ist ein Anführungszeichen nicht richtig geschlossen. Korrigiere es und speichere die Datei neu.',
-  },
-  cause: {
-    empty: '%{column} ist leer.',
-    notNumber: '%{column}: „%{text}“ ist keine Zahl.',
-    notWhole: '%{column}: „%{text}“ ist keine ganze Zahl.',
-    notDate: '%{column}: „%{text}“ ist kein Datum mit Tag, Monat und Jahr.',
-    notTime: '%{column}: „%{text}“ ist keine Uhrzeit wie 14:30.',
-    unknownWord: '%{column}: „%{text}“ ist nichts davon: %{choices}.',
-    tooBig: '%{column}: „%{text}“ ist mehr als %{count}%{unit}.',
-    tooSmall: '%{column}: „%{text}“ ist weniger als %{count}%{unit}.',
-    tooLong: '%{column} hat mehr als %{count} Zeichen.',
-    badText: '%{column} enthält ein Zeichen, das sich nicht speichern lässt.',
-    needsSyrup: '%{column}: Für Liter muss als Futter ein Sirup mit Verhältnis stehen, etwa 3:2.',
-    disagrees: '%{column}: „%{text}“ passt nicht zu den übrigen Daten der Behandlung.',
-    severalHives:
-      '%{column}: Mehrere Völker heißen „%{text}“. Gib den Bienenstand an oder benenne eines um.',
-    extraCells:
-      'Diese Zeile hat mehr Zellen als Spalten. Setze einen Wert, der das Trennzeichen enthält, in Anführungszeichen.',
-  },
-  ask: {
-    column: 'In welcher Spalte steht „%{column}“?',
-    unit: 'In welcher Einheit steht „%{column}“?',
-    dates: 'Welches Datum ist „%{text}“ in Zeile %{line}?',
-    numbers: 'Welche Zahl ist „%{text}“ in Zeile %{line}?',
-  },
-  line: 'Zeile %{line}',
 }

@@ -56,6 +56,7 @@ export const sheets = {
     type: 'Hive type',
     origin: 'Origin',
     establishedOn: 'Established',
+    goneOn: 'Died or sold on',
     status: 'Status',
     flag: 'Flag',
     flagNote: 'Flag note',
@@ -111,41 +112,4 @@ export const sheets = {
     user: 'Me',
     assistant: 'Assistant',
   },
-  refusal: {
-    tooLarge:
-      'This file is too large. Split it into files of at most %{megabytes} MB and %{count} rows.',
-    notUtf8:
-      'This file is not UTF-8 text. In your spreadsheet, choose Save As and then “CSV UTF-8”.',
-    noRows:
-      'This file has no rows to import. It needs a row of column names with records below it.',
-    noHeader:
-      'The columns have no names. Add a row above line %{line} with names such as Hive and Date.',
-    badQuotes:
-      'Line %{line} has a quotation mark that is not closed properly. Correct it and save the file again.',
-  },
-  cause: {
-    empty: '%{column} is empty.',
-    notNumber: '%{column}: “%{text}” is not a number.',
-    notWhole: '%{column}: “%{text}” is not a whole number.',
-    notDate: '%{column}: “%{text}” is not a date with a day, month and year.',
-    notTime: '%{column}: “%{text}” is not a time such as 14:30.',
-    unknownWord: '%{column}: “%{text}” is not one of: %{choices}.',
-    tooBig: '%{column}: “%{text}” is more than %{count}%{unit}.',
-    tooSmall: '%{column}: “%{text}” is less than %{count}%{unit}.',
-    tooLong: '%{column} has more than %{count} characters.',
-    badText: '%{column} holds a character that cannot be saved.',
-    needsSyrup: '%{column}: litres need a syrup with its strength, such as 2:1, as the feed.',
-    disagrees: '%{column}: “%{text}” does not agree with the treatment’s other dates.',
-    severalHives:
-      '%{column}: several hives are named “%{text}”. Say which apiary, or rename one of them.',
-    extraCells:
-      'This row has more cells than there are columns. Put quotation marks around a value that holds the separator.',
-  },
-  ask: {
-    column: 'Which column holds “%{column}”?',
-    unit: 'Which unit is “%{column}” in?',
-    dates: 'Which date is “%{text}” on line %{line}?',
-    numbers: 'Which number is “%{text}” on line %{line}?',
-  },
-  line: 'Line %{line}',
 }

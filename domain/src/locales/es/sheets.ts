@@ -58,6 +58,7 @@ export const sheets: Phrases['sheets'] = {
     type: 'Tipo de colmena',
     origin: 'Origen',
     establishedOn: 'Fecha de alta',
+    goneOn: 'Muerta o vendida el',
     status: 'Estado',
     flag: 'Marca',
     flagNote: 'Nota de la marca',
@@ -113,42 +114,4 @@ export const sheets: Phrases['sheets'] = {
     user: 'Yo',
     assistant: 'Asistente',
   },
-  refusal: {
-    tooLarge:
-      'Este archivo es demasiado grande. Divídelo en archivos de %{megabytes} MB y %{count} filas como máximo.',
-    notUtf8:
-      'Este archivo no es texto UTF-8. En tu hoja de cálculo, elige Guardar como y luego «CSV UTF-8».',
-    noRows:
-      'Este archivo no tiene filas que importar. Necesita una fila con los nombres de las columnas y los registros debajo.',
-    noHeader:
-      'Las columnas no tienen nombre. Añade sobre la línea %{line} una fila con nombres como Colmena y Fecha.',
-    badQuotes:
-      'En la línea %{line} hay unas comillas mal cerradas. Corrígelas y guarda de nuevo el archivo.',
-  },
-  cause: {
-    empty: '%{column}: la celda está vacía.',
-    notNumber: '%{column}: «%{text}» no es un número.',
-    notWhole: '%{column}: «%{text}» no es un número entero.',
-    notDate: '%{column}: «%{text}» no es una fecha con día, mes y año.',
-    notTime: '%{column}: «%{text}» no es una hora como 14:30.',
-    unknownWord: '%{column}: «%{text}» no está entre: %{choices}.',
-    tooBig: '%{column}: «%{text}» es más de %{count}%{unit}.',
-    tooSmall: '%{column}: «%{text}» es menos de %{count}%{unit}.',
-    tooLong: '%{column} tiene más de %{count} caracteres.',
-    badText: '%{column} contiene un carácter que no se puede guardar.',
-    needsSyrup:
-      '%{column}: para litros, el alimento debe ser un jarabe con su proporción, como 2:1.',
-    disagrees: '%{column}: «%{text}» no concuerda con las demás fechas del tratamiento.',
-    severalHives:
-      '%{column}: varias colmenas se llaman «%{text}». Indica el colmenar o cambia el nombre de una.',
-    extraCells:
-      'Esta fila tiene más celdas que columnas. Pon entre comillas el valor que contenga el separador.',
-  },
-  ask: {
-    column: '¿Qué columna contiene «%{column}»?',
-    unit: '¿En qué unidad está «%{column}»?',
-    dates: '¿Qué fecha es «%{text}», en la línea %{line}?',
-    numbers: '¿Qué número es «%{text}», en la línea %{line}?',
-  },
-  line: 'Línea %{line}',
 }

@@ -58,6 +58,7 @@ export const sheets: Phrases['sheets'] = {
     type: 'Type de ruche',
     origin: 'Origine',
     establishedOn: 'Date d’installation',
+    goneOn: 'Morte ou vendue le',
     status: 'État',
     flag: 'Repère',
     flagNote: 'Note du repère',
@@ -113,42 +114,4 @@ export const sheets: Phrases['sheets'] = {
     user: 'Moi',
     assistant: 'Assistant',
   },
-  refusal: {
-    tooLarge:
-      'Ce fichier est trop gros. Divisez-le en fichiers de %{megabytes} Mo et %{count} lignes au plus.',
-    notUtf8:
-      'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, choisissez Enregistrer sous, puis « CSV UTF-8 ».',
-    noRows:
-      'Ce fichier n’a aucune ligne à importer. Il faut une ligne de noms de colonnes, suivie des données.',
-    noHeader:
-      'Les colonnes n’ont pas de nom. Ajoutez au-dessus de la ligne %{line} des noms comme Ruche et Date.',
-    badQuotes:
-      'À la ligne %{line}, un guillemet est mal fermé. Corrigez-le et enregistrez de nouveau le fichier.',
-  },
-  cause: {
-    empty: '%{column} : la cellule est vide.',
-    notNumber: '%{column} : « %{text} » n’est pas un nombre.',
-    notWhole: '%{column} : « %{text} » n’est pas un nombre entier.',
-    notDate: '%{column} : « %{text} » n’est pas une date avec jour, mois et année.',
-    notTime: '%{column} : « %{text} » n’est pas une heure comme 14:30.',
-    unknownWord: '%{column} : « %{text} » ne figure pas parmi : %{choices}.',
-    tooBig: '%{column} : « %{text} » dépasse %{count}%{unit}.',
-    tooSmall: '%{column} : « %{text} » est inférieur à %{count}%{unit}.',
-    tooLong: '%{column} : plus de %{count} caractères.',
-    badText: '%{column} : un caractère ne peut pas être enregistré.',
-    needsSyrup:
-      '%{column} : pour des litres, l’aliment doit être un sirop avec sa proportion, comme 2:1.',
-    disagrees: '%{column} : « %{text} » ne concorde pas avec les autres dates du traitement.',
-    severalHives:
-      '%{column} : plusieurs ruches s’appellent « %{text} ». Indiquez le rucher ou renommez-en une.',
-    extraCells:
-      'Cette ligne a plus de cellules que de colonnes. Mettez entre guillemets toute valeur qui contient le séparateur.',
-  },
-  ask: {
-    column: 'Quelle colonne contient « %{column} » ?',
-    unit: 'En quelle unité est « %{column} » ?',
-    dates: 'Quelle date est « %{text} », à la ligne %{line} ?',
-    numbers: 'Quel nombre est « %{text} », à la ligne %{line} ?',
-  },
-  line: 'Ligne %{line}',
 }

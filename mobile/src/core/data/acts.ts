@@ -41,7 +41,7 @@ export function joinAct(writer: Writer, actId: string): ActWriter {
 }
 
 /** A deleted record's children stay on the phone until the server has heard of the delete. */
-function hasItsParent(type: RecordType): SQL[] {
+export function hasItsParent(type: RecordType): SQL[] {
   return PARENT_LINKS.filter(({ child }) => child === type).map(({ field, parent }) => {
     const link = columnsOf(type)[field]
     return sql`(${link} is null or ${link} in (select id from ${recordTables[parent]}))`

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react'
 import { usePartialText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { Button, Card, MenuRow, Notice, Page, Screen, Text, useAction, useGap } from '@/core/ui'
+import { EarlierImports } from './EarlierImports'
 import { openFile, type OpenedFile } from './openFile'
 import { useImportFailure } from './useImportFailure'
 import { useText } from './useText'
@@ -51,6 +52,7 @@ export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): 
           <MenuRow icon={Table} title={t('sheet.title')} detail={t('sheet.detail')} />
           <MenuRow icon={ArchiveRestore} title={t('archive.title')} detail={t('archive.detail')} />
         </Card>
+        <EarlierImports />
       </Page>
     </Screen>
   )

@@ -5,8 +5,9 @@ import { routes } from '@/core/navigation'
 import { Button, Page, Prompt, Screen } from '@/core/ui'
 import { ArchivePreview } from './ArchivePreview'
 import { ChooseFile } from './ChooseFile'
+import { EarlierImports } from './EarlierImports'
 import type { OpenedFile } from './openFile'
-import { SheetPreview } from './SheetPreview'
+import { SourcePreview } from './SourcePreview'
 import { useText } from './useText'
 
 export function ImportScreen(): ReactNode {
@@ -16,7 +17,7 @@ export function ImportScreen(): ReactNode {
 
   if (!step) return <ChooseFile onOpened={setStep} />
   const ways = { onDone: (added: number) => setStep({ added }), onCancel: startOver }
-  if ('table' in step) return <SheetPreview {...step} {...ways} />
+  if ('source' in step) return <SourcePreview {...step} {...ways} />
   if ('archive' in step) return <ArchivePreview {...step} {...ways} />
   return (
     <Screen
@@ -30,6 +31,7 @@ export function ImportScreen(): ReactNode {
           message={t('done.message')}
           action={{ label: t('done.action'), onPress: () => router.dismissTo(routes.home) }}
         />
+        <EarlierImports onUndone={startOver} />
       </Page>
     </Screen>
   )

@@ -1,68 +1,58 @@
-import { sortByName } from '@broodbook/domain/hives'
-import { sheetPhrases, type ImportPlan, type SheetKind } from '@broodbook/domain/spreadsheet'
+import type { Member } from '@broodbook/domain/acts'
+import type { ImportPlan } from '@broodbook/domain/importing'
+import { dateOf } from '@broodbook/domain/records'
+import { SHEET_NAMES, sheetOf, sheetPhrases } from '@broodbook/domain/spreadsheet'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { uniq } from 'es-toolkit/array/uniq'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Section } from '@/core/ui'
-import { SampleRow } from './SampleRow'
+import { sizeOfPlan } from './runImport'
+import { someNames } from './someNames'
 import { Tally } from './Tally'
 import { useText } from './useText'
 
-const NAMES_SHOWN = 12
+const DATED_SHEETS = SHEET_NAMES.filter((sheet) => sheet !== 'apiaries' && sheet !== 'hives')
 
-interface Props {
-  kind: SheetKind
-  plan: ImportPlan
-  leftOut: number
-}
-
-function someNames(named: { name: string }[]): string {
-  const names = sortByName(named).map(({ name }) => name)
-  return names.slice(0, NAMES_SHOWN).join(', ') + (names.length > NAMES_SHOWN ? ', …' : '')
-}
-
-export function PlanSummary({ kind, plan, leftOut }: Props): ReactNode {
+export function PlanSummary({ plan, leftOut }: { plan: ImportPlan; leftOut: number }): ReactNode {
   const t = useText()
   const format = useFormats()
   const say = sheetPhrases[usePreferences().locale]
-  const { apiary, hive, inspection, event } = plan.records
-  const latest = plan.rows.at(-1)
-  const days = new Set(
-    [plan.rows[0], latest].flatMap((row) => (row?.at ? format.date(row.at) : [])),
-  )
+  const { apiary, hive } = plan.records
+  const added = groupBy(plan.added, ({ type, record }) => sheetOf(type, record))
+
+  function periodOf(members: Member[] = []): string {
+    const dates = members.map(({ type, record }) => dateOf(type, record)).sort()
+    return uniq([dates[0], dates.at(-1)].map((date) => date && format.date(date))).join(' – ')
+  }
 
   return (
-    <>
-      <Section title={t(latest ? 'willAdd' : 'nothingNew')}>
-        <Tally
-          lines={[
-            {
-              title: say(`sheet.${kind}`),
-              count: inspection.length + event.length,
-              detail: [...days].join(' – '),
-            },
-            { title: t('newHives'), count: hive.length, detail: someNames(hive) },
-            { title: t('newApiaries'), count: apiary.length, detail: someNames(apiary) },
-            {
-              title: t('alreadyThere.title'),
-              detail: t('alreadyThere.detail'),
-              count: plan.alreadyThere,
-              tone: 'inkQuiet',
-            },
-            {
-              title: t('leftOut.title'),
-              detail: t('leftOut.detail'),
-              count: leftOut,
-              tone: 'attention',
-            },
-          ]}
-        />
-      </Section>
-      {latest && (
-        <Section title={t('sample', { line: latest.line })}>
-          <SampleRow kind={kind} row={latest} />
-        </Section>
-      )}
-    </>
+    <Section title={t(sizeOfPlan(plan) > 0 ? 'willAdd' : 'nothingNew')}>
+      <Tally
+        lines={[
+          ...DATED_SHEETS.map((sheet) => ({
+            title: say(`sheet.${sheet}`),
+            count: added[sheet]?.length ?? 0,
+            detail: periodOf(added[sheet]),
+          })),
+          { title: t('newHives'), count: hive.length, detail: someNames(hive) },
+          { title: t('newApiaries'), count: apiary.length, detail: someNames(apiary) },
+          { title: t('filled.title'), detail: t('filled.detail'), count: plan.fills.length },
+          {
+            title: t('alreadyThere.title'),
+            detail: t('alreadyThere.detail'),
+            count: plan.alreadyThere,
+            tone: 'inkQuiet',
+          },
+          {
+            title: t('outcome.leftOut'),
+            detail: t('leftOutAdvice'),
+            count: leftOut,
+            tone: 'attention',
+          },
+        ]}
+      />
+    </Section>
   )
 }

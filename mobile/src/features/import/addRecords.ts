@@ -2,7 +2,7 @@ import { RECORD_TYPES, type NewFields, type RecordType } from '@broodbook/domain
 import { chunk } from 'es-toolkit/array/chunk'
 import type { Writer } from '@/core/journal'
 
-const RECORDS_PER_STEP = 400
+export const RECORDS_PER_STEP = 400
 
 export type ReportProgress = (fraction: number) => Promise<void>
 

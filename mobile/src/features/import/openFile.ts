@@ -1,17 +1,42 @@
-import { readTable, refuseIfTooLarge, type Table } from '@broodbook/domain/spreadsheet'
+import { UnreadableArchive } from '@broodbook/domain/archive'
+import type { Source } from '@broodbook/domain/importing'
+import { sheetSource } from '@broodbook/domain/sheetImport'
+import {
+  readCsv,
+  refuseIfTooLarge,
+  UnreadableSheet,
+  type Grid,
+} from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
 import { openArchive, type Archive } from './openArchive'
+import { isWorkbook, readWorkbook } from './readWorkbook'
+import { readZip } from './readZip'
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
 
-export type OpenedFile = { name: string } & ({ table: Table } | { archive: Archive })
+/** The app's own archive is restored. Any other file is a source of entries. */
+type Content = { source: Source } | { archive: Archive }
+
+export type OpenedFile = { name: string } & Content
+
+async function openZip(file: PickedFile): Promise<Content> {
+  const zip = await readZip(file).catch((cause: unknown) => {
+    throw /\.xlsx$/i.test(file.name)
+      ? new UnreadableSheet('damagedWorkbook', 1, { cause })
+      : new UnreadableArchive('damaged', { cause })
+  })
+  if (isWorkbook(zip)) return { source: sheetSource(await readWorkbook(zip)) }
+  return { archive: await openArchive(file) }
+}
+
+export async function openCsv(file: PickedFile): Promise<Grid> {
+  refuseIfTooLarge(file.size)
+  return { name: file.name.replace(/\.\w+$/, ''), cells: readCsv(await file.read(0, file.size)) }
+}
 
 export async function openFile(file: PickedFile): Promise<OpenedFile> {
-  const { name, size } = file
   const start = await file.read(0, ZIP_SIGNATURE.length)
-  if (ZIP_SIGNATURE.every((byte, index) => start[index] === byte)) {
-    return { name, archive: await openArchive(file) }
-  }
-  refuseIfTooLarge(size)
-  return { name, table: readTable(await file.read(0, size)) }
+  const isZip = ZIP_SIGNATURE.every((byte, index) => start[index] === byte)
+  const content = isZip ? await openZip(file) : { source: sheetSource([await openCsv(file)]) }
+  return { name: file.name, ...content }
 }

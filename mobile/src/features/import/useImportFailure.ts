@@ -1,5 +1,6 @@
 import { MAX_JOURNAL_MB, UnreadableArchive } from '@broodbook/domain/archive'
-import { describeRefusal, UnreadableSheet } from '@broodbook/domain/spreadsheet'
+import { describeRefusal } from '@broodbook/domain/importing'
+import { UnreadableSheet } from '@broodbook/domain/spreadsheet'
 import { useFailureText } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { useText } from './useText'

@@ -7,7 +7,7 @@ export const importing: Phrases['importing'] = {
   sheet: {
     title: 'Eine Tabelle',
     detail:
-      'Völker, Durchsichten, Behandlungen, Fütterungen oder Ernten, gespeichert als „CSV UTF-8“, mit Spaltennamen wie Volk und Datum',
+      'Eine .xlsx-Arbeitsmappe oder CSV-Datei mit Durchsichten, Behandlungen, Milbenzählungen, Königinnen oder anderen Einträgen, mit Spaltennamen wie Volk und Datum',
   },
   archive: {
     title: 'Ein Broodbook-Archiv',
@@ -17,36 +17,69 @@ export const importing: Phrases['importing'] = {
   choose: 'Datei wählen',
   another: 'Weitere Datei importieren',
   waiting: 'Die Datei lässt eine Frage offen. Beantworte sie, um zu sehen, was hinzukommt.',
-  columns: {
-    title: 'Spalten und Einheiten',
-    kind: 'Die Datei enthält',
-    unit: 'Einheit in der Datei',
-    litres: 'Liter',
-    absent: 'Nicht in der Datei',
-    unnamed: 'Spalte %{number}',
-    unread: {
-      one: 'Diese Spalte wird nicht importiert: %{names}',
-      other: 'Diese Spalten werden nicht importiert: %{names}',
-    },
-  },
-  apiary: { label: 'Bienenstand für Zeilen ohne Angabe', byName: 'Volk am Namen erkennen' },
   strays: 'Importierte Völker',
   willAdd: 'Kommt hinzu',
   nothingNew: 'Nichts Neues',
   newHives: 'Neue Völker',
   newApiaries: 'Neue Bienenstände',
   alreadyThere: { title: 'Schon vorhanden', detail: 'Daran ändert sich nichts' },
-  leftOut: {
-    title: 'Ausgelassene Zeilen',
-    detail: 'Korrigiere die Datei und importiere sie erneut. Nichts kommt doppelt hinzu.',
+  first: 'Die ersten Einträge',
+  check: {
+    title: 'Bitte prüfen',
+    confirm: 'Das stimmt so',
+    open: {
+      one: '%{count} Antwort zu prüfen',
+      other: '%{count} Antworten zu prüfen',
+    },
   },
-  sample: 'So wurde Zeile %{line} gelesen',
+  topic: {
+    title: 'So wird die Datei gelesen',
+    file: 'Zeilen, Datum und Einheiten',
+    columns: 'Spalten',
+    words: 'Wörter und Skalen',
+  },
+  knownHive: 'Oder eines deiner Völker',
+  filled: {
+    title: 'Schon importiert',
+    detail: 'Nur ihre leeren Felder werden gefüllt',
+  },
+  outcome: {
+    leftOut: 'Ausgelassene Zeilen',
+    notTaken: 'Bei dir anders eingetragen',
+    inNote: 'In der Notiz behalten',
+    passedOver: 'Übergangen',
+  },
+  leftOutAdvice: 'Korrigiere die Datei und importiere sie erneut. Nichts kommt doppelt hinzu.',
+  addRecords: {
+    one: '%{count} Eintrag importieren',
+    other: '%{count} Einträge importieren',
+  },
+  earlier: {
+    title: 'Frühere Importe',
+    unnamed: 'Importierte Datei',
+    records: {
+      one: '%{count} Eintrag',
+      other: '%{count} Einträge',
+    },
+  },
+  undo: {
+    action: 'Import rückgängig machen',
+    title: 'Import rückgängig machen?',
+    confirm: 'Rückgängig machen',
+    removes: {
+      one: '%{count} Eintrag wird gelöscht, samt späteren Änderungen daran.',
+      other: '%{count} Einträge werden gelöscht, samt späteren Änderungen daran.',
+    },
+    places: 'Darunter: %{names}.',
+    empties: {
+      one: 'Was er ergänzt hat, wird aus %{count} Eintrag entfernt.',
+      other: 'Was er ergänzt hat, wird aus %{count} Einträgen entfernt.',
+    },
+    keeps: 'Wegen anderer Einträge bleiben: %{names}.',
+    busy: 'Import wird rückgängig gemacht…',
+    done: 'Der Import ist rückgängig gemacht.',
+  },
   add: 'Importieren',
-  addRows: { one: '%{count} Zeile importieren', other: '%{count} Zeilen importieren' },
-  addGoodRows: {
-    one: 'Nur %{count} Zeile importieren',
-    other: 'Nur %{count} Zeilen importieren',
-  },
   restore: 'Wiederherstellen',
   adding: 'Wird hinzugefügt…',
   nothingAdded: 'Es wurde nichts hinzugefügt.',
@@ -67,13 +100,13 @@ export const importing: Phrases['importing'] = {
     boxChange: 'Zargenänderungen',
   },
   done: {
-    title: { one: '%{count} Eintrag hinzugefügt', other: '%{count} Einträge hinzugefügt' },
+    title: { one: '%{count} Eintrag importiert', other: '%{count} Einträge importiert' },
     message: 'Alles ist jetzt auf diesem Handy und wird synchronisiert, sobald du Netz hast.',
     action: 'Zu den Bienenständen',
   },
   unreadable: {
     foreign:
-      'Das ist weder eine CSV-Datei noch ein Broodbook-Archiv. Wähle in deiner Tabelle „Speichern unter“ und dann „CSV UTF-8“.',
+      'Das ist weder eine Arbeitsmappe noch ein Broodbook-Archiv. Wähle in deiner Tabelle „Speichern unter“ und dann „.xlsx“ oder „CSV UTF-8“.',
     damaged:
       'Dieses Archiv ist beschädigt oder unvollständig. Kopiere es noch einmal auf dieses Handy oder nimm einen anderen Export.',
     newer:

@@ -4,7 +4,7 @@ export const importing = {
   sheet: {
     title: 'A spreadsheet',
     detail:
-      'Hives, inspections, treatments, feedings or harvests, saved as “CSV UTF-8”, with column names such as Hive and Date',
+      'An .xlsx workbook or a CSV file of inspections, treatments, mite counts, queens or any other records, with column names such as Hive and Date',
   },
   archive: {
     title: 'A Broodbook archive',
@@ -13,33 +13,69 @@ export const importing = {
   choose: 'Choose a file',
   another: 'Import another file',
   waiting: 'The file leaves a question open. Answer it to see what will be added.',
-  columns: {
-    title: 'Columns and units',
-    kind: 'The file holds',
-    unit: 'Unit in the file',
-    litres: 'litres',
-    absent: 'Not in the file',
-    unnamed: 'Column %{number}',
-    unread: {
-      one: 'This column is not imported: %{names}',
-      other: 'These columns are not imported: %{names}',
-    },
-  },
-  apiary: { label: 'Apiary of rows that name none', byName: 'Find each hive by its name' },
   strays: 'Imported hives',
   willAdd: 'Will be added',
   nothingNew: 'Nothing to add',
   newHives: 'New hives',
   newApiaries: 'New apiaries',
   alreadyThere: { title: 'Already in your journal', detail: 'These stay as they are' },
-  leftOut: {
-    title: 'Rows left out',
-    detail: 'Correct the file and import it again. Nothing is added twice.',
+  first: 'The first records',
+  check: {
+    title: 'Please check',
+    confirm: 'These are right',
+    open: {
+      one: '%{count} answer to check',
+      other: '%{count} answers to check',
+    },
   },
-  sample: 'How line %{line} was read',
+  topic: {
+    title: 'How the file is read',
+    file: 'Rows, dates and units',
+    columns: 'Columns',
+    words: 'Words and scales',
+  },
+  knownHive: 'Or one of your hives',
+  filled: {
+    title: 'Imported before',
+    detail: 'Only their empty fields are filled',
+  },
+  outcome: {
+    leftOut: 'Rows left out',
+    notTaken: 'Different in your journal',
+    inNote: 'Kept in the note',
+    passedOver: 'Passed over',
+  },
+  leftOutAdvice: 'Correct the file and import it again. Nothing is added twice.',
+  addRecords: {
+    one: 'Import %{count} record',
+    other: 'Import %{count} records',
+  },
+  earlier: {
+    title: 'Earlier imports',
+    unnamed: 'Imported file',
+    records: {
+      one: '%{count} record',
+      other: '%{count} records',
+    },
+  },
+  undo: {
+    action: 'Undo this import',
+    title: 'Undo this import?',
+    confirm: 'Undo import',
+    removes: {
+      one: '%{count} record is deleted, with any changes made to it since.',
+      other: '%{count} records are deleted, with any changes made to them since.',
+    },
+    places: 'Among them: %{names}.',
+    empties: {
+      one: 'What it filled in is taken out of %{count} record.',
+      other: 'What it filled in is taken out of %{count} records.',
+    },
+    keeps: 'These stay, since they hold other records: %{names}.',
+    busy: 'Undoing the import…',
+    done: 'The import is undone.',
+  },
   add: 'Import',
-  addRows: { one: 'Import %{count} row', other: 'Import %{count} rows' },
-  addGoodRows: { one: 'Import %{count} good row', other: 'Import %{count} good rows' },
   restore: 'Restore',
   adding: 'Adding to your journal…',
   nothingAdded: 'Nothing was added.',
@@ -60,13 +96,13 @@ export const importing = {
     boxChange: 'Box changes',
   },
   done: {
-    title: { one: '%{count} record added', other: '%{count} records added' },
+    title: { one: '%{count} record imported', other: '%{count} records imported' },
     message: 'Everything is on this phone now, and syncs when there is a signal.',
     action: 'Go to apiaries',
   },
   unreadable: {
     foreign:
-      'This is neither a CSV file nor a Broodbook archive. In your spreadsheet, choose Save As and then “CSV UTF-8”.',
+      'This is neither a workbook nor a Broodbook archive. In your spreadsheet, choose Save As and then “.xlsx” or “CSV UTF-8”.',
     damaged:
       'This archive is damaged or incomplete. Copy it to this phone again, or use another export.',
     newer: 'A newer Broodbook made this archive. Update the app, then import it again.',

@@ -6,7 +6,7 @@ export const importing: Phrases['importing'] = {
   sheet: {
     title: 'Una hoja de cálculo',
     detail:
-      'Colmenas, revisiones, tratamientos, alimentaciones o cosechas, en formato «CSV UTF-8», con columnas como Colmena y Fecha',
+      'Un libro .xlsx o un CSV con revisiones, tratamientos, conteos, reinas u otros registros, con columnas como Colmena y Fecha',
   },
   archive: {
     title: 'Un archivo de Broodbook',
@@ -15,36 +15,69 @@ export const importing: Phrases['importing'] = {
   choose: 'Elegir un archivo',
   another: 'Importar otro archivo',
   waiting: 'El archivo deja una pregunta abierta. Respóndela para ver lo que se añadirá.',
-  columns: {
-    title: 'Columnas y unidades',
-    kind: 'El archivo contiene',
-    unit: 'Unidad del archivo',
-    litres: 'litros',
-    absent: 'No está en el archivo',
-    unnamed: 'Columna %{number}',
-    unread: {
-      one: 'Esta columna no se importa: %{names}',
-      other: 'Estas columnas no se importan: %{names}',
-    },
-  },
-  apiary: {
-    label: 'Colmenar de las filas que no lo indican',
-    byName: 'Buscar la colmena por su nombre',
-  },
   strays: 'Colmenas importadas',
   willAdd: 'Se añadirá',
   nothingNew: 'Nada que añadir',
   newHives: 'Colmenas nuevas',
   newApiaries: 'Colmenares nuevos',
   alreadyThere: { title: 'Ya en tu diario', detail: 'Se quedan como están' },
-  leftOut: {
-    title: 'Filas omitidas',
-    detail: 'Corrige el archivo y vuelve a importarlo. Nada se añade dos veces.',
+  first: 'Los primeros registros',
+  check: {
+    title: 'Compruébalo',
+    confirm: 'Es correcto',
+    open: {
+      one: '%{count} respuesta por comprobar',
+      other: '%{count} respuestas por comprobar',
+    },
   },
-  sample: 'Así se leyó la línea %{line}',
+  topic: {
+    title: 'Cómo se lee el archivo',
+    file: 'Filas, fechas y unidades',
+    columns: 'Columnas',
+    words: 'Palabras y escalas',
+  },
+  knownHive: 'O una de tus colmenas',
+  filled: {
+    title: 'Ya importados',
+    detail: 'Solo se rellenan sus campos vacíos',
+  },
+  outcome: {
+    leftOut: 'Filas omitidas',
+    notTaken: 'Distinto en tu diario',
+    inNote: 'Guardado en la nota',
+    passedOver: 'Pasado por alto',
+  },
+  leftOutAdvice: 'Corrige el archivo y vuelve a importarlo. Nada se añade dos veces.',
+  addRecords: {
+    one: 'Importar %{count} registro',
+    other: 'Importar %{count} registros',
+  },
+  earlier: {
+    title: 'Importaciones anteriores',
+    unnamed: 'Archivo importado',
+    records: {
+      one: '%{count} registro',
+      other: '%{count} registros',
+    },
+  },
+  undo: {
+    action: 'Deshacer esta importación',
+    title: '¿Deshacer esta importación?',
+    confirm: 'Deshacer',
+    removes: {
+      one: 'Se elimina %{count} registro, con los cambios que haya tenido.',
+      other: 'Se eliminan %{count} registros, con los cambios que hayan tenido.',
+    },
+    places: 'Entre ellos: %{names}.',
+    empties: {
+      one: 'Lo que rellenó se quita de %{count} registro.',
+      other: 'Lo que rellenó se quita de %{count} registros.',
+    },
+    keeps: 'Se quedan, porque tienen otros registros: %{names}.',
+    busy: 'Deshaciendo la importación…',
+    done: 'La importación se ha deshecho.',
+  },
   add: 'Importar',
-  addRows: { one: 'Importar %{count} fila', other: 'Importar %{count} filas' },
-  addGoodRows: { one: 'Importar %{count} fila válida', other: 'Importar %{count} filas válidas' },
   restore: 'Restaurar',
   adding: 'Añadiendo a tu diario…',
   nothingAdded: 'No se ha añadido nada.',
@@ -65,13 +98,13 @@ export const importing: Phrases['importing'] = {
     boxChange: 'Cambios de alzas',
   },
   done: {
-    title: { one: '%{count} registro añadido', other: '%{count} registros añadidos' },
+    title: { one: '%{count} registro importado', other: '%{count} registros importados' },
     message: 'Todo está ya en este teléfono y se sincronizará cuando haya cobertura.',
     action: 'Ir a los colmenares',
   },
   unreadable: {
     foreign:
-      'Esto no es un CSV ni un archivo de Broodbook. En tu hoja de cálculo, elige Guardar como y luego «CSV UTF-8».',
+      'Esto no es un libro de cálculo ni un archivo de Broodbook. En tu hoja de cálculo, elige Guardar como y luego «.xlsx» o «CSV UTF-8».',
     damaged:
       'Este archivo está dañado o incompleto. Cópialo de nuevo a este teléfono o usa otra exportación.',
     newer:

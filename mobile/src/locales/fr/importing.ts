@@ -6,7 +6,7 @@ export const importing: Phrases['importing'] = {
   sheet: {
     title: 'Un tableau',
     detail:
-      'Ruches, visites, traitements, nourrissements ou récoltes, au format « CSV UTF-8 », avec des noms de colonnes comme Ruche et Date',
+      'Un classeur .xlsx ou un fichier CSV de visites, traitements, comptages, reines ou autres fiches, avec des noms de colonnes comme Ruche et Date',
   },
   archive: {
     title: 'Une archive Broodbook',
@@ -15,36 +15,69 @@ export const importing: Phrases['importing'] = {
   choose: 'Choisir un fichier',
   another: 'Importer un autre fichier',
   waiting: 'Le fichier laisse une question ouverte. Répondez-y pour voir ce qui sera ajouté.',
-  columns: {
-    title: 'Colonnes et unités',
-    kind: 'Le fichier contient',
-    unit: 'Unité du fichier',
-    litres: 'litres',
-    absent: 'Absent du fichier',
-    unnamed: 'Colonne %{number}',
-    unread: {
-      one: 'Cette colonne n’est pas importée : %{names}',
-      other: 'Ces colonnes ne sont pas importées : %{names}',
-    },
-  },
-  apiary: { label: 'Rucher des lignes qui n’en ont pas', byName: 'Trouver la ruche par son nom' },
   strays: 'Ruches importées',
   willAdd: 'Sera ajouté',
   nothingNew: 'Rien à ajouter',
   newHives: 'Nouvelles ruches',
   newApiaries: 'Nouveaux ruchers',
   alreadyThere: { title: 'Déjà dans votre journal', detail: 'Rien n’y est modifié' },
-  leftOut: {
-    title: 'Lignes écartées',
-    detail: 'Corrigez le fichier et importez-le de nouveau. Rien n’est ajouté deux fois.',
+  first: 'Les premières fiches',
+  check: {
+    title: 'À vérifier',
+    confirm: 'C’est exact',
+    open: {
+      one: '%{count} réponse à vérifier',
+      other: '%{count} réponses à vérifier',
+    },
   },
-  sample: 'Lecture de la ligne %{line}',
+  topic: {
+    title: 'Lecture du fichier',
+    file: 'Lignes, dates et unités',
+    columns: 'Colonnes',
+    words: 'Mots et échelles',
+  },
+  knownHive: 'Ou l’une de vos ruches',
+  filled: {
+    title: 'Déjà importées',
+    detail: 'Seuls leurs champs vides sont remplis',
+  },
+  outcome: {
+    leftOut: 'Lignes écartées',
+    notTaken: 'Différent dans votre journal',
+    inNote: 'Gardé dans la note',
+    passedOver: 'Ignoré',
+  },
+  leftOutAdvice: 'Corrigez le fichier et importez-le de nouveau. Rien n’est ajouté deux fois.',
+  addRecords: {
+    one: 'Importer %{count} fiche',
+    other: 'Importer %{count} fiches',
+  },
+  earlier: {
+    title: 'Imports précédents',
+    unnamed: 'Fichier importé',
+    records: {
+      one: '%{count} fiche',
+      other: '%{count} fiches',
+    },
+  },
+  undo: {
+    action: 'Annuler cet import',
+    title: 'Annuler cet import ?',
+    confirm: 'Annuler l’import',
+    removes: {
+      one: '%{count} fiche sera supprimée, avec ses modifications ultérieures.',
+      other: '%{count} fiches seront supprimées, avec leurs modifications ultérieures.',
+    },
+    places: 'Parmi elles : %{names}.',
+    empties: {
+      one: 'Ce qu’il a rempli est retiré de %{count} fiche.',
+      other: 'Ce qu’il a rempli est retiré de %{count} fiches.',
+    },
+    keeps: 'Restent, car ils portent d’autres fiches : %{names}.',
+    busy: 'Annulation de l’import…',
+    done: 'L’import est annulé.',
+  },
   add: 'Importer',
-  addRows: { one: 'Importer %{count} ligne', other: 'Importer %{count} lignes' },
-  addGoodRows: {
-    one: 'Importer %{count} ligne valide',
-    other: 'Importer %{count} lignes valides',
-  },
   restore: 'Restaurer',
   adding: 'Ajout à votre journal…',
   nothingAdded: 'Rien n’a été ajouté.',
@@ -65,13 +98,13 @@ export const importing: Phrases['importing'] = {
     boxChange: 'Changements de hausses',
   },
   done: {
-    title: { one: '%{count} fiche ajoutée', other: '%{count} fiches ajoutées' },
+    title: { one: '%{count} fiche importée', other: '%{count} fiches importées' },
     message: 'Tout est sur ce téléphone et sera synchronisé dès qu’il y aura du réseau.',
     action: 'Voir les ruchers',
   },
   unreadable: {
     foreign:
-      'Ce n’est ni un fichier CSV ni une archive Broodbook. Dans votre tableur, choisissez Enregistrer sous, puis « CSV UTF-8 ».',
+      'Ce n’est ni un classeur ni une archive Broodbook. Dans votre tableur, choisissez Enregistrer sous, puis « .xlsx » ou « CSV UTF-8 ».',
     damaged:
       'Cette archive est endommagée ou incomplète. Recopiez-la sur ce téléphone ou utilisez un autre export.',
     newer:

@@ -1,0 +1,76 @@
+import { pick } from 'es-toolkit/object/pick'
+import { cameFromFile, type AnyRecord } from '../archive'
+import { descriptionOf, type AnyFields, type RecordType } from '../records'
+import { cellText, isHeading } from '../spreadsheet'
+import { lastDayOf, withdrawalEnd } from '../treatments'
+import { comparable } from './content'
+import type { Entry } from './entry'
+import { UNSAID } from './hiveMaker'
+import { fieldsWithNote } from './notes'
+import type { Planning } from './plan'
+import { problemAt } from './problems'
+
+/** A file keeps a time only to the second, and the others follow from the keeper's limits. */
+const NOT_COMPARED = ['doneAt', 'perDay', 'severity']
+
+/** The fields of a hive that an import made up for its rows, since no file had said. */
+function madeUpFields(hive: AnyFields, { held }: Planning): string[] {
+  if (!hive.importId || hive.type !== UNSAID.type || hive.origin !== UNSAID.origin) return []
+  const unsaid = Object.entries(UNSAID).flatMap(([name, value]) =>
+    hive[name] === value ? name : [],
+  )
+  // Only a dated end can end its queens too.
+  const hasQueens = held.queen.some(({ hiveId }) => hiveId === hive.id)
+  return [...unsaid.filter((name) => name !== 'status' || !hasQueens), 'establishedOn']
+}
+
+/** A treatment says when it ends, also where that is not stored. */
+function asShown(record: AnyRecord): AnyFields {
+  if (!('kind' in record) || record.kind !== 'treatment') return record
+  return { ...record, lastDayOn: lastDayOf(record), withdrawalEndsOn: withdrawalEnd(record) }
+}
+
+/** The fields in which an entry says something that its record does not. */
+function newsIn(entry: Entry, record: AnyFields, keepersOwn: readonly string[]): string[] {
+  const wanted = fieldsWithNote(entry)
+  const own: AnyFields = entry.fields
+  return Object.keys(wanted).filter((name) => {
+    const [given, has] = [comparable(name, wanted[name]), comparable(name, record[name])]
+    if (given === '' || given === has || NOT_COMPARED.includes(name)) return false
+    if (!keepersOwn.includes(name)) return true
+    return wanted[name] !== own[name] && !has.includes(comparable(name, entry.extra))
+  })
+}
+
+/** Plans to fill an imported record's empty fields from an entry, and lists what is not taken. */
+export function planFill(
+  planning: Planning,
+  entry: Entry,
+  held: { type: RecordType; record: AnyRecord },
+  keepersOwn: readonly string[] = [],
+): void {
+  const { plan, preferences } = planning
+  const {
+    type,
+    record: { id },
+  } = held
+  const record: AnyFields = held.record
+  const wanted = fieldsWithNote(entry)
+  const news = type === entry.type ? newsIn(entry, asShown(held.record), keepersOwn) : []
+
+  const madeUp = type === 'hive' ? madeUpFields(record, planning) : []
+  const wasImported = cameFromFile(id) || Boolean(record.importId)
+  const isFree = (name: string): boolean =>
+    wasImported && (comparable(name, record[name]) === '' || madeUp.includes(name))
+  const filled = { ...record, ...pick(wanted, news.filter(isFree)) }
+  const settled: AnyFields = { ...filled, ...descriptionOf(type).workedOut?.(filled, preferences) }
+  const taken = news.filter((name) => isFree(name) && settled[name] !== record[name])
+
+  if (taken.length === 0) plan.alreadyThere += 1
+  else plan.fills.push({ type, id, fields: pick(settled, taken), before: pick(record, taken) })
+  for (const name of news.filter((one) => !taken.includes(one))) {
+    const column = isHeading(name) ? name : 'note'
+    const text = cellText(column, wanted[name], preferences)
+    plan.problems.push(problemAt(entry, 'notTaken', { cause: 'differs', column, text }))
+  }
+}

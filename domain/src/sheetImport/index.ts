@@ -1,0 +1,2 @@
+export { readSheet } from './readSheet'
+export * from './sheetSource'
