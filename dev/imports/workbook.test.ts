@@ -41,6 +41,12 @@ it('reads dates, times and numbers with no question', async () => {
   ])
 })
 
+it('keeps a formula’s error in the note', async () => {
+  const workbook = withSheet((xml) => xml.replace('t="b"><v>1', 't="e"><v>#REF!'))
+
+  expect((await read(workbook)).rows).toMatchObject([{ note: 'Eggs: #REF!' }])
+})
+
 it('preselects the sheets that hold records, and gives them one hive', async () => {
   expect(await read(workbookOf(SHEETS))).toMatchObject({
     toCheck: { sheets: '1,2' },

@@ -37,6 +37,6 @@ export function GuessField({ guess, onAnswer }: { guess: Guess; onAnswer: Answer
       </>
     )
   }
-  const Chooser = options.length > MOST_BUTTONS ? PickerField : ChoiceField
-  return <Chooser {...field} options={options} />
+  if (options.length > MOST_BUTTONS) return <PickerField {...field} options={options} />
+  return <ChoiceField {...field} options={options} />
 }

@@ -7,7 +7,7 @@ import {
 } from '@broodbook/domain/spreadsheet'
 import { dropRightWhile } from 'es-toolkit/array/dropRightWhile'
 import { sumBy } from 'es-toolkit/math/sumBy'
-import { strFromU8, zipSync } from 'fflate'
+import { strFromU8, strToU8, zipSync } from 'fflate'
 import readXlsx from 'read-excel-file/universal'
 import type { ZippedFile } from './readZip'
 
@@ -40,9 +40,9 @@ function cellText(cell: unknown): string {
 }
 
 /** The library fills a sheet up to its last cell, so one far-off cell could use up the memory. */
-function refuseIfFarFlung(xml: Uint8Array): void {
+function refuseIfFarFlung(xml: string): void {
   let [columns, rows] = [0, 0]
-  for (const [, letters = '', row] of strFromU8(xml, true).matchAll(FILLED_CELL)) {
+  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
     columns = Math.max(
       columns,
       [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
@@ -61,8 +61,12 @@ async function withoutCompression(zip: Zip): Promise<Uint8Array> {
     throw new UnreadableSheet('workbookTooLarge')
   }
   const files: Record<string, Uint8Array> = {}
-  for (const [path, part] of parts) files[path] = await part.unpack()
-  Object.values(files).forEach(refuseIfFarFlung)
+  for (const [path, part] of parts) {
+    const xml = strFromU8(await part.unpack(), true)
+    refuseIfFarFlung(xml)
+    // The library drops a formula's error, such as #DIV/0!, unless it is marked as text.
+    files[path] = strToU8(xml.replace(/(c r="[^>]*) t="e"/g, '$1 t="str"'), true)
+  }
   return zipSync(files, { level: 0 })
 }
 
