@@ -162,6 +162,9 @@ describe('the hive form', () => {
     await tap('Delete hive')
     await tap('Mark as sold')
 
-    expect((await saved(phone)).map(({ fields }) => fields)).toEqual([{ status: 'sold' }])
+    expect((await saved(phone)).map(({ fields }) => fields)).toMatchObject([
+      { change: 'sold' },
+      { status: 'sold' },
+    ])
   })
 })
