@@ -34,6 +34,9 @@ const USUAL: { [T in RecordType]: NewFields<T> } = {
   event: { hiveId: SOME_PARENT, at: LONG_AGO, kind: 'note' },
   boxChange: { hiveId: SOME_PARENT, at: LONG_AGO },
   miteWash: { hiveId: SOME_PARENT, at: LONG_AGO, mites: 3, bees: 300 },
+  honeyLot: { lotNumber: '2025-1', extractedOn: '2025-05-02' },
+  honeyTake: { hiveId: SOME_PARENT, at: LONG_AGO },
+  apiaryNote: { apiaryId: SOME_PARENT, at: LONG_AGO },
   varroaCount: {
     hiveId: SOME_PARENT,
     at: LONG_AGO,

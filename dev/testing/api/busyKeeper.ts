@@ -19,6 +19,9 @@ export function oneOfEach(id: string, words: string): Change[] {
     creation('boxChange', { id, hiveId: id, note: words }),
     creation('varroaCount', { id, hiveId: id }),
     creation('miteWash', { id, hiveId: id, note: words }),
+    creation('honeyLot', { id, note: words }),
+    creation('honeyTake', { id, hiveId: id, lotId: id, note: words }),
+    creation('apiaryNote', { id, apiaryId: id, note: words }),
     creation('task', { id, hiveId: id, title: words }),
     creation('chatMessage', { id, text: words }),
   ]

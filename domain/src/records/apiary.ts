@@ -11,6 +11,8 @@ export const apiaryFields = z.object({
   lon: optional(longitude),
   notes: note,
   createdAt: instant,
+  /** It keeps the apiary off the list only while no colony lives there. */
+  putAway: optional(z.boolean()),
   winterRest: optional(z.boolean()),
   ...madeBy,
 })

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object/mapValues'
 import type { z } from 'zod'
 import { apiaryDescription } from './apiary'
+import { apiaryNoteDescription } from './apiaryNote'
 import { boxChangeDescription } from './boxChange'
 import { chatMessageDescription } from './chatMessage'
 import type { Description } from './description'
@@ -8,6 +9,7 @@ import { eventDescription } from './event'
 import type { FieldErrors } from './fieldErrors'
 import { kindOf, type FieldKind } from './fieldKinds'
 import { hiveDescription } from './hive'
+import { honeyLotDescription, honeyTakeDescription } from './honey'
 import { inspectionDescription } from './inspection'
 import { miteWashDescription } from './miteWash'
 import { queenDescription, queenObservationDescription } from './queen'
@@ -25,6 +27,9 @@ const DESCRIPTIONS = {
   boxChange: boxChangeDescription,
   varroaCount: varroaCountDescription,
   miteWash: miteWashDescription,
+  honeyLot: honeyLotDescription,
+  honeyTake: honeyTakeDescription,
+  apiaryNote: apiaryNoteDescription,
   task: taskDescription,
   chatMessage: chatMessageDescription,
 } satisfies Record<RecordType, Description>
@@ -48,6 +53,9 @@ export type HiveEvent = RecordOf<'event'>
 export type BoxChange = RecordOf<'boxChange'>
 export type VarroaCount = RecordOf<'varroaCount'>
 export type MiteWash = RecordOf<'miteWash'>
+export type HoneyLot = RecordOf<'honeyLot'>
+export type HoneyTake = RecordOf<'honeyTake'>
+export type ApiaryNote = RecordOf<'apiaryNote'>
 export type Task = RecordOf<'task'>
 export type ChatMessage = RecordOf<'chatMessage'>
 

@@ -8,6 +8,7 @@ import type { Description } from './description'
 import { ofKind } from './fieldKinds'
 import { day, instant, kilograms, line, link, madeBy, note, optional, photos } from './fields'
 import { HIVE_ORIGINS, HIVE_STATUSES } from './hive'
+import { fromHive } from './honey'
 
 export const EVENT_KINDS = ['treatment', 'feeding', 'harvest', 'note', 'colonyChange'] as const
 export const COLONY_CHANGES = [
@@ -65,7 +66,9 @@ const feeding = {
 
 const harvest = {
   honeyKg: optional(kilograms),
-  frames: optional(ofKind('frames', z.int().min(0).max(500))),
+  /** True when one figure was entered for many hives, so that this hive's honey was not weighed. */
+  isEstimate: optional(z.boolean()),
+  ...fromHive,
 }
 
 const colonyChange = {
@@ -113,7 +116,10 @@ export const eventDescription = {
   schema: eventFields,
   parents: { hiveId: 'hive' },
   dateField: 'at',
-  mergeGroups: [['amountKg', 'volume', 'volumeUnit']],
+  mergeGroups: [
+    ['amountKg', 'volume', 'volumeUnit'],
+    ['honeyKg', 'isEstimate'],
+  ],
   workedOut(event) {
     if (event.kind === 'feeding') return reconcileAmount(event)
     // With no period, the end is a day that the keeper typed.

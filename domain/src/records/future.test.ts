@@ -31,6 +31,7 @@ it('knows of every date whether it may lie ahead: list a new one here, or else i
     'doneAt',
     'endedOn',
     'establishedOn',
+    'extractedOn',
     'purchasedOn',
     'startedOn',
   ])

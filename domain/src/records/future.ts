@@ -3,7 +3,7 @@ import { dayOf } from '../dates'
 import { kindOfField } from './fieldsByName'
 
 /** These dates say what will be. Every other says what has happened. */
-const PLANNED = ['dueAt', 'firstDueAt', 'lastDayOn', 'withdrawalEndsOn']
+const PLANNED = ['bestBeforeOn', 'dueAt', 'firstDueAt', 'lastDayOn', 'withdrawalEndsOn']
 
 export function datesWhatHappened(name: string): boolean {
   const kind = kindOfField(name)

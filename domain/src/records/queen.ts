@@ -2,7 +2,18 @@ import { z } from 'zod'
 import { dayOf, shiftDay } from '../dates'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { day, group, LIMITS, link, madeBy, optional, photos, requiredText, text } from './fields'
+import {
+  day,
+  group,
+  LIMITS,
+  line,
+  link,
+  madeBy,
+  optional,
+  photos,
+  requiredText,
+  text,
+} from './fields'
 
 export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
 export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
@@ -17,6 +28,12 @@ export const queenFields = z.object({
   origin: z.enum(QUEEN_ORIGINS),
   markColor: z.enum(MARK_COLORS),
   markNumber: optional(text(LIMITS.name)),
+  breeder: line,
+  breedingLine: line,
+  /** A breeder's code, or what the keeper's own queen was called when she was chosen. */
+  motherName: line,
+  motherId: optional(link),
+  clipped: optional(z.boolean()),
   startedOn: day,
   endedOn: optional(day),
   endReason: optional(z.enum(END_REASONS)),
@@ -36,7 +53,10 @@ export const queenDescription = {
   schema: queenFields,
   parents: { hiveId: 'hive' },
   dateField: 'startedOn',
-  mergeGroups: [['endedOn', 'endReason', 'movedToHiveId', 'endActId']],
+  mergeGroups: [
+    ['endedOn', 'endReason', 'movedToHiveId', 'endActId'],
+    ['motherName', 'motherId'],
+  ],
   changesByActs: [
     {
       field: 'endActId',

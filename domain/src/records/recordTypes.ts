@@ -15,6 +15,9 @@ export const RECORD_TYPES = [
   'boxChange',
   'varroaCount',
   'miteWash',
+  'honeyLot',
+  'honeyTake',
+  'apiaryNote',
   'task',
   'chatMessage',
 ] as const

@@ -11,6 +11,7 @@ import type { Heading, SheetName } from './phrases'
 const PLACE = ['apiary', 'hive'] as const
 const DATED = [...PLACE, 'at'] as const
 const QUEEN = [...PLACE, 'year', 'markColor', 'markNumber'] as const
+const PEDIGREE = ['breeder', 'breedingLine', 'motherName', 'clipped'] as const
 
 const SHEETS_OF = {
   apiary: ['apiaries'],
@@ -22,6 +23,9 @@ const SHEETS_OF = {
   boxChange: ['boxChanges'],
   varroaCount: ['varroaCounts'],
   miteWash: ['miteWashes'],
+  honeyLot: ['honeyLots'],
+  honeyTake: ['honeyTakes'],
+  apiaryNote: ['apiaryNotes'],
   task: ['tasks'],
   chatMessage: ['chatMessages'],
 } satisfies Record<RecordType, [SheetName, ...SheetName[]]>
@@ -48,14 +52,14 @@ export function sheetOf(type: RecordType, { kind }: AnyFields): SheetName {
 }
 
 export const HEADINGS = {
-  apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'note'],
+  apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'putAway', 'note'],
   hives: [...PLACE, ...DETAILS.hives],
-  queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', 'photos'],
+  queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', ...PEDIGREE, 'photos'],
   queenObservations: [...QUEEN, 'date', 'text'],
   inspections: [...DATED, ...DETAILS.inspections, 'photos'],
   treatments: [...DATED, ...DETAILS.treatments, 'pass', 'passes', 'passEveryDays', 'photos'],
   feedings: [...DATED, ...DETAILS.feedings, 'volume', 'volumeUnit', 'photos'],
-  harvests: [...DATED, ...DETAILS.harvests, 'photos'],
+  harvests: [...DATED, ...DETAILS.harvests, 'isEstimate', 'lotNumber', 'photos'],
   notes: [...DATED, 'note', 'photos'],
   colonyChanges: [
     ...DATED,
@@ -72,6 +76,18 @@ export const HEADINGS = {
   boxChanges: [...DATED, 'supersAdded', 'broodBoxes', 'supers', 'note'],
   varroaCounts: [...DATED, 'finalCount', 'days', 'perDay', 'severity', 'photos'],
   miteWashes: [...DATED, 'washMethod', 'mites', 'bees', 'percent', 'note'],
+  honeyLots: [
+    'lotNumber',
+    'extractedOn',
+    'lotKg',
+    'variety',
+    'waterPercent',
+    'bestBeforeOn',
+    'framesPerSuper',
+    'note',
+  ],
+  honeyTakes: [...DATED, 'supersTaken', 'frames', 'lotNumber', 'note'],
+  apiaryNotes: ['apiary', 'at', 'note', 'photos'],
   tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note', 'pass'],
   chatMessages: ['at', 'role', 'text'],
 } satisfies Record<SheetName, Heading[]>
@@ -85,6 +101,8 @@ type ShownOtherwise =
   | 'apiaryId'
   | 'hiveId'
   | 'queenId'
+  | 'motherId'
+  | 'lotId'
   | 'otherHiveId'
   | 'fromApiaryId'
   | 'toApiaryId'

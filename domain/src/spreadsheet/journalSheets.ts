@@ -14,6 +14,7 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
   const places = placesIn(journal)
   const queens = keyBy(journal.queen, ({ id }) => id)
   const queensOfHive = groupBy(journal.queen, ({ hiveId }) => hiveId)
+  const lots = keyBy(journal.honeyLot, ({ id }) => id)
 
   function rowsOf<T extends RecordType>(
     type: T,
@@ -22,6 +23,7 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
     return sortBy(records, [(record) => dateOf(type, record)]).map((record) => ({
       ...record,
       ...places.get(record.id),
+      ...('lotId' in record && { lotNumber: lots[record.lotId ?? '']?.lotNumber }),
       photos: photoKeysOf(record).map(photoPath),
     }))
   }

@@ -13,6 +13,9 @@ export const terms: Phrases['terms'] = {
     task: 'Aufgabe',
     chatMessage: 'Chatnachricht',
     boxChange: 'Zargen',
+    honeyLot: 'Honiglos',
+    honeyTake: 'Honigentnahme',
+    apiaryNote: 'Standnotiz',
   },
   hiveType: {
     langstroth: 'Langstroth',

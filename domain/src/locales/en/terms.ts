@@ -11,6 +11,9 @@ export const terms = {
     task: 'Task',
     chatMessage: 'Chat message',
     boxChange: 'Boxes',
+    honeyLot: 'Honey lot',
+    honeyTake: 'Honey taken',
+    apiaryNote: 'Apiary note',
   },
   hiveType: {
     langstroth: 'Langstroth',

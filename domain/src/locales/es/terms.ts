@@ -13,6 +13,9 @@ export const terms: Phrases['terms'] = {
     task: 'Tarea',
     chatMessage: 'Mensaje',
     boxChange: 'Cuerpos y alzas',
+    honeyLot: 'Lote de miel',
+    honeyTake: 'Miel retirada',
+    apiaryNote: 'Nota del colmenar',
   },
   hiveType: {
     langstroth: 'Langstroth',

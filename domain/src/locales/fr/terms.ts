@@ -13,6 +13,9 @@ export const terms: Phrases['terms'] = {
     task: 'Tâche',
     chatMessage: 'Message',
     boxChange: 'Corps et hausses',
+    honeyLot: 'Lot de miel',
+    honeyTake: 'Miel retiré',
+    apiaryNote: 'Note de rucher',
   },
   hiveType: {
     langstroth: 'Langstroth',

@@ -91,6 +91,10 @@ export const routes = {
   }),
   chatMessage: (): Href => '/assistant',
 
+  honeyLot: (): Href => '/season',
+  honeyTake: (): Href => '/season',
+  apiaryNote: (): Href => '/',
+
   devices: '/devices',
   device: (deviceId: string): Href => ({ pathname: '/devices/[deviceId]', params: { deviceId } }),
   linkDevices: '/devices/link',

@@ -10,7 +10,7 @@ export interface ApiaryValues extends Pick<Apiary, 'name' | 'notes' | 'winterRes
 
 const degrees = z.string().transform((typed) => (typed.trim() === '' ? null : parseDegrees(typed)))
 
-export const apiarySchema = apiaryFields.omit({ createdAt: true }).extend({
+export const apiarySchema = apiaryFields.omit({ createdAt: true, putAway: true }).extend({
   lat: degrees.pipe(apiaryFields.shape.lat.unwrap()),
   lon: degrees.pipe(apiaryFields.shape.lon.unwrap()),
 })

@@ -39,6 +39,9 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     hive: null,
     chatMessage: null,
     boxChange: null,
+    honeyLot: null,
+    honeyTake: null,
+    apiaryNote: null,
     inspection: sql`
       select id, hive_id, 'inspection' as series, at, false as is_current
       from ${inspections} where ${ofHives} and ${isRecent}`,

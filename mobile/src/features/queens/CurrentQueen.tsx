@@ -11,6 +11,7 @@ import { SyncChip } from '@/core/records'
 import { Button, Card, Column, Icon, IconTile, Row, Text } from '@/core/ui'
 import { Fact } from './Fact'
 import { Observations } from './Observations'
+import { PedigreeFacts } from './PedigreeFacts'
 import { useText } from './useText'
 
 export function CurrentQueen({ queen }: { queen: Queen }): ReactNode {
@@ -37,6 +38,7 @@ export function CurrentQueen({ queen }: { queen: Queen }): ReactNode {
           {markNumber ? <Fact label={t('markNumber')} value={markNumber} /> : null}
           <Fact label={t('origin')} value={term(`queenOrigin.${queen.origin}`)} />
           <Fact label={t('startedOn')} value={format.date(queen.startedOn)} />
+          <PedigreeFacts queen={queen} />
         </Column>
       </Card>
       <Gallery photoKeys={queen.photoKeys} />

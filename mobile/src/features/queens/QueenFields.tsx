@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { DayField, NumberField, optionsOf, PickerField, TextField, type Form } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
+import { PedigreeFields } from './PedigreeFields'
 import { suggestedColor, type QueenValues } from './queenValues'
 import { useText } from './useText'
 
@@ -33,6 +34,7 @@ export function QueenFields({ form }: { form: Form<QueenValues> }): ReactNode {
         onChange={(typed) => form.setValues({ markNumber: typed || null })}
       />
       <DayField label={t('startedOn')} notFuture {...form.bind('startedOn')} />
+      <PedigreeFields form={form} />
       <PhotosField {...form.bind('photoKeys')} />
     </>
   )

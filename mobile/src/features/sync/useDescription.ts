@@ -76,6 +76,14 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
       const summary = t('mites', { count: fields.mites })
       return { icon: Bug, title, when: fields.at, summary, note: fields.note }
     }
+    case 'honeyLot': {
+      const { extractedOn, lotNumber, note } = fields
+      return { icon: EVENT_ICONS.harvest, title, when: extractedOn, summary: lotNumber, note }
+    }
+    case 'honeyTake':
+      return { icon: EVENT_ICONS.harvest, title, when: fields.at, note: fields.note }
+    case 'apiaryNote':
+      return { icon: EVENT_ICONS.note, title, when: fields.at, note: fields.note }
     case 'task':
       return {
         icon: ListChecks,

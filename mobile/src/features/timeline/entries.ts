@@ -93,6 +93,9 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   miteWash: null,
   task: null,
   chatMessage: null,
+  honeyLot: null,
+  honeyTake: null,
+  apiaryNote: null,
 }
 
 /** A hive's newest records, of every type or of one. */

@@ -98,6 +98,9 @@ export const importing: Phrases['importing'] = {
     task: 'Aufgaben',
     chatMessage: 'Chatnachrichten',
     boxChange: 'Zargenänderungen',
+    honeyLot: 'Honiglose',
+    honeyTake: 'Honigentnahmen',
+    apiaryNote: 'Standnotizen',
   },
   done: {
     title: { one: '%{count} Eintrag importiert', other: '%{count} Einträge importiert' },

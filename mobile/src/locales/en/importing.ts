@@ -94,6 +94,9 @@ export const importing = {
     task: 'Tasks',
     chatMessage: 'Chat messages',
     boxChange: 'Box changes',
+    honeyLot: 'Honey lots',
+    honeyTake: 'Honey taken',
+    apiaryNote: 'Apiary notes',
   },
   done: {
     title: { one: '%{count} record imported', other: '%{count} records imported' },

@@ -96,6 +96,9 @@ export const importing: Phrases['importing'] = {
     task: 'Tareas',
     chatMessage: 'Mensajes',
     boxChange: 'Cambios de alzas',
+    honeyLot: 'Lotes de miel',
+    honeyTake: 'Retiradas de miel',
+    apiaryNote: 'Notas del colmenar',
   },
   done: {
     title: { one: '%{count} registro importado', other: '%{count} registros importados' },

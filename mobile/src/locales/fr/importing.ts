@@ -96,6 +96,9 @@ export const importing: Phrases['importing'] = {
     task: 'Tâches',
     chatMessage: 'Messages',
     boxChange: 'Changements de hausses',
+    honeyLot: 'Lots de miel',
+    honeyTake: 'Retraits de miel',
+    apiaryNote: 'Notes de rucher',
   },
   done: {
     title: { one: '%{count} fiche importée', other: '%{count} fiches importées' },

@@ -11,6 +11,7 @@ export const apiary = pgTable(
     lon: doublePrecision('lon'),
     notes: text('notes').notNull(),
     createdAt: instant('created_at').notNull(),
+    putAway: boolean('put_away'),
     winterRest: boolean('winter_rest'),
   },
   (table) => [...recordKeys(table), belongsToAccount(table)],

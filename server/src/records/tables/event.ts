@@ -46,6 +46,8 @@ export const event = pgTable(
     volumeUnit: text('volume_unit'),
     honeyKg: doublePrecision('honey_kg'),
     frames: integer('frames'),
+    isEstimate: boolean('is_estimate'),
+    lotId: uuid('lot_id'),
     change: text('change'),
     otherHiveId: uuid('other_hive_id'),
     otherHiveName: text('other_hive_name'),

@@ -1,9 +1,12 @@
 // Each table is exported under the name of its record type.
 export * from './apiary'
+export * from './apiaryNote'
 export * from './boxChange'
 export * from './chatMessage'
 export * from './event'
 export * from './hive'
+export * from './honeyLot'
+export * from './honeyTake'
 export * from './inspection'
 export * from './miteWash'
 export * from './queen'

@@ -1,4 +1,4 @@
-import { date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { belongsTo, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
@@ -12,6 +12,11 @@ export const queen = pgTable(
     origin: text('origin').notNull(),
     markColor: text('mark_color').notNull(),
     markNumber: text('mark_number'),
+    breeder: text('breeder'),
+    breedingLine: text('breeding_line'),
+    motherName: text('mother_name'),
+    motherId: uuid('mother_id'),
+    clipped: boolean('clipped'),
     startedOn: date('started_on').notNull(),
     endedOn: date('ended_on'),
     endReason: text('end_reason'),

@@ -9,5 +9,6 @@ export const apiaries = sqliteTable('apiaries', {
   lon: real('lon'),
   notes: text('notes').notNull(),
   createdAt: text('created_at').notNull(),
+  putAway: integer('put_away', { mode: 'boolean' }),
   winterRest: integer('winter_rest', { mode: 'boolean' }),
 })

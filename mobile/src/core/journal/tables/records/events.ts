@@ -44,6 +44,8 @@ export const events = sqliteTable(
     volumeUnit: text('volume_unit', { enum: VOLUME_UNITS }),
     honeyKg: real('honey_kg'),
     frames: integer('frames'),
+    isEstimate: integer('is_estimate', { mode: 'boolean' }),
+    lotId: text('lot_id'),
     change: text('change', { enum: COLONY_CHANGES }),
     otherHiveId: text('other_hive_id'),
     otherHiveName: text('other_hive_name'),
@@ -61,6 +63,7 @@ export const events = sqliteTable(
     indexOfFilled('events_of_act', table.actId),
     indexOfFilled('treatments_of_task', table.takeOutTaskId),
     indexOfFilled('treatments_of_course', table.courseId),
+    indexOfFilled('harvests_of_lot', table.lotId),
     index('events_of_hive').on(table.hiveId, table.at, table.id),
     index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
     index('events_with_photos')

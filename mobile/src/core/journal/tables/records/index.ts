@@ -1,9 +1,12 @@
 import type { RecordOf, RecordType } from '@broodbook/domain/records'
 import { apiaries } from './apiaries'
+import { apiaryNotes } from './apiaryNotes'
 import { boxChanges } from './boxChanges'
 import { chatMessages } from './chatMessages'
 import { events } from './events'
 import { hives } from './hives'
+import { honeyLots } from './honeyLots'
+import { honeyTakes } from './honeyTakes'
 import { inspections } from './inspections'
 import { miteWashes } from './miteWashes'
 import { queenObservations } from './queenObservations'
@@ -13,10 +16,13 @@ import { varroaCounts } from './varroaCounts'
 
 export {
   apiaries,
+  apiaryNotes,
   boxChanges,
   chatMessages,
   events,
   hives,
+  honeyLots,
+  honeyTakes,
   inspections,
   miteWashes,
   queenObservations,
@@ -36,6 +42,9 @@ export const recordTables = {
   boxChange: boxChanges,
   varroaCount: varroaCounts,
   miteWash: miteWashes,
+  honeyLot: honeyLots,
+  honeyTake: honeyTakes,
+  apiaryNote: apiaryNotes,
   task: tasks,
   chatMessage: chatMessages,
 } satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }

@@ -1,0 +1,37 @@
+import { sortByName } from '@broodbook/domain/hives'
+import { dotted } from '@broodbook/domain/language'
+import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm'
+import { apiaries, hives, queens, type Db } from '@/core/journal'
+import type { QueenValues } from './queenValues'
+
+export interface Mother {
+  id: string
+  name: string
+}
+
+/** Every other queen who is no younger. One who has changed hives is listed under her last. */
+export async function readPossibleMothers(
+  db: Db,
+  { hiveId, startedOn, year }: Pick<QueenValues, 'hiveId' | 'startedOn' | 'year'>,
+): Promise<Mother[]> {
+  const isAnother = sql`not (${queens.hiveId} = ${hiveId} and ${queens.startedOn} = ${startedOn})`
+  const rows = await db
+    .select({
+      id: queens.id,
+      year: queens.year,
+      mark: queens.markNumber,
+      hive: hives.name,
+      apiary: apiaries.name,
+    })
+    .from(queens)
+    .innerJoin(hives, eq(hives.id, queens.hiveId))
+    .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
+    .where(and(isAnother, isNull(queens.movedToHiveId), year ? lte(queens.year, year) : undefined))
+    .orderBy(desc(queens.startedOn))
+  return sortByName(
+    rows.map((row) => ({
+      id: row.id,
+      name: dotted(row.hive, row.apiary, row.mark ? `${row.year} (${row.mark})` : `${row.year}`),
+    })),
+  )
+}
