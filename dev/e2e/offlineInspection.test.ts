@@ -33,5 +33,6 @@ it('shows an inspection saved offline on a second device', async () => {
   await signIn(second, LOGIN)
   await tap(second, 'North Field')
   await tap(second, /^H1/)
-  expect(await shown(second, /^Brood/).textContent()).toBe('Brood 4 of 5 · 41.5 kg')
+  const findings = second.getByLabel(/^Pattern/)
+  expect(await findings.getAttribute('aria-label')).toBe('Pattern 4/5, Weight 41.5 kg')
 })

@@ -139,7 +139,7 @@ describe('a saved inspection', () => {
       framesOfBees: 7.5,
     })
     await launch(phone, `/hive/${hive.id}`)
-    await tap(/7.5 frames of bees/)
+    await tap(/Bees 7.5/)
     return phone
   }
 
@@ -171,6 +171,6 @@ describe('a saved inspection', () => {
     await tap('Delete inspection')
 
     await expectShown('Add inspection')
-    await expectGone(/7.5 frames of bees/)
+    await expectGone('7.5')
   })
 })

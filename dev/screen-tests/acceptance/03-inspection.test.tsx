@@ -13,8 +13,8 @@ it('check 3: an inspection with a red flag tops the timeline and updates the lis
   await tap('Flag: Red')
   await tap('Save')
 
-  await expectShown('Brood 4 of 5')
-  expect(textsInList(/^Brood \d of 5$/)).toEqual(['Brood 4 of 5', 'Brood 2 of 5'])
+  await expectShown('4/5')
+  expect(textsInList(/^\d\/5$/)).toEqual(['4/5', '2/5'])
   await goBack()
   await expectShown('Inspected today')
   await expectShown('Red flag')

@@ -21,7 +21,7 @@ export const light = {
   info: '#1D4E89',
   infoTint: '#E0EAF6',
   /** A super in a hive's drawing. */
-  super: '#CBBD9F',
+  super: '#BFAF8C',
   pressed: '#80786A40',
 }
 
@@ -48,7 +48,7 @@ export const dark: Palette = {
   dangerTint: '#37201A',
   info: '#8FB8EE',
   infoTint: '#1A2533',
-  super: '#665A45',
+  super: '#786A50',
   pressed: '#80786A50',
 }
 

@@ -41,14 +41,7 @@ export function Cells({ cells }: { cells: Cell[] }): ReactNode {
   const minWidth = size.cell * useWindowDimensions().fontScale
   if (cells.length === 0) return null
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={spokenCells(cells)}
-      align="flex-start"
-      style={styles.cells}
-      wrap
-    >
+    <View accessible role="img" aria-label={spokenCells(cells)} style={styles.cells}>
       {cells.map((cell) => (
         <View key={cell.label} style={[styles.cell, { minWidth }]}>
           <CellValue {...cell} />
@@ -57,11 +50,11 @@ export function Cells({ cells }: { cells: Cell[] }): ReactNode {
           </Text>
         </View>
       ))}
-    </Row>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  cells: { columnGap: 0, rowGap: space.s },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
   cell: { paddingRight: space.xs },
 })

@@ -1,3 +1,4 @@
+import { dayOf, daysBetween } from '@broodbook/domain/dates'
 import { CARD_COLUMNS } from '@broodbook/domain/hiveCard'
 import { findingCells, type Visit } from '@broodbook/domain/inspections'
 import type { ReactNode } from 'react'
@@ -5,10 +6,14 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useFormats, useTerms } from '@/core/i18n'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { space, textStyles } from '@/core/theme'
+import { useToday } from '@/core/time'
 import { Card, CellValue, Row, spokenCells, Text } from '@/core/ui'
 import { PrintButton } from './PrintButton'
 import { readCardVisits } from './queries'
 import { useText } from './useText'
+
+/** A season can span the new year, and its dates stay short. */
+const DAYS_WITHOUT_YEAR = 300
 
 /** A colony's last visits, as on a paper card. */
 export function HiveCard({ hiveId }: { hiveId: string }): ReactNode {
@@ -33,10 +38,13 @@ function Columns({ visits }: { visits: Visit[] }): ReactNode {
   const term = useTerms()
   const format = useFormats()
   const preferences = usePreferences()
+  const today = useToday()
+  const dateOf = (at: string): string =>
+    daysBetween(dayOf(at), today) > DAYS_WITHOUT_YEAR ? format.date(at) : format.dayAndMonth(at)
   const height = textStyles.strong.lineHeight * useWindowDimensions().fontScale + space.xs
   const rows = visits.map((visit) => ({
     id: visit.inspection.id,
-    day: format.day(visit.inspection.at),
+    day: dateOf(visit.inspection.at),
     cells: findingCells(visit, preferences).filter(({ name }) =>
       CARD_COLUMNS.some((column) => column === name),
     ),

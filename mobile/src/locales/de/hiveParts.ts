@@ -22,7 +22,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   chooseNone: 'Keine',
   noMatch: 'Kein Volk heißt so.',
   range: {
-    fill: '%{first} bis %{last}',
+    fill: '%{first} bis %{last} wählen',
     hint: 'Für eine Reihe: erstes und letztes Volk antippen.',
   },
 }

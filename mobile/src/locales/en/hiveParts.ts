@@ -20,7 +20,7 @@ export const hiveParts = {
   chooseNone: 'Select none',
   noMatch: 'No hive has that name.',
   range: {
-    fill: '%{first} to %{last}',
+    fill: 'Select %{first} to %{last}',
     hint: 'For a range, tick its first and its last hive.',
   },
 }

@@ -22,7 +22,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   chooseNone: 'Ninguna',
   noMatch: 'Ninguna colmena se llama así.',
   range: {
-    fill: 'De %{first} a %{last}',
+    fill: 'Marcar de %{first} a %{last}',
     hint: 'Para un tramo, marca la primera y la última.',
   },
 }

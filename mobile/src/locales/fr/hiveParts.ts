@@ -22,7 +22,7 @@ export const hiveParts: Phrases['hiveParts'] = {
   chooseNone: 'Aucune',
   noMatch: 'Aucune ruche ne porte ce nom.',
   range: {
-    fill: 'De %{first} à %{last}',
+    fill: 'Cocher de %{first} à %{last}',
     hint: 'Pour une série, cochez la première et la dernière.',
   },
 }
