@@ -15,7 +15,7 @@ const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, 
 
 function groups(length = 10, ofHive?: string) {
   const lengths = { overdue: length, today: length, upcoming: length, done: length }
-  return journal.read((db) => readGroups(db, LIMITS, lengths, ofHive))
+  return journal.read((db) => readGroups(db, LIMITS, lengths, { hiveId: ofHive }))
 }
 
 beforeEach(async () => {
