@@ -88,6 +88,8 @@ const colony = fc.record({
   boxChanges: some(fc.record({ at, supersAdded: fc.integer({ min: -3, max: 3 }) })),
   counts: some(fc.record({ at, perDay: fc.double({ min: 0, max: 500, noNaN: true }) })),
   washes: some(fc.record({ at, mites: fc.nat(60), washMethod: oneOf(records.WASH_METHODS) })),
+  weighings: some(fc.record({ at, weightKg: fc.nat(90) })),
+  plans: some(fc.record({ at, leftWith: oneOf(records.LEFT_WITH) })),
   task: fc.record({ title: text, dueAt: at, repeat: oneOf(records.REPEATS) }),
   message: fc.record({ at, text }),
 })
@@ -115,6 +117,8 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
       boxChange: given.boxChanges.map((one) => a('boxChange', { ...one, hiveId })),
       varroaCount: given.counts.map((one) => a('varroaCount', { ...one, hiveId })),
       miteWash: given.washes.map((one) => a('miteWash', { ...one, hiveId })),
+      weighing: given.weighings.map((one) => a('weighing', { ...one, hiveId })),
+      queenPlan: given.plans.map((one) => a('queenPlan', { ...one, hiveId })),
       task: [task, a('task', { apiaryId: apiary.id, previousTaskId: task.id })],
       chatMessage: [
         a('chatMessage', {

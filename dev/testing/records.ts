@@ -33,6 +33,8 @@ const USUAL: { [T in RecordType]: NewFields<T> } = {
   inspection: { hiveId: SOME_PARENT, at: LONG_AGO },
   event: { hiveId: SOME_PARENT, at: LONG_AGO, kind: 'note' },
   boxChange: { hiveId: SOME_PARENT, at: LONG_AGO },
+  weighing: { hiveId: SOME_PARENT, at: LONG_AGO, weightKg: 38 },
+  queenPlan: { hiveId: SOME_PARENT, at: LONG_AGO, leftWith: 'openCells' },
   miteWash: { hiveId: SOME_PARENT, at: LONG_AGO, mites: 3, bees: 300 },
   honeyLot: { lotNumber: '2025-1', extractedOn: '2025-05-02' },
   honeyTake: { hiveId: SOME_PARENT, at: LONG_AGO },

@@ -22,6 +22,8 @@ export function oneOfEach(id: string, words: string): Change[] {
     creation('honeyLot', { id, note: words }),
     creation('honeyTake', { id, hiveId: id, lotId: id, note: words }),
     creation('apiaryNote', { id, apiaryId: id, note: words }),
+    creation('weighing', { id, hiveId: id, note: words }),
+    creation('queenPlan', { id, hiveId: id }),
     creation('task', { id, hiveId: id, title: words }),
     creation('chatMessage', { id, text: words }),
   ]

@@ -36,10 +36,13 @@ export function editForTwin<T extends RecordType>(
   return { ...fields, ...photos } as Partial<Fields<T>>
 }
 
-/** The other entries that an act made in a record's hive, as at a visit. */
+/** The other entries that an act made in a record's hive, as at a visit. A plan only follows from one. */
 export function companionsOf(act: Act, record: { id: string; hiveId: string }): Member[] {
   return membersOf(act.made).filter(
     (member) =>
-      'at' in member.record && member.record.id !== record.id && hiveIdOf(member) === record.hiveId,
+      member.type !== 'queenPlan' &&
+      'at' in member.record &&
+      member.record.id !== record.id &&
+      hiveIdOf(member) === record.hiveId,
   )
 }

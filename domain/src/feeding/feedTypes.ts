@@ -10,6 +10,10 @@ export function isKnownFeed(feedType: string | null): feedType is KnownFeed {
   return KNOWN_FEEDS.some((known) => known === feedType)
 }
 
+export function isSugarOrHoney(feedType: string | null): boolean {
+  return isKnownFeed(feedType) && feedType !== 'pollenPatty'
+}
+
 export function feedName(feedType: string, term: Terms): string {
   return isKnownFeed(feedType) ? term(`feed.${feedType}`) : feedType
 }

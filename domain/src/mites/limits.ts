@@ -1,4 +1,4 @@
-import type { Hemisphere } from '../season/seasons'
+import { northernMonth, type Hemisphere } from '../season/seasons'
 
 /** A board gives mites a day, and a wash gives mites per 100 bees. The two never compare. */
 export type CountType = 'varroaCount' | 'miteWash'
@@ -11,6 +11,5 @@ const LIMITS: Record<CountType, number[]> = {
 
 /** The most that a colony should show in the month of this day. */
 export function limitOn(type: CountType, day: string, hemisphere: Hemisphere): number {
-  const month = Number(day.slice(5, 7)) - 1
-  return LIMITS[type][(month + (hemisphere === 'south' ? 6 : 0)) % 12] ?? 0
+  return LIMITS[type][northernMonth(day, hemisphere) - 1] ?? 0
 }

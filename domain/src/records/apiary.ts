@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import type { Description } from './description'
-import { instant, madeBy, name, note, optional } from './fields'
+import { day, instant, kilograms, madeBy, name, note, optional } from './fields'
 
 export const latitude = z.number().min(-90).max(90)
 export const longitude = z.number().min(-180).max(180)
@@ -14,6 +14,9 @@ export const apiaryFields = z.object({
   /** It keeps the apiary off the list only while no colony lives there. */
   putAway: optional(z.boolean()),
   winterRest: optional(z.boolean()),
+  /** The last day of its winter rest. It stays once the rest is over. */
+  winterRestUntil: optional(day),
+  winterTargetKg: optional(kilograms),
   ...madeBy,
 })
 
@@ -21,7 +24,10 @@ export const apiaryDescription = {
   schema: apiaryFields,
   parents: {},
   dateField: 'createdAt',
-  mergeGroups: [['lat', 'lon']],
+  mergeGroups: [
+    ['lat', 'lon'],
+    ['winterRest', 'winterRestUntil'],
+  ],
   // An apiary's notes often say how to find it.
   keptFromAssistant: ['lat', 'lon', 'notes'],
   inconsistencies({ lat, lon }) {

@@ -13,9 +13,11 @@ import { honeyLotDescription, honeyTakeDescription } from './honey'
 import { inspectionDescription } from './inspection'
 import { miteWashDescription } from './miteWash'
 import { queenDescription, queenObservationDescription } from './queen'
+import { queenPlanDescription } from './queenPlan'
 import type { AnyFields, RecordType } from './recordTypes'
 import { taskDescription } from './task'
 import { varroaCountDescription } from './varroaCount'
+import { weighingDescription } from './weighing'
 
 const DESCRIPTIONS = {
   apiary: apiaryDescription,
@@ -30,6 +32,8 @@ const DESCRIPTIONS = {
   honeyLot: honeyLotDescription,
   honeyTake: honeyTakeDescription,
   apiaryNote: apiaryNoteDescription,
+  weighing: weighingDescription,
+  queenPlan: queenPlanDescription,
   task: taskDescription,
   chatMessage: chatMessageDescription,
 } satisfies Record<RecordType, Description>
@@ -56,6 +60,8 @@ export type MiteWash = RecordOf<'miteWash'>
 export type HoneyLot = RecordOf<'honeyLot'>
 export type HoneyTake = RecordOf<'honeyTake'>
 export type ApiaryNote = RecordOf<'apiaryNote'>
+export type HiveWeighing = RecordOf<'weighing'>
+export type QueenPlan = RecordOf<'queenPlan'>
 export type Task = RecordOf<'task'>
 export type ChatMessage = RecordOf<'chatMessage'>
 

@@ -3,7 +3,14 @@ import { dayOf } from '../dates'
 import { kindOfField } from './fieldsByName'
 
 /** These dates say what will be. Every other says what has happened. */
-const PLANNED = ['bestBeforeOn', 'dueAt', 'firstDueAt', 'lastDayOn', 'withdrawalEndsOn']
+const PLANNED = [
+  'bestBeforeOn',
+  'dueAt',
+  'firstDueAt',
+  'lastDayOn',
+  'withdrawalEndsOn',
+  'winterRestUntil',
+]
 
 export function datesWhatHappened(name: string): boolean {
   const kind = kindOfField(name)

@@ -1,7 +1,18 @@
 import { z } from 'zod'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { day, freeText, group, LIMITS, link, madeBy, name, optional, text } from './fields'
+import {
+  day,
+  freeText,
+  group,
+  kilograms,
+  LIMITS,
+  link,
+  madeBy,
+  name,
+  optional,
+  text,
+} from './fields'
 
 export const HIVE_TYPES = [
   'langstroth',
@@ -37,6 +48,11 @@ export const hiveFields = z.object({
   formerFlag: optional(z.enum(FLAGS)),
   // It is of no kind, since nobody types it.
   formerFlagNote: optional(ofKind(undefined, text(LIMITS.line))),
+  /** What it weighs with empty combs and no bees. */
+  emptyKg: optional(kilograms),
+  /** These two stand in for its type's full frame of stores, and for its apiary's target. */
+  frameKg: optional(kilograms),
+  winterTargetKg: optional(kilograms),
   ...madeBy,
 })
 

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { boxes } from './boxChange'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { instant, kilograms, link, list, madeBy, note, optional, photos } from './fields'
+import { day, instant, kilograms, link, list, madeBy, note, optional, photos } from './fields'
 
 export const QUEEN_SEEN = ['yes', 'no', 'unknown'] as const
 export const SWARM_SIGNS = ['none', 'queenCups', 'chargedCells', 'swarmed'] as const
@@ -18,12 +18,14 @@ export const HEALTH_SIGNS = [
   'hornets',
   'suspectedFoulbrood',
 ] as const
+export const THINGS_TO_BRING = ['super', 'frames', 'feed', 'nucBox'] as const
 export const MAX_FRAMES_OF_BEES = 30
 export const MAX_FRAMES_OF_BROOD = 30
 export const MAX_FRAMES_OF_STORES = 60
 
 export type SwarmSigns = (typeof SWARM_SIGNS)[number]
 export type HealthSign = (typeof HEALTH_SIGNS)[number]
+export type ThingToBring = (typeof THINGS_TO_BRING)[number]
 
 const oneToFive = ofKind('score', z.int().min(1).max(5))
 
@@ -45,6 +47,10 @@ export const inspectionFields = z.object({
   ...boxes,
   weightKg: optional(kilograms),
   healthSigns: list(z.enum(HEALTH_SIGNS), HEALTH_SIGNS.length),
+  /** When the keeper cleared the suspicion of foulbrood that it raised. */
+  foulbroodClearedOn: optional(day),
+  /** For the next visit. */
+  bring: list(z.enum(THINGS_TO_BRING), THINGS_TO_BRING.length),
   note,
   ...photos,
   ...madeBy,

@@ -18,6 +18,8 @@ export const RECORD_TYPES = [
   'honeyLot',
   'honeyTake',
   'apiaryNote',
+  'weighing',
+  'queenPlan',
   'task',
   'chatMessage',
 ] as const

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { course } from './course'
 import type { Description } from './description'
 import { group, instant, LIMITS, link, madeBy, note, optional, requiredText } from './fields'
+import { PLAN_STEPS } from './queenPlan'
 
 export const REPEATS = ['none', 'weekly', 'monthly'] as const
 
@@ -24,7 +25,10 @@ export const taskFields = z.object({
   /** The act that gave its hive new bees. It was for the colony before them, and stays hidden. */
   restockActId: optional(group),
   ...course,
-  /** The act that recorded its pass. Undoing that act opens the task again. */
+  /** The plan for a new queen that it is a step of. It is hidden once that plan is over. */
+  planId: optional(link),
+  planStep: optional(z.enum(PLAN_STEPS)),
+  /** The act that recorded its pass or its step. Undoing that act opens the task again. */
   doneActId: optional(group),
   ...madeBy,
 })

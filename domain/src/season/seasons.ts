@@ -22,6 +22,12 @@ export function hemisphereAt(apiary: Pick<Apiary, 'lat'>, all: Pick<Apiary, 'lat
   return hemisphereOf(apiary.lat === null ? all : [apiary])
 }
 
+/** The month, from 1, that has this day's weather in the north. */
+export function northernMonth(day: string, hemisphere: Hemisphere): number {
+  const month = Number(day.slice(5, 7))
+  return hemisphere === 'north' ? month : ((month + 5) % 12) + 1
+}
+
 /** A season runs from midwinter to midwinter, so that one summer's honey is never split. */
 export function seasonOf(year: number, hemisphere: Hemisphere): Season {
   if (hemisphere === 'north') {

@@ -26,6 +26,8 @@ const SHEETS_OF = {
   honeyLot: ['honeyLots'],
   honeyTake: ['honeyTakes'],
   apiaryNote: ['apiaryNotes'],
+  weighing: ['weighings'],
+  queenPlan: ['queenPlans'],
   task: ['tasks'],
   chatMessage: ['chatMessages'],
 } satisfies Record<RecordType, [SheetName, ...SheetName[]]>
@@ -52,11 +54,20 @@ export function sheetOf(type: RecordType, { kind }: AnyFields): SheetName {
 }
 
 export const HEADINGS = {
-  apiaries: ['apiary', 'lat', 'lon', 'winterRest', 'putAway', 'note'],
-  hives: [...PLACE, ...DETAILS.hives],
+  apiaries: [
+    'apiary',
+    'lat',
+    'lon',
+    'winterRest',
+    'putAway',
+    'note',
+    'winterRestUntil',
+    'winterTargetKg',
+  ],
+  hives: [...PLACE, ...DETAILS.hives, 'emptyKg', 'frameKg', 'winterTargetKg'],
   queens: [...QUEEN, 'queenOrigin', 'startedOn', 'endedOn', 'endReason', ...PEDIGREE, 'photos'],
   queenObservations: [...QUEEN, 'date', 'text'],
-  inspections: [...DATED, ...DETAILS.inspections, 'photos'],
+  inspections: [...DATED, ...DETAILS.inspections, 'foulbroodClearedOn', 'bring', 'photos'],
   treatments: [...DATED, ...DETAILS.treatments, 'pass', 'passes', 'passEveryDays', 'photos'],
   feedings: [...DATED, ...DETAILS.feedings, 'volume', 'volumeUnit', 'photos'],
   harvests: [...DATED, ...DETAILS.harvests, 'isEstimate', 'lotNumber', 'photos'],
@@ -88,6 +99,8 @@ export const HEADINGS = {
   ],
   honeyTakes: [...DATED, 'supersTaken', 'frames', 'lotNumber', 'note'],
   apiaryNotes: ['apiary', 'at', 'note', 'photos'],
+  weighings: [...DATED, 'weightKg', 'note'],
+  queenPlans: [...DATED, 'leftWith'],
   tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note', 'pass'],
   chatMessages: ['at', 'role', 'text'],
 } satisfies Record<SheetName, Heading[]>
@@ -135,6 +148,8 @@ type NotShown =
   | 'takeOutTaskId'
   | 'courseId'
   | 'doneActId'
+  | 'planId'
+  | 'planStep'
 
 type HeadingOf<T extends RecordType> = (typeof HEADINGS)[(typeof SHEETS_OF)[T][number]][number]
 type None<Field extends never> = Field

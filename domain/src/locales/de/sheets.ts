@@ -20,6 +20,8 @@ export const sheets: Phrases['sheets'] = {
     honeyLots: 'Honiglose',
     honeyTakes: 'Honigentnahmen',
     apiaryNotes: 'Standnotizen',
+    weighings: 'Wägungen',
+    queenPlans: 'Königinnenpläne',
   },
   column: {
     apiary: 'Bienenstand',
@@ -120,6 +122,13 @@ export const sheets: Phrases['sheets'] = {
     motherName: 'Mutter',
     clipped: 'Flügel gestutzt',
     whereNow: 'Verbleib',
+    winterRestUntil: 'Letzter Ruhetag',
+    winterTargetKg: 'Winterziel',
+    emptyKg: 'Tara',
+    frameKg: 'Eine volle Wabe',
+    foulbroodClearedOn: 'Verdacht aufgehoben',
+    bring: 'Mitbringen',
+    leftWith: 'Zurückgelassen mit',
   },
   word: {
     yes: 'Ja',

@@ -16,6 +16,8 @@ export const terms: Phrases['terms'] = {
     honeyLot: 'Honiglos',
     honeyTake: 'Honigentnahme',
     apiaryNote: 'Standnotiz',
+    weighing: 'Wägung',
+    queenPlan: 'Königin nachziehen',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -169,5 +171,27 @@ export const terms: Phrases['terms'] = {
     framesOfStores: 'Futter',
     supers: 'HR',
     mites: 'Milben',
+  },
+  leftWith: {
+    eggs: 'Nur Stifte',
+    openCells: 'Offene Zellen',
+    sealedCell: 'Verdeckelte Zelle',
+    virgin: 'Unbegattete Königin',
+    cagedQueen: 'Königin im Käfig',
+  },
+  planStep: {
+    leaveOneCell: 'Eine Zelle stehen lassen',
+    removeNewCells: 'Neue Zellen brechen',
+    checkCage: 'Käfig kontrollieren',
+    leaveShut: 'Nicht öffnen',
+    lookForEggs: 'Nach Stiften sehen',
+    testFrame: 'Keine Stifte? Weiselprobe machen',
+    readTestFrame: 'Weiselprobe auswerten',
+  },
+  bring: {
+    super: 'Honigraum',
+    frames: 'Rähmchen',
+    feed: 'Futter',
+    nucBox: 'Ablegerkasten',
   },
 }

@@ -18,6 +18,8 @@ export const sheets = {
     honeyLots: 'Honey lots',
     honeyTakes: 'Honey taken',
     apiaryNotes: 'Apiary notes',
+    weighings: 'Weighings',
+    queenPlans: 'Queen plans',
   },
   column: {
     apiary: 'Apiary',
@@ -118,6 +120,13 @@ export const sheets = {
     motherName: 'Mother',
     clipped: 'Clipped',
     whereNow: 'Whereabouts',
+    winterRestUntil: 'Last day of rest',
+    winterTargetKg: 'Winter target',
+    emptyKg: 'Tare',
+    frameKg: 'One full frame',
+    foulbroodClearedOn: 'Suspicion cleared',
+    bring: 'Bring',
+    leftWith: 'Left with',
   },
   word: {
     yes: 'Yes',

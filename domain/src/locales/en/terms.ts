@@ -14,6 +14,8 @@ export const terms = {
     honeyLot: 'Honey lot',
     honeyTake: 'Honey taken',
     apiaryNote: 'Apiary note',
+    weighing: 'Weighing',
+    queenPlan: 'Raising a queen',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -167,5 +169,27 @@ export const terms = {
     framesOfStores: 'Stores',
     supers: 'Supers',
     mites: 'Mites',
+  },
+  leftWith: {
+    eggs: 'Eggs only',
+    openCells: 'Open cells',
+    sealedCell: 'A sealed cell',
+    virgin: 'A virgin',
+    cagedQueen: 'A caged queen',
+  },
+  planStep: {
+    leaveOneCell: 'Leave one cell',
+    removeNewCells: 'Remove new cells',
+    checkCage: 'Check the cage',
+    leaveShut: 'Leave shut',
+    lookForEggs: 'Look for eggs',
+    testFrame: 'No eggs? Give a test frame',
+    readTestFrame: 'Read the test frame',
+  },
+  bring: {
+    super: 'Super',
+    frames: 'Frames',
+    feed: 'Feed',
+    nucBox: 'Nuc box',
   },
 }

@@ -20,6 +20,8 @@ export const sheets: Phrases['sheets'] = {
     honeyLots: 'Lotes de miel',
     honeyTakes: 'Miel retirada',
     apiaryNotes: 'Notas del colmenar',
+    weighings: 'Pesajes',
+    queenPlans: 'Planes de cría',
   },
   column: {
     apiary: 'Colmenar',
@@ -120,6 +122,13 @@ export const sheets: Phrases['sheets'] = {
     motherName: 'Madre',
     clipped: 'Ala recortada',
     whereNow: 'Paradero',
+    winterRestUntil: 'Último día de reposo',
+    winterTargetKg: 'Objetivo de invierno',
+    emptyKg: 'Tara',
+    frameKg: 'Un cuadro lleno',
+    foulbroodClearedOn: 'Sospecha descartada',
+    bring: 'Llevar',
+    leftWith: 'Se queda con',
   },
   word: {
     yes: 'Sí',

@@ -16,6 +16,8 @@ export const terms: Phrases['terms'] = {
     honeyLot: 'Lote de miel',
     honeyTake: 'Miel retirada',
     apiaryNote: 'Nota del colmenar',
+    weighing: 'Pesaje',
+    queenPlan: 'Cría de una reina',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -169,5 +171,27 @@ export const terms: Phrases['terms'] = {
     framesOfStores: 'Res.',
     supers: 'Alzas',
     mites: 'Ácaros',
+  },
+  leftWith: {
+    eggs: 'Solo huevos',
+    openCells: 'Realeras abiertas',
+    sealedCell: 'Realera operculada',
+    virgin: 'Una reina virgen',
+    cagedQueen: 'Una reina enjaulada',
+  },
+  planStep: {
+    leaveOneCell: 'Dejar una sola realera',
+    removeNewCells: 'Quitar las realeras nuevas',
+    checkCage: 'Revisar la jaula',
+    leaveShut: 'No abrir',
+    lookForEggs: 'Buscar huevos',
+    testFrame: '¿Sin huevos? Poner un cuadro de prueba',
+    readTestFrame: 'Mirar el cuadro de prueba',
+  },
+  bring: {
+    super: 'Alza',
+    frames: 'Cuadros',
+    feed: 'Alimento',
+    nucBox: 'Portanúcleos',
   },
 }

@@ -20,6 +20,8 @@ export const sheets: Phrases['sheets'] = {
     honeyLots: 'Lots de miel',
     honeyTakes: 'Miel retiré',
     apiaryNotes: 'Notes de rucher',
+    weighings: 'Pesées',
+    queenPlans: 'Plans d’élevage',
   },
   column: {
     apiary: 'Rucher',
@@ -120,6 +122,13 @@ export const sheets: Phrases['sheets'] = {
     motherName: 'Mère',
     clipped: 'Clippée',
     whereNow: 'Situation actuelle',
+    winterRestUntil: 'Dernier jour de repos',
+    winterTargetKg: 'Objectif d’hiver',
+    emptyKg: 'Tare',
+    frameKg: 'Un cadre plein',
+    foulbroodClearedOn: 'Suspicion levée',
+    bring: 'À apporter',
+    leftWith: 'Laissée avec',
   },
   word: {
     yes: 'Oui',

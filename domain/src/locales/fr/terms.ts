@@ -16,6 +16,8 @@ export const terms: Phrases['terms'] = {
     honeyLot: 'Lot de miel',
     honeyTake: 'Miel retiré',
     apiaryNote: 'Note de rucher',
+    weighing: 'Pesée',
+    queenPlan: 'Élevage d’une reine',
   },
   hiveType: {
     langstroth: 'Langstroth',
@@ -169,5 +171,27 @@ export const terms: Phrases['terms'] = {
     framesOfStores: 'Rés.',
     supers: 'Haus.',
     mites: 'Varr.',
+  },
+  leftWith: {
+    eggs: 'Des œufs seulement',
+    openCells: 'Cellules ouvertes',
+    sealedCell: 'Cellule operculée',
+    virgin: 'Une reine vierge',
+    cagedQueen: 'Une reine en cage',
+  },
+  planStep: {
+    leaveOneCell: 'Laisser une seule cellule',
+    removeNewCells: 'Retirer les nouvelles cellules',
+    checkCage: 'Vérifier la cage',
+    leaveShut: 'Ne pas ouvrir',
+    lookForEggs: 'Chercher des œufs',
+    testFrame: 'Pas d’œufs ? Donner un cadre test',
+    readTestFrame: 'Examiner le cadre test',
+  },
+  bring: {
+    super: 'Hausse',
+    frames: 'Cadres',
+    feed: 'Nourriture',
+    nucBox: 'Ruchette',
   },
 }

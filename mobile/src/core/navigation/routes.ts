@@ -89,6 +89,8 @@ export const routes = {
     pathname: '/task/new',
     params,
   }),
+  weighing: (): Href => '/hives',
+  queenPlan: (): Href => '/hives',
   chatMessage: (): Href => '/assistant',
 
   honeyLot: (): Href => '/season',

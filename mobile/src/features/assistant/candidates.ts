@@ -8,9 +8,12 @@ import {
   inspections,
   miteWashes,
   queenObservations,
+  queenPlans,
   queens,
+  suspectsFoulbrood,
   tasks,
   varroaCounts,
+  weighings,
 } from '@/core/journal'
 import { isAmong } from './isAmong'
 
@@ -25,7 +28,8 @@ export interface Reach {
 /**
  * Selects every record that may go with a question. Its `series` is its type, an event's kind, or
  * `pass` for the task of a planned pass.
- * An open task, a reigning queen or a running treatment `is_current`, and is taken however old.
+ * An open task, a reigning queen, a running treatment or a suspicion of foulbrood `is_current`, and
+ * is taken however old.
  */
 export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const ofHives = isAmong(sql`hive_id`, hiveIds)
@@ -43,8 +47,10 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     honeyTake: null,
     apiaryNote: null,
     inspection: sql`
-      select id, hive_id, 'inspection' as series, at, false as is_current
-      from ${inspections} where ${ofHives} and ${isRecent}`,
+      select id, hive_id, 'inspection' as series, at, (${suspectsFoulbrood}) as is_current
+      from ${inspections} where ${ofHives} and ${isRecent}
+      union all select id, hive_id, 'inspection', at, true
+      from ${inspections} where ${ofHives} and ${suspectsFoulbrood} and not ${isRecent}`,
     event: sql`
       select id, hive_id, kind as series, at, ${mayBeRunning} as is_current
       from ${events} where ${ofHives} and (${isRecent} or ${mayBeRunning})`,
@@ -54,6 +60,12 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     miteWash: sql`
       select id, hive_id, 'miteWash' as series, at, false as is_current
       from ${miteWashes} where ${ofHives} and ${isRecent}`,
+    weighing: sql`
+      select id, hive_id, 'weighing' as series, at, false as is_current
+      from ${weighings} where ${ofHives} and ${isRecent}`,
+    queenPlan: sql`
+      select id, hive_id, 'queenPlan' as series, at, false as is_current
+      from ${queenPlans} where ${ofHives} and ${isRecent}`,
     queen: sql`
       select id, hive_id, 'queen' as series, coalesce(ended_on, ${today}) as at,
         ended_on is null as is_current

@@ -11,6 +11,7 @@ import Layers from 'lucide-react-native/icons/layers'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Weight from 'lucide-react-native/icons/weight'
 import { EVENT_ICONS } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
 import type { Failure } from '@/core/journal'
@@ -84,6 +85,12 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
       return { icon: EVENT_ICONS.harvest, title, when: fields.at, note: fields.note }
     case 'apiaryNote':
       return { icon: EVENT_ICONS.note, title, when: fields.at, note: fields.note }
+    case 'weighing': {
+      const summary = format.typedWeight(fields.weightKg)
+      return { icon: Weight, title, when: fields.at, summary, note: fields.note }
+    }
+    case 'queenPlan':
+      return { icon: Crown, title, when: fields.at, summary: term(`leftWith.${fields.leftWith}`) }
     case 'task':
       return {
         icon: ListChecks,

@@ -96,6 +96,8 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   honeyLot: null,
   honeyTake: null,
   apiaryNote: null,
+  weighing: null,
+  queenPlan: null,
 }
 
 /** A hive's newest records, of every type or of one. */

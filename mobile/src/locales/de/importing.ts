@@ -95,6 +95,8 @@ export const importing: Phrases['importing'] = {
     event: 'Ereignisse',
     varroaCount: 'Milbenzählungen',
     miteWash: 'Bienenproben',
+    weighing: 'Wägungen',
+    queenPlan: 'Königinnenpläne',
     task: 'Aufgaben',
     chatMessage: 'Chatnachrichten',
     boxChange: 'Zargenänderungen',

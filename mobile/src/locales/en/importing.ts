@@ -91,6 +91,8 @@ export const importing = {
     event: 'Events',
     varroaCount: 'Mite counts',
     miteWash: 'Mite washes',
+    weighing: 'Weighings',
+    queenPlan: 'Queen plans',
     task: 'Tasks',
     chatMessage: 'Chat messages',
     boxChange: 'Box changes',

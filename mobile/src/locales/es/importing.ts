@@ -93,6 +93,8 @@ export const importing: Phrases['importing'] = {
     event: 'Eventos',
     varroaCount: 'Conteos de varroa',
     miteWash: 'Muestras de abejas',
+    weighing: 'Pesajes',
+    queenPlan: 'Planes de cría',
     task: 'Tareas',
     chatMessage: 'Mensajes',
     boxChange: 'Cambios de alzas',

@@ -93,6 +93,8 @@ export const importing: Phrases['importing'] = {
     event: 'Événements',
     varroaCount: 'Comptages varroa',
     miteWash: 'Échantillons d’abeilles',
+    weighing: 'Pesées',
+    queenPlan: 'Plans d’élevage',
     task: 'Tâches',
     chatMessage: 'Messages',
     boxChange: 'Changements de hausses',

@@ -1,4 +1,4 @@
-import { boolean, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core'
+import { boolean, date, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core'
 import { belongsToAccount, instant, madeBy, recordColumns, recordKeys } from '../columns'
 
 export const apiary = pgTable(
@@ -13,6 +13,8 @@ export const apiary = pgTable(
     createdAt: instant('created_at').notNull(),
     putAway: boolean('put_away'),
     winterRest: boolean('winter_rest'),
+    winterRestUntil: date('winter_rest_until'),
+    winterTargetKg: doublePrecision('winter_target_kg'),
   },
   (table) => [...recordKeys(table), belongsToAccount(table)],
 )

@@ -1,4 +1,4 @@
-import { date, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { date, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { belongsTo, madeBy, recordColumns, recordKeys } from '../columns'
 import { apiary } from './apiary'
 
@@ -18,6 +18,9 @@ export const hive = pgTable(
     flagActId: uuid('flag_act_id'),
     formerFlag: text('former_flag'),
     formerFlagNote: text('former_flag_note'),
+    emptyKg: doublePrecision('empty_kg'),
+    frameKg: doublePrecision('frame_kg'),
+    winterTargetKg: doublePrecision('winter_target_kg'),
   },
   (table) => [...recordKeys(table), ...belongsTo(apiary, table.ownerId, table.apiaryId)],
 )

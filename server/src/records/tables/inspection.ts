@@ -1,4 +1,13 @@
-import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { belongsTo, instant, madeBy, recordColumns, recordKeys } from '../columns'
 import { hive } from './hive'
 
@@ -23,6 +32,8 @@ export const inspection = pgTable(
     supers: integer('supers'),
     weightKg: doublePrecision('weight_kg'),
     healthSigns: jsonb('health_signs').notNull(),
+    foulbroodClearedOn: date('foulbrood_cleared_on'),
+    bring: jsonb('bring').notNull().default([]),
     note: text('note').notNull(),
     photoKeys: jsonb('photo_keys').notNull(),
     removedPhotoKeys: jsonb('removed_photo_keys').notNull(),

@@ -21,6 +21,8 @@ export const task = pgTable(
     restockActId: uuid('restock_act_id'),
     courseId: uuid('course_id'),
     pass: integer('pass'),
+    planId: uuid('plan_id'),
+    planStep: text('plan_step'),
     doneActId: uuid('done_act_id'),
   },
   (table) => [

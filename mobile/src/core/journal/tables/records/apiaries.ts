@@ -11,4 +11,6 @@ export const apiaries = sqliteTable('apiaries', {
   createdAt: text('created_at').notNull(),
   putAway: integer('put_away', { mode: 'boolean' }),
   winterRest: integer('winter_rest', { mode: 'boolean' }),
+  winterRestUntil: text('winter_rest_until'),
+  winterTargetKg: real('winter_target_kg'),
 })

@@ -69,6 +69,9 @@ export const events = sqliteTable(
     index('events_with_photos')
       .on(table.updatedAt)
       .where(sql`photo_keys <> '[]'`),
+    index('restocks_of_hive')
+      .on(table.hiveId, table.kind, table.change, table.at)
+      .where(sql`change = 'restocked'`),
     index('events_of_kind').on(table.kind, table.at),
   ],
 )

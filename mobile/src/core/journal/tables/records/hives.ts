@@ -1,5 +1,5 @@
 import { FLAGS, HIVE_ORIGINS, HIVE_STATUSES, HIVE_TYPES } from '@broodbook/domain/records'
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { madeBy, version } from './columns'
 
 export const hives = sqliteTable(
@@ -18,6 +18,9 @@ export const hives = sqliteTable(
     flagActId: text('flag_act_id'),
     formerFlag: text('former_flag', { enum: FLAGS }),
     formerFlagNote: text('former_flag_note'),
+    emptyKg: real('empty_kg'),
+    frameKg: real('frame_kg'),
+    winterTargetKg: real('winter_target_kg'),
   },
   (table) => [index('hives_of_apiary').on(table.apiaryId)],
 )

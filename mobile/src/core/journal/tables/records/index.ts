@@ -7,12 +7,14 @@ import { events } from './events'
 import { hives } from './hives'
 import { honeyLots } from './honeyLots'
 import { honeyTakes } from './honeyTakes'
-import { inspections } from './inspections'
+import { inspections, suspectsFoulbrood } from './inspections'
 import { miteWashes } from './miteWashes'
 import { queenObservations } from './queenObservations'
+import { queenPlans } from './queenPlans'
 import { queens } from './queens'
 import { tasks } from './tasks'
 import { varroaCounts } from './varroaCounts'
+import { weighings } from './weighings'
 
 export {
   apiaries,
@@ -26,9 +28,12 @@ export {
   inspections,
   miteWashes,
   queenObservations,
+  queenPlans,
   queens,
+  suspectsFoulbrood,
   tasks,
   varroaCounts,
+  weighings,
 }
 
 /** They have no foreign keys, because sync can bring a child before its parent. */
@@ -45,6 +50,8 @@ export const recordTables = {
   honeyLot: honeyLots,
   honeyTake: honeyTakes,
   apiaryNote: apiaryNotes,
+  weighing: weighings,
+  queenPlan: queenPlans,
   task: tasks,
   chatMessage: chatMessages,
 } satisfies { [T in RecordType]: { $inferSelect: RecordOf<T> } }

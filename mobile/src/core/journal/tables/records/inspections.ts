@@ -4,10 +4,14 @@ import {
   QUEEN_SEEN,
   SWARM_SIGNS,
   type HealthSign,
+  type ThingToBring,
 } from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { historyOfFilled, indexOfFilled, madeBy, photos, version } from './columns'
+
+/** A query has to spell this condition exactly so, or SQLite does not use its index. */
+export const suspectsFoulbrood = sql`instr(health_signs, 'suspectedFoulbrood') > 0 and foulbrood_cleared_on is null`
 
 export const inspections = sqliteTable(
   'inspections',
@@ -30,6 +34,8 @@ export const inspections = sqliteTable(
     supers: integer('supers'),
     weightKg: real('weight_kg'),
     healthSigns: text('health_signs', { mode: 'json' }).$type<HealthSign[]>().notNull(),
+    foulbroodClearedOn: text('foulbrood_cleared_on'),
+    bring: text('bring', { mode: 'json' }).$type<ThingToBring[]>().notNull().default([]),
     note: text('note').notNull(),
     ...photos,
   },
@@ -39,7 +45,9 @@ export const inspections = sqliteTable(
     index('inspections_with_photos')
       .on(table.updatedAt)
       .where(sql`photo_keys <> '[]'`),
+    index('foulbrood_of_hive').on(table.hiveId, table.at).where(suspectsFoulbrood),
     historyOfFilled('weighings_of_hive', table, table.weightKg),
+    historyOfFilled('eggs_of_hive', table, table.eggsSeen),
     historyOfFilled('bees_of_hive', table, table.framesOfBees),
     historyOfFilled('brood_of_hive', table, table.framesOfBrood),
     historyOfFilled('stores_of_hive', table, table.framesOfStores),

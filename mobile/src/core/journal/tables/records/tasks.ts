@@ -1,4 +1,4 @@
-import { REPEATS } from '@broodbook/domain/records'
+import { PLAN_STEPS, REPEATS } from '@broodbook/domain/records'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { indexOfFilled, madeBy, version } from './columns'
 
@@ -20,12 +20,15 @@ export const tasks = sqliteTable(
     restockActId: text('restock_act_id'),
     courseId: text('course_id'),
     pass: integer('pass'),
+    planId: text('plan_id'),
+    planStep: text('plan_step', { enum: PLAN_STEPS }),
     doneActId: text('done_act_id'),
   },
   (table) => [
     indexOfFilled('tasks_of_act', table.actId),
     indexOfFilled('tasks_of_restock', table.restockActId),
     indexOfFilled('tasks_of_course', table.courseId),
+    indexOfFilled('tasks_of_plan', table.planId),
     indexOfFilled('tasks_done_by_act', table.doneActId),
     index('tasks_of_hive').on(table.hiveId, table.doneAt, table.dueAt),
     index('tasks_of_apiary').on(table.apiaryId, table.doneAt, table.dueAt),

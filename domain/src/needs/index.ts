@@ -1,0 +1,4 @@
+export * from './bring'
+export * from './eggs'
+export * from './foulbrood'
+export * from './stores'

@@ -1,0 +1,5 @@
+export * from './ending'
+export * from './schedule'
+export * from './sighting'
+export * from './standing'
+export * from './tasks'

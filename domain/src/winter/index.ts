@@ -1,0 +1,4 @@
+export * from './rest'
+export * from './shortfall'
+export * from './stores'
+export * from './yields'

@@ -1,0 +1,77 @@
+import { orderBy } from 'es-toolkit/array/orderBy'
+import { uniq } from 'es-toolkit/array/uniq'
+import { sumBy } from 'es-toolkit/math/sumBy'
+import type { FeedAmount } from '../feeding'
+import { ageInDays, FRESH_FOR_DAYS, type Figure, type Figures } from '../figures'
+import type { Hive, HiveEvent } from '../records'
+import { COLONY_KG, fullFrameKg, storedKg } from './yields'
+
+const BASES = ['framesOfStores', 'weightKg'] as const
+
+type Basis = (typeof BASES)[number]
+
+export interface StoresFacts
+  extends Pick<Hive, 'type' | 'frameKg' | 'emptyKg'>, Pick<Figures, Basis> {
+  /** At least those since the two figures. */
+  events: (FeedAmount & Pick<HiveEvent, 'at' | 'kind' | 'change' | 'direction'>)[]
+}
+
+export interface Stores {
+  kg: number
+  basis: Basis
+  figure: Figure
+  /** The part of `kg` that feed has added since. */
+  fedKg: number
+  /** The kinds of feed since that could not be counted. */
+  leftOut: (string | null)[]
+}
+
+/** Why there is no estimate, the most telling first. */
+const LACKS = ['emptyKg', 'frameKg', 'belowEmpty', 'takenSince', 'nothingRecent'] as const
+
+export type Lack = (typeof LACKS)[number]
+
+/** A visit's harvest leaves its brood frames alone, but may have come after its weighing. */
+function wereTakenSince({ events }: StoresFacts, basis: Basis, { at }: Figure): boolean {
+  return events.some((event) => {
+    if (event.kind === 'harvest') return basis === 'weightKg' ? event.at >= at : event.at > at
+    return event.change === 'split' && event.direction === 'to' && event.at >= at
+  })
+}
+
+function measuredKg(hive: StoresFacts, basis: Basis, { value }: Figure): number | Lack {
+  if (basis === 'framesOfStores') {
+    const frameKg = fullFrameKg(hive)
+    return frameKg === null ? 'frameKg' : value * frameKg
+  }
+  if (hive.emptyKg === null) return 'emptyKg'
+  return value < hive.emptyKg ? 'belowEmpty' : Math.max(value - hive.emptyKg - COLONY_KG, 0)
+}
+
+function storesFrom(hive: StoresFacts, basis: Basis, today: string): Stores | Lack {
+  const figure = hive[basis]
+  if (!figure || ageInDays(figure, today) >= FRESH_FOR_DAYS) return 'nothingRecent'
+  if (wereTakenSince(hive, basis, figure)) return 'takenSince'
+  const kg = measuredKg(hive, basis, figure)
+  if (typeof kg !== 'number') return kg
+
+  const feeds = hive.events.filter(({ kind, at }) => kind === 'feeding' && at >= figure.at)
+  const fedKg = sumBy(feeds, (feed) => storedKg(feed) ?? 0)
+  const leftOut = feeds.filter((feed) => storedKg(feed) === null).map(({ feedType }) => feedType)
+  return { kg: kg + fedKg, basis, figure, fedKg, leftOut: uniq(leftOut) }
+}
+
+export function isEstimate(stores: Stores | Lack): stores is Stores {
+  return typeof stores !== 'string'
+}
+
+/** From the newer of a count and a weight, and from the lower if one visit gave both. */
+export function storesOf(hive: StoresFacts, today: string): Stores | Lack {
+  const both = BASES.map((basis) => storesFrom(hive, basis, today))
+  const [best] = orderBy(
+    both.filter(isEstimate),
+    [({ figure }) => figure.at, 'kg'],
+    ['desc', 'asc'],
+  )
+  return best ?? LACKS.find((lack) => both.includes(lack)) ?? 'nothingRecent'
+}
