@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { ImportScreen } from '@/features/import'
+import { drawRecord } from '@/features/timeline'
 
 export { ErrorBoundary } from '@/core/ui'
 
 export default function ImportRoute(): ReactNode {
-  return <ImportScreen />
+  return <ImportScreen drawRecord={drawRecord} />
 }

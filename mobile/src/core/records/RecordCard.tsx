@@ -1,6 +1,6 @@
 import type { RecordRef } from '@broodbook/domain/records'
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { createContext, use, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import {
@@ -30,6 +30,9 @@ interface Props {
   children?: ReactNode
 }
 
+/** Around the cards of a preview. They cannot be opened, so they show more of their note. */
+export const NotYetSaved = createContext(false)
+
 /** A record in a list. A tap opens it. */
 export function RecordCard({
   record,
@@ -43,9 +46,10 @@ export function RecordCard({
   children,
 }: Props): ReactNode {
   const format = useFormats()
+  const isPreview = use(NotYetSaved)
   const unsent = useSyncMark(record.id)
   return (
-    <Card onPress={() => openRecord(record)}>
+    <Card onPress={isPreview ? undefined : () => openRecord(record)}>
       <Row gap="m">
         <IconTile icon={icon} />
         <Column gap="hair" grow>
@@ -64,7 +68,7 @@ export function RecordCard({
       </Row>
       <Cells cells={cells} />
       {note ? (
-        <Text kind="small" numberOfLines={3}>
+        <Text kind="small" numberOfLines={isPreview ? 10 : 3}>
           {note}
         </Text>
       ) : null}

@@ -21,7 +21,6 @@ export function FieldsCard({ record }: { record: AnyFields }): ReactNode {
     .filter((name) => String(record[name] ?? '') !== '')
 
   function spell(heading: Heading, value: unknown): string {
-    if (Array.isArray(value)) return value.map((one) => spell(heading, one)).join(', ')
     if (typeof value === 'number') {
       return isWeight(heading)
         ? format.weight(value)

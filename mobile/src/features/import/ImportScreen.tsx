@@ -6,18 +6,19 @@ import { Button, Page, Prompt, Screen } from '@/core/ui'
 import { ArchivePreview } from './ArchivePreview'
 import { ChooseFile } from './ChooseFile'
 import { EarlierImports } from './EarlierImports'
+import type { DrawRecord } from './FirstRecords'
 import type { OpenedFile } from './openFile'
 import { SourcePreview } from './SourcePreview'
 import { useText } from './useText'
 
-export function ImportScreen(): ReactNode {
+export function ImportScreen({ drawRecord }: { drawRecord: DrawRecord }): ReactNode {
   const t = useText()
   const [step, setStep] = useState<OpenedFile | { added: number } | null>(null)
   const startOver = (): void => setStep(null)
 
   if (!step) return <ChooseFile onOpened={setStep} />
   const ways = { onDone: (added: number) => setStep({ added }), onCancel: startOver }
-  if ('source' in step) return <SourcePreview {...step} {...ways} />
+  if ('source' in step) return <SourcePreview {...step} {...ways} drawRecord={drawRecord} />
   if ('archive' in step) return <ArchivePreview {...step} {...ways} />
   return (
     <Screen

@@ -12,7 +12,7 @@ import { readWholeJournal } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalSnapshot, usePreferences } from '@/core/session'
 import { List, Loaded, Notice } from '@/core/ui'
-import { FirstRecords } from './FirstRecords'
+import { FirstRecords, type DrawRecord } from './FirstRecords'
 import { Doubts, OtherGuesses } from './Guesses'
 import type { Answering } from './GuessField'
 import { PlanSummary } from './PlanSummary'
@@ -23,6 +23,7 @@ import { useText } from './useText'
 
 interface Props extends PreviewProps {
   source: Source
+  drawRecord: DrawRecord
 }
 
 /** Shows what any source would add, and every guess that this rests on. */
@@ -31,7 +32,12 @@ export function SourcePreview(props: Props): ReactNode {
   return <Loaded query={held}>{(journal) => <Preview {...props} held={journal} />}</Loaded>
 }
 
-function Preview({ source, held, ...frame }: Props & { held: WholeJournal }): ReactNode {
+function Preview({
+  source,
+  held,
+  drawRecord,
+  ...frame
+}: Props & { held: WholeJournal }): ReactNode {
   const t = useText()
   const { journal } = useAccount()
   const { newId } = useServices()
@@ -59,7 +65,7 @@ function Preview({ source, held, ...frame }: Props & { held: WholeJournal }): Re
       <List
         header={
           <>
-            <FirstRecords plan={plan} held={held} />
+            <FirstRecords plan={plan} held={held} drawRecord={drawRecord} />
             <Doubts guesses={guesses} open={open} onAnswer={answer} />
             {guesses.some(hasNoValue) ? (
               <Notice status="attention" message={t('waiting')} />

@@ -1,1 +1,2 @@
+export { drawRecord } from './drawRecord'
 export { Timeline } from './Timeline'
