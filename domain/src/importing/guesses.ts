@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object/omit'
+
 /** Something that a file leaves open, with what the app takes it for. */
 export interface Guess {
   key: string
@@ -44,10 +46,6 @@ export function openGuesses(guesses: Guess[], answers: Answers): Guess[] {
 }
 
 export function withAnswers(answers: Answers, given: Pick<Guess, 'key' | 'value'>[]): Answers {
-  const all = { ...answers }
-  for (const { key, value } of given) {
-    delete all[key]
-    if (value !== undefined) all[key] = value
-  }
-  return all
+  const latest = Object.fromEntries(given.map(({ key, value = '' }) => [key, value]))
+  return { ...omit(answers, Object.keys(latest)), ...latest }
 }

@@ -87,7 +87,7 @@ export function reject(
   fault: Pick<Fault, 'cause' | 'limit'>,
   reading: Reading,
 ): void {
-  delete row.values[column]
+  Reflect.deleteProperty(row.values, column)
   row.kept.push(column)
   row.faults.push({ ...fault, column, text: cellOf(row, column, reading) })
 }
