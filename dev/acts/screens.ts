@@ -27,7 +27,9 @@ export async function readScreens(db: Db): Promise<unknown> {
       )
       .sort(),
     timelines: await Promise.all(
-      hives.map(({ id }) => readEntries(db, { hiveId: id, filter: 'all', limit: 99 })),
+      hives.map(({ id }) =>
+        readEntries(db, { hiveId: id, filter: 'all', limit: 99, miteLimits: true }),
+      ),
     ),
     colonies: await Promise.all(hives.map(({ id }) => findColony(db, id))),
     register: await readRegister(db, 2026),

@@ -5,6 +5,7 @@ import { colonyChanges } from './changes'
 import { at, demoId, entry, on } from './entry'
 import { eventsOf, miteCountsOf } from './events'
 import { inspectionsOf } from './inspections'
+import { miteWork } from './mites'
 import { queensOf } from './queens'
 import { APIARIES, HIVES, type DemoHive } from './yards'
 
@@ -55,6 +56,7 @@ export function demoJournal(): Change[] {
   return [
     ...APIARIES.map((apiary) => entry('apiary', apiary.name, { ...apiary, createdAt: at(-770) })),
     ...HIVES.flatMap(historyOf),
+    ...miteWork(),
     ...colonyChanges(),
     ...TASKS.map((task) => entry('task', task.title, task)),
   ]

@@ -54,7 +54,7 @@ describe('the medicine register', () => {
     const phone = await openRegister()
 
     await pick('Apiary', 'Old Orchard')
-    await expectGone('H1 · Thymol')
+    await expectGone('Thymol')
     await tap('Share PDF')
 
     expect(phone.printer.printed).toMatchObject([{ fileName: 'Medicine-register-2025.pdf' }])
@@ -72,9 +72,9 @@ describe('the medicine register', () => {
   it('opens an incomplete entry at its legal fields', async () => {
     await openRegister()
 
-    await tap(/H1 · Thymol/)
+    await tap(/^Thymol/)
 
-    await expectShown('Batch number')
+    await expectShown('Quantity used')
   })
 })
 

@@ -1,6 +1,7 @@
 export { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native'
 export * from './app'
 export * from './chooseFile'
+export * from './clock'
 export * from './gestures'
 export * from './phone'
 export * from './yard'

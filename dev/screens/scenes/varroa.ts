@@ -45,9 +45,4 @@ export const scenes: Scene[] = [
   analysed('varroa-marks', 'H16', goodPhoto, (page) => tap(page, 'Open the photo')),
   analysed('varroa-doubt', 'H13', poorPhoto),
   { name: 'varroa-high', path: `/varroa/${demoId('H12 count 0')}` },
-  {
-    name: 'varroa-history',
-    path: `/hive/${demoId('H12')}?tab=monitoring`,
-    prepare: (page) => shown(page, 'Count mites').scrollIntoViewIfNeeded(),
-  },
 ]

@@ -1,5 +1,5 @@
 import { dayOf, daysBetween } from '../dates'
-import type { Severity } from '../records'
+import { isWorrying, type MiteLevel } from '../mites'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -14,8 +14,8 @@ export interface Figures {
   framesOfStores: Figure | null
   broodBoxes: Figure | null
   supers: Figure | null
-  /** Mites a day. */
-  mites: (Figure & { severity: Severity }) | null
+  /** The newer of its last board and its last wash. */
+  mites: MiteLevel | null
   weightKg: Figure | null
 }
 
@@ -51,6 +51,6 @@ export function isOldFigure(figure: Figure, today: string): boolean {
 export function isAlarming(figures: Figures, name: keyof Figures, today: string): boolean {
   const figure = figures[name]
   if (!figure || isOldFigure(figure, today)) return false
-  if (name === 'mites') return figures.mites?.severity !== 'low'
+  if (name === 'mites') return figures.mites !== null && isWorrying(figures.mites)
   return name === 'framesOfStores' && figure.value < ENOUGH_FRAMES_OF_STORES
 }

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array/partition'
+import { compareLevels } from '../mites'
 import type { Figures } from './figures'
 
 export const TABLE_COLUMNS = [
@@ -27,6 +28,9 @@ export function sortByFigure<T extends { figures: Figures }>(hives: T[], order: 
   if (!order) return hives
   const { by, descending } = order
   const [known, unknown] = partition(hives, ({ figures }) => figures[by] !== null)
-  const valueOf = ({ figures }: T): number => (figures[by]?.value ?? 0) * (descending ? -1 : 1)
-  return [...known.sort((a, b) => valueOf(a) - valueOf(b)), ...unknown]
+  const compare = ({ figures: one }: T, { figures: other }: T): number =>
+    by === 'mites' && one.mites && other.mites
+      ? compareLevels(one.mites, other.mites)
+      : (one[by]?.value ?? 0) - (other[by]?.value ?? 0)
+  return [...known.sort((a, b) => (descending ? compare(b, a) : compare(a, b))), ...unknown]
 }

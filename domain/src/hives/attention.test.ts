@@ -13,6 +13,7 @@ const reasons = (given) =>
       lastInspectionAt: inMay(19, 12).toISOString(),
       chargedCellsAt: null,
       suspectedSwarm: null,
+      tooManyMites: null,
       hasOverdueTask: false,
       winterRest: false,
       ...given,

@@ -1,5 +1,6 @@
 import { dayOf, shiftDay, startOf } from '../dates'
 import type { WeightDrop } from '../devices'
+import type { MiteLevel } from '../mites'
 import type { Flag, HiveStatus } from '../records'
 import { isLiving } from './status'
 
@@ -8,6 +9,7 @@ const ATTENTION_REASONS = [
   'queenless',
   'chargedCells',
   'mayHaveSwarmed',
+  'tooManyMites',
   'overdueTask',
   'inspectionDue',
 ] as const
@@ -24,6 +26,8 @@ export interface HiveFacts {
   chargedCellsAt: string | null
   /** The latest drop on its scale that `mayHaveSwarmed` holds for. */
   suspectedSwarm: WeightDrop | null
+  /** From the rule of that name. */
+  tooManyMites: MiteLevel | null
   hasOverdueTask: boolean
   winterRest: boolean
 }
@@ -76,6 +80,7 @@ export function attentionReasons(hive: HiveFacts, cutoffs: Cutoffs): AttentionRe
     queenless: hive.status === 'queenless',
     chargedCells: hasChargedCells(hive, cutoffs.chargedCells),
     mayHaveSwarmed: hive.suspectedSwarm !== null,
+    tooManyMites: hive.tooManyMites !== null,
     overdueTask: hive.hasOverdueTask,
     inspectionDue: !hive.winterRest && notInspectedSince(hive, cutoffs.inspection),
   }

@@ -85,6 +85,11 @@ export function isOverLimit({ value, limit }: Pick<MiteLevel, 'value' | 'limit'>
   return limit !== null && value > limit
 }
 
+/** A drop that is not natural says nothing either way. */
+export function isWorrying(level: MiteLevel): boolean {
+  return level.treated === null && (level.severity !== 'low' || isOverLimit(level))
+}
+
 /** For sorting hives. Washes stand apart from boards, since their figures do not compare. */
 export function compareLevels(one: MiteLevel, other: MiteLevel): number {
   if (one.type === other.type) return one.value - other.value

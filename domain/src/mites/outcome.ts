@@ -1,7 +1,7 @@
 import { dayOf } from '../dates'
 import { lastDayOf, type Treatment } from '../treatments/withdrawal'
-import { naturalAgainOn, type MiteLevel } from './levels'
-import { stillHolds } from './standing'
+import type { MiteLevel } from './levels'
+import { isRecent, stillHolds } from './standing'
 
 /** Whether a treatment worked. Where both counts are there, they are of one type. */
 export interface Outcome {
@@ -26,7 +26,7 @@ export function outcomeOf(course: Treatment, levels: MiteLevel[], all: Treatment
   const later = natural.filter(({ at }) => {
     const isBetween = (other: Treatment): boolean =>
       lastDayOf(other) > lastDay && dayOf(other.at) < dayOf(at)
-    const isInTime = dayOf(at) > lastDay && stillHolds(naturalAgainOn(course), dayOf(at))
+    const isInTime = dayOf(at) > lastDay && isRecent(course, dayOf(at))
     return isInTime && !all.some(isBetween)
   })
 

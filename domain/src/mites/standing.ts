@@ -1,6 +1,6 @@
 import { dayOf, daysBetween } from '../dates'
 import { lastDayOf, type Treatment } from '../treatments/withdrawal'
-import { isOverLimit, type MiteLevel } from './levels'
+import { isOverLimit, naturalAgainOn, type MiteLevel } from './levels'
 
 /** After this, a count says little about the colony. */
 export const DAYS_A_COUNT_HOLDS = 60
@@ -26,4 +26,29 @@ export function tooManyMites(
   const latest = levels.filter(({ treated }) => treated === null).at(-1)
   if (!latest || !isOverLimit(latest)) return null
   return stillHolds(latest.at, today) && !isTreatedSince(latest, courses) ? latest : null
+}
+
+/** Whether a course is under way, or ended so lately that a count could still show what it did. */
+export function isRecent(course: Treatment, today: string): boolean {
+  return stillHolds(naturalAgainOn(course), today)
+}
+
+/** Where a colony stands now. Each is null if there is no such record, or only an old one. */
+export interface Standing<C> {
+  counted: MiteLevel | null
+  treated: C | null
+  tooHigh: MiteLevel | null
+}
+
+/** Both lists are oldest first. */
+export function standingOf<C extends Treatment>(
+  levels: MiteLevel[],
+  courses: C[],
+  today: string,
+): Standing<C> {
+  return {
+    counted: levels.filter(({ at }) => stillHolds(at, today)).at(-1) ?? null,
+    treated: courses.filter((course) => isRecent(course, today)).at(-1) ?? null,
+    tooHigh: tooManyMites(levels, courses, today),
+  }
 }

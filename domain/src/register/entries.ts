@@ -22,7 +22,7 @@ export interface RegisterPart extends Place {
   entries: Entry[]
 }
 
-function entryOf(treatment: Placed<HiveEvent>, { apiaries }: Yards): Entry {
+function entryOf(treatment: Placed<HiveEvent>, { apiaries }: Yards, legalMarks: boolean): Entry {
   const firstDayOn = dayOf(treatment.at)
   const lastDayOn = lastDayOf(treatment)
   const withdrawalDays = daysOfWithdrawal(treatment)
@@ -33,14 +33,21 @@ function entryOf(treatment: Placed<HiveEvent>, { apiaries }: Yards): Entry {
     durationDays: daysBetween(firstDayOn, lastDayOn) + 1,
     withdrawalDays,
     withdrawalEndsOn: withdrawalDays === null ? null : withdrawalEnd(treatment),
-    missing: missingLegalFields(treatment),
+    missing: legalMarks ? missingLegalFields(treatment) : [],
     apiaryNow: apiaries.find(({ id }) => id === treatment.hive.apiaryId)?.name ?? '',
   }
 }
 
-export function registerOf(treatments: HiveEvent[], yards: Yards): RegisterPart[] {
+/** Without `legalMarks`, no entry counts as lacking anything. */
+export function registerOf(
+  treatments: HiveEvent[],
+  yards: Yards,
+  legalMarks = true,
+): RegisterPart[] {
   const rank = new Map(sortByName(yards.hives).map(({ id }, index) => [id, index]))
-  const unsorted = placeRecords(treatments, yards).map((treatment) => entryOf(treatment, yards))
+  const unsorted = placeRecords(treatments, yards).map((treatment) =>
+    entryOf(treatment, yards, legalMarks),
+  )
   const entries = sortBy(unsorted, ['firstDayOn', ({ hiveId }) => rank.get(hiveId)])
   const entriesAt = groupBy(entries, ({ place }) => place.id)
   const places = uniqBy(entries, ({ place }) => place.id).map(({ place }) => place)

@@ -1,3 +1,4 @@
+export * from './acts'
 export * from './colonyName'
 export * from './entries'
 export * from './legalFields'

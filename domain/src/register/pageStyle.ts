@@ -22,6 +22,9 @@ p { margin: 0; }
 .brand svg { width: 20pt; height: 20pt; fill: #33291b; }
 .blanks { display: flex; gap: 18pt; margin-top: 30pt; }
 .blanks span { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #5e5446; }
+.keeper { display: flex; align-items: flex-end; gap: 18pt; min-height: 30pt; font-size: 10pt; }
+.keeper div { flex: 1; min-width: 0; overflow-wrap: break-word; }
+.keeper + .blanks { margin-top: 0; }
 .blanks, .quiet { color: #5e5446; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tbody, footer { break-inside: avoid; }

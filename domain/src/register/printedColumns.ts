@@ -1,7 +1,7 @@
 import { escape } from 'es-toolkit/string/escape'
 import { formatsFor, type FormatOptions } from '../language'
 import type { Entry } from './entries'
-import type { LegalField } from './legalFields'
+import { missingLegalFields, type LegalField } from './legalFields'
 import { registerPhrases } from './phrases'
 
 export interface PrintedColumn {
@@ -22,8 +22,11 @@ export function printedColumns(options: FormatOptions): PrintedColumn[] {
   const { date } = formatsFor(options)
   const quiet = (text: string | null): string => paragraph(text, 'quiet')
   const until = (day: string | null): string | null => day && t('until', { day: date(day) })
-  const legal = (entry: Entry, field: LegalField, text: string | null): string =>
-    entry.missing.includes(field) ? paragraph(t(`lacks.${field}`), 'missing') : paragraph(text)
+
+  function legal(entry: Entry, field: LegalField, text: string | null): string {
+    if (entry.missing.includes(field)) return paragraph(t(`lacks.${field}`), 'missing')
+    return missingLegalFields(entry).includes(field) ? quiet('–') : paragraph(text)
+  }
 
   return [
     {

@@ -2,7 +2,7 @@ import { a, localTime, type Given } from '@broodbook/dev/testing/records'
 import { describe, expect, it } from 'vitest'
 import { DEFAULT_PREFERENCES } from '../accounts'
 import type { Move } from '../hives'
-import { missingLegalFields, registerCsv, registerHtml, registerOf } from '.'
+import { actsIn, completionOf, missingLegalFields, registerCsv, registerHtml, registerOf } from '.'
 
 const north = a('apiary', { name: 'North Field' })
 const h2 = a('hive', { name: 'H2', apiaryId: north.id })
@@ -63,6 +63,23 @@ describe('entries', () => {
 
   it('takes zero days of withdrawal as given', () => {
     expect(missingLegalFields(treatment({ withdrawalDays: 0 }))).not.toContain('withdrawalDays')
+  })
+})
+
+describe('acts', () => {
+  it('takes entries of release 1.0 that were given together for one', () => {
+    const [part] = register([{ quantity: '2 strips' }, { hiveId: h10.id }, { product: 'Thymol' }])
+
+    expect(actsIn(part).map(({ entries }) => entries.length)).toEqual([2, 1])
+  })
+
+  it('completes only the blanks of each entry', () => {
+    const given = treatment({ quantity: '1 strip', supplierName: 'Shop' })
+
+    const completion = completionOf(treatment({ quantity: '2 strips' }), given)
+
+    expect(completion.supplierName).toBe('Shop')
+    expect(completion).not.toHaveProperty('quantity')
   })
 })
 

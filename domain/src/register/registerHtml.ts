@@ -1,12 +1,19 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
-import type { FormatOptions } from '../language'
+import type { Preferences } from '../accounts'
+import { dotted, type FormatOptions } from '../language'
+import { actsIn } from './acts'
 import { colonyName } from './colonyName'
 import type { Entry, RegisterPart } from './entries'
 import { BRAND, pageStyle } from './pageStyle'
 import { registerPhrases } from './phrases'
 import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
 
-interface PrintOptions extends FormatOptions {
+type RegisterPreferences = Pick<
+  Preferences,
+  'keeperName' | 'keeperAddress' | 'keeperNumber' | 'legalMarks'
+>
+
+interface PrintOptions extends FormatOptions, RegisterPreferences {
   /** A warning for the head of each table, which repeats on every page. */
   caveat?: string
 }
@@ -43,10 +50,10 @@ function table({ name, entries }: RegisterPart, options: PrintOptions): string {
 export function registerHtml(year: number, parts: RegisterPart[], options: PrintOptions): string {
   const t = registerPhrases[options.locale]
   const title = `${t('title')} ${year}`
-  const entries = parts.flatMap((part) => part.entries)
-  const incomplete = entries.filter(({ missing }) => missing.length > 0).length
+  const acts = parts.flatMap(actsIn)
+  const incomplete = acts.filter(({ missing }) => missing.length > 0).length
   const counts = [
-    t('treatments', { count: entries.length }),
+    t('treatments', { count: acts.length }),
     ...(incomplete > 0 ? [t('incomplete', { count: incomplete })] : []),
   ]
 
@@ -58,10 +65,14 @@ export function registerHtml(year: number, parts: RegisterPart[], options: Print
     <div><h1>${title}</h1>${paragraph(counts.join(' · '), 'quiet')}</div>
     ${BRAND}
   </header>
+  <div class="keeper">
+    <div>${paragraph(dotted(options.keeperName, options.keeperAddress))}</div>
+    <div>${paragraph(options.keeperNumber)}</div>
+  </div>
   <div class="blanks"><span>${t('blank.keeper')}</span><span>${t('blank.number')}</span></div>
   ${parts.map((part) => table(part, options)).join('\n')}
   <footer>
-    ${paragraph(t('law'), 'quiet')}
+    ${paragraph(options.legalMarks ? t('law') : null, 'quiet')}
     <div class="blanks"><span>${t('blank.date')}</span><span>${t('blank.signature')}</span></div>
   </footer>
 </body>

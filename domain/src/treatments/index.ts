@@ -1,5 +1,4 @@
 export * from './courses'
-export * from './miteDrop'
 export * from './repeat'
 export * from './series'
 export * from './takeOuts'

@@ -5,9 +5,11 @@ import {
   type Cutoffs,
 } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
+import { miteWording, tooManyMites, type MiteLevel } from '@broodbook/domain/mites'
 import type { Inspection, Task } from '@broodbook/domain/records'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Colony } from '../colonies'
+import { mitesIn } from '../colonyMites'
 import type { Facts } from '../facts'
 import { cite, type Finding, type Line } from '../finding'
 import { overdueTasks } from './tasks'
@@ -15,6 +17,11 @@ import { quoted } from './wording'
 
 function lastSwarmCheck(hive: Colony): Inspection | undefined {
   return hive.inspections.find(({ swarmSigns }) => swarmSigns)
+}
+
+function excessOf({ keeper, today }: Facts, hive: Colony): MiteLevel | null {
+  const { levels, courses } = mitesIn(hive, keeper)
+  return tooManyMites(levels, courses, today)
 }
 
 function reasonsOf(
@@ -30,6 +37,7 @@ function reasonsOf(
       ...hive,
       lastInspectionAt: latest?.at ?? null,
       chargedCellsAt: check?.swarmSigns === 'chargedCells' ? check.at : null,
+      tooManyMites: excessOf(facts, hive),
       hasOverdueTask: overdue.length > 0,
       winterRest: hive.apiary?.winterRest === true,
     },
@@ -49,6 +57,14 @@ function explain(
   const [latest] = hive.inspections
   const name = term(`attention.${reason}`)
   if (reason === 'overdueTask') return { text: name, citations: cite('task', ...overdue) }
+  const mites = reason === 'tooManyMites' && excessOf(facts, hive)
+  if (mites) {
+    const amount = miteWording(facts.keeper.locale).amount(mites)
+    return {
+      text: `${name} (${amount}, ${formats.date(mites.at)})`,
+      citations: cite(mites.type, mites),
+    }
+  }
   if (reason === 'flag') {
     const text = `${term(`flag.${hive.flag}`)} ${quoted(facts, hive.flagNote)}`.trim()
     return { text, citations: cite('hive', hive) }

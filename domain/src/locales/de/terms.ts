@@ -66,6 +66,7 @@ export const terms: Phrases['terms'] = {
     queenless: 'Weisellos',
     chargedCells: 'Weiselzellen',
     mayHaveSwarmed: 'Vielleicht geschwärmt',
+    tooManyMites: 'Zu viele Milben',
     overdueTask: 'Aufgabe überfällig',
     inspectionDue: 'Durchsicht fällig',
   },

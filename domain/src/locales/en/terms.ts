@@ -64,6 +64,7 @@ export const terms = {
     queenless: 'Queenless',
     chargedCells: 'Charged cells',
     mayHaveSwarmed: 'May have swarmed',
+    tooManyMites: 'Too many mites',
     overdueTask: 'Task overdue',
     inspectionDue: 'Inspection due',
   },

@@ -66,6 +66,7 @@ export const terms: Phrases['terms'] = {
     queenless: 'Huérfana',
     chargedCells: 'Realeras con cría',
     mayHaveSwarmed: 'Posible enjambrazón',
+    tooManyMites: 'Demasiados ácaros',
     overdueTask: 'Tarea atrasada',
     inspectionDue: 'Toca revisión',
   },

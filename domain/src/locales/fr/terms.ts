@@ -66,6 +66,7 @@ export const terms: Phrases['terms'] = {
     queenless: 'Orpheline',
     chargedCells: 'Cellules royales',
     mayHaveSwarmed: 'Essaimage possible',
+    tooManyMites: 'Trop de varroas',
     overdueTask: 'Tâche en retard',
     inspectionDue: 'Visite à faire',
   },

@@ -7,8 +7,8 @@ export interface ScopeChoice extends Binding<Scope> {
   count: number
 }
 
-/** An entry of work on many hives starts with its own hive. Any other entry stands for its whole act. */
-export function useScope(count: number): ScopeChoice {
-  const [value, onChange] = useState<Scope>(count > 1 ? 'one' : 'all')
+/** An entry of work on many hives starts with `first`. Any other entry stands for its whole act. */
+export function useScope(count: number, first: Scope = 'one'): ScopeChoice {
+  const [value, onChange] = useState<Scope>(count > 1 ? first : 'all')
   return { value, onChange, count }
 }

@@ -17,9 +17,12 @@ interface Props {
 export function Lines({ series, thresholds, frame, lowest, xOf }: Props): ReactNode {
   const colors = useColors()
 
-  function thresholdLine({ value, status }: Threshold): DataSet {
+  function thresholdLine({ steps, status }: Threshold): DataSet {
+    const ends = [...steps.slice(1).map(({ at }) => xOf(Date.parse(at))), frame.plotWidth]
     return {
-      data: [0, frame.plotWidth].map((x) => ({ x, value: value - lowest })),
+      data: steps.flatMap(({ value }, index) =>
+        [ends[index - 1] ?? 0, ends[index]].map((x) => ({ x, value: value - lowest })),
+      ),
       color: colors[status],
       thickness: size.edge,
       strokeDashArray: [space.xxs, space.xxs],

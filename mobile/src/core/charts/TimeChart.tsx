@@ -8,7 +8,14 @@ import { dayTicks } from './dayTicks'
 import { Legend, type LegendEntry } from './Legend'
 import { Lines } from './Lines'
 import { Pinned } from './Pinned'
-import { DASHES, type Mark, type Threshold, type TimePoint, type TimeSeries } from './timeSeries'
+import {
+  DASHES,
+  type Mark,
+  type Span,
+  type Threshold,
+  type TimePoint,
+  type TimeSeries,
+} from './timeSeries'
 import { Upright, ValueOnTouch } from './ValueOnTouch'
 import { useChartFrame } from './useChartFrame'
 import { useSpokenSummary } from './useSpokenSummary'
@@ -26,6 +33,7 @@ interface Props {
   series: TimeSeries[]
   thresholds?: Threshold[]
   marks?: Mark[]
+  spans?: Span[]
   fromZero?: boolean
   formatValue(value: number): string
   /** What a touch on a point says, where its value alone is not enough. */
@@ -33,7 +41,7 @@ interface Props {
 }
 
 export function TimeChart(props: Props): ReactNode {
-  const { title, thresholds = [], fromZero, formatValue } = props
+  const { title, thresholds = [], spans = [], fromZero, formatValue } = props
   const { describe = ({ value }) => formatValue(value) } = props
   const colors = useColors()
   const formats = useFormats()
@@ -46,7 +54,7 @@ export function TimeChart(props: Props): ReactNode {
     .map((one) => ({ ...one, points: one.points.filter(isShown) }))
     .filter((one) => one.points.length > 0)
   const points = series.flatMap((one) => one.points)
-  const values = [...points, ...thresholds].map(({ value }) => value)
+  const values = [...points, ...thresholds.flatMap(({ steps }) => steps)].map(({ value }) => value)
   const axis = valueAxis(fromZero ? [0, ...values] : values, 2)
   const frame = useChartFrame(axis)
   const summary = useSpokenSummary(title, series, formatValue)
@@ -72,6 +80,7 @@ export function TimeChart(props: Props): ReactNode {
       color: colors[status],
       shape: 'line' as const,
     })),
+    ...spans.map(({ label }) => ({ label, color: colors.selected, shape: 'bar' as const })),
     ...marks,
   ]
 
@@ -88,6 +97,18 @@ export function TimeChart(props: Props): ReactNode {
               }))}
             />
           )}
+          {spans.map((span, index) => {
+            const left = xOf(Math.max(from, span.from.getTime()))
+            const width = Math.max(space.hair, xOf(Math.min(to, span.to.getTime())) - left)
+            return (
+              <Upright
+                key={index}
+                left={frame.axisWidth + left}
+                width={width}
+                color={colors.selected}
+              />
+            )
+          })}
           {marks.map(({ at }, index) => (
             <Upright key={index} left={frame.axisWidth + xOf(at)} color={colors.selected} />
           ))}

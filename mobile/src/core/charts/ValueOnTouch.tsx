@@ -41,7 +41,13 @@ export function ValueOnTouch({ points, frame, xOf, describe, children }: Props):
   )
 }
 
-export function Upright({ left, color }: { left: number; color: string }): ReactNode {
-  const line = { width: 1, height: PLOT_HEIGHT + space.m, backgroundColor: color }
+interface UprightProps {
+  left: number
+  width?: number
+  color: string
+}
+
+export function Upright({ left, width = 1, color }: UprightProps): ReactNode {
+  const line = { width, height: PLOT_HEIGHT + space.m, backgroundColor: color }
   return <View style={{ position: 'absolute', left, bottom: 0, ...line }} />
 }

@@ -31,8 +31,17 @@ export interface TimeSeries {
 
 export interface Threshold {
   label: string
-  value: number
+  /** Oldest first. Each value holds until the next, and the last to the end of the chart. */
+  steps: TimePoint[]
   status: Status
+}
+
+/** Something that went on for a while, such as a treatment. */
+export interface Span {
+  from: Date
+  to: Date
+  /** Its kind, for the legend. */
+  label: string
 }
 
 /** Something that happened, such as a feed. */

@@ -1,6 +1,6 @@
 import { addSupers, UNKNOWN_BOXES, type Boxes, type BoxKind } from '@broodbook/domain/boxes'
 import type { Figure, Figures } from '@broodbook/domain/figures'
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { boxChanges, hives, inspections, type Db } from '@/core/journal'
 import { restockedAt } from './lives'
 
@@ -70,4 +70,21 @@ export async function readBoxes(db: Db, which?: SQL, before?: string): Promise<M
 
 export async function readBoxesOfHive(db: Db, hiveId: string, before?: string): Promise<Boxes> {
   return (await readBoxes(db, eq(hives.id, hiveId), before)).get(hiveId) ?? UNKNOWN_BOXES
+}
+
+/** Those with supers on at an instant. `supers` is a count that a form is about to save. */
+export async function hivesWithSupersOn<H extends { id: string; supers?: number | null }>(
+  db: Db,
+  targets: H[],
+  at: string,
+): Promise<H[]> {
+  const boxes = await readBoxes(
+    db,
+    inArray(
+      hives.id,
+      targets.map(({ id }) => id),
+    ),
+    at,
+  )
+  return targets.filter(({ id, supers }) => (supers ?? boxes.get(id)?.supers ?? 0) > 0)
 }

@@ -2,9 +2,10 @@ import { latestWeight } from '@broodbook/domain/devices'
 import type { Figure, Figures } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import { hives, inspections, readings, varroaCounts, type Db } from '@/core/journal'
+import { hives, inspections, readings, type Db } from '@/core/journal'
 import { readBoxFigures } from './boxes'
 import { restockedAt } from './lives'
+import { readLatestMites } from './mites'
 import { readNewestReadings } from './newestReadings'
 import { whileCalibrated } from './scales'
 
@@ -14,12 +15,12 @@ function lastChecked(column: SQLiteColumn): SQL<Figure | null> {
     order by at desc, id desc limit 1)`.mapWith(JSON.parse)
 }
 
-const lastMites: SQL<Figures['mites']> = sql`(
-  select json_object('value', per_day, 'at', at, 'severity', severity) from ${varroaCounts}
-  where hive_id = hives.id order by at desc, id desc limit 1)`.mapWith(JSON.parse)
-
 /** The figures of each hive's present colony, by its id. `which` is a condition on the hives table. */
-export async function readFigures(db: Db, which?: SQL): Promise<Map<string, Figures>> {
+export async function readFigures(
+  db: Db,
+  which?: SQL,
+  miteLimits = true,
+): Promise<Map<string, Figures>> {
   const rows = await db
     .select({
       id: hives.id,
@@ -29,16 +30,16 @@ export async function readFigures(db: Db, which?: SQL): Promise<Map<string, Figu
       brood: lastChecked(inspections.framesOfBrood),
       stores: lastChecked(inspections.framesOfStores),
       weight: lastChecked(inspections.weightKg),
-      mites: lastMites,
     })
     .from(hives)
     .where(which)
   const boxes = await readBoxFigures(db, which)
+  const mites = await readLatestMites(db, { which, miteLimits })
   const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
 
   return new Map(
     rows.map((row): [string, Figures] => {
-      const ofThisColony = <F extends Figure>(figure: F | null): F | null =>
+      const ofThisColony = (figure: Figure | null): Figure | null =>
         figure && figure.at >= row.since ? figure : null
       const figures = {
         framesOfBees: ofThisColony(row.bees),
@@ -46,7 +47,7 @@ export async function readFigures(db: Db, which?: SQL): Promise<Map<string, Figu
         framesOfStores: ofThisColony(row.stores),
         broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
         supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
-        mites: ofThisColony(row.mites),
+        mites: mites.get(row.id)?.levels.at(-1) ?? null,
         weightKg: ofThisColony(newerWeight(row.weight, scales.get(row.id))),
       }
       return [row.id, figures]

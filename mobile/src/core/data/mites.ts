@@ -1,18 +1,22 @@
 import { dayOf, shiftDay } from '@broodbook/domain/dates'
+import { cutoffFor } from '@broodbook/domain/hives'
 import {
+  DAYS_A_COUNT_HOLDS,
   DAYS_UNTIL_NATURAL,
   levelsOf,
+  tooManyMites,
   type Board,
   type MiteLevel,
   type MiteSetting,
   type Wash,
 } from '@broodbook/domain/mites'
 import { MAX_DROP_DAYS } from '@broodbook/domain/records'
-import { hemisphereAt } from '@broodbook/domain/season'
-import { and, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm'
+import { hemisphereAt, type Hemisphere } from '@broodbook/domain/season'
+import { and, eq, getTableColumns, gte, inArray, sql, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
+import { uniq } from 'es-toolkit/array/uniq'
 import { pick } from 'es-toolkit/object/pick'
-import { apiaries, hives, miteWashes, varroaCounts, type Db } from '@/core/journal'
+import { apiaries, events, hives, miteWashes, varroaCounts, type Db } from '@/core/journal'
 import { readTreatments, type GivenTreatment } from './events'
 import { restockedAt } from './lives'
 
@@ -34,30 +38,34 @@ export interface MiteQuery {
 type CountTable = typeof varroaCounts | typeof miteWashes
 type Count = (Board | Wash) & { hiveId: string }
 
-/** What each hive's counts are judged by, by its id. It holds for earlier colonies too. */
-export async function readMiteSettings(
+async function readPlaces(
   db: Db,
-  { which, since, miteLimits }: MiteQuery,
-): Promise<Map<string, HiveMiteSetting & { restockedAt: string }>> {
+  which?: SQL,
+): Promise<{ id: string; hemisphere: Hemisphere; restockedAt: string }[]> {
   const everyApiary = await db.select({ lat: apiaries.lat }).from(apiaries)
   const rows = await db
     .select({ id: hives.id, lat: apiaries.lat, restockedAt: restockedAt(hives.id) })
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
+  return rows.map((row) => ({ ...row, hemisphere: hemisphereAt(row, everyApiary) }))
+}
+
+/** What each hive's counts are judged by, by its id. It holds for earlier colonies too. */
+export async function readMiteSettings(
+  db: Db,
+  { which, since, miteLimits }: MiteQuery,
+): Promise<Map<string, HiveMiteSetting & { restockedAt: string }>> {
+  const places = await readPlaces(db, which)
   const fromDay = shiftDay(dayOf(since), -MAX_DROP_DAYS - DAYS_UNTIL_NATURAL)
   const given = await readTreatments(
     db,
-    rows.map(({ id }) => id),
+    places.map(({ id }) => id),
     fromDay,
   )
   const coursesOf = groupBy(given, ({ hiveId }) => hiveId)
   return new Map(
-    rows.map((hive) => {
-      const hemisphere = hemisphereAt(hive, everyApiary)
-      const courses = coursesOf[hive.id] ?? []
-      return [hive.id, { courses, hemisphere, miteLimits, restockedAt: hive.restockedAt }]
-    }),
+    places.map(({ id, ...place }) => [id, { ...place, courses: coursesOf[id] ?? [], miteLimits }]),
   )
 }
 
@@ -106,17 +114,42 @@ export async function readMites(db: Db, query: MiteQuery): Promise<Map<string, C
   return judge(db, counts, query)
 }
 
+function isLatest(table: CountTable): SQL {
+  return sql`${table}.rowid = (select rowid from ${table} as own
+    where own.hive_id = ${hives.id} order by own.at desc, own.id desc limit 1)`
+}
+
 /** Like `readMites`, with only each colony's latest board and latest wash, however old. */
 export async function readLatestMites(
   db: Db,
   query: Omit<MiteQuery, 'since'>,
 ): Promise<Map<string, ColonyMites>> {
-  const counts = await readCounts(
-    db,
-    query.which,
-    (table) => sql`${table}.rowid = (select rowid from ${table} as own
-      where own.hive_id = ${hives.id} order by own.at desc, own.id desc limit 1)`,
-  )
+  const counts = await readCounts(db, query.which, isLatest)
   const [since] = counts.map(({ at }) => at).sort()
   return since ? judge(db, counts, { ...query, since }) : new Map()
+}
+
+/** By hive id, for those that need attention if the keeper has the limits on. */
+export async function readTooManyMites(db: Db, which?: SQL): Promise<Map<string, MiteLevel>> {
+  const now = new Date()
+  const since = cutoffFor(DAYS_A_COUNT_HOLDS, now).instant
+  // Every list of hives runs this, so SQL leaves out the counts that are plainly old or answered.
+  const counts = await readCounts(db, which, (table) =>
+    and(
+      isLatest(table),
+      gte(table.at, since),
+      sql`not exists (select 1 from ${events} as given
+      where given.hive_id = ${hives.id} and given.kind = 'treatment' and given.at > ${table.at})`,
+    ),
+  )
+  if (counts.length === 0) return new Map()
+  const counted = inArray(hives.id, uniq(counts.map(({ hiveId }) => hiveId)))
+  const colonies = await judge(db, counts, { which: counted, since, miteLimits: true })
+  const today = dayOf(now)
+  return new Map(
+    [...colonies].flatMap(([hiveId, { levels, courses }]) => {
+      const level = tooManyMites(levels, courses, today)
+      return level ? [[hiveId, level] as const] : []
+    }),
+  )
 }

@@ -16,6 +16,7 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
 import { restockedAt } from './lives'
+import { readTooManyMites } from './mites'
 import { isOpenTask } from './openTasks'
 import { readSuspectedSwarms } from './scales'
 
@@ -92,6 +93,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
+  const mites = await readTooManyMites(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, placeOf)
@@ -105,6 +107,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
       suspectedSwarm: swarms.get(row.id) ?? null,
+      tooManyMites: mites.get(row.id) ?? null,
       winterRest: row.winterRest === true,
       nameClash: namesakes[placeOf(row)] !== 1,
     }

@@ -2,11 +2,10 @@ import { dotted } from '@broodbook/domain/language'
 import { LEGAL_FIELDS } from '@broodbook/domain/treatments'
 import Scale from 'lucide-react-native/icons/scale'
 import type { ReactNode } from 'react'
-import { DayField, TextField } from '@/core/forms'
-import { PhotosField } from '@/core/photos'
 import { Fold } from '@/core/ui'
+import { DetailField } from './DetailField'
 import { useText } from './useText'
-import { bindWork, type WorkFieldsProps } from './workForm'
+import type { WorkFieldsProps } from './workForm'
 
 export function LegalFields({ form, manyHives, unfolded }: WorkFieldsProps): ReactNode {
   const t = useText()
@@ -19,22 +18,9 @@ export function LegalFields({ form, manyHives, unfolded }: WorkFieldsProps): Rea
       startOpen={unfolded}
       forceOpen={LEGAL_FIELDS.some((name) => form.bind(name).error)}
     >
-      <TextField
-        label={t('legal.quantity')}
-        hint={manyHives ? t('perHive') : undefined}
-        {...bindWork(form, 'quantity')}
-      />
-      <TextField label={t('legal.batchNumber')} {...bindWork(form, 'batchNumber')} />
-      <TextField label={t('legal.supplierName')} {...bindWork(form, 'supplierName')} />
-      <TextField label={t('legal.supplierAddress')} {...bindWork(form, 'supplierAddress')} />
-      <TextField label={t('legal.vet')} {...bindWork(form, 'vet')} />
-      <DayField
-        label={t('legal.purchasedOn')}
-        notFuture
-        {...bindWork(form, 'purchasedOn')}
-        onClear={() => form.setValues({ purchasedOn: null })}
-      />
-      <PhotosField label={t('legal.proof')} name="proof" {...bindWork(form, 'photoKeys')} />
+      {LEGAL_FIELDS.map((name) => (
+        <DetailField key={name} name={name} form={form} manyHives={manyHives} />
+      ))}
     </Fold>
   )
 }

@@ -1,12 +1,15 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { naturalAgainOn } from '@broodbook/domain/mites'
 import { eventFields } from '@broodbook/domain/records'
-import { repeatTreatment, withdrawalEnd } from '@broodbook/domain/treatments'
-import { USUAL_MAX } from '@broodbook/domain/units'
+import { asPlanned, repeatTreatment, withdrawalEnd } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
-import { DayField, NumberField, TextField } from '@/core/forms'
+import { DayField, TextField } from '@/core/forms'
 import { useFormats } from '@/core/i18n'
 import { Card, Notice, ToggleRow } from '@/core/ui'
+import { DetailField } from './DetailField'
 import { LegalFields } from './LegalFields'
+import { MethodField } from './MethodField'
+import { SeriesFields } from './SeriesFields'
 import { UsedBefore } from './UsedBefore'
 import { useLastDay } from './useLastDay'
 import { useText } from './useText'
@@ -15,10 +18,7 @@ import { bindWork, type WorkFieldsProps } from './workForm'
 export function TreatmentFields(props: WorkFieldsProps): ReactNode {
   const { form, saved } = props
   const t = useText()
-  const format = useFormats()
-  const { at, lastDayOn } = form.values
-  const pickLastDay = (day: string | null): void =>
-    form.setValues({ lastDayOn: day, keepsLength: false })
+  const { at, startsSeries, pass, passes } = form.values
   useLastDay(form)
   return (
     <>
@@ -27,13 +27,34 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
           kind="treatment"
           work={form.values}
           labelOf={(use) => use.product ?? ''}
-          valuesOf={(use) => repeatTreatment(use, dayOf(at))}
+          valuesOf={(use) => ({
+            ...repeatTreatment(use, dayOf(at)),
+            startsSeries: use.passes !== null,
+          })}
           onChoose={(values) => form.setValues({ ...values, keepsLength: true })}
         />
       )}
+      {pass !== null && <Notice message={t('series.pass', { pass, passes: passes ?? pass })} />}
       <TextField label={t('product')} {...bindWork(form, 'product')} />
       <TextField label={t('dose')} {...bindWork(form, 'dose')} />
-      <TextField label={t('method')} {...bindWork(form, 'method')} />
+      <MethodField {...bindWork(form, 'method')} />
+      {!saved && <SeriesFields form={form} />}
+      {!startsSeries && <LastDay {...props} />}
+      <Withdrawal form={form} />
+      {!saved && <Recount form={form} />}
+      <LegalFields {...props} />
+    </>
+  )
+}
+
+function LastDay({ form, saved }: WorkFieldsProps): ReactNode {
+  const t = useText()
+  const format = useFormats()
+  const { lastDayOn } = form.values
+  const pickLastDay = (day: string | null): void =>
+    form.setValues({ lastDayOn: day, keepsLength: false })
+  return (
+    <>
       <DayField
         label={t('lastDay')}
         hint={t('lastDayHint')}
@@ -50,9 +71,21 @@ export function TreatmentFields(props: WorkFieldsProps): ReactNode {
           />
         </Card>
       )}
-      <Withdrawal form={form} />
-      <LegalFields {...props} />
     </>
+  )
+}
+
+function Recount({ form }: WorkFieldsProps): ReactNode {
+  const t = useText()
+  const date = useFormats().date(naturalAgainOn(asPlanned(form.values)))
+  return (
+    <Card flush>
+      <ToggleRow
+        title={t('recount.offer')}
+        detail={t('recount.detail', { date })}
+        {...bindWork(form, 'recountTask')}
+      />
+    </Card>
   )
 }
 
@@ -63,17 +96,12 @@ function Withdrawal({ form }: WorkFieldsProps): ReactNode {
   const { data: days } = eventFields.shape.withdrawalDays.safeParse(form.values.withdrawalDays)
   return (
     <>
-      <NumberField
-        label={t('withdrawal')}
-        hint={t('withdrawalHint')}
-        unit={t('days')}
-        whole
-        usualMax={USUAL_MAX.withdrawalDays}
-        {...bindWork(form, 'withdrawalDays')}
-      />
+      <DetailField name="withdrawalDays" form={form} />
       {typeof days === 'number' && (
         <Notice
-          message={t('noHarvestThrough', { date: format.date(withdrawalEnd(form.values)) })}
+          message={t('noHarvestThrough', {
+            date: format.date(withdrawalEnd(asPlanned(form.values))),
+          })}
         />
       )}
       {days === null && (

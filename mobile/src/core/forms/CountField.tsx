@@ -8,15 +8,27 @@ import { corner, size, useColors } from '@/core/theme'
 import { Button, IconButton, Row, Sheet, Text, Touchable } from '@/core/ui'
 import { Choice } from './Choice'
 import { Field, type Binding, type Labelled } from './Field'
+import { NumberField } from './NumberField'
+import { useText } from './useText'
 
 interface Props extends Labelled, Binding<number | null> {
   min?: number
   max: number
+  /** Where the grid ends, if a higher count is typed. */
+  gridMax?: number
 }
 
 /** A stepper that starts empty. Its middle opens a grid, so that any count takes two taps. */
-export function CountField({ value, onChange, min = 0, max, ...field }: Props): ReactNode {
+export function CountField({
+  value,
+  onChange,
+  min = 0,
+  max,
+  gridMax = max,
+  ...field
+}: Props): ReactNode {
   const t = useCommonText()
+  const say = useText()
   const format = useFormats()
   const { card, edge } = useColors()
   const [open, setOpen] = useState(false)
@@ -48,7 +60,7 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <Row gap="xs" wrap>
-            {range(min, max + 1).map((count) => (
+            {range(min, gridMax + 1).map((count) => (
               <Choice
                 key={count}
                 role="radio"
@@ -60,6 +72,14 @@ export function CountField({ value, onChange, min = 0, max, ...field }: Props): 
               />
             ))}
           </Row>
+          {max > gridMax && (
+            <NumberField
+              label={say('higherNumber')}
+              whole
+              value={value}
+              onChange={(typed) => onChange(Number.isNaN(typed) ? null : typed)}
+            />
+          )}
           <Button label={t('clear')} look="secondary" onPress={() => choose(null)} />
         </Sheet>
       )}

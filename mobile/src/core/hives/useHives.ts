@@ -8,11 +8,8 @@ import { useNow } from '@/core/time'
 
 function useAttention(): (summaries: HiveSummary[]) => HiveView[] {
   const now = useNow()
-  const { inspectionIntervalDays } = usePreferences()
-  return useCallback(
-    (summaries) => withAttention(summaries, inspectionIntervalDays, now),
-    [now, inspectionIntervalDays],
-  )
+  const preferences = usePreferences()
+  return useCallback((summaries) => withAttention(summaries, preferences, now), [now, preferences])
 }
 
 /** Every hive, or those of one apiary. */

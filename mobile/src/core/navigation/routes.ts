@@ -83,7 +83,21 @@ export const routes = {
   newBoxChange: (hiveId: string): Href => ({ pathname: '/boxes/new', params: { hiveId } }),
   varroaCount: (countId: string): Href => ({ pathname: '/varroa/[countId]', params: { countId } }),
   newVarroaCount: (hiveId: string): Href => ({ pathname: '/varroa/new', params: { hiveId } }),
-  miteWash: (): Href => '/hives',
+  miteWash: (washId: string): Href => ({ pathname: '/wash/[washId]', params: { washId } }),
+  newMiteWash: (hiveId: string): Href => ({ pathname: '/wash/new', params: { hiveId } }),
+  yardWash: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/washes',
+    params: { apiaryId },
+  }),
+  yardMites: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/mites',
+    params: { apiaryId },
+  }),
+  monitoring: (hiveId: string): Href => ({
+    pathname: '/hive/[hiveId]',
+    params: { hiveId, tab: 'monitoring' },
+  }),
+  pass: (taskId: string): Href => ({ pathname: '/pass/[taskId]', params: { taskId } }),
   task: (taskId: string): Href => ({ pathname: '/task/[taskId]', params: { taskId } }),
   newTask: (params: { hiveId?: string; apiaryId?: string; title?: string }): Href => ({
     pathname: '/task/new',
@@ -103,6 +117,10 @@ export const routes = {
 
   sync: '/sync',
   register: '/register',
+  completeTreatment: (eventId: string): Href => ({
+    pathname: '/complete-treatment',
+    params: { eventId },
+  }),
   season: '/season',
   export: '/export',
   import: '/import',

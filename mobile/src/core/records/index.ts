@@ -1,4 +1,3 @@
 export * from './RecordCard'
 export * from './SyncChip'
-export * from './severity'
 export * from './useFindings'

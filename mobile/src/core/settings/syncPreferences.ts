@@ -1,7 +1,7 @@
 import {
   applyPreferences,
   DEFAULT_PREFERENCES,
-  unitsOfRegion,
+  preferencesOfRegion,
   type Preferences,
 } from '@broodbook/domain/accounts'
 import { pickBy } from 'es-toolkit/object/pickBy'
@@ -33,7 +33,7 @@ export function carryPreferences(
   const held = settings.getState().preferences[fromId]
   if (!held || fromId === toId) return
   // The new account took the units of this phone's region, which must not replace the keeper's.
-  const atSignUp = { ...DEFAULT_PREFERENCES, ...unitsOfRegion(region) }
+  const atSignUp = { ...DEFAULT_PREFERENCES, ...preferencesOfRegion(region) }
   const chosen = pickBy(
     applyPreferences(held.synced, held.unsent),
     (value, name) =>

@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Repeat from 'lucide-react-native/icons/repeat'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { placeName, type PlacedTask } from '@/core/data'
+import { isPassTask, placeName, type PlacedTask } from '@/core/data'
 import { useFormats } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
@@ -76,7 +76,9 @@ function Timing({ task }: { task: PlacedTask }): ReactNode {
   if (task.doneAt !== null) {
     return (
       <Text kind="small" tone="inkQuiet">
-        {t('done', { when: format.day(task.doneAt) })}
+        {t(isPassTask(task) && !task.doneActId ? 'noPass' : 'done', {
+          when: format.day(task.doneAt),
+        })}
       </Text>
     )
   }

@@ -44,14 +44,14 @@ export function HiveTile({ hive, checked, onPress }: Props): ReactNode {
   )
 }
 
-function Figure({ label, text, tone, age, spoken }: ShownFigure): ReactNode {
+function Figure({ label, text, tone, caption, spoken }: ShownFigure): ReactNode {
   return (
     <View accessible role="img" aria-label={spoken} style={styles.figure}>
       <Row gap="hair">
         <Text kind="lead" tone={tone}>
           {text}
         </Text>
-        {age ? <Icon of={Clock} tone="inkQuiet" size="iconSmall" /> : null}
+        {caption ? <Icon of={Clock} tone="inkQuiet" size="iconSmall" /> : null}
       </Row>
       <Text kind="caption" tone="inkQuiet">
         {label}

@@ -55,14 +55,14 @@ export function TableRow({ hive, shape, isLast, checked, onPress }: Props): Reac
           )}
         </View>
       </Row>
-      {figures.map(({ label, text, tone, age }) => (
+      {figures.map(({ label, text, tone, caption }) => (
         <View key={label} style={shape.cell}>
           <Text kind={tone === 'attention' ? 'strong' : 'body'} tone={tone}>
             {text}
           </Text>
-          {age ? (
+          {caption ? (
             <Text kind="caption" tone="inkQuiet">
-              {age}
+              {caption}
             </Text>
           ) : null}
         </View>

@@ -8,6 +8,7 @@ import {
 import { fromKg } from '@broodbook/domain/units'
 import { differenceInMonths } from 'date-fns/differenceInMonths'
 import { useCommonText, useFormats, useTerms } from '@/core/i18n'
+import { useMiteWording } from '@/core/mites'
 import { usePreferences } from '@/core/session'
 import type { Tone } from '@/core/theme'
 import { useToday } from '@/core/time'
@@ -19,8 +20,8 @@ export interface ShownFigure {
   label: string
   text: string
   tone: Tone
-  /** "45 d", for a figure that is old. */
-  age?: string
+  /** "45 d" for a figure that is old, or "treated" for a drop that is not natural. */
+  caption?: string
   spoken: string
 }
 
@@ -29,6 +30,7 @@ export function useShownFigure(): (figures: Figures, name: TableColumn) => Shown
   const common = useCommonText()
   const term = useTerms()
   const format = useFormats()
+  const say = useMiteWording()
   const today = useToday()
   const { unitWeight } = usePreferences()
 
@@ -39,11 +41,23 @@ export function useShownFigure(): (figures: Figures, name: TableColumn) => Shown
       return { label, text: '–', tone: 'inkQuiet', spoken: `${label} ${common('notSet')}` }
 
     const value = name === 'weightKg' ? fromKg(figure.value, unitWeight) : figure.value
-    const text = format.number(value, { max: value < 100 ? 1 : 0 })
-    const spoken = `${label} ${text}`
+    const mites = name === 'mites' ? figures.mites : null
+    const text =
+      mites?.type === 'miteWash'
+        ? say.figure(mites)
+        : format.number(value, { max: value < 100 ? 1 : 0 })
+    const spoken = mites?.treated ? `${label} ${text} (${say.remark(mites)})` : `${label} ${text}`
     if (isAlarming(figures, name, today))
       return { label, text: `${text}!`, tone: 'attention', spoken }
-    if (!isOldFigure(figure, today)) return { label, text, tone: 'ink', spoken }
+    if (!isOldFigure(figure, today)) {
+      return {
+        label,
+        text,
+        tone: 'ink',
+        caption: mites?.treated ? t('treated') : undefined,
+        spoken,
+      }
+    }
 
     const days = ageInDays(figure, today)
     const age =
@@ -54,7 +68,7 @@ export function useShownFigure(): (figures: Figures, name: TableColumn) => Shown
       label,
       text,
       tone: 'inkQuiet',
-      age,
+      caption: age,
       spoken: `${spoken} (${format.daysAgo(figure.at)})`,
     }
   }

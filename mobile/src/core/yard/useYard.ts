@@ -6,7 +6,7 @@ import { partition } from 'es-toolkit/array/partition'
 import { useState } from 'react'
 import { readFigures, type HiveView } from '@/core/data'
 import { hives as hivesTable } from '@/core/journal'
-import { useJournalQuery, useSession, useSetting } from '@/core/session'
+import { useJournalQuery, usePreferences, useSession, useSetting } from '@/core/session'
 import { useTicking, type Ticking } from './useTicking'
 
 export interface YardHive extends HiveView {
@@ -37,15 +37,16 @@ interface Options {
 
 export function useYard({ apiaryId, all, shown = all }: Options): Yard {
   const { settings } = useSession()
+  const { miteLimits } = usePreferences()
   const setting = apiaryId ? 'apiaryAsTable' : 'hivesAsTable'
   const isTable = useSetting(setting)
   const [order, setOrder] = useState<Order | null>(null)
   const ticking = useTicking(all)
 
   const showsFigures = isTable || apiaryId !== undefined
-  const figures = useJournalQuery(['figures', apiaryId, showsFigures], async (db) =>
+  const figures = useJournalQuery(['figures', apiaryId, showsFigures, miteLimits], async (db) =>
     showsFigures
-      ? readFigures(db, apiaryId ? eq(hivesTable.apiaryId, apiaryId) : undefined)
+      ? readFigures(db, apiaryId ? eq(hivesTable.apiaryId, apiaryId) : undefined, miteLimits)
       : new Map<string, Figures>(),
   )
   const [living, gone] = partition(shown, ({ status }) => isLiving(status))

@@ -1,4 +1,4 @@
-import { signInRequest, signUpRequest, unitsOfRegion } from '@broodbook/domain/accounts'
+import { signInRequest, signUpRequest, preferencesOfRegion } from '@broodbook/domain/accounts'
 import { router } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -44,7 +44,7 @@ export function CredentialsScreen({ mode, email }: Props): ReactNode {
 
   const submit = useSubmit(() =>
     form.submit(async (credentials) => {
-      const firstPreferences = mode === 'signUp' && { locale, ...unitsOfRegion(region) }
+      const firstPreferences = mode === 'signUp' && { locale, ...preferencesOfRegion(region) }
       const data = { ...credentials, ...firstPreferences }
       await session.signIn(await createApi(server)(answeredSession, { method: 'post', url, data }))
     }),

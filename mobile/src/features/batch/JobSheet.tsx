@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import type { ReactNode } from 'react'
 import { routes } from '@/core/navigation'
@@ -30,7 +31,18 @@ export function JobSheet({ chosen, onClose }: { chosen: Chosen; onClose(): void 
           />
         ))}
         {apiaryId && !hiveIds ? (
-          <MenuRow icon={QrCode} title={t('labels')} onPress={() => go(routes.labels(apiaryId))} />
+          <>
+            <MenuRow
+              icon={FlaskConical}
+              title={t('washes')}
+              onPress={() => go(routes.yardWash(apiaryId))}
+            />
+            <MenuRow
+              icon={QrCode}
+              title={t('labels')}
+              onPress={() => go(routes.labels(apiaryId))}
+            />
+          </>
         ) : null}
       </Card>
     </Sheet>

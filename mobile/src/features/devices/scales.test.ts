@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
 import { hiveOnScale } from '@broodbook/dev/testing/hiveOnScale'
 import { adder } from '@broodbook/dev/testing/journal'
 import { meansOf } from '@broodbook/dev/testing/scale'
@@ -19,7 +20,8 @@ async function hiveReading(kgAt: (hour: number) => number, scale?: Partial<Devic
   return {
     ...hive,
     monitoring: () => journal.read((db) => readMonitoring(db, hiveId, at(0))),
-    reasons: async () => withAttention(await journal.read(readHiveSummaries), 14, NOW)[0]?.reasons,
+    reasons: async () =>
+      withAttention(await journal.read(readHiveSummaries), DEFAULT_PREFERENCES, NOW)[0]?.reasons,
   }
 }
 

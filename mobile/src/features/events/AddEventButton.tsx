@@ -1,6 +1,7 @@
 import { EVENT_KINDS } from '@broodbook/domain/records'
 import { router, type Href } from 'expo-router'
 import Bug from 'lucide-react-native/icons/bug'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import Layers from 'lucide-react-native/icons/layers'
 import { useState, type ReactNode } from 'react'
 import { useBoxText } from '@/core/boxes'
@@ -44,6 +45,11 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
               icon={Bug}
               title={term('record.varroaCount')}
               onPress={() => go(routes.newVarroaCount(hiveId))}
+            />
+            <MenuRow
+              icon={FlaskConical}
+              title={term('record.miteWash')}
+              onPress={() => go(routes.newMiteWash(hiveId))}
             />
           </Card>
         </Sheet>

@@ -9,7 +9,7 @@ import { useSavedEvent, type SavedEvent } from './useSavedEvent'
 import { WorkForm } from './WorkForm'
 
 interface Props {
-  /** Starts with a treatment's legal fields unfolded. */
+  /** As the register opens it: for all its hives, with the legal fields unfolded. */
   unfolded: boolean
 }
 
@@ -29,7 +29,7 @@ interface Found extends Pick<SavedEvent, 'event' | 'act'> {
 }
 
 function EditEvent({ event, act, hive, other, unfolded }: Props & Found): ReactNode {
-  const saved = useSavedEvent(event, act)
+  const saved = useSavedEvent(event, act, unfolded ? 'all' : 'one')
   const { kind } = event
   if (isWorkKind(kind))
     return <WorkForm hive={hive} saved={saved} kind={kind} unfolded={unfolded} />

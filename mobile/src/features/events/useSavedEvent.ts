@@ -2,6 +2,7 @@ import { twinsOf, type Act } from '@broodbook/domain/acts'
 import { joinsTwoHives } from '@broodbook/domain/hives'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { useScope, type ScopeChoice } from '@/core/acts'
+import type { Scope } from '@/core/data'
 
 /** An event that is being edited. */
 export interface SavedEvent {
@@ -11,7 +12,7 @@ export interface SavedEvent {
   scope: ScopeChoice
 }
 
-export function useSavedEvent(event: HiveEvent, act: Act | null): SavedEvent {
+export function useSavedEvent(event: HiveEvent, act: Act | null, first?: Scope): SavedEvent {
   const twins = act && !joinsTwoHives(event) ? twinsOf(act, 'event', event) : []
-  return { event, act, scope: useScope(twins.length + 1) }
+  return { event, act, scope: useScope(twins.length + 1, first) }
 }

@@ -15,7 +15,7 @@ export function useVisit(
   const work = useWork()
   return {
     schema: inspectionSchema,
-    confirm: (values) => work.confirm([hive], worksOfVisit(values)),
+    confirm: (values) => work.confirm([{ ...hive, supers: values.supers }], worksOfVisit(values)),
     async write(writer, values) {
       const { flag, alsoDone, ...fields } = values
       const act = joinAct(writer, fields.actId ?? writer.newId())

@@ -1,12 +1,14 @@
+import { actsIn } from '@broodbook/domain/register'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
 import { PickerField } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
-import { useJournalQuery } from '@/core/session'
+import { useJournalQuery, usePreferences } from '@/core/session'
 import { List, Loaded, Notice, Pill, PillBar, Screen, useGap } from '@/core/ui'
-import { EntryCard } from './EntryCard'
+import { ActCard } from './ActCard'
+import { KeeperRow } from './KeeperRow'
 import { readRegister } from './queries'
 import { ShareButtons } from './ShareButtons'
 import { useRegisterWords, useText } from './useText'
@@ -17,17 +19,20 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
   const t = useText()
   const say = useRegisterWords()
   const term = useTerms()
+  const { legalMarks } = usePreferences()
   const isWhole = useGap() === null
   const [chosenYear, setYear] = useState<number>()
   const [apiaryId, setApiaryId] = useState(ALL)
   const [onlyIncomplete, setOnlyIncomplete] = useState(false)
 
   const year = years.find((one) => one === chosenYear) ?? Math.max(...years)
-  const register = useJournalQuery(['register', year], (db) => readRegister(db, year))
+  const register = useJournalQuery(['register', year, legalMarks], (db) =>
+    readRegister(db, year, legalMarks),
+  )
   const apiary = register.data?.find(({ id }) => id === apiaryId)
   const parts = apiary ? [apiary] : (register.data ?? [])
-  const entries = parts.flatMap((part) => part.entries)
-  const incomplete = entries.filter(({ missing }) => missing.length > 0)
+  const acts = parts.flatMap(actsIn)
+  const incomplete = acts.filter(({ missing }) => missing.length > 0)
   const narrowing = {
     label: t(onlyIncomplete ? 'showAll' : 'onlyIncomplete'),
     onPress: () => setOnlyIncomplete(!onlyIncomplete),
@@ -36,7 +41,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
   return (
     <Screen
       title={say('title')}
-      subtitle={register.data && say('treatments', { count: entries.length })}
+      subtitle={register.data && say('treatments', { count: acts.length })}
       footer={<ShareButtons year={year} parts={parts} />}
     >
       <PillBar>
@@ -55,6 +60,7 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
             syncs
             header={
               <>
+                <KeeperRow />
                 {all.length > 1 && (
                   <PickerField
                     label={term('record.apiary')}
@@ -64,20 +70,21 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
                   />
                 )}
                 {incomplete.length === 0 ? (
-                  isWhole && <Notice status="good" icon={CircleCheck} message={t('complete')} />
+                  isWhole &&
+                  legalMarks && <Notice status="good" icon={CircleCheck} message={t('complete')} />
                 ) : (
                   <Notice
                     status="attention"
                     icon={TriangleAlert}
                     message={t('incomplete', { count: incomplete.length })}
-                    action={incomplete.length < entries.length ? narrowing : undefined}
+                    action={incomplete.length < acts.length ? narrowing : undefined}
                   />
                 )}
               </>
             }
-            items={onlyIncomplete && incomplete.length > 0 ? incomplete : entries}
-            keyOf={({ id }) => id}
-            render={(entry) => <EntryCard entry={entry} />}
+            items={onlyIncomplete && incomplete.length > 0 ? incomplete : acts}
+            keyOf={({ first }) => first.id}
+            render={(act) => <ActCard {...act} />}
           />
         )}
       </Loaded>

@@ -1,1 +1,2 @@
+export { CompleteScreen } from './CompleteScreen'
 export { RegisterScreen } from './RegisterScreen'

@@ -1,41 +1,29 @@
 import { DEFAULT_PREFERENCES, preferencesRequest } from '@broodbook/domain/accounts'
 import type { Thresholds } from '@broodbook/domain/varroa'
-import { pickBy } from 'es-toolkit/object/pickBy'
-import { isEqual } from 'es-toolkit/predicate/isEqual'
-import { useState, type ReactNode } from 'react'
-import { NumberField, useConfirmDiscard, useSchemaForm } from '@/core/forms'
+import type { ReactNode } from 'react'
+import { NumberField, usePreferencesForm } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
-import { useAccount, usePreferences } from '@/core/session'
-import { Button, Sheet, Text } from '@/core/ui'
+import { usePreferences } from '@/core/session'
+import { Button, Card, Sheet, Text, ToggleRow } from '@/core/ui'
 import { useText } from './useText'
 
-type Values = Record<keyof Thresholds, number | null>
+type Values = Record<keyof Thresholds, number | null> & { miteLimits: boolean }
 
 export function ThresholdsSheet({ onClose }: { onClose(): void }): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const confirmDiscard = useConfirmDiscard()
-  const { changePreferences } = useAccount()
-  const { varroaModerateFrom, varroaHighAbove } = usePreferences()
-  const [initial] = useState({ varroaModerateFrom, varroaHighAbove })
-  const form = useSchemaForm<Values, Partial<Thresholds>>({
-    schema: preferencesRequest,
-    initial,
-    messages: { below_moderate: t('thresholds.belowModerate') },
-  })
-  const edited = !isEqual(form.values, initial)
-
-  async function save(valid: Partial<Thresholds>): Promise<void> {
-    changePreferences(pickBy(valid, (value, name) => value !== initial[name]))
-    onClose()
-  }
-
-  async function close(): Promise<void> {
-    if (!edited || (await confirmDiscard())) onClose()
-  }
+  const { varroaModerateFrom, varroaHighAbove, miteLimits } = usePreferences()
+  const form = usePreferencesForm<Values>(
+    {
+      schema: preferencesRequest,
+      initial: { varroaModerateFrom, varroaHighAbove, miteLimits },
+      messages: { below_moderate: t('thresholds.belowModerate') },
+    },
+    onClose,
+  )
 
   return (
-    <Sheet title={t('thresholds.title')} dismissible={!edited} onClose={() => void close()}>
+    <Sheet title={t('thresholds.title')} {...form.sheet}>
       <Text tone="inkSoft">
         {t('thresholds.explanation', {
           moderate: DEFAULT_PREFERENCES.varroaModerateFrom,
@@ -52,7 +40,14 @@ export function ThresholdsSheet({ onClose }: { onClose(): void }): ReactNode {
         unit={t('thresholds.unit')}
         {...form.bind('varroaHighAbove')}
       />
-      <Button label={common('save')} onPress={() => void form.submit(save)} />
+      <Card flush>
+        <ToggleRow
+          title={t('thresholds.limits.title')}
+          detail={t('thresholds.limits.detail')}
+          {...form.bind('miteLimits')}
+        />
+      </Card>
+      <Button label={common('save')} onPress={form.save} />
     </Sheet>
   )
 }

@@ -59,8 +59,8 @@ export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNo
 
   const saveAndTick = (opened: Task): void =>
     editor.save((saved) => {
-      tick({ ...opened, ...saved })
       goBack()
+      tick({ ...opened, ...saved })
     })
 
   function remove({ id, repeat, doneAt }: Task): void {
@@ -95,12 +95,15 @@ export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNo
       <TaskFields
         form={editor}
         target={
-          <TargetField
-            targets={targets}
-            value={findTarget(targets, editor.values)}
-            onChange={(target) => editor.setValues(idsOf(target))}
-            error={editor.bind('hiveId').error}
-          />
+          // A course's task follows the hives that were treated.
+          !task?.courseId && (
+            <TargetField
+              targets={targets}
+              value={findTarget(targets, editor.values)}
+              onChange={(target) => editor.setValues(idsOf(target))}
+              error={editor.bind('hiveId').error}
+            />
+          )
         }
       />
       {batchId ? (

@@ -1,36 +1,41 @@
-import type { VarroaCount } from '@broodbook/domain/records'
+import type { MiteLevel } from '@broodbook/domain/mites'
 import Bug from 'lucide-react-native/icons/bug'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import type { ReactNode } from 'react'
-import { useFormats, useTerms } from '@/core/i18n'
-import { RecordCard, SEVERITY_STATUS } from '@/core/records'
+import { useTerms } from '@/core/i18n'
+import { useLevelChips } from '@/core/mites'
+import { RecordCard } from '@/core/records'
+import type { Count } from './entries'
 import { useText } from './useText'
 
 interface Props {
-  count: Omit<VarroaCount, 'points'>
-  underTreatment: boolean
+  count: Count
+  level: MiteLevel
   ofEarlierColony: boolean
 }
 
-export function CountEntry({ count, underTreatment, ofEarlierColony }: Props): ReactNode {
+export function CountEntry({ count, level, ofEarlierColony }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
-  const format = useFormats()
-  const rate = t('rate', {
-    rate: format.number(count.perDay, { min: 1 }),
-    severity: term(`severity.${count.severity}`).toLowerCase(),
-  })
-  return (
+  const card = {
+    record: { type: level.type, id: count.id },
+    when: count.at,
+    chips: [...useLevelChips(level), ...(ofEarlierColony ? [{ label: t('earlierColony') }] : [])],
+  }
+  return 'bees' in count ? (
     <RecordCard
-      record={{ type: 'varroaCount', id: count.id }}
+      {...card}
+      icon={FlaskConical}
+      title={term(count.washMethod ? `washMethod.${count.washMethod}` : 'record.miteWash')}
+      summary={t('wash', { mites: t('mites', { count: count.mites }), count: count.bees })}
+      note={count.note}
+    />
+  ) : (
+    <RecordCard
+      {...card}
       icon={Bug}
       title={term('record.varroaCount')}
-      when={count.at}
       summary={t('drop', { mites: t('mites', { count: count.finalCount }), count: count.days })}
-      chips={[
-        { label: rate, status: SEVERITY_STATUS[count.severity] },
-        ...(underTreatment ? [{ label: t('duringTreatment') }] : []),
-        ...(ofEarlierColony ? [{ label: t('earlierColony') }] : []),
-      ]}
     />
   )
 }

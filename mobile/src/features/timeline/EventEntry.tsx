@@ -2,7 +2,7 @@ import { feedAmountText, feedName } from '@broodbook/domain/feeding'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { lastDayOf, withdrawalEnd } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
-import { CHANGE_ICONS, EVENT_ICONS, useChangeText } from '@/core/events'
+import { CHANGE_ICONS, EVENT_ICONS, useChangeText, useWorkText } from '@/core/events'
 import { useFormats, useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
@@ -37,12 +37,14 @@ function useFacts(event: HiveEvent): (string | false | null)[] {
   const term = useTerms()
   const format = useFormats()
   const describeChange = useChangeText()
-  const { kind, feedType, amountKg, honeyKg, frames, lastDayOn } = event
+  const work = useWorkText()
+  const { kind, feedType, amountKg, honeyKg, frames, lastDayOn, pass } = event
 
   if (kind === 'treatment') {
     const end = withdrawalEnd(event)
     return [
       event.product,
+      pass !== null && work('series.pass', { pass, passes: event.passes ?? pass }),
       event.dose,
       lastDayOn && t('until', { date: format.dayAndMonth(lastDayOn) }),
       end > lastDayOf(event) && t('withdrawalEnds', { date: format.dayAndMonth(end) }),

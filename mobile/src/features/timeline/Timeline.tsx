@@ -4,7 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useJournalQuery } from '@/core/session'
+import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, EmptyPrompt, List, Loaded, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries, type Entry, type Filter } from './entries'
 import { EntryCard } from './EntryCard'
@@ -30,10 +30,11 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
   const format = useFormats()
   const [filter, setFilter] = useState<Filter>('all')
   const [limit, setLimit] = useState(PAGE)
+  const { miteLimits } = usePreferences()
   const query = useJournalQuery<Entry[]>(
-    ['timeline', hiveId, filter, limit],
+    ['timeline', hiveId, filter, limit, miteLimits],
     // One more than is shown, which tells whether there is another page.
-    (db) => readEntries(db, { hiveId, filter, limit: limit + 1 }),
+    (db) => readEntries(db, { hiveId, filter, limit: limit + 1, miteLimits }),
     // The list stays while its next page loads, but is never shown under another filter.
     { placeholderData: (shown, last) => (last?.queryKey.includes(filter) ? shown : last && []) },
   )

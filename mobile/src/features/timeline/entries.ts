@@ -1,19 +1,20 @@
 import type { BoxStep } from '@broodbook/domain/boxes'
-import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
+import { dayOf, startOf } from '@broodbook/domain/dates'
+import { levelOf, type MiteLevel, type MiteSetting } from '@broodbook/domain/mites'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import {
   EVENT_KINDS,
   LIMITS,
-  MAX_DROP_DAYS,
   type BoxChange,
   type HiveEvent,
   type Inspection,
+  type MiteWash,
   type Queen,
   type QueenObservation,
   type RecordType,
   type VarroaCount,
 } from '@broodbook/domain/records'
-import { overlapsCount, restrictsHarvestOn, type Treatment } from '@broodbook/domain/treatments'
+import { restrictsHarvestOn } from '@broodbook/domain/treatments'
 import {
   and,
   desc,
@@ -29,11 +30,13 @@ import {
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readBoxSteps, readRestockedAt, readTreatments } from '@/core/data'
+import { readBoxSteps, readMiteSettings } from '@/core/data'
 import {
   boxChanges,
   events,
+  hives,
   inspections,
+  miteWashes,
   queenObservations,
   queens,
   varroaCounts,
@@ -51,16 +54,13 @@ export const FILTERS = [
 
 export type Filter = (typeof FILTERS)[number]
 
+export type Count = Omit<VarroaCount, 'points'> | MiteWash
+
 export type Entry = { id: string; at: string } & (
   | { type: 'inspection'; inspection: Inspection; boxes: BoxStep; ofEarlierColony: boolean }
   | { type: 'boxChange'; change: BoxChange; boxes: BoxStep }
   | { type: 'event'; event: HiveEvent; underTreatment: boolean }
-  | {
-      type: 'count'
-      count: Omit<VarroaCount, 'points'>
-      underTreatment: boolean
-      ofEarlierColony: boolean
-    }
+  | { type: 'count'; count: Count; level: MiteLevel; ofEarlierColony: boolean }
   | { type: 'arrival' | 'end'; queen: Queen }
   | { type: 'observation'; observation: QueenObservation }
 )
@@ -69,12 +69,12 @@ interface Wanted {
   hiveId: string
   filter: Filter
   limit: number
+  miteLimits: boolean
 }
 
-interface Page extends Wanted {
+interface Page extends Wanted, MiteSetting {
   /** The instant of the oldest record that can be on the page. */
   since: string
-  treatments: Treatment[]
   restockedAt: string
 }
 
@@ -86,11 +86,11 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   event: readEvents,
   boxChange: readBoxChanges,
   varroaCount: readCounts,
+  miteWash: readWashes,
   queenObservation: readObservations,
   queen: readReigns,
   apiary: null,
   hive: null,
-  miteWash: null,
   task: null,
   chatMessage: null,
   honeyLot: null,
@@ -103,13 +103,14 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
 /** A hive's newest records, of every type or of one. */
 export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
   const since = await findPageStart(db, wanted)
-  const firstBoardIn = shiftDay(dayOf(since), -MAX_DROP_DAYS)
-  const page = {
+  const settings = await readMiteSettings(db, {
     ...wanted,
+    which: eq(hives.id, wanted.hiveId),
     since,
-    treatments: await readTreatments(db, [wanted.hiveId], firstBoardIn),
-    restockedAt: await readRestockedAt(db, wanted.hiveId),
-  }
+  })
+  const setting = settings.get(wanted.hiveId)
+  if (!setting) return []
+  const page = { ...wanted, ...setting, since }
   const readers = compact(Object.values(READERS))
   const found = await Promise.all(readers.map((read) => read(db, page)))
   return orderBy(found.flat(), ['at'], ['desc']).slice(0, wanted.limit)
@@ -129,6 +130,8 @@ async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise
     select at from ${boxChanges} where hive_id = ${hiveId} and ${shows(filter, 'boxChange')}
     union all
     select at from ${varroaCounts} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
+    union all
+    select at from ${miteWashes} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
     order by at desc limit 1 offset ${limit - 1}`)
   return last?.[0] ?? THE_BEGINNING
 }
@@ -171,7 +174,7 @@ async function readEvents(db: Db, page: Page): Promise<Entry[]> {
     event,
     underTreatment:
       event.kind === 'harvest' &&
-      page.treatments.some((one) => restrictsHarvestOn(one, dayOf(event.at))),
+      page.courses.some((one) => restrictsHarvestOn(one, dayOf(event.at))),
   }))
 }
 
@@ -180,14 +183,18 @@ async function readCounts(db: Db, page: Page): Promise<Entry[]> {
     .select(omit(getTableColumns(varroaCounts), ['points']))
     .from(varroaCounts)
     .where(onPage(page, 'varroaCount'))
-  return rows.map((count) => ({
-    type: 'count',
-    id: count.id,
-    at: count.at,
-    count,
-    underTreatment: page.treatments.some((one) => overlapsCount(one, count)),
-    ofEarlierColony: count.at < page.restockedAt,
-  }))
+  return rows.map((count) => countEntry(count, page))
+}
+
+async function readWashes(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(miteWashes).where(onPage(page, 'varroaCount'))
+  return rows.map((wash) => countEntry(wash, page))
+}
+
+function countEntry(count: Count, page: Page): Entry {
+  const { id, at } = count
+  const ofEarlierColony = at < page.restockedAt
+  return { type: 'count', id, at, count, level: levelOf(count, page), ofEarlierColony }
 }
 
 async function readObservations(db: Db, { hiveId, filter, limit }: Page): Promise<Entry[]> {

@@ -1,9 +1,7 @@
-import { dayOf, shiftDay } from '@broodbook/domain/dates'
+import { levelOf, treatedWhileIn } from '@broodbook/domain/mites'
 import { MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
-import { overlapsCount } from '@broodbook/domain/treatments'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
 import { useState, type ReactNode } from 'react'
-import { readTreatments } from '@/core/data'
 import { EVENT_ICONS } from '@/core/events'
 import {
   CountField,
@@ -16,10 +14,11 @@ import {
 import { HivePicker } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
+import { useMiteSetting } from '@/core/mites'
 import { PhotoButtons } from '@/core/photos'
-import { useJournalQuery, usePreferences } from '@/core/session'
+import { usePreferences } from '@/core/session'
 import { Button, Column, Notice, Row, Section } from '@/core/ui'
-import { countSchema, countValues, rateOf, type CountValues } from './countValues'
+import { countSchema, countValues, rateOf } from './countValues'
 import { countDraft } from './draft'
 import { PhotoCard } from './PhotoCard'
 import { PhotoGuide } from './PhotoGuide'
@@ -58,6 +57,13 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
   })
   const board = useBoard(editor, count)
   const entered = figures.safeParse(editor.values).data
+  const { at, days } = editor.values
+  const setting = useMiteSetting(editor.values.hiveId, at)
+  const level =
+    entered &&
+    setting &&
+    levelOf({ id: '', at, ...entered, ...rateOf(entered, thresholds, count) }, setting)
+  const treated = setting && treatedWhileIn({ at, days: days ?? 0 }, setting.courses)
   const marks = countMarks(board.photos)
   const photosError = editor.bind('photos').error
 
@@ -106,8 +112,8 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
         </Column>
       </Row>
       <TotalNotes values={editor.values} isPending={board.isTotalPending} />
-      {entered && <Result form={editor} rate={rateOf(entered, thresholds, count)} />}
-      <DuringTreatment {...editor.values} />
+      {level && <Result form={editor} level={level} />}
+      {treated ? <Notice icon={EVENT_ICONS.treatment} message={t(`${treated}Treatment`)} /> : null}
       <Section title={t('photos')}>
         {photosError ? <Notice status="danger" message={photosError} /> : null}
         {board.photos.length === 0 && <PhotoGuide />}
@@ -121,16 +127,4 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
       )}
     </FormScreen>
   )
-}
-
-function DuringTreatment({ hiveId, at, days }: CountValues): ReactNode {
-  const t = useText()
-  const fromDay = shiftDay(dayOf(at), -MAX_DROP_DAYS)
-  const treatments = useJournalQuery(['hiveTreatments', hiveId, fromDay], (db) =>
-    readTreatments(db, [hiveId], fromDay),
-  )
-  const isDuring = treatments.data?.some((treatment) =>
-    overlapsCount(treatment, { at, days: days ?? 0 }),
-  )
-  return isDuring && <Notice icon={EVENT_ICONS.treatment} message={t('duringTreatment')} />
 }

@@ -1,2 +1,1 @@
-export { MiteHistory } from './MiteHistory'
 export { EditCountScreen, NewCountScreen } from './screens'

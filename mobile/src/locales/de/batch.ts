@@ -2,6 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const batch: Phrases['batch'] = {
   title: 'Mehrere Völker',
+  washes: 'Bienenproben',
   labels: 'Etiketten drucken',
   when: 'Wann',
   job: {

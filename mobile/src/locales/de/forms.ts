@@ -7,6 +7,7 @@ export const forms = {
     startAfresh: 'Neu anfangen',
     saveFor: 'Für den %{date} speichern',
   },
+  higherNumber: 'Oder die Zahl eingeben',
   whichNumber: 'Was meinst du?',
   unusual: {
     title: '%{label}: %{amount}?',

@@ -24,6 +24,7 @@ export const hives: Phrases['hives'] = {
     monitoring: 'Messwerte',
     tasks: 'Aufgaben',
   },
+  recordTreatment: 'Behandlung eintragen',
   reason: {
     queenless: 'Das Volk hat keine Königin',
     chargedCells: 'Bestiftete Schwarmzellen am %{date}',

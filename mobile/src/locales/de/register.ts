@@ -11,6 +11,26 @@ export const register: Phrases['register'] = {
   },
   withdrawal: 'Wartezeit bis %{day}',
   missing: 'Es fehlt: %{fields}',
+  saveFor: {
+    one: 'Für %{count} Volk speichern',
+    other: 'Für %{count} Völker speichern',
+  },
+  moreDetails: 'Weitere Angaben',
+  otherPasses: {
+    title: 'Auch für die anderen Durchgänge',
+    detail: 'Ergänzt nur, was dort fehlt',
+  },
+  wholeEntry: 'Ganzen Eintrag öffnen',
+  keeper: {
+    title: 'Deine Angaben',
+    empty: 'Name, Anschrift und Registriernummer für den Ausdruck',
+    name: 'Name',
+    address: 'Anschrift',
+  },
+  marks: {
+    title: 'Fehlende Angaben markieren',
+    detail: 'Die das EU-Recht verlangt',
+  },
   csv: 'CSV',
   pdf: 'PDF teilen',
   empty: {

@@ -43,6 +43,11 @@ export const settings: Phrases['settings'] = {
     moderate: 'Mittel ab',
     high: 'Hoch über',
     unit: 'Milben pro Tag',
+    limits: {
+      title: 'Grenzen je Monat',
+      detail:
+        'Richtwerte für gemäßigtes Klima. Eine Zählung über der Monatsgrenze braucht Aufmerksamkeit.',
+    },
     belowModerate: 'Darf nicht unter der mittleren Schwelle liegen',
   },
   diagnostics: 'Die letzten Fehler, ohne deine Einträge',

@@ -35,6 +35,12 @@ export const taskParts: Phrases['taskParts'] = {
   },
   tick: 'Erledigt: %{title}',
   done: 'Erledigt · %{when}',
+  noPass: 'Kein Durchgang eingetragen · %{when}',
+  undoPass: {
+    title: 'Diesen Durchgang löschen?',
+    message:
+      'Er verschwindet aus dem Verlauf seiner Völker und aus dem Bestandsbuch. Seine Aufgabe ist wieder offen.',
+  },
   completed: '„%{title}“ ist erledigt',
   inDays: { one: 'Morgen', other: 'In %{count} Tagen' },
   common: {

@@ -33,8 +33,10 @@ export const timeline: Phrases['timeline'] = {
   unfitHarvest: 'In Behandlung oder Wartezeit',
   mites: { one: '%{count} Milbe', other: '%{count} Milben' },
   drop: { one: '%{mites} an %{count} Tag', other: '%{mites} in %{count} Tagen' },
-  rate: '%{rate} pro Tag · %{severity}',
-  duringTreatment: 'Während einer Behandlung',
+  wash: {
+    one: '%{mites} auf %{count} Biene',
+    other: '%{mites} auf %{count} Bienen',
+  },
   queen: {
     arrival: 'Neue Königin',
     end: 'Königin ausgetragen',

@@ -13,6 +13,8 @@ export const varroa: Phrases['varroa'] = {
   proposal:
     'Das ist ein Vorschlag. Gemüll kann wie Milben aussehen, prüfe sie also vor dem Speichern.',
   duringTreatment: 'Während einer Behandlung gezählt. Dann fallen weit mehr Milben als sonst.',
+  afterTreatment:
+    'Die Einlage lag in den 14 Tagen nach einer Behandlung. Da fallen noch mehr Milben als sonst.',
   noBoard: 'Keine Einlage erkannt – bitte bei gleichmäßigem Licht neu aufnehmen',
   tooManyMarks:
     'Eine Zählung fasst höchstens %{count} Markierungen. Entferne ein Foto und tippe die Summe ein.',
@@ -82,13 +84,6 @@ export const varroa: Phrases['varroa'] = {
     task: 'Aufgabe für morgen anlegen',
     flagNote: 'Hoher Milbenfall',
     taskTitle: 'Über eine Varroabehandlung entscheiden',
-  },
-  history: {
-    title: 'Milbenfall · 12 Monate',
-    series: 'Milben pro Tag',
-    add: 'Milben zählen',
-    empty:
-      'Keine Zählung im letzten Jahr. Schiebe für ein paar Tage die Bodeneinlage ein und zähle, was gefallen ist.',
   },
   delete: {
     action: 'Zählung löschen',

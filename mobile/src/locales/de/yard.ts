@@ -17,7 +17,8 @@ export const yard: Phrases['yard'] = {
     days: '%{count} T.',
     months: '%{count} Mon.',
   },
+  treated: 'beh.',
   legend:
-    'Jeder Wert ist der zuletzt erfasste: Waben, Honigräume (HR), Milben pro Tag und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
+    'Jeder Wert ist der zuletzt erfasste: Waben, Honigräume (HR), Milben pro Tag (oder % aus einer Bienenprobe) und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
   gone: 'Eingegangen, verkauft oder vereinigt',
 }

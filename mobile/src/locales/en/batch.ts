@@ -1,5 +1,6 @@
 export const batch = {
   title: 'Many hives at once',
+  washes: 'Mite washes',
   labels: 'Print labels',
   when: 'When',
   job: {

@@ -7,6 +7,7 @@ export const forms = {
     startAfresh: 'Start afresh',
     saveFor: 'Save it for %{date}',
   },
+  higherNumber: 'Or type the number',
   whichNumber: 'Which do you mean?',
   unusual: {
     title: '%{label}: %{amount}?',

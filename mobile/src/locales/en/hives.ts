@@ -22,6 +22,7 @@ export const hives = {
     monitoring: 'Monitoring',
     tasks: 'Tasks',
   },
+  recordTreatment: 'Record a treatment',
   reason: {
     queenless: 'The colony has no queen',
     chargedCells: 'Charged queen cells on %{date}',

@@ -9,6 +9,26 @@ export const register = {
   },
   withdrawal: 'withdrawal until %{day}',
   missing: 'Missing: %{fields}',
+  saveFor: {
+    one: 'Save for %{count} hive',
+    other: 'Save for %{count} hives',
+  },
+  moreDetails: 'More details',
+  otherPasses: {
+    title: 'Also for the other passes',
+    detail: 'Fills in only what they lack',
+  },
+  wholeEntry: 'Open the whole entry',
+  keeper: {
+    title: 'Your details',
+    empty: 'Name, address and registration number, for the printed register',
+    name: 'Name',
+    address: 'Address',
+  },
+  marks: {
+    title: 'Mark missing details',
+    detail: 'Those that EU law asks for',
+  },
   csv: 'CSV',
   pdf: 'Share PDF',
   empty: {

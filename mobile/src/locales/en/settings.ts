@@ -40,6 +40,10 @@ export const settings = {
     moderate: 'Moderate from',
     high: 'High above',
     unit: 'mites a day',
+    limits: {
+      title: 'Limits for each month',
+      detail: 'Guidance for temperate climates. A count above its month’s limit needs attention.',
+    },
     belowModerate: 'This cannot be below the moderate threshold',
   },
   diagnostics: 'Recent errors, without your records',

@@ -28,6 +28,12 @@ export const taskParts = {
   },
   tick: 'Done: %{title}',
   done: 'Done · %{when}',
+  noPass: 'No pass recorded · %{when}',
+  undoPass: {
+    title: 'Delete this pass?',
+    message:
+      'It leaves its hives’ timelines and the medicine register, and its task is open again.',
+  },
   completed: '“%{title}” is done',
   inDays: { one: 'Tomorrow', other: 'In %{count} days' },
   common: {

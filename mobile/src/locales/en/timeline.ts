@@ -30,8 +30,10 @@ export const timeline = {
   unfitHarvest: 'During treatment or withdrawal',
   mites: { one: '%{count} mite', other: '%{count} mites' },
   drop: { one: '%{mites} in %{count} day', other: '%{mites} in %{count} days' },
-  rate: '%{rate} a day · %{severity}',
-  duringTreatment: 'During a treatment',
+  wash: {
+    one: '%{mites} on %{count} bee',
+    other: '%{mites} in %{count} bees',
+  },
   queen: {
     arrival: 'New queen',
     end: 'Queen ended',

@@ -10,6 +10,8 @@ export const varroa = {
   marked: { one: '%{count} mite marked', other: '%{count} mites marked' },
   proposal: 'This is a proposal. Specks can pass for mites, so look them over before you save.',
   duringTreatment: 'Counted during a treatment, when far more mites fall than usual.',
+  afterTreatment:
+    'The board was in within 14 days after a treatment, when more mites still fall than usual.',
   noBoard: 'No board detected — retake in even light',
   tooManyMarks: 'A count holds at most %{count} marks. Remove a photo and type the total.',
   lacks: {
@@ -76,13 +78,6 @@ export const varroa = {
     task: 'Add a task for tomorrow',
     flagNote: 'High mite drop',
     taskTitle: 'Decide on a varroa treatment',
-  },
-  history: {
-    title: 'Mite drop · 12 months',
-    series: 'Mites a day',
-    add: 'Count mites',
-    empty:
-      'No count in the last year. Slide a board under the hive for a few days, then count what fell.',
   },
   delete: {
     action: 'Delete count',

@@ -15,7 +15,8 @@ export const yard = {
     days: '%{count} d',
     months: '%{count} mo',
   },
+  treated: 'treated',
   legend:
-    'Each figure is the last that was checked: frames, supers, mites a day and weight. One older than %{count} days shows its age.',
+    'Each figure is the last that was checked: frames, supers, mites a day (or % from a wash) and weight. One older than %{count} days shows its age.',
   gone: 'Dead, sold or merged',
 }

@@ -2,6 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const batch: Phrases['batch'] = {
   title: 'Varias colmenas',
+  washes: 'Muestras de abejas',
   labels: 'Imprimir etiquetas',
   when: 'Cuándo',
   job: {

@@ -7,6 +7,7 @@ export const forms = {
     startAfresh: 'Empezar de nuevo',
     saveFor: 'Guardar con fecha %{date}',
   },
+  higherNumber: 'O escribe el número',
   whichNumber: '¿Qué quieres decir?',
   unusual: {
     title: '%{label}: ¿%{amount}?',

@@ -24,6 +24,7 @@ export const hives: Phrases['hives'] = {
     monitoring: 'Mediciones',
     tasks: 'Tareas',
   },
+  recordTreatment: 'Registrar un tratamiento',
   reason: {
     queenless: 'La colonia no tiene reina',
     chargedCells: 'Realeras con cría el %{date}',

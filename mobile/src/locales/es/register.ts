@@ -11,6 +11,26 @@ export const register: Phrases['register'] = {
   },
   withdrawal: 'espera hasta el %{day}',
   missing: 'Falta: %{fields}',
+  saveFor: {
+    one: 'Guardar en %{count} colmena',
+    other: 'Guardar en %{count} colmenas',
+  },
+  moreDetails: 'Más datos',
+  otherPasses: {
+    title: 'También en las demás aplicaciones',
+    detail: 'Solo completa lo que les falta',
+  },
+  wholeEntry: 'Abrir la entrada completa',
+  keeper: {
+    title: 'Tus datos',
+    empty: 'Nombre, dirección y número de registro, para el documento impreso',
+    name: 'Nombre',
+    address: 'Dirección',
+  },
+  marks: {
+    title: 'Marcar los datos que faltan',
+    detail: 'Los que exige la normativa de la UE',
+  },
   csv: 'CSV',
   pdf: 'Compartir PDF',
   empty: {

@@ -43,6 +43,11 @@ export const settings: Phrases['settings'] = {
     moderate: 'Moderada desde',
     high: 'Alta con más de',
     unit: 'ácaros al día',
+    limits: {
+      title: 'Límites de cada mes',
+      detail:
+        'Orientativos, para climas templados. Un recuento por encima del límite de su mes requiere atención.',
+    },
     belowModerate: 'No puede ser menor que el umbral moderado',
   },
   diagnostics: 'Errores recientes, sin tus registros',

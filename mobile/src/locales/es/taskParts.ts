@@ -35,6 +35,12 @@ export const taskParts: Phrases['taskParts'] = {
   },
   tick: 'Hecha: %{title}',
   done: 'Hecha · %{when}',
+  noPass: 'Sin aplicación registrada · %{when}',
+  undoPass: {
+    title: '¿Eliminar esta aplicación?',
+    message:
+      'Desaparece del historial de sus colmenas y del registro de tratamientos, y su tarea vuelve a abrirse.',
+  },
   completed: 'Tarea «%{title}» hecha',
   inDays: { one: 'Mañana', other: 'En %{count} días' },
   common: {

@@ -32,8 +32,10 @@ export const timeline: Phrases['timeline'] = {
   unfitHarvest: 'Durante tratamiento o espera',
   mites: { one: '%{count} ácaro', other: '%{count} ácaros' },
   drop: { one: '%{mites} en %{count} día', other: '%{mites} en %{count} días' },
-  rate: '%{rate} al día · %{severity}',
-  duringTreatment: 'Durante un tratamiento',
+  wash: {
+    one: '%{mites} en %{count} abeja',
+    other: '%{mites} en %{count} abejas',
+  },
   queen: {
     arrival: 'Nueva reina',
     end: 'Baja de la reina',

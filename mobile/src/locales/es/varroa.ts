@@ -13,6 +13,8 @@ export const varroa: Phrases['varroa'] = {
   proposal:
     'Es una propuesta. Los restos pueden parecer ácaros, así que revísalos antes de guardar.',
   duringTreatment: 'Contado durante un tratamiento, cuando caen muchos más ácaros de lo normal.',
+  afterTreatment:
+    'La bandeja estuvo puesta en los 14 días tras un tratamiento, cuando aún caen más ácaros de lo normal.',
   noBoard: 'No se detecta la bandeja — repite la foto con luz uniforme',
   tooManyMarks: 'Un conteo admite como máximo %{count} marcas. Quita una foto y escribe el total.',
   lacks: {
@@ -79,13 +81,6 @@ export const varroa: Phrases['varroa'] = {
     task: 'Añadir una tarea para mañana',
     flagNote: 'Caída alta de varroa',
     taskTitle: 'Decidir un tratamiento contra la varroa',
-  },
-  history: {
-    title: 'Caída de varroa · 12 meses',
-    series: 'Ácaros al día',
-    add: 'Contar ácaros',
-    empty:
-      'Ningún conteo en el último año. Pon una bandeja bajo la colmena unos días y cuenta lo que haya caído.',
   },
   delete: {
     action: 'Eliminar conteo',

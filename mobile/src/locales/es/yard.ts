@@ -17,7 +17,8 @@ export const yard: Phrases['yard'] = {
     days: '%{count} d',
     months: '%{count} m.',
   },
+  treated: 'tratada',
   legend:
-    'Cada cifra es la última comprobada: cuadros, alzas, ácaros al día y peso. Si tiene más de %{count} días, se indica su antigüedad.',
+    'Cada cifra es la última comprobada: cuadros, alzas, ácaros al día (o % de una muestra) y peso. Si tiene más de %{count} días, se indica su antigüedad.',
   gone: 'Muertas, vendidas o fusionadas',
 }

@@ -2,6 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const batch: Phrases['batch'] = {
   title: 'Plusieurs ruches',
+  washes: 'Échantillons d’abeilles',
   labels: 'Imprimer des étiquettes',
   when: 'Quand',
   job: {

@@ -7,6 +7,7 @@ export const forms = {
     startAfresh: 'Recommencer',
     saveFor: 'Enregistrer pour le %{date}',
   },
+  higherNumber: 'Ou saisissez le nombre',
   whichNumber: 'Que voulez-vous dire ?',
   unusual: {
     title: '%{label} : %{amount} ?',

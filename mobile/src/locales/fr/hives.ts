@@ -24,6 +24,7 @@ export const hives: Phrases['hives'] = {
     monitoring: 'Mesures',
     tasks: 'Tâches',
   },
+  recordTreatment: 'Noter un traitement',
   reason: {
     queenless: 'La colonie n’a pas de reine',
     chargedCells: 'Cellules royales occupées le %{date}',

@@ -11,6 +11,26 @@ export const register: Phrases['register'] = {
   },
   withdrawal: 'attente jusqu’au %{day}',
   missing: 'Il manque : %{fields}',
+  saveFor: {
+    one: 'Enregistrer pour %{count} ruche',
+    other: 'Enregistrer pour %{count} ruches',
+  },
+  moreDetails: 'Autres informations',
+  otherPasses: {
+    title: 'Aussi pour les autres passages',
+    detail: 'Ne complète que ce qui leur manque',
+  },
+  wholeEntry: 'Ouvrir toute la fiche',
+  keeper: {
+    title: 'Vos coordonnées',
+    empty: 'Nom, adresse et numéro d’apiculteur, pour le registre imprimé',
+    name: 'Nom',
+    address: 'Adresse',
+  },
+  marks: {
+    title: 'Signaler ce qui manque',
+    detail: 'Ce qu’exige le droit de l’UE',
+  },
   csv: 'CSV',
   pdf: 'Partager le PDF',
   empty: {

@@ -43,6 +43,11 @@ export const settings: Phrases['settings'] = {
     moderate: 'Modérée dès',
     high: 'Forte au-delà de',
     unit: 'varroas par jour',
+    limits: {
+      title: 'Seuils de chaque mois',
+      detail:
+        'Repères pour les climats tempérés. Un comptage au-dessus du seuil de son mois est à surveiller.',
+    },
     belowModerate: 'Ne peut pas être inférieur au seuil modéré',
   },
   diagnostics: 'Les erreurs récentes, sans vos données',

@@ -35,6 +35,11 @@ export const taskParts: Phrases['taskParts'] = {
   },
   tick: 'Terminée : %{title}',
   done: 'Terminée · %{when}',
+  noPass: 'Aucun passage noté · %{when}',
+  undoPass: {
+    title: 'Supprimer ce passage ?',
+    message: 'Il disparaît de l’historique de ses ruches et du registre, et sa tâche est rouverte.',
+  },
   completed: 'Tâche « %{title} » terminée',
   inDays: { one: 'Demain', other: 'Dans %{count} jours' },
   common: {

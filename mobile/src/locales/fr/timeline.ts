@@ -32,8 +32,10 @@ export const timeline: Phrases['timeline'] = {
   unfitHarvest: 'Pendant traitement ou attente',
   mites: { one: '%{count} varroa', other: '%{count} varroas' },
   drop: { one: '%{mites} en %{count} jour', other: '%{mites} en %{count} jours' },
-  rate: '%{rate} par jour · %{severity}',
-  duringTreatment: 'Pendant un traitement',
+  wash: {
+    one: '%{mites} sur %{count} abeille',
+    other: '%{mites} sur %{count} abeilles',
+  },
   queen: {
     arrival: 'Nouvelle reine',
     end: 'Fin de la reine',

@@ -14,6 +14,8 @@ export const varroa: Phrases['varroa'] = {
     'C’est une proposition. Des débris peuvent passer pour des varroas : vérifiez avant d’enregistrer.',
   duringTreatment:
     'Compté pendant un traitement, quand il tombe bien plus de varroas que d’habitude.',
+  afterTreatment:
+    'Le lange était en place dans les 14 jours après un traitement, quand la chute reste plus forte que d’habitude.',
   noBoard: 'Aucun lange détecté — reprenez la photo sous une lumière uniforme',
   tooManyMarks:
     'Un comptage contient au plus %{count} marques. Retirez une photo et saisissez le total.',
@@ -83,13 +85,6 @@ export const varroa: Phrases['varroa'] = {
     task: 'Ajouter une tâche pour demain',
     flagNote: 'Forte chute de varroas',
     taskTitle: 'Décider d’un traitement contre le varroa',
-  },
-  history: {
-    title: 'Chute de varroas · 12 mois',
-    series: 'Varroas par jour',
-    add: 'Compter les varroas',
-    empty:
-      'Aucun comptage depuis un an. Glissez un lange sous la ruche quelques jours, puis comptez ce qui est tombé.',
   },
   delete: {
     action: 'Supprimer le comptage',

@@ -17,7 +17,8 @@ export const yard: Phrases['yard'] = {
     days: '%{count} j',
     months: '%{count} mois',
   },
+  treated: 'traitée',
   legend:
-    'Chaque valeur est la dernière relevée : cadres, hausses, varroas par jour et poids. Au-delà de %{count} jours, son âge est indiqué.',
+    'Chaque valeur est la dernière relevée : cadres, hausses, varroas par jour (ou % d’un échantillon) et poids. Au-delà de %{count} jours, son âge est indiqué.',
   gone: 'Mortes, vendues ou réunies',
 }

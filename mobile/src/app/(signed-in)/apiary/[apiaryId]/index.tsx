@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { Contained } from '@/core/ui'
 import { ApiaryScreen } from '@/features/apiaries'
 import { SelectionActions, YardWorkButton } from '@/features/batch'
+import { YardMitesCard } from '@/features/mites'
 import { StartRoundButton } from '@/features/rounds'
 import { ApiaryTasks } from '@/features/tasks'
 import { WeatherPanel } from '@/features/weather'
@@ -19,7 +20,12 @@ export default function ApiaryRoute(): ReactNode {
           <WeatherPanel apiary={apiary} />
         </Contained>
       )}
-      below={() => <ApiaryTasks apiaryId={apiaryId} />}
+      below={() => (
+        <>
+          <YardMitesCard apiaryId={apiaryId} />
+          <ApiaryTasks apiaryId={apiaryId} />
+        </>
+      )}
       actions={<YardWorkButton apiaryId={apiaryId} />}
       mainAction={<StartRoundButton apiaryId={apiaryId} />}
       actionsFor={(hiveIds) => <SelectionActions apiaryId={apiaryId} hiveIds={hiveIds} />}

@@ -6,10 +6,10 @@ import { HiveMonitoring } from '@/features/devices'
 import { AddEventButton, TreatmentNotice } from '@/features/events'
 import { HiveScreen, type HiveTab } from '@/features/hives'
 import { AddInspectionButton } from '@/features/inspections'
+import { HiveMites } from '@/features/mites'
 import { QueenAndColony } from '@/features/queens'
 import { HiveTasks } from '@/features/tasks'
 import { Timeline } from '@/features/timeline'
-import { MiteHistory } from '@/features/varroa'
 
 export { ErrorBoundary } from '@/core/ui'
 
@@ -38,7 +38,7 @@ export default function HiveRoute(): ReactNode {
             <HiveMonitoring hiveId={hiveId} findings={<StrengthChart hiveId={hiveId} />} />
           </Contained>
           <Contained>
-            <MiteHistory hiveId={hiveId} />
+            <HiveMites hiveId={hiveId} />
           </Contained>
         </Page>
       }

@@ -1,0 +1,3 @@
+export * from './LevelChips'
+export * from './useMiteSetting'
+export * from './useMiteWording'

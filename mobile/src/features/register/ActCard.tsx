@@ -1,0 +1,62 @@
+import { dotted } from '@broodbook/domain/language'
+import { colonyName, legalFieldName, type RegisterAct } from '@broodbook/domain/register'
+import { uniq } from 'es-toolkit/array/uniq'
+import { router } from 'expo-router'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+import { useNameList, useWorkText } from '@/core/events'
+import { useFormats } from '@/core/i18n'
+import { routes } from '@/core/navigation'
+import { usePreferences } from '@/core/session'
+import { Card, Column, IconLine, Row, Text } from '@/core/ui'
+import { useRegisterWords, useText } from './useText'
+
+const MAX_NAMES = 20
+
+export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
+  const t = useText()
+  const say = useRegisterWords()
+  const work = useWorkText()
+  const format = useFormats()
+  const namesOf = useNameList(MAX_NAMES)
+  const { locale } = usePreferences()
+  const { pass, passes } = first
+  const lacking = missing.map((field) => legalFieldName(field, locale)).join(', ')
+  const route = lacking
+    ? routes.completeTreatment(first.id)
+    : routes.event(first.id, { complete: '1' })
+  // A hive's entry may have been corrected alone.
+  const durations = uniq(entries.map(({ durationDays }) => say('days', { count: durationDays })))
+  const lastEnd = entries
+    .flatMap(({ withdrawalEndsOn }) => withdrawalEndsOn ?? [])
+    .sort()
+    .at(-1)
+
+  return (
+    <Card attention={lacking !== ''} onPress={() => router.navigate(route)}>
+      <Column gap="hair">
+        <Row justify="space-between" gap="hair" wrap>
+          <Text kind="strong">{first.product}</Text>
+          <Text kind="small" tone="inkQuiet">
+            {format.dayAndMonth(first.firstDayOn)}
+          </Text>
+        </Row>
+        <Text kind="small">
+          {namesOf(entries.map((entry) => ({ name: colonyName(entry, locale) })))}
+        </Text>
+        <Text kind="small" tone="inkSoft">
+          {dotted(
+            first.place.name,
+            pass ? work('series.pass', { pass, passes: passes ?? pass }) : durations.join(' / '),
+            lastEnd && t('withdrawal', { day: format.dayAndMonth(lastEnd) }),
+          )}
+        </Text>
+      </Column>
+      {lacking !== '' && (
+        <IconLine icon={TriangleAlert} tone="attention">
+          {t('missing', { fields: lacking })}
+        </IconLine>
+      )}
+    </Card>
+  )
+}
