@@ -2,9 +2,9 @@ import { describeBoxes } from '../boxes'
 import { feedAmountText, feedName } from '../feeding'
 import type { Visit } from '../inspections'
 import { dotted, formatsFor, terms, type FormatOptions } from '../language'
-import type { BoxChange, Hive, HiveEvent, Queen, VarroaCount } from '../records'
+import { miteWording, type MiteLevel } from '../mites'
+import type { BoxChange, Hive, HiveEvent, Queen } from '../records'
 import type { Season } from '../season'
-import { cardPhrases } from './phrases'
 
 /** One hive's records of one season. */
 export interface SeasonCard {
@@ -14,7 +14,7 @@ export interface SeasonCard {
   visits: Visit[]
   events: HiveEvent[]
   boxChanges: BoxChange[]
-  counts: Pick<VarroaCount, 'at' | 'perDay'>[]
+  counts: MiteLevel[]
 }
 
 /** What stands on a card between its visits. */
@@ -27,7 +27,7 @@ export function linesOf(
   { events, boxChanges, counts }: SeasonCard,
   options: FormatOptions,
 ): Line[] {
-  const t = cardPhrases[options.locale]
+  const say = miteWording(options.locale)
   const term = terms[options.locale]
   const format = formatsFor(options)
 
@@ -49,12 +49,9 @@ export function linesOf(
       at: change.at,
       text: dotted(term('record.boxChange'), describeBoxes(change, options.locale), change.note),
     })),
-    ...counts.map(({ at, perDay }) => ({
-      at,
-      text: dotted(
-        term('record.varroaCount'),
-        t('perDay', { rate: format.number(perDay, { min: 1 }) }),
-      ),
+    ...counts.map((level) => ({
+      at: level.at,
+      text: dotted(term(`record.${level.type}`), say.amount(level), say.remark(level)),
     })),
   ]
 }

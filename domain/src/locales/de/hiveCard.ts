@@ -4,5 +4,4 @@ export const hiveCard: Phrases['hiveCard'] = {
   title: 'Stockkarte',
   date: 'Datum',
   remarks: 'Befunde und Notizen',
-  perDay: '%{rate} pro Tag',
 }

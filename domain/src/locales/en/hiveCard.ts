@@ -2,5 +2,4 @@ export const hiveCard = {
   title: 'Hive card',
   date: 'Date',
   remarks: 'Signs and notes',
-  perDay: '%{rate} a day',
 }

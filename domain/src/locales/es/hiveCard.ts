@@ -4,5 +4,4 @@ export const hiveCard: Phrases['hiveCard'] = {
   title: 'Ficha de colmena',
   date: 'Fecha',
   remarks: 'Signos y notas',
-  perDay: '%{rate} al día',
 }

@@ -4,5 +4,4 @@ export const hiveCard: Phrases['hiveCard'] = {
   title: 'Fiche de ruche',
   date: 'Date',
   remarks: 'Signes et notes',
-  perDay: '%{rate} par jour',
 }

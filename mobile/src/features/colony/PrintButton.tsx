@@ -18,7 +18,9 @@ export function PrintButton({ hiveId }: { hiveId: string }): ReactNode {
   const [offered, setOffered] = useState<Season[] | null>(null)
 
   async function printCard(season: Season): Promise<void> {
-    const card = await journal.read((db) => readSeasonCard(db, hiveId, season))
+    const card = await journal.read((db) =>
+      readSeasonCard(db, hiveId, season, preferences.miteLimits),
+    )
     const { sentence } = await readCaveat()
     await printer.print({
       ...CARD_PAPER,

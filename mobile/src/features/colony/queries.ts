@@ -1,16 +1,25 @@
 import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
 import { fromVisitToVisit, VISITS_ON_CARD, type SeasonCard } from '@broodbook/domain/hiveCard'
 import type { Visit } from '@broodbook/domain/inspections'
+import { levelsOf, type MiteLevel } from '@broodbook/domain/mites'
 import type { Inspection } from '@broodbook/domain/records'
 import { hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
 import { and, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import { asVisits, findPlacedHive, readApiaries, readLastVisits } from '@/core/data'
+import {
+  asVisits,
+  findPlacedHive,
+  readApiaries,
+  readLastVisits,
+  readMiteSettings,
+} from '@/core/data'
 import {
   boxChanges,
   events,
   findRecord,
+  hives,
   inspections,
+  miteWashes,
   queens,
   RecordGone,
   varroaCounts,
@@ -59,7 +68,37 @@ function inSeason(
   )
 }
 
-export async function readSeasonCard(db: Db, hiveId: string, season: Season): Promise<SeasonCard> {
+async function readLevels(
+  db: Db,
+  hiveId: string,
+  season: Season,
+  miteLimits: boolean,
+): Promise<MiteLevel[]> {
+  const counts = [
+    ...(await db
+      .select()
+      .from(varroaCounts)
+      .where(inSeason(varroaCounts, hiveId, season))),
+    ...(await db
+      .select()
+      .from(miteWashes)
+      .where(inSeason(miteWashes, hiveId, season))),
+  ]
+  const query = {
+    which: eq(hives.id, hiveId),
+    since: startOf(season.from).toISOString(),
+    miteLimits,
+  }
+  const setting = (await readMiteSettings(db, query)).get(hiveId)
+  return setting ? levelsOf(counts, setting) : []
+}
+
+export async function readSeasonCard(
+  db: Db,
+  hiveId: string,
+  season: Season,
+  miteLimits: boolean,
+): Promise<SeasonCard> {
   const hive = await findPlacedHive(db, hiveId)
   if (!hive) throw new RecordGone()
   const reigned = and(
@@ -85,10 +124,7 @@ export async function readSeasonCard(db: Db, hiveId: string, season: Season): Pr
       .select()
       .from(boxChanges)
       .where(inSeason(boxChanges, hiveId, season)),
-    counts: await db
-      .select({ at: varroaCounts.at, perDay: varroaCounts.perDay })
-      .from(varroaCounts)
-      .where(inSeason(varroaCounts, hiveId, season)),
+    counts: await readLevels(db, hiveId, season, miteLimits),
   }
 }
 
