@@ -13,7 +13,8 @@ type RowOf<F extends Fields> = {
 
 /**
  * Selects fields as one column of JSON, for a query over every hive. With no JIT, Drizzle takes
- * longer over each cell than SQLite does to find it. A boolean comes back as 0 or 1.
+ * longer over each cell than SQLite does to find it. A boolean comes back as 0 or 1, and the JSON
+ * of a subquery as text, unless they go through `json()`.
  */
 export function asJson<F extends Fields>(fields: F): { row: SQL<RowOf<F>> } {
   const pairs = Object.entries(fields).map(([name, field]) => sql`${name}, ${field}`)

@@ -2,6 +2,7 @@ import { addSupers, UNKNOWN_BOXES, type Boxes, type BoxKind } from '@broodbook/d
 import type { Figure, Figures } from '@broodbook/domain/figures'
 import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { boxChanges, hives, inspections, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { restockedAt } from './lives'
 
 type BoxFigures = Pick<Figures, BoxKind>
@@ -19,9 +20,9 @@ function lastCount(what: SQL, kind: BoxKind, before: string): SQL {
 
 function supersAddedSinceCount(before: string): SQL<Figure[]> {
   const countedAt = lastCount(sql`at`, 'supers', before)
-  return sql`(select json_group_array(json_object('value', supers_added, 'at', at) order by at, id)
+  return sql`json((select json_group_array(json_object('value', supers_added, 'at', at) order by at, id)
     from ${boxChanges} where hive_id = hives.id and supers_added is not null
-      and at > coalesce(${countedAt}, '') and at < ${before})`.mapWith(JSON.parse)
+      and at > coalesce(${countedAt}, '') and at < ${before}))`
 }
 
 /** Each hive's boxes, with the time of the last record of them. */
@@ -31,20 +32,22 @@ export async function readBoxFigures(
   before = END_OF_TIME,
 ): Promise<Map<string, BoxFigures>> {
   const counted = (kind: BoxKind): SQL<Figure | null> =>
-    lastCount(sql`json_object('value', value, 'at', at)`, kind, before).mapWith(JSON.parse)
+    sql`json(${lastCount(sql`json_object('value', value, 'at', at)`, kind, before)})`
   const rows = await db
-    .select({
-      id: hives.id,
-      since: restockedAt(sql`hives.id`, before),
-      broodBoxes: counted('broodBoxes'),
-      supers: counted('supers'),
-      added: supersAddedSinceCount(before),
-    })
+    .select(
+      asJson({
+        id: hives.id,
+        since: restockedAt(sql`hives.id`, before),
+        broodBoxes: counted('broodBoxes'),
+        supers: counted('supers'),
+        added: supersAddedSinceCount(before),
+      }),
+    )
     .from(hives)
     .where(which)
 
   return new Map(
-    rows.map((row) => {
+    rows.map(({ row }) => {
       const ofThisColony = (figure: Figure | null): Figure | null =>
         figure && figure.at >= row.since ? figure : null
       const supers = row.added.filter(ofThisColony).reduce(withAdded, ofThisColony(row.supers))

@@ -3,6 +3,7 @@ import type { Figure, Figures } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { hives, inspections, readings, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { readBoxFigures } from './boxes'
 import { restockedAt } from './lives'
 import { readLatestMites } from './mites'
@@ -10,9 +11,9 @@ import { readNewestReadings } from './newestReadings'
 import { whileCalibrated } from './scales'
 
 function lastChecked(column: SQLiteColumn): SQL<Figure | null> {
-  return sql`(select json_object('value', ${column}, 'at', at) from ${inspections}
+  return sql`json((select json_object('value', ${column}, 'at', at) from ${inspections}
     where hive_id = hives.id and ${column} is not null
-    order by at desc, id desc limit 1)`.mapWith(JSON.parse)
+    order by at desc, id desc limit 1))`
 }
 
 /** The figures of each hive's present colony, by its id. `which` is a condition on the hives table. */
@@ -22,7 +23,7 @@ export async function readFigures(
   miteLimits = true,
 ): Promise<Map<string, Figures>> {
   const rows = await db
-    .select({
+    .select(asJson({
       id: hives.id,
       since: restockedAt(sql`hives.id`),
       visitedAt: sql<string | null>`(select max(at) from ${inspections} where hive_id = hives.id)`,
@@ -30,7 +31,7 @@ export async function readFigures(
       brood: lastChecked(inspections.framesOfBrood),
       stores: lastChecked(inspections.framesOfStores),
       weight: lastChecked(inspections.weightKg),
-    })
+}))
     .from(hives)
     .where(which)
   const boxes = await readBoxFigures(db, which)
@@ -38,7 +39,7 @@ export async function readFigures(
   const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
 
   return new Map(
-    rows.map((row): [string, Figures] => {
+    rows.map(({ row }): [string, Figures] => {
       const ofThisColony = (figure: Figure | null): Figure | null =>
         figure && figure.at >= row.since ? figure : null
       const figures = {

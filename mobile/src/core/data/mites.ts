@@ -15,8 +15,10 @@ import { hemisphereAt, type Hemisphere } from '@broodbook/domain/season'
 import { and, eq, getTableColumns, gte, inArray, sql, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { uniq } from 'es-toolkit/array/uniq'
+import { memoize } from 'es-toolkit/function/memoize'
 import { pick } from 'es-toolkit/object/pick'
 import { apiaries, events, hives, miteWashes, varroaCounts, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { readTreatments, type GivenTreatment } from './events'
 import { restockedAt } from './lives'
 
@@ -43,8 +45,8 @@ async function readPlaces(
   which?: SQL,
 ): Promise<{ id: string; hemisphere: Hemisphere; restockedAt: string }[]> {
   const everyApiary = await db.select({ lat: apiaries.lat }).from(apiaries)
-  const rows = await db
-    .select({ id: hives.id, lat: apiaries.lat, restockedAt: restockedAt(hives.id) })
+  const found = await db
+    .select(asJson({ id: hives.id, lat: apiaries.lat, restockedAt: restockedAt(hives.id) }))
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
@@ -57,6 +59,8 @@ export async function readMiteSettings(
   { which, since, miteLimits }: MiteQuery,
 ): Promise<Map<string, HiveMiteSetting & { restockedAt: string }>> {
   const places = await readPlaces(db, which)
+  const rows = found.map(({ row }) => row)
+  const hemisphereOfLat = memoize((lat: number | null) => hemisphereAt({ lat }, everyApiary))
   const fromDay = shiftDay(dayOf(since), -MAX_DROP_DAYS - DAYS_UNTIL_NATURAL)
   const given = await readTreatments(
     db,
@@ -82,16 +86,16 @@ async function readCounts(
   // A cross join makes SQLite go hive by hive, and never through years of counts.
   return [
     ...(await db
-      .select(pick(getTableColumns(varroaCounts), board))
+      .select(asJson(pick(getTableColumns(varroaCounts), board)))
       .from(hives)
       .crossJoin(varroaCounts)
       .where(ofColony(varroaCounts))),
     ...(await db
-      .select(pick(getTableColumns(miteWashes), wash))
+      .select(asJson(pick(getTableColumns(miteWashes), wash)))
       .from(hives)
       .crossJoin(miteWashes)
       .where(ofColony(miteWashes))),
-  ]
+  ].map(({ row }) => row)
 }
 
 async function judge(db: Db, counts: Count[], query: MiteQuery): Promise<Map<string, ColonyMites>> {

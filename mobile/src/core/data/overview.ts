@@ -15,6 +15,7 @@ import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
 import { isOpenTask } from './openTasks'
@@ -55,29 +56,31 @@ function newestInspection(where: SQL): SQL {
 
 /** Living hives first, each group by name. `which` is a condition on the hives table. */
 export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummary[]> {
-  const rows = await db
-    .select({
-      id: hives.id,
-      name: hives.name,
-      type: hives.type,
-      status: hives.status,
-      flag: hives.flag,
-      flagNote: hives.flagNote,
-      establishedOn: hives.establishedOn,
-      restockedAt: restockedAt(hives.id),
-      apiaryId: hives.apiaryId,
-      apiaryName: apiaries.name,
-      winterRest: apiaries.winterRest,
-      lastInspectionAt: latest.at,
-      chargedCellsAt: swarmCheck.at,
-      cellStage: swarmCheck.cellStage,
-      weightKg: weighed.weightKg,
-      weighedAt: weighed.at,
-      lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
+  const found = await db
+    .select(
+      asJson({
+        id: hives.id,
+        name: hives.name,
+        type: hives.type,
+        status: hives.status,
+        flag: hives.flag,
+        flagNote: hives.flagNote,
+        establishedOn: hives.establishedOn,
+        restockedAt: restockedAt(hives.id),
+        apiaryId: hives.apiaryId,
+        apiaryName: apiaries.name,
+        winterRest: sql<boolean>`json(iif(${apiaries.winterRest}, 'true', 'false'))`,
+        lastInspectionAt: latest.at,
+        chargedCellsAt: swarmCheck.at,
+        cellStage: swarmCheck.cellStage,
+        weightKg: weighed.weightKg,
+        weighedAt: weighed.at,
+        lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
         where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
-      nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
+        nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and ${isOpenTask})`,
-    })
+      }),
+    )
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .leftJoin(latest, sql`latest.rowid = ${newestInspection(sql`true`)}`)
@@ -90,6 +93,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     )
     .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
+  const rows = found.map(({ row }) => row)
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
@@ -116,11 +120,12 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
 }
 
 /** Only the open ones, or the overview would slow down with each year of past queens. */
-function readOpenQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
+async function readOpenQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
   const { id, hiveId, year, markColor, startedOn, endedOn } = queens
-  return db
-    .select({ id, hiveId, year, markColor, startedOn, endedOn })
+  const found = await db
+    .select(asJson({ id, hiveId, year, markColor, startedOn, endedOn }))
     .from(queens)
     .innerJoin(hives, eq(hives.id, hiveId))
     .where(and(isNull(endedOn), which))
+  return found.map(({ row }) => row)
 }

@@ -40,12 +40,14 @@ export const routes = {
     params: { apiaryId },
   }),
   /** With no `hiveIds` it takes the whole apiary, and with no apiary it offers every hive. */
-  batch(job: string, { apiaryId, hiveIds }: { apiaryId?: string; hiveIds?: string[] }): Href {
+  batch(job: string, { apiaryId, hiveIds }: { apiaryId?: string; hiveIds?: string[] } = {}): Href {
     const params = { job, hiveIds: hiveIds?.join() }
-    return apiaryId
-      ? { pathname: '/apiary/[apiaryId]/batch', params: { ...params, apiaryId } }
-      : { pathname: '/batch', params }
+    return apiaryId ? routes.batchInApiary(apiaryId, params) : { pathname: '/batch', params }
   },
+  batchInApiary: (apiaryId: string, params: { job: string; hiveIds?: string }): Href => ({
+    pathname: '/apiary/[apiaryId]/batch',
+    params: { ...params, apiaryId },
+  }),
 
   hive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]', params: { hiveId } }),
   newHive: (apiaryId?: string): Href => ({ pathname: '/hive/new', params: { apiaryId } }),

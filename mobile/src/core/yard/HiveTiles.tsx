@@ -4,8 +4,8 @@ import { Column, Row } from '@/core/ui'
 import { HiveTile } from './HiveTile'
 import type { Yard, YardHive } from './useYard'
 
-/** On less, a chip would break in the middle of a word. */
-const WIDTH_FOR_TWO_TILES = 315
+/** On less, a tile's figures would not fit beside its drawing. */
+const WIDTH_FOR_TWO_TILES = 345
 
 export function useTilesInRow(): number {
   const { width, fontScale } = useWindowDimensions()

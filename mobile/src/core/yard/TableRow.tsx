@@ -65,6 +65,11 @@ export function TableRow({ hive, shape, isLast, checked, onPress }: Props): Reac
               {caption}
             </Text>
           ) : null}
+          {shape.wraps && (
+            <Text kind="caption" tone="inkQuiet" numberOfLines={1}>
+              {label}
+            </Text>
+          )}
         </View>
       ))}
     </Touchable>

@@ -91,7 +91,7 @@ export function YardList({ yard, cardsInRow, renderCards, ...list }: Props): Rea
           keyOf={({ key }) => key}
           getItemType={({ kind }) => kind}
           render={render}
-          stickyHeaderIndices={hasTable ? HEAD_STICKS : undefined}
+          stickyHeaderIndices={hasTable && !shape.wraps ? HEAD_STICKS : undefined}
         />
       )}
     </Loaded>

@@ -14,6 +14,8 @@ export interface TableShape {
   namesApiary: boolean
   /** The name has a line of its own, above the figures. */
   isStacked: boolean
+  /** With very large text, the figures take two lines, and so each needs its own label. */
+  wraps: boolean
   row: ViewStyle
   name: ViewStyle
   cell: ViewStyle
@@ -31,10 +33,12 @@ export function useTableShape({ hives, ticking }: Yard): TableShape {
   const rowWidth = width - space.l * 2 - space.m - space.xxs
   const spare = rowWidth - TABLE_COLUMNS.length * COLUMN_WIDTH * fontScale
   const isStacked = spare < nameWidth + tickWidth
+  const wraps = spare < 0
 
   return {
     namesApiary,
     isStacked,
+    wraps,
     row: {
       minHeight: size.touch,
       flexDirection: 'row',
@@ -45,7 +49,6 @@ export function useTableShape({ hives, ticking }: Yard): TableShape {
       paddingRight: space.xxs,
     },
     name: { width: isStacked ? '100%' : nameWidth + (ticking.isOn ? tickWidth : 0) },
-    // With very large text, the figures take two lines.
-    cell: { flexGrow: 1, flexBasis: spare < 0 ? '33%' : 0, alignItems: 'center' },
+    cell: { flexGrow: 1, flexBasis: wraps ? '33%' : 0, alignItems: 'center' },
   }
 }

@@ -140,9 +140,9 @@ function Buttons({
   if (yard.hives.length === 0) return <Button {...add} label={t('addHive')} grow />
   return (
     <>
-      <Button {...add} label={term('record.hive')} spoken={t('addHive')} look="secondary" />
+      <Button {...add} label={term('record.hive')} spoken={t('addHive')} look="secondary" grow />
       {yard.hives.length > 1 && (
-        <Button label={say('select')} look="secondary" onPress={yard.ticking.start} />
+        <Button label={say('select')} look="secondary" grow onPress={yard.ticking.start} />
       )}
       {main}
     </>

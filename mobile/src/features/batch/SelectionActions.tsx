@@ -12,8 +12,8 @@ export function SelectionActions(chosen: Chosen & { hiveIds: string[] }): ReactN
   const start = (job: Job): void => router.navigate(routes.batch(job, chosen))
   return (
     <>
-      <Button label={t('more')} look="secondary" onPress={() => setOpen(true)} />
-      <Button label={t('job.treatment')} look="secondary" onPress={() => start('treatment')} />
+      <Button label={t('more')} look="secondary" grow onPress={() => setOpen(true)} />
+      <Button label={t('job.treatment')} look="secondary" grow onPress={() => start('treatment')} />
       <Button
         label={t('feed', { count: chosen.hiveIds.length })}
         onPress={() => start('feeding')}
