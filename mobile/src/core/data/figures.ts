@@ -23,15 +23,19 @@ export async function readFigures(
   miteLimits = true,
 ): Promise<Map<string, Figures>> {
   const rows = await db
-    .select(asJson({
-      id: hives.id,
-      since: restockedAt(sql`hives.id`),
-      visitedAt: sql<string | null>`(select max(at) from ${inspections} where hive_id = hives.id)`,
-      bees: lastChecked(inspections.framesOfBees),
-      brood: lastChecked(inspections.framesOfBrood),
-      stores: lastChecked(inspections.framesOfStores),
-      weight: lastChecked(inspections.weightKg),
-}))
+    .select(
+      asJson({
+        id: hives.id,
+        since: restockedAt(sql`hives.id`),
+        visitedAt: sql<
+          string | null
+        >`(select max(at) from ${inspections} where hive_id = hives.id)`,
+        bees: lastChecked(inspections.framesOfBees),
+        brood: lastChecked(inspections.framesOfBrood),
+        stores: lastChecked(inspections.framesOfStores),
+        weight: lastChecked(inspections.weightKg),
+      }),
+    )
     .from(hives)
     .where(which)
   const boxes = await readBoxFigures(db, which)

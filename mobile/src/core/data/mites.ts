@@ -50,7 +50,8 @@ async function readPlaces(
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
-  return rows.map((row) => ({ ...row, hemisphere: hemisphereAt(row, everyApiary) }))
+  const hemisphereOfLat = memoize((lat: number | null) => hemisphereAt({ lat }, everyApiary))
+  return found.map(({ row }) => ({ ...row, hemisphere: hemisphereOfLat(row.lat) }))
 }
 
 /** What each hive's counts are judged by, by its id. It holds for earlier colonies too. */
@@ -59,8 +60,6 @@ export async function readMiteSettings(
   { which, since, miteLimits }: MiteQuery,
 ): Promise<Map<string, HiveMiteSetting & { restockedAt: string }>> {
   const places = await readPlaces(db, which)
-  const rows = found.map(({ row }) => row)
-  const hemisphereOfLat = memoize((lat: number | null) => hemisphereAt({ lat }, everyApiary))
   const fromDay = shiftDay(dayOf(since), -MAX_DROP_DAYS - DAYS_UNTIL_NATURAL)
   const given = await readTreatments(
     db,
