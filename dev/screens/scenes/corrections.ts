@@ -35,7 +35,8 @@ export const scenes: Scene[] = [
     path: newChange('H2'),
     async prepare(page) {
       await tap(page, /^Split/)
-      await choose(page, demoId('H1'))
+      await tap(page, /^The bees go to/)
+      await tap(page, /^H1\b/)
     },
   },
 ]
