@@ -34,11 +34,17 @@ export function optional<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNull
   return ofKind(kindOf(schema), schema.nullable().default(null))
 }
 
+/** One bad item is enough to refuse a list, and describing thousands would hold up the server. */
+function throughFirstBad(item: z.ZodType, given: unknown): unknown {
+  if (!Array.isArray(given)) return given
+  const firstBad = given.findIndex((one) => !item.validate(one))
+  return firstBad < 0 ? given : given.slice(0, firstBad + 1)
+}
+
 /** A list is `[]` when empty. */
 export function list<T extends z.ZodType>(item: T, maxLength: number): Filled<z.output<T>[]> {
   const filled = z
-    .array(item)
-    .max(maxLength)
+    .preprocess((given) => throughFirstBad(item, given), z.array(item).max(maxLength))
     .nullish()
     .transform((items) => items ?? []) as Filled<z.output<T>[]>
   return ofKind(kindOf(item), filled)

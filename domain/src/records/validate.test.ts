@@ -1,5 +1,6 @@
 import { a } from '@broodbook/dev/testing/records'
 import { expect, it } from 'vitest'
+import { chatMessageFields } from './chatMessage'
 import { validateEdit, validateNew } from './validate'
 
 const { hiveId, at } = a('inspection')
@@ -45,4 +46,13 @@ it.each([
   [{ mood: 'calm' }, 'unknown_field'],
 ])('refuses %j as %s', (fields, code) => {
   expect(Object.values(validateEdit('inspection', fields).errors)).toEqual([code])
+})
+
+it('looks no further in a list than its first bad item', () => {
+  const good = { recordType: 'hive', recordId: hiveId }
+  const citations = [good, ...Array(4000).fill({ ...good, recordId: 'none' })]
+
+  const { error } = chatMessageFields.safeParse({ ...a('chatMessage'), citations })
+
+  expect(error.issues.map(({ path }) => path)).toEqual([['citations', 1, 'recordId']])
 })

@@ -32,9 +32,11 @@ function submitPage({ email, password }: Keeper, changed: object = {}) {
 it('is tried on an account that has something in every table that names an account', async () => {
   const stored = await storedAbout(server, await keeperInEveryTable())
 
-  expect(Object.keys(stored).filter((table) => stored[table]?.length === 0)).toEqual([
-    'deleted_sessions',
-  ])
+  expect(
+    Object.keys(stored)
+      .filter((table) => stored[table]?.length === 0)
+      .sort(),
+  ).toEqual(['deleted_sessions', 'leftovers'])
 })
 
 it.each([

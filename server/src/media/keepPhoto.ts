@@ -4,6 +4,7 @@ import { accounts } from '../accounts/tables'
 import type { Sql } from '../database/database'
 import { ApiError, busy, unauthorized } from '../http/ApiError'
 import type { Services } from '../services'
+import { noteLeftover, removeLeftover } from './leftovers'
 import { NOT_BEING_REMOVED } from './removal'
 import { photos } from './tables'
 
@@ -55,6 +56,6 @@ async function checkStillKept(stores: Stores, ownerId: string, key: string): Pro
   if ((await orm.$count(photos, kept)) > 0) return
   if ((await orm.$count(accounts, eq(accounts.id, ownerId))) > 0) throw busy()
 
-  await stores.photoStore.removeAll(ownerId)
+  await removeLeftover(stores, await noteLeftover(stores.database, ownerId))
   throw unauthorized()
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { startBucket } from '@broodbook/dev/loopback/bucket'
 import { busyKeeper } from '@broodbook/dev/testing/api/busyKeeper'
 import { picture, upload } from '@broodbook/dev/testing/api/photos'
+import { storedAbout } from '@broodbook/dev/testing/api/stored'
 import { deletionOf } from '@broodbook/dev/testing/changes'
 import { newGate, PATIENTLY } from '@broodbook/dev/testing/gate'
 import { newKeeper } from '@broodbook/dev/testing/keeper'
@@ -155,6 +156,41 @@ describe('deleting an account', () => {
     puts.open()
 
     expect((await uploading).status).toBe(401)
+    expect(bucket.keysOf(keeper.id)).toEqual([])
+  })
+
+  it('leaves it to the sweep if the bucket fails once the account is gone', async () => {
+    const keeper = await keeperWithPhotos(1)
+    const removals = stall('DELETE')
+    const deletion = keeper.http.delete('/account')
+    await reached(removals, 1)
+    await upload(keeper, picture())
+    bucket.before.DELETE = deny
+    removals.open()
+    expect((await deletion).status).toBe(204)
+    expect(bucket.keysOf(keeper.id)).toHaveLength(1)
+    bucket.before = {}
+
+    await sweepPhotos(server.services)
+
+    expect(bucket.keysOf(keeper.id)).toEqual([])
+    expect((await storedAbout(server, keeper)).leftovers).toEqual([])
+  })
+
+  it('leaves it to the sweep if a late upload cannot remove its own photo', async () => {
+    const keeper = await newKeeper(server)
+    const puts = stall('PUT')
+    const uploading = upload(keeper, picture())
+    await reached(puts, 1)
+    await keeper.http.delete('/account')
+    bucket.before.DELETE = deny
+    puts.open()
+    await uploading
+    expect(bucket.keysOf(keeper.id)).toHaveLength(1)
+    bucket.before = {}
+
+    await sweepPhotos(server.services)
+
     expect(bucket.keysOf(keeper.id)).toEqual([])
   })
 })

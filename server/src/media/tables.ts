@@ -32,3 +32,9 @@ export const photoUses = pgTable(
     index().on(table.recordId),
   ],
 )
+
+/** A deleted account's id, kept only until the store has removed the last of its photos. */
+export const leftovers = pgTable('leftovers', {
+  id: uuid('id').primaryKey(),
+  formerOwnerId: uuid('former_owner_id').notNull(),
+})

@@ -1,8 +1,7 @@
 import { RECORD_TYPES } from '@broodbook/domain/records'
-import { eq, sql, sum } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { Sql } from '../database/database'
-import * as recordTables from '../records/tables'
-import { commits, markers, receipts } from '../sync/tables'
+import { tableName } from '../records/statements'
 import type { Quota } from './settings'
 import { journalSizes } from './tables'
 
@@ -10,12 +9,14 @@ import { journalSizes } from './tables'
 const MOST_GROWTH = 10
 
 const PARTS = [
-  ...RECORD_TYPES.map((type) => ({
-    table: recordTables[type],
-    bytes: recordTables[type].jsonBytes,
-  })),
-  ...[markers, commits, receipts].map((table) => ({ table, bytes: sql`pg_column_size(${table})` })),
+  ...RECORD_TYPES.map((type) => `select json_bytes from ${tableName(type)}`),
+  ...['markers', 'commits', 'receipts'].map(
+    (table) => `select pg_column_size(${table}) from ${table}`,
+  ),
 ]
+
+const SELECT_SIZE = `select sum(json_bytes)::float8 as bytes
+  from (${PARTS.map((select) => `${select} where owner_id = $1`).join(' union all ')}) as parts`
 
 /** Whether changes of some size fit under the quota. The account must be locked. */
 export async function hasRoomFor(
@@ -27,32 +28,24 @@ export async function hasRoomFor(
   const { orm } = transaction
   const growth = sentBytes * MOST_GROWTH
   const [size] = await orm
-    .insert(journalSizes)
-    .values({ ownerId, atMostBytes: growth })
-    .onConflictDoUpdate({
-      target: journalSizes.ownerId,
-      set: { atMostBytes: sql`${journalSizes.atMostBytes} + ${growth}` },
-    })
+    .update(journalSizes)
+    .set({ atMostBytes: sql`${journalSizes.atMostBytes} + ${growth}` })
+    .where(eq(journalSizes.ownerId, ownerId))
     .returning()
   if (size && size.atMostBytes <= quota.journalBytes) return true
 
+  // The journal may be near its quota, or has never been measured.
   const storedBytes = await measureJournal(transaction, ownerId)
+  const atMostBytes = storedBytes + growth
   await orm
-    .update(journalSizes)
-    .set({ atMostBytes: storedBytes + growth })
-    .where(eq(journalSizes.ownerId, ownerId))
+    .insert(journalSizes)
+    .values({ ownerId, atMostBytes })
+    .onConflictDoUpdate({ target: journalSizes.ownerId, set: { atMostBytes } })
   return storedBytes + sentBytes <= quota.journalBytes
 }
 
 /** The account's records as JSON, and what sync keeps about them. */
-export async function measureJournal({ orm }: Sql, ownerId: string): Promise<number> {
-  let total = 0
-  for (const { table, bytes } of PARTS) {
-    const [part] = await orm
-      .select({ bytes: sum(bytes).mapWith(Number) })
-      .from(table)
-      .where(eq(table.ownerId, ownerId))
-    total += part?.bytes ?? 0
-  }
-  return total
+export async function measureJournal(database: Sql, ownerId: string): Promise<number> {
+  const [size] = await database.query<{ bytes: number | null }>(SELECT_SIZE, [ownerId])
+  return size?.bytes ?? 0
 }

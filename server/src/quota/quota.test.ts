@@ -30,6 +30,15 @@ describe('a full journal', () => {
     expect(records).toHaveLength(3)
   })
 
+  it('is full from the first sync when it comes from a release that kept no sizes', async () => {
+    const { id, sync } = await fullKeeper()
+    const { query } = server.services.database
+    await query('delete from journal_sizes where owner_id = $1', [id])
+    await query('update chat_messages set json_bytes = 120000 where owner_id = $1', [id])
+
+    expect((await sync([creation('apiary')])).refused).toMatchObject([{ code: 'over_quota' }])
+  })
+
   it('takes a delete beside a refused record, and then has room for the record', async () => {
     const { sync, answers } = await fullKeeper()
     const more = longAnswer()

@@ -31,14 +31,13 @@ export function selectRecords(type: RecordType): string {
     from ${tableName(type)}`
 }
 
-/** Saves any number of one account's records ($1) from one JSON array ($2). */
+/** Saves any number of one account's records ($1) from one JSON array ($2), with their sizes ($3). */
 export function upsertRecords(type: RecordType): string {
   const fields = ['id', 'workSeq', 'seq', 'sender', 'updatedAt', 'fieldTimes', ...fieldNames(type)]
   const columns = fields.map((field) => `"${columnOf(type, field).name}"`)
   const given = fields.map((field) => `"${field}" ${columnOf(type, field).getSQLType()}`)
   return `insert into ${tableName(type)} as held (owner_id, json_bytes, ${columns.join(', ')})
-    select $1, octet_length(sent.whole::text), given.*
-    from jsonb_array_elements($2) as sent (whole), jsonb_to_record(sent.whole) as given (${given.join(', ')})
+    select $1, * from rows from (unnest($3::int[]), json_to_recordset($2) as (${given.join(', ')}))
     on conflict (owner_id, id) do update
     set others_seq = case when held.sender = excluded.sender then held.others_seq else held.seq end,
       work_seq = coalesce(excluded.work_seq, held.work_seq),

@@ -5,6 +5,8 @@ import { tableName } from '../records/statements'
 import { digestsOf } from './copies'
 import { positionSeen } from './cursor'
 import { refuse, type Incoming } from './incoming'
+import { pauses } from './pauses'
+import { readRecords } from './reading'
 import { saveMarkers, type Ledger } from './saving'
 import { keyOf, type Held, type Stored } from './stored'
 import { descendantsOf, tracesOf, type Trace } from './traces'
@@ -20,6 +22,7 @@ export async function applyDeletes(
   const positionOf = memoize((cursor: string) => positionSeen(ledger, cursor))
   const refused: Refusal[] = []
   const spared = new Set<string>()
+  const letOthersRun = pauses(ledger.sql)
 
   /** `family` is the record and its descendants. */
   async function objection(deletion: Incoming, family: Trace[]): Promise<Refusal | null> {
@@ -41,16 +44,21 @@ export async function applyDeletes(
       ...(await descendantsOf(ledger, type, ids)),
     ]
     const families = groupBy(traces, ({ rootId }) => rootId)
+    const absent = deletes.filter(({ id }) => !families[id])
+    for (const [key, marker] of await readRecords(ledger.sql, ledger.ownerId, absent))
+      held.set(key, marker)
     const markers: Stored[] = []
 
     for (const deletion of deletes) {
+      await letOthersRun()
       const current = held.get(keyOf(deletion))
       if (current && isDeletion(current)) continue
 
       const family = families[deletion.id] ?? []
       const refusal = await objection(deletion, family)
       if (refusal) {
-        refused.push(refusal)
+        // A request that repeats a delete would otherwise multiply a long list.
+        refused.push(spared.has(deletion.id) ? { ...refusal, unseen: undefined } : refusal)
         spared.add(deletion.id)
         continue
       }

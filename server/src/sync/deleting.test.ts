@@ -132,3 +132,14 @@ it.each(['', 'yesterday'])(
     expect(reply.refused).toMatchObject([{ code: 'changed_later' }])
   },
 )
+
+it('lists what stopped a delete once, however often the request repeats it', async () => {
+  await keeper.sync([editOf(queen, { markNumber: '7' }, at('11:00'))])
+
+  const { refused } = await keeper.sync([deletion, deletion])
+
+  expect(refused.map(({ unseen }) => unseen)).toEqual([
+    [{ type: 'queen', id: queen.id }],
+    undefined,
+  ])
+})

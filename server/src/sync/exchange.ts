@@ -6,7 +6,6 @@ import type { Sql } from '../database/database'
 import type { Quota } from '../quota/settings'
 import { addCommit, lastCommit, readCursor, writeCursor } from './cursor'
 import { isStampedAfter, readBatch, withoutDeletes } from './incoming'
-import { checkNamedSize } from './namedSize'
 import { PAGE_SIZE, readPage } from './page'
 import { push } from './push'
 import { pushOnce } from './receipts'
@@ -38,7 +37,6 @@ export async function exchange(
   const clockAhead = canRestamp && request.changes.some((one) => isStampedAfter(serverTime, one))
   const read = readBatch(clockAhead ? { ...request, changes: [] } : request, serverTime)
   const batch = await withinQuota(ledger, reset ? withoutDeletes(read) : read, quota)
-  await checkNamedSize(ledger, batch)
   const pushed =
     sender && batch.changes.length > 0
       ? await pushOnce(ledger, batch, sender)

@@ -23,8 +23,8 @@ export type Incoming = Change & { index: number }
 export interface Batch {
   /** A request that names no sender counts as a phone of its own. */
   sender: string
-  /** As they came. */
-  sent: unknown[]
+  /** Each change as JSON, in the order that they came. */
+  sent: string[]
   /** Oldest first. */
   changes: Incoming[]
   refused: Refusal[]
@@ -38,9 +38,11 @@ const label = z
 
 const recordRef = change.pick({ type: true, id: true })
 
-const readableChange = change.refine(
-  (read) => !isDeletion(read) || field.instant.safeParse(read.fields.deletedAt).success,
-  { path: ['deletedAt'], error: 'invalid' },
+const readableChange = z.compile(
+  change.refine(
+    (read) => !isDeletion(read) || field.instant.safeParse(read.fields.deletedAt).success,
+    { path: ['deletedAt'], error: 'invalid' },
+  ),
 )
 
 export function refuse(
@@ -56,6 +58,12 @@ export function isStampedAfter(now: string, sent: unknown): boolean {
   return typeof updatedAt === 'string' && updatedAt > now
 }
 
+/** Only the parts that every release sends, so that a repeat is spotted across an update of the app. */
+function asJson(sent: unknown): string {
+  const { type, id, updatedAt, fields }: AnyFields = Object(sent)
+  return JSON.stringify({ type, id, updatedAt, fields })
+}
+
 /** Reads each change on its own. A time in the future is taken as `now`. */
 export function readBatch(request: z.output<typeof syncRequest>, now: string): Batch {
   const { changes: sent, cursor, sender = randomUUID() } = request
@@ -63,14 +71,14 @@ export function readBatch(request: z.output<typeof syncRequest>, now: string): B
   const refused: Refusal[] = []
   sent.forEach((value, index) => {
     const { data, error } = readableChange.safeParse(value)
-    if (data) changes.push({ ...data, index, seen: data.seen ?? cursor ?? undefined })
+    if (data) changes.push({ index, seen: cursor ?? undefined, ...data })
     else
       refused.push(refuse({ ...label.parse(value), index }, 'invalid', fieldErrors(error.issues)))
   })
 
   return {
     sender,
-    sent,
+    sent: sent.map(asJson),
     changes: sortBy(changes, ['updatedAt']).map((one) =>
       one.updatedAt > now ? { ...one, updatedAt: now } : one,
     ),

@@ -46,6 +46,12 @@ describe('a request that names 43 MB of records', async () => {
     expect((await http.post('/sync', { changes })).status).toBe(413)
   })
 
+  it('is refused when its deletes come too late, which would send them all back', async () => {
+    const changes = answers.map((answer) => deletionOf(answer, '2000-01-01T00:00:00.000Z'))
+
+    expect((await http.post('/sync', { changes })).status).toBe(413)
+  })
+
   it('is taken when it deletes them', async () => {
     expect((await sync(answers.map((answer) => deletionOf(answer)))).refused).toEqual([])
   })

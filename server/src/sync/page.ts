@@ -1,12 +1,11 @@
 import { RECORD_TYPES } from '@broodbook/domain/records'
 import type { Sql } from '../database/database'
 import { selectRecords, tableName } from '../records/statements'
-import { SELECT_MARKERS, type Row } from './reading'
+import { MARKER_BYTES, SELECT_MARKERS, type Row } from './reading'
 import type { Stored } from './stored'
 
 export const PAGE_SIZE = 1000
 export const PAGE_BYTES = 2 * 1024 * 1024
-const MARKER_BYTES = 200
 
 /** The first changes after a position ($2) among all of some selects. */
 function nextChanged(selects: string[], condition = 'true'): string {

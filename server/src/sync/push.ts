@@ -1,9 +1,10 @@
 import { isDeletion, type Refusal } from '@broodbook/domain/sync'
-import { partition, uniqBy } from 'es-toolkit'
+import { differenceBy, partition, uniqBy } from 'es-toolkit'
 import { trackPhotoUses } from '../media/uses'
 import { reviewCopies } from './copies'
 import { applyDeletes } from './deletes'
 import { refuse, type Batch, type Incoming } from './incoming'
+import { readNamed } from './named'
 import { readRecords } from './reading'
 import type { Ledger } from './saving'
 import { keyOf, type Held, type Stored } from './stored'
@@ -22,7 +23,12 @@ export async function push(ledger: Ledger, batch: Batch): Promise<Pushed> {
   const [allDeletes, allWrites] = partition(batch.changes, isDeletion)
   const [tombstones, deletes] = partition(allDeletes, ({ resent }) => resent === true)
   const [copies, writes] = partition(allWrites, ({ resent }) => resent === true)
-  const held = await readRecords(sql, ownerId, [...batch.named, ...namedParents(allWrites)])
+  // A granted delete leaves a bare marker, so its record is read only if the delete is refused.
+  const onlyDeleted = differenceBy(allDeletes, allWrites, keyOf)
+  const held = new Map([
+    ...(await readRecords(sql, ownerId, namedParents(allWrites))),
+    ...(await readNamed(ledger, differenceBy(batch.named, onlyDeleted, keyOf))),
+  ])
   const existing = new Set(held.keys())
 
   // What a restored database had lost goes in first, and new work is judged against that.
@@ -34,13 +40,18 @@ export async function push(ledger: Ledger, batch: Batch): Promise<Pushed> {
     await applyDeletes(ledger, held, deletes, sender),
   ]
 
+  const spared = await readNamed(
+    ledger,
+    onlyDeleted.filter((ref) => !held.has(keyOf(ref))),
+  )
+
   const changed = lastOfEach(outcomes.flatMap((outcome) => outcome.changed))
   const replaced = changed.filter((record) => isDeletion(record) || existing.has(keyOf(record)))
   const refused = [...batch.refused, ...outcomes.flatMap((outcome) => outcome.refused)]
   return {
     changed,
     refused: uniqBy([...refused, ...savedAfterDelete(held, writes)], ({ index }) => index),
-    current: batch.named.flatMap((ref) => held.get(keyOf(ref)) ?? []),
+    current: [...batch.named.flatMap((ref) => held.get(keyOf(ref)) ?? []), ...spared.values()],
     releasedPhotos: await trackPhotoUses(sql, ownerId, { replaced, saved: changed }),
   }
 }

@@ -5,16 +5,18 @@ import { keyOf, type Held, type Stored } from './stored'
 
 export type Row = Stored & { seq: string }
 
+export const MARKER_BYTES = 200
+
 export const SELECT_MARKERS = `select type, id, seq, ${asIso('updated_at')} as "updatedAt",
     json_build_object('deletedAt', ${asIso('deleted_at')}) as fields, null::jsonb as "fieldTimes"
   from markers`
 
 /** One look at the primary key for each id, where `id = any(…)` may search the whole account. */
-function selectByIds(type: RecordType): string {
+function selectByIds(type: RecordType, ofRecords: string, ofMarkers: string): string {
   return `select found.* from unnest($2::uuid[]) as wanted, lateral (
-      ${selectRecords(type)} where owner_id = $1 and id = wanted
+      ${ofRecords} where owner_id = $1 and id = wanted
       union all
-      ${SELECT_MARKERS} where owner_id = $1 and id = wanted and type = '${type}'
+      ${ofMarkers} where owner_id = $1 and id = wanted and type = '${type}'
       limit 1
     ) as found`
 }
@@ -29,28 +31,25 @@ function idsByType(refs: RecordRef[]): [RecordType, string[]][] {
 export async function readRecords(sql: Sql, ownerId: string, refs: RecordRef[]): Promise<Held> {
   const held: Held = new Map()
   for (const [type, ids] of idsByType(refs)) {
-    const rows = await sql.query<Row>(selectByIds(type), [ownerId, ids])
+    const select = selectByIds(type, selectRecords(type), SELECT_MARKERS)
+    const rows = await sql.query<Row>(select, [ownerId, ids])
     for (const { seq, ...record } of rows) held.set(keyOf(record), record)
   }
   return held
 }
 
-/** The size in bytes of each of the records that is stored, under its `keyOf`. */
-export async function readSizes(
-  sql: Sql,
-  ownerId: string,
-  refs: RecordRef[],
-): Promise<Map<string, number>> {
-  const sizes = new Map<string, number>()
+type Sized = RecordRef & { bytes: number }
+
+/** Those of the records that are stored or have a marker, without their fields. */
+export async function readSizes(sql: Sql, ownerId: string, refs: RecordRef[]): Promise<Sized[]> {
+  const found: Sized[][] = []
   for (const [type, ids] of idsByType(refs)) {
-    const rows = await sql.query<{ id: string; bytes: number }>(
-      `select found.* from unnest($2::uuid[]) as wanted, lateral (
-         select id, json_bytes as bytes from ${tableName(type)}
-         where owner_id = $1 and id = wanted limit 1
-       ) as found`,
-      [ownerId, ids],
+    const select = selectByIds(
+      type,
+      `select '${type}'::text as type, id, json_bytes as bytes from ${tableName(type)}`,
+      `select type, id, ${MARKER_BYTES} from markers`,
     )
-    for (const { id, bytes } of rows) sizes.set(keyOf({ type, id }), bytes)
+    found.push(await sql.query<Sized>(select, [ownerId, ids]))
   }
-  return sizes
+  return found.flat()
 }

@@ -1,24 +1,18 @@
 import { hash } from 'node:crypto'
 import { MAX_CHANGES } from '@broodbook/domain/sync'
 import { and, eq } from 'drizzle-orm'
-import { pick, union } from 'es-toolkit'
+import { union } from 'es-toolkit'
 import type { Batch } from './incoming'
 import { push, type Pushed } from './push'
 import type { Ledger } from './saving'
 import { receipts } from './tables'
-
-/** Of the parts that every release sends, so that a repeat is spotted across an update of the app. */
-function fingerprintOf(change: unknown): string {
-  const parts = pick(Object(change), ['type', 'id', 'updatedAt', 'fields'])
-  return hash('sha1', JSON.stringify(parts), 'base64')
-}
 
 /**
  * Pushes only what was not taken from the sender's last request. Judged a second time, a change
  * could be refused for a delete that came after it, or win again because its clock runs ahead.
  */
 export async function pushOnce(ledger: Ledger, batch: Batch, sender: string): Promise<Pushed> {
-  const fingerprints = batch.sent.map(fingerprintOf)
+  const fingerprints = batch.sent.map((json) => hash('sha1', json, 'base64'))
   const receipt = await readReceipt(ledger, sender)
   const taken = new Set<string | undefined>(receipt)
   const changes = batch.changes.filter(({ index }) => !taken.has(fingerprints[index]))

@@ -24,17 +24,20 @@ export async function saveRecords(
   for (const type of RECORD_TYPES) {
     const rows = records
       .filter((record) => record.type === type)
-      .map(({ id, updatedAt, fieldTimes, fields }) => ({
-        id,
-        seq: ++ledger.seq,
-        workSeq: isNewWork ? ledger.seq : null,
-        sender,
-        updatedAt,
-        fieldTimes,
-        ...fields,
-      }))
+      .map(({ id, updatedAt, fieldTimes, fields }) =>
+        JSON.stringify({
+          id,
+          seq: ++ledger.seq,
+          workSeq: isNewWork ? ledger.seq : null,
+          sender,
+          updatedAt,
+          fieldTimes,
+          ...fields,
+        }),
+      )
     if (rows.length === 0) continue
-    await ledger.sql.query(upsertRecords(type), [ledger.ownerId, JSON.stringify(rows)])
+    const sizes = rows.map((row) => Buffer.byteLength(row))
+    await ledger.sql.query(upsertRecords(type), [ledger.ownerId, `[${rows.join()}]`, sizes])
   }
 }
 

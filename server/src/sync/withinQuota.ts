@@ -1,5 +1,5 @@
 import { isDeletion } from '@broodbook/domain/sync'
-import { partition } from 'es-toolkit'
+import { intersectionBy, partition, sumBy } from 'es-toolkit'
 import { hasRoomFor } from '../quota/journalRoom'
 import type { Quota } from '../quota/settings'
 import { refuse, type Batch } from './incoming'
@@ -14,7 +14,7 @@ export async function withinQuota(
   quota: Quota,
 ): Promise<Batch> {
   if (batch.changes.length === 0) return batch
-  const sentBytes = Buffer.byteLength(JSON.stringify(batch.changes))
+  const sentBytes = sumBy(batch.sent, (json) => Buffer.byteLength(json))
   if (await hasRoomFor(sql, ownerId, sentBytes, quota)) return batch
 
   const [deletes, writes] = partition(batch.changes, isDeletion)
@@ -22,7 +22,7 @@ export async function withinQuota(
   return {
     ...batch,
     // Deleting what was never stored would only add a marker.
-    changes: deletes.filter((deletion) => stored.has(keyOf(deletion))),
+    changes: intersectionBy(deletes, stored, keyOf),
     refused: [...batch.refused, ...writes.map((write) => refuse(write, 'over_quota'))],
   }
 }

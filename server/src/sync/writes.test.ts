@@ -5,7 +5,7 @@ import { applyWrites } from './writes'
 
 it('pauses on the database between the changes of a slow batch', async () => {
   let now = 0
-  const clock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 50))
+  const clock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 500))
   onTestFinished(() => clock.mockRestore())
   // All are refused, so nothing is saved.
   const writes = range(10).map((index) => ({ ...creation('apiary'), fields: {}, index }))
