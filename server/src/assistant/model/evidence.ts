@@ -1,21 +1,11 @@
 import { excerpt, mitesIn, type Colony, type Facts } from '@broodbook/domain/assistant'
 import { dotted } from '@broodbook/domain/language'
 import { miteWording } from '@broodbook/domain/mites'
-import { kindOfField, type Citation, type RecordType } from '@broodbook/domain/records'
+import { kindOfField, type Citation } from '@broodbook/domain/records'
 import { groupBy, orderBy, sortBy } from 'es-toolkit'
+import { isShown, type ShownType } from './shown'
 
 const NOTE_LENGTH = 400
-/** No other field reaches the model, whatever a client sent. A dose is not among them. */
-const SHOWN = [
-  ...['at', 'date', 'dueAt', 'startedOn', 'endedOn', 'lastDayOn', 'withdrawalEndsOn'],
-  ...['apiaryName', 'status', 'flag', 'flagNote', 'year', 'origin', 'markColor', 'endReason'],
-  ...['queenSeen', 'eggsSeen', 'broodPattern', 'framesOfBees', 'framesOfStores', 'temperament'],
-  ...['swarmSigns', 'healthSigns', 'kind', 'product', 'withdrawalDays', 'feedType', 'change'],
-  ...['finalCount', 'days', 'severity', 'title', 'text', 'note'],
-  ...['washMethod', 'mites', 'bees', 'pass', 'passes', 'level'],
-  ...['framesOfBrood', 'cellStage', 'cellPurpose', 'broodBoxes', 'supers'],
-  ...['weightKg', 'amountKg', 'honeyKg', 'deathCause', 'formerName'],
-]
 
 export interface Evidence {
   citation: Citation
@@ -25,7 +15,7 @@ export interface Evidence {
 
 function shownFields({ formats }: Facts, record: object): [string, unknown][] {
   return Object.entries(record).flatMap(([name, value]): [string, unknown][] => {
-    if (!SHOWN.includes(name) || String(value ?? '') === '') return []
+    if (!isShown(name) || String(value ?? '') === '') return []
     const kind = kindOfField(name)
     if (kind === 'day' || kind === 'instant') return [[name, formats.date(value)]]
     if (kind === 'weight') return [[name.replace('Kg', ''), formats.weight(value)]]
@@ -35,7 +25,7 @@ function shownFields({ formats }: Facts, record: object): [string, unknown][] {
 
 function evidence<R extends { id: string }>(
   facts: Facts,
-  type: RecordType,
+  type: ShownType,
   of: string,
   record: R,
 ): Evidence {
