@@ -68,13 +68,16 @@ it.each([
 })
 
 it.each([
-  ['broken JSON', 'application/json', '{"email":'],
-  ['a type that it does not read', 'application/xml', '<email/>'],
-  ['JSON nested 100,000 deep', 'application/json', '['.repeat(100_000) + ']'.repeat(100_000)],
-])('answers 422 to %s', async (_what, type, payload) => {
+  [422, 'broken JSON', 'application/json', '{"email":'],
+  [422, 'a type that it does not read', 'application/xml', '<email/>'],
+  [413, 'JSON nested 100,000 deep', 'application/json', '['.repeat(100_000) + ']'.repeat(100_000)],
+])('answers %i to %s', async (status, _what, type, payload) => {
   const headers = { 'content-type': type }
 
   const reply = await server.app.inject({ method: 'POST', url: '/auth/login', headers, payload })
 
-  expect([reply.statusCode, reply.json().code]).toEqual([422, 'invalid'])
+  expect([reply.statusCode, reply.json().code]).toEqual([
+    status,
+    status === 413 ? 'too_large' : 'invalid',
+  ])
 })
