@@ -52,6 +52,8 @@ describe('several hives in a cell', () => {
     ['H1/H2', ['H1', 'H2']],
     ['Tom & Jo', ['Tom & Jo']],
     ['24/1', ['24/1']],
+    ['1.2E+01', ['12']],
+    ['１２', ['12']],
     ['23-25', ['23-25']],
   ])('takes %s for %j', async (cell, hives) => {
     expect(placesOf(await read(treated(cell)))).toEqual(hives)

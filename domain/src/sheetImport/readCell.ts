@@ -29,6 +29,12 @@ export interface Spelling {
 
 export type ColumnReader = (text: string, row: TableRow) => CellResult
 
+/** A hive's number as a spreadsheet may write it, "1.2E+01" or "１２", is the name "12". */
+function hiveName(text: string): string {
+  if (/^[０-９]+$/.test(text)) return text.normalize('NFKC')
+  return /^\d([.,]\d+)?e\+0\d$/i.test(text) ? String(parseFloat(text.replace(',', '.'))) : text
+}
+
 function textReader(column: Column, reading: Reading): CellReader {
   const remark = remarkOf(column, reading)
   const isAsWritten = reading.isOwn || column === 'note'
@@ -37,7 +43,7 @@ function textReader(column: Column, reading: Reading): CellReader {
     if (!isAsWritten && column === 'product' && saysNo(written)) return { keep: true }
     const text = unguardFormula(written).normalize()
     // A cell may name several hives, so their names are checked once they are apart.
-    if (column === 'hive') return { values: { hive: text } }
+    if (column === 'hive') return { values: { hive: isAsWritten ? text : hiveName(text) } }
     // A bare 50 under "Dose (ml)" would lose its unit.
     const lacksUnit = (column === 'dose' || column === 'quantity') && /^[\d.,]+$/.test(text)
     if (lacksUnit && remark) return checked(column, `${text} ${remark}`)

@@ -76,10 +76,18 @@ function dayReadings(text: string): [order: string, day: string][] {
     : []
 }
 
+/** In a spreadsheet's count of days, the fraction is the time: "46095.5" is "46095 12:00:00". */
+function withClock(text: string): string {
+  return text.replace(/^(\d{5})[.,](\d+)$/, (_all, days, fraction) => {
+    const seconds = Math.min(Math.round(Number(`0.${fraction}`) * 86_400), 86_399)
+    return seconds ? `${days} ${new Date(seconds * 1000).toISOString().slice(11, 19)}` : days
+  })
+}
+
 /** Each reading is ISO 8601, with a time only where the text has one, and in UTC if it has a zone. */
 export function dateReadings(written: string): Readings<string> {
   if (written.length > LONGEST_DATE) return {}
-  const text = plain(written).replace(/\s+/g, ' ')
+  const text = withClock(plain(written).replace(/\s+/g, ' '))
   const [, date = text, clock, zone = ''] = WITH_TIME.exec(text) ?? []
   const time = clock && readTime(clock)
   if (clock && !time) return {}

@@ -1,10 +1,13 @@
 import { timeOfImport } from '@broodbook/domain/importing'
 import { RECORD_TYPES } from '@broodbook/domain/records'
-import { and, count, isNotNull, sql } from 'drizzle-orm'
+import { and, count, isNotNull, like, sql } from 'drizzle-orm'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { hasItsParent } from '@/core/data'
 import { columnsOf, recordTables, type Db } from '@/core/journal'
 import { readReceipts } from './receipts'
+
+/** An id of version 8, which the hives and apiaries that were made only to hold rows lack. */
+const FROM_FILE = '________-____-8%'
 
 export interface EarlierImport {
   importId: string
@@ -24,7 +27,9 @@ export async function readImports(db: Db): Promise<EarlierImport[]> {
     const groups = await db
       .select({ id: sql<string>`${importId}`, size: count() })
       .from(recordTables[type])
-      .where(and(isNotNull(importId), ...hasItsParent(type)))
+      .where(
+        and(isNotNull(importId), like(recordTables[type].id, FROM_FILE), ...hasItsParent(type)),
+      )
       .groupBy(importId)
     for (const { id, size } of groups) sizes.set(id, (sizes.get(id) ?? 0) + size)
   }
