@@ -88,6 +88,8 @@ const colony = fc.record({
   boxChanges: some(fc.record({ at, supersAdded: fc.integer({ min: -3, max: 3 }) })),
   counts: some(fc.record({ at, perDay: fc.double({ min: 0, max: 500, noNaN: true }) })),
   washes: some(fc.record({ at, mites: fc.nat(60), washMethod: oneOf(records.WASH_METHODS) })),
+  lot: fc.record({ lotNumber: text, extractedOn: day, lotKg: fc.option(kg), variety: text }),
+  takes: some(fc.record({ at, supersTaken: fc.nat(3), note: text })),
   weighings: some(fc.record({ at, weightKg: fc.nat(90) })),
   plans: some(fc.record({ at, leftWith: oneOf(records.LEFT_WITH) })),
   task: fc.record({ title: text, dueAt: at, repeat: oneOf(records.REPEATS) }),
@@ -102,6 +104,7 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
     const hiveId = hive.id
     const queen = a('queen', { ...given.queen, hiveId })
     const task = a('task', { ...given.task, hiveId })
+    const lot = a('honeyLot', given.lot)
     return {
       apiary: [apiary],
       hive: [hive],
@@ -117,6 +120,9 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
       boxChange: given.boxChanges.map((one) => a('boxChange', { ...one, hiveId })),
       varroaCount: given.counts.map((one) => a('varroaCount', { ...one, hiveId })),
       miteWash: given.washes.map((one) => a('miteWash', { ...one, hiveId })),
+      honeyLot: [lot],
+      honeyTake: given.takes.map((one) => a('honeyTake', { ...one, hiveId, lotId: lot.id })),
+      apiaryNote: [a('apiaryNote', { apiaryId: apiary.id, note: given.apiary.notes })],
       weighing: given.weighings.map((one) => a('weighing', { ...one, hiveId })),
       queenPlan: given.plans.map((one) => a('queenPlan', { ...one, hiveId })),
       task: [task, a('task', { apiaryId: apiary.id, previousTaskId: task.id })],

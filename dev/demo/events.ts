@@ -70,6 +70,7 @@ export function eventsOf(hive: DemoHive, place: number): Change[] {
       at: at(-14),
       honeyKg: 8.5 + (place % 4) * 1.5,
       frames: 6 + (place % 4),
+      lotId: hive.apiary === 'Old Orchard' ? demoId('Old Orchard lot') : null,
     },
     'summer treatment': hive.story === 'mites' && thymolFrom(-5),
   }

@@ -4,6 +4,7 @@ import { boxChangesOf } from './boxes'
 import { colonyChanges } from './changes'
 import { at, demoId, entry, on } from './entry'
 import { eventsOf, miteCountsOf } from './events'
+import { honeyAndYards } from './honey'
 import { inspectionsOf } from './inspections'
 import { miteWork } from './mites'
 import { queensOf } from './queens'
@@ -58,6 +59,7 @@ export function demoJournal(): Change[] {
     ...HIVES.flatMap(historyOf),
     ...miteWork(),
     ...colonyChanges(),
+    ...honeyAndYards(),
     ...TASKS.map((task) => entry('task', task.title, task)),
   ]
 }

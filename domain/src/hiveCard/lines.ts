@@ -1,9 +1,10 @@
 import { describeBoxes } from '../boxes'
 import { feedAmountText, feedName } from '../feeding'
+import { describeTake, markEstimate } from '../honey/wording'
 import type { Visit } from '../inspections'
 import { dotted, formatsFor, terms, type FormatOptions } from '../language'
 import { miteWording, type MiteLevel } from '../mites'
-import type { BoxChange, Hive, HiveEvent, Queen } from '../records'
+import type { BoxChange, Hive, HiveEvent, HoneyTake, Queen } from '../records'
 import type { Season } from '../season'
 
 /** One hive's records of one season. */
@@ -14,6 +15,7 @@ export interface SeasonCard {
   visits: Visit[]
   events: HiveEvent[]
   boxChanges: BoxChange[]
+  takes: HoneyTake[]
   counts: MiteLevel[]
 }
 
@@ -24,7 +26,7 @@ export interface Line {
 }
 
 export function linesOf(
-  { events, boxChanges, counts }: SeasonCard,
+  { events, boxChanges, takes, counts }: SeasonCard,
   options: FormatOptions,
 ): Line[] {
   const say = miteWording(options.locale)
@@ -38,7 +40,8 @@ export function linesOf(
       event.dose,
       event.amountKg !== null && feedAmountText(event, format),
       event.feedType && feedName(event.feedType, term),
-      event.honeyKg !== null && format.typedWeight(event.honeyKg),
+      event.honeyKg !== null &&
+        markEstimate(format.typedWeight(event.honeyKg), event.isEstimate === true),
       event.otherHiveName,
       event.toApiaryName,
       event.note,
@@ -48,6 +51,10 @@ export function linesOf(
     ...boxChanges.map((change) => ({
       at: change.at,
       text: dotted(term('record.boxChange'), describeBoxes(change, options.locale), change.note),
+    })),
+    ...takes.map((take) => ({
+      at: take.at,
+      text: dotted(term('record.honeyTake'), describeTake(take, options.locale), take.note),
     })),
     ...counts.map((level) => ({
       at: level.at,

@@ -1,6 +1,7 @@
 export * from './attention'
 export * from './changes'
 export * from './lives'
+export * from './movements'
 export * from './names'
 export * from './ranges'
 export * from './status'

@@ -1,7 +1,7 @@
 import type { Language } from '../language'
 import { sheetPhrases, type Heading } from '../spreadsheet/phrases'
-import { csvPieces, type CsvOptions } from '../spreadsheet/writeCsv'
 import { whereNow } from './colonyName'
+import { csvWithCaveat, type CaveatOptions } from './documents'
 import type { RegisterPart } from './entries'
 import type { LegalField } from './legalFields'
 
@@ -32,11 +32,7 @@ export function legalFieldName(name: LegalField, language: Language): string {
   return sheetPhrases[language](`column.${name === 'photoKeys' ? 'proof' : name}`)
 }
 
-/** A caveat stands in the first row, under the headings, so that it outlives the file's name. */
-export function registerCsv(
-  parts: RegisterPart[],
-  options: CsvOptions & { caveat?: string },
-): string {
+export function registerCsv(parts: RegisterPart[], options: CaveatOptions): string {
   const rows = parts.flatMap(({ name, entries }) =>
     entries.map((entry) => ({
       ...entry,
@@ -47,6 +43,5 @@ export function registerCsv(
       missing: entry.missing.map((field) => legalFieldName(field, options.locale)),
     })),
   )
-  const warning = options.caveat ? [{ apiary: options.caveat }] : []
-  return [...csvPieces(HEADINGS, [...warning, ...rows], options)].join('')
+  return csvWithCaveat(HEADINGS, rows, options)
 }

@@ -1,22 +1,14 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Preferences } from '../accounts'
-import { dotted, type FormatOptions } from '../language'
+import { dotted } from '../language'
 import { actsIn } from './acts'
 import { colonyName } from './colonyName'
+import { documentHtml, type DocumentOptions } from './documents'
 import type { Entry, RegisterPart } from './entries'
-import { BRAND, pageStyle } from './pageStyle'
 import { registerPhrases } from './phrases'
 import { paragraph, printedColumns, type PrintedColumn } from './printedColumns'
 
-type RegisterPreferences = Pick<
-  Preferences,
-  'keeperName' | 'keeperAddress' | 'keeperNumber' | 'legalMarks'
->
-
-interface PrintOptions extends FormatOptions, RegisterPreferences {
-  /** A warning for the head of each table, which repeats on every page. */
-  caveat?: string
-}
+type PrintOptions = DocumentOptions & Pick<Preferences, 'legalMarks'>
 
 /** The rest of an entry's first row, and a second row for its note. */
 function allButTheColony(entry: Entry, columns: PrintedColumn[]): string {
@@ -57,24 +49,7 @@ export function registerHtml(year: number, parts: RegisterPart[], options: Print
     ...(incomplete > 0 ? [t('incomplete', { count: incomplete })] : []),
   ]
 
-  return `<!doctype html>
-<html lang="${options.locale}">
-<head><meta charset="utf-8"><title>${title}</title><style>${pageStyle(`Broodbook · ${title}`)}</style></head>
-<body>
-  <header>
-    <div><h1>${title}</h1>${paragraph(counts.join(' · '), 'quiet')}</div>
-    ${BRAND}
-  </header>
-  <div class="keeper">
-    <div>${paragraph(dotted(options.keeperName, options.keeperAddress))}</div>
-    <div>${paragraph(options.keeperNumber)}</div>
-  </div>
-  <div class="blanks"><span>${t('blank.keeper')}</span><span>${t('blank.number')}</span></div>
-  ${parts.map((part) => table(part, options)).join('\n')}
-  <footer>
-    ${paragraph(options.legalMarks ? t('law') : null, 'quiet')}
-    <div class="blanks"><span>${t('blank.date')}</span><span>${t('blank.signature')}</span></div>
-  </footer>
-</body>
-</html>`
+  const body = parts.map((part) => table(part, options)).join('\n')
+  const footnote = options.legalMarks ? t('law') : null
+  return documentHtml({ title, summary: dotted(...counts), body, footnote }, options)
 }

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit/array/sortBy'
 import { range } from 'es-toolkit/math/range'
 import type { Season } from './seasons'
 
@@ -12,6 +11,7 @@ export interface Share<T> extends Both<number> {
   key: string
   /** One of the amounts that were added up, to name the share by. */
   of: T
+  amounts: Both<T[]>
 }
 
 /** Adds up kilograms by key, most first. */
@@ -23,12 +23,19 @@ export function sharesBy<T extends { kg: number }>(
   for (const when of ['now', 'before'] as const) {
     for (const amount of amounts[when]) {
       const key = keyOf(amount)
-      const share = shares.get(key) ?? { key, of: amount, now: 0, before: 0 }
+      const share: Share<T> = shares.get(key) ?? {
+        key,
+        of: amount,
+        amounts: { now: [], before: [] },
+        now: 0,
+        before: 0,
+      }
       share[when] += amount.kg
+      share.amounts[when].push(amount)
       shares.set(key, share)
     }
   }
-  return sortBy([...shares.values()], [({ now }) => -now, ({ before }) => -before])
+  return [...shares.values()].sort((a, b) => b.now - a.now || b.before - a.before)
 }
 
 export interface MonthShare extends Both<number> {

@@ -1,4 +1,6 @@
 export * from './compare'
-export * from './honey'
+export * from './heads'
+export * from './queenTraits'
+export * from './queenYields'
 export * from './seasons'
 export * from './winterLosses'

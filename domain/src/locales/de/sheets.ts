@@ -116,6 +116,7 @@ export const sheets: Phrases['sheets'] = {
     variety: 'Sorte',
     waterPercent: 'Wassergehalt (%)',
     bestBeforeOn: 'Mindestens haltbar bis',
+    warnings: 'Warnungen',
     putAway: 'Stillgelegt',
     breeder: 'Züchter',
     breedingLine: 'Zuchtlinie',

@@ -114,6 +114,7 @@ export const sheets = {
     variety: 'Variety',
     waterPercent: 'Water (%)',
     bestBeforeOn: 'Best before',
+    warnings: 'Warnings',
     putAway: 'Put away',
     breeder: 'Breeder',
     breedingLine: 'Breeding line',

@@ -116,6 +116,7 @@ export const sheets: Phrases['sheets'] = {
     variety: 'Variedad',
     waterPercent: 'Humedad de la miel (%)',
     bestBeforeOn: 'Consumo preferente',
+    warnings: 'Avisos',
     putAway: 'Archivado',
     breeder: 'Criador',
     breedingLine: 'Línea de cría',

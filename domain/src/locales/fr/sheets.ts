@@ -116,6 +116,7 @@ export const sheets: Phrases['sheets'] = {
     variety: 'Variété',
     waterPercent: 'Teneur en eau (%)',
     bestBeforeOn: 'Date de durabilité minimale',
+    warnings: 'Avertissements',
     putAway: 'Archivé',
     breeder: 'Éleveur',
     breedingLine: 'Lignée',

@@ -5,8 +5,8 @@ import {
   type BoxRecord,
   type BoxStep,
 } from '@broodbook/domain/boxes'
-import { and, between, eq, type SQL } from 'drizzle-orm'
-import { boxChanges, events, inspections, type Db } from '@/core/journal'
+import { and, between, eq, sql, type Column, type SQL } from 'drizzle-orm'
+import { boxChanges, events, honeyTakes, inspections, type Db } from '@/core/journal'
 import { readBoxesOfHive } from './boxes'
 
 type Dated = Pick<BoxRecord, 'id' | 'at'>
@@ -19,7 +19,7 @@ async function readBoxRecords(
   from: string,
   to: string,
 ): Promise<BoxRecord[]> {
-  const within = (table: typeof inspections | typeof boxChanges | typeof events): SQL | undefined =>
+  const within = (table: Record<'hiveId' | 'at', Column>): SQL | undefined =>
     and(eq(table.hiveId, hiveId), between(table.at, from, to))
   const { id, at, broodBoxes, supers } = inspections
   const restocks = await db
@@ -32,6 +32,14 @@ async function readBoxRecords(
       .from(inspections)
       .where(within(inspections))),
     ...(await db.select().from(boxChanges).where(within(boxChanges))),
+    ...(await db
+      .select({
+        id: honeyTakes.id,
+        at: honeyTakes.at,
+        supersAdded: sql<number | null>`-supers_taken`,
+      })
+      .from(honeyTakes)
+      .where(within(honeyTakes))),
     ...restocks.map((restock) => ({ ...restock, startsColony: true })),
   ]
 }

@@ -1,7 +1,7 @@
 import { addSupers, UNKNOWN_BOXES, type Boxes, type BoxKind } from '@broodbook/domain/boxes'
 import type { Figure, Figures } from '@broodbook/domain/figures'
 import { eq, inArray, sql, type SQL } from 'drizzle-orm'
-import { boxChanges, hives, inspections, type Db } from '@/core/journal'
+import { boxChanges, hives, honeyTakes, inspections, type Db } from '@/core/journal'
 import { asJson } from './asJson'
 import { restockedAt } from './lives'
 
@@ -18,10 +18,13 @@ function lastCount(what: SQL, kind: BoxKind, before: string): SQL {
   return sql`(select ${what} from (${sql.join(counts, sql` union all `)} order by at desc, id desc limit 1))`
 }
 
+const supersOnAndOff = sql`(select id, hive_id, at, supers_added from ${boxChanges}
+  union all select id, hive_id, at, cast(-supers_taken as integer) from ${honeyTakes} where supers_taken > 0)`
+
 function supersAddedSinceCount(before: string): SQL<Figure[]> {
   const countedAt = lastCount(sql`at`, 'supers', before)
   return sql`json((select json_group_array(json_object('value', supers_added, 'at', at) order by at, id)
-    from ${boxChanges} where hive_id = hives.id and supers_added is not null
+    from ${supersOnAndOff} where hive_id = hives.id and supers_added is not null
       and at > coalesce(${countedAt}, '') and at < ${before}))`
 }
 

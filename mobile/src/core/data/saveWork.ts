@@ -42,5 +42,8 @@ export function editWork(
   const untouched = { ...opened, ...eventFieldsOf(workOf(opened)) }
   // A last day that only follows the first is moved with the act.
   const lastDayOn = work.keepsLength ? opened.lastDayOn : work.lastDayOn
-  return editInAct(writer, 'event', untouched, { ...eventFieldsOf(work), lastDayOn }, scope)
+  const isWeighedAlone = scope === 'one' && work.honeyKg !== opened.honeyKg
+  const isEstimate = isWeighedAlone ? null : opened.isEstimate
+  const form = { ...eventFieldsOf(work), lastDayOn, isEstimate }
+  return editInAct(writer, 'event', untouched, form, scope)
 }

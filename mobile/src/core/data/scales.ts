@@ -7,6 +7,7 @@ import {
   devices,
   events,
   hives,
+  honeyTakes,
   inspections,
   miteWashes,
   varroaCounts,
@@ -35,6 +36,7 @@ const visitsAroundDrop = sql`(select json_group_array(at) from (
       where (hive_id = ${hives.id} or other_hive_id = ${hives.id}) and kind <> 'note'
     union all select at from ${varroaCounts} where hive_id = ${hives.id}
     union all select at from ${miteWashes} where hive_id = ${hives.id}
+    union all select at from ${honeyTakes} where hive_id = ${hives.id}
   ) where abs(julianday(at) - julianday(${weightDrops.at})) < 1)`
 
 /** By hive id, for those that may have swarmed. `which` is a condition on the hives table. */

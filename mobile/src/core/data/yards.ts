@@ -1,30 +1,47 @@
-import { shiftDay, startOf } from '@broodbook/domain/dates'
+import { shiftDay, startOf, type DayRange } from '@broodbook/domain/dates'
 import type { Yards } from '@broodbook/domain/hives'
 import type { EventKind } from '@broodbook/domain/records'
-import { and, eq, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, gte, inArray, lt, type Column, type SQL } from 'drizzle-orm'
+import { omit } from 'es-toolkit/object/omit'
 import { apiaries, events, hives, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { readApiaries } from './hives'
 
-export async function readYards(db: Db): Promise<Yards> {
+interface Reach {
+  /** A condition on the hives table. */
+  which?: SQL
+  /** Earlier moves are left out, so no earlier record can be placed. */
+  fromDay?: string
+}
+
+export async function readYards(db: Db, { which, fromDay }: Reach = {}): Promise<Yards> {
   const { hiveId, at, fromApiaryId, fromApiaryName, formerName } = events
+  const isMove = and(eq(events.kind, 'colonyChange'), inArray(events.change, ['moved', 'renamed']))
+  const standing = await db
+    .select(asJson(omit(getTableColumns(hives), ['updatedAt', 'fieldTimes'])))
+    .from(hives)
+    .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
+    .where(which)
+  const moves = await db
+    .select(asJson({ hiveId, at, fromApiaryId, fromApiaryName, formerName }))
+    .from(events)
+    .innerJoin(hives, eq(hives.id, hiveId))
+    .where(and(isMove, which, fromDay ? gte(at, startOf(fromDay).toISOString()) : undefined))
   return {
     apiaries: await readApiaries(db),
-    hives: await db
-      .select(getTableColumns(hives))
-      .from(hives)
-      .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId)),
-    moves: await db
-      .select({ hiveId, at, fromApiaryId, fromApiaryName, formerName })
-      .from(events)
-      .where(and(eq(events.kind, 'colonyChange'), inArray(events.change, ['moved', 'renamed']))),
+    hives: standing.map(({ row }) => row),
+    moves: moves.map(({ row }) => row),
   }
 }
 
-/** Events of one kind from one calendar day through another. */
-export function eventsDuring(kind: EventKind, days: { from: string; to: string }): SQL | undefined {
+/** Whether an instant lies from one calendar day through another. */
+export function during(at: Column, days: DayRange): SQL | undefined {
   return and(
-    eq(events.kind, kind),
-    gte(events.at, startOf(days.from).toISOString()),
-    lt(events.at, startOf(shiftDay(days.to, 1)).toISOString()),
+    gte(at, startOf(days.from).toISOString()),
+    lt(at, startOf(shiftDay(days.to, 1)).toISOString()),
   )
+}
+
+export function eventsDuring(kind: EventKind, days: DayRange): SQL | undefined {
+  return and(eq(events.kind, kind), during(events.at, days))
 }

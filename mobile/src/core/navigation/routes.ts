@@ -109,9 +109,22 @@ export const routes = {
   queenPlan: (): Href => '/hives',
   chatMessage: (): Href => '/assistant',
 
-  honeyLot: (): Href => '/season',
-  honeyTake: (): Href => '/season',
-  apiaryNote: (): Href => '/',
+  honeyBook: '/honey-book',
+  honeyLot: (lotId: string): Href => ({ pathname: '/lot/[lotId]', params: { lotId } }),
+  newHoneyLot: (since?: string): Href => ({ pathname: '/lot/new', params: { since } }),
+  editHoneyLot: (lotId: string): Href => ({ pathname: '/lot/[lotId]/edit', params: { lotId } }),
+  honeyTake: (takeId: string): Href => ({ pathname: '/take/[takeId]', params: { takeId } }),
+  newHoneyTake: (hiveId: string): Href => ({ pathname: '/take/new', params: { hiveId } }),
+  apiaryTimeline: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/timeline',
+    params: { apiaryId },
+  }),
+  apiaryNote: (noteId: string): Href => ({ pathname: '/apiary-note/[noteId]', params: { noteId } }),
+  newApiaryNote: (apiaryId: string): Href => ({
+    pathname: '/apiary-note/new',
+    params: { apiaryId },
+  }),
+  declaration: '/declaration',
 
   devices: '/devices',
   device: (deviceId: string): Href => ({ pathname: '/devices/[deviceId]', params: { deviceId } }),

@@ -1,5 +1,7 @@
+import { isPutAway } from '@broodbook/domain/apiaries'
 import { isLiving } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
+import { partition } from 'es-toolkit/array/partition'
 import { router } from 'expo-router'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
@@ -11,6 +13,7 @@ import { useJournalQuery } from '@/core/session'
 import { EmptyPrompt, Fab, List, Loaded, Page, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
 import { Counts } from './Counts'
+import { PutAwayList } from './PutAway'
 import { Reports } from './Reports'
 import { useText } from './useText'
 
@@ -65,11 +68,14 @@ function ApiaryList({
     <Loaded query={useHives()}>
       {(hives) => {
         const living = hives.filter((hive) => isLiving(hive.status))
+        const [putAway, inUse] = partition(apiaries, (apiary) =>
+          isPutAway(apiary, living.filter((hive) => hive.apiaryId === apiary.id).length),
+        )
         return (
           <>
             <List
               syncs
-              items={apiaries}
+              items={inUse}
               keyOf={(apiary) => apiary.id}
               header={
                 <>
@@ -80,8 +86,9 @@ function ApiaryList({
               }
               footer={
                 <>
+                  <PutAwayList apiaries={putAway} />
                   {credit}
-                  {hives.length > 0 && <Reports />}
+                  {hives.length > 0 && <Reports apiaries={apiaries.length} />}
                 </>
               }
               render={(apiary) => (

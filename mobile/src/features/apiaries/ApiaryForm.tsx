@@ -11,6 +11,7 @@ import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
 import { apiarySchema, apiaryValues } from './apiaryValues'
 import { LocationFields } from './LocationFields'
 import { NameInUse } from './NameInUse'
+import { PutAwayRow } from './PutAway'
 import { useText } from './useText'
 
 export function EditApiaryScreen({ apiaryId }: { apiaryId: string }): ReactNode {
@@ -60,6 +61,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
           onChange={(winterRest) => editor.setValues({ winterRest })}
         />
       </Card>
+      {apiary && <PutAwayRow apiaryId={apiary.id} {...editor.bind('putAway')} />}
     </FormScreen>
   )
 }

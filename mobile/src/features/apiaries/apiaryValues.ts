@@ -3,14 +3,14 @@ import { apiaryFields, type Apiary } from '@broodbook/domain/records'
 import { z } from 'zod'
 
 /** Coordinates stay text while they are typed. */
-export interface ApiaryValues extends Pick<Apiary, 'name' | 'notes' | 'winterRest'> {
+export interface ApiaryValues extends Pick<Apiary, 'name' | 'putAway' | 'notes' | 'winterRest'> {
   lat: string
   lon: string
 }
 
 const degrees = z.string().transform((typed) => (typed.trim() === '' ? null : parseDegrees(typed)))
 
-export const apiarySchema = apiaryFields.omit({ createdAt: true, putAway: true }).extend({
+export const apiarySchema = apiaryFields.omit({ createdAt: true }).extend({
   lat: degrees.pipe(apiaryFields.shape.lat.unwrap()),
   lon: degrees.pipe(apiaryFields.shape.lon.unwrap()),
 })
@@ -18,6 +18,7 @@ export const apiarySchema = apiaryFields.omit({ createdAt: true, putAway: true }
 export function apiaryValues(apiary?: Apiary): ApiaryValues {
   return {
     name: apiary?.name ?? '',
+    putAway: apiary?.putAway ?? null,
     lat: String(apiary?.lat ?? ''),
     lon: String(apiary?.lon ?? ''),
     notes: apiary?.notes ?? '',

@@ -9,6 +9,7 @@ import { FlagBatch } from './FlagBatch'
 import type { Job } from './jobs'
 import { MoveBatch } from './MoveBatch'
 import { CheckedBatch, NoteBatch } from './NoteBatches'
+import { TakeBatch } from './TakeBatch'
 import { useBatch, type Yard } from './useBatch'
 import { WorkBatch } from './WorkBatch'
 
@@ -25,6 +26,7 @@ export function BatchScreen({ job, apiaryId, hiveIds }: BatchLink): ReactNode {
 
 function JobForm({ job, yard }: { job: Job; yard: Yard }): ReactNode {
   if (job === 'boxes') return <BoxBatch yard={yard} />
+  if (job === 'take') return <TakeBatch yard={yard} />
   if (job === 'checked') return <CheckedBatch yard={yard} />
   if (job === 'note') return <NoteBatch yard={yard} />
   if (job === 'move') return <MoveBatch yard={yard} />

@@ -33,7 +33,7 @@ export function BoxBatch({ yard }: { yard: Yard }): ReactNode {
   )
 }
 
-function WithoutSupers({ choice, at }: { choice: HiveChoice; at: string }): ReactNode {
+export function WithoutSupers({ choice, at }: { choice: HiveChoice; at: string }): ReactNode {
   const t = useBoxText()
   const namesOf = useNameList(MAX_NAMES)
   const boxes = useJournalQuery(['boxes', at], (db) => readBoxes(db, undefined, at)).data

@@ -33,7 +33,8 @@ export function WorkBatch({ kind, yard }: { kind: WorkKind; yard: Yard }): React
     initial: { ...emptyWork(kind), inTotal: false },
     messages: work.messages,
     confirm: (values, chosen) => work.confirm(chosen, [values]),
-    async write(act, values, chosen) {
+    async write(act, entered, chosen) {
+      const values = { ...entered, isEstimate: (kind === 'harvest' && chosen.length > 1) || null }
       if (!values.inTotal) return work.write(act, chosen, [forHive(values, 0, 1)])
       for (const [index, hive] of chosen.entries())
         await work.write(act, [hive], [forHive(values, index, chosen.length)])

@@ -4,6 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Flag from 'lucide-react-native/icons/flag'
 import Layers from 'lucide-react-native/icons/layers'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import PackageOpen from 'lucide-react-native/icons/package-open'
 import Truck from 'lucide-react-native/icons/truck'
 import { EVENT_ICONS } from '@/core/events'
 
@@ -11,6 +12,7 @@ export const JOBS = [
   'treatment',
   'feeding',
   'harvest',
+  'take',
   'boxes',
   'checked',
   'note',
@@ -26,6 +28,7 @@ export const JOB_DETAILS: Record<Job, { icon: LucideIcon; type: RecordType }> = 
   treatment: { icon: EVENT_ICONS.treatment, type: 'event' },
   feeding: { icon: EVENT_ICONS.feeding, type: 'event' },
   harvest: { icon: EVENT_ICONS.harvest, type: 'event' },
+  take: { icon: PackageOpen, type: 'honeyTake' },
   boxes: { icon: Layers, type: 'boxChange' },
   checked: { icon: ClipboardCheck, type: 'inspection' },
   note: { icon: EVENT_ICONS.note, type: 'event' },

@@ -18,6 +18,7 @@ import {
   events,
   findRecord,
   hives,
+  honeyTakes,
   inspections,
   miteWashes,
   queens,
@@ -124,6 +125,10 @@ export async function readSeasonCard(
       .select()
       .from(boxChanges)
       .where(inSeason(boxChanges, hiveId, season)),
+    takes: await db
+      .select()
+      .from(honeyTakes)
+      .where(inSeason(honeyTakes, hiveId, season)),
     counts: await readLevels(db, hiveId, season, miteLimits),
   }
 }

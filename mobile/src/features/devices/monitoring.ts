@@ -9,7 +9,15 @@ import type { EventKind } from '@broodbook/domain/records'
 import { subDays } from 'date-fns/subDays'
 import { and, eq, getTableColumns, gte, inArray, isNotNull, sql } from 'drizzle-orm'
 import { duringAssignment } from '@/core/data'
-import { assignments, devices, events, inspections, readings, type Db } from '@/core/journal'
+import {
+  assignments,
+  devices,
+  events,
+  honeyTakes,
+  inspections,
+  readings,
+  type Db,
+} from '@/core/journal'
 import { readScaleDays } from './dailyWeights'
 import { readDevices, type StoredDevice } from './deviceList'
 
@@ -53,6 +61,12 @@ export async function readMonitoring(db: Db, hiveId: string, since: string): Pro
           gte(events.at, since),
           inArray(events.kind, ['feeding', 'harvest']),
         ),
+      )
+      .unionAll(
+        db
+          .select({ at: honeyTakes.at, kind: sql<EventKind>`'harvest'` })
+          .from(honeyTakes)
+          .where(and(eq(honeyTakes.hiveId, hiveId), gte(honeyTakes.at, since))),
       ),
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '@/core/data'
 import { useConfirmNewDay, useWork, WorkFields } from '@/core/events'
 import { useEditor } from '@/core/forms'
+import { WeighLaterButton } from '@/core/honey'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { EventForm } from './EventForm'
@@ -50,6 +51,7 @@ export function WorkForm({ hive, kind, saved, unfolded }: Props): ReactNode {
       withoutPhotos={kind === 'treatment'}
     >
       <WorkFields form={editor} saved={saved !== undefined} unfolded={unfolded} />
+      {kind === 'harvest' && !saved && <WeighLaterButton hiveId={hive.id} />}
     </EventForm>
   )
 }

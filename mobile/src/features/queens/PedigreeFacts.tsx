@@ -1,7 +1,7 @@
 import type { Queen } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
-import { Fact } from './Fact'
+import { Fact } from '@/core/ui'
 import { PEDIGREE_TEXTS, usePedigreeText } from './pedigree'
 
 export function PedigreeFacts({ queen }: { queen: Queen }): ReactNode {

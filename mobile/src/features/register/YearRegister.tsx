@@ -1,7 +1,8 @@
-import { actsIn } from '@broodbook/domain/register'
+import { actsIn, registerCsv, registerHtml } from '@broodbook/domain/register'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
+import { ShareButtons } from '@/core/documents'
 import { PickerField } from '@/core/forms'
 import { apiaryOptions } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
@@ -10,7 +11,6 @@ import { List, Loaded, Notice, Pill, PillBar, Screen, useGap } from '@/core/ui'
 import { ActCard } from './ActCard'
 import { KeeperRow } from './KeeperRow'
 import { readRegister } from './queries'
-import { ShareButtons } from './ShareButtons'
 import { useRegisterWords, useText } from './useText'
 
 const ALL = 'all'
@@ -42,7 +42,14 @@ export function YearRegister({ years }: { years: number[] }): ReactNode {
     <Screen
       title={say('title')}
       subtitle={register.data && say('treatments', { count: acts.length })}
-      footer={<ShareButtons year={year} parts={parts} />}
+      footer={
+        <ShareButtons
+          title={`${say('title')} ${year}`}
+          html={(options) => registerHtml(year, parts, options)}
+          csv={(options) => registerCsv(parts, options)}
+          disabled={parts.length === 0}
+        />
+      }
     >
       <PillBar>
         {years.map((one) => (

@@ -1,11 +1,19 @@
-import { sharesBy, type Both, type CreditedHarvest, type Share } from '@broodbook/domain/season'
+import type { Placed } from '@broodbook/domain/hives'
+import { hivesWaiting, honeyTotal, type Portion } from '@broodbook/domain/honey'
+import { dotted } from '@broodbook/domain/language'
+import { sharesBy, type Both } from '@broodbook/domain/season'
+import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { Card, Pill, Row, Section } from '@/core/ui'
+import { useHoneyWording } from '@/core/honey'
+import { routes } from '@/core/navigation'
+import { Card, Notice, Pill, Row, Section } from '@/core/ui'
+import { ByQueen } from './ByQueen'
+import { EstimatesApart } from './EstimatesApart'
 import { HoneyByMonth } from './HoneyByMonth'
 import type { SeasonRecords } from './queries'
 import { Ranking } from './Ranking'
 import { Total } from './Total'
-import { useText } from './useText'
+import { useText, useYieldText } from './useText'
 
 const GROUPINGS = ['place', 'hive', 'queen'] as const
 
@@ -13,20 +21,14 @@ type Grouping = (typeof GROUPINGS)[number]
 
 export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
   const t = useText()
+  const yieldText = useYieldText()
+  const { say, amountOf } = useHoneyWording()
   const harvests = { now: now.harvests, before: before.harvests }
-  const sharesOf = (by: Grouping): Share<CreditedHarvest>[] =>
-    sharesBy(harvests, (harvest) => harvest[by]?.id ?? '')
-  const apiaries = sharesOf('place').length
+  const apiaries = sharesBy(harvests, ({ place }) => place.id).length
+  const waiting = hivesWaiting(now.harvests)
   const [grouping, setGrouping] = useState<Grouping>(apiaries > 1 ? 'place' : 'hive')
-
-  function nameOf({ place, hive, queen }: CreditedHarvest): string {
-    if (grouping === 'place') return place.name
-    const home = apiaries > 1 ? `${hive.name} · ${place.name}` : hive.name
-    if (grouping === 'hive') return home
-    if (!queen) return t('noQueen')
-    const mark = queen.markNumber ? ` (${queen.markNumber})` : ''
-    return `${t('queen', { year: queen.year })}${mark} · ${home}`
-  }
+  const homeOf = ({ hive, place }: Placed<Portion>): string =>
+    dotted(hive.name, apiaries > 1 && place.name)
 
   return (
     <Section title={t('honey')}>
@@ -34,6 +36,12 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
         <Total amounts={harvests} seasons={{ now: now.season, before: before.season }} />
         <HoneyByMonth now={now} before={before} />
       </Card>
+      {waiting > 0 && (
+        <Notice
+          message={yieldText('waiting', { count: waiting })}
+          action={{ label: say('book'), onPress: () => router.navigate(routes.honeyBook) }}
+        />
+      )}
       {apiaries > 0 && (
         <>
           <Row gap="xs" role="tablist" wrap>
@@ -47,14 +55,26 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
               />
             ))}
           </Row>
-          <Card>
-            <Ranking
+          {grouping === 'queen' ? (
+            <ByQueen season={now.season} harvests={now.harvests} homeOf={homeOf} />
+          ) : (
+            <EstimatesApart
               key={grouping}
-              shares={sharesOf(grouping)}
-              nameOf={nameOf}
-              seasonBefore={before.season.name}
-            />
-          </Card>
+              items={sharesBy(harvests, (harvest) => harvest[grouping].id)}
+              honeyOf={({ amounts }) => honeyTotal(amounts.now)}
+            >
+              {(shares) => (
+                <Card>
+                  <Ranking<Placed<Portion>>
+                    shares={shares}
+                    nameOf={grouping === 'hive' ? homeOf : ({ place }) => place.name}
+                    amountOf={amountOf}
+                    seasonBefore={before.season.name}
+                  />
+                </Card>
+              )}
+            </EstimatesApart>
+          )}
         </>
       )}
     </Section>

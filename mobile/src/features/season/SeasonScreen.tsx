@@ -2,14 +2,16 @@ import type { Both, Season } from '@broodbook/domain/season'
 import { router } from 'expo-router'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import { useState, type ReactNode } from 'react'
+import { readSeasons } from '@/core/data'
+import { DeclarationRow, HoneyBookRow } from '@/core/documents'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'
-import { EmptyPrompt, Loaded, Page, Pill, PillBar, Screen } from '@/core/ui'
+import { Card, EmptyPrompt, Loaded, Page, Pill, PillBar, Screen } from '@/core/ui'
 import { Feed } from './Feed'
 import { Honey } from './Honey'
-import { readSeasonRecords, readSeasons } from './queries'
+import { readSeasonRecords } from './queries'
 import { useText } from './useText'
 import { Winter } from './Winter'
 
@@ -68,6 +70,10 @@ function Summary({ seasons }: { seasons: Both<Season> }): ReactNode {
           <Honey {...both} />
           <Feed {...both} />
           <Winter {...both} />
+          <Card flush>
+            <HoneyBookRow />
+            <DeclarationRow />
+          </Card>
         </>
       )}
     </Loaded>

@@ -2,7 +2,8 @@ import { adder, emptyJournal } from '@broodbook/dev/testing/journal'
 import { localTime } from '@broodbook/dev/testing/records'
 import { seasonOf } from '@broodbook/domain/season'
 import { expect, it } from 'vitest'
-import { readSeasonRecords, readSeasons } from './queries'
+import { readSeasons } from '@/core/data'
+import { readSeasonRecords } from './queries'
 
 const journal = await emptyJournal()
 await journal.write(async (writer) => {

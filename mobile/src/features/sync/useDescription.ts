@@ -1,5 +1,6 @@
 import { describeBoxes } from '@broodbook/domain/boxes'
 import { feedAmountText } from '@broodbook/domain/feeding'
+import { describeTake } from '@broodbook/domain/honey'
 import { describeFindings } from '@broodbook/domain/inspections'
 import type { Fields, RecordType } from '@broodbook/domain/records'
 import type { LucideIcon } from 'lucide-react-native'
@@ -82,7 +83,13 @@ export function useDescription(failure: Pick<Failure, 'type' | 'fields'>): Descr
       return { icon: EVENT_ICONS.harvest, title, when: extractedOn, summary: lotNumber, note }
     }
     case 'honeyTake':
-      return { icon: EVENT_ICONS.harvest, title, when: fields.at, note: fields.note }
+      return {
+        icon: EVENT_ICONS.harvest,
+        title,
+        when: fields.at,
+        summary: describeTake(fields, preferences.locale),
+        note: fields.note,
+      }
     case 'apiaryNote':
       return { icon: EVENT_ICONS.note, title, when: fields.at, note: fields.note }
     case 'weighing': {

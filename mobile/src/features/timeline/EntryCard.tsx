@@ -5,10 +5,12 @@ import type { Entry } from './entries'
 import { EventEntry } from './EventEntry'
 import { InspectionEntry } from './InspectionEntry'
 import { ObservationEntry, QueenEntry } from './QueenEntries'
+import { TakeEntry } from './TakeEntry'
 
 export function EntryCard({ entry }: { entry: Entry }): ReactNode {
   if (entry.type === 'inspection') return <InspectionEntry {...entry} />
   if (entry.type === 'event') return <EventEntry {...entry} />
+  if (entry.type === 'take') return <TakeEntry {...entry} />
   if (entry.type === 'boxChange') return <BoxEntry {...entry} />
   if (entry.type === 'count') return <CountEntry {...entry} />
   if (entry.type === 'observation') return <ObservationEntry {...entry} />

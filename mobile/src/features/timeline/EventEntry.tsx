@@ -1,8 +1,10 @@
 import { feedAmountText, feedName } from '@broodbook/domain/feeding'
+import { markEstimate, type Portion } from '@broodbook/domain/honey'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { lastDayOf, withdrawalEnd } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
 import { CHANGE_ICONS, EVENT_ICONS, useChangeText, useWorkText } from '@/core/events'
+import { useHoneyWording } from '@/core/honey'
 import { useFormats, useTerms } from '@/core/i18n'
 import { PhotoStrip } from '@/core/photos'
 import { RecordCard } from '@/core/records'
@@ -11,9 +13,10 @@ import { useText } from './useText'
 interface Props {
   event: HiveEvent
   underTreatment: boolean
+  portion?: Portion
 }
 
-export function EventEntry({ event, underTreatment }: Props): ReactNode {
+export function EventEntry({ event, underTreatment, portion }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const { kind, change } = event
@@ -23,7 +26,7 @@ export function EventEntry({ event, underTreatment }: Props): ReactNode {
       icon={change ? CHANGE_ICONS[change] : EVENT_ICONS[kind]}
       title={term(change ? `colonyChange.${change}` : `eventKind.${kind}`)}
       when={event.at}
-      summary={useFacts(event).filter(Boolean).join(' · ')}
+      summary={useFacts(event, portion).filter(Boolean).join(' · ')}
       note={event.note}
       chips={underTreatment ? [{ label: t('unfitHarvest'), status: 'danger' }] : []}
     >
@@ -32,11 +35,12 @@ export function EventEntry({ event, underTreatment }: Props): ReactNode {
   )
 }
 
-function useFacts(event: HiveEvent): (string | false | null)[] {
+function useFacts(event: HiveEvent, portion?: Portion): (string | false | null)[] {
   const t = useText()
   const term = useTerms()
   const format = useFormats()
   const describeChange = useChangeText()
+  const { amountOf, nameOfLot } = useHoneyWording()
   const work = useWorkText()
   const { kind, feedType, amountKg, honeyKg, frames, lastDayOn, pass } = event
 
@@ -54,8 +58,12 @@ function useFacts(event: HiveEvent): (string | false | null)[] {
     return [feedAmountText(event, format), feedType && feedName(feedType, term)]
   }
   if (kind === 'harvest' && honeyKg !== null) {
-    const weight = format.typedWeight(honeyKg)
-    return [frames === null ? weight : t('harvest', { weight, count: frames })]
+    const weight = markEstimate(format.typedWeight(honeyKg), event.isEstimate === true)
+    return [
+      frames === null ? weight : t('harvest', { weight, count: frames }),
+      portion?.lot ? nameOfLot(portion.lot) : null,
+      portion?.basis === 'share' && amountOf([portion]),
+    ]
   }
   return [describeChange(event)]
 }

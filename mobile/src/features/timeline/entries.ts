@@ -1,5 +1,6 @@
 import type { BoxStep } from '@broodbook/domain/boxes'
 import { dayOf, startOf } from '@broodbook/domain/dates'
+import type { Portion } from '@broodbook/domain/honey'
 import { levelOf, type MiteLevel, type MiteSetting } from '@broodbook/domain/mites'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import {
@@ -7,6 +8,7 @@ import {
   LIMITS,
   type BoxChange,
   type HiveEvent,
+  type HoneyTake,
   type Inspection,
   type MiteWash,
   type Queen,
@@ -30,11 +32,12 @@ import {
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
-import { readBoxSteps, readMiteSettings } from '@/core/data'
+import { readBoxSteps, readMiteSettings, readPortions } from '@/core/data'
 import {
   boxChanges,
   events,
   hives,
+  honeyTakes,
   inspections,
   miteWashes,
   queenObservations,
@@ -59,7 +62,8 @@ export type Count = Omit<VarroaCount, 'points'> | MiteWash
 export type Entry = { id: string; at: string } & (
   | { type: 'inspection'; inspection: Inspection; boxes: BoxStep; ofEarlierColony: boolean }
   | { type: 'boxChange'; change: BoxChange; boxes: BoxStep }
-  | { type: 'event'; event: HiveEvent; underTreatment: boolean }
+  | { type: 'event'; event: HiveEvent; underTreatment: boolean; portion?: Portion }
+  | { type: 'take'; take: HoneyTake; underTreatment: boolean; portion?: Portion }
   | { type: 'count'; count: Count; level: MiteLevel; ofEarlierColony: boolean }
   | { type: 'arrival' | 'end'; queen: Queen }
   | { type: 'observation'; observation: QueenObservation }
@@ -76,6 +80,7 @@ interface Page extends Wanted, MiteSetting {
   /** The instant of the oldest record that can be on the page. */
   since: string
   restockedAt: string
+  portions: Portion[]
 }
 
 const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
@@ -84,6 +89,7 @@ const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
 const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | null> = {
   inspection: readInspections,
   event: readEvents,
+  honeyTake: readTakes,
   boxChange: readBoxChanges,
   varroaCount: readCounts,
   miteWash: readWashes,
@@ -94,7 +100,6 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   task: null,
   chatMessage: null,
   honeyLot: null,
-  honeyTake: null,
   apiaryNote: null,
   weighing: null,
   queenPlan: null,
@@ -110,7 +115,11 @@ export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
   })
   const setting = settings.get(wanted.hiveId)
   if (!setting) return []
-  const page = { ...wanted, ...setting, since }
+  const portions = await readPortions(db, {
+    hiveIds: [wanted.hiveId],
+    where: ({ at }) => gte(at, since),
+  })
+  const page = { ...wanted, ...setting, since, portions }
   const readers = compact(Object.values(READERS))
   const found = await Promise.all(readers.map((read) => read(db, page)))
   return orderBy(found.flat(), ['at'], ['desc']).slice(0, wanted.limit)
@@ -126,6 +135,8 @@ async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise
     select at from ${inspections} where hive_id = ${hiveId} and ${shows(filter, 'inspection')}
     union all
     select at from ${events} where hive_id = ${hiveId} and ${shows(filter, events.kind)}
+    union all
+    select at from ${honeyTakes} where hive_id = ${hiveId} and ${shows(filter, 'harvest')}
     union all
     select at from ${boxChanges} where hive_id = ${hiveId} and ${shows(filter, 'boxChange')}
     union all
@@ -172,10 +183,19 @@ async function readEvents(db: Db, page: Page): Promise<Entry[]> {
     id: event.id,
     at: event.at,
     event,
-    underTreatment:
-      event.kind === 'harvest' &&
-      page.courses.some((one) => restrictsHarvestOn(one, dayOf(event.at))),
+    ...honeyOf(event.id, page),
   }))
+}
+
+async function readTakes(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(honeyTakes).where(onPage(page, 'harvest'))
+  return rows.map((take) => ({ ...take, type: 'take', take, ...honeyOf(take.id, page) }))
+}
+
+function honeyOf(id: string, page: Page): { underTreatment: boolean; portion?: Portion } {
+  const portion = page.portions.find((one) => one.id === id)
+  const underTreatment = page.courses.some((one) => portion && restrictsHarvestOn(one, portion.day))
+  return { portion, underTreatment }
 }
 
 async function readCounts(db: Db, page: Page): Promise<Entry[]> {

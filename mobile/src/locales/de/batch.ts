@@ -9,6 +9,7 @@ export const batch: Phrases['batch'] = {
     treatment: 'Behandeln',
     feeding: 'Füttern',
     harvest: 'Ernten',
+    take: 'Honig entnehmen',
     move: 'Umstellen',
     flag: 'Markieren',
     task: 'Aufgabe für jedes Volk',

@@ -7,6 +7,7 @@ export const batch = {
     treatment: 'Treat',
     feeding: 'Feed',
     harvest: 'Harvest',
+    take: 'Take honey',
     move: 'Move',
     flag: 'Set flag',
     task: 'Add a task to each',

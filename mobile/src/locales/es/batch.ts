@@ -9,6 +9,7 @@ export const batch: Phrases['batch'] = {
     treatment: 'Tratar',
     feeding: 'Alimentar',
     harvest: 'Cosechar',
+    take: 'Retirar miel',
     move: 'Trasladar',
     flag: 'Poner marca',
     task: 'Una tarea para cada una',

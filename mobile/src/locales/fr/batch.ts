@@ -9,6 +9,7 @@ export const batch: Phrases['batch'] = {
     treatment: 'Traiter',
     feeding: 'Nourrir',
     harvest: 'Récolter',
+    take: 'Retirer du miel',
     move: 'Déplacer',
     flag: 'Poser un repère',
     task: 'Une tâche pour chacune',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Row, Text } from '@/core/ui'
+import { Row } from './layout'
+import { Text } from './Text'
 
 export function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (

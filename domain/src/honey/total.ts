@@ -1,0 +1,32 @@
+import { countBy } from 'es-toolkit/array/countBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
+import type { Portion } from './portions'
+
+export interface HoneyTotal {
+  kg: number
+  isEstimate: boolean
+  /** How many takes and harvests stand behind it. */
+  records: number
+  /** How many of those have no weight yet. */
+  waiting: number
+}
+
+/** The honey of a hive, a queen, an apiary or a lot. All the shares of a lot add up to a weighing. */
+export function honeyTotal(portions: Portion[]): HoneyTotal {
+  const shares = portions.filter(({ basis }) => basis === 'share')
+  const held = countBy(shares, ({ lotId }) => lotId ?? '')
+  return {
+    kg: sumBy(portions, ({ kg }) => kg),
+    isEstimate:
+      portions.some(({ basis }) => basis === 'estimate') ||
+      shares.some(({ lotId, sharedBy }) => held[lotId ?? ''] !== sharedBy),
+    records: portions.length,
+    waiting: portions.filter(({ basis }) => basis === 'waiting').length,
+  }
+}
+
+/** How many hives have honey among these that is not weighed yet. */
+export function hivesWaiting(portions: Portion[]): number {
+  return new Set(portions.filter(({ basis }) => basis === 'waiting').map(({ hiveId }) => hiveId))
+    .size
+}

@@ -1,0 +1,26 @@
+import type { Phrases } from '../phrases'
+
+export const honey: Phrases['honey'] = {
+  book: 'Honigbuch',
+  lot: 'Los %{number}',
+  lots: { one: '%{count} Los', other: '%{count} Lose' },
+  hives: { one: '%{count} Volk', other: '%{count} Völker' },
+  supers: { one: '%{count} Honigraum', other: '%{count} Honigräume' },
+  frames: { one: '%{count} Wabe', other: '%{count} Waben' },
+  notWeighed: 'Noch nicht gewogen',
+  soFar: 'bisher %{amount}',
+  inNoLot: 'In keinem Los',
+  inSeason: 'davon %{amount} in %{season} entnommen',
+  total: 'insgesamt %{amount}',
+  sources: 'Bienenstand, Erntedatum, Völker',
+  warning: {
+    empty: 'Enthält keinen Honig',
+    withdrawal: 'Während Behandlung oder Wartezeit',
+    mayFerment: 'Kann gären',
+    onlyHeather: 'Über 20 % Wasser',
+    tooWet: 'Über 23 % Wasser',
+    tooLight: 'Gewicht prüfen',
+    takenLater: 'Daten prüfen',
+    numberTaken: 'Nummer doppelt vergeben',
+  },
+}

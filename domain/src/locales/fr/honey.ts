@@ -1,0 +1,26 @@
+import type { Phrases } from '../phrases'
+
+export const honey: Phrases['honey'] = {
+  book: 'Cahier de miellerie',
+  lot: 'Lot %{number}',
+  lots: { one: '%{count} lot', other: '%{count} lots' },
+  hives: { one: '%{count} ruche', other: '%{count} ruches' },
+  supers: { one: '%{count} hausse', other: '%{count} hausses' },
+  frames: { one: '%{count} cadre', other: '%{count} cadres' },
+  notWeighed: 'Pas encore pesé',
+  soFar: '%{amount} à ce jour',
+  inNoLot: 'Hors lot',
+  inSeason: 'dont %{amount} récoltés en %{season}',
+  total: '%{amount} au total',
+  sources: 'Rucher, date de récolte, ruches',
+  warning: {
+    empty: 'Ne contient pas de miel',
+    withdrawal: 'Pendant un traitement ou son délai d’attente',
+    mayFerment: 'Peut fermenter',
+    onlyHeather: 'Plus de 20\u00a0% d’eau',
+    tooWet: 'Plus de 23\u00a0% d’eau',
+    tooLight: 'Vérifiez le poids',
+    takenLater: 'Vérifiez les dates',
+    numberTaken: 'Numéro en double',
+  },
+}

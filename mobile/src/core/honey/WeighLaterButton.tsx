@@ -1,0 +1,17 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { routes } from '@/core/navigation'
+import { Button } from '@/core/ui'
+import { useText } from './useText'
+
+/** Swaps a new harvest's form for that of a take. */
+export function WeighLaterButton({ hiveId }: { hiveId: string }): ReactNode {
+  const t = useText()
+  return (
+    <Button
+      label={t('take.weighLater')}
+      look="plain"
+      onPress={() => router.replace(routes.newHoneyTake(hiveId))}
+    />
+  )
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { TakeFields, useHoneyText, useTakeOptions } from '@/core/honey'
+import { SectionTitle } from '@/core/ui'
+import { BatchForm } from './BatchForm'
+import { WithoutSupers } from './BoxBatch'
+import { useBatch, type Yard } from './useBatch'
+
+export function TakeBatch({ yard }: { yard: Yard }): ReactNode {
+  const t = useHoneyText()
+  const batch = useBatch('take', yard, {
+    ...useTakeOptions(),
+    async write(act, take, chosen) {
+      await act.createMany(
+        'honeyTake',
+        chosen.map(({ id }) => ({ fields: { ...take, hiveId: id } })),
+      )
+    },
+  })
+  return (
+    <BatchForm batch={batch}>
+      <WithoutSupers choice={batch.choice} at={batch.values.at} />
+      <SectionTitle title={t('take.fromEach')} />
+      <TakeFields form={batch} />
+    </BatchForm>
+  )
+}

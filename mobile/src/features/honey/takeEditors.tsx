@@ -1,0 +1,25 @@
+import { hiveIdsOf } from '@broodbook/domain/acts'
+import { inArray } from 'drizzle-orm'
+import type { ReactNode } from 'react'
+import { findActOf, findPlacedHive } from '@/core/data'
+import { findRecord, hives } from '@/core/journal'
+import { useJournalSnapshot } from '@/core/session'
+import { Loaded } from '@/core/ui'
+import { TakeForm } from './TakeForm'
+
+export function NewTakeScreen({ hiveId }: { hiveId: string }): ReactNode {
+  const query = useJournalSnapshot([hiveId], (db) => findPlacedHive(db, hiveId))
+  return <Loaded query={query}>{(hive) => <TakeForm hive={hive} hivesOfAct={[hive]} />}</Loaded>
+}
+
+export function EditTakeScreen({ takeId }: { takeId: string }): ReactNode {
+  const query = useJournalSnapshot([takeId], async (db) => {
+    const saved = await findRecord(db, 'honeyTake', takeId)
+    const hive = saved && (await findPlacedHive(db, saved.hiveId))
+    if (!hive) return null
+    const act = await findActOf(db, saved)
+    const ofAct = inArray(hives.id, act ? hiveIdsOf(act) : [hive.id])
+    return { hive, saved, hivesOfAct: await db.select().from(hives).where(ofAct) }
+  })
+  return <Loaded query={query}>{(found) => <TakeForm {...found} />}</Loaded>
+}

@@ -1,0 +1,2 @@
+export { EditNoteScreen, NewNoteScreen } from './NoteForm'
+export { YardTimelineRow, YardTimelineScreen } from './YardTimelineScreen'
