@@ -20,8 +20,10 @@ const LAST_FINDINGS: Record<string, Partial<NewFields<'inspection'>>> = {
     swarmSigns: 'chargedCells',
     cellStage: 'open',
     cellPurpose: 'swarming',
+    bring: ['nucBox', 'frames'],
     note: 'Five cells along the bottom bars.',
   },
+  swarmed: { queenSeen: 'no', swarmSigns: 'swarmed', actId: demoId('swarm') },
   queenless: {
     queenSeen: 'no',
     eggsSeen: false,
@@ -34,6 +36,7 @@ const LAST_FINDINGS: Record<string, Partial<NewFields<'inspection'>>> = {
     framesOfBrood: 2,
     framesOfStores: 1,
     weightKg: 14.5,
+    bring: ['feed'],
     note: 'Robbed out. Moved into a nuc box.',
   },
 }
@@ -72,6 +75,7 @@ export function inspectionsOf(hive: DemoHive, place: number): Change[] {
           : null,
       supers: supersAt(hive, place, visit),
       note: NOTES[variety % NOTES.length],
+      bring: visit === 0 && place % 7 === 0 ? ['super'] : [],
       ...(showsItsStory && LAST_FINDINGS[hive.story ?? '']),
     })
   })

@@ -7,6 +7,7 @@ import { eventsOf, miteCountsOf } from './events'
 import { honeyAndYards } from './honey'
 import { inspectionsOf } from './inspections'
 import { miteWork } from './mites'
+import { needs } from './needs'
 import { queensOf } from './queens'
 import { APIARIES, HIVES, type DemoHive } from './yards'
 
@@ -60,6 +61,7 @@ export function demoJournal(): Change[] {
     ...miteWork(),
     ...colonyChanges(),
     ...honeyAndYards(),
+    ...needs(),
     ...TASKS.map((task) => entry('task', task.title, task)),
   ]
 }

@@ -7,6 +7,7 @@ import type { DemoHive } from './yards'
 
 const ENDINGS: Record<string, Partial<NewFields<'queen'>>> = {
   queenless: { endedOn: on(-19), endReason: 'lost' },
+  swarmed: { endedOn: on(-8), endReason: 'swarmed', endActId: demoId('swarm') },
   requeened: { endedOn: on(-4), endReason: 'replaced' },
   died: { endedOn: on(-110), endReason: 'died', endActId: demoId('North Field death') },
 }

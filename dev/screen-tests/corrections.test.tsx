@@ -35,7 +35,7 @@ function expectRows(phone, table, rows: object[]) {
 }
 
 describe('a split', () => {
-  const SPLIT = ['Add event', 'Colony change', /^Split/, /The new half$/, 'Save']
+  const SPLIT = ['Add event', 'Colony change', /^Split/, /The new hive/, 'Save']
 
   it('says what its undo will do, and does it', async () => {
     const { phone } = await openH1()
@@ -60,7 +60,7 @@ describe('a split', () => {
 
   it('into a hive that has a queen asks about her', async () => {
     const { phone } = await openH1()
-    await tapAll(...SPLIT.slice(0, 3), 'Which half has the queen?: H1')
+    await tapAll(...SPLIT.slice(0, 3), 'The queen goes to: H1')
 
     await pick('The bees go to', 'H2 · North Field')
     await tapAll('What about the queen of H2?: She stays', 'Save')

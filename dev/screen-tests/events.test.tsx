@@ -140,7 +140,7 @@ describe('a colony change', () => {
 
     await startEvent('Colony change', 'Split')
     await type('Name of the new hive', 'H2')
-    await tap('Which half has the queen?: H1')
+    await tap('The queen goes to: H1')
     await tap('Save')
     await tap('Bees taken to H2')
     await tap('Open H2')

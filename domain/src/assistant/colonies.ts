@@ -6,10 +6,12 @@ import { partition } from 'es-toolkit/array/partition'
 import { dayOf } from '../dates'
 import type { WeightDrop } from '../devices'
 import { hiveStatus, isLiving, isRestock, nameKey, sortByName } from '../hives'
+import type { Plan } from '../raising'
 import type {
   Apiary,
   Hive,
   HiveEvent,
+  HiveWeighing,
   Inspection,
   MiteWash,
   Queen,
@@ -37,6 +39,10 @@ export interface Colony extends Hive {
   washes: MiteWash[]
   /** The open tasks for later passes, its own and its apiary's. */
   plannedPasses: Task[]
+  /** The present colony's latest, which may be over. */
+  plan: Plan | null
+  plannedSplitAt: string | null
+  weighings: HiveWeighing[]
   hemisphere: Hemisphere
   weights: DailyWeight[]
   suspectedSwarm: WeightDrop | null
@@ -60,6 +66,12 @@ export function coloniesOf(
   const countsOf = byHive(records.varroaCount)
   const washesOf = byHive(records.miteWash)
   const plannedPasses = records.task.filter(({ pass, doneAt }) => pass !== null && doneAt === null)
+  const plansOf = byHive(records.queenPlan)
+  const tasksOfPlan = groupBy(records.task, ({ planId }) => planId ?? '')
+  const plannedActs = new Set(records.queenPlan.map(({ actId }) => actId))
+  const isPlannedSplit = ({ change, actId }: HiveEvent): boolean =>
+    change === 'split' && actId !== null && plannedActs.has(actId)
+  const weighingsOf = byHive(records.weighing)
   const weightsOf = byHive(weights)
   const swarmsOf = byHive(suspectedSwarms)
   const namesakes = countBy(records.hive, ({ name }) => nameKey(name))
@@ -71,6 +83,7 @@ export function coloniesOf(
     const restockedAt = eventsOf[hive.id]?.find(isRestock)?.at ?? ''
     const isPresent = ({ at }: { at: string }): boolean => at >= restockedAt
     const [inspections, earlierInspections] = partition(inspectionsOf[hive.id] ?? [], isPresent)
+    const plan = plansOf[hive.id]?.find(isPresent)
     return {
       ...hive,
       establishedOn: restockedAt ? dayOf(restockedAt, timeZone) : hive.establishedOn,
@@ -88,6 +101,9 @@ export function coloniesOf(
         ({ hiveId, apiaryId }) =>
           isLiving(hive.status) && (hiveId === hive.id || apiaryId === hive.apiaryId),
       ),
+      plan: plan ? { ...plan, tasks: tasksOfPlan[plan.id] ?? [] } : null,
+      plannedSplitAt: eventsOf[hive.id]?.find(isPlannedSplit)?.at ?? null,
+      weighings: weighingsOf[hive.id]?.filter(isPresent) ?? [],
       hemisphere: southernApiaryIds.includes(hive.apiaryId) ? 'south' : 'north',
       weights: weightsOf[hive.id] ?? [],
       suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,

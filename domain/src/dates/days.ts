@@ -31,6 +31,11 @@ export function startOf(day: string, timeZone?: string): Date {
   return new Date(parseISO(day, inZone(timeZone)).getTime())
 }
 
+/** An instant for what has only a day: now if that is today, and else the day's beginning. */
+export function momentOn(day: string, now: Date): string {
+  return (day === dayOf(now) ? now : startOf(day)).toISOString()
+}
+
 export function shiftDay(day: string, days: number): string {
   return new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10)
 }

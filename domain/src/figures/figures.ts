@@ -1,5 +1,6 @@
 import { dayOf, daysBetween } from '../dates'
 import { isWorrying, type MiteLevel } from '../mites'
+import { ENOUGH_FRAMES_OF_STORES } from '../needs'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -37,7 +38,6 @@ export function withFigures<T extends { id: string }>(
 }
 
 export const FRESH_FOR_DAYS = 30
-export const ENOUGH_FRAMES_OF_STORES = 2
 
 export function ageInDays({ at }: Figure, today: string): number {
   return daysBetween(dayOf(at), today)

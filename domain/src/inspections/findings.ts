@@ -40,6 +40,16 @@ function swarmWarning(
 export function warningsOf(found: Fields<'inspection'>, term: Terms): string[] {
   return compact([
     swarmWarning(found, term),
-    ...found.healthSigns.map((sign) => term(`healthSign.${sign}`)),
+    ...found.healthSigns.map((sign) =>
+      sign === 'suspectedFoulbrood' && found.foulbroodClearedOn
+        ? term('foulbroodCleared')
+        : term(`healthSign.${sign}`),
+    ),
   ])
+}
+
+/** "Bring: Super, Feed". Null when nothing is wanted. */
+export function describeBring({ bring }: Fields<'inspection'>, term: Terms): string | null {
+  const things = bring.map((thing) => term(`bring.${thing}`)).join(', ')
+  return things ? term('toBring', { things }) : null
 }

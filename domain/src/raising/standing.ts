@@ -43,6 +43,15 @@ export function isTooLate(name: PlanStep | null, dueOn: string, today: string): 
   return name !== null && EARLY_STEPS.includes(name) && daysBetween(dueOn, today) > DAYS_TO_CATCH_UP
 }
 
+/** Such a task raises no alarm, which would get the hive opened on a young queen. */
+export function hasLapsed(
+  { planStep, dueAt }: StepTask,
+  today: string,
+  timeZone?: string,
+): boolean {
+  return isTooLate(planStep, dayOf(dueAt, timeZone), today)
+}
+
 function stateOf(
   name: PlanStep,
   on: string,

@@ -1,6 +1,9 @@
 /** Above these, one hive's figure is more likely a slip than true, so a form asks. */
 export const USUAL_MAX = {
   hiveKg: 200,
+  emptyHiveKg: 60,
+  frameKg: 5,
+  winterStoresKg: 50,
   honeyKg: 100,
   honeyFrames: 80,
   feedKg: 30,

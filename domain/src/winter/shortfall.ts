@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math/round'
 import type { Hive } from '../records'
 import { northernMonth, type Hemisphere } from '../season/seasons'
 import { STORED_FROM_SYRUP, STORED_PER_KG_OF_FONDANT } from './yields'
@@ -18,9 +19,8 @@ export function isBeforeWinter(today: string, hemisphere: Hemisphere): boolean {
   return MONTHS_BEFORE_WINTER.includes(northernMonth(today, hemisphere))
 }
 
-/** An estimate is too rough for half a kilogram to be a shortfall. */
 export function shortfallKg(storesKg: number, targetKg: number): number {
-  return targetKg - storesKg > 0.5 ? targetKg - storesKg : 0
+  return Math.max(round(targetKg - storesKg, 2), 0)
 }
 
 /** What makes up a shortfall: 2:1 syrup, or fondant once it is too cold for bees to dry syrup. */

@@ -6,18 +6,16 @@ import {
 } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
 import { miteWording, tooManyMites, type MiteLevel } from '@broodbook/domain/mites'
-import type { Inspection, Task } from '@broodbook/domain/records'
+import { hasLapsed } from '@broodbook/domain/raising'
+import type { Task } from '@broodbook/domain/records'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Colony } from '../colonies'
 import { mitesIn } from '../colonyMites'
+import { lastSwarmCheck, needsIn } from '../colonyNeeds'
 import type { Facts } from '../facts'
 import { cite, type Finding, type Line } from '../finding'
 import { overdueTasks } from './tasks'
 import { quoted } from './wording'
-
-function lastSwarmCheck(hive: Colony): Inspection | undefined {
-  return hive.inspections.find(({ swarmSigns }) => swarmSigns)
-}
 
 function excessOf({ keeper, today }: Facts, hive: Colony): MiteLevel | null {
   const { levels, courses } = mitesIn(hive, keeper)
@@ -31,15 +29,14 @@ function reasonsOf(
   cutoffs: Cutoffs,
 ): AttentionReason[] {
   const [latest] = hive.inspections
-  const check = lastSwarmCheck(hive)
   const reasons = attentionReasons(
     {
       ...hive,
-      lastInspectionAt: latest?.at ?? null,
-      chargedCellsAt: check?.swarmSigns === 'chargedCells' ? check.at : null,
+      ...needsIn(hive, facts.today, facts.keeper.timeZone),
       tooManyMites: excessOf(facts, hive),
       hasOverdueTask: overdue.length > 0,
       winterRest: hive.apiary?.winterRest === true,
+      winterRestUntil: hive.apiary?.winterRestUntil ?? null,
     },
     cutoffs,
   )
@@ -57,6 +54,12 @@ function explain(
   const [latest] = hive.inspections
   const name = term(`attention.${reason}`)
   if (reason === 'overdueTask') return { text: name, citations: cite('task', ...overdue) }
+  if (reason === 'planOverdue' && hive.plan)
+    return { text: name, citations: cite('queenPlan', hive.plan) }
+  const isFinding = reason === 'foulbrood' || reason === 'lowStores' || reason === 'noEggs'
+  const found = isFinding && needsIn(hive, facts.today, facts.keeper.timeZone)[reason]
+  if (found)
+    return { text: `${name} (${formats.date(found.at)})`, citations: cite('inspection', found) }
   const mites = reason === 'tooManyMites' && excessOf(facts, hive)
   if (mites) {
     const amount = miteWording(facts.keeper.locale).amount(mites)
@@ -85,10 +88,13 @@ function explain(
 function attentionLines(facts: Facts, only?: AttentionReason): Line[] {
   const { inspectionIntervalDays, now, timeZone } = facts.keeper
   const cutoffs = cutoffsFor(inspectionIntervalDays, now, timeZone)
-  const overdueOf = groupBy(overdueTasks(facts), ({ hiveId }) => hiveId ?? '')
+  const late = overdueTasks(facts).filter((task) => !hasLapsed(task, facts.today, timeZone))
+  const overdueOf = groupBy(late, ({ hiveId }) => hiveId ?? '')
   return facts.current.flatMap((hive) => {
     const overdue = overdueOf[hive.id] ?? []
-    const reasons = reasonsOf(facts, hive, overdue, cutoffs)
+    // A colony that is raising a queen needs no attention for it, but is queenless all the same.
+    const judged = only === 'queenless' ? { ...hive, plan: null } : hive
+    const reasons = reasonsOf(facts, judged, overdue, cutoffs)
       .filter((reason) => reason === (only ?? reason))
       .map((reason) => explain(facts, hive, overdue, reason))
     if (reasons.length === 0) return []

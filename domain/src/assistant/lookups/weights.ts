@@ -35,10 +35,14 @@ function onScale(hive: Colony, { covers }: KnownPeriod): Change | null {
   return change && { ...change, label: hive.label, method: 'scale', citations: cite('hive', hive) }
 }
 
-function byHand({ label, inspections }: Colony, { covers }: KnownPeriod): Change | null {
-  const [last, ...earlier] = inspections
-    .filter(covers)
-    .flatMap(({ id, at, weightKg }) => (weightKg === null ? [] : { id, at, weightKg }))
+function byHand({ label, inspections, weighings }: Colony, { covers }: KnownPeriod): Change | null {
+  const weights = [
+    ...inspections.flatMap(({ id, at, weightKg }) =>
+      weightKg === null ? [] : { type: 'inspection' as const, id, at, weightKg },
+    ),
+    ...weighings.map((one) => ({ ...one, type: 'weighing' as const })),
+  ]
+  const [last, ...earlier] = orderBy(weights.filter(covers), ['at'], ['desc'])
   const first = earlier.at(-1)
   if (!first || !last) return null
   return {
@@ -47,7 +51,7 @@ function byHand({ label, inspections }: Colony, { covers }: KnownPeriod): Change
     from: first.at,
     to: last.at,
     method: 'byHand',
-    citations: cite('inspection', first, last),
+    citations: [first, last].flatMap((one) => cite(one.type, one)),
   }
 }
 

@@ -69,6 +69,10 @@ export const terms: Phrases['terms'] = {
     tooManyMites: 'Zu viele Milben',
     overdueTask: 'Aufgabe überfällig',
     inspectionDue: 'Durchsicht fällig',
+    foulbrood: 'Faulbrutverdacht',
+    planOverdue: 'Neue Königin überfällig',
+    lowStores: 'Wenig Futter',
+    noEggs: 'Zweimal keine Stifte',
   },
   queenOrigin: {
     ownRearing: 'Eigene Zucht',
@@ -195,4 +199,6 @@ export const terms: Phrases['terms'] = {
     feed: 'Futter',
     nucBox: 'Ablegerkasten',
   },
+  toBring: 'Mitbringen: %{things}',
+  foulbroodCleared: 'Faulbrutverdacht, inzwischen aufgehoben',
 }

@@ -67,6 +67,10 @@ export const terms = {
     tooManyMites: 'Too many mites',
     overdueTask: 'Task overdue',
     inspectionDue: 'Inspection due',
+    foulbrood: 'Suspected foulbrood',
+    planOverdue: 'New queen overdue',
+    lowStores: 'Low on stores',
+    noEggs: 'No eggs twice',
   },
   queenOrigin: {
     ownRearing: 'Own rearing',
@@ -193,4 +197,6 @@ export const terms = {
     feed: 'Feed',
     nucBox: 'Nuc box',
   },
+  toBring: 'Bring: %{things}',
+  foulbroodCleared: 'Suspected foulbrood, since cleared',
 }

@@ -69,6 +69,10 @@ export const terms: Phrases['terms'] = {
     tooManyMites: 'Demasiados ácaros',
     overdueTask: 'Tarea atrasada',
     inspectionDue: 'Toca revisión',
+    foulbrood: 'Sospecha de loque',
+    planOverdue: 'Reina nueva con retraso',
+    lowStores: 'Pocas reservas',
+    noEggs: 'Dos veces sin huevos',
   },
   queenOrigin: {
     ownRearing: 'Cría propia',
@@ -195,4 +199,6 @@ export const terms: Phrases['terms'] = {
     feed: 'Alimento',
     nucBox: 'Portanúcleos',
   },
+  toBring: 'Llevar: %{things}',
+  foulbroodCleared: 'Sospecha de loque, ya descartada',
 }

@@ -69,6 +69,10 @@ export const terms: Phrases['terms'] = {
     tooManyMites: 'Trop de varroas',
     overdueTask: 'Tâche en retard',
     inspectionDue: 'Visite à faire',
+    foulbrood: 'Loque suspectée',
+    planOverdue: 'Nouvelle reine en retard',
+    lowStores: 'Réserves faibles',
+    noEggs: 'Deux fois sans œufs',
   },
   queenOrigin: {
     ownRearing: 'Élevage personnel',
@@ -195,4 +199,6 @@ export const terms: Phrases['terms'] = {
     feed: 'Nourriture',
     nucBox: 'Ruchette',
   },
+  toBring: 'À apporter : %{things}',
+  foulbroodCleared: 'Suspicion de loque, levée depuis',
 }

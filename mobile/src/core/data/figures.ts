@@ -5,6 +5,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { hives, inspections, readings, type Db } from '@/core/journal'
 import { asJson } from './asJson'
 import { readBoxFigures } from './boxes'
+import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
 import { readLatestMites } from './mites'
 import { readNewestReadings } from './newestReadings'
@@ -40,6 +41,7 @@ export async function readFigures(
     .where(which)
   const boxes = await readBoxFigures(db, which)
   const mites = await readLatestMites(db, { which, miteLimits })
+  const weighings = await readLastWeighings(db, which)
   const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
 
   return new Map(
@@ -53,7 +55,9 @@ export async function readFigures(
         broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
         supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
         mites: mites.get(row.id)?.levels.at(-1) ?? null,
-        weightKg: ofThisColony(newerWeight(row.weight, scales.get(row.id))),
+        weightKg: ofThisColony(
+          newerWeight(newerWeight(row.weight, weighings.get(row.id)), scales.get(row.id)),
+        ),
       }
       return [row.id, figures]
     }),
@@ -65,11 +69,11 @@ function confirmedAt(visitedAt: string | null, count: Figure | null = null): Fig
   return count && visitedAt && visitedAt > count.at ? { value: count.value, at: visitedAt } : count
 }
 
-function newerWeight(inspected: Figure | null, onScale?: Figure): Figure | null {
-  if (!onScale) return inspected
-  const newer = latestWeight(inspected && { at: inspected.at, weightKg: inspected.value }, {
-    at: onScale.at,
-    weightKg: onScale.value,
+function newerWeight(known: Figure | null, other?: Figure): Figure | null {
+  if (!other) return known
+  const newer = latestWeight(known && { at: known.at, weightKg: known.value }, {
+    at: other.at,
+    weightKg: other.value,
   })
   return newer && { at: newer.at, value: newer.weightKg }
 }

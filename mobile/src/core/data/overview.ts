@@ -16,25 +16,31 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
 import { asJson } from './asJson'
+import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
+import { newestInspection } from './newestInspection'
 import { isOpenTask } from './openTasks'
 import { readSuspectedSwarms } from './scales'
+import { withNeeds, type Needs } from './withNeeds'
 
 type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
 
 /** A hive with all that is worked out from the records of its present colony. */
 export interface HiveSummary
   extends
-    Omit<HiveFacts, 'hasOverdueTask'>,
+    Omit<HiveFacts, 'hasOverdueTask' | 'raising'>,
+    Needs,
     Pick<Hive, 'id' | 'name' | 'apiaryId' | 'type' | 'flagNote'> {
   apiaryName: string
   queen: QueenGlance | null
   /** Of the cells seen at `chargedCellsAt`. */
   cellStage: Inspection['cellStage']
-  /** From its last weighed inspection. */
+  cellPurpose: Inspection['cellPurpose']
+  /** From its last weighing or weighed inspection. */
   weightKg: number | null
   weighedAt: string | null
+  /** The tasks of its `plan` are left out. */
   nextTaskDueAt: string | null
   /** Two phones gave two hives of one apiary this name. */
   nameClash: boolean
@@ -47,12 +53,6 @@ const weighed = alias(inspections, 'weighed')
 // Older cells never stand. With no bound, a keeper who never checks would have every year read.
 const isRecentSwarmCheck = sql`swarm_signs is not null
   and at >= date(latest.at, ${`-${CHARGED_CELLS_DAYS + 2} days`})`
-
-function newestInspection(where: SQL): SQL {
-  return sql`(select rowid from ${inspections}
-    where hive_id = ${hives.id} and at >= ${restockedAt(hives.id)} and ${where}
-    order by at desc, id desc limit 1)`
-}
 
 /** Living hives first, each group by name. `which` is a condition on the hives table. */
 export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummary[]> {
@@ -70,15 +70,17 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
         apiaryId: hives.apiaryId,
         apiaryName: apiaries.name,
         winterRest: sql<boolean>`json(iif(${apiaries.winterRest}, 'true', 'false'))`,
+        winterRestUntil: apiaries.winterRestUntil,
         lastInspectionAt: latest.at,
         chargedCellsAt: swarmCheck.at,
         cellStage: swarmCheck.cellStage,
+        cellPurpose: swarmCheck.cellPurpose,
         weightKg: weighed.weightKg,
         weighedAt: weighed.at,
         lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
         where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
         nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
-        where ${tasks.hiveId} = ${hives.id} and ${isOpenTask})`,
+        where ${tasks.hiveId} = ${hives.id} and plan_id is null and ${isOpenTask})`,
       }),
     )
     .from(hives)
@@ -98,6 +100,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
   const mites = await readTooManyMites(db, which)
+  const weighings = await readLastWeighings(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, placeOf)
@@ -105,8 +108,11 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
   const summaries = rows.map(({ lastQueenEndedOn, restockedAt, ...row }) => {
     const open = queensOf[row.id] ?? []
     const ended = lastQueenEndedOn ? [{ endedOn: lastQueenEndedOn }] : []
+    const weighing = weighings.get(row.id)
+    const isNewer = weighing && weighing.at > (row.weighedAt ?? '')
     return {
       ...row,
+      ...(isNewer && { weightKg: weighing.value, weighedAt: weighing.at }),
       establishedOn: restockedAt ? dayOf(restockedAt) : row.establishedOn,
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
@@ -116,7 +122,8 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
       nameClash: namesakes[placeOf(row)] !== 1,
     }
   })
-  return partition(sortByName(summaries), (hive) => isLiving(hive.status)).flat()
+  const all = await withNeeds(db, summaries, which)
+  return partition(sortByName(all), (hive) => isLiving(hive.status)).flat()
 }
 
 /** Only the open ones, or the overview would slow down with each year of past queens. */

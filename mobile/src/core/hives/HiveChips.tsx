@@ -5,6 +5,7 @@ import FlagIcon from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { useTerms } from '@/core/i18n'
+import { useNextStepText, useRaisingText } from '@/core/raising'
 import { SyncChip, useSyncMark } from '@/core/records'
 import type { Status } from '@/core/theme'
 import { Chip, Row, type ChipProps } from '@/core/ui'
@@ -22,6 +23,8 @@ export const FLAG_STATUS: Record<Flag, Status | undefined> = {
 export function useHiveChips(hive: HiveView): ChipProps[] {
   const t = useText()
   const term = useTerms()
+  const raisingText = useRaisingText()
+  const nextStepOf = useNextStepText()
   const flagName = term(`flag.${hive.flag}`)
   const flag = {
     icon: FlagIcon,
@@ -34,12 +37,14 @@ export function useHiveChips(hive: HiveView): ChipProps[] {
   function chipFor(reason: AttentionReason): ChipProps {
     if (reason === 'flag') return flag
     if (reason === 'chargedCells' && hive.cellStage) return warning(term(`cells.${hive.cellStage}`))
+    if (reason === 'queenless' && hive.sighting) return warning(raisingText('needsProfile'))
     return warning(term(`attention.${reason}`))
   }
 
   return compact([
     !isLiving(hive.status) && { label: term(`hiveStatus.${hive.status}`) },
     ...hive.reasons.map(chipFor),
+    hive.raising?.isOnCourse && { label: nextStepOf(hive.raising) },
     hive.nameClash && warning(t('nameClash')),
     hive.flag !== 'none' && !hive.reasons.includes('flag') && flag,
   ])

@@ -1,4 +1,5 @@
 export * from './FlagFields'
+export * from './FoulbroodCheck'
 export * from './HiveChips'
 export * from './HivePicker'
 export * from './HivesField'

@@ -19,6 +19,7 @@ export interface RoundStep {
   backDatedTo: string | null
   /** Called when the keeper picks a time. */
   onDate(at: string): void
+  skip(exits: Exits): void
   /** Shown beside Save. */
   footerButtons(exits: Exits): ReactNode
   /** Shown at the end of the form. */

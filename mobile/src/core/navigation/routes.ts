@@ -35,6 +35,14 @@ export const routes = {
     pathname: '/apiary/[apiaryId]/round',
     params: { apiaryId },
   }),
+  yardStores: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/stores',
+    params: { apiaryId },
+  }),
+  weighYard: (apiaryId: string): Href => ({
+    pathname: '/apiary/[apiaryId]/weigh',
+    params: { apiaryId },
+  }),
   labels: (apiaryId: string): Href => ({
     pathname: '/apiary/[apiaryId]/labels',
     params: { apiaryId },
@@ -50,6 +58,11 @@ export const routes = {
   }),
 
   hive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]', params: { hiveId } }),
+  split: (hiveId: string, at?: string): Href => ({
+    pathname: '/hive/[hiveId]/split',
+    params: { hiveId, at },
+  }),
+  hiveStores: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]/stores', params: { hiveId } }),
   newHive: (apiaryId?: string): Href => ({ pathname: '/hive/new', params: { apiaryId } }),
   editHive: (hiveId: string): Href => ({ pathname: '/hive/[hiveId]/edit', params: { hiveId } }),
 
@@ -105,8 +118,12 @@ export const routes = {
     pathname: '/task/new',
     params,
   }),
-  weighing: (): Href => '/hives',
-  queenPlan: (): Href => '/hives',
+  weighing: (weighingId: string): Href => ({
+    pathname: '/weighing/[weighingId]',
+    params: { weighingId },
+  }),
+  queenPlan: (planId: string): Href => ({ pathname: '/plan/[planId]', params: { planId } }),
+  newQueenPlan: (hiveId: string): Href => ({ pathname: '/plan/new', params: { hiveId } }),
   chatMessage: (): Href => '/assistant',
 
   honeyBook: '/honey-book',

@@ -1,14 +1,14 @@
 import type { Apiary } from '@broodbook/domain/records'
 import { router } from 'expo-router'
 import Flag from 'lucide-react-native/icons/flag'
-import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { HiveView } from '@/core/data'
 import { routes } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { corner, size, space } from '@/core/theme'
-import { Card, Chip, Column, IconLine, Row, Text, Touchable } from '@/core/ui'
+import { Card, Chip, Column, Row, Text, Touchable } from '@/core/ui'
+import { RestLine } from './Resting'
 import { useText } from './useText'
 
 interface Props {
@@ -45,7 +45,7 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
         </View>
       </Row>
       <Column gap="xs" align="flex-start" style={styles.lines}>
-        {apiary.winterRest && <IconLine icon={Snowflake}>{t('winterRest')}</IconLine>}
+        <RestLine apiary={apiary} />
         {children}
         <SyncChip id={apiary.id} />
       </Column>

@@ -1,18 +1,18 @@
 import type { Apiary } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import { router } from 'expo-router'
-import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import { FormScreen, TextField, useEditor } from '@/core/forms'
 import { draftKeyOf, findRecord, hives } from '@/core/journal'
 import { routes } from '@/core/navigation'
 import { useAccount, useJournalSnapshot } from '@/core/session'
-import { Card, Loaded, showToast, ToggleRow, useAction } from '@/core/ui'
+import { Loaded, showToast, useAction } from '@/core/ui'
 import { apiarySchema, apiaryValues } from './apiaryValues'
 import { LocationFields } from './LocationFields'
 import { NameInUse } from './NameInUse'
 import { PutAwayRow } from './PutAway'
 import { useText } from './useText'
+import { WinterFields } from './WinterFields'
 
 export function EditApiaryScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   const query = useJournalSnapshot([apiaryId], (db) => findRecord(db, 'apiary', apiaryId))
@@ -52,15 +52,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
       <NameInUse name={editor.values.name} ownId={apiary?.id} />
       <LocationFields form={editor} />
       <TextField label={t('form.notes')} multiline {...editor.bind('notes')} />
-      <Card flush>
-        <ToggleRow
-          icon={Snowflake}
-          title={t('winterRest')}
-          detail={t('form.winterRest')}
-          value={editor.values.winterRest === true}
-          onChange={(winterRest) => editor.setValues({ winterRest })}
-        />
-      </Card>
+      <WinterFields form={editor} saved={apiaryValues(apiary)} />
       {apiary && <PutAwayRow apiaryId={apiary.id} {...editor.bind('putAway')} />}
     </FormScreen>
   )

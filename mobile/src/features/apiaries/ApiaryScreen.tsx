@@ -2,7 +2,6 @@ import type { Apiary } from '@broodbook/domain/records'
 import { router } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
-import Snowflake from 'lucide-react-native/icons/snowflake'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { useHives } from '@/core/hives'
@@ -16,7 +15,6 @@ import {
   HiveIcon,
   IconButton,
   Loaded,
-  Notice,
   Screen,
   Section,
   SectionTitle,
@@ -34,6 +32,7 @@ import {
   type ActionsFor,
   type Yard,
 } from '@/core/yard'
+import { RestNotice } from './Resting'
 import { useText } from './useText'
 
 interface Slots {
@@ -98,7 +97,7 @@ function WithHives({
         renderCards={(row) => <HiveTiles hives={row} yard={yard} />}
         header={
           <>
-            {apiary.winterRest && <Notice icon={Snowflake} message={t('winterRestNotice')} />}
+            <RestNotice apiary={apiary} />
             {slots.above(apiary)}
             <SectionTitle
               title={t('hivesTitle')}

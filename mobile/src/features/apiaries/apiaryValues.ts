@@ -3,7 +3,10 @@ import { apiaryFields, type Apiary } from '@broodbook/domain/records'
 import { z } from 'zod'
 
 /** Coordinates stay text while they are typed. */
-export interface ApiaryValues extends Pick<Apiary, 'name' | 'putAway' | 'notes' | 'winterRest'> {
+export interface ApiaryValues extends Pick<
+  Apiary,
+  'name' | 'putAway' | 'notes' | 'winterRest' | 'winterRestUntil' | 'winterTargetKg'
+> {
   lat: string
   lon: string
 }
@@ -23,5 +26,7 @@ export function apiaryValues(apiary?: Apiary): ApiaryValues {
     lon: String(apiary?.lon ?? ''),
     notes: apiary?.notes ?? '',
     winterRest: apiary?.winterRest ?? null,
+    winterRestUntil: apiary?.winterRestUntil ?? null,
+    winterTargetKg: apiary?.winterTargetKg ?? null,
   }
 }

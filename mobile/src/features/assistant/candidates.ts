@@ -35,6 +35,7 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const ofHives = isAmong(sql`hive_id`, hiveIds)
   const ofApiaries = isAmong(sql`apiary_id`, apiaryIds)
   const isRecent = sql`at >= ${since.instant}`
+  const isStepDone = sql`(plan_id is not null and done_at >= ${since.instant})`
   const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
 
   const selections: Record<RecordType, SQL | null> = {
@@ -76,8 +77,8 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
       where ${ofHives} and date >= ${since.day}`,
     task: sql`
       select id, hive_id, iif(pass is null, 'task', 'pass') as series, due_at as at,
-        true as is_current
-      from ${tasks} where ${isOpenTask} and (${ofHives} or ${ofApiaries})`,
+        done_at is null as is_current
+      from ${tasks} where (${isOpenTask} or ${isStepDone}) and (${ofHives} or ${ofApiaries})`,
   }
   return sql.join(compact(Object.values(selections)), sql` union all `)
 }

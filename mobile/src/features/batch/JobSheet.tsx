@@ -1,6 +1,8 @@
 import { router, type Href } from 'expo-router'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import QrCode from 'lucide-react-native/icons/qr-code'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import Weight from 'lucide-react-native/icons/weight'
 import type { ReactNode } from 'react'
 import { routes } from '@/core/navigation'
 import { Card, MenuRow, Sheet } from '@/core/ui'
@@ -36,6 +38,16 @@ export function JobSheet({ chosen, onClose }: { chosen: Chosen; onClose(): void 
               icon={FlaskConical}
               title={t('washes')}
               onPress={() => go(routes.yardWash(apiaryId))}
+            />
+            <MenuRow
+              icon={Weight}
+              title={t('weigh')}
+              onPress={() => go(routes.weighYard(apiaryId))}
+            />
+            <MenuRow
+              icon={Snowflake}
+              title={t('winterStores')}
+              onPress={() => go(routes.yardStores(apiaryId))}
             />
             <MenuRow
               icon={QrCode}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 import { moveHives, readApiaries } from '@/core/data'
 import { InstantField, PickerField } from '@/core/forms'
-import { apiaryOptions, useHives } from '@/core/hives'
+import { apiaryOptions, FoulbroodCheck, useHives } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
@@ -45,6 +45,7 @@ export function MoveBatch({ yard }: { yard: Yard }): ReactNode {
 
   return (
     <BatchForm batch={batch}>
+      <FoulbroodCheck apiaryIds={[batch.values, ...chosen].map(({ apiaryId }) => apiaryId)} />
       <PickerField
         label={t('moveTo')}
         options={apiaryOptions(others)}

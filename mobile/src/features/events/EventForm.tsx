@@ -26,6 +26,8 @@ interface Props {
   saved?: SavedEvent
   /** For a treatment, whose photos are its proof of purchase. */
   withoutPhotos?: boolean
+  /** Stands above the date. */
+  first?: ReactNode
   children?: ReactNode
 }
 
@@ -36,6 +38,7 @@ export function EventForm({
   editor,
   saved,
   withoutPhotos,
+  first,
   children,
 }: Props): ReactNode {
   const t = useText()
@@ -66,6 +69,7 @@ export function EventForm({
       }
     >
       {saved && <ScopeField {...saved.scope} />}
+      {first}
       <InstantField label={t('when')} notFuture {...bind('at')} />
       {saved && <VisitNotice act={saved.act} record={saved.event} />}
       {children}

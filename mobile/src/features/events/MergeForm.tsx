@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { startAct } from '@/core/data'
 import { ChoiceField, useEditor } from '@/core/forms'
-import { hiveOptions, HivePicker } from '@/core/hives'
+import { FoulbroodCheck, hiveOptions, HivePicker } from '@/core/hives'
 import { draftKeyOf } from '@/core/journal'
 import { Notice } from '@/core/ui'
 import { mergeHive, type Merge } from './colonyChanges'
@@ -33,6 +33,7 @@ export function MergeForm({ hive, isQueenless, others }: Surroundings): ReactNod
 
   return (
     <EventForm title={t('merge.title')} hive={hive} editor={editor}>
+      <FoulbroodCheck apiaryIds={[hive.apiaryId, other?.apiaryId]} />
       <HivePicker
         label={t('merge.into')}
         options={hiveOptions(others)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import type { z } from 'zod'
 import { moveHives, startAct } from '@/core/data'
 import { PickerField, TextField, useEditor } from '@/core/forms'
-import { apiaryOptions } from '@/core/hives'
+import { apiaryOptions, FoulbroodCheck } from '@/core/hives'
 import { draftKeyOf } from '@/core/journal'
 import { EventForm } from './EventForm'
 import { emptyDetails, moveSchema, type Unanswered } from './eventValues'
@@ -25,6 +25,7 @@ export function MoveForm({ hive, apiaries }: Surroundings): ReactNode {
   })
   return (
     <EventForm title={t('moved.title')} hive={hive} editor={editor}>
+      <FoulbroodCheck apiaryIds={[hive.apiaryId, editor.values.apiaryId]} />
       <PickerField
         label={t('moved.to')}
         options={apiaryOptions(apiaries.filter(({ id }) => id !== hive.apiaryId))}

@@ -1,5 +1,6 @@
 import { eventFields, field, hiveFields, LIMITS } from '@broodbook/domain/records'
 import { z } from 'zod'
+import { planChoiceSchema } from '@/core/data'
 import { NEW_HIVE, type Details } from './colonyChanges'
 
 export const detailsSchema = eventFields.pick({ at: true, note: true, photoKeys: true })
@@ -25,6 +26,8 @@ export const splitSchema = mergeSchema
     apiaryId: field.id,
     name: field.text(LIMITS.name).trim(),
     otherQueenStays: z.boolean().nullable(),
+    plan: planChoiceSchema,
+    otherPlan: planChoiceSchema,
   })
   .refine(({ otherHiveId, name }) => otherHiveId !== NEW_HIVE || name !== '', {
     path: ['name'],
@@ -36,6 +39,6 @@ export type Unanswered<Values, Name extends keyof Values> = Omit<Values, Name> &
   [N in Name]: Values[N] | null
 }
 
-export function emptyDetails(): Details {
-  return { at: new Date().toISOString(), note: '', photoKeys: [] }
+export function emptyDetails(at = new Date().toISOString()): Details {
+  return { at, note: '', photoKeys: [] }
 }

@@ -1,4 +1,5 @@
 export { AddEventButton } from './AddEventButton'
 export { EventScreen } from './EventScreen'
 export { NewEventScreen } from './NewEventScreen'
+export { SplitScreen } from './SplitForm'
 export { TreatmentNotice } from './TreatmentNotice'

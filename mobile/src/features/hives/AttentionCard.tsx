@@ -1,77 +1,48 @@
-import { dayOf, daysBetween } from '@broodbook/domain/dates'
-import type { AttentionReason } from '@broodbook/domain/hives'
-import { dotted } from '@broodbook/domain/language'
-import { router } from 'expo-router'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
 import { HiveChips } from '@/core/hives'
-import { useFormats, useTerms } from '@/core/i18n'
-import { useMiteWording } from '@/core/mites'
-import { routes } from '@/core/navigation'
-import { useToday } from '@/core/time'
-import { Button, Card, Column, Text } from '@/core/ui'
+import { Button, Card, Column, Row, Text } from '@/core/ui'
+import { useRemedies } from './useRemedies'
+import { useSentences } from './useSentences'
 import { useText } from './useText'
 
-/** Why a hive needs the keeper, in words, and chips for whatever else there is to say of it. */
-export function AttentionCard({ hive }: { hive: HiveView }): ReactNode {
+/** Why a hive needs the keeper and what deals with that, and chips for whatever else there is to say. */
+export function AttentionCard({ hive, onFlag }: { hive: HiveView; onFlag(): void }): ReactNode {
   const t = useText()
-  const term = useTerms()
-  const format = useFormats()
-  const today = useToday()
-  const lastSeen = hive.lastInspectionAt ?? hive.establishedOn
-  const swarm = hive.suspectedSwarm
-  const say = useMiteWording()
-  const mites = hive.tooManyMites
-
-  const sentences: Record<AttentionReason, string | null> = {
-    flag: dotted(term(`flag.${hive.flag}`), hive.flagNote),
-    queenless: t('reason.queenless'),
-    chargedCells: t('reason.chargedCells', {
-      date: format.dayAndMonth(hive.chargedCellsAt ?? lastSeen),
-    }),
-    mayHaveSwarmed:
-      swarm &&
-      t('reason.mayHaveSwarmed', {
-        weight: format.weight(swarm.kg),
-        date: format.dayAndMonth(swarm.at),
-      }),
-    tooManyMites:
-      mites &&
-      dotted(
-        term(`record.${mites.type}`),
-        format.dayAndMonth(mites.at),
-        say.amount(mites),
-        say.remark(mites),
-      ),
-    overdueTask: t('reason.overdueTask'),
-    inspectionDue: t('reason.inspectionDue', { count: daysBetween(dayOf(lastSeen), today) }),
-  }
-  const flag = hive.reasons.includes('flag') ? 'none' : hive.flag
+  const sentences = useSentences(hive)
+  const remedies = useRemedies(hive, onFlag)
+  // A suspicion outlives its colony, and holds up the apiary until it is cleared.
+  const reasons: HiveView['reasons'] =
+    hive.reasons.length === 0 && hive.foulbrood ? ['foulbrood'] : hive.reasons
+  const buttons = uniqBy(
+    reasons.map((reason) => remedies[reason]),
+    ({ label }) => label,
+  )
+  const flag = reasons.includes('flag') ? 'none' : hive.flag
 
   return (
     <>
-      {hive.reasons.length > 0 && (
+      {reasons.length > 0 && (
         <Card attention>
-          <Column gap="hair">
+          <Column gap="xxs">
             <Text kind="strong" tone="attention">
               {t('needsAttention')}
             </Text>
-            {hive.reasons.map((reason) => (
+            {reasons.map((reason) => (
               <Text key={reason} kind="small" tone="inkSoft">
                 {sentences[reason]}
               </Text>
             ))}
           </Column>
-          {hive.reasons.includes('tooManyMites') && (
-            <Button
-              label={t('recordTreatment')}
-              look="secondary"
-              onPress={() => router.navigate(routes.newEvent(hive.id, 'treatment'))}
-            />
-          )}
+          <Row gap="xs" wrap>
+            {buttons.map((button) => (
+              <Button key={button.label} {...button} look="secondary" grow />
+            ))}
+          </Row>
         </Card>
       )}
-      <HiveChips hive={{ ...hive, flag, reasons: [] }} />
+      <HiveChips hive={{ ...hive, flag, reasons: [], raising: null }} />
     </>
   )
 }

@@ -2,7 +2,7 @@ import { isLiving } from '@broodbook/domain/hives'
 import type { ReactNode } from 'react'
 import { useActText, useUndoSentences } from '@/core/acts'
 import { ChoiceField, InstantField, type Form } from '@/core/forms'
-import { DeathCauseField, NewBeesField } from '@/core/hives'
+import { DeathCauseField, FoulbroodCheck, NewBeesField } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
 import { Notice, Revealed } from '@/core/ui'
 import { readRevival } from './changeStatus'
@@ -31,6 +31,9 @@ export function PlaceChangeFields({ hive, form }: Props): ReactNode {
         {...form.bind('isCorrection')}
         value={corrects}
       />
+      {!corrects && change === 'moved' && (
+        <FoulbroodCheck apiaryIds={[hive.apiaryId, form.values.apiaryId]} />
+      )}
       {!corrects && <InstantField label={t('form.when')} notFuture {...form.bind('at')} />}
     </>
   )

@@ -1,4 +1,6 @@
+import { ATTENTION_REASONS } from '@broodbook/domain/hives'
 import { FLAGS, HIVE_STATUSES } from '@broodbook/domain/records'
+import { without } from 'es-toolkit/array/without'
 import type { ReactNode } from 'react'
 import { readApiaries } from '@/core/data'
 import { CountField, optionsOf, PickerField, TicksField } from '@/core/forms'
@@ -11,6 +13,9 @@ import { useText } from './useText'
 
 const ALL = 'all'
 const MOST_DAYS = 90
+
+/** The other three have filters of their own. */
+const REASONS = without(ATTENTION_REASONS, 'flag', 'overdueTask', 'queenless')
 
 interface Props {
   filters: Filters
@@ -61,6 +66,12 @@ export function FilterSheet({ filters, matches, onChange, onClose }: Props): Rea
           onChange={(queenless) => onChange({ queenless })}
         />
       </Card>
+      <TicksField
+        label={t('needsAttention')}
+        options={optionsOf(REASONS, (reason) => term(`attention.${reason}`))}
+        value={filters.reasons}
+        onChange={(reasons) => onChange({ reasons })}
+      />
       <Row wrap>
         <Button label={t('filter.clear')} look="secondary" onPress={() => onChange(NO_FILTERS)} />
         <Button label={t('filter.show', { count: matches })} onPress={onClose} grow />

@@ -67,7 +67,9 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
         ))}
       </PillBar>
       <Contained key={tab}>
-        {tab === 'timeline' ? slots.timeline(<AttentionCard hive={hive} />) : slots[tab]}
+        {tab === 'timeline'
+          ? slots.timeline(<AttentionCard hive={hive} onFlag={() => setFlagging(true)} />)
+          : slots[tab]}
       </Contained>
       {flagging && <FlagSheet hive={hive} onClose={() => setFlagging(false)} />}
     </Screen>

@@ -1,4 +1,10 @@
-import { cutoffFor, isLiving, nameKey, notInspectedSince } from '@broodbook/domain/hives'
+import {
+  cutoffFor,
+  isLiving,
+  nameKey,
+  notInspectedSince,
+  type AttentionReason,
+} from '@broodbook/domain/hives'
 import type { Flag, HiveStatus } from '@broodbook/domain/records'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import type { HiveView } from '@/core/data'
@@ -7,6 +13,7 @@ export interface Filters {
   apiaryId: string | null
   flags: Flag[]
   statuses: HiveStatus[]
+  reasons: AttentionReason[]
   notInspectedDays: number | null
   overdueTask: boolean
   queenless: boolean
@@ -22,6 +29,7 @@ export const NO_FILTERS: Filters = {
   apiaryId: null,
   flags: [],
   statuses: [],
+  reasons: [],
   notInspectedDays: null,
   overdueTask: false,
   queenless: false,
@@ -34,6 +42,7 @@ export function countFilters(filters: Filters): number {
     filters.apiaryId !== null,
     filters.flags.length > 0,
     filters.statuses.length > 0,
+    filters.reasons.length > 0,
     filters.notInspectedDays !== null,
     filters.overdueTask,
     filters.queenless,
@@ -52,6 +61,7 @@ export function selectHives(hives: HiveView[], wanted: Selection, now: Date): Hi
       (wanted.apiaryId === null || hive.apiaryId === wanted.apiaryId) &&
       (wanted.flags.length === 0 || wanted.flags.includes(hive.flag)) &&
       (wanted.statuses.length === 0 || wanted.statuses.includes(hive.status)) &&
+      (wanted.reasons.length === 0 || wanted.reasons.some((one) => hive.reasons.includes(one))) &&
       (cutoff === null || (isLiving(hive.status) && notInspectedSince(hive, cutoff))) &&
       (!wanted.overdueTask || hive.hasOverdueTask) &&
       (!wanted.queenless || hive.status === 'queenless'),

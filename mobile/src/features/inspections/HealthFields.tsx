@@ -2,14 +2,20 @@ import { HEALTH_SIGNS, type HealthSign } from '@broodbook/domain/records'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
-import { optionsOf, TicksField, type Binding } from '@/core/forms'
+import { DayField, optionsOf, TicksField, type Binding } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { Fold, Notice } from '@/core/ui'
 import { useText } from './useText'
 
-export function HealthFields(signs: Binding<HealthSign[]>): ReactNode {
+interface Props {
+  signs: Binding<HealthSign[]>
+  clearedOn: Binding<string | null>
+}
+
+export function HealthFields({ signs, clearedOn }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
+  const suspectsFoulbrood = signs.value.includes('suspectedFoulbrood')
   return (
     <Fold icon={HeartPulse} title={t('health')} startOpen={signs.value.length > 0}>
       <TicksField
@@ -17,7 +23,15 @@ export function HealthFields(signs: Binding<HealthSign[]>): ReactNode {
         options={optionsOf(HEALTH_SIGNS, (sign) => term(`healthSign.${sign}`))}
         {...signs}
       />
-      {signs.value.includes('suspectedFoulbrood') && (
+      {suspectsFoulbrood && clearedOn.value !== null && (
+        <DayField
+          label={t('clearedOn')}
+          notFuture
+          {...clearedOn}
+          onClear={() => clearedOn.onChange(null)}
+        />
+      )}
+      {suspectsFoulbrood && clearedOn.value === null && (
         <Notice icon={TriangleAlert} status="danger" message={t('foulbrood')} />
       )}
     </Fold>

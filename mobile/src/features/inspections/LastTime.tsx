@@ -1,4 +1,4 @@
-import { asLastTime, warningsOf, type Visit } from '@broodbook/domain/inspections'
+import { asLastTime, describeBring, warningsOf, type Visit } from '@broodbook/domain/inspections'
 import type { Inspection } from '@broodbook/domain/records'
 import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
@@ -18,9 +18,11 @@ export function LastTime({ visit, onRepeat }: Props): ReactNode {
   const format = useFormats()
   const { inspection } = visit
   const cells = useFindings(visit)
-  const warnings = warningsOf(inspection, useTerms())
+  const term = useTerms()
+  const warnings = warningsOf(inspection, term)
+  const toBring = describeBring(inspection, term)
   const repeatable = asLastTime(inspection)
-  const isBlank = cells.length === 0 && warnings.length === 0 && !inspection.note
+  const isBlank = cells.length === 0 && warnings.length === 0 && !inspection.note && !toBring
   return (
     <Card>
       <Text kind="heading" tone="inkQuiet">
@@ -39,6 +41,7 @@ export function LastTime({ visit, onRepeat }: Props): ReactNode {
           {common('quoted', { text: inspection.note })}
         </Text>
       ) : null}
+      {toBring && <Text kind="small">{toBring}</Text>}
       {isBlank && <Text kind="small">{t('nothingNoted')}</Text>}
       {Object.keys(repeatable).length > 0 && (
         <Button

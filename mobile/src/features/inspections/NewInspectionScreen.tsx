@@ -1,10 +1,21 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { isLiving } from '@broodbook/domain/hives'
 import type { Visit } from '@broodbook/domain/inspections'
+import type { Plan } from '@broodbook/domain/raising'
+import { eq } from 'drizzle-orm'
 import { useState, type ReactNode } from 'react'
-import { findPlacedHive, readLastVisits, readOpenTasksOfHive, type PlacedHive } from '@/core/data'
+import {
+  findPlacedHive,
+  readLastVisits,
+  readOpenTasksOfHive,
+  readRunningPlans,
+  tickEggCheck,
+  type PlacedHive,
+} from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import type { RoundStep } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'
+import { hives } from '@/core/journal'
 import { useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
 import { useToday } from '@/core/time'
@@ -13,11 +24,13 @@ import { draftKey, draftSchema } from './draft'
 import { InspectionFields } from './InspectionFields'
 import { emptyInspection } from './inspectionValues'
 import { LastTime } from './LastTime'
+import { LeaveShutNotice } from './LeaveShutNotice'
 import { useConfirmEmpty } from './useConfirmEmpty'
 import { isFilled, useExits } from './useExits'
 import { useText } from './useText'
 import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
+import { WhileOpen } from './WhileOpen'
 
 export function NewInspectionScreen({
   hiveId,
@@ -30,7 +43,8 @@ export function NewInspectionScreen({
   const query = useJournalSnapshot([hiveId, opening], async (db) => {
     const hive = await findPlacedHive(db, hiveId)
     const [last] = await readLastVisits(db, hiveId, 1)
-    return hive && { hive, last }
+    const plans = await readRunningPlans(db, eq(hives.id, hiveId))
+    return hive && { hive, last, plan: plans.get(hiveId) }
   })
   return (
     <Loaded query={query}>
@@ -49,12 +63,13 @@ export function NewInspectionScreen({
 interface Props {
   hive: PlacedHive
   last?: Visit
+  plan?: Plan
   step?: RoundStep
   /** Opens a blank form for the same hive. */
   reopen(): void
 }
 
-function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
+function NewInspection({ hive, last, plan, step, reopen }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   const format = useFormats()
@@ -62,6 +77,7 @@ function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
   const confirmEmpty = useConfirmEmpty()
   const isOfRound = (at: string): boolean => dayOf(at) === dayOf(step?.backDatedTo ?? today)
   const visit = useVisit(hive, async (writer, fields) => {
+    await tickEggCheck(writer, fields)
     const id = await writer.create('inspection', fields)
     if (isOfRound(fields.at)) await step?.onWrite(writer, id)
   })
@@ -110,9 +126,19 @@ function NewInspection({ hive, last, step, reopen }: Props): ReactNode {
         )
       }
     >
+      {plan && (
+        <LeaveShutNotice
+          hiveName={hive.name}
+          plan={plan}
+          at={at}
+          lastInspectionAt={last?.inspection.at ?? null}
+          onSkip={step && (() => step.skip(exits))}
+        />
+      )}
       {last && <LastTime visit={last} onRepeat={editor.setValues} />}
       <OpenTasks hiveId={hive.id} />
       <InspectionFields form={editor} hive={hive} />
+      {isLiving(hive.status) && <WhileOpen hiveId={hive.id} at={at} />}
       {step?.moreButtons(exits)}
     </FormScreen>
   )

@@ -14,7 +14,13 @@ import { useText } from './useText'
 const ONE_TO_FIVE = optionsOf([1, 2, 3, 4, 5], String)
 
 /** What a keeper looks for. None of it needs the keyboard. */
-export function Observations({ form }: { form: Form<InspectionValues> }): ReactNode {
+export function Observations({
+  form,
+  afterSwarm,
+}: {
+  form: Form<InspectionValues>
+  afterSwarm: ReactNode
+}): ReactNode {
   const t = useText()
   const common = useCommonText()
   return (
@@ -54,7 +60,7 @@ export function Observations({ form }: { form: Form<InspectionValues> }): ReactN
           {...form.bind('framesOfStores')}
         />
       </SideBySide>
-      <SwarmFields form={form} />
+      <SwarmFields form={form} afterSwarm={afterSwarm} />
       <OptionalChoiceField
         label={t('temperament')}
         hint={t('temperamentScale')}

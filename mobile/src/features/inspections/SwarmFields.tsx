@@ -1,12 +1,19 @@
 import { CELL_PURPOSES, CELL_STAGES, SWARM_SIGNS } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
+import { NO_PLAN } from '@/core/data'
 import { OptionalChoiceField, optionsOf, type Form } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { Revealed } from '@/core/ui'
 import type { InspectionValues } from './inspectionValues'
 import { useText } from './useText'
 
-export function SwarmFields({ form }: { form: Form<InspectionValues> }): ReactNode {
+interface Props {
+  form: Form<InspectionValues>
+  /** Shown once the keeper says that the colony has swarmed. */
+  afterSwarm: ReactNode
+}
+
+export function SwarmFields({ form, afterSwarm }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   return (
@@ -16,7 +23,7 @@ export function SwarmFields({ form }: { form: Form<InspectionValues> }): ReactNo
         options={optionsOf(SWARM_SIGNS, (sign) => t(`swarm.${sign}`))}
         {...form.bind('swarmSigns')}
         onChange={(swarmSigns) =>
-          form.setValues({ swarmSigns, cellStage: null, cellPurpose: null })
+          form.setValues({ swarmSigns, cellStage: null, cellPurpose: null, plan: NO_PLAN })
         }
       />
       {form.values.swarmSigns === 'chargedCells' && (
@@ -33,6 +40,7 @@ export function SwarmFields({ form }: { form: Form<InspectionValues> }): ReactNo
           />
         </Revealed>
       )}
+      {form.values.swarmSigns === 'swarmed' && afterSwarm}
     </>
   )
 }

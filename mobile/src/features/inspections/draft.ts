@@ -1,6 +1,6 @@
 import { inspectionFields } from '@broodbook/domain/records'
 import { z } from 'zod'
-import { emptyWork, flagSchema, workFields } from '@/core/data'
+import { emptyWork, flagSchema, planChoiceSchema, workFields } from '@/core/data'
 import { draftKeyOf, readLocal, type Db } from '@/core/journal'
 import { storedFields } from '@/core/storedFields'
 import type { InspectionValues } from './inspectionValues'
@@ -24,6 +24,7 @@ const storedWorks = z
 const draftFields = inspectionFields.extend({
   flag: flagSchema.nullable(),
   alsoDone: storedWorks,
+  plan: planChoiceSchema,
 }) satisfies z.ZodType<InspectionValues>
 
 export const draftSchema = storedFields(draftFields)

@@ -1,20 +1,29 @@
 import { inspectionFields, type Fields } from '@broodbook/domain/records'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
-import { flagSchema, type HiveFlag, type Work } from '@/core/data'
+import {
+  flagSchema,
+  NO_PLAN,
+  planChoiceSchema,
+  type HiveFlag,
+  type PlanChoice,
+  type Work,
+} from '@/core/data'
 import { alsoDoneSchema } from './alsoDone'
 
 export interface InspectionValues extends Fields<'inspection'> {
   /** Null leaves the hive's flag as it is. */
   flag: HiveFlag | null
   alsoDone: Work[]
+  /** For a colony that has swarmed. */
+  plan: PlanChoice
 }
 
 export const inspectionSchema = inspectionFields
-  .extend({ flag: flagSchema.nullable() })
+  .extend({ flag: flagSchema.nullable(), plan: planChoiceSchema })
   .and(alsoDoneSchema)
 
 export function inspectionValues(fields: Fields<'inspection'>): InspectionValues {
-  return { ...fields, flag: null, alsoDone: [] }
+  return { ...fields, flag: null, alsoDone: [], plan: NO_PLAN }
 }
 
 export function emptyInspection(hiveId: string, at: string): InspectionValues {

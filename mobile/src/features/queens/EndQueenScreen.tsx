@@ -1,16 +1,29 @@
+import { momentOn } from '@broodbook/domain/dates'
 import { isLiving } from '@broodbook/domain/hives'
 import type { Queen } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { endQueen, startAct } from '@/core/data'
+import {
+  endQueen,
+  NO_PLAN,
+  planChoiceSchema,
+  startAct,
+  startPlan,
+  type PlanChoice,
+} from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
+import { PlanField, useStepWording } from '@/core/raising'
 import { useJournalSnapshot } from '@/core/session'
-import { useToday } from '@/core/time'
+import { useNow, useToday } from '@/core/time'
 import { Loaded, Notice } from '@/core/ui'
 import { endingSchema } from './queenValues'
 import { findColony, type Colony } from './queries'
 import { ReasonField } from './ReasonField'
 import { useText } from './useText'
+
+const schema = endingSchema.extend({ plan: planChoiceSchema })
+
+type Values = Pick<Queen, 'endReason'> & { endedOn: string; plan: PlanChoice }
 
 /** Ends the current queen with no replacement. */
 export function EndQueenScreen({ hiveId }: { hiveId: string }): ReactNode {
@@ -20,19 +33,35 @@ export function EndQueenScreen({ hiveId }: { hiveId: string }): ReactNode {
 
 function EndQueen({ hive }: Colony): ReactNode {
   const t = useText()
-  const initial: Pick<Queen, 'endedOn' | 'endReason'> = { endedOn: useToday(), endReason: null }
+  const wording = useStepWording()
+  const now = useNow()
+  const initial: Values = { endedOn: useToday(), endReason: null, plan: NO_PLAN }
   const editor = useEditor({
-    schema: endingSchema,
+    schema,
     initial,
     draftKey: null,
     messages: { before_queen: t('beforeArrival'), invalid: t('chooseReason') },
-    write: (writer, ending) => endQueen(startAct(writer), hive.id, ending, 'endedOn'),
+    async write(writer, { plan, ...ending }) {
+      const act = startAct(writer)
+      const at = momentOn(ending.endedOn, new Date())
+      await endQueen(act, hive.id, ending, 'endedOn')
+      await startPlan(act, { ...plan, hiveId: hive.id, at }, wording)
+    },
   })
   return (
     <FormScreen title={t('end')} subtitle={fullName(hive)} editor={editor}>
       <ReasonField {...editor.bind('endReason')} />
       <DayField label={t('endedOn')} notFuture {...editor.bind('endedOn')} />
-      {isLiving(hive.status) && <Notice message={t('willBeQueenless', { name: hive.name })} />}
+      {isLiving(hive.status) && (
+        <>
+          <Notice message={t('willBeQueenless', { name: hive.name })} />
+          <PlanField
+            hiveName={hive.name}
+            at={momentOn(editor.values.endedOn, now)}
+            {...editor.bind('plan')}
+          />
+        </>
+      )}
     </FormScreen>
   )
 }

@@ -1,7 +1,7 @@
-import { dayOf, startOf } from '@broodbook/domain/dates'
+import { dayOf, momentOn } from '@broodbook/domain/dates'
 import { joinsTwoHives } from '@broodbook/domain/hives'
 import type { Fields, Queen } from '@broodbook/domain/records'
-import { endQueen, keepingOrder, readAct, redateAct, type ActWriter } from '@/core/data'
+import { endQueen, keepingOrder, readAct, redateAct, removePlan, type ActWriter } from '@/core/data'
 import type { Writer } from '@/core/journal'
 import { previousEndsOn, type Previous } from './queenValues'
 
@@ -25,8 +25,7 @@ export function addQueen(
     }
     await act.create('queen', queen)
     if (!asEvent) return
-    const now = new Date()
-    const at = (startedOn === dayOf(now) ? now : startOf(startedOn)).toISOString()
+    const at = momentOn(startedOn, new Date())
     await act.create('event', { hiveId, at, kind: 'colonyChange', change: 'requeen' })
   })
 }
@@ -46,15 +45,25 @@ export function editQueen(writer: Writer, opened: Queen, form: Fields<'queen'>):
       if (actId) await redateAct(writer, actId, arrival, 'startedOn')
       if (endActId && opened.endedOn && form.endedOn)
         await moveEnd(writer, endActId, opened.endedOn, form.endedOn)
+      if (endActId && !form.endedOn) await dropPlan(writer, endActId, hiveId)
     },
   )
 }
 
-/** A queen may have gone some days before the next one came, so an earlier end moves no requeening. */
+/** A colony whose queen has turned up needs no new one. */
+async function dropPlan(writer: Writer, actId: string, hiveId: string): Promise<void> {
+  const { made } = await readAct(writer.db, { actId })
+  for (const plan of made.queenPlan) if (plan.hiveId === hiveId) await removePlan(writer, plan.id)
+}
+
+/** She may have gone some days before a visit or the next queen, so an earlier end moves neither. */
 async function moveEnd(writer: Writer, actId: string, endedOn: string, to: string): Promise<void> {
   const { made } = await readAct(writer.db, { actId })
-  const from = dayOf(made.queen[0]?.startedOn ?? made.event[0]?.at ?? endedOn)
+  const from = dayOf(
+    made.queen[0]?.startedOn ?? made.event[0]?.at ?? made.inspection[0]?.at ?? endedOn,
+  )
   const isRequeening = made.queen.length > 0 && !made.event.some(joinsTwoHives)
-  const carriesTheAct = to > from || (endedOn === from && !isRequeening)
+  const mayBeLater = isRequeening || made.inspection.length > 0
+  const carriesTheAct = to > from || (endedOn === from && !mayBeLater)
   if (to !== endedOn && carriesTheAct) await redateAct(writer, actId, { from, to }, 'endedOn')
 }

@@ -95,6 +95,7 @@ function Walk({ round, hives, reload, ...slots }: WalkProps): ReactNode {
     saveLabel: next ? t('saveAndGo', { name: next.name }) : t('saveAndFinish'),
     backDatedTo,
     onDate: (at) => date.run(dayOf(at) < today ? at : null),
+    skip: (exits) => exits.dropping(skip),
     footerButtons: (exits) => (
       <>
         {slots.scanButton((hiveId) => scan.run(hiveId, exits))}

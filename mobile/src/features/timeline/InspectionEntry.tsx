@@ -1,4 +1,4 @@
-import { warningsOf, type Visit } from '@broodbook/domain/inspections'
+import { describeBring, warningsOf, type Visit } from '@broodbook/domain/inspections'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
@@ -13,6 +13,7 @@ interface Props extends Visit {
 export function InspectionEntry({ inspection, boxes, ofEarlierColony }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
+  const toBring = describeBring(inspection, term)
   return (
     <RecordCard
       record={{ type: 'inspection', id: inspection.id }}
@@ -23,6 +24,7 @@ export function InspectionEntry({ inspection, boxes, ofEarlierColony }: Props): 
       note={inspection.note}
       chips={[
         ...warningsOf(inspection, term).map((label) => ({ label, status: 'attention' }) as const),
+        ...(toBring ? [{ label: toBring }] : []),
         ...(ofEarlierColony ? [{ label: t('earlierColony') }] : []),
       ]}
     >

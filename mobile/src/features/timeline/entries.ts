@@ -8,11 +8,13 @@ import {
   LIMITS,
   type BoxChange,
   type HiveEvent,
+  type HiveWeighing,
   type HoneyTake,
   type Inspection,
   type MiteWash,
   type Queen,
   type QueenObservation,
+  type QueenPlan,
   type RecordType,
   type VarroaCount,
 } from '@broodbook/domain/records'
@@ -41,8 +43,10 @@ import {
   inspections,
   miteWashes,
   queenObservations,
+  queenPlans,
   queens,
   varroaCounts,
+  weighings,
   type Db,
 } from '@/core/journal'
 
@@ -52,6 +56,7 @@ export const FILTERS = [
   ...EVENT_KINDS,
   'boxChange',
   'varroaCount',
+  'weighing',
   'queen',
 ] as const
 
@@ -65,6 +70,8 @@ export type Entry = { id: string; at: string } & (
   | { type: 'event'; event: HiveEvent; underTreatment: boolean; portion?: Portion }
   | { type: 'take'; take: HoneyTake; underTreatment: boolean; portion?: Portion }
   | { type: 'count'; count: Count; level: MiteLevel; ofEarlierColony: boolean }
+  | { type: 'weighing'; weighing: HiveWeighing }
+  | { type: 'queenPlan'; plan: QueenPlan }
   | { type: 'arrival' | 'end'; queen: Queen }
   | { type: 'observation'; observation: QueenObservation }
 )
@@ -87,7 +94,9 @@ const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
 
 /** Null for a type that a hive's timeline does not show. */
 const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | null> = {
+  queenPlan: readPlans,
   inspection: readInspections,
+  weighing: readWeighings,
   event: readEvents,
   honeyTake: readTakes,
   boxChange: readBoxChanges,
@@ -101,8 +110,6 @@ const READERS: Record<RecordType, ((db: Db, page: Page) => Promise<Entry[]>) | n
   chatMessage: null,
   honeyLot: null,
   apiaryNote: null,
-  weighing: null,
-  queenPlan: null,
 }
 
 /** A hive's newest records, of every type or of one. */
@@ -143,6 +150,8 @@ async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise
     select at from ${varroaCounts} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
     union all
     select at from ${miteWashes} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
+    union all
+    select at from ${weighings} where hive_id = ${hiveId} and ${shows(filter, 'weighing')}
     order by at desc limit 1 offset ${limit - 1}`)
   return last?.[0] ?? THE_BEGINNING
 }
@@ -196,6 +205,16 @@ function honeyOf(id: string, page: Page): { underTreatment: boolean; portion?: P
   const portion = page.portions.find((one) => one.id === id)
   const underTreatment = page.courses.some((one) => portion && restrictsHarvestOn(one, portion.day))
   return { portion, underTreatment }
+}
+
+async function readWeighings(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(weighings).where(onPage(page, 'weighing'))
+  return rows.map((weighing) => ({ type: 'weighing', id: weighing.id, at: weighing.at, weighing }))
+}
+
+async function readPlans(db: Db, page: Page): Promise<Entry[]> {
+  const rows = await db.select().from(queenPlans).where(onPage(page, 'queen'))
+  return rows.map((plan) => ({ type: 'queenPlan', id: plan.id, at: plan.at, plan }))
 }
 
 async function readCounts(db: Db, page: Page): Promise<Entry[]> {

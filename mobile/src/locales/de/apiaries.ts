@@ -28,6 +28,9 @@ export const apiaries: Phrases['apiaries'] = {
     lon: 'Längengrad',
     notes: 'Notizen',
     winterRest: 'Solange wird keine Durchsicht fällig.',
+    restUntil: 'Letzter Ruhetag',
+    winterTarget: 'Wintervorrat je Volk',
+    usually: 'ohne Angabe %{weight}',
   },
   location: {
     use: 'Meinen Standort verwenden',
@@ -51,4 +54,5 @@ export const apiaries: Phrases['apiaries'] = {
     season: 'Saisonbilanz',
     register: 'Bestandsbuch',
   },
+  restsUntil: 'Winterruhe bis %{date}: Hier wird keine Durchsicht fällig.',
 }

@@ -36,4 +36,6 @@ export const batch: Phrases['batch'] = {
   feed: { one: '%{count} Volk füttern', other: '%{count} Völker füttern' },
   forHives: { one: 'Für %{count} Volk', other: 'Für %{count} Völker' },
   countsAsInspection: 'Jedes Volk erhält eine Durchsicht mit dieser Notiz und ohne Befunde.',
+  weigh: 'Stand wiegen',
+  winterStores: 'Wintervorrat',
 }

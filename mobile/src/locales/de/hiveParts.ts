@@ -25,4 +25,10 @@ export const hiveParts: Phrases['hiveParts'] = {
     fill: '%{first} bis %{last} wählen',
     hint: 'Für eine Reihe: erstes und letztes Volk antippen.',
   },
+  foulbrood: {
+    title: 'Trotz Faulbrutverdacht Bienen umsetzen?',
+    message:
+      'Faulbrutverdacht bei %{names}. Bienen, Waben oder Geräte umzusetzen kann sie verbreiten.',
+    save: 'Trotzdem speichern',
+  },
 }

@@ -32,6 +32,20 @@ export const hives: Phrases['hives'] = {
       'Vielleicht geschwärmt: Am %{date} zeigte die Waage plötzlich %{weight} weniger',
     overdueTask: 'Eine Aufgabe ist überfällig',
     inspectionDue: 'Seit %{count} Tagen keine Durchsicht',
+    foulbrood:
+      'Faulbrutverdacht am %{date}. Melde ihn dem Veterinäramt und bring weder Bienen noch Waben oder Geräte hin oder weg.',
+    planOverdue:
+      'Seit %{date} (%{days} Tage) keine Stifte eingetragen. Eine Weiselprobe zeigt, ob eine Königin da ist.',
+    readTestFrame: 'Weiselprobe auswerten: Weiselzellen darauf heißen, dass keine Königin da ist',
+    noQueenYet: 'Noch keine neue Königin eingetragen',
+    cells: {
+      open: 'Offene Weiselzellen am %{date}: Ein Schwarm geht etwa ab, wenn die erste verdeckelt wird',
+      sealed:
+        'Verdeckelte Weiselzellen am %{date}: Der Schwarm kann schon weg sein, also nicht alle brechen',
+    },
+    lowStores: { one: '%{count} Futterwabe am %{date}', other: '%{count} Futterwaben am %{date}' },
+    unknownFeed: 'das Futter seither ist nicht als Sirup, Futterteig oder Honig eingetragen',
+    noEggs: 'Keine Stifte am %{first} und am %{date}',
   },
   empty: {
     title: 'Noch keine Völker',
@@ -95,5 +109,21 @@ export const hives: Phrases['hives'] = {
     question: 'Ein Irrtum oder neue Bienen?',
     mistake: 'Ein Irrtum',
     newBees: 'Neue Bienen',
+  },
+  remedy: {
+    clear: 'Verdacht aufheben',
+    flag: 'Markierung ändern',
+    inspect: 'Jetzt durchsehen',
+    plan: 'Neue Königin planen',
+    split: 'Volk teilen',
+    feed: 'Fütterung eintragen',
+    testFrame: 'Weiselprobe planen',
+    task: 'Aufgabe öffnen',
+  },
+  giveTestFrame: 'Weiselprobe machen',
+  clear: {
+    title: 'Faulbrutverdacht aufheben?',
+    message:
+      'Erst wenn das Veterinäramt oder eine Probe Entwarnung gegeben hat. Der Befund bleibt in der Durchsicht.',
   },
 }

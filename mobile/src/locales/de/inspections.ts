@@ -40,4 +40,10 @@ export const inspections: Phrases['inspections'] = {
   framesOfBrood: 'Brutwaben',
   cellStage: 'Die Zellen sind',
   cellPurpose: 'Art der Zellen',
+  bring: 'Nächstes Mal mitbringen',
+  addMore: 'Außerdem eintragen',
+  clearedOn: 'Verdacht aufgehoben am',
+  queenSwarmed: 'Die Königin von %{year} wird als abgeschwärmt eingetragen.',
+  isRaising: '%{name} zieht eine Königin nach, und kein Schritt ist fällig. %{step}',
+  skipHive: '%{name} überspringen',
 }

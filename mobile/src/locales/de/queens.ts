@@ -54,4 +54,14 @@ export const queens: Phrases['queens'] = {
   },
   colonyUntil: 'Bis',
   earlierColonies: 'Frühere Völker',
+  raising: {
+    title: 'Zieht eine Königin nach',
+    message:
+      'Sobald du sie oder ihre Stifte in einer Durchsicht einträgst, legt ein Tipp ihr Profil an.',
+  },
+  sighted: {
+    title: 'Königin ohne Profil',
+    message:
+      'Eine Durchsicht fand eine Königin oder ihre Stifte. Das Volk gilt als weisellos, bis du sie einträgst.',
+  },
 }

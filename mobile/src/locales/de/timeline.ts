@@ -13,6 +13,7 @@ export const timeline: Phrases['timeline'] = {
     varroaCount: 'Milbenzählungen',
     queen: 'Königinnen',
     boxChange: 'Zargen',
+    weighing: 'Wägungen',
   },
   filterTitle: 'Verlauf filtern',
   older: 'Ältere Einträge anzeigen',

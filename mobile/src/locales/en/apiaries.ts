@@ -22,6 +22,9 @@ export const apiaries = {
     lon: 'Longitude',
     notes: 'Notes',
     winterRest: 'No inspections fall due while this is on.',
+    restUntil: 'Last day of rest',
+    winterTarget: 'Winter stores for each hive',
+    usually: '%{weight} if left empty',
   },
   location: {
     use: 'Use my location',
@@ -43,4 +46,5 @@ export const apiaries = {
     season: 'Season summary',
     register: 'Medicine register',
   },
+  restsUntil: 'Winter rest to %{date}: no inspections fall due here.',
 }

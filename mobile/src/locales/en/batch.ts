@@ -31,4 +31,6 @@ export const batch = {
   feed: { one: 'Feed %{count} hive', other: 'Feed %{count} hives' },
   forHives: { one: 'For %{count} hive', other: 'For %{count} hives' },
   countsAsInspection: 'Each hive gets an inspection with this note and no observations.',
+  weigh: 'Weigh the yard',
+  winterStores: 'Winter stores',
 }

@@ -23,4 +23,9 @@ export const hiveParts = {
     fill: 'Select %{first} to %{last}',
     hint: 'For a range, tick its first and its last hive.',
   },
+  foulbrood: {
+    title: 'Move bees despite suspected foulbrood?',
+    message: 'Foulbrood is suspected in %{names}. Moving bees, combs or equipment can spread it.',
+    save: 'Save anyway',
+  },
 }

@@ -29,6 +29,22 @@ export const hives = {
     mayHaveSwarmed: 'May have swarmed: on %{date} its scale suddenly lost %{weight}',
     overdueTask: 'A task is overdue',
     inspectionDue: 'No inspection for %{count} days',
+    foulbrood:
+      'Suspected foulbrood on %{date}. Tell your bee inspector, and move no bees, combs or equipment in or out.',
+    planOverdue:
+      'No eggs recorded in the %{days} days since %{date}. A test frame shows whether there is a queen.',
+    readTestFrame: 'Read the test frame: queen cells on it mean that there is no queen',
+    noQueenYet: 'No new queen is recorded yet',
+    cells: {
+      open: 'Open queen cells on %{date}: a swarm leaves about when the first is sealed',
+      sealed: 'Sealed queen cells on %{date}: the swarm may have left, so do not destroy them all',
+    },
+    lowStores: {
+      one: '%{count} frame of stores on %{date}',
+      other: '%{count} frames of stores on %{date}',
+    },
+    unknownFeed: 'the feed since is not recorded as syrup, fondant or honey',
+    noEggs: 'No eggs on %{first} or on %{date}',
   },
   empty: {
     title: 'No hives yet',
@@ -92,5 +108,21 @@ export const hives = {
     question: 'A mistake, or new bees?',
     mistake: 'A mistake',
     newBees: 'New bees',
+  },
+  remedy: {
+    clear: 'Clear the suspicion',
+    flag: 'Change flag',
+    inspect: 'Inspect now',
+    plan: 'Plan a new queen',
+    split: 'Make a split',
+    feed: 'Record a feed',
+    testFrame: 'Plan a test frame',
+    task: 'Open the task',
+  },
+  giveTestFrame: 'Give a test frame',
+  clear: {
+    title: 'Clear the suspicion of foulbrood?',
+    message:
+      'Do this once your bee inspector or a test has given the all-clear. The inspection keeps what you saw.',
   },
 }

@@ -38,4 +38,10 @@ export const inspections = {
   framesOfBrood: 'Frames of brood',
   cellStage: 'The cells are',
   cellPurpose: 'Kind of cells',
+  bring: 'Bring next time',
+  addMore: 'Also add',
+  clearedOn: 'Suspicion cleared on',
+  queenSwarmed: 'The %{year} queen will be marked as swarmed.',
+  isRaising: '%{name} is raising a queen, and no step is due. %{step}',
+  skipHive: 'Skip %{name}',
 }

@@ -51,4 +51,13 @@ export const queens = {
   },
   colonyUntil: 'Until',
   earlierColonies: 'Earlier colonies',
+  raising: {
+    title: 'Raising a queen',
+    message: 'Once you record her or her eggs at an inspection, one tap adds her profile.',
+  },
+  sighted: {
+    title: 'Queen has no profile',
+    message:
+      'An inspection found a queen or her eggs. The hive counts as queenless until you add her.',
+  },
 }

@@ -11,6 +11,7 @@ export const timeline = {
     varroaCount: 'Mite counts',
     queen: 'Queens',
     boxChange: 'Supers and boxes',
+    weighing: 'Weighings',
   },
   filterTitle: 'Filter the timeline',
   older: 'Show older records',

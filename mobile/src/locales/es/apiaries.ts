@@ -27,6 +27,9 @@ export const apiaries: Phrases['apiaries'] = {
     lon: 'Longitud',
     notes: 'Notas',
     winterRest: 'Mientras tanto no toca ninguna revisión.',
+    restUntil: 'Último día de invernada',
+    winterTarget: 'Reservas de invierno por colmena',
+    usually: '%{weight} si se deja vacío',
   },
   location: {
     use: 'Usar mi ubicación',
@@ -48,4 +51,5 @@ export const apiaries: Phrases['apiaries'] = {
     season: 'Resumen de temporada',
     register: 'Registro de tratamientos',
   },
+  restsUntil: 'Invernada hasta el %{date}: aquí no toca ninguna revisión.',
 }

@@ -36,4 +36,6 @@ export const batch: Phrases['batch'] = {
   feed: { one: 'Alimentar %{count}', other: 'Alimentar %{count}' },
   forHives: { one: 'Para %{count} colmena', other: 'Para %{count} colmenas' },
   countsAsInspection: 'Cada colmena recibe una revisión con esta nota y sin observaciones.',
+  weigh: 'Pesar el colmenar',
+  winterStores: 'Reservas de invierno',
 }

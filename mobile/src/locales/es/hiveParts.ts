@@ -25,4 +25,10 @@ export const hiveParts: Phrases['hiveParts'] = {
     fill: 'Marcar de %{first} a %{last}',
     hint: 'Para un tramo, marca la primera y la última.',
   },
+  foulbrood: {
+    title: '¿Mover abejas con sospecha de loque?',
+    message:
+      'Hay sospecha de loque en %{names}. Mover abejas, panales o material puede propagarla.',
+    save: 'Guardar de todos modos',
+  },
 }

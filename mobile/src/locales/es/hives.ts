@@ -31,6 +31,23 @@ export const hives: Phrases['hives'] = {
     mayHaveSwarmed: 'Puede haber enjambrado: el %{date} su báscula perdió %{weight} de golpe',
     overdueTask: 'Hay una tarea atrasada',
     inspectionDue: '%{count} días sin revisión',
+    foulbrood:
+      'Sospecha de loque el %{date}. Avisa a los servicios veterinarios y no metas ni saques abejas, panales ni material.',
+    planOverdue:
+      'Sin huevos anotados desde el %{date} (%{days} días). Un cuadro de prueba dirá si hay reina.',
+    readTestFrame: 'Mira el cuadro de prueba: si tiene realeras, no hay reina',
+    noQueenYet: 'Aún no hay reina nueva anotada',
+    cells: {
+      open: 'Realeras abiertas el %{date}: el enjambre sale más o menos al opercularse la primera',
+      sealed:
+        'Realeras operculadas el %{date}: el enjambre puede haber salido, así que no las destruyas todas',
+    },
+    lowStores: {
+      one: '%{count} cuadro de reservas el %{date}',
+      other: '%{count} cuadros de reservas el %{date}',
+    },
+    unknownFeed: 'el alimento posterior no consta como jarabe, fondant o miel',
+    noEggs: 'Sin huevos el %{first} ni el %{date}',
   },
   empty: {
     title: 'Aún no hay colmenas',
@@ -93,5 +110,21 @@ export const hives: Phrases['hives'] = {
     question: '¿Un error, o abejas nuevas?',
     mistake: 'Un error',
     newBees: 'Abejas nuevas',
+  },
+  remedy: {
+    clear: 'Descartar la sospecha',
+    flag: 'Cambiar la marca',
+    inspect: 'Revisar ahora',
+    plan: 'Planear una reina nueva',
+    split: 'Dividir la colonia',
+    feed: 'Anotar alimentación',
+    testFrame: 'Planear un cuadro de prueba',
+    task: 'Abrir la tarea',
+  },
+  giveTestFrame: 'Poner un cuadro de prueba',
+  clear: {
+    title: '¿Descartar la sospecha de loque?',
+    message:
+      'Hazlo cuando los servicios veterinarios o un análisis la hayan descartado. La revisión conserva lo que viste.',
   },
 }

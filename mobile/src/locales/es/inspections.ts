@@ -40,4 +40,10 @@ export const inspections: Phrases['inspections'] = {
   framesOfBrood: 'Cuadros de cría',
   cellStage: 'Las realeras están',
   cellPurpose: 'Tipo de realeras',
+  bring: 'Llevar la próxima vez',
+  addMore: 'Añadir también',
+  clearedOn: 'Sospecha descartada el',
+  queenSwarmed: 'La reina de %{year} quedará anotada como enjambrada.',
+  isRaising: '%{name} está criando una reina, y no toca ningún paso. %{step}',
+  skipHive: 'Saltar %{name}',
 }

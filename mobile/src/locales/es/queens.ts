@@ -54,4 +54,13 @@ export const queens: Phrases['queens'] = {
   },
   colonyUntil: 'Hasta',
   earlierColonies: 'Colonias anteriores',
+  raising: {
+    title: 'Criando una reina',
+    message: 'Cuando anotes a la reina o sus huevos en una revisión, un toque creará su ficha.',
+  },
+  sighted: {
+    title: 'Reina sin ficha',
+    message:
+      'Una revisión encontró una reina o sus huevos. La colmena cuenta como huérfana hasta que la añadas.',
+  },
 }

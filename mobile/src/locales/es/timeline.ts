@@ -13,6 +13,7 @@ export const timeline: Phrases['timeline'] = {
     varroaCount: 'Recuentos de varroa',
     queen: 'Reinas',
     boxChange: 'Alzas y cámaras',
+    weighing: 'Pesajes',
   },
   filterTitle: 'Filtrar el historial',
   older: 'Mostrar registros anteriores',

@@ -27,6 +27,9 @@ export const apiaries: Phrases['apiaries'] = {
     lon: 'Longitude',
     notes: 'Notes',
     winterRest: 'Aucune visite n’est attendue pendant ce temps.',
+    restUntil: 'Dernier jour d’hivernage',
+    winterTarget: 'Réserves d’hiver par ruche',
+    usually: '%{weight} par défaut',
   },
   location: {
     use: 'Utiliser ma position',
@@ -48,4 +51,5 @@ export const apiaries: Phrases['apiaries'] = {
     season: 'Bilan de la saison',
     register: 'Registre des traitements',
   },
+  restsUntil: 'Hivernage jusqu’au %{date} : aucune visite n’est attendue ici.',
 }

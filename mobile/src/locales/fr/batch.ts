@@ -36,4 +36,6 @@ export const batch: Phrases['batch'] = {
   feed: { one: 'Nourrir %{count} ruche', other: 'Nourrir %{count} ruches' },
   forHives: { one: 'Pour %{count} ruche', other: 'Pour %{count} ruches' },
   countsAsInspection: 'Chaque ruche reçoit une visite avec cette note, sans observations.',
+  weigh: 'Peser le rucher',
+  winterStores: 'Réserves d’hiver',
 }

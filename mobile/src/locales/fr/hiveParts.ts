@@ -25,4 +25,10 @@ export const hiveParts: Phrases['hiveParts'] = {
     fill: 'Cocher de %{first} à %{last}',
     hint: 'Pour une série, cochez la première et la dernière.',
   },
+  foulbrood: {
+    title: 'Déplacer des abeilles malgré la loque suspectée ?',
+    message:
+      'La loque est suspectée dans %{names}. Déplacer des abeilles, des cadres ou du matériel peut la propager.',
+    save: 'Enregistrer quand même',
+  },
 }

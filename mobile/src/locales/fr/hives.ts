@@ -31,6 +31,24 @@ export const hives: Phrases['hives'] = {
     mayHaveSwarmed: 'Essaimage possible : le %{date}, sa balance a soudain perdu %{weight}',
     overdueTask: 'Une tâche est en retard',
     inspectionDue: 'Aucune visite depuis %{count} jours',
+    foulbrood:
+      'Loque suspectée le %{date}. Prévenir les services vétérinaires, et ne faire entrer ni sortir ni abeilles, ni cadres, ni matériel.',
+    planOverdue:
+      'Aucun œuf noté depuis le %{date} (%{days} jours). Un cadre test dira s’il y a une reine.',
+    readTestFrame:
+      'Examiner le cadre test : des cellules royales signifient qu’il n’y a pas de reine',
+    noQueenYet: 'Aucune nouvelle reine n’est encore notée',
+    cells: {
+      open: 'Cellules royales ouvertes le %{date} : l’essaim part vers l’operculation de la première',
+      sealed:
+        'Cellules royales operculées le %{date} : l’essaim est peut-être parti, ne pas toutes les détruire',
+    },
+    lowStores: {
+      one: '%{count} cadre de réserves le %{date}',
+      other: '%{count} cadres de réserves le %{date}',
+    },
+    unknownFeed: 'le nourrissement depuis n’est pas noté comme sirop, candi ou miel',
+    noEggs: 'Pas d’œufs le %{first} ni le %{date}',
   },
   empty: {
     title: 'Pas encore de ruche',
@@ -94,5 +112,21 @@ export const hives: Phrases['hives'] = {
     question: 'Une erreur, ou de nouvelles abeilles ?',
     mistake: 'Une erreur',
     newBees: 'Nouvelles abeilles',
+  },
+  remedy: {
+    clear: 'Lever la suspicion',
+    flag: 'Changer le repère',
+    inspect: 'Visiter maintenant',
+    plan: 'Prévoir une reine',
+    split: 'Diviser la colonie',
+    feed: 'Noter un nourrissement',
+    testFrame: 'Prévoir un cadre test',
+    task: 'Ouvrir la tâche',
+  },
+  giveTestFrame: 'Donner un cadre test',
+  clear: {
+    title: 'Lever la suspicion de loque ?',
+    message:
+      'À faire quand les services vétérinaires ou une analyse l’ont écartée. La visite garde ce qui a été vu.',
   },
 }

@@ -40,4 +40,10 @@ export const inspections: Phrases['inspections'] = {
   framesOfBrood: 'Cadres de couvain',
   cellStage: 'Les cellules sont',
   cellPurpose: 'Type de cellules',
+  bring: 'À apporter la prochaine fois',
+  addMore: 'Ajouter aussi',
+  clearedOn: 'Suspicion levée le',
+  queenSwarmed: 'La reine de %{year} sera notée comme partie avec l’essaim.',
+  isRaising: '%{name} élève une reine, et aucune étape n’est prévue ce jour. %{step}',
+  skipHive: 'Passer %{name}',
 }

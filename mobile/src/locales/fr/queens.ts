@@ -54,4 +54,14 @@ export const queens: Phrases['queens'] = {
   },
   colonyUntil: 'Jusqu’au',
   earlierColonies: 'Colonies précédentes',
+  raising: {
+    title: 'Élève une reine',
+    message:
+      'Dès qu’elle ou ses œufs sont notés lors d’une visite, un geste suffit pour créer sa fiche.',
+  },
+  sighted: {
+    title: 'Reine sans fiche',
+    message:
+      'Une visite a trouvé une reine ou ses œufs. La ruche compte comme orpheline tant qu’elle n’est pas ajoutée.',
+  },
 }

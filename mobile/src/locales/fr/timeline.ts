@@ -13,6 +13,7 @@ export const timeline: Phrases['timeline'] = {
     varroaCount: 'Comptages de varroas',
     queen: 'Reines',
     boxChange: 'Hausses et corps',
+    weighing: 'Pesées',
   },
   filterTitle: 'Filtrer l’historique',
   older: 'Afficher les plus anciens',

@@ -7,12 +7,18 @@ import { NextTaskLine, useTaskCounts } from '@/features/tasks'
 import { WeatherCredit, WeatherLine } from '@/features/weather'
 
 export { ErrorBoundary } from '@/core/ui'
+import { RestOffer } from '@/features/winter'
 
 export default function ApiariesRoute(): ReactNode {
   return (
     <ApiariesScreen
       actions={<ScanButton />}
-      notices={<ResumeRound />}
+      notices={
+        <>
+          <ResumeRound />
+          <RestOffer />
+        </>
+      }
       dueThisWeek={useTaskCounts().dueThisWeek}
       credit={<WeatherCredit />}
       cardLines={(apiary) => (

@@ -8,10 +8,12 @@ import { HiveScreen, type HiveTab } from '@/features/hives'
 import { AddInspectionButton } from '@/features/inspections'
 import { HiveMites } from '@/features/mites'
 import { QueenAndColony } from '@/features/queens'
+import { PlanCard } from '@/features/raising'
 import { HiveTasks } from '@/features/tasks'
 import { Timeline } from '@/features/timeline'
 
 export { ErrorBoundary } from '@/core/ui'
+import { HiveStores } from '@/features/winter'
 
 export default function HiveRoute(): ReactNode {
   const { hiveId, tab } = useLocalSearchParams<{ hiveId: string; tab?: HiveTab }>()
@@ -25,8 +27,10 @@ export default function HiveRoute(): ReactNode {
           header={
             <>
               {news}
+              <PlanCard hiveId={hiveId} />
               <TreatmentNotice hiveId={hiveId} />
               <HiveCard hiveId={hiveId} />
+              <HiveStores hiveId={hiveId} />
             </>
           }
         />

@@ -1,0 +1,88 @@
+import type { Figure } from '@broodbook/domain/figures'
+import {
+  ENOUGH_FRAMES_OF_STORES,
+  lowStores,
+  type Feed,
+  type LowStores,
+  type NoEggs,
+  type Suspicion,
+} from '@broodbook/domain/needs'
+import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/sqlite-core'
+import { events, hives, inspections, suspectsFoulbrood, weighings, type Db } from '@/core/journal'
+import { restockedAt } from './lives'
+import { newestInspection } from './newestInspection'
+
+// Each of these gives its findings by hive id, and takes a condition on the hives table.
+// A cross join makes SQLite start at the table that is named first.
+
+const last = alias(inspections, 'last')
+const earlier = alias(inspections, 'earlier')
+
+/** The earliest open suspicion of foulbrood, also in a colony that is gone. */
+export async function readSuspicions(
+  db: Db,
+  which?: SQL,
+): Promise<Map<string, Suspicion & { name: string }>> {
+  const rows = await db
+    .select({ hiveId: hives.id, name: hives.name, id: inspections.id, at: inspections.at })
+    .from(inspections)
+    .crossJoin(hives)
+    .where(
+      and(
+        suspectsFoulbrood,
+        eq(hives.id, inspections.hiveId),
+        gte(inspections.at, restockedAt(hives.id)),
+        which,
+      ),
+    )
+    .orderBy(desc(inspections.at))
+  return new Map(rows.map(({ hiveId, ...suspicion }) => [hiveId, suspicion]))
+}
+
+const feedsAroundAndSince = sql`(
+  select json_group_array(json_object('at', fed.at, 'feedType', feed_type, 'amountKg', amount_kg))
+  from ${events} as fed
+  where fed.hive_id = hives.id and fed.kind = 'feeding' and fed.at >= date(last.at, '-1 day')
+)`.mapWith((json): Feed[] => JSON.parse(json))
+
+export async function readLowStores(db: Db, which?: SQL): Promise<Map<string, LowStores | null>> {
+  const { hiveId, id, at, framesOfStores } = last
+  const isLastCount = sql`last.rowid = ${newestInspection(sql`frames_of_stores is not null`)}`
+  const rows = await db
+    .select({ hiveId, id, at, framesOfStores, feeds: feedsAroundAndSince })
+    .from(hives)
+    .crossJoin(last)
+    .where(and(isLastCount, lt(framesOfStores, ENOUGH_FRAMES_OF_STORES), which))
+  return new Map(rows.map((count) => [count.hiveId, lowStores([count], count.feeds)]))
+}
+
+/** `noEggsTwice`, as a query. */
+export async function readNoEggs(db: Db, which?: SQL): Promise<Map<string, NoEggs>> {
+  const isCheck = sql`eggs_seen is not null`
+  const rows = await db
+    .select({ hiveId: last.hiveId, id: last.id, at: last.at, firstAt: earlier.at })
+    .from(hives)
+    .crossJoin(last)
+    .crossJoin(earlier)
+    .where(
+      and(
+        sql`last.rowid = ${newestInspection(isCheck)} and not last.eggs_seen`,
+        sql`earlier.rowid = ${newestInspection(sql`${isCheck} and id <> last.id`)}`,
+        sql`not earlier.eggs_seen`,
+        which,
+      ),
+    )
+  return new Map(rows.map(({ hiveId, ...checks }) => [hiveId, checks]))
+}
+
+export async function readLastWeighings(db: Db, which?: SQL): Promise<Map<string, Figure>> {
+  const isLast = sql`weighings.rowid = (select rowid from ${weighings}
+    where hive_id = hives.id order by at desc, id desc limit 1)`
+  const rows = await db
+    .select({ hiveId: hives.id, at: weighings.at, value: weighings.weightKg })
+    .from(hives)
+    .crossJoin(weighings)
+    .where(and(isLast, gte(weighings.at, restockedAt(hives.id)), which))
+  return new Map(rows.map(({ hiveId, ...figure }) => [hiveId, figure]))
+}

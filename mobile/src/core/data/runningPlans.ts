@@ -1,0 +1,46 @@
+import {
+  DAYS_UNTIL_EGGS_ARE_NEW,
+  GIVEN_A_QUEEN,
+  type Plan,
+  type StepTask,
+} from '@broodbook/domain/raising'
+import { LIVING_STATUSES } from '@broodbook/domain/hives'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
+import { events, hives, inspections, queenPlans, queens, tasks, type Db } from '@/core/journal'
+import { restockedAt } from './lives'
+
+const isReplaced = sql`exists (select 1 from ${queenPlans} as later
+  where later.hive_id = queen_plans.hive_id and (later.at, later.id) > (queen_plans.at, queen_plans.id))`
+
+const hasEggs = sql`exists (select 1 from ${inspections} as seen
+  where seen.hive_id = queen_plans.hive_id and seen.eggs_seen
+    and seen.at >= strftime('%Y-%m-%dT%H:%M:%fZ', queen_plans.at, ${`+${DAYS_UNTIL_EGGS_ARE_NEW} days`}))`
+
+const firstDay = sql`date(queen_plans.at, 'localtime')`
+
+const hasQueenFromElsewhere = sql`exists (select 1 from ${queens} as came
+  where came.hive_id = queen_plans.hive_id and (
+    (came.origin = 'purchased' and queen_plans.left_with not in ${GIVEN_A_QUEEN}
+      and came.started_on >= ${firstDay} and came.ended_on is not ${firstDay})
+    or exists (select 1 from ${events} as joining where joining.act_id = came.act_id
+      and joining.change in ('split', 'merge') and joining.at > queen_plans.at)))`
+
+/** The present colony's latest plan, unless `isPlanOver` holds for it. */
+export const isRunningPlan = sql`(not ${hasEggs} and not ${isReplaced} and not ${hasQueenFromElsewhere}
+  and queen_plans.at >= ${restockedAt(sql`queen_plans.hive_id`)})`
+
+const itsTasks = sql`(select json_group_array(
+    json_object('id', step.id, 'planStep', plan_step, 'dueAt', due_at, 'doneAt', done_at)
+  ) from ${tasks} as step where step.plan_id = queen_plans.id
+)`.mapWith((json): StepTask[] => JSON.parse(json))
+
+/** By hive id. `which` is a condition on the hives table. */
+export async function readRunningPlans(db: Db, which?: SQL): Promise<Map<string, Plan>> {
+  const { hiveId, id, at, leftWith } = queenPlans
+  const rows = await db
+    .select({ hiveId, id, at, leftWith, tasks: itsTasks })
+    .from(queenPlans)
+    .innerJoin(hives, eq(hives.id, hiveId))
+    .where(and(inArray(hives.status, LIVING_STATUSES), isRunningPlan, which))
+  return new Map(rows.map((plan) => [plan.hiveId, plan]))
+}

@@ -1,0 +1,4 @@
+export * from './PlanField'
+export * from './StepList'
+export * from './useAddSightedQueen'
+export * from './useRaisingText'

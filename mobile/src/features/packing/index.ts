@@ -1,0 +1,1 @@
+export { BringCard } from './BringCard'

@@ -1,0 +1,3 @@
+import { defineText } from '@/core/i18n'
+
+export const useText = defineText('packing')

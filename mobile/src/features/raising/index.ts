@@ -1,0 +1,2 @@
+export { PlanCard } from './PlanCard'
+export { EditPlanScreen, NewPlanScreen } from './screens'

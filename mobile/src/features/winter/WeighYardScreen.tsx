@@ -1,0 +1,104 @@
+import { field, type Apiary, type Hive } from '@broodbook/domain/records'
+import { USUAL_MAX } from '@broodbook/domain/units'
+import { uniq } from 'es-toolkit/array/uniq'
+import type { ReactNode } from 'react'
+import { z } from 'zod'
+import { useUndoToast } from '@/core/acts'
+import { startAct } from '@/core/data'
+import { FormScreen, InstantField, useEditor, WeightField } from '@/core/forms'
+import { useTerms } from '@/core/i18n'
+import { draftKeyOf, findRecord } from '@/core/journal'
+import { goBack } from '@/core/navigation'
+import { useJournalSnapshot } from '@/core/session'
+import { Button, Loaded, Section, Text } from '@/core/ui'
+import { readHivesAt } from './queries'
+import { useText } from './useText'
+
+const weights = z.record(z.string(), field.kilograms.nullable())
+const schema = z.object({ at: field.instant, byHive: weights, emptyByType: weights })
+
+type Values = z.output<typeof schema>
+
+export function WeighYardScreen({ apiaryId }: { apiaryId: string }): ReactNode {
+  const query = useJournalSnapshot([apiaryId], async (db) => {
+    const apiary = await findRecord(db, 'apiary', apiaryId)
+    return apiary && { apiary, hives: await readHivesAt(db, apiary) }
+  })
+  return <Loaded query={query}>{(found) => <WeighYard {...found} />}</Loaded>
+}
+
+/** One list, saved as one act. A hive that is left empty was not weighed. */
+function WeighYard({ apiary, hives }: { apiary: Apiary; hives: Hive[] }): ReactNode {
+  const t = useText()
+  const term = useTerms()
+  const offerUndo = useUndoToast()
+  const initial: Values = { at: new Date().toISOString(), byHive: {}, emptyByType: {} }
+  const editor = useEditor({
+    schema,
+    initial,
+    draftKey: draftKeyOf('weighing', apiary.id, 'yard'),
+    async write(writer, { at, byHive, emptyByType }) {
+      const act = startAct(writer)
+      for (const hive of hives) {
+        const weightKg = byHive[hive.id] ?? null
+        if (weightKg === null) continue
+        await act.create('weighing', { hiveId: hive.id, at, weightKg })
+        await act.edit('hive', hive, { emptyKg: hive.emptyKg ?? emptyByType[hive.type] })
+      }
+      return act.actId
+    },
+  })
+  const { byHive, emptyByType } = editor.values
+  const count = hives.filter(({ id }) => (byHive[id] ?? null) !== null).length
+  const typesToAsk = uniq(hives.filter(({ emptyKg }) => emptyKg === null).map(({ type }) => type))
+
+  const save = (): void =>
+    editor.save((actId) => {
+      goBack()
+      offerUndo(t('weigh.saved', { count }), actId)
+    })
+
+  return (
+    <FormScreen
+      title={t('weigh.title')}
+      subtitle={apiary.name}
+      editor={{ ...editor, save }}
+      footer={
+        <Button
+          label={t('weigh.save', { count })}
+          busy={editor.saving}
+          disabled={count === 0}
+          onPress={save}
+          grow
+        />
+      }
+    >
+      <InstantField label={t('form.when')} notFuture {...editor.bind('at')} />
+      {hives.map(({ id, name }) => (
+        <WeightField
+          key={id}
+          label={name}
+          usualMax={USUAL_MAX.hiveKg}
+          {...editor.bind(`byHive.${id}`)}
+          value={byHive[id] ?? null}
+        />
+      ))}
+      {typesToAsk.length > 0 && (
+        <Section title={t('form.empty')}>
+          <Text kind="small" tone="inkQuiet">
+            {t('weigh.emptyHint')}
+          </Text>
+          {typesToAsk.map((type) => (
+            <WeightField
+              key={type}
+              label={term(`hiveType.${type}`)}
+              usualMax={USUAL_MAX.emptyHiveKg}
+              {...editor.bind(`emptyByType.${type}`)}
+              value={emptyByType[type] ?? null}
+            />
+          ))}
+        </Section>
+      )}
+    </FormScreen>
+  )
+}

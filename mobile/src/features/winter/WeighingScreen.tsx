@@ -1,0 +1,81 @@
+import { twinsOf } from '@broodbook/domain/acts'
+import { weighingFields, type HiveWeighing, type Inspection } from '@broodbook/domain/records'
+import { USUAL_MAX } from '@broodbook/domain/units'
+import type { ReactNode } from 'react'
+import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { editInAct, findActOf, findPlacedHive, type PlacedHive } from '@/core/data'
+import { FormScreen, InstantField, TextField, useEditor, WeightField } from '@/core/forms'
+import { fullName } from '@/core/hives'
+import { useCommonText, useTerms } from '@/core/i18n'
+import { findRecord } from '@/core/journal'
+import { useJournalSnapshot } from '@/core/session'
+import { Loaded } from '@/core/ui'
+import { useText } from './useText'
+
+const schema = weighingFields.pick({ at: true, weightKg: true, note: true })
+
+export function WeighingScreen({ weighingId }: { weighingId: string }): ReactNode {
+  const query = useJournalSnapshot([weighingId], async (db) => {
+    const saved = await findRecord(db, 'weighing', weighingId)
+    const hive = saved && (await findPlacedHive(db, saved.hiveId))
+    if (!hive) return null
+    const act = await findActOf(db, saved)
+    return { hive, saved, twins: act ? twinsOf(act, 'weighing', saved).length : 0 }
+  })
+  return <Loaded query={query}>{(found) => <WeighingForm {...found} />}</Loaded>
+}
+
+interface Props {
+  hive: PlacedHive
+  saved: HiveWeighing
+  /** How many other hives were weighed with it. */
+  twins: number
+}
+
+function WeighingForm({ hive, saved, twins }: Props): ReactNode {
+  const t = useText()
+  const say = useActText()
+  const common = useCommonText()
+  const term = useTerms()
+  const scope = useScope(twins + 1)
+  const initial: Pick<Inspection, 'at' | 'weightKg' | 'note'> = saved
+  const editor = useEditor({
+    schema,
+    initial,
+    draftKey: null,
+    // Only the date is shared with the other hives.
+    async write(writer, { at, ...own }) {
+      await writer.edit('weighing', saved, own)
+      await editInAct(writer, 'weighing', saved, { at }, scope.value)
+    },
+  })
+  const remove = (): void =>
+    editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>
+      writer.remove('weighing', saved.id),
+    )
+
+  return (
+    <FormScreen
+      title={term('record.weighing')}
+      subtitle={fullName(hive)}
+      editor={editor}
+      deletion={{ label: t('delete.action'), onPress: remove }}
+    >
+      <WeightField
+        label={term('figure.weightKg')}
+        usualMax={USUAL_MAX.hiveKg}
+        {...editor.bind('weightKg')}
+      />
+      <InstantField label={t('form.when')} notFuture {...editor.bind('at')} />
+      {editor.values.at !== saved.at && <ScopeField {...scope} />}
+      <TextField label={common('note')} multiline {...editor.bind('note')} />
+      {saved.actId !== null && twins > 0 && (
+        <UndoButton
+          act={{ actId: saved.actId }}
+          label={say('undo.all', { count: scope.count })}
+          editor={editor}
+        />
+      )}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,6 @@
+export { HiveStores, YardStoresCard } from './cards'
+export { HiveStoresScreen } from './HiveStoresScreen'
+export { RestOffer } from './RestOffer'
+export { WeighingScreen } from './WeighingScreen'
+export { WeighYardScreen } from './WeighYardScreen'
+export { YardStoresScreen } from './YardStoresScreen'

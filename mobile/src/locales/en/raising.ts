@@ -1,0 +1,36 @@
+export const raising = {
+  leftWith: 'What is %{name} left with?',
+  noPlan: 'No plan',
+  choose: 'Choose one',
+  since: 'Since',
+  remind: 'Remind me of each step',
+  day: 'day %{count}',
+  to: 'to %{date}',
+  done: 'done',
+  leaveShutTo: 'Leave shut to %{date}',
+  whileSheMates: 'Leave shut while she mates',
+  whileSheSettles: 'Leave shut while she settles in',
+  emerges: 'She should emerge by about %{date}.',
+  weather: 'Cold or wet weather delays mating.',
+  note: {
+    leaveOneCell: 'Keep one good queen cell and remove the rest. Do not shake its frame.',
+    removeNewCells: 'Remove the cells begun since, and leave the one that you chose.',
+    checkCage: 'See that she is out of the cage, and close the hive again.',
+    lookForEggs: 'Bad weather can delay her by a week or more.',
+    testFrame:
+      'Give a frame with eggs from a healthy colony, and read it 5 days later. Queen cells on it mean that there is no queen.',
+  },
+  ifLate: 'If you are more than %{count} days late, leave the hive shut.',
+  sighted: {
+    queen: 'A queen was seen on %{date}, and she has no profile yet',
+    eggs: 'Eggs were seen on %{date}, and their queen has no profile yet',
+  },
+  needsProfile: 'Queen has no profile',
+  addProfile: 'Add her profile',
+  profileAdded: 'Her profile is added',
+  delete: {
+    action: 'Delete plan',
+    title: 'Delete this plan?',
+    message: 'Its open tasks go with it. The hives and their queens stay as they are.',
+  },
+}
