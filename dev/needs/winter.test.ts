@@ -58,9 +58,12 @@ describe('stores from 7 National frames on 10 September', () => {
     expect((await storesOn(colony, '10-10')).stores).toBe('nothingRecent')
   })
 
-  it('are not known after a later harvest', async () => {
+  it.each([
+    ['event', { kind: 'harvest', honeyKg: 8 }],
+    ['honeyTake', {}],
+  ])('are not known after a later harvest, entered as a %s', async (type, given) => {
     const colony = await counted()
-    await colony.add('event', { kind: 'harvest', at: on('09-12'), honeyKg: 8 })
+    await colony.add(type, { ...given, at: on('09-12') })
 
     expect((await storesOn(colony, '09-26')).stores).toBe('takenSince')
   })

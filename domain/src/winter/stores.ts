@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array/uniq'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import type { FeedAmount } from '../feeding'
 import { ageInDays, FRESH_FOR_DAYS, type Figure, type Figures } from '../figures'
-import type { Hive, HiveEvent } from '../records'
+import type { Hive, HiveEvent, HoneyTake } from '../records'
 import { COLONY_KG, fullFrameKg, storedKg } from './yields'
 
 const BASES = ['framesOfStores', 'weightKg'] as const
@@ -12,7 +12,8 @@ type Basis = (typeof BASES)[number]
 
 export interface StoresFacts
   extends Pick<Hive, 'type' | 'frameKg' | 'emptyKg'>, Pick<Figures, Basis> {
-  /** At least those since the two figures. */
+  /** Of both, at least those since the two figures. */
+  takes: Pick<HoneyTake, 'at'>[]
   events: (FeedAmount & Pick<HiveEvent, 'at' | 'kind' | 'change' | 'direction'>)[]
 }
 
@@ -32,11 +33,13 @@ const LACKS = ['emptyKg', 'frameKg', 'belowEmpty', 'takenSince', 'nothingRecent'
 export type Lack = (typeof LACKS)[number]
 
 /** A visit's harvest leaves its brood frames alone, but may have come after its weighing. */
-function wereTakenSince({ events }: StoresFacts, basis: Basis, { at }: Figure): boolean {
-  return events.some((event) => {
-    if (event.kind === 'harvest') return basis === 'weightKg' ? event.at >= at : event.at > at
-    return event.change === 'split' && event.direction === 'to' && event.at >= at
-  })
+function wereTakenSince({ events, takes }: StoresFacts, basis: Basis, { at }: Figure): boolean {
+  const harvests = [...takes, ...events.filter(({ kind }) => kind === 'harvest')]
+  const splits = events.filter(({ change, direction }) => change === 'split' && direction === 'to')
+  return (
+    harvests.some((harvest) => (basis === 'weightKg' ? harvest.at >= at : harvest.at > at)) ||
+    splits.some((split) => split.at >= at)
+  )
 }
 
 function measuredKg(hive: StoresFacts, basis: Basis, { value }: Figure): number | Lack {

@@ -21,8 +21,8 @@ import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
 import { newestInspection } from './newestInspection'
 import { isOpenTask } from './openTasks'
+import { readNeeds, type Needs } from './readNeeds'
 import { readSuspectedSwarms } from './scales'
-import { withNeeds, type Needs } from './withNeeds'
 
 type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
 
@@ -56,9 +56,9 @@ const isRecentSwarmCheck = sql`swarm_signs is not null
 
 /** Living hives first, each group by name. `which` is a condition on the hives table. */
 export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummary[]> {
-  const found = await db
-    .select(
-      asJson({
+  const rows = await db
+    .select({
+      row: asJson({
         id: hives.id,
         name: hives.name,
         type: hives.type,
@@ -66,7 +66,6 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
         flag: hives.flag,
         flagNote: hives.flagNote,
         establishedOn: hives.establishedOn,
-        restockedAt: restockedAt(hives.id),
         apiaryId: hives.apiaryId,
         apiaryName: apiaries.name,
         winterRest: sql<boolean>`json(iif(${apiaries.winterRest}, 'true', 'false'))`,
@@ -77,12 +76,17 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
         cellPurpose: swarmCheck.cellPurpose,
         weightKg: weighed.weightKg,
         weighedAt: weighed.at,
-        lastQueenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
-        where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
         nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and plan_id is null and ${isOpenTask})`,
-      }),
-    )
+      }).row,
+      last: asJson({
+        restockedAt: restockedAt(hives.id),
+        queenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
+        where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
+        sawEggs: sql<number | null>`${latest.eggsSeen}`,
+        framesOfStores: latest.framesOfStores,
+      }).row,
+    })
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .leftJoin(latest, sql`latest.rowid = ${newestInspection(sql`true`)}`)
@@ -95,7 +99,6 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     )
     .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
-  const rows = found.map(({ row }) => row)
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
@@ -103,26 +106,28 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
   const weighings = await readLastWeighings(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
-  const namesakes = countBy(rows, placeOf)
+  const namesakes = countBy(rows, ({ row }) => placeOf(row))
 
-  const summaries = rows.map(({ lastQueenEndedOn, restockedAt, ...row }) => {
+  // Rows are added to in place, since copying each of them would take as long as the query.
+  const glanced = rows.map(({ row, last }) => {
     const open = queensOf[row.id] ?? []
-    const ended = lastQueenEndedOn ? [{ endedOn: lastQueenEndedOn }] : []
+    const ended = last.queenEndedOn ? [{ endedOn: last.queenEndedOn }] : []
     const weighing = weighings.get(row.id)
     const isNewer = weighing && weighing.at > (row.weighedAt ?? '')
-    return {
-      ...row,
-      ...(isNewer && { weightKg: weighing.value, weighedAt: weighing.at }),
-      establishedOn: restockedAt ? dayOf(restockedAt) : row.establishedOn,
+    const hive = Object.assign(row, {
+      establishedOn: last.restockedAt ? dayOf(last.restockedAt) : row.establishedOn,
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
+      weightKg: isNewer ? weighing.value : row.weightKg,
+      weighedAt: isNewer ? weighing.at : row.weighedAt,
       suspectedSwarm: swarms.get(row.id) ?? null,
       tooManyMites: mites.get(row.id) ?? null,
-      winterRest: row.winterRest === true,
       nameClash: namesakes[placeOf(row)] !== 1,
-    }
+    })
+    return { hive, last }
   })
-  const all = await withNeeds(db, summaries, which)
+  const needsOf = await readNeeds(db, glanced, which)
+  const all = glanced.map(({ hive }) => Object.assign(hive, needsOf(hive)))
   return partition(sortByName(all), (hive) => isLiving(hive.status)).flat()
 }
 

@@ -28,7 +28,7 @@ export function withAttention(
     const raising = plan && standingOf(plan, { today, lastInspectionAt })
     const count = summary.tooManyMites
     const tooManyMites = miteLimits && count && stillHolds(count.at, today) ? count : null
-    const hive = { ...summary, hasOverdueTask, tooManyMites, raising }
-    return { ...hive, reasons: attentionReasons(hive, cutoffs) }
+    const hive = { hasOverdueTask, raising, ...summary, tooManyMites }
+    return Object.assign(hive, { reasons: attentionReasons(hive, cutoffs) })
   })
 }

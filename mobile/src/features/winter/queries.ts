@@ -14,7 +14,7 @@ import {
 import { and, eq, gte, inArray } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { readApiaries, readFigures } from '@/core/data'
-import { events, hives, type Db } from '@/core/journal'
+import { events, hives, honeyTakes, type Db } from '@/core/journal'
 
 export type Site = Apiary & { hemisphere: Hemisphere }
 
@@ -52,10 +52,16 @@ export async function readStores(
     .from(events)
     .where(and(inArray(events.hiveId, hiveIds), gte(events.at, since)))
   const eventsOf = groupBy(recent, ({ hiveId }) => hiveId)
+  const takes = await db
+    .select()
+    .from(honeyTakes)
+    .where(and(inArray(honeyTakes.hiveId, hiveIds), gte(honeyTakes.at, since)))
+  const takesOf = groupBy(takes, ({ hiveId }) => hiveId)
   const figuresOf = await readFigures(db, inArray(hives.id, hiveIds))
 
   return withFigures(wanted, figuresOf).map(({ figures, ...hive }) => {
-    const stores = storesOf({ ...hive, ...figures, events: eventsOf[hive.id] ?? [] }, today)
+    const records = { events: eventsOf[hive.id] ?? [], takes: takesOf[hive.id] ?? [] }
+    const stores = storesOf({ ...hive, ...figures, ...records }, today)
     const targetKg = winterTargetKg(hive, site)
     const shortKg = isEstimate(stores) ? shortfallKg(stores.kg, targetKg) : 0
     return { hive, stores, targetKg, shortKg, hasSupers: (figures.supers?.value ?? 0) > 0 }
