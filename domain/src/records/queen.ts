@@ -62,9 +62,10 @@ export const queenDescription = {
       field: 'endActId',
       undone: () => NOT_ENDED,
       redated({ endedOn }, { at, days }) {
+        // Release 1.0 leaves the act's id behind when it clears her end.
+        if (endedOn === null) return {}
         // An end before the act's own day is one that the keeper picked.
-        const stays =
-          endedOn !== null && endedOn < shiftDay(dayOf(at), -days) && endedOn < dayOf(at)
+        const stays = endedOn < shiftDay(dayOf(at), -days) && endedOn < dayOf(at)
         return stays ? {} : { endedOn: dayOf(at) }
       },
     },

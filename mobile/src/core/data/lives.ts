@@ -1,17 +1,9 @@
 import { livesOf, type Life } from '@broodbook/domain/hives'
+import { PARENT_LINKS } from '@broodbook/domain/records'
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import {
-  apiaries,
-  events,
-  hives,
-  inspections,
-  miteWashes,
-  queens,
-  varroaCounts,
-  type Db,
-} from '@/core/journal'
+import { apiaries, columnsOf, events, hives, queens, recordTables, type Db } from '@/core/journal'
 
 /** When a hive last got new bees, or `''`. Its records from before then are another colony's. */
 export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<string> {
@@ -25,9 +17,14 @@ export async function readRestockedAt(db: Db, hiveId: string): Promise<string> {
   return at
 }
 
+/** Every table of what happened to a hive at some instant. */
+const HISTORY_TABLES = PARENT_LINKS.filter(
+  ({ child, parent }) => parent === 'hive' && 'at' in columnsOf(child),
+).map(({ child }) => recordTables[child])
+
 /** The time of a hive's first or last record in each table, of those that meet a condition. */
 function edgeTimes(edge: 'min' | 'max', which = sql`true`): SQL[] {
-  return [events, inspections, varroaCounts, miteWashes].map(
+  return HISTORY_TABLES.map(
     (table) => sql`(select ${sql.raw(edge)}(record.at) from ${table} as record
       where record.hive_id = ${hives.id} and ${which})`,
   )

@@ -1,11 +1,16 @@
 import { hiveIdsOf, planUndo, type Act, type Setting, type Undo } from '@broodbook/domain/acts'
 import { PARENT_LINKS } from '@broodbook/domain/records'
 import { inArray, sql } from 'drizzle-orm'
+import { chunk } from 'es-toolkit/array/chunk'
+import { uniq } from 'es-toolkit/array/uniq'
 import { apiaries, columnsOf, hives, InvalidFields, type Db, type Writer } from '@/core/journal'
 import { readAct, readRecordsWhere, type ActRef } from './acts'
 import { readChronicle } from './chronicle'
 import { withTakeOuts } from './takeOuts'
 import { removeTask } from './taskChanges'
+
+/** SQLite takes at most 32,766 values in a statement. */
+const IDS_PER_DELETE = 5000
 
 export async function readSetting(db: Db, act: Act): Promise<Setting> {
   const hiveIds = hiveIdsOf(act)
@@ -37,9 +42,10 @@ export async function applyUndo(
   if (obstacle) throw new InvalidFields({ at: 'out_of_order' })
   await withTakeOuts(writer, async () => {
     for (const { type, record, fields } of edits) await writer.update(type, record.id, fields)
-    for (const { type, record } of removals) {
-      if (type === 'task') await removeTask(writer, record.id)
-      else await writer.remove(type, record.id)
+    for (const type of uniq(removals.map((member) => member.type))) {
+      const ids = removals.filter((member) => member.type === type).map(({ record }) => record.id)
+      if (type === 'task') for (const id of ids) await removeTask(writer, id)
+      else for (const some of chunk(ids, IDS_PER_DELETE)) await writer.removeMany(type, some)
     }
   })
 }

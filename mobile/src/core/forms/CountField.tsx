@@ -10,8 +10,9 @@ import { Choice } from './Choice'
 import { Field, type Binding, type Labelled } from './Field'
 import { NumberField } from './NumberField'
 import { useText } from './useText'
+import { useUnusualQuestion, type Usual } from './useUnusualQuestion'
 
-interface Props extends Labelled, Binding<number | null> {
+interface Props extends Labelled, Usual, Binding<number | null> {
   min?: number
   max: number
   /** Where the grid ends, if a higher count is typed. */
@@ -25,6 +26,7 @@ export function CountField({
   min = 0,
   max,
   gridMax = max,
+  usualMax,
   ...field
 }: Props): ReactNode {
   const t = useCommonText()
@@ -34,6 +36,7 @@ export function CountField({
   const [open, setOpen] = useState(false)
   const { label } = field
   const text = value === null ? null : format.number(value, { max: 2 })
+  useUnusualQuestion({ label, value, usualMax }, format.number)
 
   const step = (by: number): void => onChange(Math.min(Math.max((value ?? 0) + by, min), max))
 

@@ -40,8 +40,13 @@ export function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   )
 }
 
+interface OldDraftProps {
+  draft: Draft
+  save: { busy: boolean; disabled?: boolean; onPress(): void }
+}
+
 /** They stand in for Save, so that no old entry is saved as today's work. */
-export function OldDraftButtons({ draft, onSave }: { draft: Draft; onSave(): void }): ReactNode {
+export function OldDraftButtons({ draft, save }: OldDraftProps): ReactNode {
   const t = useText()
   const common = useCommonText()
   const format = useFormats()
@@ -51,7 +56,7 @@ export function OldDraftButtons({ draft, onSave }: { draft: Draft; onSave(): voi
       <Button {...useStartAfresh(draft)} look="secondary" grow />
       <Button
         label={day ? t('draft.saveFor', { date: format.dayAndMonth(day) }) : common('save')}
-        onPress={onSave}
+        {...save}
         grow
       />
     </>

@@ -20,25 +20,25 @@ export interface ScreenEditor {
 
 interface Props extends ScreenProps {
   editor: ScreenEditor
+  saveLabel?: string
+  /** As when no hive is chosen. */
+  nothingToSave?: boolean
   /** For a record that exists. The button stands at the end, away from Save. */
   deletion?: { label: string; onPress(): void }
 }
 
 /** A scrolling form. Its footer is Save, unless another is given. */
-export function FormScreen({ editor, deletion, footer, children, ...screen }: Props): ReactNode {
+export function FormScreen(props: Props): ReactNode {
+  const { editor, saveLabel, nothingToSave, deletion, footer, children, ...screen } = props
   const t = useCommonText()
   const { draft } = editor
   if (draft?.state === 'loading') return <Screen {...screen}>{null}</Screen>
 
   const isOld = draft?.state === 'old'
-  const save = footer ?? (
-    <Button label={t('save')} busy={editor.saving} onPress={editor.save} grow />
-  )
+  const saving = { busy: editor.saving, disabled: nothingToSave, onPress: editor.save }
+  const save = footer ?? <Button {...saving} label={saveLabel ?? t('save')} grow />
   return (
-    <Screen
-      {...screen}
-      footer={isOld ? <OldDraftButtons draft={draft} onSave={editor.save} /> : save}
-    >
+    <Screen {...screen} footer={isOld ? <OldDraftButtons draft={draft} save={saving} /> : save}>
       <FormPage>
         {draft && <DraftNotice draft={draft} />}
         <Column style={isOld && styles.onHold}>

@@ -3,17 +3,15 @@ import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Column, Revealed, Text } from '@/core/ui'
-import { useSaveQuestion } from './beforeSave'
 import { ChoiceField } from './ChoiceField'
 import type { Binding, Labelled } from './Field'
 import { TextField } from './TextField'
 import { useText } from './useText'
+import { useUnusualQuestion, type Usual } from './useUnusualQuestion'
 
-interface Props extends Labelled, Binding<number | null> {
+interface Props extends Labelled, Usual, Binding<number | null> {
   unit?: string
   whole?: boolean
-  /** Save asks before it takes a value above this. */
-  usualMax?: number
   /** Between the stored number and the one that the keeper sees. */
   convert?: { show(stored: number): number; store(typed: number): number }
 }
@@ -22,15 +20,7 @@ const UNCONVERTED = { show: (stored: number) => stored, store: (typed: number) =
 
 /** Empty is null, and text that is no number is NaN. A value is converted only when it is typed. */
 export function NumberField(props: Props): ReactNode {
-  const {
-    value,
-    onChange,
-    unit,
-    whole,
-    usualMax = Infinity,
-    convert = UNCONVERTED,
-    ...field
-  } = props
+  const { value, onChange, unit, whole, usualMax, convert = UNCONVERTED, ...field } = props
   const t = useText()
   const format = useFormats()
   const [typed, setTyped] = useState<{ text: string; value: number | null }>()
@@ -55,18 +45,7 @@ export function NumberField(props: Props): ReactNode {
 
   const text = textOfValue()
   const readings = readNumber(text, ownMark).filter((one) => !whole || Number.isInteger(one))
-  const isUnusual = value !== null && value > usualMax
-  useSaveQuestion(
-    isUnusual && {
-      title: t('unusual.title', {
-        label: field.label,
-        amount: withUnit(spell(convert.show(value))),
-      }),
-      message: t('unusual.message'),
-      confirmLabel: t('unusual.save'),
-      cancelLabel: t('unusual.correct'),
-    },
-  )
+  useUnusualQuestion({ ...field, value, usualMax }, (one) => withUnit(spell(convert.show(one))))
 
   return (
     <Column>

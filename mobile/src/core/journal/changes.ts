@@ -15,7 +15,7 @@ import { dependantsOf } from './dependants'
 import { asBefore, enqueue } from './enqueue'
 import { InvalidFields } from './errors'
 import { keepLostTexts } from './lostTexts'
-import { purgeRows, putVersions } from './rows'
+import { purgeRows, putVersions, type VersionWithId } from './rows'
 
 function applied(type: RecordType, current: Version | undefined, edit: Edit): Version {
   const result = applyChange(type, current, edit)
@@ -74,17 +74,20 @@ export async function saveAmendment(
   await enqueue(db, [{ type, id, ...edit, ...asBefore(current) }])
 }
 
-/** The row goes at once. The outbox keeps the record, with `deletedAt`, until the server agrees. */
-export async function saveDelete(
+/** The rows go at once. The outbox keeps each record, with `deletedAt`, until the server agrees. */
+export async function saveDeletes(
   db: Db,
-  current: RecordRef & Version,
+  type: RecordType,
+  records: VersionWithId[],
   now: string,
   seen: string,
 ): Promise<void> {
-  const { type, id } = current
-  const updatedAt = [current, ...(await dependantsOf(db, type, [id]))].reduce(stampAfter, now)
-  await purgeRows(db, type, [id])
-  await enqueue(db, [
-    { type, id, updatedAt, fields: { deletedAt: updatedAt }, seen, ...asBefore(current) },
-  ])
+  const ids = records.map(({ id }) => id)
+  const updatedAt = [...records, ...(await dependantsOf(db, type, ids))].reduce(stampAfter, now)
+  const deletion = { type, updatedAt, fields: { deletedAt: updatedAt }, seen }
+  await purgeRows(db, type, ids)
+  await enqueue(
+    db,
+    records.map((record) => ({ ...deletion, id: record.id, ...asBefore(record) })),
+  )
 }

@@ -1,6 +1,6 @@
 import { parentOf, RECORD_TYPES, type AnyFields, type RecordRef } from '@broodbook/domain/records'
 import { isDeletion, merge, type Version } from '@broodbook/domain/sync'
-import { and, eq, inArray, isNotNull } from 'drizzle-orm'
+import { and, inArray, isNotNull } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import type { Db } from './db'
@@ -19,11 +19,11 @@ export interface Failure extends RecordRef {
 }
 
 /** Every failure, parents first, or those of one record. */
-export async function readFailures(db: Db, recordId?: string): Promise<Failure[]> {
+export async function readFailures(db: Db, only?: string | string[]): Promise<Failure[]> {
   const failedIds = db
     .select({ id: outbox.id })
     .from(outbox)
-    .where(and(isNotNull(outbox.refusal), recordId ? eq(outbox.id, recordId) : undefined))
+    .where(and(isNotNull(outbox.refusal), only ? inArray(outbox.id, [only].flat()) : undefined))
   const all = await db.select().from(outbox).where(inArray(outbox.id, failedIds))
   const groups = groupBy(sortBy(all, ['seq']), (one) => `${one.type} ${one.id} ${isDeletion(one)}`)
   const failures = Object.values(groups).flatMap((entries) => toFailure(entries) ?? [])

@@ -1,4 +1,4 @@
-import type { RecordRef } from '@broodbook/domain/records'
+import type { RecordType } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import type { Db } from './db'
 import { dependantsOf } from './dependants'
@@ -16,10 +16,10 @@ export async function checkEditable(db: Db, id: string): Promise<void> {
 }
 
 /** A newer record may have a parent in any of its fields, so all that it names is spared. */
-export async function checkDeletable(db: Db, { type, id }: RecordRef): Promise<void> {
+export async function checkDeletable(db: Db, type: RecordType, ids: string[]): Promise<void> {
   const newer = await db.select().from(newerRecords)
   if (newer.length === 0) return
   const spared = new Set(newer.flatMap((record) => [record.id, ...Object.values(record.fields)]))
-  const family = [{ id }, ...(await dependantsOf(db, type, [id]))]
-  if (family.some((member) => spared.has(member.id))) throw new NeedsUpdate()
+  const family = [...ids, ...(await dependantsOf(db, type, ids)).map(({ id }) => id)]
+  if (family.some((id) => spared.has(id))) throw new NeedsUpdate()
 }

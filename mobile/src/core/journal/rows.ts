@@ -28,6 +28,15 @@ export async function readVersion(db: Db, { type, id }: RecordRef): Promise<Vers
   return row && toVersion(row)
 }
 
+export async function readVersions(
+  db: Db,
+  type: RecordType,
+  ids: string[],
+): Promise<VersionWithId[]> {
+  const table = recordTables[type]
+  return (await db.select().from(table).where(inArray(table.id, ids))).map(toVersion)
+}
+
 export async function findRecord<T extends RecordType>(
   db: Db,
   type: T,

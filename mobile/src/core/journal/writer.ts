@@ -24,4 +24,6 @@ export interface Writer {
   edit<T extends RecordType>(type: T, opened: RecordOf<T>, form: Partial<Fields<T>>): Promise<void>
   /** It takes only what this phone has pulled, or had pulled at the cursor `seen`. */
   remove(type: RecordType, id: string, seen?: string): Promise<void>
+  /** Quick by the thousand. */
+  removeMany(type: RecordType, ids: string[], seen?: string): Promise<void>
 }

@@ -11,13 +11,13 @@ import {
   type Version,
 } from '@broodbook/domain/sync'
 import { pick } from 'es-toolkit/object/pick'
-import { saveAmendment, saveDelete, saveEdit, saveNew } from './changes'
+import { saveAmendment, saveDeletes, saveEdit, saveNew } from './changes'
 import type { Db } from './db'
 import { enqueue, NOTHING_SEEN } from './enqueue'
 import { RecordGone } from './errors'
 import { dropFailure, readFailures } from './failures'
 import { checkDeletable, checkEditable, isNewer } from './newerRecords'
-import { readVersion } from './rows'
+import { readVersion, readVersions } from './rows'
 import { sendAgain } from './sendAgain'
 import { readSyncState, type Clock } from './syncState'
 import { wasDeleted } from './tombstones'
@@ -97,11 +97,15 @@ export async function writerOn(db: Db, newId: () => string, clock: Clock): Promi
         },
       ])
     },
-    async remove(type, id, seen = cursor ?? NOTHING_SEEN) {
-      await checkDeletable(db, { type, id })
-      const refused = (await readFailures(db, id)).find(({ kind }) => kind === 'deletion')
-      if (refused) await dropFailure(db, refused)
-      await saveDelete(db, await existing(type, id), now, seen)
+    remove: (type, id, seen) => writer.removeMany(type, [id], seen),
+    async removeMany(type, ids, seen = cursor ?? NOTHING_SEEN) {
+      await checkDeletable(db, type, ids)
+      for (const failure of await readFailures(db, ids)) {
+        if (failure.kind === 'deletion') await dropFailure(db, failure)
+      }
+      const versions = await readVersions(db, type, ids)
+      if (versions.length < ids.length) throw new RecordGone()
+      await saveDeletes(db, type, versions, now, seen)
     },
   }
   return writer

@@ -2,7 +2,9 @@ import { planRedating, planUndo, type Act, type RecordEdit } from '@broodbook/do
 import { journalOf } from '@broodbook/domain/archive'
 import { dateOf, descriptionOf, type AnyFields, type RecordRef } from '@broodbook/domain/records'
 import { isDeletion, type Refusal } from '@broodbook/domain/sync'
+import { uniq } from 'es-toolkit/array/uniq'
 import { pick } from 'es-toolkit/object/pick'
+import { pickBy } from 'es-toolkit/object/pickBy'
 import { readAct, readSetting } from '@/core/data'
 import { isNewer, readVersion, type Db, type OutboxEntry, type Writer } from '@/core/journal'
 
@@ -17,21 +19,71 @@ export function actEnteredAs(
 }
 
 /**
- * Keeps an act whole that one phone undid while another edited it. The server settles the act's own
- * records one by one. What the act did to hives and queens is then made to agree with them.
+ * Keeps an act whole that one phone undid while another edited it, or undid the act before it. The
+ * server settles the records one by one, and the hives and queens are then made to agree with the
+ * entries that stand. Call it before a reply is stored, and what it returns afterwards.
  */
-export async function mendActs(
+export async function watchActs(
   writer: Writer,
   sent: OutboxEntry[],
-  refused: Refusal[],
-): Promise<void> {
+): Promise<(refused: Refusal[]) => Promise<void>> {
+  const mayBeGone = sent
+    .filter((entry) => isDeletion(entry) && !entry.resent)
+    .flatMap((entry) => actEnteredAs(entry, entry.before ?? {})?.actId ?? [])
+  // End queen makes no entry, so only an act that has one now can be seen to lose it.
+  for (const actId of uniq(sent.flatMap(endHandedTo))) {
+    if (await hasEntries(writer.db, actId)) mayBeGone.push(actId)
+  }
+
+  return async (refused) => {
+    await mendRefused(writer, sent, refused)
+    for (const actId of uniq(mayBeGone)) await finishUndo(writer, actId)
+  }
+}
+
+/** The later act that ends a queen, now that the one which ended her first is undone. */
+function endHandedTo({ before, fields }: OutboxEntry): string[] {
+  const { endActId } = fields
+  const isAnother = Boolean(before?.endActId) && endActId !== before?.endActId
+  return isAnother && typeof endActId === 'string' ? [endActId] : []
+}
+
+async function hasEntries(db: Db, actId: string): Promise<boolean> {
+  const { made } = await readAct(db, { actId })
+  return made.event.length > 0 || made.queen.length > 0
+}
+
+async function mendRefused(writer: Writer, sent: OutboxEntry[], refused: Refusal[]): Promise<void> {
   for (const { index, code } of refused) {
     const entry = sent[index]
     const act = entry?.before && !entry.resent && actEnteredAs(entry, entry.before)
     if (!act) continue
     if (code === 'changed_later') await takeUndoBack(writer, act.actId, entry, sent.slice(0, index))
-    if (code === 'deleted' && !isDeletion(entry)) await finishUndo(writer, act.actId)
+    if (code !== 'deleted' || isDeletion(entry)) continue
+    await finishUndo(writer, act.actId)
+    await handOnToHive(writer, entry)
   }
+}
+
+/** What a colony change says that its hive had until then. */
+function formerValues({ formerStatus, formerName, fromApiaryId }: AnyFields): AnyFields {
+  return { status: formerStatus, name: formerName, apiaryId: fromApiaryId }
+}
+
+/** This phone's undo left the hive's earlier values with a later change, which is undone too. */
+async function handOnToHive(writer: Writer, { before, fields }: OutboxEntry): Promise<void> {
+  const { db } = writer
+  const id = String(before?.hiveId)
+  const hive = await readVersion(db, { type: 'hive', id })
+  if (!hive || (await isNewer(db, id))) return
+  const putBack = formerValues(before ?? {})
+  const { apiaryId, ...earlier } = pickBy(
+    formerValues(fields),
+    (value, name) => Boolean(value) && hive.fields[name] === putBack[name],
+  )
+  const isThere =
+    typeof apiaryId === 'string' && (await readVersion(db, { type: 'apiary', id: apiaryId }))
+  await writer.update('hive', id, { ...earlier, ...(isThere && { apiaryId }) })
 }
 
 async function readEffects(db: Db, actId: string): Promise<Act> {
@@ -44,10 +96,9 @@ async function applyEdits(writer: Writer, edits: RecordEdit[]): Promise<void> {
   }
 }
 
-/** This phone's new date may have ended a queen again, for an act that is no more. */
+/** A phone that had not heard of an undo may have ended a queen, for an act that is no more. */
 async function finishUndo(writer: Writer, actId: string): Promise<void> {
-  const { made } = await readAct(writer.db, { actId })
-  if (made.event.length > 0 || made.queen.length > 0) return
+  if (await hasEntries(writer.db, actId)) return
   const effects = await readEffects(writer.db, actId)
   await applyEdits(writer, planUndo(effects, await readSetting(writer.db, effects)).edits)
 }
@@ -58,18 +109,13 @@ function undid(
   actId: string,
   deleted: AnyFields,
 ): boolean {
-  const former = {
-    status: deleted.formerStatus,
-    name: deleted.formerName,
-    apiaryId: deleted.fromApiaryId,
-  }
   const { changesByActs = [] } = descriptionOf(type)
   return (
     changesByActs.some(
       ({ field }) => before?.[field] === actId && field in fields && fields[field] !== actId,
     ) ||
     (id === deleted.hiveId &&
-      Object.entries(former).some(([name, value]) => fields[name] === value))
+      Object.entries(formerValues(deleted)).some(([name, value]) => fields[name] === value))
   )
 }
 

@@ -8,7 +8,7 @@ import {
   type Writer,
 } from '@/core/journal'
 import type { ReportError } from '@/core/services'
-import { mendActs } from './acts'
+import { watchActs } from './acts'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { restamp } from './restamp'
@@ -97,13 +97,14 @@ async function takeReply(
   if (reply.clockAhead) return updateSyncState(db, { clockOffsetMs })
 
   const mendSeries = await watchSeries(writer, reply.records)
+  const mendActs = await watchActs(writer, batch.entries)
   await settle(db, batch.entries, reply)
   await settleRivalTexts(db, batch.entries, reply)
   await takeTombstones(db, reply)
   await takeRecords(db, reply.records)
   await reviewFailures(db, reply.records)
   await mendSeries()
-  await mendActs(writer, batch.entries, reply.refused)
+  await mendActs(reply.refused)
   await updateSyncState(db, {
     cursor: reply.cursor,
     progress: reply.more ? (reply.progress ?? 0) : 1,

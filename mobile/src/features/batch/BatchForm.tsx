@@ -2,7 +2,6 @@ import { uniq } from 'es-toolkit/array/uniq'
 import type { ReactNode } from 'react'
 import { FormScreen, type ScreenEditor } from '@/core/forms'
 import { HivesField, type HiveChoice } from '@/core/hives'
-import { Button } from '@/core/ui'
 import type { Job } from './jobs'
 import { useText } from './useText'
 
@@ -20,15 +19,8 @@ export function BatchForm({ batch, children }: Props): ReactNode {
       title={t(`job.${job}`)}
       subtitle={uniq(choice.chosen.map(({ apiaryName }) => apiaryName)).join(', ')}
       editor={batch}
-      footer={
-        <Button
-          label={t('save', { count })}
-          busy={batch.saving}
-          disabled={count === 0}
-          onPress={batch.save}
-          grow
-        />
-      }
+      saveLabel={t('save', { count })}
+      nothingToSave={count === 0}
     >
       <HivesField {...choice} />
       {children}

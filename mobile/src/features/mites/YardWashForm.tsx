@@ -9,7 +9,7 @@ import { draftKeyOf } from '@/core/journal'
 import { LevelChips, useMiteSetting } from '@/core/mites'
 import { goBack } from '@/core/navigation'
 import { useAccount } from '@/core/session'
-import { Button, Column, Section, showToast, Text, useAction } from '@/core/ui'
+import { Column, Section, showToast, Text, useAction } from '@/core/ui'
 import { SamplingFields, type SamplingValues } from './SamplingFields'
 import { useText } from './useText'
 import { MITES_FOUND, sampleSchema, samplingSchema, type Sampling } from './washes'
@@ -72,15 +72,8 @@ export function YardWashForm({ apiaryId, hives, sampling }: Props): ReactNode {
       title={t('list.title')}
       subtitle={hives[0]?.apiaryName}
       editor={{ ...editor, save: () => editor.save(leave) }}
-      footer={
-        <Button
-          label={t('list.save', { count })}
-          busy={editor.saving}
-          disabled={count === 0}
-          onPress={() => editor.save(leave)}
-          grow
-        />
-      }
+      saveLabel={t('list.save', { count })}
+      nothingToSave={count === 0}
     >
       <SamplingFields
         at={editor.bind('at')}

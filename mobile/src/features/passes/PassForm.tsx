@@ -47,15 +47,8 @@ export function PassForm(due: DuePass): ReactNode {
       title={say('series.pass', { pass: task.pass, passes: last.passes ?? task.pass })}
       subtitle={hives[0]?.apiaryName}
       editor={{ ...editor, save: () => editor.save(leave) }}
-      footer={
-        <Button
-          label={t('record', { count })}
-          busy={editor.saving}
-          disabled={count === 0}
-          onPress={() => editor.save(leave)}
-          grow
-        />
-      }
+      saveLabel={t('record', { count })}
+      nothingToSave={count === 0}
     >
       <Card flush>
         <MenuRow
