@@ -1,5 +1,15 @@
 import { events } from '@/core/journal'
-import { expectShown, launch, phoneWithHive, pick, saved, screen, tap, type } from '../support'
+import {
+  expectShown,
+  launch,
+  phoneWithHive,
+  pick,
+  pickDate,
+  saved,
+  screen,
+  tap,
+  type,
+} from '../support'
 
 async function newEvent(kind, preferences) {
   const { phone, hive } = await phoneWithHive(preferences)
@@ -81,4 +91,15 @@ describe('syrup', () => {
 
     await screen.findByDisplayValue('2.5')
   })
+})
+
+it('gives a queen who came last June no later year', async () => {
+  const { phone, hive } = await phoneWithHive()
+  const year = new Date().getFullYear() - 1
+  await launch(phone, `/queen/new?hiveId=${hive.id}`)
+
+  await pickDate('In the hive since', new Date(year, 5, 10))
+  await tap('Save')
+
+  expect(await saved(phone)).toMatchObject([{ fields: { year } }])
 })

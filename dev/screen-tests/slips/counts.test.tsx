@@ -1,5 +1,13 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { expectShown, launch, phoneWithHive, tap, textsInList, waitFor } from '../support'
+import {
+  expectGone,
+  expectShown,
+  launch,
+  phoneWithHive,
+  tap,
+  textsInList,
+  waitFor,
+} from '../support'
 
 async function launchYard(path) {
   const { phone, apiary } = await phoneWithHive()
@@ -29,4 +37,17 @@ it('turns a selected filter pill off on a tap', async () => {
   await tap('Need attention 1')
 
   await expectShown('H1')
+})
+
+it('turns the timeline’s filter off on a tap', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await phone.add('event', { hiveId: hive.id, note: 'Roof mended' })
+  await phone.add('inspection', { hiveId: hive.id })
+  await launch(phone, `/hive/${hive.id}`)
+  for (const name of ['All records', 'Show: Inspections']) await tap(name)
+  await expectGone('Roof mended')
+
+  await tap('Inspections')
+
+  await expectShown('Roof mended')
 })

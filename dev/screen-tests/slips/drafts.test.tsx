@@ -83,3 +83,16 @@ describe('a draft of release 1.0 that is nine days old', () => {
     expect([dayOf(fields.at), fields.note]).toEqual([dayOf(new Date()), ''])
   })
 })
+
+it.each([
+  ['batch?job=feeding', 'event APIARY batch-feeding', { amountKg: 2, hiveIds: [] }],
+  ['washes', 'miteWash APIARY yard', { note: 'Sugar' }],
+])('does not save an old draft at %s for no hive', async (form, key, values) => {
+  const { phone, apiary } = await phoneWithHive()
+  const draft = { ...values, at: inDays(-2) }
+  await phone.write(({ db }) => writeLocal(db, `draft ${key.replace('APIARY', apiary.id)}`, draft))
+
+  await launch(phone, `/apiary/${apiary.id}/${form}`)
+
+  expect(await screen.findByRole('button', { name: /^Save it for/ })).toBeDisabled()
+})

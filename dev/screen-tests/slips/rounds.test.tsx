@@ -2,7 +2,7 @@ import { dayOf } from '@broodbook/domain/dates'
 import { writeLocal } from '@/core/journal'
 import { labelCode } from '@/features/labels/labelCode'
 import { inDays } from '../../testing/records'
-import { expectShown, launch, phoneWithYard, pickDate, saved, tap } from '../support'
+import { expectShown, launch, phoneWithYard, pickDate, saved, screen, tap } from '../support'
 
 async function openRound(prepare) {
   const yard = await phoneWithYard(['H1', 'H2', 'H3'])
@@ -102,4 +102,14 @@ describe('a round of three weeks ago', () => {
 
     await expectShown('Inspect H1')
   })
+})
+
+it('lets a long name wrap in the heading', async () => {
+  const name = 'The big swarm from the old walnut tree, number 12'
+  const { phone, apiary } = await phoneWithYard([name])
+
+  await launch(phone, `/apiary/${apiary.id}/round`)
+
+  const heading = await screen.findByRole('heading', { name: `Inspect ${name}` })
+  expect(heading.props.numberOfLines).toBeUndefined()
 })

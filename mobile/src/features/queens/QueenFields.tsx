@@ -4,7 +4,7 @@ import { DayField, NumberField, optionsOf, PickerField, TextField, type Form } f
 import { useTerms } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
 import { PedigreeFields } from './PedigreeFields'
-import { suggestedColor, type QueenValues } from './queenValues'
+import { arrivingOn, suggestedColor, type QueenValues } from './queenValues'
 import { useText } from './useText'
 
 export function QueenFields({ form }: { form: Form<QueenValues> }): ReactNode {
@@ -33,7 +33,12 @@ export function QueenFields({ form }: { form: Form<QueenValues> }): ReactNode {
         {...form.bind('markNumber')}
         onChange={(typed) => form.setValues({ markNumber: typed || null })}
       />
-      <DayField label={t('startedOn')} notFuture {...form.bind('startedOn')} />
+      <DayField
+        label={t('startedOn')}
+        notFuture
+        {...form.bind('startedOn')}
+        onChange={(day) => form.setValues(arrivingOn(form.values, day))}
+      />
       <PedigreeFields form={form} />
       <PhotosField {...form.bind('photoKeys')} />
     </>

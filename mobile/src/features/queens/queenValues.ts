@@ -68,3 +68,8 @@ export function suggestedColor(year: number | null): MarkColor | null {
   const parsed = queenFields.shape.year.safeParse(year)
   return parsed.success ? markColorOf(parsed.data) : null
 }
+
+/** She cannot have hatched after she came, so an earlier arrival takes her year along. */
+export function arrivingOn({ year }: QueenValues, startedOn: string): Partial<QueenValues> {
+  return { startedOn, year: year && Math.min(year, yearOf(startedOn)) }
+}
