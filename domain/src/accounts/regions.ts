@@ -7,7 +7,7 @@ const METRIC: Units = { unitWeight: 'kg', unitTemp: 'C', unitVolume: 'L', unitWi
 const UNITED_STATES = ['US', 'AS', 'GU', 'MP', 'PR', 'VI']
 const BRITISH_ISLANDS = ['GB', 'GG', 'IM', 'JE']
 
-export function unitsOfRegion(region: string | null): Units {
+function unitsOfRegion(region: string | null): Units {
   if (UNITED_STATES.includes(region ?? '')) {
     return { unitWeight: 'lb', unitTemp: 'F', unitVolume: 'gal', unitWind: 'mph' }
   }
