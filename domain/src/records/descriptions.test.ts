@@ -49,7 +49,7 @@ describe('every description', () => {
 })
 
 it('finds the links of a type, also those that are optional', () => {
-  expect(fieldsOfKind('queen', 'link')).toEqual(['hiveId', 'movedToHiveId'])
+  expect(fieldsOfKind('queen', 'link')).toEqual(['hiveId', 'motherId', 'movedToHiveId'])
 })
 
 it('lists a count’s photos with the first one first', () => {

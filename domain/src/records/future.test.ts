@@ -32,6 +32,7 @@ it('knows of every date whether it may lie ahead: list a new one here, or else i
     'endedOn',
     'establishedOn',
     'extractedOn',
+    'foulbroodClearedOn',
     'purchasedOn',
     'startedOn',
   ])

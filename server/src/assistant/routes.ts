@@ -6,12 +6,15 @@ import {
 } from '@broodbook/domain/assistant'
 import { findUser } from '../accounts/accounts'
 import { tooLarge, upstreamFailed } from '../http/ApiError'
+import { queueLargeBodies } from '../http/largeBodies'
 import type { Routes } from '../services'
 import { answer } from './answer'
 import { readRequest } from './asked'
 import { ModelFailed } from './languageModel'
 
 export const assistantRoutes: Routes = async (app, { database, languageModel }) => {
+  queueLargeBodies(app)
+
   app.post(
     '/assistant',
     {
