@@ -20,3 +20,8 @@ export function asJson<F extends Fields>(fields: F): { row: SQL<RowOf<F>> } {
   const pairs = Object.entries(fields).map(([name, field]) => sql`${name}, ${field}`)
   return { row: sql`json_object(${sql.join(pairs, sql`, `)})`.mapWith(JSON.parse) }
 }
+
+/** Like `asJson`, with all of the rows in the query's one cell, and in no order. */
+export function allAsJson<F extends Fields>(fields: F): { rows: SQL<RowOf<F>[]> } {
+  return { rows: sql`json_group_array(${asJson(fields).row})`.mapWith(JSON.parse) }
+}

@@ -10,6 +10,7 @@ import {
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { events, hives, inspections, suspectsFoulbrood, weighings, type Db } from '@/core/journal'
+import { allAsJson } from './asJson'
 import { restockedAt } from './lives'
 import { newestInspection } from './newestInspection'
 
@@ -40,21 +41,21 @@ export async function readSuspicions(
   return new Map(rows.map(({ hiveId, ...suspicion }) => [hiveId, suspicion]))
 }
 
-const feedsAroundAndSince = sql`(
+const feedsAroundAndSince = sql<Feed[]>`json((
   select json_group_array(json_object('at', fed.at, 'feedType', feed_type, 'amountKg', amount_kg))
   from ${events} as fed
   where fed.hive_id = hives.id and fed.kind = 'feeding' and fed.at >= date(last.at, '-1 day')
-)`.mapWith((json): Feed[] => JSON.parse(json))
+))`
 
 export async function readLowStores(db: Db, which?: SQL): Promise<Map<string, LowStores | null>> {
   const { hiveId, id, at, framesOfStores } = last
   const isLastCount = sql`last.rowid = ${newestInspection(sql`frames_of_stores is not null`)}`
-  const rows = await db
-    .select({ hiveId, id, at, framesOfStores, feeds: feedsAroundAndSince })
+  const [found] = await db
+    .select(allAsJson({ hiveId, id, at, framesOfStores, feeds: feedsAroundAndSince }))
     .from(hives)
     .crossJoin(last)
     .where(and(isLastCount, lt(framesOfStores, ENOUGH_FRAMES_OF_STORES), which))
-  return new Map(rows.map((count) => [count.hiveId, lowStores([count], count.feeds)]))
+  return new Map(found?.rows.map((count) => [count.hiveId, lowStores([count], count.feeds)]))
 }
 
 /** `noEggsTwice`, as a query. */

@@ -15,7 +15,7 @@ import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson, asJson } from './asJson'
 import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
@@ -56,37 +56,39 @@ const isRecentSwarmCheck = sql`swarm_signs is not null
 
 /** Living hives first, each group by name. `which` is a condition on the hives table. */
 export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummary[]> {
-  const rows = await db
-    .select({
-      row: asJson({
-        id: hives.id,
-        name: hives.name,
-        type: hives.type,
-        status: hives.status,
-        flag: hives.flag,
-        flagNote: hives.flagNote,
-        establishedOn: hives.establishedOn,
-        apiaryId: hives.apiaryId,
-        apiaryName: apiaries.name,
-        winterRest: sql<boolean>`json(iif(${apiaries.winterRest}, 'true', 'false'))`,
-        winterRestUntil: apiaries.winterRestUntil,
-        lastInspectionAt: latest.at,
-        chargedCellsAt: swarmCheck.at,
-        cellStage: swarmCheck.cellStage,
-        cellPurpose: swarmCheck.cellPurpose,
-        weightKg: weighed.weightKg,
-        weighedAt: weighed.at,
-        nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
+  const [found] = await db
+    .select(
+      allAsJson({
+        row: asJson({
+          id: hives.id,
+          name: hives.name,
+          type: hives.type,
+          status: hives.status,
+          flag: hives.flag,
+          flagNote: hives.flagNote,
+          establishedOn: hives.establishedOn,
+          apiaryId: hives.apiaryId,
+          apiaryName: apiaries.name,
+          winterRest: sql<boolean>`json(iif(${apiaries.winterRest}, 'true', 'false'))`,
+          winterRestUntil: apiaries.winterRestUntil,
+          lastInspectionAt: latest.at,
+          chargedCellsAt: swarmCheck.at,
+          cellStage: swarmCheck.cellStage,
+          cellPurpose: swarmCheck.cellPurpose,
+          weightKg: weighed.weightKg,
+          weighedAt: weighed.at,
+          nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and plan_id is null and ${isOpenTask})`,
-      }).row,
-      last: asJson({
-        restockedAt: restockedAt(hives.id),
-        queenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
+        }).row,
+        last: asJson({
+          restockedAt: restockedAt(hives.id),
+          queenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
         where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
-        sawEggs: sql<number | null>`${latest.eggsSeen}`,
-        framesOfStores: latest.framesOfStores,
-      }).row,
-    })
+          sawEggs: sql<number | null>`${latest.eggsSeen}`,
+          framesOfStores: latest.framesOfStores,
+        }).row,
+      }),
+    )
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .leftJoin(latest, sql`latest.rowid = ${newestInspection(sql`true`)}`)
@@ -99,6 +101,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     )
     .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
+  const rows = found?.rows ?? []
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
@@ -134,10 +137,10 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
 /** Only the open ones, or the overview would slow down with each year of past queens. */
 async function readOpenQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
   const { id, hiveId, year, markColor, startedOn, endedOn } = queens
-  const found = await db
-    .select(asJson({ id, hiveId, year, markColor, startedOn, endedOn }))
+  const [found] = await db
+    .select(allAsJson({ id, hiveId, year, markColor, startedOn, endedOn }))
     .from(queens)
     .innerJoin(hives, eq(hives.id, hiveId))
     .where(and(isNull(endedOn), which))
-  return found.map(({ row }) => row)
+  return found?.rows ?? []
 }

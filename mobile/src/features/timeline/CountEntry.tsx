@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
 import { useLevelChips } from '@/core/mites'
 import { RecordCard } from '@/core/records'
-import type { Count } from './entries'
+import type { Count } from './page'
 import { useText } from './useText'
 
 interface Props {

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
 import { ChoiceField, optionsOf, type Binding } from '@/core/forms'
 import { Pill, Sheet } from '@/core/ui'
-import { FILTERS, type Filter } from './entries'
+import { FILTERS, type Filter } from './page'
 import { useText } from './useText'
 
 export function FilterPill({ value, onChange }: Binding<Filter>): ReactNode {

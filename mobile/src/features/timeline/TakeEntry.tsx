@@ -4,7 +4,7 @@ import { EVENT_ICONS } from '@/core/events'
 import { useHoneyWording } from '@/core/honey'
 import { useTerms } from '@/core/i18n'
 import { RecordCard } from '@/core/records'
-import type { Entry } from './entries'
+import type { Entry } from './page'
 import { useText } from './useText'
 
 export function TakeEntry({

@@ -6,9 +6,10 @@ import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, EmptyPrompt, List, Loaded, SectionTitle, Spinner } from '@/core/ui'
-import { readEntries, type Entry, type Filter } from './entries'
+import { readEntries } from './entries'
 import { EntryCard } from './EntryCard'
 import { FilterPill } from './FilterPill'
+import type { Entry, Filter } from './page'
 import { useText } from './useText'
 
 const PAGE = 30

@@ -30,7 +30,6 @@ export default function HiveRoute(): ReactNode {
               <PlanCard hiveId={hiveId} />
               <TreatmentNotice hiveId={hiveId} />
               <HiveCard hiveId={hiveId} />
-              <HiveStores hiveId={hiveId} />
             </>
           }
         />
@@ -43,6 +42,9 @@ export default function HiveRoute(): ReactNode {
           </Contained>
           <Contained>
             <HiveMites hiveId={hiveId} />
+          </Contained>
+          <Contained>
+            <HiveStores hiveId={hiveId} />
           </Contained>
         </Page>
       }
