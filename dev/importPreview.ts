@@ -50,7 +50,8 @@ async function importedRecords(file: PickedFile): Promise<unknown> {
     for (const problem of preview.problems) console.error(lineOf(problem))
     await runImport(account.journal, { ...preview, name: file.name })
   }
-  return JSON.parse([...journalJson(await account.records(), '')].join('')).records
+  const pieces = journalJson(await account.records(), { exportedAt: '', maxBytes: Infinity })
+  return JSON.parse([...pieces].map(([, text]) => text).join('')).records
 }
 
 /** The values that the app reads from a table of inspections. Throws what it cannot read. */

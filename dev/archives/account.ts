@@ -1,4 +1,4 @@
-import type { WholeJournal } from '@broodbook/domain/archive'
+import type { NamesakeWay, WholeJournal } from '@broodbook/domain/archive'
 import { readWholeJournal, type Journal } from '@/core/journal'
 import type { ExportOptions } from '@/features/export/exportJournal'
 import { addRecords } from '@/features/import/addRecords'
@@ -7,11 +7,12 @@ import { exportZip, restoreZip, type Photos } from './zips'
 
 export interface TestAccount {
   journal: Journal
+  photos: Photos
   jpegs: Map<string, Uint8Array>
   records(): Promise<WholeJournal>
   exportZip(options?: Partial<ExportOptions>): Promise<Buffer>
   /** Returns how many records it added. */
-  restore(zip: Uint8Array): Promise<number>
+  restore(zip: Uint8Array, way?: NamesakeWay): Promise<number>
 }
 
 /** An account on a phone, as far as archives need one. */
@@ -27,9 +28,10 @@ export async function accountWith(records: Partial<WholeJournal> = {}): Promise<
 
   return {
     journal,
+    photos,
     jpegs,
     records: () => journal.read(readWholeJournal),
     exportZip: (options) => exportZip(journal, photos, options),
-    restore: (zip) => restoreZip(journal, photos, zip),
+    restore: (zip, way) => restoreZip(journal, photos, zip, way),
   }
 }

@@ -93,13 +93,15 @@ describe('photos', () => {
     expect(paths.filter((path) => path.endsWith('.jpg'))).toEqual([])
   })
 
-  it('adds no record when a photo is damaged', async () => {
-    const zip = await zipWithPhotos()
-    zip[zip.lastIndexOf(JPEG)] = 0
+  it('restores all but a damaged one, which a better copy brings later', async () => {
+    const [damaged, whole] = [await zipWithPhotos(), await zipWithPhotos()]
+    damaged[damaged.lastIndexOf(JPEG)] = 0
     const account = await accountWith()
 
-    await expect(account.restore(zip)).rejects.toThrow('damaged')
-    expect((await account.records()).apiary).toEqual([])
+    expect(await account.restore(damaged)).toBe(3)
+    expect(account.jpegs.size).toBe(22)
+    expect(await account.restore(whole)).toBe(0)
+    expect(account.jpegs.size).toBe(23)
   })
 })
 
@@ -132,7 +134,7 @@ describe('as input', () => {
       'newer',
       edited(`"version":${ARCHIVE_VERSION}`, `"version":${ARCHIVE_VERSION + 1}`),
     ],
-    ['a workbook', 'foreign', zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
+    ['a zip of other files', 'foreign', zipSync({ 'letter.txt': strToU8('Hello') })],
     ['half a file', 'damaged', RELEASE_1_0.subarray(0, 2000)],
     ['a value out of range', 'damaged', edited('"broodPattern":4', '"broodPattern":9')],
     ['an unknown field', 'damaged', edited('"broodPattern"', '"brood"')],

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import type { NamesakeWay } from '@broodbook/domain/archive'
 import type { Journal } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
 import { exportJournal, type ExportOptions } from '@/features/export/exportJournal'
-import { openArchive } from '@/features/import/openArchive'
+import { openFile } from '@/features/import/openFile'
 import { restoreArchive } from '@/features/import/restoreArchive'
 import { pickedFile } from './pickedFile'
 
@@ -24,7 +25,9 @@ export async function restoreZip(
   journal: Journal,
   photos: Photos,
   zip: Uint8Array,
+  way?: NamesakeWay,
 ): Promise<number> {
-  const archive = await openArchive(pickedFile('archive.zip', zip))
-  return restoreArchive(journal, { archive, photos, newId: randomUUID })
+  const opened = await openFile(pickedFile('archive.zip', zip))
+  if ('source' in opened) throw new Error('This is no archive')
+  return (await restoreArchive(journal, { ...opened, photos, newId: randomUUID, way })).added
 }

@@ -125,7 +125,11 @@ it('brings every filled cell to its field, to a note under its header, or to a l
 
       // An archive is refused unless every record is valid and has its parent.
       const records = parseJournalJson(
-        JSON.parse([...journalJson(preview.plan.records, '')].join('')),
+        JSON.parse(
+          [...journalJson(preview.plan.records, { exportedAt: '' })]
+            .map(([, text]) => text)
+            .join(''),
+        ),
       )
       rows.forEach(({ date, cells }, index) => {
         const isListed = preview.problems.some(

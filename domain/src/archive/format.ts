@@ -1,5 +1,3 @@
-import { chunk } from 'es-toolkit/array/chunk'
-import { omitBy } from 'es-toolkit/object/omitBy'
 import { z } from 'zod'
 import {
   ARCHIVE_VERSION,
@@ -9,13 +7,22 @@ import {
   recordSchemas,
   type RecordType,
 } from '../records'
-import { countRecords, withoutOrphans, type WholeJournal } from './wholeJournal'
+import {
+  countRecords,
+  journalOf,
+  withoutOrphans,
+  type AnyRecord,
+  type WholeJournal,
+} from './wholeJournal'
 
-const FORMAT = 'broodbook'
-const RECORDS_PER_PIECE = 500
-
+export const FORMAT = 'broodbook'
 export const JOURNAL_FILE = 'journal.json'
 export const MAX_JOURNAL_MB = 150
+
+/** A journal that is too large for one file goes on in a second, and so on. */
+export function journalPath(part: number): string {
+  return part === 1 ? JOURNAL_FILE : `journal-${part}.json`
+}
 
 export function photoPath(key: string): string {
   return `photos/${key}.jpg`
@@ -30,34 +37,12 @@ export class UnreadableArchive extends Error {
   }
 }
 
-/** The JSON file in pieces, so that it is never held whole. Empty fields are left out. */
-export function* journalJson(
-  journal: WholeJournal,
-  exportedAt: string,
-  isPartial = false,
-): Generator<string> {
-  const mark = isPartial ? '"partial":true,' : ''
-  yield `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}",${mark}"records":{`
-  for (const [place, type] of RECORD_TYPES.entries()) {
-    yield `${place > 0 ? ',' : ''}\n"${type}":[\n`
-    for (const [index, records] of chunk<object>(journal[type], RECORDS_PER_PIECE).entries()) {
-      const lines = records.map((one) => JSON.stringify(omitBy(one, (value) => value === null)))
-      yield `${index > 0 ? ',\n' : ''}${lines.join(',\n')}`
-    }
-    yield ']'
-  }
-  yield '}}\n'
-}
-
 function archived(type: RecordType): z.ZodType {
   const record = z
     .strictObject({ ...recordSchemas[type].shape, id: field.id })
     .refine((fields) => !inconsistencies(type, fields))
   // An older archive has no list for a type that was added since.
-  return z
-    .array(record)
-    .refine((all) => new Set(all.map(({ id }) => id)).size === all.length)
-    .default([])
+  return z.array(record).default([])
 }
 
 const envelope = z.object({ format: z.literal(FORMAT), version: z.int(), records: z.unknown() })
@@ -67,15 +52,30 @@ export function isMarkedPartial(json: unknown): boolean {
   return z.object({ partial: z.literal(true) }).safeParse(json).success
 }
 
-export function parseJournalJson(json: unknown): WholeJournal {
+export function isContinued(json: unknown): boolean {
+  return z.object({ continued: z.literal(true) }).safeParse(json).success
+}
+
+function parsePart(json: unknown): WholeJournal {
   const outside = envelope.safeParse(json).data
   if (!outside) throw new UnreadableArchive('foreign')
   if (outside.version > ARCHIVE_VERSION) throw new UnreadableArchive('newer')
 
   const records = z.strictObject(Object.fromEntries(RECORD_TYPES.map((t) => [t, archived(t)])))
-  const journal = records.safeParse(outside.records).data as WholeJournal | undefined
-  if (!journal || countRecords(withoutOrphans(journal)) < countRecords(journal)) {
-    throw new UnreadableArchive('damaged')
-  }
+  const part = records.safeParse(outside.records).data as WholeJournal | undefined
+  if (!part) throw new UnreadableArchive('damaged')
+  return part
+}
+
+function repeatsAnId(records: { id: string }[]): boolean {
+  return new Set(records.map(({ id }) => id)).size < records.length
+}
+
+/** Takes the content of each of an archive's JSON files. */
+export function parseJournalJson(...files: unknown[]): WholeJournal {
+  const parts = files.map(parsePart)
+  const journal = journalOf((type) => parts.flatMap((part): AnyRecord[] => part[type]))
+  const hasOrphans = countRecords(withoutOrphans(journal)) < countRecords(journal)
+  if (hasOrphans || Object.values(journal).some(repeatsAnId)) throw new UnreadableArchive('damaged')
   return journal
 }

@@ -1,4 +1,5 @@
 export * from './format'
+export * from './journalJson'
 export * from './lineage'
 export * from './places'
 export * from './restore'

@@ -10,7 +10,7 @@ function restoreQueen(given: object) {
   const queen = [a('queen', { hiveId: hive.id, ...given })]
   return planRestore({ ...EMPTY, apiary: [apiary], hive: [hive], queen }, EMPTY, () =>
     crypto.randomUUID(),
-  )
+  ).records
 }
 
 it('lets a link follow a record that is not its parent', () => {

@@ -1,7 +1,16 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { mapValues } from 'es-toolkit/object/mapValues'
-import { kindOfField, RECORD_TYPES, type AnyFields, type Citation } from '../records'
+import { nameKey } from '../hives'
+import {
+  kindOfField,
+  RECORD_TYPES,
+  type AnyFields,
+  type Apiary,
+  type Citation,
+  type Hive,
+} from '../records'
 import { idIn, lineageOf } from './lineage'
+import { findNamesakes, secondName } from './namesakes'
 import { journalOf, type AnyRecord, type WholeJournal } from './wholeJournal'
 
 /** Maps each archived record that the journal still holds to the id that it has there. */
@@ -31,16 +40,42 @@ function relinked(record: AnyRecord, ids: Map<string, string>): AnyRecord {
   }) as AnyRecord
 }
 
-/** The archived records that the journal lacks, under new ids that their links follow. */
+/** Whether an apiary or hive with the name of one in the journal is that one, or another. */
+export const NAMESAKE_WAYS = ['same', 'apart'] as const
+
+export type NamesakeWay = (typeof NAMESAKE_WAYS)[number]
+
+export interface Restore {
+  /** The archived records that the journal lacks, under new ids that their links follow. */
+  records: WholeJournal
+  /** What the keeper is asked about. An apiary stands for its hives. */
+  namesakes: (Apiary | Hive)[]
+}
+
 export function planRestore(
   archived: WholeJournal,
   present: WholeJournal,
   newId: () => string,
-): WholeJournal {
+  way: NamesakeWay = 'same',
+): Restore {
   const ids = new Map(RECORD_TYPES.flatMap((type) => [...findHeld(archived[type], present[type])]))
+  const paired = findNamesakes(archived, present, ids)
+  const namesakes = [
+    ...archived.apiary.filter(({ id }) => paired.has(id)),
+    ...archived.hive.filter(({ id, apiaryId }) => paired.has(id) && !paired.has(apiaryId)),
+  ]
+  if (way === 'same') paired.forEach((presentId, id) => ids.set(id, presentId))
+
+  const taken = new Set([...present.apiary, ...present.hive].map(({ name }) => nameKey(name)))
+  const renamed = new Map(
+    namesakes.map((one) => [one.id, { ...one, name: secondName(one.name, taken) }]),
+  )
   const missing = journalOf((type) => archived[type].filter(({ id }) => !ids.has(id)))
   for (const type of RECORD_TYPES) {
     for (const { id } of missing[type]) ids.set(id, idIn(lineageOf(id), newId()))
   }
-  return journalOf((type) => missing[type].map((record) => relinked(record, ids)))
+  const records = journalOf((type) =>
+    missing[type].map((record) => relinked(renamed.get(record.id) ?? record, ids)),
+  )
+  return { records, namesakes }
 }

@@ -103,6 +103,7 @@ export const HEADINGS = {
   queenPlans: [...DATED, 'leftWith'],
   tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note', 'pass'],
   chatMessages: ['at', 'role', 'text'],
+  readings: ['device', ...DATED, 'minutes', 'weightKg', 'tempC', 'tempF', 'humidityPct'],
 } satisfies Record<SheetName, Heading[]>
 
 /** The fields that a sheet shows under another heading, such as a hive's name for its id. */

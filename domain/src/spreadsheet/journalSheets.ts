@@ -1,6 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
-import { sortBy } from 'es-toolkit/array/sortBy'
 import { photoPath, placesIn, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
 import { percentOf } from '../mites'
@@ -20,7 +19,9 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
     type: T,
     records: RecordOf<T>[] = journal[type],
   ): RecordOf<T>[] {
-    return sortBy(records, [(record) => dateOf(type, record)]).map((record) => ({
+    const dated = records.map((record) => ({ record, time: Date.parse(dateOf(type, record)) }))
+    dated.sort((one, other) => one.time - other.time)
+    return dated.map(({ record }) => ({
       ...record,
       ...places.get(record.id),
       ...('lotId' in record && { lotNumber: lots[record.lotId ?? '']?.lotNumber }),

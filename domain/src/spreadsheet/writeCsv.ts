@@ -38,25 +38,42 @@ export function cellText(heading: Heading, value: unknown, options: CsvOptions):
   return wordFor(heading, text, options.locale) ?? guardFormula(text.trim())
 }
 
+function linesOf(cells: string[][], { locale }: CsvOptions): string {
+  const delimiter = hasDecimalComma(locale) ? ';' : ','
+  // A spreadsheet set to another separator would split "a;=2+2" and run its second half.
+  const quotes = (cell: string): boolean => /[;\t]|,\D/.test(cell)
+  return `${Papa.unparse(cells, { delimiter, quotes })}\r\n`
+}
+
+export function csvHeader(headings: readonly Heading[], options: CsvOptions): string {
+  const t = sheetPhrases[options.locale]
+  const titles = headings.map(
+    (heading) => t(`column.${heading}`) + (isWeight(heading) ? ` (${options.unitWeight})` : ''),
+  )
+  return BYTE_ORDER_MARK + linesOf([titles], options)
+}
+
+export function* csvRows(
+  headings: readonly Heading[],
+  rows: CsvRow[],
+  options: CsvOptions,
+): Generator<string> {
+  // Most of a column's values come again and again.
+  const columns = headings.map((heading) => ({
+    heading,
+    textOf: memoize((value: unknown) => cellText(heading, value, options)),
+  }))
+  const cellsOf = (row: CsvRow): string[] =>
+    columns.map(({ heading, textOf }) => textOf(row[heading]))
+  for (const some of chunk(rows, ROWS_PER_PIECE)) yield linesOf(some.map(cellsOf), options)
+}
+
 /** A CSV file in pieces, as a spreadsheet in the keeper's language expects it. */
 export function* csvPieces(
   headings: readonly Heading[],
   rows: CsvRow[],
   options: CsvOptions,
 ): Generator<string> {
-  const t = sheetPhrases[options.locale]
-  const delimiter = hasDecimalComma(options.locale) ? ';' : ','
-  // A spreadsheet set to another separator would split "a;=2+2" and run its second half.
-  const quotes = (cell: string): boolean => /[;\t]|,\D/.test(cell)
-  const lines = (cells: string[][]): string => `${Papa.unparse(cells, { delimiter, quotes })}\r\n`
-
-  const titles = headings.map(
-    (heading) => t(`column.${heading}`) + (isWeight(heading) ? ` (${options.unitWeight})` : ''),
-  )
-  yield BYTE_ORDER_MARK + lines([titles])
-  for (const some of chunk(rows, ROWS_PER_PIECE)) {
-    yield lines(
-      some.map((row) => headings.map((heading) => cellText(heading, row[heading], options))),
-    )
-  }
+  yield csvHeader(headings, options)
+  yield* csvRows(headings, rows, options)
 }

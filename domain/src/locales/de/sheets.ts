@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Standnotizen',
     weighings: 'Wägungen',
     queenPlans: 'Königinnenpläne',
+    readings: 'Messwerte',
   },
   column: {
     apiary: 'Bienenstand',
@@ -130,6 +131,11 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Verdacht aufgehoben',
     bring: 'Mitbringen',
     leftWith: 'Zurückgelassen mit',
+    device: 'Gerät',
+    minutes: 'Zeitraum in Minuten',
+    tempC: 'Temperatur (°C)',
+    tempF: 'Temperatur (°F)',
+    humidityPct: 'Luftfeuchte (%)',
   },
   word: {
     yes: 'Ja',

@@ -20,6 +20,7 @@ export const sheets = {
     apiaryNotes: 'Apiary notes',
     weighings: 'Weighings',
     queenPlans: 'Queen plans',
+    readings: 'Readings',
   },
   column: {
     apiary: 'Apiary',
@@ -128,6 +129,11 @@ export const sheets = {
     foulbroodClearedOn: 'Suspicion cleared',
     bring: 'Bring',
     leftWith: 'Left with',
+    device: 'Device',
+    minutes: 'Minutes covered',
+    tempC: 'Temperature (°C)',
+    tempF: 'Temperature (°F)',
+    humidityPct: 'Humidity (%)',
   },
   word: {
     yes: 'Yes',

@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Notas del colmenar',
     weighings: 'Pesajes',
     queenPlans: 'Planes de cría',
+    readings: 'Lecturas',
   },
   column: {
     apiary: 'Colmenar',
@@ -130,6 +131,11 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Sospecha descartada',
     bring: 'Llevar',
     leftWith: 'Se queda con',
+    device: 'Dispositivo',
+    minutes: 'Periodo en minutos',
+    tempC: 'Temperatura (°C)',
+    tempF: 'Temperatura (°F)',
+    humidityPct: 'Humedad (%)',
   },
   word: {
     yes: 'Sí',

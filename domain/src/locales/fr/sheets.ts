@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Notes de rucher',
     weighings: 'Pesées',
     queenPlans: 'Plans d’élevage',
+    readings: 'Mesures',
   },
   column: {
     apiary: 'Rucher',
@@ -130,6 +131,11 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Suspicion levée',
     bring: 'À apporter',
     leftWith: 'Laissée avec',
+    device: 'Appareil',
+    minutes: 'Période en minutes',
+    tempC: 'Température (°C)',
+    tempF: 'Température (°F)',
+    humidityPct: 'Humidité (%)',
   },
   word: {
     yes: 'Oui',

@@ -2,7 +2,7 @@ import { throttle } from 'es-toolkit/function/throttle'
 import { useCallback, useEffect } from 'react'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
-import { fetchRecentPhotos } from './fetchRecentPhotos'
+import { fetchRecentPhotos } from './fetchPhotos'
 import { recoverPhotos } from './recovery'
 import { sweepPhotos } from './sweepPhotos'
 

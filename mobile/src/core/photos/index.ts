@@ -1,3 +1,4 @@
+export { fetchAllPhotos } from './fetchPhotos'
 export * from './FullDetail'
 export * from './Gallery'
 export type { KeptPhoto } from './keepPhotos'

@@ -28,6 +28,7 @@ import {
   useProgress,
 } from '@/core/ui'
 import { exportJournal, type Exported } from './exportJournal'
+import { usePhotoFetch } from './usePhotoFetch'
 import { useText } from './useText'
 
 type Outcome = Exported & { caveat: string }
@@ -45,9 +46,12 @@ export function ExportScreen(): ReactNode {
   const [withPhotos, setWithPhotos] = useState(true)
   const [exported, setExported] = useState<Outcome | null>(null)
   const [fraction, onProgress] = useProgress()
+  const [fetching, fetchPhotos] = usePhotoFetch()
 
   const exporting = useAction(async () => {
     setExported(null)
+    await onProgress(0)
+    if (withPhotos) await fetchPhotos()
     const { sentence, fileSuffix } = await readCaveat()
     const file = files.create(`broodbook-${today}${fileSuffix}.zip`, 'application/zip')
     const options = { ...preferences, withPhotos, caveat: sentence, onProgress }
@@ -61,7 +65,13 @@ export function ExportScreen(): ReactNode {
       title={t('title')}
       footer={
         exporting.busy ? (
-          <Progress label={t('packing')} fraction={fraction} />
+          <>
+            <Progress
+              label={t(fetching ? 'fetching' : 'packing')}
+              fraction={fetching?.fraction ?? fraction}
+            />
+            {fetching && <Button label={t('skip')} look="secondary" onPress={fetching.skip} />}
+          </>
         ) : (
           <Button
             label={gap ? partial('exportPart') : t('export')}

@@ -1,7 +1,9 @@
-import { countRecords, photoKeysIn } from '@broodbook/domain/archive'
-import { readWholeJournal, type Journal } from '@/core/journal'
+import { countRecords, journalOf, photoKeysIn, placesIn } from '@broodbook/domain/archive'
+import { sortByName } from '@broodbook/domain/hives'
+import { devices, readWholeJournal, type Journal } from '@/core/journal'
 import type { OutgoingFile, PhotoFolder } from '@/core/services'
 import { missingPhotos, type MissingPhotos } from './missingPhotos'
+import { readingRows } from './readingRows'
 import { writeArchive, type Packing } from './writeArchive'
 
 export interface ExportOptions extends Pick<
@@ -26,9 +28,15 @@ export async function exportJournal(
   await options.onProgress?.(0)
   const journal = await account.journal.read(readWholeJournal)
   const onPhone = new Set(withPhotos ? await photos.keys() : [])
-  const photoKeys = photoKeysIn(journal).filter((key) => onPhone.has(key))
+  const photoKeys = withPhotos ? photoKeysIn(journal).filter((key) => onPhone.has(key)) : []
 
-  await writeArchive(file, { ...options, journal, photoKeys, photos })
+  const places = placesIn({ ...journalOf(() => []), apiary: journal.apiary, hive: journal.hive })
+  const linked = await account.journal.read((db) => db.select().from(devices))
+  const readings: Packing['readings'] = sortByName(linked).map(
+    (device) => () => account.journal.read((db) => readingRows(db, device, places)),
+  )
+
+  await writeArchive(file, { ...options, journal, readings, photoKeys, photos })
   return {
     records: countRecords(journal),
     photos: photoKeys.length,

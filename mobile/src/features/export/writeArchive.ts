@@ -1,17 +1,24 @@
-import { JOURNAL_FILE, journalJson, photoPath, type WholeJournal } from '@broodbook/domain/archive'
+import { journalJson, photoPath, type WholeJournal } from '@broodbook/domain/archive'
 import {
+  csvHeader,
   csvPieces,
+  csvRows,
   HEADINGS,
   journalSheets,
   SHEET_NAMES,
   sheetPhrases,
   type CsvOptions,
+  type CsvRow,
+  type SheetName,
 } from '@broodbook/domain/spreadsheet'
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
+import { strToU8 } from 'fflate'
 import type { OutgoingFile, PhotoFolder } from '@/core/services'
+import { zipInto } from './zipInto'
 
 export interface Packing extends CsvOptions {
   journal: WholeJournal
+  /** For each device, what reads its readings. */
+  readings: (() => Promise<CsvRow[]>)[]
   /** The photos to include, all of which are in `photos`. */
   photoKeys: string[]
   photos: Pick<PhotoFolder, 'read'>
@@ -20,52 +27,42 @@ export interface Packing extends CsvOptions {
   onProgress?(fraction: number): Promise<void>
 }
 
-type TextFile = [name: string, pieces: Iterable<string>]
-
 const CAVEAT_FILE = 'README.txt'
-
-function textFiles(packing: Packing): TextFile[] {
-  const t = sheetPhrases[packing.locale]
-  const { journal, caveat } = packing
-  const rowsOf = journalSheets(journal)
-  const warnings: TextFile[] = caveat ? [[CAVEAT_FILE, [`${caveat}\r\n`]]] : []
-  return [
-    ...warnings,
-    [JOURNAL_FILE, journalJson(journal, new Date().toISOString(), Boolean(caveat))],
-    ...SHEET_NAMES.map((name): TextFile => [
-      `${t(`sheet.${name}`)}.csv`,
-      csvPieces(HEADINGS[name], rowsOf(name), packing),
-    ]),
-  ]
-}
 
 /** Streams a zip into `file`, holding one photo or one piece of text at a time. */
 export async function writeArchive(
   file: Pick<OutgoingFile, 'append'>,
   packing: Packing,
 ): Promise<void> {
-  const { photoKeys, photos, onProgress } = packing
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error
-    file.append(bytes)
-  })
-  const texts = textFiles(packing)
-  const total = texts.length + photoKeys.length
+  const { journal, readings, photoKeys, photos, caveat, locale, onProgress } = packing
+  const zip = zipInto(file)
+  const pathOf = (sheet: SheetName): string => `${sheetPhrases[locale](`sheet.${sheet}`)}.csv`
+  const steps = 1 + SHEET_NAMES.length + readings.length + photoKeys.length
+  let done = 0
 
-  for (const [index, [name, pieces]] of texts.entries()) {
-    const entry = new ZipDeflate(name, { level: 1 })
-    zip.add(entry)
-    for (const piece of pieces) {
-      entry.push(strToU8(piece))
-      await onProgress?.(index / total)
-    }
-    entry.push(new Uint8Array(), true)
+  async function write(path: string, content: string | Uint8Array): Promise<void> {
+    zip.append(path, typeof content === 'string' ? strToU8(content) : content)
+    await onProgress?.(done / steps)
   }
-  for (const [index, key] of photoKeys.entries()) {
-    const entry = new ZipPassThrough(photoPath(key))
-    zip.add(entry)
-    entry.push(await photos.read(key), true)
-    await onProgress?.((texts.length + index + 1) / total)
+
+  async function step(path: string, pieces: Iterable<string | Uint8Array>): Promise<void> {
+    for (const piece of pieces) await write(path, piece)
+    done += 1
   }
+
+  if (caveat) await write(CAVEAT_FILE, `${caveat}\r\n`)
+  const about = { exportedAt: new Date().toISOString(), isPartial: Boolean(caveat) }
+  for (const [path, piece] of journalJson(journal, about)) await write(path, piece)
+  done += 1
+
+  const rowsOf = journalSheets(journal)
+  for (const sheet of SHEET_NAMES) {
+    await step(pathOf(sheet), csvPieces(HEADINGS[sheet], rowsOf(sheet), packing))
+  }
+  if (readings.length > 0) await write(pathOf('readings'), csvHeader(HEADINGS.readings, packing))
+  for (const read of readings) {
+    await step(pathOf('readings'), csvRows(HEADINGS.readings, await read(), packing))
+  }
+  for (const key of photoKeys) await step(photoPath(key), [await photos.read(key)])
   zip.end()
 }

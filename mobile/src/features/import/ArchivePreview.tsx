@@ -1,16 +1,18 @@
-import { countRecords } from '@broodbook/domain/archive'
+import { countRecords, NAMESAKE_WAYS, type NamesakeWay } from '@broodbook/domain/archive'
 import { RECORD_TYPES } from '@broodbook/domain/records'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
+import { ChoiceField } from '@/core/forms'
 import { usePartialText } from '@/core/i18n'
 import { readSyncState } from '@/core/journal'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery, useJournalSnapshot } from '@/core/session'
-import { Loaded, Notice, Page, Section } from '@/core/ui'
+import { Loaded, Notice, Page, Section, Text } from '@/core/ui'
 import type { Archive } from './openArchive'
 import { PreviewScreen, type PreviewProps } from './PreviewScreen'
 import { previewRestore, restoreArchive } from './restoreArchive'
+import { someNames } from './someNames'
 import { Tally } from './Tally'
 import { useText } from './useText'
 
@@ -22,18 +24,20 @@ export function ArchivePreview({
   const partial = usePartialText()
   const { journal, photos } = useAccount()
   const { newId } = useServices()
-  const restoring = { archive, photos, newId }
-  const plan = useJournalSnapshot(['restore'], (db) => previewRestore(db, restoring))
+  const [answer, setAnswer] = useState<NamesakeWay | null>(null)
+  const restoring = { archive, photos, newId, way: answer ?? 'same' }
+  const plan = useJournalSnapshot(['restore', restoring.way], (db) => previewRestore(db, restoring))
   const neverSynced =
     useJournalQuery(['restore', 'sync'], readSyncState).data?.lastSyncedAt === null
   const missing = plan.data ? countRecords(plan.data.records) : 0
-  const ready = missing > 0 || Boolean(plan.data?.photoKeys.length)
+  const addsSome = missing > 0 || Boolean(plan.data?.photoKeys.length)
+  const asks = missing > 0 && Boolean(plan.data?.namesakes.length)
 
   return (
     <PreviewScreen
       {...frame}
-      label={t('restore')}
-      ready={ready}
+      label={asks && !answer ? t('check.open', { count: 1 }) : t('restore')}
+      ready={addsSome && (!asks || answer !== null)}
       add={(onProgress) => restoreArchive(journal, restoring, onProgress)}
     >
       <Page>
@@ -42,24 +46,38 @@ export function ArchivePreview({
         )}
         {neverSynced && <Notice status="attention" icon={CloudOff} message={t('neverSynced')} />}
         <Loaded query={plan}>
-          {({ records, photoKeys }) => (
-            <Section title={t(ready ? 'willAdd' : 'nothingNew')}>
-              <Tally
-                lines={[
-                  ...RECORD_TYPES.map((type) => ({
-                    title: t(`type.${type}`),
-                    count: records[type].length,
-                  })),
-                  { title: t('photos'), count: photoKeys.length },
-                  {
-                    title: t('alreadyThere.title'),
-                    detail: t('alreadyThere.detail'),
-                    count: countRecords(archive.journal) - missing,
-                    tone: 'inkQuiet',
-                  },
-                ]}
-              />
-            </Section>
+          {({ records, photoKeys, namesakes }) => (
+            <>
+              {asks && (
+                <ChoiceField
+                  label={t('namesakes.ask', { names: someNames(namesakes) })}
+                  options={NAMESAKE_WAYS.map((value) => ({
+                    value,
+                    label: t(`namesakes.${value}`),
+                  }))}
+                  value={answer}
+                  onChange={setAnswer}
+                />
+              )}
+              {asks && answer && <Text tone="inkSoft">{t(`namesakes.means.${answer}`)}</Text>}
+              <Section title={t(addsSome ? 'willAdd' : 'nothingNew')}>
+                <Tally
+                  lines={[
+                    ...RECORD_TYPES.map((type) => ({
+                      title: t(`type.${type}`),
+                      count: records[type].length,
+                    })),
+                    { title: t('photos'), count: photoKeys.length },
+                    {
+                      title: t('alreadyThere.title'),
+                      detail: t('alreadyThere.detail'),
+                      count: countRecords(archive.journal) - missing,
+                      tone: 'inkQuiet',
+                    },
+                  ]}
+                />
+              </Section>
+            </>
           )}
         </Loaded>
       </Page>

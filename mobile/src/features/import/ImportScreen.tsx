@@ -1,10 +1,12 @@
 import { router } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactNode } from 'react'
 import { routes } from '@/core/navigation'
-import { Button, Page, Prompt, Screen } from '@/core/ui'
+import { Button, Notice, Page, Prompt, Screen } from '@/core/ui'
 import { ArchivePreview } from './ArchivePreview'
 import { ChooseFile } from './ChooseFile'
+import type { Added } from './copyPhotos'
 import { EarlierImports } from './EarlierImports'
 import type { DrawRecord } from './FirstRecords'
 import type { OpenedFile } from './openFile'
@@ -13,11 +15,11 @@ import { useText } from './useText'
 
 export function ImportScreen({ drawRecord }: { drawRecord: DrawRecord }): ReactNode {
   const t = useText()
-  const [step, setStep] = useState<OpenedFile | { added: number } | null>(null)
+  const [step, setStep] = useState<OpenedFile | Added | null>(null)
   const startOver = (): void => setStep(null)
 
   if (!step) return <ChooseFile onOpened={setStep} />
-  const ways = { onDone: (added: number) => setStep({ added }), onCancel: startOver }
+  const ways = { onDone: setStep, onCancel: startOver }
   if ('source' in step) return <SourcePreview {...step} {...ways} drawRecord={drawRecord} />
   if ('archive' in step) return <ArchivePreview {...step} {...ways} />
   return (
@@ -26,6 +28,13 @@ export function ImportScreen({ drawRecord }: { drawRecord: DrawRecord }): ReactN
       footer={<Button label={t('another')} look="secondary" onPress={startOver} grow />}
     >
       <Page>
+        {step.damagedPhotos > 0 && (
+          <Notice
+            status="attention"
+            icon={ImageOff}
+            message={t('damagedPhotos', { count: step.damagedPhotos })}
+          />
+        )}
         <Prompt
           icon={CircleCheck}
           title={t('done.title', { count: step.added })}

@@ -13,19 +13,20 @@ import {
   useProgress,
 } from '@/core/ui'
 import type { ReportProgress } from './addRecords'
+import type { Added } from './copyPhotos'
 import { useImportFailure } from './useImportFailure'
 import { useText } from './useText'
 
 export interface PreviewProps {
   name: string
-  onDone(added: number): void
+  onDone(added: Added): void
   onCancel(): void
 }
 
 interface Props extends PreviewProps {
   label: string
   ready: boolean
-  add(onProgress: ReportProgress): Promise<number>
+  add(onProgress: ReportProgress): Promise<Added>
   children: ReactNode
 }
 

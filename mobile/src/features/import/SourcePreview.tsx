@@ -60,7 +60,10 @@ function Preview({
       {...frame}
       label={open.length > 0 ? t('check.open', { count: open.length }) : action}
       ready={count > 0 && open.length === 0}
-      add={(onProgress) => runImport(journal, { ...preview, name: frame.name }, onProgress)}
+      add={async (onProgress) => ({
+        added: await runImport(journal, { ...preview, name: frame.name }, onProgress),
+        damagedPhotos: 0,
+      })}
     >
       <List
         header={

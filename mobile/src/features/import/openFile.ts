@@ -1,4 +1,4 @@
-import { UnreadableArchive } from '@broodbook/domain/archive'
+import { JOURNAL_FILE, UnreadableArchive } from '@broodbook/domain/archive'
 import type { Source } from '@broodbook/domain/importing'
 import { sheetSource } from '@broodbook/domain/sheetImport'
 import {
@@ -11,6 +11,7 @@ import type { PickedFile } from '@/core/services'
 import { openArchive, type Archive } from './openArchive'
 import { isWorkbook, readWorkbook } from './readWorkbook'
 import { readZip } from './readZip'
+import { contentsOf, type ZipContents } from './zipContents'
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
 
@@ -19,6 +20,17 @@ type Content = { source: Source } | { archive: Archive }
 
 export type OpenedFile = { name: string } & Content
 
+function asDamage(error: unknown): never {
+  throw error instanceof UnreadableArchive
+    ? error
+    : new UnreadableArchive('damaged', { cause: error })
+}
+
+async function openExport(contents: ZipContents): Promise<Content> {
+  if (contents.has(JOURNAL_FILE)) return { archive: await openArchive(contents) }
+  throw new UnreadableArchive('foreign')
+}
+
 async function openZip(file: PickedFile): Promise<Content> {
   const zip = await readZip(file).catch((cause: unknown) => {
     throw /\.xlsx$/i.test(file.name)
@@ -26,7 +38,7 @@ async function openZip(file: PickedFile): Promise<Content> {
       : new UnreadableArchive('damaged', { cause })
   })
   if (isWorkbook(zip)) return { source: sheetSource(await readWorkbook(zip)) }
-  return { archive: await openArchive(file) }
+  return openExport(contentsOf(zip, file.size)).catch(asDamage)
 }
 
 export async function openCsv(file: PickedFile): Promise<Grid> {

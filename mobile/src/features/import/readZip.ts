@@ -9,6 +9,8 @@ export interface ZippedFile {
   unpack(): Promise<Uint8Array>
 }
 
+export type Zip = Map<string, ZippedFile>
+
 class PickedFileReader extends Reader<PickedFile> {
   constructor(private readonly file: PickedFile) {
     super(file)
@@ -21,14 +23,14 @@ class PickedFileReader extends Reader<PickedFile> {
 }
 
 /** A zip's files by their paths. Each stays on the disk until it is unpacked. */
-export async function readZip(file: PickedFile): Promise<Map<string, ZippedFile>> {
+export async function readZip(file: PickedFile): Promise<Zip> {
   const zip = new ZipReader(new PickedFileReader(file), {
     checkSignature: true,
     // A phone has neither.
     useWebWorkers: false,
     useCompressionStream: false,
   })
-  const files = new Map<string, ZippedFile>()
+  const files: Zip = new Map()
   for (const entry of await zip.getEntries()) {
     if (entry.directory) continue
     files.set(entry.filename, {

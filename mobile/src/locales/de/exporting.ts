@@ -4,18 +4,26 @@ export const exporting: Phrases['exporting'] = {
   title: 'Alles exportieren',
   intro:
     'Alle deine Aufzeichnungen kommen in eine Zip-Datei, die du aufbewahren kannst, wo du willst. Das geht ohne Netz.',
-  sheets: { title: 'Tabellen', detail: 'Eine CSV-Datei für jede Art von Eintrag' },
+  sheets: {
+    title: 'Tabellen',
+    detail: 'Eine CSV-Datei für jede Art von Eintrag und für die Messwerte deiner Waagen',
+  },
   backup: {
     title: 'Eine Sicherungskopie',
     detail: 'Importiere die Zip-Datei, um Gelöschtes zurückzuholen oder ein neues Konto zu füllen',
   },
-  withPhotos: { title: 'Mit Fotos', detail: 'Macht die Datei viel größer' },
+  withPhotos: {
+    title: 'Mit Fotos',
+    detail: 'Macht die Datei viel größer. Fotos anderer Handys brauchen Netz',
+  },
   export: 'Exportieren und teilen',
+  fetching: 'Fotos laden…',
+  skip: 'Überspringen',
   packing: 'Wird gepackt…',
   records: { one: '%{count} Eintrag', other: '%{count} Einträge' },
   photos: { one: '%{count} Foto', other: '%{count} Fotos' },
   done: 'Das Archiv enthält %{records} und %{photos}.',
   missing:
-    'Diese Einträge haben Fotos, die nicht auf diesem Handy sind. Öffne sie mit Netz und exportiere dann noch einmal.',
+    'Fotos dieser Einträge ließen sich nicht laden. Synchronisiere das Handy, das sie aufgenommen hat, und exportiere dann noch einmal mit Netz.',
   leftOut: { one: '%{count} Foto fehlt', other: '%{count} Fotos fehlen' },
 }

@@ -86,6 +86,19 @@ export const importing: Phrases['importing'] = {
   neverSynced:
     'Dieses Handy hat noch nicht vollständig synchronisiert. Sind diese Einträge schon in deinem Konto, warte ab, sonst hast du sie doppelt.',
   photos: 'Fotos',
+  namesakes: {
+    ask: 'Bei dir gibt es schon %{names}. Sind die im Archiv dieselben?',
+    same: 'Ja, zusammenführen',
+    apart: 'Nein, beide behalten',
+    means: {
+      same: 'Gleichnamige Völker werden zu einem, mit den Einträgen von beiden. Das lässt sich nicht rückgängig machen.',
+      apart: 'Die aus dem Archiv bekommen eine Zahl hinter dem Namen.',
+    },
+  },
+  damagedPhotos: {
+    one: '%{count} Foto in der Datei ist beschädigt oder zu groß und wurde ausgelassen.',
+    other: '%{count} Fotos in der Datei sind beschädigt oder zu groß und wurden ausgelassen.',
+  },
   type: {
     apiary: 'Bienenstände',
     hive: 'Völker',

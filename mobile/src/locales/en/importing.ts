@@ -82,6 +82,19 @@ export const importing = {
   neverSynced:
     'This phone has not finished its first sync. If these records are in your account already, wait for it, or you will have them twice.',
   photos: 'Photos',
+  namesakes: {
+    ask: 'Your journal already has %{names}. Are those in the archive the same?',
+    same: 'Yes, join them',
+    apart: 'No, keep both',
+    means: {
+      same: 'Hives of the same name become one, with the records of both. This cannot be undone.',
+      apart: 'Those from the archive get a number after their name.',
+    },
+  },
+  damagedPhotos: {
+    one: '%{count} photo in the file is damaged or too large, and was left out.',
+    other: '%{count} photos in the file are damaged or too large, and were left out.',
+  },
   type: {
     apiary: 'Apiaries',
     hive: 'Hives',

@@ -84,6 +84,19 @@ export const importing: Phrases['importing'] = {
   neverSynced:
     'Este teléfono no ha terminado su primera sincronización. Si estos registros ya están en tu cuenta, espera o los tendrás duplicados.',
   photos: 'Fotos',
+  namesakes: {
+    ask: 'Tu diario ya tiene %{names}. ¿Son los mismos que los del archivo?',
+    same: 'Sí, juntarlos',
+    apart: 'No, conservar ambos',
+    means: {
+      same: 'Las colmenas del mismo nombre pasan a ser una, con los registros de ambas. No se puede deshacer.',
+      apart: 'Los del archivo llevarán un número tras el nombre.',
+    },
+  },
+  damagedPhotos: {
+    one: '%{count} foto del archivo está dañada o es demasiado grande, y se ha omitido.',
+    other: '%{count} fotos del archivo están dañadas o son demasiado grandes, y se han omitido.',
+  },
   type: {
     apiary: 'Colmenares',
     hive: 'Colmenas',

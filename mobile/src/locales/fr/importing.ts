@@ -84,6 +84,19 @@ export const importing: Phrases['importing'] = {
   neverSynced:
     'Ce téléphone n’a pas fini sa première synchronisation. Si ces fiches sont déjà dans votre compte, attendez-la pour ne pas les avoir en double.',
   photos: 'Photos',
+  namesakes: {
+    ask: 'Votre journal contient déjà %{names}. Ceux de l’archive sont-ils les mêmes ?',
+    same: 'Oui, les regrouper',
+    apart: 'Non, garder les deux',
+    means: {
+      same: 'Les ruches de même nom n’en font plus qu’une, avec les fiches des deux. C’est définitif.',
+      apart: 'Ceux de l’archive reçoivent un numéro après leur nom.',
+    },
+  },
+  damagedPhotos: {
+    one: '%{count} photo du fichier est endommagée ou trop grosse, et a été écartée.',
+    other: '%{count} photos du fichier sont endommagées ou trop grosses, et ont été écartées.',
+  },
   type: {
     apiary: 'Ruchers',
     hive: 'Ruches',
