@@ -10,6 +10,7 @@ import {
   honeyTakes,
   inspections,
   miteWashes,
+  queenPlans,
   varroaCounts,
   weighings,
   type Db,
@@ -55,6 +56,8 @@ async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise
     select at from ${miteWashes} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
     union all
     select at from ${weighings} where hive_id = ${hiveId} and ${shows(filter, 'weighing')}
+    union all
+    select at from ${queenPlans} where hive_id = ${hiveId} and ${shows(filter, 'queen')}
     order by at desc limit 1 offset ${limit - 1}`)
   return last?.[0] ?? THE_BEGINNING
 }
