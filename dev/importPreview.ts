@@ -5,6 +5,7 @@ import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
 import { journalJson, journalOf } from '@broodbook/domain/archive'
 import {
   askingInto,
+  describeOrigin,
   describeProblem,
   describeRefusal,
   hasNoValue,
@@ -16,14 +17,14 @@ import { dotted } from '@broodbook/domain/language'
 import { readSheet } from '@broodbook/domain/sheetImport'
 import { findTables, UnreadableSheet, type Table } from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
+import { importWithPhotos } from '@/features/import/importWithPhotos'
 import { openCsv, openFile } from '@/features/import/openFile'
-import { runImport } from '@/features/import/runImport'
 import { accountWith } from './archives/account'
 import { pickedFile } from './archives/pickedFile'
 import { previewSource } from './testing/imports'
 
 function lineOf(problem: Problem): string {
-  return `${dotted(problem.sheet, `Line ${problem.line}`)}: ${describeProblem(problem, 'en')}`
+  return `${describeOrigin(problem, 'en')}: ${describeProblem(problem, 'en')}`
 }
 
 /** Throws the questions that have no preselected answer, and prints the doubtful answers. */
@@ -48,7 +49,7 @@ async function importedRecords(file: PickedFile): Promise<unknown> {
     const preview = await previewSource(account.journal, opened.source)
     takePreselected(preview.guesses)
     for (const problem of preview.problems) console.error(lineOf(problem))
-    await runImport(account.journal, { ...preview, name: file.name })
+    await importWithPhotos(account, { ...preview, ...opened })
   }
   const pieces = journalJson(await account.records(), { exportedAt: '', maxBytes: Infinity })
   return JSON.parse([...pieces].map(([, text]) => text).join('')).records

@@ -104,7 +104,7 @@ export const anyJournal: fc.Arbitrary<WholeJournal> = some(colony).map((colonies
     const hiveId = hive.id
     const queen = a('queen', { ...given.queen, hiveId })
     const task = a('task', { ...given.task, hiveId })
-    const lot = a('honeyLot', given.lot)
+    const lot = a('honeyLot', { ...given.lot, lotNumber: `${given.lot.lotNumber} ${index}` })
     return {
       apiary: [apiary],
       hive: [hive],

@@ -129,11 +129,7 @@ describe('as input', () => {
   })
 
   it.each([
-    [
-      'a newer version',
-      'newer',
-      edited(`"version":${ARCHIVE_VERSION}`, `"version":${ARCHIVE_VERSION + 1}`),
-    ],
+    ['a newer version', 'newer', edited('"version":1', `"version":${ARCHIVE_VERSION + 1}`)],
     ['a zip of other files', 'foreign', zipSync({ 'letter.txt': strToU8('Hello') })],
     ['half a file', 'damaged', RELEASE_1_0.subarray(0, 2000)],
     ['a value out of range', 'damaged', edited('"broodPattern":4', '"broodPattern":9')],

@@ -19,7 +19,9 @@ import { accountWith, type TestAccount } from './account'
 import { anyJournal } from './anyJournal'
 
 const SEEDED = { seed: 2027, numRuns: 40 }
-const PARENTS_FIRST = [...new Set(['apiaries', 'hives', 'queens', ...SHEET_KINDS] as const)]
+const PARENTS_FIRST = [
+  ...new Set(['apiaries', 'hives', 'queens', 'honeyLots', ...SHEET_KINDS] as const),
+]
 
 /** An import ends the queen of a colony that is gone. */
 const ENDS = ['endedOn', 'endReason']

@@ -36,6 +36,10 @@ it.each([
   ['Mites;Sample size;Method', '9;200;Sugar shake', { mites: 9, bees: 200, washMethod: 'sugar' }],
   ['Mite count;Mites per 100 bees', '10;2', { mites: 10, bees: 500 }],
   ['Mites per 100 bees', '2%', { mites: 6, bees: 300 }],
+  ['Supers taken;Honey lot', '2;L7', { supersTaken: 2, note: 'Honey lot: L7' }],
+  ['Honey;Estimate', '12;yes', { honeyKg: 12, isEstimate: true }],
+  ['Honey;Honey lot;Variety;Water (%)', '12;L7;Lime;17', { kind: 'harvest', honeyKg: 12 }],
+  ['Frames', '9', { note: 'Frames: 9' }],
   ['Supers added', '-1', { supersAdded: -1 }],
   ['Task;Done', 'Fit mouse guard;yes', { title: 'Fit mouse guard', doneAt: expect.any(String) }],
 ])('reads %s: %s', async (headers, cells, fields) => {
@@ -52,6 +56,24 @@ it('weighs a syrup once the keeper has said which it is', async () => {
   const { rows } = await readOne('Feed;Amount', 'Syrup;2 l', { 'syrup Syrup': 'lightSyrup' })
 
   expect(rows).toMatchObject([{ feedType: 'lightSyrup', amountKg: 2.46 }])
+})
+
+it('takes rows with nothing but a weight for weighings', async () => {
+  const { plan, toCheck } = await readOne('Weight;Notes', '31;Hefted')
+
+  expect(plan.records).toMatchObject({ weighing: [{ weightKg: 31 }], inspection: [] })
+  expect(toCheck).toEqual({})
+})
+
+it('asks whether a weight beside unknown columns was an inspection', async () => {
+  expect((await readOne('Weight;Mood', '31;Busy')).toCheck).toEqual({ kind: 'inspections' })
+})
+
+it('adds no weighing for a row that came in as an inspection before', async () => {
+  const [journal, file] = [await emptyJournal(), 'Hive,Date,Weight\nH1,2025-11-02,31']
+  await importFile(journal, file, { answers: { kind: 'inspections' } })
+
+  expect(await importFile(journal, file)).toBe(0)
 })
 
 it('asks how long the boards were in', async () => {

@@ -24,6 +24,22 @@ describe('the archive', () => {
     await expectShown('H1 · Inspection')
   })
 
+  it('asks before it restores beside an apiary of the same name', async () => {
+    const [before, now] = [await phoneWithHive(), await phoneWithHive()]
+    await before.phone.add('inspection', { hiveId: before.hive.id })
+    await launch(before.phone, '/export')
+    await tap('Export and share')
+    await waitFor(() => expect(before.phone.files.shared).toHaveLength(1))
+
+    await chooseFile(now.phone, before.phone.files.shared[0]?.bytes ?? '')
+    await expectShown('1 answer to check')
+    await tap(/No, keep both$/)
+    await tap('Restore')
+    await tap('Go to apiaries')
+
+    await expectShown('North Field (2)')
+  })
+
   it('fills an empty account', async () => {
     const { phone } = await phoneWithHive()
     await launch(phone, '/export')

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import type { Page } from 'playwright-core'
 import { tap } from '../../browser/device'
 import { press } from '../../browser/press'
+import { hivePalInspection, hivePalZip } from '../../testing/otherApps'
 import type { Scene } from '../scene'
 
 const ARCHIVE = join(__dirname, '../../fixtures/1.0/archive.zip')
@@ -21,6 +22,14 @@ Date,Queen,Eggs,Temper,Stores
 const UNCLEAR = `Box,Date,Honey
 H1,01/08/2024,24
 H2,02/08/2024,31`
+
+const HIVE_PAL = hivePalZip(
+  {
+    status: 'ARCHIVED',
+    inspections: [hivePalInspection({ queen_seen: true, strength: 9, brood_pattern: 'solid' })],
+  },
+  { photos: [{ id: 'p', date: '2025-05-10', fileName: 'comb.jpg', inspectionId: 'i' }] },
+)
 
 function tapMainButton(page: Page): Promise<void> {
   return press(page.getByRole('button').last())
@@ -71,6 +80,11 @@ export const scenes: Scene[] = [
       await page.getByText('National').waitFor()
       await tapMainButton(page)
     },
+  },
+  {
+    name: 'import-other-app',
+    path: '/import',
+    prepare: (page) => chooseFile(page, 'hive-pal.zip', HIVE_PAL),
   },
   {
     name: 'import-archive',

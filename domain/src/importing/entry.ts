@@ -12,6 +12,7 @@ export interface Address {
 
 /** Where something stands in its file. */
 export interface Origin {
+  /** 0 in a file that has no lines. */
   line: number
   /** Given where a file has several. */
   sheet?: string
@@ -33,6 +34,8 @@ export type Entry = Typed &
     knownBy?: readonly string[]
     /** Which of its hive's queens an observation is of. */
     queen?: Partial<Queen>
+    /** The apiaries between which a hive was moved. */
+    move?: { from: Address; to: Address }
   }
 
 /** Where an entry belongs, and where it stands in its file. */

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array/difference'
+import { union } from 'es-toolkit/array/union'
 import { pick } from 'es-toolkit/object/pick'
 import { cameFromFile, type AnyRecord } from '../archive'
 import { descriptionOf, type AnyFields, type RecordType } from '../records'
@@ -42,10 +44,20 @@ function newsIn(entry: Entry, record: AnyFields, keepersOwn: readonly string[]):
   })
 }
 
+/** A file's photos add to those that the record has, but for any that the keeper took off it. */
+function withHeldPhotos(entry: Entry, record: AnyRecord): Entry {
+  if (!('photoKeys' in entry.fields && 'photoKeys' in record)) return entry
+  const more = difference(entry.fields.photoKeys ?? [], record.removedPhotoKeys)
+  return {
+    ...entry,
+    fields: { ...entry.fields, photoKeys: union(record.photoKeys, more) },
+  } as Entry
+}
+
 /** Plans to fill an imported record's empty fields from an entry, and lists what is not taken. */
 export function planFill(
   planning: Planning,
-  entry: Entry,
+  given: Entry,
   held: { type: RecordType; record: AnyRecord },
   keepersOwn: readonly string[] = [],
 ): void {
@@ -55,13 +67,15 @@ export function planFill(
     record: { id },
   } = held
   const record: AnyFields = held.record
+  const entry = withHeldPhotos(given, held.record)
   const wanted = fieldsWithNote(entry)
   const news = type === entry.type ? newsIn(entry, asShown(held.record), keepersOwn) : []
 
   const madeUp = type === 'hive' ? madeUpFields(record, planning) : []
   const wasImported = cameFromFile(id) || Boolean(record.importId)
   const isFree = (name: string): boolean =>
-    wasImported && (comparable(name, record[name]) === '' || madeUp.includes(name))
+    wasImported &&
+    (comparable(name, record[name]) === '' || name === 'photoKeys' || madeUp.includes(name))
   const filled = { ...record, ...pick(wanted, news.filter(isFree)) }
   const settled: AnyFields = { ...filled, ...descriptionOf(type).workedOut?.(filled, preferences) }
   const taken = news.filter((name) => isFree(name) && settled[name] !== record[name])
@@ -69,8 +83,10 @@ export function planFill(
   if (taken.length === 0) plan.alreadyThere += 1
   else plan.fills.push({ type, id, fields: pick(settled, taken), before: pick(record, taken) })
   for (const name of news.filter((one) => !taken.includes(one))) {
-    const column = isHeading(name) ? name : 'note'
-    const text = cellText(column, wanted[name], preferences)
+    const lot = planning.held.honeyLot.find((one) => one.id === wanted[name])
+    const ownColumn = isHeading(name) ? name : 'note'
+    const column = lot ? 'lotNumber' : ownColumn
+    const text = cellText(column, lot?.lotNumber ?? wanted[name], preferences)
     plan.problems.push(problemAt(entry, 'notTaken', { cause: 'differs', column, text }))
   }
 }

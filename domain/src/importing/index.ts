@@ -1,3 +1,4 @@
+export * from './askQueenOrigin'
 export * from './content'
 export * from './entry'
 export { addressKey } from './findHives'

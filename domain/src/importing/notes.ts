@@ -37,6 +37,9 @@ function noteBeside(entry: Entry, text: string, number: number): Entry {
       fields: { text },
     }
   }
+  if (!entry.hive && !entry.hiveKey) {
+    return { ...beside, type: 'apiaryNote', at: entry.at, fields: { note: text } }
+  }
   const at = entry.type === 'hive' ? entry.fields.establishedOn : entry.at
   return { ...beside, type: 'event', at, fields: { kind: 'note', note: text } }
 }

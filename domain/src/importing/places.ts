@@ -9,8 +9,8 @@ import type { Incoming } from './identify'
 import type { Planning } from './plan'
 import type { Fault } from './problems'
 
-/** The link from a record to its parent. */
-export type Parent = { hiveId: string } | { apiaryId: string } | { queenId: string }
+/** The link from a record to its parent. A honey lot has none. */
+export type Parent = Partial<Record<'hiveId' | 'apiaryId' | 'queenId', string>>
 
 export interface Makers {
   apiaries: ApiaryMaker
@@ -47,8 +47,10 @@ export function parentFinder(
 
   return (incoming) => {
     const { entry } = incoming
+    if (entry.type === 'honeyLot') return {}
     if (!entry.hive && !entry.hiveKey) {
-      if (entry.type !== 'task') return { cause: 'empty', column: 'hive' }
+      if (entry.type !== 'task' && entry.type !== 'apiaryNote')
+        return { cause: 'empty', column: 'hive' }
       return { apiaryId: (apiaries.find(entry) ?? apiaries.make(entry)).id }
     }
     const [hive, another] = hives.findHeld(incoming)

@@ -126,7 +126,14 @@ export function planImport(
       return []
     }
     const date = kindOfField(dateField) === 'day' ? day : instant
-    return { incoming, fields: { [dateField]: date, ...parent, ...fieldsWithNote(entry) } }
+    const links = entry.move && {
+      fromApiaryId: apiaries.find(entry.move.from)?.id,
+      toApiaryId: apiaries.find(entry.move.to)?.id,
+    }
+    return {
+      incoming,
+      fields: { [dateField]: date, ...parent, ...links, ...fieldsWithNote(entry) },
+    }
   }
 
   for (const type of RECORD_TYPES) {

@@ -1,4 +1,4 @@
-import type { Language } from '../language'
+import { dotted, type Language } from '../language'
 import type { PHRASES } from '../locales'
 import {
   isWeight,
@@ -37,6 +37,10 @@ export function problemAt({ line, sheet }: Origin, outcome: Outcome, fault: Faul
 
 export function shortened(text: string, length = LONGEST_QUOTE): string {
   return text.length > length ? `${[...text].slice(0, length).join('')}…` : text
+}
+
+export function describeOrigin({ sheet, line }: Origin, language: Language): string {
+  return dotted(sheet, line > 0 ? importPhrases[language]('line', { line }) : '')
 }
 
 export function describeProblem(

@@ -15,6 +15,7 @@ const WORKED_OUT = [
   'withdrawalEndsOn',
   'volume',
   'volumeUnit',
+  'lotId',
   'perDay',
   'severity',
 ]

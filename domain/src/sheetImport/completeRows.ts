@@ -1,31 +1,20 @@
 import { once } from 'es-toolkit/function/once'
 import { range } from 'es-toolkit/math/range'
 import { dayOf, yearOf } from '../dates'
-import { instantOf } from '../importing'
-import { terms } from '../language'
+import { sameName } from '../hives'
+import { askQueenOrigin, instantOf } from '../importing'
 import { markColorOf } from '../queens'
-import { QUEEN_ORIGINS } from '../records'
 import { saysYes, type SheetKind } from '../spreadsheet'
 import { countCompleter, washCompleter } from './completeMites'
 import { completeTreatment, DISAGREES, feedingCompleter } from './completeWork'
-import { cellOf, labelled, reject, type Reading, type Row } from './reading'
+import { cellOf, reject, type Reading, type Row } from './reading'
 
 type Completer = (reading: Reading) => (row: Row) => void
 
 /** A queen's year, colour and first day each stand in for the others. */
 const queenCompleter: Completer = (reading) => {
-  const { ask, t, preferences, now } = reading
-  const thisYear = yearOf(dayOf(now))
-  const usualOrigin = once(() =>
-    ask({
-      key: 'origin',
-      topic: 'file',
-      question: t('ask.queenOrigin'),
-      options: labelled(QUEEN_ORIGINS, (one) => terms[preferences.locale](`queenOrigin.${one}`)),
-      value: 'ownRearing',
-      doubtful: true,
-    }),
-  )
+  const thisYear = yearOf(dayOf(reading.now))
+  const usualOrigin = once(() => askQueenOrigin(reading))
 
   return (row) => {
     const { values } = row
@@ -40,15 +29,27 @@ const queenCompleter: Completer = (reading) => {
     if (!year) return
     values.year = year
     values.startedOn ??= `${year}-01-01`
-    values.queenOrigin ??= QUEEN_ORIGINS.find((origin) => origin === usualOrigin())
+    values.queenOrigin ??= usualOrigin()
     if (values.endedOn && values.endedOn < values.startedOn)
       reject(row, 'endedOn', DISAGREES, reading)
   }
 }
 
+/** The number of a lot that the journal lacks stays in the note. */
+const lotCompleter: Completer =
+  ({ held }) =>
+  ({ values, kept }) => {
+    const { lotNumber } = values
+    const lot = lotNumber && held.honeyLot.find((one) => sameName(one.lotNumber, lotNumber))
+    if (lot) values.lotId = lot.id
+    else kept.push('lotNumber')
+  }
+
 const COMPLETERS: Partial<Record<SheetKind, Completer>> = {
   treatments: (reading) => (row) => completeTreatment(row, reading),
   feedings: feedingCompleter,
+  harvests: lotCompleter,
+  honeyTakes: lotCompleter,
   varroaCounts: countCompleter,
   miteWashes: washCompleter,
   queens: queenCompleter,

@@ -64,6 +64,7 @@ export function entriesOf(rows: Row[], reading: Reading): Entry[] {
   const type = typeShownBy(kind)
   const names = fieldNames(type)
   const direct = columnsOf(kind).filter((column) => column !== 'at' && names.includes(column))
+  const copied: (keyof Values)[] = [...direct, 'lotId']
   const placesOf = (columns: Column[]): number[] =>
     columns.flatMap((column) => matching[column] ?? [])
   const inFields = placesOf(columnsOf(kind).filter((column) => column !== 'note' || hasNote(type)))
@@ -94,7 +95,7 @@ export function entriesOf(rows: Row[], reading: Reading): Entry[] {
     const entry = {
       ...common,
       type,
-      fields: { ...pick(values, direct), ...OTHER_FIELDS[type]?.(values, reading) },
+      fields: { ...pick(values, copied), ...OTHER_FIELDS[type]?.(values, reading) },
       extra: cellsBut(inFields, row),
       identity: identityOf(kind, values),
       knownBy: KNOWN_BY[kind],

@@ -47,12 +47,7 @@ function isUnlabelledTotal(row: TableRow, reading: Reading): boolean {
 function askOfEmpty(key: Key, reading: Reading): string | undefined {
   const { ask, t, kind } = reading
   // A task may be an apiary's own, and a list names each hive once.
-  if (
-    reading.isOwn ||
-    kind === 'apiaries' ||
-    (key === 'hive' && (kind === 'tasks' || kind === 'hives'))
-  )
-    return
+  if (kind === 'apiaries' || (key === 'hive' && (kind === 'tasks' || kind === 'hives'))) return
   const ways =
     key === 'hive'
       ? (['above', 'wholeApiary', 'nothing'] as const)
@@ -73,6 +68,7 @@ export function fillDown(reading: Reading): Filled {
   const ways = new Map<Key, string | undefined>()
 
   function takesTheOneAbove(key: Key, text: string): boolean {
+    if (reading.isOwn) return false
     if (text !== '') return text.length <= 5 && DITTO.includes(text.toLowerCase())
     if (!ways.has(key)) ways.set(key, askOfEmpty(key, reading))
     return ways.get(key) === 'above'

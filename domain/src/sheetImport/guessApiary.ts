@@ -33,7 +33,7 @@ function askApiary({ held, table, ask, t }: Reading): string | undefined {
 export function giveApiaries(rows: Row[], reading: Reading): void {
   const all = rows.map(({ values }) => values)
   const homeless = all.filter(({ apiary }) => !apiary)
-  if (homeless.length === 0 || reading.kind === 'apiaries') return
+  if (homeless.length === 0 || reading.kind === 'apiaries' || reading.kind === 'honeyLots') return
 
   const chosen = askApiary(reading)
   const addresses = uniqBy(

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize'
 import type { Answers } from '../importing'
 import { PHRASES } from '../locales'
-import { splitHeader, titlesOf, type Heading, type Table } from '../spreadsheet'
+import { HEADINGS, splitHeader, titlesOf, type Heading, type Table } from '../spreadsheet'
 import { columnKey } from './guessColumns'
 
 /** What the app works out for its sheets, and would work out again. */
@@ -24,6 +24,8 @@ const HALLMARKS: Heading[] = [
   'repeat',
   'supersAdded',
   'washMethod',
+  'supersTaken',
+  'framesPerSuper',
   'date',
 ]
 
@@ -37,10 +39,16 @@ function placesOf(headings: Heading[], { headers }: Table): number[] {
   return headers.flatMap((header, place) => (titles.includes(header) ? place : []))
 }
 
+/** The weighings' sheet has no hallmark, and is told by its name and its width. */
+function isOwnWeighings({ name, headers }: Table): boolean {
+  const names = Object.values(PHRASES).map(({ sheets }) => sheets.sheet.weighings)
+  return names.includes(name.normalize()) && headers.length === HEADINGS.weighings.length
+}
+
 export function isOwnSheet(table: Table): boolean {
   return (
-    placesOf(['apiary'], table)[0] === 0 &&
-    placesOf(HALLMARKS, table).length > 0 &&
+    placesOf(['apiary', 'lotNumber'], table)[0] === 0 &&
+    (placesOf(HALLMARKS, table).length > 0 || isOwnWeighings(table)) &&
     table.headers.every((header) => ownNames().has(splitHeader(header).name))
   )
 }

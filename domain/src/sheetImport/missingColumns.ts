@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq'
 import { sameName, sortByName } from '../hives'
 import type { Guess } from '../importing'
-import { isDated, type Column, type SheetKind } from '../spreadsheet'
+import { isDated, isOfHives, type Column, type SheetKind } from '../spreadsheet'
 import { placesOf, type Uses } from './guessColumns'
 import { headerAt, labelled, type OpenTable, type Values } from './reading'
 import { dayInTitle, nameInTitle } from './titles'
@@ -100,7 +100,7 @@ function guessDay(open: OpenTable, uses: Uses): ForAllRows {
 
 export function guessMissing(open: OpenTable, kind: SheetKind, uses: Uses): ForAllRows {
   const lacks = (column: Column): boolean => placesOf(uses, column).length === 0
-  const needsHive = kind !== 'apiaries' && (kind !== 'tasks' || lacks('apiary'))
+  const needsHive = isOfHives(kind) && (kind !== 'tasks' || lacks('apiary'))
   return {
     ...(needsHive && lacks('hive') && guessHive(open, kind, uses)),
     ...(isDated(kind) && lacks('at') && guessDay(open, uses)),

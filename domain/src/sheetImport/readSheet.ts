@@ -2,7 +2,14 @@ import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { problemAt, type Ask, type Fault, type Outcome, type Problem } from '../importing'
 import { LIMITS } from '../records'
-import { filledCells, isDated, NEEDS_ONE_OF, type Column, type TableRow } from '../spreadsheet'
+import {
+  filledCells,
+  isDated,
+  isOfHives,
+  NEEDS_ONE_OF,
+  type Column,
+  type TableRow,
+} from '../spreadsheet'
 import { completeRows } from './completeRows'
 import { isOfItsKind } from './entries'
 import { fillDown } from './fillDown'
@@ -66,7 +73,8 @@ function lackOf(column: Column, { values, faults }: Row): Fault | undefined {
 function faultOfPlace(row: Row, { kind }: Reading): Fault | undefined {
   const { apiary, hive = '' } = row.values
   if (hive.length > LIMITS.name) return { cause: 'tooLong', column: 'hive', limit: LIMITS.name }
-  return lackOf(kind === 'apiaries' || (kind === 'tasks' && apiary) ? 'apiary' : 'hive', row)
+  if (kind === 'honeyLots') return lackOf('lotNumber', row)
+  return lackOf(!isOfHives(kind) || (kind === 'tasks' && apiary) ? 'apiary' : 'hive', row)
 }
 
 export function readSheet(open: OpenTable): Sheet {

@@ -32,7 +32,7 @@ type OtherValues = Record<'apiary' | 'hive' | 'time' | 'goneOn', string> &
 /** What a row says, with weights in kg. `at` has a time and a zone only where the file gives them. */
 export type Values = {
   [C in Column]?: C extends keyof OtherValues ? OtherValues[C] : FieldValue<C>
-}
+} & { lotId?: string }
 
 export interface Row extends TableRow {
   values: Values

@@ -36,6 +36,10 @@ export const KNOWN_BY: Record<SheetKind, Column[]> = {
   hives: ['type', 'origin', 'establishedOn', 'status', 'flag', 'flagNote'],
   varroaCounts: ['finalCount', 'days'],
   miteWashes: ['washMethod', 'mites', 'bees', 'note'],
+  weighings: ['weightKg', 'note'],
+  honeyTakes: ['supersTaken', 'frames', 'note'],
+  honeyLots: ['lotNumber'],
+  apiaryNotes: ['note'],
   notes: ['note'],
   boxChanges: ['supersAdded', 'broodBoxes', 'supers', 'note'],
   colonyChanges: ['change', 'note'],
@@ -46,5 +50,7 @@ export const KNOWN_BY: Record<SheetKind, Column[]> = {
 }
 
 export function identityOf(kind: SheetKind, row: Values): string {
+  // Release 1.0 made inspections of these rows, and they must not come in a second time.
+  if (kind === 'weighings') return identityOf('inspections', row)
   return [kind, addressKey(row), row.at, contentOf(KNOWN_BY[kind], row)].join('\t')
 }

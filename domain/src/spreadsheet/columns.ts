@@ -9,6 +9,10 @@ export const SHEET_KINDS = [
   'harvests',
   'varroaCounts',
   'miteWashes',
+  'weighings',
+  'honeyTakes',
+  'honeyLots',
+  'apiaryNotes',
   'notes',
   'boxChanges',
   'colonyChanges',
@@ -60,6 +64,18 @@ export const DETAILS = {
   hives: ['type', 'origin', 'establishedOn', 'status', 'flag', 'flagNote'],
   varroaCounts: ['finalCount', 'days'],
   miteWashes: ['washMethod', 'mites', 'bees', 'percent', 'note'],
+  weighings: ['weightKg', 'note'],
+  honeyTakes: ['supersTaken', 'frames', 'lotNumber', 'note'],
+  honeyLots: [
+    'lotNumber',
+    'lotKg',
+    'variety',
+    'waterPercent',
+    'bestBeforeOn',
+    'framesPerSuper',
+    'note',
+  ],
+  apiaryNotes: ['note'],
   notes: ['note'],
   boxChanges: ['supersAdded', 'broodBoxes', 'supers', 'note'],
   colonyChanges: ['change', 'fromApiaryName', 'toApiaryName', 'deathCause', 'origin', 'note'],
@@ -73,7 +89,9 @@ export const DETAILS = {
 const ALSO_READ = {
   treatments: ['durationDays'],
   feedings: ['volume', 'volumeUnit'],
+  harvests: ['isEstimate', 'lotNumber'],
   hives: ['goneOn', 'deathCause'],
+  queens: ['breeder', 'breedingLine', 'motherName', 'clipped'],
 } as const
 
 export type Column =
@@ -93,6 +111,9 @@ export const NEEDS_ONE_OF: ColumnsByKind = {
   harvests: ['honeyKg'],
   varroaCounts: ['finalCount'],
   miteWashes: ['mites', 'percent'],
+  weighings: ['weightKg'],
+  honeyTakes: ['supersTaken', 'frames'],
+  honeyLots: ['lotNumber'],
   notes: ['note'],
   boxChanges: ['supersAdded', 'broodBoxes', 'supers'],
   colonyChanges: ['change'],
@@ -105,8 +126,18 @@ export function isDated(kind: SheetKind): boolean {
   return kind !== 'hives' && kind !== 'queens' && kind !== 'apiaries'
 }
 
+const PLACE_COLUMNS: ColumnsByKind = {
+  apiaries: ['apiary'],
+  apiaryNotes: ['apiary'],
+  honeyLots: [],
+}
+
+export function isOfHives(kind: SheetKind): boolean {
+  return !(kind in PLACE_COLUMNS)
+}
+
 export function columnsOf(kind: SheetKind): Column[] {
-  const where: Column[] = kind === 'apiaries' ? ['apiary'] : ['apiary', 'hive']
+  const where: readonly Column[] = PLACE_COLUMNS[kind] ?? ['apiary', 'hive']
   const when: Column[] = isDated(kind) ? ['at', 'time'] : []
   const others: ColumnsByKind = ALSO_READ
   return uniq<Column>([...where, ...when, ...DETAILS[kind], ...(others[kind] ?? []), 'note'])

@@ -10,6 +10,7 @@ import {
   filledCells,
   MAX_COLUMNS,
   ROWS_ABOVE_HEADER,
+  storable,
   UnreadableSheet,
   type Grid,
   type Table,
@@ -18,7 +19,6 @@ import {
 import { unitNamed } from './units'
 
 const BLANK_OR_RULED = /^[-=_`]*$/
-const UNSTORABLE = /[\0\p{Surrogate}]/gu
 const SUM = /^[\d.,\s]+(kg|lbs?)?$/
 const TOTALS = inAnyLanguage(({ total }) => total).map(fold)
 
@@ -100,7 +100,7 @@ export function findTables(grid: Grid): Table[] {
   const all = grid.cells
     .map((cells, index) => ({
       line: index + 1,
-      cells: cells.map((cell) => cell.replace(UNSTORABLE, '').trim()),
+      cells: cells.map(storable),
     }))
     .filter(({ cells }) => cells.some((cell) => !BLANK_OR_RULED.test(cell)))
   const header = maxBy(all.slice(0, ROWS_ABOVE_HEADER), ({ cells }) => headerScore(cells))

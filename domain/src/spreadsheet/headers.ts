@@ -22,7 +22,10 @@ export function splitHeader(header: string): { name: string; remark: string } {
 }
 
 /** Some of the app's own sheets have their date or their note under another heading. */
-const OTHER_HEADINGS: Partial<Record<Column, Heading[]>> = { at: ['dueAt', 'date'], note: ['text'] }
+const OTHER_HEADINGS: Partial<Record<Column, Heading[]>> = {
+  at: ['dueAt', 'date', 'extractedOn'],
+  note: ['text'],
+}
 
 export function titlesOf(heading: Heading): string[] {
   return LANGUAGES.map((language) => sheetPhrases[language](`column.${heading}`))

@@ -56,6 +56,10 @@ export interface Table extends Omit<Grid, 'cells'> {
 /** What a text means under each convention that can read it, such as day first or month first. */
 export type Readings<Value> = Record<string, Value>
 
+export function storable(text: string): string {
+  return text.replace(/[\0\p{Surrogate}]/gu, '').trim()
+}
+
 export function filledCells({ cells }: TableRow): string[] {
   return cells.filter(Boolean)
 }

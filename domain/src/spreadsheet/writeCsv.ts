@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat'
+import { formatISO9075 } from 'date-fns/formatISO9075'
 import { chunk } from 'es-toolkit/array/chunk'
 import { memoize } from 'es-toolkit/function/memoize'
 import Papa from 'papaparse'
@@ -13,6 +13,9 @@ import { wordFor } from './words'
 const BYTE_ORDER_MARK = '\ufeff'
 const ROWS_PER_PIECE = 500
 const DIGITS_A_SPREADSHEET_KEEPS = 15
+
+/** Papa Parse passes over null much faster than over an empty text. */
+type Cell = string | null
 
 export type CsvRow = Partial<Record<Heading, unknown>>
 
@@ -34,11 +37,20 @@ export function cellText(heading: Heading, value: unknown, options: CsvOptions):
     return numberText(isWeight(heading) ? fromKg(value, options.unitWeight) : value, options.locale)
   }
   const text = String(value)
-  if (kindOfColumn(heading) === 'instant') return lightFormat(text, 'yyyy-MM-dd HH:mm:ss')
+  if (kindOfColumn(heading) === 'instant') return formatISO9075(text)
   return wordFor(heading, text, options.locale) ?? guardFormula(text.trim())
 }
 
-function linesOf(cells: string[][], { locale }: CsvOptions): string {
+/** Most of a column's values come again and again, and are spelled once. */
+function columnWriter(heading: Heading, options: CsvOptions): (row: CsvRow) => Cell {
+  const textOf = memoize((value: unknown) => cellText(heading, value, options))
+  return (row) => {
+    const value = row[heading] ?? ''
+    return value === '' || (Array.isArray(value) && value.length === 0) ? null : textOf(value)
+  }
+}
+
+function linesOf(cells: Cell[][], { locale }: CsvOptions): string {
   const delimiter = hasDecimalComma(locale) ? ';' : ','
   // A spreadsheet set to another separator would split "a;=2+2" and run its second half.
   const quotes = (cell: string): boolean => /[;\t]|,\D/.test(cell)
@@ -58,13 +70,8 @@ export function* csvRows(
   rows: CsvRow[],
   options: CsvOptions,
 ): Generator<string> {
-  // Most of a column's values come again and again.
-  const columns = headings.map((heading) => ({
-    heading,
-    textOf: memoize((value: unknown) => cellText(heading, value, options)),
-  }))
-  const cellsOf = (row: CsvRow): string[] =>
-    columns.map(({ heading, textOf }) => textOf(row[heading]))
+  const columns = headings.map((heading) => columnWriter(heading, options))
+  const cellsOf = (row: CsvRow): Cell[] => columns.map((cellOf) => cellOf(row))
   for (const some of chunk(rows, ROWS_PER_PIECE)) yield linesOf(some.map(cellsOf), options)
 }
 

@@ -46,6 +46,11 @@ export const importing: Phrases['importing'] = {
     listedTwice: '„%{text}“ steht zweimal in der Liste.',
     becomesNote: 'Ohne „%{column}“ wird diese Zeile zur Notiz.',
     differs: '%{column}: In der Datei steht „%{text}“. Dein Eintrag behält, was er hat.',
+    attachment:
+      '„%{text}“ wird nicht importiert, denn die App speichert keine Dokumente oder Tonaufnahmen. Bewahre dafür die Zip-Datei auf.',
+    noPhoto: 'Das Foto „%{text}“ liegt nicht als JPEG, PNG oder WebP in der Zip-Datei.',
+    appsOwn:
+      'Einstellungen, Materiallisten, Warnungen und Punktzahlen der App werden nicht importiert.',
     noRecord: '„%{text}“ gilt als Überschrift oder Summe.',
   },
   ask: {
@@ -73,9 +78,12 @@ export const importing: Phrases['importing'] = {
     unnamedSyrup: 'Welcher Sirup ist es, wenn kein Futter genannt ist?',
     days: 'Wie viele Tage lagen die Einlagen?',
     bees: 'Wie viele Bienen hatte eine Probe?',
+    status: 'Was ist ein Volk mit dem Status „%{text}“?',
+    strength: 'Was ist „Strength“ am Stand %{text}?',
     queenOrigin: 'Herkunft der Königinnen ohne Angabe',
   },
   line: 'Zeile %{line}',
+  strength: { counted: 'Besetzte Wabengassen', rated: 'Eine Bewertung: in die Notiz' },
   use: {
     kept: 'In die Notiz',
     ignored: 'Weglassen',

@@ -43,6 +43,10 @@ export const importing = {
     listedTwice: '“%{text}” is listed twice.',
     becomesNote: 'With no “%{column}”, this row becomes a note.',
     differs: '%{column}: the file says “%{text}”. Your journal’s record keeps what it has.',
+    attachment:
+      '“%{text}” is not imported, since the journal holds no documents or recordings. Keep the zip for it.',
+    noPhoto: 'The photo “%{text}” is not in the zip as a JPEG, PNG or WebP file.',
+    appsOwn: 'Its settings, equipment lists, alerts and scores are not imported.',
     noRecord: '“%{text}” is taken for a title or a total.',
   },
   ask: {
@@ -70,9 +74,12 @@ export const importing = {
     unnamedSyrup: 'Which syrup is it where a row names no feed?',
     days: 'For how many days were the boards in?',
     bees: 'How many bees were in a sample?',
+    status: 'What is a hive with the status “%{text}”?',
+    strength: 'What is “Strength” at %{text}?',
     queenOrigin: 'Origin of queens that have none in the file',
   },
   line: 'Line %{line}',
+  strength: { counted: 'Seams of bees', rated: 'A rating: keep in the note' },
   use: {
     kept: 'Keep in the note',
     ignored: 'Leave out',

@@ -47,6 +47,10 @@ export const importing: Phrases['importing'] = {
     listedTwice: '«%{text}» aparece dos veces en la lista.',
     becomesNote: 'Sin «%{column}», esta fila pasa a ser una nota.',
     differs: '%{column}: el archivo dice «%{text}». Tu registro conserva lo que tiene.',
+    attachment:
+      '«%{text}» no se importa, porque el diario no guarda documentos ni grabaciones. Conserva el zip.',
+    noPhoto: 'La foto «%{text}» no está en el zip como JPEG, PNG o WebP.',
+    appsOwn: 'Sus ajustes, listas de material, avisos y puntuaciones no se importan.',
     noRecord: '«%{text}» se toma por un título o un total.',
   },
   ask: {
@@ -74,9 +78,12 @@ export const importing: Phrases['importing'] = {
     unnamedSyrup: '¿Qué jarabe es cuando no se indica el alimento?',
     days: '¿Cuántos días estuvieron puestas las bandejas?',
     bees: '¿Cuántas abejas tenía una muestra?',
+    status: '¿Qué es una colmena con el estado «%{text}»?',
+    strength: '¿Qué es «Strength» en %{text}?',
     queenOrigin: 'Origen de las reinas que no lo indican',
   },
   line: 'Línea %{line}',
+  strength: { counted: 'Calles con abejas', rated: 'Una valoración: guardar en la nota' },
   use: {
     kept: 'Guardar en la nota',
     ignored: 'Omitir',

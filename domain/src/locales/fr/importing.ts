@@ -47,6 +47,10 @@ export const importing: Phrases['importing'] = {
     listedTwice: '« %{text} » figure deux fois dans la liste.',
     becomesNote: 'Sans « %{column} », cette ligne devient une note.',
     differs: '%{column} : le fichier indique « %{text} ». Votre fiche garde sa valeur.',
+    attachment:
+      '« %{text} » n’est pas importé, car le journal ne contient ni documents ni enregistrements. Gardez le zip.',
+    noPhoto: 'La photo « %{text} » n’est pas dans le zip au format JPEG, PNG ou WebP.',
+    appsOwn: 'Ses réglages, listes de matériel, alertes et scores ne sont pas importés.',
     noRecord: '« %{text} » est pris pour un titre ou un total.',
   },
   ask: {
@@ -74,9 +78,12 @@ export const importing: Phrases['importing'] = {
     unnamedSyrup: 'Quel est le sirop quand aucun aliment n’est indiqué ?',
     days: 'Combien de jours les langes sont-ils restés ?',
     bees: 'Combien d’abeilles comptait un échantillon ?',
+    status: 'Qu’est-ce qu’une ruche au statut « %{text} » ?',
+    strength: 'Que signifie « Strength » au rucher %{text} ?',
     queenOrigin: 'Origine des reines qui n’en ont pas',
   },
   line: 'Ligne %{line}',
+  strength: { counted: 'Ruelles occupées', rated: 'Une appréciation : garder dans la note' },
   use: {
     kept: 'Garder dans la note',
     ignored: 'Écarter',

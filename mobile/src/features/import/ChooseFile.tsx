@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
+import PackageOpen from 'lucide-react-native/icons/package-open'
 import Table from 'lucide-react-native/icons/table'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
@@ -50,6 +51,7 @@ export function ChooseFile({ onOpened }: { onOpened(file: OpenedFile): void }): 
         <Text tone="inkSoft">{t('intro')}</Text>
         <Card flush>
           <MenuRow icon={Table} title={t('sheet.title')} detail={t('sheet.detail')} />
+          <MenuRow icon={PackageOpen} title={t('otherApp.title')} detail={t('otherApp.detail')} />
           <MenuRow icon={ArchiveRestore} title={t('archive.title')} detail={t('archive.detail')} />
         </Card>
         <EarlierImports />

@@ -37,7 +37,8 @@ export function FirstRecords({ plan, held, drawRecord }: Props): ReactNode {
         {first.map((member) => {
           const { record } = member
           const place = places.get(record.id)
-          const card = drawRecord(member)
+          // Its photos are still in the zip.
+          const card = drawRecord({ ...member, record: { ...record, photoKeys: [] } } as Member)
           if (!card) return <FieldsCard key={record.id} record={{ ...place, ...record }} />
           return (
             <Column key={record.id} gap="xs">

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Section } from '@/core/ui'
+import { newPhotosOf } from './importWithPhotos'
 import { sizeOfPlan } from './runImport'
 import { someNames } from './someNames'
 import { Tally } from './Tally'
@@ -36,6 +37,7 @@ export function PlanSummary({ plan, leftOut }: { plan: ImportPlan; leftOut: numb
             count: added[sheet]?.length ?? 0,
             detail: periodOf(added[sheet]),
           })),
+          { title: t('photos'), count: newPhotosOf(plan).length },
           { title: t('newHives'), count: hive.length, detail: someNames(hive) },
           { title: t('newApiaries'), count: apiary.length, detail: someNames(apiary) },
           { title: t('filled.title'), detail: t('filled.detail'), count: plan.fills.length },

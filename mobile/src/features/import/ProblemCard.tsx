@@ -1,5 +1,4 @@
-import { describeProblem, importPhrases, type Problem } from '@broodbook/domain/importing'
-import { dotted } from '@broodbook/domain/language'
+import { describeOrigin, describeProblem, type Problem } from '@broodbook/domain/importing'
 import type { ReactNode } from 'react'
 import { usePreferences } from '@/core/session'
 import { Card, Column, SectionTitle, Text } from '@/core/ui'
@@ -15,13 +14,13 @@ export function ProblemCard({
 }): ReactNode {
   const t = useText()
   const { locale } = usePreferences()
-  const { outcome, sheet, line } = problem
+  const { outcome } = problem
   return (
     <Column>
       {isFirst && <SectionTitle title={t(`outcome.${outcome}`)} />}
       <Card>
         <Text kind="label" tone={outcome === 'leftOut' ? 'attention' : 'inkQuiet'}>
-          {dotted(sheet, importPhrases[locale]('line', { line }))}
+          {describeOrigin(problem, locale)}
         </Text>
         <Text>{describeProblem(problem, locale)}</Text>
       </Card>

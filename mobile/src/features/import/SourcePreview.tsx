@@ -15,14 +15,17 @@ import { List, Loaded, Notice } from '@/core/ui'
 import { FirstRecords, type DrawRecord } from './FirstRecords'
 import { Doubts, OtherGuesses } from './Guesses'
 import type { Answering } from './GuessField'
+import { importWithPhotos } from './importWithPhotos'
 import { PlanSummary } from './PlanSummary'
 import { PreviewScreen, type PreviewProps } from './PreviewScreen'
 import { ProblemCard } from './ProblemCard'
-import { runImport, sizeOfPlan } from './runImport'
+import { sizeOfPlan } from './runImport'
 import { useText } from './useText'
+import type { ZippedPhotos } from './zipContents'
 
 interface Props extends PreviewProps {
   source: Source
+  zipped?: ZippedPhotos
   drawRecord: DrawRecord
 }
 
@@ -34,12 +37,13 @@ export function SourcePreview(props: Props): ReactNode {
 
 function Preview({
   source,
+  zipped,
   held,
   drawRecord,
   ...frame
 }: Props & { held: WholeJournal }): ReactNode {
   const t = useText()
-  const { journal } = useAccount()
+  const account = useAccount()
   const { newId } = useServices()
   const preferences = usePreferences()
   const [answers, setAnswers] = useState<Answers>({})
@@ -60,10 +64,9 @@ function Preview({
       {...frame}
       label={open.length > 0 ? t('check.open', { count: open.length }) : action}
       ready={count > 0 && open.length === 0}
-      add={async (onProgress) => ({
-        added: await runImport(journal, { ...preview, name: frame.name }, onProgress),
-        damagedPhotos: 0,
-      })}
+      add={(onProgress) =>
+        importWithPhotos(account, { ...preview, name: frame.name, zipped }, onProgress)
+      }
     >
       <List
         header={

@@ -9,14 +9,15 @@ import {
 } from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
 import { openArchive, type Archive } from './openArchive'
+import { openOtherApp } from './openOtherApp'
 import { isWorkbook, readWorkbook } from './readWorkbook'
 import { readZip } from './readZip'
-import { contentsOf, type ZipContents } from './zipContents'
+import { contentsOf, type ZipContents, type ZippedPhotos } from './zipContents'
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
 
 /** The app's own archive is restored. Any other file is a source of entries. */
-type Content = { source: Source } | { archive: Archive }
+type Content = { source: Source; zipped?: ZippedPhotos } | { archive: Archive }
 
 export type OpenedFile = { name: string } & Content
 
@@ -28,7 +29,7 @@ function asDamage(error: unknown): never {
 
 async function openExport(contents: ZipContents): Promise<Content> {
   if (contents.has(JOURNAL_FILE)) return { archive: await openArchive(contents) }
-  throw new UnreadableArchive('foreign')
+  return openOtherApp(contents)
 }
 
 async function openZip(file: PickedFile): Promise<Content> {

@@ -9,6 +9,10 @@ export const importing: Phrases['importing'] = {
     detail:
       'Eine .xlsx-Arbeitsmappe oder CSV-Datei mit Durchsichten, Behandlungen, Milbenzählungen, Königinnen oder anderen Einträgen, mit Spaltennamen wie Volk und Datum',
   },
+  otherApp: {
+    title: 'Der Export einer anderen App',
+    detail: 'Die Zip-Datei von hive-pal oder Openbeehive, samt Fotos',
+  },
   archive: {
     title: 'Ein Broodbook-Archiv',
     detail:
@@ -124,7 +128,7 @@ export const importing: Phrases['importing'] = {
   },
   unreadable: {
     foreign:
-      'Das ist weder eine Arbeitsmappe noch ein Broodbook-Archiv. Wähle in deiner Tabelle „Speichern unter“ und dann „.xlsx“ oder „CSV UTF-8“.',
+      'Das ist weder eine Arbeitsmappe noch ein Export von Broodbook, hive-pal oder Openbeehive. Wähle in deiner Tabelle „Speichern unter“ und dann „.xlsx“ oder „CSV UTF-8“.',
     damaged:
       'Dieses Archiv ist beschädigt oder unvollständig. Kopiere es noch einmal auf dieses Handy oder nimm einen anderen Export.',
     newer:

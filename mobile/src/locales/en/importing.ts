@@ -6,6 +6,10 @@ export const importing = {
     detail:
       'An .xlsx workbook or a CSV file of inspections, treatments, mite counts, queens or any other records, with column names such as Hive and Date',
   },
+  otherApp: {
+    title: 'Another app’s export',
+    detail: 'The zip file from hive-pal or Openbeehive, with its photos',
+  },
   archive: {
     title: 'A Broodbook archive',
     detail: 'The zip file of an export. It brings back what is missing and leaves the rest alone',
@@ -120,7 +124,7 @@ export const importing = {
   },
   unreadable: {
     foreign:
-      'This is neither a workbook nor a Broodbook archive. In your spreadsheet, choose Save As and then “.xlsx” or “CSV UTF-8”.',
+      'This is neither a workbook nor an export from Broodbook, hive-pal or Openbeehive. In your spreadsheet, choose Save As and then “.xlsx” or “CSV UTF-8”.',
     damaged:
       'This archive is damaged or incomplete. Copy it to this phone again, or use another export.',
     newer: 'A newer Broodbook made this archive. Update the app, then import it again.',

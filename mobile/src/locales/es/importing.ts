@@ -8,6 +8,10 @@ export const importing: Phrases['importing'] = {
     detail:
       'Un libro .xlsx o un CSV con revisiones, tratamientos, conteos, reinas u otros registros, con columnas como Colmena y Fecha',
   },
+  otherApp: {
+    title: 'La exportación de otra app',
+    detail: 'El zip de hive-pal u Openbeehive, con sus fotos',
+  },
   archive: {
     title: 'Un archivo de Broodbook',
     detail: 'El zip de una exportación. Recupera lo que falta y no toca lo demás',
@@ -122,7 +126,7 @@ export const importing: Phrases['importing'] = {
   },
   unreadable: {
     foreign:
-      'Esto no es un libro de cálculo ni un archivo de Broodbook. En tu hoja de cálculo, elige Guardar como y luego «.xlsx» o «CSV UTF-8».',
+      'Esto no es un libro de cálculo ni una exportación de Broodbook, hive-pal u Openbeehive. En tu hoja de cálculo, elige Guardar como y luego «.xlsx» o «CSV UTF-8».',
     damaged:
       'Este archivo está dañado o incompleto. Cópialo de nuevo a este teléfono o usa otra exportación.',
     newer:

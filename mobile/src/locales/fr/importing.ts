@@ -8,6 +8,10 @@ export const importing: Phrases['importing'] = {
     detail:
       'Un classeur .xlsx ou un fichier CSV de visites, traitements, comptages, reines ou autres fiches, avec des noms de colonnes comme Ruche et Date',
   },
+  otherApp: {
+    title: 'L’export d’une autre application',
+    detail: 'Le fichier zip de hive-pal ou d’Openbeehive, avec ses photos',
+  },
   archive: {
     title: 'Une archive Broodbook',
     detail: 'Le fichier zip d’un export. Il rétablit ce qui manque sans toucher au reste',
@@ -122,7 +126,7 @@ export const importing: Phrases['importing'] = {
   },
   unreadable: {
     foreign:
-      'Ce n’est ni un classeur ni une archive Broodbook. Dans votre tableur, choisissez Enregistrer sous, puis « .xlsx » ou « CSV UTF-8 ».',
+      'Ce n’est ni un classeur ni un export de Broodbook, hive-pal ou Openbeehive. Dans votre tableur, choisissez Enregistrer sous, puis « .xlsx » ou « CSV UTF-8 ».',
     damaged:
       'Cette archive est endommagée ou incomplète. Recopiez-la sur ce téléphone ou utilisez un autre export.',
     newer:
