@@ -103,3 +103,20 @@ it('gives a queen who came last June no later year', async () => {
 
   expect(await saved(phone)).toMatchObject([{ fields: { year } }])
 })
+
+it('asks before it takes a wash of 330 mites in 3000 bees', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await launch(phone, `/wash/new?hiveId=${hive.id}`)
+  await tap(/^Mites found: /)
+  await type('Or type the number', '330')
+  await tap('Close')
+  await type('Bees', '3000')
+
+  await tap('Save')
+
+  await saved(phone)
+  expect(phone.dialogs.asked).toMatchObject([
+    { title: 'Mites found: 330?' },
+    { title: 'Bees: 3000?' },
+  ])
+})

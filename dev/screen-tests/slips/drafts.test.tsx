@@ -1,4 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
+import { AppState } from 'react-native'
 import { writeLocal } from '@/core/journal'
 import { inDays } from '../../testing/records'
 import {
@@ -9,6 +10,7 @@ import {
   phoneWithHive,
   saved,
   screen,
+  setClock,
   tap,
   type,
 } from '../support'
@@ -95,4 +97,24 @@ it.each([
   await launch(phone, `/apiary/${apiary.id}/${form}`)
 
   expect(await screen.findByRole('button', { name: /^Save it for/ })).toBeDisabled()
+})
+
+describe('a blank form that stayed open overnight', () => {
+  afterEach(() => jest.useRealTimers())
+
+  it('dates its record today', async () => {
+    setClock('2026-05-14T20:00')
+    const { phone, hive } = await phoneWithHive()
+    const listeners = jest.mocked(AppState.addEventListener).mockClear()
+    await launch(phone, `/event/new?hiveId=${hive.id}&kind=note`)
+    await screen.findByRole('button', { name: 'Save' })
+    setClock('2026-05-15T09:00')
+    await act(async () => listeners.mock.calls.forEach(([, listener]) => listener('active')))
+
+    await type('Note', 'Calm')
+    await tap('Save')
+
+    const [{ fields }] = await saved(phone)
+    expect(dayOf(fields.at)).toBe('2026-05-15')
+  })
 })

@@ -10,6 +10,11 @@ it.each([
   ['/event/new?hiveId=HIVE&kind=harvest', 'Note'],
   ['/apiary/APIARY/batch?job=treatment', 'Product'],
   ['/apiary/APIARY/batch?job=task', 'Title'],
+  ['/wash/new?hiveId=HIVE', 'Note'],
+  ['/boxes/new?hiveId=HIVE', 'Note'],
+  ['/take/new?hiveId=HIVE', 'Note'],
+  ['/hive/HIVE/stores', 'Weight now'],
+  ['/apiary/APIARY/weigh', 'H1'],
 ])('the form at %s keeps a draft', async (route, field) => {
   const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2'])
   const queen = await phone.add('queen', { hiveId: hives[0].id })
@@ -18,9 +23,9 @@ it.each([
     .replace('APIARY', apiary.id)
     .replace('QUEEN', queen.id)
   await launch(phone, path)
-  await type(field, 'Half')
+  await type(field, '42')
 
   await launch(phone, path)
 
-  await screen.findByDisplayValue('Half')
+  await screen.findByDisplayValue('42')
 })

@@ -10,4 +10,7 @@ export const USUAL_MAX = {
   syrupLitres: 25,
   pollenPattyKg: 3,
   withdrawalDays: 365,
+  washedMites: 100,
+  washedBees: 1000,
+  mitesOnBoard: 2000,
 }

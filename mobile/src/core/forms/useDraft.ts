@@ -1,6 +1,14 @@
 import { dayItHappened } from '@broodbook/domain/records'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
-import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react'
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react'
 import type { z } from 'zod'
 import type { Writer } from '@/core/journal'
 import { useServices } from '@/core/services'
@@ -49,7 +57,9 @@ export function useDraft<Values extends object>(
   const { reportError } = useServices()
   const today = useToday()
   const key = options.draftKey ?? null
-  const [initial, setInitial] = useState(options.initial)
+  const [opened] = useState(options.initial)
+  const [renewed, setRenewed] = useState<Values>()
+  const initial = renewed ?? opened
   const [origin, setOrigin] = useState<Draft['state']>(key ? 'loading' : 'new')
   const [draftedOn, setDraftedOn] = useState(today)
   const finished = useRef(false)
@@ -58,11 +68,15 @@ export function useDraft<Values extends object>(
   const day = dayItHappened(values)
 
   function startAfresh(): void {
-    setInitial(options.initial)
-    reset(options.initial)
+    setRenewed({ ...options.initial })
     setDraftedOn(today)
     setOrigin('new')
   }
+  useLayoutEffect(() => {
+    if (renewed) reset(renewed)
+  }, [renewed, reset])
+  // A blank form that stayed open overnight would give today's work yesterday's date.
+  if (isFromEarlierDay && !edited) startAfresh()
 
   async function finishWith<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
     const result = await journal.write(async (writer) => {
@@ -97,12 +111,6 @@ export function useDraft<Values extends object>(
     // If the phone is too full for a draft, the save will say so.
     journal.write(keep).catch((error: unknown) => reportError('draft', error))
   }, [journal, reportError, key, origin, edited, values, draftedOn])
-
-  // A blank form that stayed open overnight would give today's work yesterday's date.
-  const renew = useEffectEvent(startAfresh)
-  useEffect(() => {
-    if (isFromEarlierDay && !edited) renew()
-  }, [isFromEarlierDay, edited])
 
   return {
     key,

@@ -1,4 +1,5 @@
 import { WASH_METHODS } from '@broodbook/domain/records'
+import { USUAL_MAX } from '@broodbook/domain/units'
 import type { ReactNode } from 'react'
 import {
   InstantField,
@@ -29,7 +30,13 @@ export function SamplingFields({ at, washMethod, bees }: Props): ReactNode {
         options={optionsOf(WASH_METHODS, (method) => term(`washMethod.${method}`))}
         {...washMethod}
       />
-      <NumberField label={t('wash.bees')} hint={t('wash.beesHint')} whole {...bees} />
+      <NumberField
+        label={t('wash.bees')}
+        hint={t('wash.beesHint')}
+        whole
+        usualMax={USUAL_MAX.washedBees}
+        {...bees}
+      />
       <InstantField label={t('wash.when')} notFuture {...at} />
     </>
   )

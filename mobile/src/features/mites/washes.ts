@@ -5,13 +5,14 @@ import {
   type Fields,
   type MiteWash,
 } from '@broodbook/domain/records'
+import { USUAL_MAX } from '@broodbook/domain/units'
 import { desc } from 'drizzle-orm'
 import type { z } from 'zod'
 import { editInAct, type Scope } from '@/core/data'
 import { miteWashes, type Db, type Writer } from '@/core/journal'
 
 /** The range of the field. Nearly every wash fits its grid, and needs no keyboard. */
-export const MITES_FOUND = { max: MAX_WASHED_MITES, gridMax: 29 }
+export const MITES_FOUND = { max: MAX_WASHED_MITES, gridMax: 29, usualMax: USUAL_MAX.washedMites }
 
 /** Enough to judge a wash by. */
 export const sampleSchema = miteWashFields.pick({ mites: true, bees: true })

@@ -1,5 +1,6 @@
 import { levelOf, treatedWhileIn } from '@broodbook/domain/mites'
 import { MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
+import { USUAL_MAX } from '@broodbook/domain/units'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
 import { useState, type ReactNode } from 'react'
 import { EVENT_ICONS } from '@/core/events'
@@ -106,6 +107,7 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
           <NumberField
             label={t('total')}
             whole
+            usualMax={USUAL_MAX.mitesOnBoard}
             {...editor.bind('finalCount')}
             onChange={board.typeTotal}
           />

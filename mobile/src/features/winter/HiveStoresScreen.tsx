@@ -6,13 +6,14 @@ import { findPlacedHive, type PlacedHive } from '@/core/data'
 import { FormScreen, useEditor, WeightField } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useFormats } from '@/core/i18n'
+import { draftKeyOf } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Section } from '@/core/ui'
 import { useText } from './useText'
 
 const schema = hiveFields
   .pick({ emptyKg: true, frameKg: true, winterTargetKg: true })
-  .extend({ weightKg: inspectionFields.shape.weightKg })
+  .extend(inspectionFields.pick({ at: true, weightKg: true }).shape)
 
 /** Weighs one hive, and holds the figures that its stores are worked out with. */
 export function HiveStoresScreen({ hiveId }: { hiveId: string }): ReactNode {
@@ -25,12 +26,12 @@ function StoresForm({ hive }: { hive: PlacedHive }): ReactNode {
   const format = useFormats()
   const editor = useEditor({
     schema,
-    initial: schema.parse(hive),
-    draftKey: null,
-    async write(writer, { weightKg, ...figures }) {
+    initial: schema.parse({ ...hive, at: new Date().toISOString() }),
+    draftKey: draftKeyOf('weighing', hive.id),
+    async write(writer, { at, weightKg, ...figures }) {
       await writer.edit('hive', hive, figures)
       if (weightKg === null) return
-      await writer.create('weighing', { hiveId: hive.id, at: new Date().toISOString(), weightKg })
+      await writer.create('weighing', { hiveId: hive.id, at, weightKg })
     },
   })
   const usualFrameKg = fullFrameKg({ type: hive.type, frameKg: null })

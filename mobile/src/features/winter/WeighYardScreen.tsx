@@ -10,7 +10,7 @@ import { useTerms } from '@/core/i18n'
 import { draftKeyOf, findRecord } from '@/core/journal'
 import { goBack } from '@/core/navigation'
 import { useJournalSnapshot } from '@/core/session'
-import { Button, Loaded, Section, Text } from '@/core/ui'
+import { Loaded, Section, Text } from '@/core/ui'
 import { readHivesAt } from './queries'
 import { useText } from './useText'
 
@@ -63,15 +63,8 @@ function WeighYard({ apiary, hives }: { apiary: Apiary; hives: Hive[] }): ReactN
       title={t('weigh.title')}
       subtitle={apiary.name}
       editor={{ ...editor, save }}
-      footer={
-        <Button
-          label={t('weigh.save', { count })}
-          busy={editor.saving}
-          disabled={count === 0}
-          onPress={save}
-          grow
-        />
-      }
+      saveLabel={t('weigh.save', { count })}
+      nothingToSave={count === 0}
     >
       <InstantField label={t('form.when')} notFuture {...editor.bind('at')} />
       {hives.map(({ id, name }) => (
