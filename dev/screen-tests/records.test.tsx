@@ -24,6 +24,22 @@ describe('the archive', () => {
     await expectShown('H1 · Inspection')
   })
 
+  it('fetches other phones’ photos, also those beyond the newest hundred', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const oldest = randomUUID()
+    const photoKeys = [...Array.from({ length: 100 }, () => randomUUID()), oldest]
+    await phone.add('inspection', { hiveId: hive.id, photoKeys })
+    const folder = phone.services.photoFolder(phone.user.id)
+    for (const key of photoKeys) {
+      await (key === oldest ? phone.server.photos : folder).write(key, Uint8Array.of(0xff, 0xd8))
+    }
+    await launch(phone, '/export')
+
+    await tap('Export and share')
+
+    await expectShown('The archive holds 3 records and 101 photos.')
+  })
+
   it('asks before it restores beside an apiary of the same name', async () => {
     const [before, now] = [await phoneWithHive(), await phoneWithHive()]
     await before.phone.add('inspection', { hiveId: before.hive.id })
