@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { shiftDay } from '../../dates'
 import { kgOfVolume, type KnownFeed } from '../../feeding'
 import type { AnyFields } from '../../records'
@@ -30,6 +31,8 @@ const WASHES = new Map<unknown, string | null>([
   ['CO2', null],
 ])
 
+const duration = z.int().min(1).max(1000)
+
 function withRest(item: Item, rest: AnyFields): Item {
   return { ...item, rest: { ...item.rest, ...recorded(rest) } }
 }
@@ -61,8 +64,8 @@ const addTreatment: Adder = (account, item, details) => {
   const { product, quantity, unit, endDate, batchNumber, supplier, prescribingVet, ...rest } =
     details
   const firstDay = dayIn(item.at) ?? ''
-  const byDuration =
-    rest.duration && isWhen(firstDay) ? shiftDay(firstDay, rest.duration - 1) : null
+  const days = duration.safeParse(rest.duration).data
+  const byDuration = days && isWhen(firstDay) ? shiftDay(firstDay, days - 1) : null
   add(account, 'event', withRest(item, rest), {
     kind: 'treatment',
     product,
