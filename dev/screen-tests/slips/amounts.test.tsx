@@ -107,7 +107,7 @@ it('gives a queen who came last June no later year', async () => {
 it('asks before it takes a wash of 330 mites in 3000 bees', async () => {
   const { phone, hive } = await phoneWithHive()
   await launch(phone, `/wash/new?hiveId=${hive.id}`)
-  await tap(/^Mites found: /)
+  await tap('Mites found: Not set')
   await type('Or type the number', '330')
   await tap('Close')
   await type('Bees', '3000')
