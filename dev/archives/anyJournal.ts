@@ -73,7 +73,8 @@ const event = fc.oneof(
 const colony = fc.record({
   apiary: fc.record({ name: text, notes: text }),
   hive: fc.record({
-    name: text,
+    // An import reads a lone ditto mark as the hive of the row above.
+    name: text.map((name) => (name === '"' ? '"a' : name)),
     type: oneOf(records.HIVE_TYPES),
     origin: oneOf(records.HIVE_ORIGINS),
     status: oneOf(['active', 'dead', 'sold', 'merged'] as const),

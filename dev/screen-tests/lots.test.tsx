@@ -34,6 +34,7 @@ it('takes three unequal harvests through a lot to the honey book and the season'
   await tap('Honey book')
   await expectShown('Honey from 3 hives waits to be weighed.')
   await tap('New lot')
+  for (const control of [/^Honey in this lot/, /^H3.*30 kg/, 'Done']) await tap(control)
   await type('Weight', '90')
   await type('Water content', '19')
   await tap('Save')
@@ -90,9 +91,9 @@ it('asks before honey is taken during a treatment, and keeps it marked', async (
 
   for (const control of ['Add event', 'Harvest', /Weigh it later/, 'Supers: one more', 'Save'])
     await tap(control)
-  await tap('Save anyway')
 
   await expectShown('During treatment or withdrawal')
+  expect(phone.dialogs.asked[0].message).toMatch(/^H1 is under treatment or withdrawal/)
 })
 
 it('does not rank a total that was shared evenly as if it were weighed', async () => {
