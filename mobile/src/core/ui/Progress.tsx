@@ -15,14 +15,21 @@ export function useProgress(): [fraction: number, report: (fraction: number) => 
   return [fraction, report]
 }
 
-export function Progress({ label, fraction }: { label: string; fraction: number }): ReactNode {
+interface Props {
+  label: string
+  fraction: number
+  /** A meter shows a level, where no work is under way. */
+  role?: 'progressbar' | 'meter'
+}
+
+export function Progress({ label, fraction, role = 'progressbar' }: Props): ReactNode {
   const colors = useColors()
   const percent = Math.round(fraction * 100)
   const bar = { height: space.s, borderRadius: corner.pill }
   return (
     <Column
       accessible
-      role="progressbar"
+      role={role}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

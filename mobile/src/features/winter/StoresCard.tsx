@@ -20,7 +20,9 @@ interface Props {
 export function StoresCard({ title, winter, hemisphere }: Props): ReactNode {
   const t = useText()
   const say = useWording(hemisphere)
-  const { hive, stores, targetKg, shortKg } = winter
+  const { hive, stores, targetKg, shortKg, hasSupers } = winter
+  // Supers may yet come off, so a weight that includes them gives no comfort.
+  const countsSupers = hasSupers && isEstimate(stores) && stores.basis === 'weightKg'
   return (
     <Card onPress={() => router.navigate(routes.hiveStores(hive.id))}>
       <Row justify="space-between">
@@ -31,12 +33,13 @@ export function StoresCard({ title, winter, hemisphere }: Props): ReactNode {
         <>
           <Row>
             <Progress
+              role="meter"
               label={say.amount(stores, targetKg)}
               fraction={shortKg > 0 ? stores.kg / targetKg : 1}
             />
           </Row>
-          <Text kind="strong" tone={shortKg > 0 ? 'attention' : 'good'}>
-            {shortKg > 0 ? say.shortfall(shortKg) : t('enough')}
+          <Text kind="strong" tone={shortKg > 0 || countsSupers ? 'attention' : 'good'}>
+            {shortKg > 0 ? say.shortfall(shortKg) : t(countsSupers ? 'enoughWithSupers' : 'enough')}
           </Text>
         </>
       )}

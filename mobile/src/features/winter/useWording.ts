@@ -13,7 +13,7 @@ import type { WinterStores } from './queries'
 import { useText } from './useText'
 
 export interface Wording {
-  /** "About 14 kg of 20 kg" */
+  /** "About 14 kg · target 20 kg" */
   amount(stores: Stores, targetKg: number): string
   /** "6 kg short, about 7 L of 2:1 syrup" */
   shortfall(shortKg: number): string

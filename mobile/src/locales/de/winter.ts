@@ -2,7 +2,6 @@ import type { Phrases } from '../phrases'
 
 export const winter: Phrases['winter'] = {
   title: 'Wintervorrat',
-  about: 'Etwa %{weight} von %{target}',
   short: 'Es fehlen %{weight}, etwa %{feed}',
   syrup: '%{volume} Sirup 2:1',
   fondant: '%{weight} Futterteig',
@@ -67,4 +66,6 @@ export const winter: Phrases['winter'] = {
     start: 'Winterruhe beginnen',
     decline: 'Diesen Winter nicht',
   },
+  about: 'Etwa %{weight} · Ziel %{target}',
+  enoughWithSupers: 'Am Ziel, aber mit Honigräumen. Ohne sie neu wiegen.',
 }

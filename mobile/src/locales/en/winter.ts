@@ -1,6 +1,5 @@
 export const winter = {
   title: 'Winter stores',
-  about: 'About %{weight} of %{target}',
   short: '%{weight} short, about %{feed}',
   syrup: '%{volume} of 2:1 syrup',
   fondant: '%{weight} of fondant',
@@ -63,4 +62,6 @@ export const winter = {
     start: 'Start winter rest',
     decline: 'Not this winter',
   },
+  about: 'About %{weight} · target %{target}',
+  enoughWithSupers: 'At target with its supers on. Weigh again once they are off.',
 }

@@ -2,7 +2,6 @@ import type { Phrases } from '../phrases'
 
 export const winter: Phrases['winter'] = {
   title: 'Reservas de invierno',
-  about: 'Unos %{weight} de %{target}',
   short: 'Faltan %{weight}, unos %{feed}',
   syrup: '%{volume} de jarabe 2:1',
   fondant: '%{weight} de fondant',
@@ -65,4 +64,6 @@ export const winter: Phrases['winter'] = {
     start: 'Empezar la invernada',
     decline: 'Este invierno no',
   },
+  about: 'Unos %{weight} · objetivo %{target}',
+  enoughWithSupers: 'En el objetivo con sus alzas. Vuelve a pesar sin ellas.',
 }

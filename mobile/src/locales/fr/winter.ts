@@ -2,7 +2,6 @@ import type { Phrases } from '../phrases'
 
 export const winter: Phrases['winter'] = {
   title: 'Réserves d’hiver',
-  about: 'Environ %{weight} sur %{target}',
   short: 'Il manque %{weight}, environ %{feed}',
   syrup: '%{volume} de sirop 2:1',
   fondant: '%{weight} de candi',
@@ -66,4 +65,6 @@ export const winter: Phrases['winter'] = {
     start: 'Commencer l’hivernage',
     decline: 'Pas cet hiver',
   },
+  about: 'Environ %{weight} · objectif %{target}',
+  enoughWithSupers: 'À l’objectif avec ses hausses. Repeser sans elles.',
 }
