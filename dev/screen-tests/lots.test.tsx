@@ -34,7 +34,7 @@ it('takes three unequal harvests through a lot to the honey book and the season'
   await tap('Honey book')
   await expectShown('Honey from 3 hives waits to be weighed.')
   await tap('New lot')
-  for (const control of [/^Honey in this lot/, /^H3.*30 kg/, 'Done']) await tap(control)
+  for (const control of [/^Honey in this lot/, '30 kg', 'Done']) await tap(control)
   await type('Weight', '90')
   await type('Water content', '19')
   await tap('Save')
