@@ -6,7 +6,6 @@ import type { RecordType } from '@broodbook/domain/records'
 import { restrictsHarvestOn } from '@broodbook/domain/treatments'
 import { and, desc, eq, getTableColumns, gte, isNull, or } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
-import { orderBy } from 'es-toolkit/array/orderBy'
 import { omit } from 'es-toolkit/object/omit'
 import { readBoxSteps } from '@/core/data'
 import {
