@@ -76,6 +76,12 @@ it('adds no weighing for a row that came in as an inspection before', async () =
   expect(await importFile(journal, file)).toBe(0)
 })
 
+it('takes no name for a ditto mark in one of the app’s own sheets', async () => {
+  const { rows } = await read('Apiary,Hive,Date,Supers added\nMoor,Same,2025-05-01,1')
+
+  expect(rows).toMatchObject([{ hive: 'Same' }])
+})
+
 it('asks how long the boards were in', async () => {
   expect((await readOne('Mite drop', '42')).asked).toEqual([
     'For how many days were the boards in?',

@@ -10,6 +10,7 @@ import {
   columnsOf,
   isDate,
   isNumber,
+  isOfHives,
   SHEET_KINDS,
   sheetPhrases,
   wordsIn,
@@ -53,8 +54,16 @@ function fitting(column: Column): fc.Arbitrary<Cell> {
   return isNumber(column) ? number.map(asCell) : isDate(column) ? day.map(asCell) : odd
 }
 
+/** The column by which a row's records are found again. */
+function firstColumnOf(kind: SheetKind): Column {
+  if (kind === 'honeyLots') return 'lotNumber'
+  return isOfHives(kind) ? 'hive' : 'apiary'
+}
+
 function anyTable(kind: SheetKind) {
-  const known = columnsOf(kind).filter((column) => !WORKED_IN.includes(column))
+  const known = columnsOf(kind).filter(
+    (column) => ![...WORKED_IN, firstColumnOf(kind)].includes(column),
+  )
   return fc.shuffledSubarray(known).chain((columns) => {
     const empty = fc.constant<Cell>({ text: '' })
     const cells = columns.map((column) => fc.oneof(fitting(column), fitting(column), odd, empty))
@@ -78,13 +87,14 @@ async function previewAnswered(file: string | Uint8Array, answers: Answers): Pro
     : preview
 }
 
-/** All the fields of the records that are, or belong to, the hive or apiary of this name. */
+/** All the fields of the records that are, or belong to, the hive, apiary or lot of this name. */
 function fieldsAt(name: string, journal: WholeJournal): [string, unknown][] {
   const places = placesIn(journal)
   const records = Object.values(journal)
     .flat()
     .filter(({ id }) => Object.values(places.get(id) ?? {}).includes(name))
-  return records.flatMap((record) => Object.entries(record))
+  const lots = journal.honeyLot.filter(({ lotNumber }) => lotNumber === name)
+  return [...records, ...lots].flatMap((record) => Object.entries(record))
 }
 
 function hasReached(
@@ -110,7 +120,7 @@ it('brings every filled cell to its field, to a note under its header, or to a l
     async ({ kind, columns, rows }, asWorkbook) => {
       const titles = columns.map((column) => sheetPhrases.en(`column.${column}`))
       const grid = [
-        [kind === 'apiaries' ? 'Apiary' : 'Hive', 'When', ...titles, 'Weather'],
+        [sheetPhrases.en(`column.${firstColumnOf(kind)}`), 'When', ...titles, 'Weather'],
         ...rows.map(({ date, cells }, index) => [
           `H${index}`,
           date,
