@@ -28,6 +28,8 @@ export interface Packing extends CsvOptions {
 }
 
 const CAVEAT_FILE = 'README.txt'
+/** Each report waits for the screen to be drawn. */
+const BETWEEN_REPORTS_MS = 100
 
 /** Streams a zip into `file`, holding one photo or one piece of text at a time. */
 export async function writeArchive(
@@ -39,10 +41,13 @@ export async function writeArchive(
   const pathOf = (sheet: SheetName): string => `${sheetPhrases[locale](`sheet.${sheet}`)}.csv`
   const steps = 1 + SHEET_NAMES.length + readings.length + photoKeys.length
   let done = 0
+  let reportedAt = Date.now()
 
   async function write(path: string, content: string | Uint8Array): Promise<void> {
     zip.append(path, typeof content === 'string' ? strToU8(content) : content)
+    if (Date.now() - reportedAt < BETWEEN_REPORTS_MS) return
     await onProgress?.(done / steps)
+    reportedAt = Date.now()
   }
 
   async function step(path: string, pieces: Iterable<string | Uint8Array>): Promise<void> {
