@@ -1,5 +1,11 @@
 import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
-import { factsOf, fromSummary, lookUp, scopeOf, toSummary } from '@broodbook/domain/assistant'
+import {
+  answerQuery,
+  factsOf,
+  fromSummary,
+  toSummary,
+  type Query,
+} from '@broodbook/domain/assistant'
 import { ATTENTION_REASONS, type AttentionReason } from '@broodbook/domain/hives'
 import { terms } from '@broodbook/domain/language'
 import type { StepWording } from '@broodbook/domain/raising'
@@ -9,6 +15,7 @@ import { expect } from 'vitest'
 import { readHiveSummaries, withAttention, type HiveView } from '@/core/data'
 import { hives, type Journal } from '@/core/journal'
 import { readExtract } from '@/features/assistant/readExtract'
+import { askPhone } from '../testing/askPhone'
 import { adder, emptyJournal, type Add } from '../testing/journal'
 import { localTime, type Given } from '../testing/records'
 
@@ -49,10 +56,12 @@ export async function aColony(
 
   async function reasonsOn(day: string): Promise<AttentionReason[]> {
     const now = new Date(on(day))
-    const sent = await journal.read((db) => readExtract(db, '', now))
-    const extract = fromSummary(toSummary({ ...sent, weights: [] }))
-    const facts = factsOf(extract, scopeOf('H1', extract.records), { ...preferences, now })
-    const { text } = lookUp(facts, { name: 'attention' })
+    const query: Query = { measure: 'attention', operation: 'with', hiveIds: [hive.id] }
+    const sent = fromSummary(
+      toSummary(await journal.read((db) => readExtract(db, () => query, now))),
+    )
+    const { text } = answerQuery(factsOf(sent, query, { ...preferences, now }), query)
+    expect(await askPhone(journal, query, now, preferences)).toBe(text)
     const { reasons } = await viewOn(day)
     expect(ATTENTION_REASONS.filter((one) => text.includes(terms.en(`attention.${one}`)))).toEqual(
       reasons,

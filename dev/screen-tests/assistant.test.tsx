@@ -91,7 +91,7 @@ it('still offers Retry for a failed question after a later one is answered', asy
   await ask('Is H1 gentle?')
   await tap('Mites')
 
-  await expectShown(/I found no mite count/)
+  await expectShown(/^Mites · latest/)
   await expectShown('The server has a problem. Try again in a moment.')
   await expectShown('Retry')
 })
@@ -113,7 +113,7 @@ it('folds a long answer until it is asked for', async () => {
   await expectShown('H5: Queenless')
   await expectGone('H30: Queenless')
 
-  await tap('25 more')
+  await tap('20 more')
 
   await expectShown('H30: Queenless')
 })

@@ -1,21 +1,9 @@
-import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
-import {
-  assistantRequest,
-  factsOf,
-  fromSummary,
-  lookUp,
-  scopeOf,
-  SUMMARY_DAYS,
-  toSummary,
-  type Lookup,
-} from '@broodbook/domain/assistant'
+import type { Query } from '@broodbook/domain/assistant'
 import type { Device, Weighing } from '@broodbook/domain/devices'
-import { subDays } from 'date-fns'
 import type { Journal } from '@/core/journal'
-import { readExtract } from '@/features/assistant/readExtract'
-import { readDailyWeights } from '@/features/devices/dailyWeights'
 import { putDevices, saveReadings } from '@/features/devices/store'
 import { aDevice } from '../memoryServer/devices'
+import { askPhone } from './askPhone'
 import { adder, emptyJournal } from './journal'
 
 export interface HiveOnScale {
@@ -23,8 +11,8 @@ export interface HiveOnScale {
   hiveId: string
   /** Stores readings as a poll does. */
   receive(means: (Weighing & { minutes: number })[]): Promise<void>
-  /** The assistant's answer, from the summary as it reaches the server. */
-  ask(lookup: Lookup, now: Date): Promise<string>
+  /** The assistant's answer. */
+  ask(query: Query, now: Date): Promise<string>
 }
 
 /** A phone's journal with H1 on a scale. */
@@ -50,14 +38,6 @@ export async function hiveOnScale(given: Partial<Device> = {}, lat = 52): Promis
       const period = { from: means[0]?.at ?? '', to: means.at(-1)?.at ?? '' }
       return journal.write(({ db }) => saveReadings(db, scale.id, period, rows))
     },
-    async ask(lookup, now) {
-      const records = await journal.read((db) => readExtract(db, '', now))
-      const weights = await readDailyWeights(journal, subDays(now, SUMMARY_DAYS), new Set([hiveId]))
-      const extract = fromSummary(
-        assistantRequest.shape.summary.parse(toSummary({ ...records, weights })),
-      )
-      const keeper = { ...DEFAULT_PREFERENCES, now }
-      return lookUp(factsOf(extract, scopeOf('', extract.records), keeper), lookup).text
-    },
+    ask: (query, now) => askPhone(journal, query, now),
   }
 }

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core'
 import { fill, shown, tap } from '../../browser/device'
+import { demoId } from '../../demo/entry'
 import type { Scene } from '../scene'
 
 const path = '/assistant'
@@ -14,20 +15,18 @@ async function ask(page: Page, question: string): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'assistant', path },
   {
-    name: 'assistant-answer',
-    path,
+    name: 'assistant-hive',
+    path: `/hive/${demoId('H2')}`,
     async prepare(page) {
-      await tap(page, /^(Which hives need attention\?|Attention)$/)
-      await shown(page, 'These need attention:').waitFor()
+      await tap(page, 'Ask about this hive')
+      await tap(page, 'How is H2 doing?')
+      await shown(page, 'H2 — Overview').waitFor()
     },
   },
-  {
-    name: 'assistant-typed',
-    path,
-    prepare: (page) => ask(page, 'Where was the queen not seen in the last 2 visits?'),
-  },
   { name: 'assistant-long', path, prepare: (page) => ask(page, 'How much did I harvest?') },
-  { name: 'assistant-unsure', path, prepare: (page) => ask(page, 'Will it rain on Saturday?') },
+  { name: 'assistant-weather', path, prepare: (page) => ask(page, 'Will it rain tomorrow?') },
+  { name: 'assistant-unsure', path, prepare: (page) => ask(page, 'Eggs and mites in H1?') },
+  { name: 'assistant-which', path, prepare: (page) => ask(page, 'When did I feed this hive?') },
   {
     name: 'assistant-offline',
     path,

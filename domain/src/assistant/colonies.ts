@@ -6,12 +6,15 @@ import { partition } from 'es-toolkit/array/partition'
 import { dayOf } from '../dates'
 import type { WeightDrop } from '../devices'
 import { hiveStatus, isLiving, isRestock, nameKey, sortByName } from '../hives'
+import { portionsOf, type Portion } from '../honey'
 import type { Plan } from '../raising'
 import type {
   Apiary,
+  BoxChange,
   Hive,
   HiveEvent,
   HiveWeighing,
+  HoneyTake,
   Inspection,
   MiteWash,
   Queen,
@@ -20,8 +23,8 @@ import type {
   VarroaCount,
 } from '../records'
 import type { Hemisphere } from '../season'
-import type { DailyWeight } from './contract'
 import type { Extract } from './extract'
+import type { DailyWeight } from './summary'
 
 /** A hive with its shown status and its records, newest first. */
 export interface Colony extends Hive {
@@ -43,6 +46,9 @@ export interface Colony extends Hive {
   plan: Plan | null
   plannedSplitAt: string | null
   weighings: HiveWeighing[]
+  boxChanges: BoxChange[]
+  takes: HoneyTake[]
+  portions: Portion[]
   hemisphere: Hemisphere
   weights: DailyWeight[]
   suspectedSwarm: WeightDrop | null
@@ -54,8 +60,22 @@ function byHive<T extends { hiveId: string; at: string; id?: string }>(
   return groupBy(orderBy(all, ['at', 'id'], ['desc', 'desc']), ({ hiveId }) => hiveId)
 }
 
+/** Release 1.0 knows no takes and no lots, so its harvests are all of its honey. */
+function harvestsIn(events: HiveEvent[], timeZone?: string): Portion[] {
+  const harvests = events.filter(({ kind }) => kind === 'harvest')
+  return portionsOf(
+    harvests.map((one) => ({
+      ...one,
+      type: 'event',
+      supersTaken: null,
+      day: dayOf(one.at, timeZone),
+    })),
+    [],
+  )
+}
+
 export function coloniesOf(
-  { records, weights, suspectedSwarms = [], southernApiaryIds = [] }: Extract,
+  { records, weights, suspectedSwarms = [], southernApiaryIds = [], onPhone }: Extract,
   timeZone?: string,
 ): Colony[] {
   const apiaries = keyBy(records.apiary, ({ id }) => id)
@@ -72,6 +92,9 @@ export function coloniesOf(
   const isPlannedSplit = ({ change, actId }: HiveEvent): boolean =>
     change === 'split' && actId !== null && plannedActs.has(actId)
   const weighingsOf = byHive(records.weighing)
+  const boxChangesOf = byHive(records.boxChange)
+  const takesOf = byHive(records.honeyTake)
+  const honeyOf = byHive(onPhone?.portions ?? harvestsIn(records.event, timeZone))
   const weightsOf = byHive(weights)
   const swarmsOf = byHive(suspectedSwarms)
   const namesakes = countBy(records.hive, ({ name }) => nameKey(name))
@@ -104,6 +127,9 @@ export function coloniesOf(
       plan: plan ? { ...plan, tasks: tasksOfPlan[plan.id] ?? [] } : null,
       plannedSplitAt: eventsOf[hive.id]?.find(isPlannedSplit)?.at ?? null,
       weighings: weighingsOf[hive.id]?.filter(isPresent) ?? [],
+      boxChanges: boxChangesOf[hive.id] ?? [],
+      takes: takesOf[hive.id] ?? [],
+      portions: honeyOf[hive.id] ?? [],
       hemisphere: southernApiaryIds.includes(hive.apiaryId) ? 'south' : 'north',
       weights: weightsOf[hive.id] ?? [],
       suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,

@@ -1,6 +1,9 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { journalOf, type AnyRecord, type WholeJournal } from '../archive'
+import type { Figure, Figures } from '../figures'
+import type { Life } from '../hives'
+import type { Portion } from '../honey'
 import {
   descriptionOf,
   field,
@@ -12,11 +15,32 @@ import {
   type RecordType,
 } from '../records'
 import { isDeletion, syncedRecord } from '../sync'
-import type { Summary } from './contract'
+import type { Summary } from './summary'
+
+/** An apiary's days as its weather panel words them. */
+export interface WordedForecast {
+  days: { day: string; verdict: string }[]
+  /** That it is old, or why there is none. */
+  remark?: string
+}
+
+/** What the screens' own queries have worked out, by hive or apiary id. It is never sent. */
+export interface OnPhone {
+  /** The first day whose records were read, if that is more than a year back. */
+  since?: string
+  figures?: Map<string, Figures>
+  lives?: Map<string, Life[]>
+  portions?: Portion[]
+  tempC?: Map<string, Figure>
+  humidityPct?: Map<string, Figure>
+  emptyScales?: Set<string | null>
+  forecasts?: Map<string, WordedForecast>
+}
 
 /** The part of a journal that one question is answered from. It travels as a `Summary`. */
 export interface Extract extends Omit<Summary, 'records'> {
   records: WholeJournal
+  onPhone?: OnPhone
 }
 
 function sentFields(type: RecordType): Set<string> {
@@ -28,7 +52,7 @@ function sentFields(type: RecordType): Set<string> {
   return new Set(fieldNames(type).filter((name) => !kept.includes(name)))
 }
 
-export function toSummary({ records, ...rest }: Extract): Summary {
+export function toSummary({ records, ...rest }: Omit<Extract, 'onPhone'>): Summary {
   return {
     ...rest,
     records: RECORD_TYPES.flatMap((type) => {

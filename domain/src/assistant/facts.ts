@@ -1,28 +1,35 @@
 import { sortBy } from 'es-toolkit/array/sortBy'
+import { memoize } from 'es-toolkit/function/memoize'
 import type { Preferences } from '../accounts'
 import { dayOf, shiftDay } from '../dates'
 import { isLiving } from '../hives'
 import { formatsFor, terms, type Formats, type Terms } from '../language'
-import type { Task } from '../records'
+import type { Apiary, Task } from '../records'
 import { coloniesOf, type Colony } from './colonies'
-import { SUMMARY_DAYS, type LeftOut } from './contract'
-import type { Extract } from './extract'
-import { assistantPhrases } from './phrases'
+import type { Extract, OnPhone } from './extract'
+import { assistantPhrases, measureNames } from './phrases'
 import { isEverywhere, type Scope } from './scope'
+import { SUMMARY_DAYS, type LeftOut } from './summary'
 
 export interface Keeper extends Preferences {
   now: Date
   timeZone?: string
 }
 
-/** All that a lookup may know, and the keeper's language to say it in. */
+/** A task, with the name of its hive or apiary. */
+export type LabelledTask = Task & { label: string }
+
+/** All that a measure may know, and the keeper's language to say it in. */
 export interface Facts {
   /** The hives asked about, whatever became of them. */
   colonies: Colony[]
   /** Those that are living, or that the question names. */
   current: Colony[]
-  /** Soonest first, each with the name of its hive or apiary. */
-  openTasks: (Task & { label: string })[]
+  apiaries: Apiary[]
+  /** Soonest first. */
+  openTasks: LabelledTask[]
+  doneTasks: LabelledTask[]
+  onPhone: OnPhone
   /** The hives and apiaries that the question names. */
   named: string[]
   today: string
@@ -31,48 +38,68 @@ export interface Facts {
   leftOut: LeftOut | null
   keeper: Keeper
   t: typeof assistantPhrases.en
+  measureName: typeof measureNames.en
   term: Terms
   formats: Formats
 }
 
-function openTasksOf(tasks: Task[], places: { id: string; label: string }[]): Facts['openTasks'] {
+function tasksOf(
+  tasks: Task[],
+  places: { id: string; label: string }[],
+): Pick<Facts, 'openTasks' | 'doneTasks'> {
   const labels = new Map<string | null, string>(places.map(({ id, label }) => [id, label]))
-  const undone = tasks.filter(({ doneAt }) => doneAt === null)
-  const undoneIds = new Set<string | null>(undone.map(({ id }) => id))
-  return sortBy(undone, ['dueAt']).flatMap((task) => {
+  const labelled = sortBy(tasks, ['dueAt']).flatMap((task) => {
     const label = labels.get(task.hiveId ?? task.apiaryId)
-    // A repeat stays hidden while the task before it is open.
-    return label && !undoneIds.has(task.previousTaskId) ? { ...task, label } : []
+    return label ? { ...task, label } : []
   })
+  const undoneIds = new Set<string | null>(
+    tasks.filter(({ doneAt }) => !doneAt).map(({ id }) => id),
+  )
+  return {
+    // A repeat stays hidden while the task before it is open.
+    openTasks: labelled.filter((task) => !task.doneAt && !undoneIds.has(task.previousTaskId)),
+    doneTasks: labelled.filter(({ doneAt }) => doneAt),
+  }
 }
 
-function knownFrom(today: string, leftOut: LeftOut | null): string {
-  const start = shiftDay(today, -SUMMARY_DAYS)
+function knownFrom(today: string, { leftOut, onPhone }: Extract): string {
+  const start = onPhone?.since ?? shiftDay(today, -SUMMARY_DAYS)
   return leftOut?.through && leftOut.through >= start ? shiftDay(leftOut.through, 1) : start
 }
 
-export function factsOf(extract: Extract, scope: Scope, keeper: Keeper): Facts {
+export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper): Facts {
+  const { hiveIds = [], apiaryIds = [] } = scope
+  const term = terms[keeper.locale]
   const everywhere = isEverywhere(scope)
-  const isNamed = ({ id }: Colony): boolean => scope.hiveIds.includes(id)
-  const covers = (apiaryId: string): boolean => everywhere || scope.apiaryIds.includes(apiaryId)
-  const colonies = coloniesOf(extract, keeper.timeZone).filter(
-    (hive) => isNamed(hive) || covers(hive.apiaryId),
-  )
-  const apiaries = extract.records.apiary
-    .filter(({ id }) => covers(id))
-    .map(({ id, name }) => ({ id, label: name }))
+  const isNamed = ({ id }: Colony): boolean => hiveIds.includes(id)
+  const covers = (apiaryId: string): boolean => everywhere || apiaryIds.includes(apiaryId)
+  // Wherever a colony that is gone is named, its label says so.
+  const labelled = (hive: Colony): Colony =>
+    isLiving(hive.status)
+      ? hive
+      : { ...hive, label: `${hive.label} (${term(`hiveStatus.${hive.status}`)})` }
+  const colonies = coloniesOf(extract, keeper.timeZone)
+    .filter((hive) => isNamed(hive) || covers(hive.apiaryId))
+    .map(labelled)
+  const apiaries = extract.records.apiary.filter(({ id }) => covers(id))
+  const yards = apiaries.map(({ id, name }) => ({ id, label: name }))
   const today = dayOf(keeper.now, keeper.timeZone)
+  const formats = formatsFor(keeper)
   return {
     colonies,
     current: colonies.filter((hive) => isLiving(hive.status) || isNamed(hive)),
-    openTasks: openTasksOf(extract.records.task, [...colonies, ...apiaries]),
-    named: everywhere ? [] : [...colonies.filter(isNamed), ...apiaries].map(({ label }) => label),
+    apiaries,
+    ...tasksOf(extract.records.task, [...colonies, ...yards]),
+    onPhone: extract.onPhone ?? {},
+    named: everywhere ? [] : [...colonies.filter(isNamed), ...yards].map(({ label }) => label),
     today,
-    knownFrom: knownFrom(today, extract.leftOut),
+    knownFrom: knownFrom(today, extract),
     leftOut: extract.leftOut,
     keeper,
     t: assistantPhrases[keeper.locale],
-    term: terms[keeper.locale],
-    formats: formatsFor(keeper),
+    measureName: measureNames[keeper.locale],
+    term,
+    // Work on a whole apiary gives many records one date.
+    formats: { ...formats, date: memoize(formats.date) },
   }
 }

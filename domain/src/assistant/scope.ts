@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
 import { sameName } from '../hives'
 import { PHRASES } from '../locales'
 import type { Apiary, Hive } from '../records'
@@ -22,11 +23,13 @@ const QUESTION_WORDS = Object.values(PHRASES).map(({ questionWords }) => questio
 /** "Hive" and "apiary", in every language. */
 export const PLACE_WORDS = QUESTION_WORDS.flatMap(({ places }) => wordsOf(places))
 
-export function isEverywhere({ hiveIds, apiaryIds }: Scope): boolean {
+export function isEverywhere({ hiveIds = [], apiaryIds = [] }: Partial<Scope>): boolean {
   return hiveIds.length + apiaryIds.length === 0
 }
 
 const AND_WORDS = QUESTION_WORDS.flatMap(({ and }) => wordsOf(and))
+/** A number before one of these is an amount, and no name. */
+export const UNIT_WORDS = QUESTION_WORDS.flatMap(({ units }) => wordsOf(units))
 const TERSE_NAME = /^(\d+|.)$/
 
 /** "2" and "A" are names in "hives 1 and 2" and "hive A", but not in "the last 2" or "a queen". */
@@ -43,6 +46,24 @@ function nameAt(words: string[], start: number, names: string[][]): string[] | u
       name.every((word, offset) => words[start + offset] === word) &&
       (!TERSE_NAME.test(name.join(' ')) || isIntroduced(words, start)),
   )
+}
+
+/** Keepers also call H3 "hive 3" and "H 3". */
+function withFullNames(words: string[], { hive }: Places): string[] {
+  const names = new Set(hive.map(({ name }) => wordsOf(name).join(' ')))
+  const byNumber = groupBy([...names], (name) => /^\p{L}{1,2} ?0*(\d+)$/u.exec(name)?.[1] ?? '')
+  const isSpacedName = (index: number): boolean =>
+    /^\d/.test(words[index + 1] ?? '') &&
+    names.has(`${words[index]}${words[index + 1]}`) &&
+    !UNIT_WORDS.includes(words[index + 2] ?? '')
+  return words.flatMap((word, index) => {
+    if (isSpacedName(index)) return []
+    if (isSpacedName(index - 1)) return `${words[index - 1]}${word}`
+    if (!/^\d+$/.test(word) || names.has(word) || UNIT_WORDS.includes(words[index + 1] ?? ''))
+      return word
+    const [name, another] = byNumber[word] ?? []
+    return name && !another && isIntroduced(words, index) ? name.split(' ') : word
+  })
 }
 
 function takeNames(words: string[], places: Places): { names: string[]; otherWords: string[] } {
@@ -66,7 +87,7 @@ export function scopeOf(question: string, places: Places): Scope {
   // A suggested question is about all hives, even for a keeper who calls one "Swarm".
   if (suggestionFor(question)) return { hiveIds: [], apiaryIds: [], otherWords: words }
 
-  const { names, otherWords } = takeNames(words, places)
+  const { names, otherWords } = takeNames(withFullNames(words, places), places)
   const isNamed = ({ name }: { name: string }): boolean => names.includes(wordsOf(name).join(' '))
   const hives = places.hive.filter(isNamed)
   const apiaryIds = places.apiary.filter(isNamed).map(({ id }) => id)

@@ -18,6 +18,8 @@ export const chatMessageFields = z.object({
   at: instant,
   /** What was looked up for an answer, and what was left out. */
   basis: optional(text(LIMITS.note)),
+  /** How an answer's question was read, as JSON, so that an older app can hold a newer query. */
+  reading: optional(ofKind(undefined, text(MAX_MESSAGE_LENGTH))),
 })
 
 export const chatMessageDescription = {

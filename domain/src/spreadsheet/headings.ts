@@ -137,6 +137,7 @@ type NotShown =
   | 'previousTaskId'
   | 'citations'
   | 'basis'
+  | 'reading'
   | 'actId'
   | 'importId'
   | 'endActId'

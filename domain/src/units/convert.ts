@@ -16,6 +16,10 @@ export function fromKg(kg: number, unit: WeightUnit): number {
   return kg / KG_PER[unit]
 }
 
+export function toCelsius(degrees: number, unit: TemperatureUnit): number {
+  return unit === 'F' ? ((degrees - 32) * 5) / 9 : degrees
+}
+
 export function fromCelsius(celsius: number, unit: TemperatureUnit): number {
   return unit === 'C' ? celsius : celsius * 1.8 + 32
 }

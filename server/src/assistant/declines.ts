@@ -1,16 +1,49 @@
-import { BULLET, SUGGESTIONS, type Answer, type Facts } from '@broodbook/domain/assistant'
+import {
+  BULLET,
+  factsOf,
+  suggestedQuery,
+  SUGGESTIONS,
+  titleOf,
+  type Answer,
+  type Facts,
+  type Query,
+  type Reading,
+} from '@broodbook/domain/assistant'
+import { uniqBy } from 'es-toolkit'
+import type { Asked } from './asked'
 
-const OFFERED = SUGGESTIONS.slice(0, 4)
+const OFFERS = 4
 
-export function decline({ t }: Facts, text: string): Answer {
-  return { text, citations: [], basis: t('basis.nothing') }
+export function decline({ t }: Facts, text: string, reading?: Partial<Reading>): Answer {
+  return {
+    text,
+    citations: [],
+    basis: t('basis.nothing'),
+    reading: { query: null, offers: [], next: null, ...reading },
+  }
 }
 
-export function declineWithSuggestions(facts: Facts, reason: 'unclear' | 'advice'): Answer {
-  const offers = OFFERED.map((name) => BULLET + facts.t(`${name}.ask`))
-  return decline(facts, [facts.t(`decline.${reason}`), ...offers].join('\n'))
+/** Release 1.0 makes buttons only of suggested questions, so there is always one among them. */
+export function declineWithOffers(
+  { extract, facts }: Asked,
+  reason: 'unclear' | 'advice' | 'notSent',
+  nearest: Query[] = [],
+): Answer {
+  const { t, today, keeper } = facts
+  const near = nearest
+    .slice(0, OFFERS - 1)
+    .map((query) => ({ query, label: titleOf(factsOf(extract, query, keeper), query) }))
+  const usual = SUGGESTIONS.map((name) => ({
+    query: suggestedQuery(name, today),
+    label: t(`ask.${name}`),
+  }))
+  const offers = uniqBy([...near, ...usual], ({ query }) => query.measure).slice(0, OFFERS)
+  const lines = offers.map(({ label }) => BULLET + label)
+  return decline(facts, [t(`decline.${reason}`), ...lines].join('\n'), { offers })
 }
 
 export function declineName(facts: Facts, name: string): Answer {
-  return decline(facts, facts.t('decline.unknownName', { name }))
+  const everyHive: Query = { measure: 'hives', operation: 'with' }
+  const offers = [{ query: everyHive, label: facts.measureName('hives.name') }]
+  return decline(facts, facts.t('decline.unknownName', { name }), { offers })
 }

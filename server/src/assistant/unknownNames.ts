@@ -3,10 +3,15 @@ import {
   PLACE_WORDS,
   scopeOf,
   typedWords,
+  UNIT_WORDS,
   wordsOf,
   type Places,
 } from '@broodbook/domain/assistant'
-import { ONE_LETTER_WORDS } from './grammar'
+import { PHRASES } from '../locales'
+
+const ONE_LETTER_WORDS = Object.values(PHRASES).flatMap(({ grammar }) =>
+  typedWords(grammar.capitals),
+)
 
 /** A capital letter, or a number too short for a year. */
 const TERSE_NAME = /^(\d{1,3}|[A-Z])$/
@@ -26,7 +31,9 @@ export function unknownHive(text: string, places: Places): string | undefined {
     const [before = ''] = wordsOf(all[index - 1] ?? '')
     if (!otherWords.includes(word) || ONE_LETTER_WORDS.includes(typed)) return false
     if (series.has(seriesOf(word))) return !known.includes(word)
-    const isIntroduced = PLACE_WORDS.includes(before) && TERSE_NAME.test(typed)
+    const [after = ''] = wordsOf(all[index + 1] ?? '')
+    const isIntroduced =
+      PLACE_WORDS.includes(before) && !UNIT_WORDS.includes(after) && TERSE_NAME.test(typed)
     return isIntroduced && isEverywhere(scopeOf(`${before} ${word}`, places))
   })
 }

@@ -50,8 +50,19 @@ yard.add('event', {
 })
 yard.add('inspection', { hiveId: yard.h10, at: inDays(-2) })
 
-function plan(lookup: string, more = {}) {
-  return completion({ lookup, names: [], count: 0, from: '', to: '', words: [], ...more })
+function plan(measure: string, more = {}) {
+  return completion({
+    measure,
+    operation: 'whenLast',
+    amount: -1,
+    kind: '',
+    names: [],
+    count: 0,
+    from: '',
+    to: '',
+    words: [],
+    ...more,
+  })
 }
 
 function ask(script: Scripted[], question = 'Is H1 gentle?', { summary } = yard) {
@@ -65,15 +76,15 @@ function prompt(call: number) {
   return { rules, input }
 }
 
-it('lets the model pick the lookup, and answers by code', async () => {
-  const { data } = await ask([plan('lastVisit', { names: ['H1'] })])
+it('lets the model fill in the query, and answers by code', async () => {
+  const { data } = await ask([plan('inspection', { names: ['H1'] })])
 
-  expect(data.text).toMatch(/^H1 — The last inspection:/)
+  expect(data.text).toMatch(/^H1 — Inspections · the last time/)
   expect(data.citations).toEqual([{ recordType: 'inspection', recordId: visit }])
 })
 
 it('asks in the form that llama.cpp, Ollama and vLLM all read', async () => {
-  await ask([plan('lastVisit')])
+  await ask([plan('inspection')])
 
   expect(scripted.asked).toMatchObject([
     {
@@ -158,9 +169,9 @@ it('stays within the prompt budget, and says how many records the model saw', as
   expect(data.basis).toContain(`${prompt(1).input.match(/"ref"/g)?.length} of 300 records`)
 })
 
-it('does not run a lookup for a period that it would ignore', async () => {
+it('does not answer for today when the query is about the past', async () => {
   const { data } = await ask([
-    plan('lastVisit', { to: '2026-05-31' }),
+    plan('queenless', { to: '2026-05-31' }),
     completion({ text: '', refs: [] }),
   ])
 
@@ -168,15 +179,15 @@ it('does not run a lookup for a period that it would ignore', async () => {
 })
 
 it('says so when the model reads a name that no hive has', async () => {
-  const { data } = await ask([plan('lastVisit', { names: ['Rosemary'] })], 'How is Rosemary?')
+  const { data } = await ask([plan('inspection', { names: ['Rosemary'] })], 'How is Rosemary?')
 
   expect(data.text).toContain('no hive or apiary called “Rosemary”')
 })
 
 it.each<[string, Scripted]>([
-  ['cut-off JSON', completion('{"lookup":"lastVi', 'length')],
+  ['cut-off JSON', completion('{"measure":"inspe', 'length')],
   ['free text', completion('H1 is fine!')],
-  ['a lookup that does not exist', plan('deleteEverything')],
+  ['a measure that does not exist', plan('deleteEverything')],
   ['a 401', { status: 401, json: { error: 'Unauthorized' } }],
 ])('answers 502 when the model server gives %s', async (_fault, reply) => {
   expect(await ask([reply])).toMatchObject({ status: 502, data: { code: 'upstream_failed' } })

@@ -4,4 +4,6 @@ export const questionWords = {
   places: 'hive hives colony colonies apiary apiaries yard',
   /** Joins two names. */
   and: 'and',
+  /** What a number can count, so that it is not taken for a hive's. */
+  units: 'day days week weeks month months year years frames supers times kg lb mites',
 }

@@ -6,7 +6,7 @@ import { duringAssignment } from './scales'
 /** By hive id. `which` is a condition on a reading, its device and its assignment. */
 export async function readNewestReadings(
   db: Db,
-  measure: 'weightKg' | 'tempC',
+  measure: 'weightKg' | 'tempC' | 'humidityPct',
   which: SQL,
 ): Promise<Map<string, Figure>> {
   const newest = sql`(select ${readings.at} from ${readings}

@@ -7,12 +7,17 @@ import type { Href } from 'expo-router'
  */
 export const routes = {
   home: '/',
-  hives: (params?: { show: 'all' | 'attention' | 'flagged'; apiaryId?: string }): Href => ({
+  hives: (params?: {
+    show: 'all' | 'attention' | 'flagged' | 'these'
+    apiaryId?: string
+    hiveIds?: string
+  }): Href => ({
     pathname: '/hives',
     params,
   }),
   tasks: '/tasks',
   assistant: '/assistant',
+  askAbout: (hiveId: string): Href => ({ pathname: '/assistant', params: { hiveId } }),
   settings: '/settings',
 
   signIn: (email?: string): Href => ({ pathname: '/sign-in', params: { email } }),

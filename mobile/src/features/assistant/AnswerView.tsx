@@ -1,4 +1,4 @@
-import type { Suggestion } from '@broodbook/domain/assistant'
+import { MAX_LINES } from '@broodbook/domain/assistant'
 import type { ChatMessage } from '@broodbook/domain/records'
 import { useMemo, type ReactNode } from 'react'
 import { Card, Column, Row, Text } from '@/core/ui'
@@ -6,17 +6,22 @@ import { answerParts } from './answerParts'
 import { CitationRow } from './CitationRow'
 import type { CitedRecords } from './citedRecords'
 import { FirstFew } from './FirstFew'
+import { NextSteps } from './NextSteps'
 import { SuggestionList } from './Suggestions'
+import type { Asking } from './useAsking'
 
 interface Props {
   message: ChatMessage
   cited: CitedRecords
-  onPick(name: Suggestion): void
+  asking: Asking
 }
 
-export function AnswerView({ message, cited, onPick }: Props): ReactNode {
+export function AnswerView({ message, cited, asking }: Props): ReactNode {
   const { citations, basis } = message
-  const { opening, items, closing, offers } = useMemo(() => answerParts(message), [message])
+  const { opening, items, closing, suggested, reading } = useMemo(
+    () => answerParts(message),
+    [message],
+  )
   return (
     <Column>
       <Column gap="xs">
@@ -25,7 +30,7 @@ export function AnswerView({ message, cited, onPick }: Props): ReactNode {
         </Text>
         <FirstFew
           items={items}
-          atFirst={5}
+          atFirst={MAX_LINES}
           render={(item, index) => (
             <Row key={index} align="flex-start">
               <Text tone="inkQuiet" aria-hidden>
@@ -39,7 +44,8 @@ export function AnswerView({ message, cited, onPick }: Props): ReactNode {
         />
         {closing ? <Text tone="inkSoft">{closing}</Text> : null}
       </Column>
-      {offers.length > 0 && <SuggestionList names={offers} onPick={onPick} />}
+      {suggested.length > 0 && <SuggestionList names={suggested} onPick={asking.suggest} />}
+      {reading && <NextSteps reading={reading} asking={asking} />}
       {citations.length > 0 && (
         <Card flush>
           <FirstFew

@@ -2,11 +2,13 @@ import { keepPreviousData } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { useCommonText } from '@/core/i18n'
+import { findRecord } from '@/core/journal'
 import { useAccount, useJournalQuery } from '@/core/session'
 import { IconButton, Loaded, TabScreen, useAction, useConfirmDelete } from '@/core/ui'
-import type { WeightReader } from './answers'
 import { clearChat, readChat } from './chat'
+import { ChosenHive } from './ChosenHive'
 import { Composer } from './Composer'
+import type { Readers } from './readFacts'
 import { SuggestionBar } from './Suggestions'
 import { Thread } from './Thread'
 import { useAsking } from './useAsking'
@@ -15,9 +17,18 @@ import { Welcome } from './Welcome'
 
 const PAGE = 20
 
-export function AssistantScreen({ readWeights }: { readWeights: WeightReader }): ReactNode {
+interface Props {
+  readers: Readers
+  /** The hive whose screen led here. */
+  hiveId?: string
+}
+
+export function AssistantScreen({ readers, hiveId = '' }: Props): ReactNode {
   const common = useCommonText()
-  const asking = useAsking(readWeights)
+  const hive = useJournalQuery(['assistant', 'hive', hiveId], (db) =>
+    findRecord(db, 'hive', hiveId),
+  ).data
+  const asking = useAsking(readers, hive?.id ?? null)
   const [limit, setLimit] = useState(PAGE)
   const query = useJournalQuery(['assistant', 'chat', limit], (db) => readChat(db, limit), {
     placeholderData: keepPreviousData,
@@ -29,6 +40,7 @@ export function AssistantScreen({ readWeights }: { readWeights: WeightReader }):
       actions={query.data?.messages.length ? <ClearButton /> : null}
       footer={<Composer onSend={asking.send} />}
     >
+      {hive && <ChosenHive hive={hive} asking={asking} />}
       <Loaded query={query}>
         {(chat) =>
           chat.messages.length > 0 ? (

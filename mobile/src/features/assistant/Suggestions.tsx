@@ -44,7 +44,7 @@ export function SuggestionList({
       {names.map((name) => (
         <MenuRow
           key={name}
-          title={phrase(`${name}.ask`)}
+          title={phrase(`ask.${name}`)}
           icon={ICONS[name]}
           onPress={() => onPick(name)}
         />

@@ -34,7 +34,7 @@ export function Thread({ chat, asking, onShowEarlier }: Props): ReactNode {
       {hasEarlier && <Button look="plain" label={t('earlier')} onPress={onShowEarlier} />}
       {messages.map((message, index) =>
         message.role === 'assistant' ? (
-          <AnswerView key={message.id} message={message} cited={cited} onPick={asking.suggest} />
+          <AnswerView key={message.id} message={message} cited={cited} asking={asking} />
         ) : (
           <Column
             key={message.id}

@@ -1,16 +1,20 @@
-import { BULLET, suggestionFor, type Suggestion } from '@broodbook/domain/assistant'
+import { BULLET, suggestionFor, type Reading, type Suggestion } from '@broodbook/domain/assistant'
 import type { ChatMessage } from '@broodbook/domain/records'
+import { readingOf } from './readings'
 
 export interface AnswerParts {
   opening: string
   /** The first run of bulleted lines, which can be hundreds long. */
   items: string[]
   closing: string
-  /** Questions that the answer offers in place of items. */
-  offers: Suggestion[]
+  /** The questions that an answer of release 1.0 offers in place of items. */
+  suggested: Suggestion[]
+  reading: Reading | null
 }
 
-export function answerParts({ text, citations }: ChatMessage): AnswerParts {
+export function answerParts(message: ChatMessage): AnswerParts {
+  const { text, citations } = message
+  const reading = readingOf(message)
   const lines = text.split('\n')
   const opening: string[] = []
   const items: string[] = []
@@ -20,11 +24,13 @@ export function answerParts({ text, citations }: ChatMessage): AnswerParts {
     else if (items.length === 0) opening.push(line)
     else closing.push(line)
   }
-  const offers = citations.length > 0 ? [] : items.flatMap((item) => suggestionFor(item) ?? [])
+  const suggested =
+    reading || citations.length > 0 ? [] : items.flatMap((item) => suggestionFor(item) ?? [])
   return {
     opening: opening.join('\n'),
-    items: offers.length > 0 ? [] : items,
+    items: (reading?.offers ?? suggested).length > 0 ? [] : items,
     closing: closing.join('\n'),
-    offers,
+    suggested,
+    reading,
   }
 }

@@ -1,72 +1,56 @@
-import type { Preferences } from '@broodbook/domain/accounts'
 import {
+  answerQuery,
   askingPreferences,
   assistantReply,
-  factsOf,
-  lookUp,
-  LOOKUPS,
-  MAX_DAILY_WEIGHTS,
+  isEverywhere,
   MODEL_TIMEOUT_MS,
+  reading,
   scopeOf,
-  suggestedLookup,
-  SUMMARY_DAYS,
   toSummary,
   type Answer,
   type AssistantRequest,
-  type DailyWeight,
-  type Suggestion,
+  type ChatContext,
+  type Places,
+  type Query,
+  type Scope,
 } from '@broodbook/domain/assistant'
-import type { Hive } from '@broodbook/domain/records'
-import { subDays } from 'date-fns/subDays'
-import type { Api } from '@/core/api'
-import type { Journal } from '@/core/journal'
 import { readExtract } from './readExtract'
+import { readFacts, type Means } from './readFacts'
 
 /** Longer than the server waits for its model, with time to send the summary on a weak signal. */
 const TIMEOUT_MS = MODEL_TIMEOUT_MS + 25_000
 
-/** Each hive's scale weight for each day, oldest first. */
-export type WeightReader = (
-  journal: Journal,
-  since: Date,
-  hiveIds: Set<string>,
-) => Promise<DailyWeight[]>
+/** A newer server may read a question in a way that this app cannot follow. Its text still holds. */
+const reply = assistantReply.extend({ reading: reading.optional().catch(undefined) })
 
-export interface Means {
-  journal: Journal
-  api: Api
-  preferences: Preferences
-  readWeights: WeightReader
+export async function answerOnPhone(means: Means, query: Query): Promise<Answer> {
+  return answerQuery(await readFacts(means, query, new Date()), query)
 }
 
-async function weightsOf(means: Means, hives: Hive[], now: Date): Promise<DailyWeight[]> {
-  const hiveIds = new Set(hives.map(({ id }) => id))
-  const all = await means.readWeights(means.journal, subDays(now, SUMMARY_DAYS), hiveIds)
-  return all.slice(-MAX_DAILY_WEIGHTS)
-}
-
-export async function answerOnPhone(
+/** The server reads the question. It hands the query back if the summary cannot answer it in full. */
+export async function answerOnServer(
   means: Means,
   question: string,
-  name: Suggestion,
+  chat: ChatContext,
 ): Promise<Answer> {
-  const now = new Date()
-  const { source } = LOOKUPS[name]
-  const extract = await means.journal.read((db) => readExtract(db, question, now, source))
-  const weights = source === 'weights' ? await weightsOf(means, extract.records.hive, now) : []
-  const scope = scopeOf(question, extract.records)
-  const facts = factsOf({ ...extract, weights }, scope, { ...means.preferences, now })
-  return lookUp(facts, suggestedLookup(name, facts.today))
-}
-
-export async function answerOnServer(means: Means, question: string): Promise<Answer> {
-  const now = new Date()
-  const extract = await means.journal.read((db) => readExtract(db, question, now))
+  function hivesToSend(places: Places): Partial<Scope> {
+    const named = scopeOf(question, places)
+    return isEverywhere(named) && chat.hiveId ? { hiveIds: [chat.hiveId] } : named
+  }
+  const extract = await means.journal.read((db) => readExtract(db, hivesToSend, new Date()))
   const data: AssistantRequest = {
     question,
-    summary: toSummary({ ...extract, weights: await weightsOf(means, extract.records.hive, now) }),
+    summary: toSummary(extract),
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     preferences: askingPreferences.parse(means.preferences),
+    chat,
   }
-  return means.api(assistantReply, { method: 'post', url: '/assistant', data, timeout: TIMEOUT_MS })
+  const answer = await means.api(reply, {
+    method: 'post',
+    url: '/assistant',
+    data,
+    timeout: TIMEOUT_MS,
+  })
+  const { query, next } = answer.reading ?? {}
+  return query && next === 'answerOnPhone' ? answerOnPhone(means, query) : answer
 }

@@ -4,7 +4,9 @@ import { sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { isOpenTask, mayLastUntil } from '@/core/data'
 import {
+  boxChanges,
   events,
+  honeyTakes,
   inspections,
   miteWashes,
   queenObservations,
@@ -26,8 +28,7 @@ export interface Reach {
 }
 
 /**
- * Selects every record that may go with a question. Its `series` is its type, an event's kind, or
- * `pass` for the task of a planned pass.
+ * Selects every record that may go with a question, with its `Series`.
  * An open task, a reigning queen, a running treatment or a suspicion of foulbrood `is_current`, and
  * is taken however old.
  */
@@ -39,13 +40,11 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
 
   const selections: Record<RecordType, SQL | null> = {
-    // Apiaries and hives always go, and box changes and earlier messages never do.
+    // Apiaries and hives always go, and honey is counted from its lots by `readPortions`.
     apiary: null,
     hive: null,
     chatMessage: null,
-    boxChange: null,
     honeyLot: null,
-    honeyTake: null,
     apiaryNote: null,
     inspection: sql`
       select id, hive_id, 'inspection' as series, at, (${suspectsFoulbrood}) as is_current
@@ -61,6 +60,12 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     miteWash: sql`
       select id, hive_id, 'miteWash' as series, at, false as is_current
       from ${miteWashes} where ${ofHives} and ${isRecent}`,
+    boxChange: sql`
+      select id, hive_id, 'boxChange' as series, at, false as is_current
+      from ${boxChanges} where ${ofHives} and ${isRecent}`,
+    honeyTake: sql`
+      select id, hive_id, 'honeyTake' as series, at, false as is_current
+      from ${honeyTakes} where ${ofHives} and ${isRecent}`,
     weighing: sql`
       select id, hive_id, 'weighing' as series, at, false as is_current
       from ${weighings} where ${ofHives} and ${isRecent}`,
@@ -78,7 +83,9 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     task: sql`
       select id, hive_id, iif(pass is null, 'task', 'pass') as series, due_at as at,
         done_at is null as is_current
-      from ${tasks} where (${isOpenTask} or ${isStepDone}) and (${ofHives} or ${ofApiaries})`,
+      from ${tasks} where (${isOpenTask} or ${isStepDone}) and (${ofHives} or ${ofApiaries})
+      union all select id, hive_id, 'doneTask', done_at, false from ${tasks}
+      where plan_id is null and done_at >= ${since.instant} and (${ofHives} or ${ofApiaries})`,
   }
   return sql.join(compact(Object.values(selections)), sql` union all `)
 }

@@ -1,8 +1,12 @@
-import type { Answer } from '@broodbook/domain/assistant'
+import type { Answer, Query } from '@broodbook/domain/assistant'
 import type { ChatMessage } from '@broodbook/domain/records'
-import { desc, max } from 'drizzle-orm'
+import { and, between, desc, eq, max } from 'drizzle-orm'
 import { chatMessages, findRecord, type Db, type Writer } from '@/core/journal'
 import { readCited, type CitedRecords } from './citedRecords'
+import { readingOf } from './readings'
+
+/** After so long, "this hive" is more likely another one. */
+const CHAT_GOES_ON_MS = 30 * 60_000
 
 export type Question = Pick<ChatMessage, 'id' | 'text' | 'at'>
 
@@ -28,6 +32,18 @@ function justAfter(at: string, ms: number): string {
   return new Date(Date.parse(at) + ms).toISOString()
 }
 
+/** What a question such as "and H2?" carries on from. */
+export async function readQueryBefore(db: Db, { at }: Question): Promise<Query | null> {
+  const isRecent = between(chatMessages.at, justAfter(at, -CHAT_GOES_ON_MS), at)
+  const [answer] = await db
+    .select({ reading: chatMessages.reading })
+    .from(chatMessages)
+    .where(and(eq(chatMessages.role, 'assistant'), isRecent))
+    .orderBy(desc(chatMessages.at))
+    .limit(1)
+  return (answer && readingOf(answer)?.query) ?? null
+}
+
 /** Comes last even on a slow clock, and leaves the question before it room for its answer. */
 export async function saveQuestion(writer: Writer, text: string): Promise<Question> {
   const [last] = await writer.db.select({ at: max(chatMessages.at) }).from(chatMessages)
@@ -47,6 +63,7 @@ export async function saveAnswer(
   await writer.create('chatMessage', {
     ...answer,
     role: 'assistant',
+    reading: answer.reading && JSON.stringify(answer.reading),
     at: justAfter(question.at, 1),
   })
 }

@@ -1,30 +1,11 @@
-import type { LeftOut, Source } from '@broodbook/domain/assistant'
+import type { LeftOut, Series } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
-import type { EventKind, RecordType } from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import type { Db } from '@/core/journal'
 import { candidates, type Reach } from './candidates'
 
-type Series = RecordType | EventKind | 'pass'
-
-/** A count cannot be judged without the treatments around it. */
-const MITES: Series[] = ['varroaCount', 'miteWash', 'treatment', 'pass']
-
-const SERIES_OF: Record<Exclude<Source, 'notes'>, Series[]> = {
-  inspections: ['inspection'],
-  overview: ['inspection', 'task', ...MITES],
-  tasks: ['task', 'pass'],
-  counts: MITES,
-  treatments: ['treatment', 'pass'],
-  harvests: ['harvest'],
-  feedings: ['feeding'],
-  queens: ['queen'],
-  weights: ['inspection'],
-}
-
 export interface Choice extends Reach {
-  /** Takes only the records that one lookup reads. */
-  source?: keyof typeof SERIES_OF
+  series: Series[]
   room: number
 }
 
@@ -44,14 +25,14 @@ export async function chooseRecords(
   db: Db,
   choice: Choice,
 ): Promise<{ ids: string[]; leftOut: LeftOut | null }> {
-  const { source, room } = choice
+  const { series, room } = choice
   const [ids, count, newestDropped] = await db.get<[string, number, string | null]>(sql`
     with wanted as (
       select *, row_number() over (
         partition by hive_id, series, is_current order by at desc, id desc
       ) = 1 as is_latest
       from (${candidates(choice)})
-      where ${source ? sql`series in ${SERIES_OF[source]}` : sql`true`}
+      where series in ${series}
     ), placed as (
       select id, at, is_current, row_number() over (order by ${MOST_NEEDED_FIRST}) <= ${room} as fits
       from wanted

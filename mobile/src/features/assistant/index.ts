@@ -1,1 +1,2 @@
+export { AskButton } from './AskButton'
 export { AssistantScreen } from './AssistantScreen'

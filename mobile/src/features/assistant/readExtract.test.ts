@@ -1,6 +1,6 @@
 import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
 import { inDays } from '@broodbook/dev/testing/records'
-import { fromSummary, toSummary } from '@broodbook/domain/assistant'
+import { fromSummary, scopeOf, SENT_SERIES, toSummary } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import { expect, it } from 'vitest'
@@ -14,8 +14,10 @@ async function yard() {
   const h1 = await add('hive', { apiaryId: apiary.id, name: 'H1' })
   const h10 = await add('hive', { apiaryId: apiary.id, name: 'H10' })
   async function summarise(question = 'How are they?') {
-    const extract = await journal.read((db) => readExtract(db, question, new Date()))
-    return toSummary({ ...extract, weights: [] })
+    const extract = await journal.read((db) =>
+      readExtract(db, (all) => scopeOf(question, all), new Date()),
+    )
+    return toSummary(extract)
   }
   return { journal, add, h1: h1.id, h10: h10.id, summarise }
 }
@@ -85,6 +87,7 @@ it('drops a recent note before an old open task or a reigning queen', async () =
   const reach = {
     hiveIds: [h1],
     apiaryIds: [],
+    series: SENT_SERIES,
     since: cutoffFor(365, new Date()),
     today: dayOf(new Date()),
   }

@@ -2,9 +2,11 @@ import { journalOf, type AnyRecord } from '@broodbook/domain/archive'
 import {
   isEverywhere,
   MAX_SUMMARY_RECORDS,
-  scopeOf,
+  SENT_SERIES,
   SUMMARY_DAYS,
   type Extract,
+  type Places,
+  type Scope,
 } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
@@ -12,8 +14,10 @@ import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodboo
 import { hemisphereAt } from '@broodbook/domain/season'
 import { readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
 import { hives, recordTables, type Db } from '@/core/journal'
-import { chooseRecords, type Choice } from './chooseRecords'
+import { chooseRecords } from './chooseRecords'
 import { isAmong } from './isAmong'
+
+type ChooseHives = (all: Places) => Partial<Scope>
 
 /** With the status that is shown, since the queen who decides it may have ended years ago. */
 async function readHives(db: Db, summaries: HiveSummary[]): Promise<Hive[]> {
@@ -26,35 +30,36 @@ async function readHives(db: Db, summaries: HiveSummary[]): Promise<Hive[]> {
 
 async function readPlaces(
   db: Db,
-  question: string,
+  choose: ChooseHives,
   summaries: HiveSummary[],
 ): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
   const all = { apiary: await readApiaries(db), hive: await readHives(db, summaries) }
-  const scope = scopeOf(question, all)
+  const scope = choose(all)
   if (isEverywhere(scope)) return all
   const hive = all.hive.filter(
-    ({ id, apiaryId }) => scope.hiveIds.includes(id) || scope.apiaryIds.includes(apiaryId),
+    ({ id, apiaryId }) => scope.hiveIds?.includes(id) || scope.apiaryIds?.includes(apiaryId),
   )
-  const apiaryIds = new Set([...scope.apiaryIds, ...hive.map(({ apiaryId }) => apiaryId)])
+  const apiaryIds = new Set([...(scope.apiaryIds ?? []), ...hive.map(({ apiaryId }) => apiaryId)])
   return { apiary: all.apiary.filter(({ id }) => apiaryIds.has(id)), hive }
 }
 
-/** The last 12 months of the hives and apiaries that a question names, or else of all. */
+/** The records of the chosen hives and apiaries. Unless told otherwise, those that may be sent. */
 export async function readExtract(
   db: Db,
-  question: string,
+  choose: ChooseHives,
   now: Date,
-  source?: Choice['source'],
-): Promise<Omit<Extract, 'weights'>> {
+  { series, days } = { series: SENT_SERIES, days: SUMMARY_DAYS },
+): Promise<Extract> {
   const summaries = await readHiveSummaries(db)
-  const places = await readPlaces(db, question, summaries)
+  const places = await readPlaces(db, choose, summaries)
   const hiveIds = places.hive.map(({ id }) => id)
   const { ids, leftOut } = await chooseRecords(db, {
     hiveIds,
     apiaryIds: places.apiary.map(({ id }) => id),
-    since: cutoffFor(SUMMARY_DAYS, now),
+    since: cutoffFor(days, now),
     today: dayOf(now),
-    source,
+    // The changes tell which records are of a hive's present colony.
+    series: [...series, 'colonyChange'],
     room: MAX_SUMMARY_RECORDS - places.apiary.length - places.hive.length,
   })
   const chosen = new Map<RecordType, AnyRecord[]>()
@@ -69,6 +74,7 @@ export async function readExtract(
   const southern = places.apiary.filter((one) => hemisphereAt(one, everyApiary) === 'south')
   return {
     leftOut,
+    weights: [],
     southernApiaryIds: southern.map(({ id }) => id),
     suspectedSwarms,
     records: { ...journalOf((type) => chosen.get(type) ?? []), ...places },

@@ -41,7 +41,7 @@ it('gives Monitoring and the assistant one figure for any series of readings', a
     const since = subDays(NOW, days)
 
     const { change } = await journal.read((db) => readMonitoring(db, hiveId, since.toISOString()))
-    const answer = await ask({ name: 'weightChange', from: dayOf(since) }, NOW)
+    const answer = await ask({ measure: 'weight', operation: 'trend', from: dayOf(since) }, NOW)
 
     expect(answer.match(/H1: (.*?) ·/)?.[1] ?? null).toBe(
       change && signedWeight(formats, change.kg),
@@ -53,10 +53,14 @@ it('gives Monitoring and the assistant one figure for any series of readings', a
 
 it.each([
   ['gains 4.5 kg a day', (hour: number) => 40 + flow(4.5, hour), /H1: \+31.5\skg/],
-  ['only got a 3.5 kg super', (hour: number) => (hour < 80 ? 40 : 43.5), /^I found no gain/],
+  [
+    'only got a 3.5 kg super',
+    (hour: number) => (hour < 80 ? 40 : 43.5),
+    /I found no matching record/,
+  ],
 ])('tells whether a hive that %s is gaining', async (_what, kgAt, answer) => {
   const { receive, ask } = await hiveOnScale()
   await receive(meansOf(kgAt, { start: subDays(NOW, 7).toISOString(), days: 7, minutes: 30 }))
 
-  expect(await ask({ name: 'weightGain' }, NOW)).toMatch(answer)
+  expect(await ask({ measure: 'weight', operation: 'rising' }, NOW)).toMatch(answer)
 })

@@ -35,7 +35,9 @@ describe('a hive that loses 2 kg at 13:00 on 20 May', () => {
   it('is named by the assistant too', async () => {
     const { ask } = await hiveReading(swarms)
 
-    expect(await ask({ name: 'attention' }, NOW)).toContain('H1: May have swarmed')
+    expect(await ask({ measure: 'attention', operation: 'with' }, NOW)).toContain(
+      'H1: May have swarmed',
+    )
   })
 
   it.each([

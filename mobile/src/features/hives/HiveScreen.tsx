@@ -21,6 +21,8 @@ interface Slots {
   queen: ReactNode
   monitoring: ReactNode
   tasks: ReactNode
+  /** Stands after the tabs. */
+  ask: ReactNode
   footer: ReactNode
   firstTab?: HiveTab
 }
@@ -65,6 +67,7 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
             onPress={() => setTab(name)}
           />
         ))}
+        {slots.ask}
       </PillBar>
       <Contained key={tab}>
         {tab === 'timeline'

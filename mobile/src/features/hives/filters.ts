@@ -10,6 +10,8 @@ import { sortBy } from 'es-toolkit/array/sortBy'
 import type { HiveView } from '@/core/data'
 
 export interface Filters {
+  /** The hives that answer a question to the assistant. */
+  hiveIds: Set<string> | null
   apiaryId: string | null
   flags: Flag[]
   statuses: HiveStatus[]
@@ -26,6 +28,7 @@ export interface Selection extends Filters {
 }
 
 export const NO_FILTERS: Filters = {
+  hiveIds: null,
   apiaryId: null,
   flags: [],
   statuses: [],
@@ -39,6 +42,7 @@ export const EVERY_HIVE: Selection = { ...NO_FILTERS, search: '', attention: fal
 
 export function countFilters(filters: Filters): number {
   return [
+    filters.hiveIds !== null,
     filters.apiaryId !== null,
     filters.flags.length > 0,
     filters.statuses.length > 0,
@@ -57,6 +61,7 @@ export function selectHives(hives: HiveView[], wanted: Selection, now: Date): Hi
   const matching = hives.filter(
     (hive) =>
       (search === '' || nameKey(hive.name).includes(search)) &&
+      (wanted.hiveIds === null || wanted.hiveIds.has(hive.id)) &&
       (!wanted.attention || hive.reasons.length > 0) &&
       (wanted.apiaryId === null || hive.apiaryId === wanted.apiaryId) &&
       (wanted.flags.length === 0 || wanted.flags.includes(hive.flag)) &&

@@ -5,11 +5,16 @@ import { useState } from 'react'
 import type { HiveView } from '@/core/data'
 import { EVERY_HIVE, type Selection } from './filters'
 
-type Link = { show?: 'all' | 'attention' | 'flagged'; apiaryId?: string }
+type Link = {
+  show?: 'all' | 'attention' | 'flagged' | 'these'
+  apiaryId?: string
+  hiveIds?: string
+}
 
 /** The counts that lead here are of living hives. */
-function linkedSelection({ show, apiaryId }: Link, hives: HiveView[]): Selection | null {
+function linkedSelection({ show, apiaryId, hiveIds }: Link, hives: HiveView[]): Selection | null {
   if (!show) return null
+  if (show === 'these') return { ...EVERY_HIVE, hiveIds: new Set(hiveIds?.split(',')) }
   if (show === 'attention') return { ...EVERY_HIVE, attention: true }
   const statuses = hives.every(({ status }) => isLiving(status))
     ? []
@@ -33,7 +38,7 @@ export function useSelection(
 
   function change(changed: Partial<Selection>): void {
     setOwn({ ...selection, ...changed })
-    if (linked) router.setParams({ show: undefined, apiaryId: undefined })
+    if (linked) router.setParams({ show: undefined, apiaryId: undefined, hiveIds: undefined })
   }
   return [selection, change]
 }

@@ -1,3 +1,4 @@
+export { useForecastReader } from './useForecastReader'
 export { WeatherCredit } from './WeatherCredit'
 export { WeatherLine } from './WeatherLine'
 export { WeatherPanel } from './WeatherPanel'

@@ -1,19 +1,17 @@
 import {
   FORECAST_HOURS,
-  forecastReply,
   outlook,
   rateHours,
   type DayOutlook,
   type RatedHour,
 } from '@broodbook/domain/weather'
 import { useQuery } from '@tanstack/react-query'
-import { differenceInHours } from 'date-fns/differenceInHours'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useMemo } from 'react'
 import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'
-import { readForecast, saveForecast, type Site } from './cache'
+import { isStale, readForecast, renewForecast, type Site } from './cache'
 
 const RETRY_MS = 5 * 60_000
 
@@ -37,8 +35,7 @@ export function useForecast({ apiaryId, lat, lon }: Site): Forecast {
   const { data: cached, error } = useJournalQuery(['forecast', site], (db) =>
     readForecast(db, site),
   )
-  const staleFrom =
-    cached && differenceInHours(now, cached.fetchedAt) >= 1 ? cached.fetchedAt : null
+  const staleFrom = cached && isStale(cached, now) ? cached.fetchedAt : null
   const refresh = useRefresh(site, cached === null || staleFrom !== null)
 
   const rated = useMemo(() => {
@@ -55,9 +52,7 @@ function useRefresh(site: Site, isDue: boolean): Refresh {
   const { error, refetch } = useQuery({
     queryKey: ['forecast refresh', site],
     async queryFn() {
-      const params = { lat: site.lat, lon: site.lon }
-      const reply = await api(forecastReply, { url: '/weather', params })
-      await journal.write(({ db }) => saveForecast(db, site, reply))
+      await renewForecast(api, journal, site)
       return null
     },
     enabled,

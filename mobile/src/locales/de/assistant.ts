@@ -11,6 +11,10 @@ export const assistant: Phrases['assistant'] = {
   unanswered: 'Darauf gibt es noch keine Antwort.',
   deleted: 'Dieser Eintrag wurde gelöscht',
   more: '%{count} weitere',
+  showAll: 'Ganze Liste zeigen',
+  askAbout: 'Zu diesem Volk fragen',
+  about: 'Zu %{name}',
+  howIs: 'Wie geht es %{name}?',
   earlier: 'Frühere Nachrichten anzeigen',
   empty: {
     title: 'Noch nichts zu fragen',

@@ -9,6 +9,10 @@ export const assistant = {
   unanswered: 'This has not been answered yet.',
   deleted: 'This record has been deleted',
   more: '%{count} more',
+  showAll: 'Show the whole list',
+  askAbout: 'Ask about this hive',
+  about: 'About %{name}',
+  howIs: 'How is %{name} doing?',
   earlier: 'Show earlier messages',
   empty: {
     title: 'Nothing to ask about yet',

@@ -11,6 +11,10 @@ export const assistant: Phrases['assistant'] = {
   unanswered: 'Esta pregunta aún no tiene respuesta.',
   deleted: 'Este registro se ha eliminado',
   more: '%{count} más',
+  showAll: 'Ver toda la lista',
+  askAbout: 'Preguntar por esta colmena',
+  about: 'Sobre %{name}',
+  howIs: '¿Cómo está %{name}?',
   earlier: 'Ver mensajes anteriores',
   empty: {
     title: 'Aún no hay nada que preguntar',

@@ -11,6 +11,10 @@ export const assistant: Phrases['assistant'] = {
   unanswered: 'Cette question est restée sans réponse.',
   deleted: 'Cette fiche a été supprimée',
   more: '%{count} de plus',
+  showAll: 'Voir toute la liste',
+  askAbout: 'Question sur cette ruche',
+  about: 'Sur %{name}',
+  howIs: 'Comment va %{name} ?',
   earlier: 'Voir les messages précédents',
   empty: {
     title: 'Rien à demander pour l’instant',

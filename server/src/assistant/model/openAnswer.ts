@@ -50,7 +50,7 @@ export async function openAnswer(
   model: LanguageModel,
   signal: AbortSignal,
 ): Promise<Answer> {
-  const { facts, places } = asked
+  const { facts, extract } = asked
   const rules = rulesFor(asked)
   const question = JSON.stringify({ question: asked.question })
   const all = evidenceOf(facts)
@@ -67,7 +67,7 @@ export async function openAnswer(
     citations.length > 0 &&
     citations.length === new Set(refs).size &&
     storableText.safeParse(text).success &&
-    !unknownHive(text, places)
+    !unknownHive(text, extract.records)
   if (!isGrounded) return { text: facts.t('decline.noRecord'), citations: [], basis }
   if (statesDose(text)) return { text: facts.t('decline.dose'), citations: [], basis }
   return { text, citations, basis: `${basis} ${facts.t('basis.byModel')}` }

@@ -1,7 +1,10 @@
-/** Lists with spaces between their entries. A list may be empty. */
+import { stemmer } from '@orama/stemmers/english'
+
 export const grammar = {
-  /** Dropped from a word when notes are searched, so that "wasp" finds "wasps". */
-  endings: 's es',
-  /** Words of one capital letter, which are not taken for a hive's name: "the hives I fed". */
+  stem: stemmer,
+  fold: (word: string): string => word,
+  joinsWords: false,
+  numbers:
+    'two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty',
   capitals: 'I',
 }

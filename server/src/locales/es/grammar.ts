@@ -1,6 +1,11 @@
-import type { Phrases } from '../phrases'
+import { stemmer } from '@orama/stemmers/spanish'
+import type { Grammar } from '../phrases'
 
-export const grammar: Phrases['grammar'] = {
-  endings: 's es',
+export const grammar: Grammar = {
+  stem: stemmer,
+  fold: (word) => word,
+  joinsWords: false,
+  numbers:
+    'dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho diecinueve veinte',
   capitals: '',
 }

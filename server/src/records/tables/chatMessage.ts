@@ -10,6 +10,7 @@ export const chatMessage = pgTable(
     citations: jsonb('citations').notNull(),
     at: instant('at').notNull(),
     basis: text('basis'),
+    reading: text('reading'),
   },
   (table) => [...recordKeys(table), belongsToAccount(table)],
 )

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Contained, Page } from '@/core/ui'
+import { AskButton } from '@/features/assistant'
 import { HiveCard, StrengthChart } from '@/features/colony'
 import { HiveMonitoring } from '@/features/devices'
 import { AddEventButton, TreatmentNotice } from '@/features/events'
@@ -49,6 +50,7 @@ export default function HiveRoute(): ReactNode {
         </Page>
       }
       tasks={<HiveTasks hiveId={hiveId} />}
+      ask={<AskButton hiveId={hiveId} />}
       footer={
         <>
           <AddEventButton hiveId={hiveId} />

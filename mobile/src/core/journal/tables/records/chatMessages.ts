@@ -9,4 +9,5 @@ export const chatMessages = sqliteTable('chat_messages', {
   citations: text('citations', { mode: 'json' }).$type<Citation[]>().notNull(),
   at: text('at').notNull(),
   basis: text('basis'),
+  reading: text('reading'),
 })

@@ -1,0 +1,97 @@
+import { demoId } from '@broodbook/dev/demo/entry'
+import { demoJournal } from '@broodbook/dev/demo/journal'
+import { askPhone, READERS } from '@broodbook/dev/testing/askPhone'
+import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
+import { inDays } from '@broodbook/dev/testing/records'
+import { DEFAULT_PREFERENCES as preferences } from '@broodbook/domain/accounts'
+import {
+  answerQuery,
+  MEASURE_NAMES,
+  OPERATIONS,
+  settle,
+  type Query,
+} from '@broodbook/domain/assistant'
+import { dayOf } from '@broodbook/domain/dates'
+import type { NewFields, RecordType } from '@broodbook/domain/records'
+import { beforeAll, describe, expect, it, vi } from 'vitest'
+import type { Journal } from '@/core/journal'
+import { readFacts } from './readFacts'
+
+async function yard() {
+  const journal = await emptyJournal()
+  const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const { id: apiaryId } = await add('apiary')
+  const h1 = (await add('hive', { apiaryId, name: 'H1' })).id
+  const h2 = (await add('hive', { apiaryId, name: 'H2' })).id
+  return { journal, add, h1, h2, ask: (query: Query) => askPhone(journal, query, new Date()) }
+}
+
+it('gives a hive its share of a lot that it has with another', async () => {
+  const { add, h1, h2, ask } = await yard()
+  const { id: lotId } = await add('honeyLot', { lotKg: 30 })
+  await add('honeyTake', { hiveId: h1, at: inDays(-2), supersTaken: 2, frames: null, lotId })
+  await add('honeyTake', { hiveId: h2, at: inDays(-2), supersTaken: 1, frames: null, lotId })
+
+  expect(await ask({ measure: 'harvest', operation: 'total', hiveIds: [h1] })).toMatch(
+    /H1: ≈\s20 kg/,
+  )
+})
+
+it('counts the supers that went on since the last inspection', async () => {
+  const { add, h1, ask } = await yard()
+  await add('inspection', { hiveId: h1, at: inDays(-9), supers: 1 })
+  await add('boxChange', { hiveId: h1, at: inDays(-2), supersAdded: 2 })
+
+  expect(await ask({ measure: 'supers', operation: 'latest' })).toContain('H1: 3 supers')
+})
+
+it('looks further back than a year when it is asked to', async () => {
+  const { add, h1, ask } = await yard()
+  await add('event', { hiveId: h1, at: inDays(-500), kind: 'feeding', amountKg: 4 })
+
+  expect(
+    await ask({ measure: 'feeding', operation: 'total', from: dayOf(inDays(-600)) }),
+  ).toContain('In all: 4 kg')
+})
+
+it.each([
+  ['latest', 0],
+  ['trend', 1],
+] as const)('reads a scale’s days for its %s weight %d times', async (operation, times) => {
+  const { journal } = await yard()
+  const readWeights = vi.fn(READERS.readWeights)
+
+  await readFacts(
+    { ...READERS, readWeights, journal, preferences },
+    { measure: 'weight', operation },
+    new Date(),
+  )
+
+  expect(readWeights).toHaveBeenCalledTimes(times)
+})
+
+describe('on the demo journal', () => {
+  let journal: Journal
+  beforeAll(async () => {
+    journal = await emptyJournal()
+    await journal.write(async (writer) => {
+      for (const { type, id, fields } of demoJournal()) {
+        await writer.createOnce(type, id, fields as NewFields<RecordType>)
+      }
+    })
+  })
+
+  it.each(MEASURE_NAMES)('words every operation that %s takes', async (measure) => {
+    const asked: Query = { measure, operation: 'trend', apiaryIds: [demoId('North Field')] }
+    const facts = await readFacts({ ...READERS, journal, preferences }, asked, new Date())
+    const queries = OPERATIONS.flatMap((operation) => {
+      const query = settle({ ...asked, operation, amount: 2 }, facts.today)
+      return query?.operation === operation ? query : []
+    })
+
+    expect(queries).not.toEqual([])
+    for (const query of queries) {
+      expect(answerQuery(facts, query).text).not.toMatch(/undefined|NaN|null|\[missing|\[object/)
+    }
+  })
+})

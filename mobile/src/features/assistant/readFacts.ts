@@ -1,0 +1,91 @@
+import type { Preferences } from '@broodbook/domain/accounts'
+import {
+  factsOf,
+  measureOf,
+  needsScaleDays,
+  SOURCES,
+  SUMMARY_DAYS,
+  type DailyWeight,
+  type Extract,
+  type Facts,
+  type OnPhone,
+  type Query,
+  type Source,
+  type WordedForecast,
+} from '@broodbook/domain/assistant'
+import { dayOf, daysBetween, shiftDay, startOf } from '@broodbook/domain/dates'
+import type { Apiary } from '@broodbook/domain/records'
+import { isNull } from 'drizzle-orm'
+import type { Api } from '@/core/api'
+import { readFigures, readLives, readNewestReadings, readPortions } from '@/core/data'
+import { assignments, hives, type Db, type Journal } from '@/core/journal'
+import { isAmong } from './isAmong'
+import { readExtract } from './readExtract'
+
+/** What other features know. The route hands them in. */
+export interface Readers {
+  /** Each hive's scale weight for each day, oldest first. */
+  readWeights(journal: Journal, since: Date, hiveIds: Set<string>): Promise<DailyWeight[]>
+  readScales(db: Db): Promise<Pick<OnPhone, 'emptyScales'>>
+  readForecast(apiary: Apiary): Promise<WordedForecast>
+}
+
+export interface Means extends Readers {
+  journal: Journal
+  api: Api
+  preferences: Preferences
+}
+
+type LocalMeans = Omit<Means, 'api'>
+
+/** By the screens' own queries, so that an answer gives their figures. */
+async function workOut(means: LocalMeans, source: Source, { records }: Extract): Promise<OnPhone> {
+  const { journal, preferences, readScales, readForecast } = means
+  if (source === 'forecast') {
+    const each = records.apiary.map(async (one) => [one.id, await readForecast(one)] as const)
+    return { forecasts: new Map(await Promise.all(each)) }
+  }
+  const hiveIds = records.hive.map(({ id }) => id)
+  const which = isAmong(hives.id, hiveIds)
+  return journal.read(async (db) => {
+    switch (source) {
+      case 'hives':
+      case 'overview':
+        return { lives: await readLives(db, which) }
+      case 'harvests':
+      case 'everything':
+        return { portions: await readPortions(db, { hiveIds }) }
+      case 'sensors':
+        return {
+          tempC: await readNewestReadings(db, 'tempC', isNull(assignments.until)),
+          humidityPct: await readNewestReadings(db, 'humidityPct', isNull(assignments.until)),
+        }
+      case 'boxes':
+      case 'stores':
+      case 'weights':
+        return {
+          figures: await readFigures(db, which, preferences.miteLimits),
+          emptyScales: (await readScales(db)).emptyScales,
+        }
+      default:
+        return {}
+    }
+  })
+}
+
+/** Reads only what a query needs: a year of it, or as far back as the query asks. */
+export async function readFacts(means: LocalMeans, query: Query, now: Date): Promise<Facts> {
+  const { journal, preferences, readWeights } = means
+  const { source } = measureOf(query.measure)
+  const today = dayOf(now)
+  const days = Math.max(SUMMARY_DAYS, daysBetween(query.from ?? today, today))
+  const since = shiftDay(today, -days)
+
+  const extract = await journal.read((db) =>
+    readExtract(db, () => query, now, { series: SOURCES[source], days }),
+  )
+  const hiveIds = new Set(extract.records.hive.map(({ id }) => id))
+  const weights = needsScaleDays(query) ? await readWeights(journal, startOf(since), hiveIds) : []
+  const onPhone = { ...(await workOut(means, source, extract)), since }
+  return factsOf({ ...extract, weights, onPhone }, query, { ...preferences, now })
+}

@@ -1,0 +1,53 @@
+import { hasPeriod, isEverywhere, type Query } from '@broodbook/domain/assistant'
+import type { Asked } from '../asked'
+import { means, says, type Cue, type Token } from './cues'
+import { fillQuery } from './fillQuery'
+import type { Said } from './said'
+import { mustBeAccountedFor } from './topics'
+
+export type Hives = Required<Pick<Query, 'hiveIds' | 'apiaryIds'>>
+
+const NEW_OPERATION: Cue[] = [
+  'not',
+  'more',
+  'less',
+  'best',
+  'worst',
+  'when',
+  'total',
+  'average',
+  'perMonth',
+  'perApiary',
+  'trend',
+  'rising',
+  'falling',
+  'howMuch',
+  'howMany',
+  'howOften',
+]
+
+/** The hives that a question names, or else those that the chat is about. */
+export function hivesMeant({ scope, chat }: Asked, tokens: Token[]): Hives {
+  const named = { hiveIds: scope.hiveIds, apiaryIds: scope.apiaryIds }
+  const isOfAll = says(tokens, 'hive', 'who', 'all', 'perApiary', 'perHive', 'superlative')
+  if (!isEverywhere(scope) || (isOfAll && !says(tokens, 'thisHive'))) return named
+  if (chat?.hiveId) return { hiveIds: [chat.hiveId], apiaryIds: [] }
+
+  const { hiveIds = [], apiaryIds = [] } = chat?.previous ?? {}
+  if (says(tokens, 'thisHive')) return hiveIds.length === 1 ? { hiveIds, apiaryIds: [] } : named
+  return says(tokens, 'it') || means(tokens[0], 'and') ? { hiveIds, apiaryIds } : named
+}
+
+/** "And H2?" or "and last year?": the query before, with what these words change. */
+export function carriedOn(said: Said, { chat, scope, facts }: Asked): Query | null {
+  const { cues, tokens, mentions } = said
+  const previous = chat?.previous
+  const goesOn = means(tokens[0], 'and') || !isEverywhere(scope) || mentions.length > 0
+  if (!previous || !goesOn || cues.some(mustBeAccountedFor)) return null
+
+  const operation = NEW_OPERATION.some((cue) => cues.includes(cue)) ? undefined : previous.operation
+  const changed = fillQuery({ measure: previous.measure, needs: [], operation }, said, facts)
+  if (!changed) return null
+  const { from, to } = hasPeriod(changed) ? changed : previous
+  return { ...previous, ...changed, kind: changed.kind ?? previous.kind, from, to }
+}

@@ -1,0 +1,48 @@
+import type { Phrases } from '../phrases'
+
+export const kinds: Phrases['kinds'] = {
+  white: 'blanc blanche blanches',
+  yellow: 'jaune jaunes',
+  red: 'rouge rouges',
+  green: 'vert verte vertes',
+  blue: 'bleu bleue bleues',
+  marked: 'marqué marquée marquées',
+  unmarked: 'sans-marquage',
+  clipped: 'clippée clippées',
+  purchased: 'acheté achetée achetées',
+  ownRearing: 'mon-élevage élevage-maison propre-élevage élevées/élevée-moi-même',
+  chalkbrood: 'couvain-plâtré/calcifié mycose mycoses ascosphérose',
+  sacbrood: 'couvain-sacciforme',
+  deformedWings: 'ailes-déformées/atrophiées DWV',
+  dysentery: 'dysenterie diarrhée',
+  waxMoth: 'teigne teignes fausse/fausses-teigne/teignes',
+  smallHiveBeetle: 'aethina coléoptère petit-coléoptère',
+  hornets: 'frelon frelons frelon/frelons-asiatique/asiatiques',
+  suspectedFoulbrood: 'loque loques loque-américaine/européenne',
+  oxalic: 'oxalique acide-oxalique AO',
+  formic: 'formique acide-formique',
+  thymol: 'thymol',
+  amitraz: 'amitraz amitraze',
+  brand: 'Apivar Apiguard MAQS Apistan Bayvarol Thymovar VarroMed Oxybee Apitraz',
+  syrup: 'sirop sirops',
+  fondant: 'candi fondant',
+  pollenPatty: 'pâte-protéinée',
+  miteWash: 'lavage lavages sucre-glace',
+  varroaCount: 'lange langes',
+  langstroth: 'Langstroth',
+  dadant: 'Dadant',
+  national: 'National',
+  zander: 'Zander',
+  layens: 'Layens',
+  warre: 'Warré',
+  topBar: 'kényane kényanes',
+  fromSwarm: `
+    issue/issues/vient/viennent/provient/proviennent-d-un-essaim
+    issue/issues/viennent/proviennent-d-essaims/essaimage`,
+  fromSplit: `
+    issue/issues/vient/viennent/provient/proviennent-d-une-division
+    issue/issues-de-division/divisions`,
+  nucleus: 'nucléus nucléi',
+  package: 'paquet paquets',
+  supersedure: 'supersédure',
+}
