@@ -74,14 +74,17 @@ export const winterStores: HiveMeasure = {
   hasLimit: true,
   amount: (kg, { formats }) => formats.weight(kg),
   entries(hive, { onPhone, today, t, formats }) {
-    const stores = storesOf({ ...hive, ...(onPhone.figures?.get(hive.id) ?? NO_FIGURES) }, today)
+    const figures = onPhone.figures?.get(hive.id) ?? NO_FIGURES
+    const stores = storesOf({ ...hive, ...figures }, today)
     if (!isEstimate(stores)) return []
     const targetKg = winterTargetKg(hive, hive.apiary ?? hive)
     const shortKg = shortfallKg(stores.kg, targetKg)
+    const countsSupers = stores.basis === 'weightKg' && Boolean(figures.supers?.value)
     const canBeMadeUp = shortKg > 0 && isBeforeWinter(today, hive.hemisphere)
     const text = dotted(
       t('winter.has', { amount: formats.weight(stores.kg), target: formats.weight(targetKg) }),
       canBeMadeUp && t('winter.short', { amount: formats.weight(shortKg) }),
+      countsSupers && t('winter.withSupers'),
       formats.date(stores.figure.at),
     )
     const side = shortKg > 0 ? 'below' : 'above'

@@ -141,6 +141,7 @@ export const assistant: Phrases['assistant'] = {
   winter: {
     has: 'etwa %{amount} (Ziel vor dem Winter: %{target})',
     short: '%{amount} fehlen',
+    withSupers: 'mit Honigräumen, also ohne sie neu wiegen',
   },
   source: {
     hives: 'Völker und ihre Veränderungen',

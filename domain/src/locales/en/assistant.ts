@@ -132,6 +132,7 @@ export const assistant = {
   winter: {
     has: 'about %{amount} (target before winter: %{target})',
     short: '%{amount} short',
+    withSupers: 'with its supers on, so weigh again once they are off',
   },
   source: {
     hives: 'hives and colony changes',

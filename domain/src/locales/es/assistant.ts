@@ -137,6 +137,7 @@ export const assistant: Phrases['assistant'] = {
   winter: {
     has: 'unos %{amount} (objetivo antes del invierno: %{target})',
     short: 'faltan %{amount}',
+    withSupers: 'con sus alzas, así que vuelve a pesar sin ellas',
   },
   source: {
     hives: 'colmenas y cambios de colonia',

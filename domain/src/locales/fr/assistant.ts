@@ -138,6 +138,7 @@ export const assistant: Phrases['assistant'] = {
   winter: {
     has: 'environ %{amount} (objectif avant l’hiver : %{target})',
     short: 'il manque %{amount}',
+    withSupers: 'avec ses hausses, donc à repeser sans elles',
   },
   source: {
     hives: 'ruches et changements de colonie',
