@@ -4,6 +4,7 @@ import { clientOf, newKeeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { range } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
+import { addResetLink } from './reset'
 import { signIn } from './signIn'
 
 const mailbox = newMailbox()
@@ -53,6 +54,15 @@ it('gives no session to an old password that was being checked during the reset'
     choose(keeper.link).then(() => database.transactionFor(ownerId, work))
 
   expect(await signIn({ ...database, transactionFor }, keeper)).toBeNull()
+})
+
+it('makes no link for an address that was changed while it was being looked up', async () => {
+  const { http, password } = await newKeeper(server)
+  const lookedUp = (await http.get('/account')).data
+
+  await http.post('/account/email', { email: 'corrected@example.org', password })
+
+  expect(await addResetLink(database, lookedUp)).toBeNull()
 })
 
 it('lets a keeper back in who was shut out by wrong passwords', async () => {

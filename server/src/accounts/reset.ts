@@ -35,13 +35,25 @@ async function sendResetLink(
 ): Promise<void> {
   const account = await findByEmail(database, email)
   if (!account) return
-  const token = newToken()
-  await database.orm.delete(resetLinks).where(lte(resetLinks.createdAt, AN_HOUR_AGO))
-  await database.orm
-    .insert(resetLinks)
-    .values({ tokenHash: hashToken(token), ownerId: account.user.id })
+  const token = await addResetLink(database, account.user)
+  if (!token) return
   const link = `${publicUrl}${PAGES.newPassword}?token=${token}`
   await deliver(mailer, resetMail(account.user, link), log)
+}
+
+/** Gives the link's token, or null if the address has changed: the old one may be a stranger's. */
+export async function addResetLink(
+  database: Database,
+  { id, email }: User,
+): Promise<string | null> {
+  await database.orm.delete(resetLinks).where(lte(resetLinks.createdAt, AN_HOUR_AGO))
+  return database.transactionFor(id, async (sql) => {
+    await lockAccount(sql, id)
+    if ((await findUser(sql, id)).email !== email) return null
+    const token = newToken()
+    await sql.orm.insert(resetLinks).values({ tokenHash: hashToken(token), ownerId: id })
+    return token
+  })
 }
 
 /** Null for a link that is unknown or more than an hour old. */

@@ -15,15 +15,15 @@ export const privacy: Phrases['privacy'] = {
     },
     journal: {
       title: 'Dein Stockbuch',
-      text: 'Der Server speichert alles, was du einträgst: Einträge, Notizen, Aufgaben, Fotos, die Koordinaten der Bienenstände, Lieferanten und Tierärzte sowie deinen Chat mit dem Assistenten. Fotos werden ohne die darin verborgenen Orts- und Kameradaten gespeichert. Der Betreiber und jedes Unternehmen, bei dem der Server oder seine Fotos liegen, können auf diese Daten zugreifen.',
+      text: 'Der Server speichert alles, was du einträgst: Einträge, Notizen, Aufgaben, Fotos, die Koordinaten der Bienenstände, die Namen von Lieferanten, Züchtern und Tierärzten sowie deinen Chat mit dem Assistenten. Um die Arbeit deiner Handys zusammenzuführen, vermerkt er mit einer zufälligen Kennung, wann und auf welchem Handy ein Eintrag geändert wurde. Fotos werden ohne die darin verborgenen Orts- und Kameradaten gespeichert. Der Betreiber und jedes Unternehmen, bei dem der Server oder seine Fotos liegen, können auf diese Daten zugreifen.',
     },
     phone: {
       title: 'Auf deinem Handy',
-      text: 'Die App hält eine Kopie deines Stockbuchs, die auch in die Sicherung des Handys gelangen kann. Diese Kopie und deine Adresse bleiben nach dem Abmelden erhalten, wenn du sie nicht entfernen lässt. Erinnerungen entstehen auf dem Handy. Exporte und Diagnosedaten gehen nur dorthin, wohin du sie teilst. Diagnosedaten enthalten keinen Text aus deinem Stockbuch.',
+      text: 'Die App hält eine Kopie deines Stockbuchs, die auch in die Sicherung des Handys gelangen kann. Diese Kopie, deine E-Mail-Adresse und deine Einstellungen samt Angaben für das Bestandsbuch bleiben nach dem Abmelden erhalten, wenn du sie nicht entfernen lässt. Erinnerungen entstehen auf dem Handy. Exporte und Diagnosedaten gehen nur dorthin, wohin du sie teilst. Diagnosedaten enthalten keinen Text aus deinem Stockbuch.',
     },
     permissions: {
       title: 'Kamera und Standort',
-      text: 'Die App liest deinen Standort nur auf deinen Wunsch und nur die Fotos, die du aufnimmst oder auswählst. Milben zählt der Server selbst. Etiketten werden auf dem Handy gelesen. Unter Android geschieht das mit Googles ML Kit, das Daten über das Gerät und seine eigene Nutzung an Google senden kann, aber keine Bilder.',
+      text: 'Die App liest deinen Standort nur auf deinen Wunsch und nur die Fotos, die du aufnimmst oder auswählst. Zum Milbenzählen sendet die App das Foto schon vor dem Speichern in scharfen Ausschnitten an den Server. Er zählt selbst und behält keinen Ausschnitt. Etiketten werden auf dem Handy gelesen. Unter Android geschieht das mit Googles ML Kit, das Daten über das Gerät und seine eigene Nutzung an Google senden kann, aber keine Bilder.',
     },
     weather: {
       title: 'Wetter',
@@ -43,7 +43,7 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Protokolle',
-      text: 'Damit niemand Passwörter durchprobiert, zählt der Server Versuche, sich zu registrieren, sich anzumelden oder ein Passwort zurückzusetzen, je Netzwerkadresse und E-Mail-Adresse. Ein Zähler verfällt nach höchstens 15 Minuten und wird gelöscht, sobald irgendwer den nächsten Versuch macht. Das Protokoll des Servers enthält Zeit, Art und Ergebnis der Anfragen sowie Fehlerursachen, ohne deine Adressen und ohne Text aus dem Stockbuch. Das Hosting des Betreibers kann eigene Protokolle führen.',
+      text: 'Damit niemand Passwörter durchprobiert, zählt der Server Versuche, sich zu registrieren, sich anzumelden, ein Passwort zurückzusetzen oder Passwort oder Adresse zu ändern, je Netzwerkadresse und E-Mail-Adresse. Ein Zähler verfällt nach höchstens 15 Minuten und wird gelöscht, sobald irgendwer den nächsten Versuch macht. Das Protokoll des Servers enthält Zeit, Art und Ergebnis der Anfragen sowie Fehlerursachen, ohne deine Adressen und ohne Text aus dem Stockbuch. Das Hosting des Betreibers kann eigene Protokolle führen.',
     },
     deletion: {
       title: 'Löschen',

@@ -14,15 +14,15 @@ export const privacy = {
     },
     journal: {
       title: 'Your journal',
-      text: 'The server stores all that you save: records, notes, tasks, photos, the coordinates of apiaries, suppliers and vets, and your chat with the assistant. Photos are stored without the position and camera details hidden in them. The operator, and any company that hosts the server or its photos, can reach this data.',
+      text: 'The server stores all that you save: records, notes, tasks, photos, the coordinates of apiaries, the names of suppliers, breeders and vets, and your chat with the assistant. To merge your phones’ work, it notes when a record changed and on which phone, by a random id. Photos are stored without the position and camera details hidden in them. The operator, and any company that hosts the server or its photos, can reach this data.',
     },
     phone: {
       title: 'On your phone',
-      text: 'The app keeps a copy of your journal, which the phone’s own backup may include. That copy and your address stay after you sign out, unless you choose to remove them. Reminders are made on the phone. Exports and diagnostics go only where you share them, and diagnostics hold no text from your journal.',
+      text: 'The app keeps a copy of your journal, which the phone’s own backup may include. That copy, your e-mail address and your settings, with any details for the register, stay after you sign out, unless you choose to remove them. Reminders are made on the phone. Exports and diagnostics go only where you share them, and diagnostics hold no text from your journal.',
     },
     permissions: {
       title: 'Camera and location',
-      text: 'The app reads your position only when you ask it to, and only the photos that you take or choose. Mites are counted on the server itself. Hive labels are read on the phone. On Android this uses Google’s ML Kit, which may send Google data about the device and its own use, but no pictures.',
+      text: 'The app reads your position only when you ask it to, and only the photos that you take or choose. To count mites, the app sends a board’s photo to the server in sharp pieces, before you save. The server counts them itself and keeps no piece. Hive labels are read on the phone. On Android this uses Google’s ML Kit, which may send Google data about the device and its own use, but no pictures.',
     },
     weather: {
       title: 'Weather',
@@ -42,7 +42,7 @@ export const privacy = {
     },
     logs: {
       title: 'Logs',
-      text: 'To stop password guessing, the server counts attempts to sign up, sign in or reset a password by network address and e-mail address. A count lapses within 15 minutes, and anyone’s next attempt erases it. The server’s log holds the time, kind and outcome of requests and the causes of errors, without your addresses or journal text. The operator’s hosting may keep logs of its own.',
+      text: 'To stop password guessing, the server counts attempts to sign up, sign in, reset or change a password, or change an address. It counts them by network address and e-mail address. A count lapses within 15 minutes, and anyone’s next attempt erases it. The server’s log holds the time, kind and outcome of requests and the causes of errors, without your addresses or journal text. The operator’s hosting may keep logs of its own.',
     },
     deletion: {
       title: 'Deleting',

@@ -16,15 +16,15 @@ export const privacy: Phrases['privacy'] = {
     },
     journal: {
       title: 'Tu cuaderno',
-      text: 'El servidor almacena todo lo que guardas: registros, notas, tareas, fotos, coordenadas de los colmenares, proveedores y veterinarios, y tu chat con el asistente. Las fotos se guardan sin la posición ni los datos de la cámara que llevan ocultos. El operador, y cualquier empresa que aloje el servidor o sus fotos, pueden acceder a estos datos.',
+      text: 'El servidor almacena todo lo que guardas: registros, notas, tareas, fotos, coordenadas de los colmenares, nombres de proveedores, criadores y veterinarios, y tu chat con el asistente. Para unir el trabajo de tus teléfonos, anota cuándo cambió un registro y en qué teléfono, con un identificador aleatorio. Las fotos se guardan sin la posición ni los datos de la cámara que llevan ocultos. El operador, y cualquier empresa que aloje el servidor o sus fotos, pueden acceder a estos datos.',
     },
     phone: {
       title: 'En tu teléfono',
-      text: 'La aplicación conserva una copia de tu cuaderno, que puede entrar en la copia de seguridad del teléfono. Esa copia y tu correo permanecen al cerrar la sesión, salvo que elijas quitarlos. Los recordatorios se crean en el teléfono. Las exportaciones y el diagnóstico solo van adonde tú los compartas, y el diagnóstico no contiene texto de tu cuaderno.',
+      text: 'La aplicación conserva una copia de tu cuaderno, que puede entrar en la copia de seguridad del teléfono. Esa copia, tu correo y tus ajustes, con tus datos para el registro de tratamientos, permanecen al cerrar la sesión, salvo que elijas quitarlos. Los recordatorios se crean en el teléfono. Las exportaciones y el diagnóstico solo van adonde tú los compartas, y el diagnóstico no contiene texto de tu cuaderno.',
     },
     permissions: {
       title: 'Cámara y ubicación',
-      text: 'La aplicación lee tu posición solo cuando se lo pides, y solo las fotos que haces o eliges. Los ácaros se cuentan en el propio servidor. Las etiquetas se leen en el teléfono. En Android se usa para ello ML Kit de Google, que puede enviar a Google datos sobre el dispositivo y sobre su propio uso, pero ninguna imagen.',
+      text: 'La aplicación lee tu posición solo cuando se lo pides, y solo las fotos que haces o eliges. Para contar ácaros, la aplicación envía la foto al servidor en trozos nítidos, antes de que guardes. El propio servidor los cuenta y no conserva ningún trozo. Las etiquetas se leen en el teléfono. En Android se usa para ello ML Kit de Google, que puede enviar a Google datos sobre el dispositivo y sobre su propio uso, pero ninguna imagen.',
     },
     weather: {
       title: 'El tiempo',
@@ -44,7 +44,7 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Registros técnicos',
-      text: 'Para impedir que se adivinen contraseñas, el servidor cuenta los intentos de alta, de inicio de sesión y de restablecimiento por dirección de red y por correo. Un recuento caduca en 15 minutos como máximo, y el siguiente intento de cualquier persona lo borra. El registro del servidor contiene la hora, el tipo y el resultado de las peticiones y la causa de los errores, sin tus direcciones ni texto del cuaderno. El alojamiento del operador puede llevar sus propios registros.',
+      text: 'Para impedir que se adivinen contraseñas, el servidor cuenta los intentos de alta, de inicio de sesión, de restablecimiento y de cambio de contraseña o correo, por dirección de red y por correo. Un recuento caduca en 15 minutos como máximo, y el siguiente intento de cualquier persona lo borra. El registro del servidor contiene la hora, el tipo y el resultado de las peticiones y la causa de los errores, sin tus direcciones ni texto del cuaderno. El alojamiento del operador puede llevar sus propios registros.',
     },
     deletion: {
       title: 'Eliminación',

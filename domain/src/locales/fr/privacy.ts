@@ -16,15 +16,15 @@ export const privacy: Phrases['privacy'] = {
     },
     journal: {
       title: 'Votre carnet',
-      text: 'Le serveur conserve tout ce que vous enregistrez : fiches, notes, tâches, photos, coordonnées des ruchers, fournisseurs et vétérinaires, ainsi que vos échanges avec l’assistant. Les photos sont conservées sans la position ni les données d’appareil qu’elles renferment. L’exploitant, et toute société qui héberge le serveur ou ses photos, peuvent accéder à ces données.',
+      text: 'Le serveur conserve tout ce que vous enregistrez : fiches, notes, tâches, photos, coordonnées des ruchers, noms des fournisseurs, éleveurs et vétérinaires, ainsi que vos échanges avec l’assistant. Pour réunir le travail de vos téléphones, il note quand une fiche a changé et sur quel téléphone, par un identifiant aléatoire. Les photos sont conservées sans la position ni les données d’appareil qu’elles renferment. L’exploitant, et toute société qui héberge le serveur ou ses photos, peuvent accéder à ces données.',
     },
     phone: {
       title: 'Sur votre téléphone',
-      text: 'L’application garde une copie de votre carnet, que la sauvegarde du téléphone peut inclure. Cette copie et votre adresse restent après la déconnexion, sauf si vous choisissez de les retirer. Les rappels sont créés sur le téléphone. Les exports et le diagnostic ne vont que là où vous les partagez, et le diagnostic ne contient aucun texte de votre carnet.',
+      text: 'L’application garde une copie de votre carnet, que la sauvegarde du téléphone peut inclure. Cette copie, votre adresse e-mail et vos réglages, y compris vos informations pour le registre, restent après la déconnexion, sauf si vous choisissez de les retirer. Les rappels sont créés sur le téléphone. Les exports et le diagnostic ne vont que là où vous les partagez, et le diagnostic ne contient aucun texte de votre carnet.',
     },
     permissions: {
       title: 'Appareil photo et position',
-      text: 'L’application ne lit votre position qu’à votre demande, et seulement les photos que vous prenez ou choisissez. Les varroas sont comptés sur le serveur lui-même. Les étiquettes sont lues sur le téléphone. Sous Android, cela passe par ML Kit de Google, qui peut envoyer à Google des données sur l’appareil et sur sa propre utilisation, mais aucune image.',
+      text: 'L’application ne lit votre position qu’à votre demande, et seulement les photos que vous prenez ou choisissez. Pour compter les varroas, l’application envoie la photo au serveur en morceaux nets, avant que vous enregistriez. Le serveur compte lui-même et ne garde aucun morceau. Les étiquettes sont lues sur le téléphone. Sous Android, cela passe par ML Kit de Google, qui peut envoyer à Google des données sur l’appareil et sur sa propre utilisation, mais aucune image.',
     },
     weather: {
       title: 'Météo',
@@ -44,7 +44,7 @@ export const privacy: Phrases['privacy'] = {
     },
     logs: {
       title: 'Journaux techniques',
-      text: 'Pour empêcher de deviner un mot de passe, le serveur compte les tentatives d’inscription, de connexion et de réinitialisation par adresse réseau et par adresse e-mail. Un compteur expire en 15 minutes au plus, et la tentative suivante, de qui que ce soit, l’efface. Le journal du serveur contient l’heure, le type et le résultat des requêtes ainsi que la cause des erreurs, sans vos adresses ni texte du carnet. L’hébergement de l’exploitant peut tenir ses propres journaux.',
+      text: 'Pour empêcher de deviner un mot de passe, le serveur compte les tentatives d’inscription, de connexion, de réinitialisation et de changement de mot de passe ou d’adresse, par adresse réseau et par adresse e-mail. Un compteur expire en 15 minutes au plus, et la tentative suivante, de qui que ce soit, l’efface. Le journal du serveur contient l’heure, le type et le résultat des requêtes ainsi que la cause des erreurs, sans vos adresses ni texte du carnet. L’hébergement de l’exploitant peut tenir ses propres journaux.',
     },
     deletion: {
       title: 'Suppression',

@@ -17,7 +17,7 @@ export const account: Phrases['account'] = {
     action: 'Anmelden',
     other: 'Konto erstellen',
     lapsed:
-      'Du wurdest abgemeldet, weil dein Passwort geändert oder der Server aus einer Sicherung wiederhergestellt wurde. Dein Stockbuch und alles noch nicht Gesendete bleiben auf diesem Handy. Melde dich wieder an. Gibt es dein Konto nicht mehr, erstelle es mit derselben Adresse neu.',
+      'Du wurdest abgemeldet, weil dein Passwort geändert oder der Server aus einer Sicherung wiederhergestellt wurde. Dein Stockbuch und alles noch nicht Gesendete bleiben auf diesem Handy. Melde dich wieder an, mit der neuen Adresse, falls du sie geändert hast. Gibt es dein Konto nicht mehr, erstelle es mit derselben Adresse neu.',
   },
   signUp: {
     title: 'Beginne dein Stockbuch',

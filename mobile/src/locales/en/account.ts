@@ -15,7 +15,7 @@ export const account = {
     action: 'Sign in',
     other: 'Create an account',
     lapsed:
-      'You were signed out, because your password was changed or the server was restored from a backup. Your journal and unsent work are kept on this phone. Sign in to go on. If your account is no longer there, create it again with the same address.',
+      'You were signed out, because your password was changed or the server was restored from a backup. Your journal and unsent work are kept on this phone. Sign in to go on, with your new address if you changed it. If your account is no longer there, create it again with the same address.',
   },
   signUp: {
     title: 'Start your journal',

@@ -17,7 +17,7 @@ export const account: Phrases['account'] = {
     action: 'Iniciar sesión',
     other: 'Crear una cuenta',
     lapsed:
-      'Se cerró tu sesión porque cambió tu contraseña o se restauró el servidor desde una copia de seguridad. Tu cuaderno y el trabajo sin enviar siguen en este teléfono. Inicia sesión para continuar. Si tu cuenta ya no existe, créala de nuevo con el mismo correo.',
+      'Se cerró tu sesión porque cambió tu contraseña o se restauró el servidor desde una copia de seguridad. Tu cuaderno y el trabajo sin enviar siguen en este teléfono. Inicia sesión para continuar, con tu nuevo correo si lo has cambiado. Si tu cuenta ya no existe, créala de nuevo con el mismo correo.',
   },
   signUp: {
     title: 'Empieza tu cuaderno',

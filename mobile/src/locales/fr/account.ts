@@ -17,7 +17,7 @@ export const account: Phrases['account'] = {
     action: 'Se connecter',
     other: 'Créer un compte',
     lapsed:
-      'Votre session a pris fin, car votre mot de passe a changé ou le serveur a été restauré depuis une sauvegarde. Votre carnet et le travail non envoyé restent sur ce téléphone. Reconnectez-vous. Si votre compte n’existe plus, recréez-le avec la même adresse.',
+      'Votre session a pris fin, car votre mot de passe a changé ou le serveur a été restauré depuis une sauvegarde. Votre carnet et le travail non envoyé restent sur ce téléphone. Reconnectez-vous, avec votre nouvelle adresse si vous l’avez changée. Si votre compte n’existe plus, recréez-le avec la même adresse.',
   },
   signUp: {
     title: 'Commencez votre carnet',
