@@ -11,7 +11,7 @@ import { readBoxesOfHive } from './boxes'
 
 type Dated = Pick<BoxRecord, 'id' | 'at'>
 
-const NO_STEP: BoxStep = { before: UNKNOWN_BOXES, after: UNKNOWN_BOXES }
+export const NO_STEP: BoxStep = { before: UNKNOWN_BOXES, after: UNKNOWN_BOXES }
 
 async function readBoxRecords(
   db: Db,

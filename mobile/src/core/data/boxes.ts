@@ -2,7 +2,7 @@ import { addSupers, UNKNOWN_BOXES, type Boxes, type BoxKind } from '@broodbook/d
 import type { Figure, Figures } from '@broodbook/domain/figures'
 import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { boxChanges, hives, honeyTakes, inspections, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson } from './asJson'
 import { restockedAt } from './lives'
 
 type BoxFigures = Pick<Figures, BoxKind>
@@ -36,9 +36,9 @@ export async function readBoxFigures(
 ): Promise<Map<string, BoxFigures>> {
   const counted = (kind: BoxKind): SQL<Figure | null> =>
     sql`json(${lastCount(sql`json_object('value', value, 'at', at)`, kind, before)})`
-  const rows = await db
+  const [found] = await db
     .select(
-      asJson({
+      allAsJson({
         id: hives.id,
         since: restockedAt(sql`hives.id`, before),
         broodBoxes: counted('broodBoxes'),
@@ -50,7 +50,7 @@ export async function readBoxFigures(
     .where(which)
 
   return new Map(
-    rows.map(({ row }) => {
+    found?.rows.map((row) => {
       const ofThisColony = (figure: Figure | null): Figure | null =>
         figure && figure.at >= row.since ? figure : null
       const supers = row.added.filter(ofThisColony).reduce(withAdded, ofThisColony(row.supers))

@@ -11,6 +11,7 @@ import { and, desc, eq, getTableColumns, inArray, isNotNull, max, sql, type SQL 
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { pick } from 'es-toolkit/object/pick'
 import { events, hives, tasks, type Db } from '@/core/journal'
+import { asJson } from './asJson'
 import { hivesAwaitingTask, isOpenTask } from './openTasks'
 import type { Work } from './work'
 
@@ -68,13 +69,14 @@ export async function readTreatments(
   fromDay: string,
 ): Promise<GivenTreatment[]> {
   if (hiveIds.length === 0) return []
-  const passes = await db
-    .select(pick(getTableColumns(events), PASS_FIELDS))
+  const found = await db
+    .select(asJson(pick(getTableColumns(events), PASS_FIELDS)))
     .from(events)
     .where(
       and(inArray(events.hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)),
     )
     .orderBy(events.hiveId, events.at, events.id)
+  const passes = found.map(({ row }) => row)
   const awaited = (await readCourseTasks(db)).flatMap((task) =>
     task.hiveIds.map((hiveId) => ({ ...pick(task, ['id', 'courseId', 'pass', 'dueAt']), hiveId })),
   )

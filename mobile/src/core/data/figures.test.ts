@@ -59,3 +59,31 @@ it('gives new bees none of the old colony’s figures', async () => {
 
   expect(figures).toEqual(NO_FIGURES)
 })
+
+it.each([
+  ['2026-05-27', 'during'],
+  ['2026-05-13', 'after'],
+  ['2026-05-09', null],
+])(
+  'marks a week’s board read on 1 June, after a treatment until %s, as %s',
+  async (lastDayOn, treated) => {
+    const figures = await figuresAfter(async (add) => {
+      await add('event', { at: MAY, kind: 'treatment', product: 'Thymol', lastDayOn })
+      await add('varroaCount', { at: JUNE, days: 7 })
+    })
+
+    expect(figures.mites).toMatchObject({ treated })
+  },
+)
+
+it.each([
+  [MAY, JUNE, 'miteWash'],
+  [JUNE, MAY, 'varroaCount'],
+])('takes the newer of a board of %s and a wash of %s', async (boardAt, washAt, type) => {
+  const figures = await figuresAfter(async (add) => {
+    await add('varroaCount', { at: boardAt })
+    await add('miteWash', { at: washAt })
+  })
+
+  expect(figures.mites).toMatchObject({ type, at: JUNE })
+})

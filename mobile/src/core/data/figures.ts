@@ -3,7 +3,7 @@ import type { Figure, Figures } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { hives, inspections, readings, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson } from './asJson'
 import { readBoxFigures } from './boxes'
 import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
@@ -23,9 +23,9 @@ export async function readFigures(
   which?: SQL,
   miteLimits = true,
 ): Promise<Map<string, Figures>> {
-  const rows = await db
+  const [found] = await db
     .select(
-      asJson({
+      allAsJson({
         id: hives.id,
         since: restockedAt(sql`hives.id`),
         visitedAt: sql<
@@ -45,7 +45,7 @@ export async function readFigures(
   const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
 
   return new Map(
-    rows.map(({ row }): [string, Figures] => {
+    found?.rows.map((row): [string, Figures] => {
       const ofThisColony = (figure: Figure | null): Figure | null =>
         figure && figure.at >= row.since ? figure : null
       const figures = {
@@ -54,7 +54,7 @@ export async function readFigures(
         framesOfStores: ofThisColony(row.stores),
         broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
         supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
-        mites: mites.get(row.id)?.levels.at(-1) ?? null,
+        mites: mites.get(row.id) ?? null,
         weightKg: ofThisColony(
           newerWeight(newerWeight(row.weight, weighings.get(row.id)), scales.get(row.id)),
         ),

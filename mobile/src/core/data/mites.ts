@@ -3,6 +3,7 @@ import { cutoffFor } from '@broodbook/domain/hives'
 import {
   DAYS_A_COUNT_HOLDS,
   DAYS_UNTIL_NATURAL,
+  levelOf,
   levelsOf,
   tooManyMites,
   type Board,
@@ -18,7 +19,7 @@ import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
 import { pick } from 'es-toolkit/object/pick'
 import { apiaries, events, hives, miteWashes, varroaCounts, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson } from './asJson'
 import { readTreatments, type GivenTreatment } from './events'
 import { restockedAt } from './lives'
 
@@ -45,13 +46,27 @@ async function readPlaces(
   which?: SQL,
 ): Promise<{ id: string; hemisphere: Hemisphere; restockedAt: string }[]> {
   const everyApiary = await db.select({ lat: apiaries.lat }).from(apiaries)
-  const found = await db
-    .select(asJson({ id: hives.id, lat: apiaries.lat, restockedAt: restockedAt(hives.id) }))
+  const [found] = await db
+    .select(allAsJson({ id: hives.id, lat: apiaries.lat, restockedAt: restockedAt(hives.id) }))
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
   const hemisphereOfLat = memoize((lat: number | null) => hemisphereAt({ lat }, everyApiary))
-  return found.map(({ row }) => ({ ...row, hemisphere: hemisphereOfLat(row.lat) }))
+  return (found?.rows ?? []).map(({ id, lat, restockedAt }) => ({
+    id,
+    hemisphere: hemisphereOfLat(lat),
+    restockedAt,
+  }))
+}
+
+/** The treatments that can bear on a count from `since` on, by hive id. */
+async function readCourses(
+  db: Db,
+  hiveIds: string[],
+  since: string,
+): Promise<Record<string, GivenTreatment[]>> {
+  const fromDay = shiftDay(dayOf(since), -MAX_DROP_DAYS - DAYS_UNTIL_NATURAL)
+  return groupBy(await readTreatments(db, hiveIds, fromDay), ({ hiveId }) => hiveId)
 }
 
 /** What each hive's counts are judged by, by its id. It holds for earlier colonies too. */
@@ -60,13 +75,11 @@ export async function readMiteSettings(
   { which, since, miteLimits }: MiteQuery,
 ): Promise<Map<string, HiveMiteSetting & { restockedAt: string }>> {
   const places = await readPlaces(db, which)
-  const fromDay = shiftDay(dayOf(since), -MAX_DROP_DAYS - DAYS_UNTIL_NATURAL)
-  const given = await readTreatments(
+  const coursesOf = await readCourses(
     db,
     places.map(({ id }) => id),
-    fromDay,
+    since,
   )
-  const coursesOf = groupBy(given, ({ hiveId }) => hiveId)
   return new Map(
     places.map(({ id, ...place }) => [id, { ...place, courses: coursesOf[id] ?? [], miteLimits }]),
   )
@@ -85,16 +98,16 @@ async function readCounts(
   // A cross join makes SQLite go hive by hive, and never through years of counts.
   return [
     ...(await db
-      .select(asJson(pick(getTableColumns(varroaCounts), board)))
+      .select(allAsJson(pick(getTableColumns(varroaCounts), board)))
       .from(hives)
       .crossJoin(varroaCounts)
       .where(ofColony(varroaCounts))),
     ...(await db
-      .select(asJson(pick(getTableColumns(miteWashes), wash)))
+      .select(allAsJson(pick(getTableColumns(miteWashes), wash)))
       .from(hives)
       .crossJoin(miteWashes)
       .where(ofColony(miteWashes))),
-  ].map(({ row }) => row)
+  ].flatMap<Count>(({ rows }) => rows)
 }
 
 async function judge(db: Db, counts: Count[], query: MiteQuery): Promise<Map<string, ColonyMites>> {
@@ -122,14 +135,45 @@ function isLatest(table: CountTable): SQL {
     where own.hive_id = ${hives.id} order by own.at desc, own.id desc limit 1)`
 }
 
-/** Like `readMites`, with only each colony's latest board and latest wash, however old. */
+/** Errs by two days, for time zones, and takes any series, since only its passes together tell its end. */
+const mayFollowTreatment = sql`exists (select 1 from ${events} as given
+  where given.hive_id = ${hives.id} and given.kind = 'treatment' and given.at < ${varroaCounts.at}
+    and (given.course_id is not null or julianday(coalesce(given.last_day_on, given.at))
+      + ${DAYS_UNTIL_NATURAL} + 2 >= julianday(${varroaCounts.at}) - ${varroaCounts.days}))`
+
+/** Most boards show a natural drop, and their hives' treatments need not be read. */
+async function readCoursesOfLatestBoards(
+  db: Db,
+  which?: SQL,
+): Promise<Record<string, GivenTreatment[]>> {
+  const boards = await db
+    .select({ hiveId: hives.id, at: varroaCounts.at })
+    .from(hives)
+    .crossJoin(varroaCounts)
+    .where(and(which, isLatest(varroaCounts), mayFollowTreatment))
+    .orderBy(varroaCounts.at)
+  const hiveIds = boards.map(({ hiveId }) => hiveId)
+  return boards[0] ? readCourses(db, hiveIds, boards[0].at) : {}
+}
+
+/** Each colony's latest board or wash, however old, by hive id. */
 export async function readLatestMites(
   db: Db,
-  query: Omit<MiteQuery, 'since'>,
-): Promise<Map<string, ColonyMites>> {
-  const counts = await readCounts(db, query.which, isLatest)
-  const [since] = counts.map(({ at }) => at).sort()
-  return since ? judge(db, counts, { ...query, since }) : new Map()
+  { which, miteLimits }: Omit<MiteQuery, 'since'>,
+): Promise<Map<string, MiteLevel>> {
+  const latest = new Map<string, Count>()
+  for (const count of await readCounts(db, which, isLatest)) {
+    if (count.at >= (latest.get(count.hiveId)?.at ?? '')) latest.set(count.hiveId, count)
+  }
+  const coursesOf = await readCoursesOfLatestBoards(db, which)
+
+  const levels = new Map<string, MiteLevel>()
+  for (const { id, hemisphere, restockedAt } of await readPlaces(db, which)) {
+    const count = latest.get(id)
+    const courses = coursesOf[id]?.filter(({ at }) => at >= restockedAt) ?? []
+    if (count) levels.set(id, levelOf(count, { courses, hemisphere, miteLimits }))
+  }
+  return levels
 }
 
 /** By hive id, for those that need attention if the keeper has the limits on. */
