@@ -90,12 +90,14 @@ it('ends on a summary of what was found and skipped', async () => {
   await startRound()
 
   await tap('Swarm signs: Charged')
+  await tap('Brood pattern: 4')
   await tap('Save and go to H2')
   await expectShown('Inspect H2')
   await tap('End the round here')
 
   await expectShown('1 inspected · 2 skipped')
   await expectShown('Charged cells')
+  expect(await screen.findByLabelText(/^Pattern 4/)).toBeTruthy()
 })
 
 it('starts afresh once it is finished', async () => {

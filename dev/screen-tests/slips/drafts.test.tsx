@@ -86,6 +86,21 @@ describe('a draft of release 1.0 that is nine days old', () => {
   })
 })
 
+it('says when a draft has replaced the hives just selected, and gives them back', async () => {
+  const { phone, apiary, hive } = await phoneWithHive()
+  const selected = await phone.add('hive', { apiaryId: apiary.id, name: 'H9' })
+  const draft = { note: 'Wasps about', hiveIds: [hive.id], at: inDays(0) }
+  await phone.write(({ db }) => writeLocal(db, `draft event ${apiary.id} batch-note`, draft))
+  await launch(phone, `/apiary/${apiary.id}/batch?job=note&hiveIds=${selected.id}`)
+
+  await tap('Use my selection')
+  await tap(/^Save/)
+
+  expect(await saved(phone)).toMatchObject([
+    { fields: { hiveId: selected.id, note: 'Wasps about' } },
+  ])
+})
+
 it.each([
   ['batch?job=feeding', 'event APIARY batch-feeding', { amountKg: 2, hiveIds: [] }],
   ['washes', 'miteWash APIARY yard', { note: 'Sugar' }],

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest'
+import { lowStores, type Feed } from '../needs'
 import { isAlarming, isOldFigure, nextOrder, NO_FIGURES, sortByFigure } from '.'
 
 const withStores = (value, at = '2027-05-01') => ({
@@ -13,12 +14,23 @@ it.each([
   expect(isOldFigure({ value: 4, at: '2027-05-01' }, today)).toBe(isOld)
 })
 
+const counted = (framesOfStores, feeds: Feed[] = []) => ({
+  figures: withStores(framesOfStores),
+  lowStores: lowStores([{ id: 'visit', at: '2027-05-01', framesOfStores }], feeds),
+})
+
 it.each([
   [1.5, '2027-05-02', true],
   [2, '2027-05-02', false],
   [1, '2027-07-01', false],
 ])('%s frames of stores on 1 May, read on %s, are alarming: %s', (frames, today, alarming) => {
-  expect(isAlarming(withStores(frames), 'framesOfStores', today)).toBe(alarming)
+  expect(isAlarming(counted(frames), 'framesOfStores', today)).toBe(alarming)
+})
+
+it('raises no alarm for low stores once the hive is fed', () => {
+  const fed = counted(1, [{ at: '2027-05-02', feedType: 'heavySyrup', amountKg: 5 }])
+
+  expect(isAlarming(fed, 'framesOfStores', '2027-05-03')).toBe(false)
 })
 
 describe('sorting', () => {

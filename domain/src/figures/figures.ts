@@ -1,6 +1,6 @@
 import { dayOf, daysBetween } from '../dates'
 import { isWorrying, type MiteLevel } from '../mites'
-import { ENOUGH_FRAMES_OF_STORES } from '../needs'
+import type { LowStores } from '../needs'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -47,10 +47,20 @@ export function isOldFigure(figure: Figure, today: string): boolean {
   return ageInDays(figure, today) > FRESH_FOR_DAYS
 }
 
+/** A hive's figures, with its count of low stores unless a feed has answered that. */
+export interface FiguredHive {
+  figures: Figures
+  lowStores: LowStores | null
+}
+
 /** An old figure raises no alarm, since it may long since have been dealt with. */
-export function isAlarming(figures: Figures, name: keyof Figures, today: string): boolean {
+export function isAlarming(
+  { figures, lowStores }: FiguredHive,
+  name: keyof Figures,
+  today: string,
+): boolean {
   const figure = figures[name]
   if (!figure || isOldFigure(figure, today)) return false
   if (name === 'mites') return figures.mites !== null && isWorrying(figures.mites)
-  return name === 'framesOfStores' && figure.value < ENOUGH_FRAMES_OF_STORES
+  return name === 'framesOfStores' && lowStores !== null
 }

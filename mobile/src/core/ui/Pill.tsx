@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     borderWidth: size.line,
   },
-  inHeader: { maxWidth: size.touch * 2.75 },
+  inHeader: { maxWidth: size.touch * 2.75, marginHorizontal: space.s },
   bar: { flexGrow: 0, flexShrink: 0 },
   pills: { gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.xs },
 })

@@ -33,8 +33,8 @@ export function HiveTile({ hive, checked, onPress }: Props): ReactNode {
           </Row>
           {isLiving(hive.status) && (
             <Row style={styles.close} wrap>
-              <Figure {...show(hive.figures, 'framesOfBees')} />
-              <Figure {...show(hive.figures, 'framesOfStores')} />
+              <Figure {...show(hive, 'framesOfBees')} />
+              <Figure {...show(hive, 'framesOfStores')} />
             </Row>
           )}
         </Column>

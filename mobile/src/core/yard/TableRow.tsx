@@ -22,7 +22,7 @@ export function TableRow({ hive, shape, isLast, checked, onPress }: Props): Reac
   const colors = useColors()
   const show = useShownFigure()
   const needsAttention = hive.reasons.length > 0
-  const figures = TABLE_COLUMNS.map((column) => show(hive.figures, column))
+  const figures = TABLE_COLUMNS.map((column) => show(hive, column))
   const spoken = [
     hive.name,
     shape.namesApiary && hive.apiaryName,

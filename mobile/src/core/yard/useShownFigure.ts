@@ -2,7 +2,7 @@ import {
   ageInDays,
   isAlarming,
   isOldFigure,
-  type Figures,
+  type FiguredHive,
   type TableColumn,
 } from '@broodbook/domain/figures'
 import { fromKg } from '@broodbook/domain/units'
@@ -25,7 +25,7 @@ export interface ShownFigure {
   spoken: string
 }
 
-export function useShownFigure(): (figures: Figures, name: TableColumn) => ShownFigure {
+export function useShownFigure(): (hive: FiguredHive, name: TableColumn) => ShownFigure {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
@@ -34,7 +34,8 @@ export function useShownFigure(): (figures: Figures, name: TableColumn) => Shown
   const today = useToday()
   const { unitWeight } = usePreferences()
 
-  return (figures, name) => {
+  return (hive, name) => {
+    const { figures } = hive
     const label = term(`figure.${name}`)
     const figure = figures[name]
     if (!figure)
@@ -47,8 +48,7 @@ export function useShownFigure(): (figures: Figures, name: TableColumn) => Shown
         ? say.figure(mites)
         : format.number(value, { max: value < 100 ? 1 : 0 })
     const spoken = mites?.treated ? `${label} ${text} (${say.remark(mites)})` : `${label} ${text}`
-    if (isAlarming(figures, name, today))
-      return { label, text: `${text}!`, tone: 'attention', spoken }
+    if (isAlarming(hive, name, today)) return { label, text: `${text}!`, tone: 'attention', spoken }
     if (!isOldFigure(figure, today)) {
       return {
         label,

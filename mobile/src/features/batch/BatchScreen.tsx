@@ -19,7 +19,7 @@ export type BatchLink = { job: Job; apiaryId?: string; hiveIds?: string }
 export function BatchScreen({ job, apiaryId, hiveIds }: BatchLink): ReactNode {
   const query = useJournalSnapshot([apiaryId, hiveIds], async (db): Promise<Yard> => {
     const hives = await readLivingHives(db, apiaryId)
-    return { apiaryId, hives, chosenIds: hiveIds?.split(',') ?? hives.map(({ id }) => id) }
+    return { apiaryId, hives, selectedIds: hiveIds?.split(',') }
   })
   return <Loaded query={query}>{(yard) => <JobForm job={job} yard={yard} />}</Loaded>
 }

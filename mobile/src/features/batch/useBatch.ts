@@ -1,3 +1,5 @@
+import { xor } from 'es-toolkit/array/xor'
+import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { z } from 'zod'
 import { startAct, undoAct, type ActWriter, type HiveSummary } from '@/core/data'
@@ -16,12 +18,13 @@ const choiceSchema = z.object({ hiveIds: z.array(z.string()) })
 
 export type WithHives<Values> = Values & z.output<typeof choiceSchema>
 
-/** The living hives that a job can be for, and those that it starts with. */
+/** The living hives that a job can be for. */
 export interface Yard {
   /** Left out when they are those of every apiary. */
   apiaryId?: string
   hives: HiveSummary[]
-  chosenIds: string[]
+  /** Those that the keeper selected before the form. Without them, it starts with all. */
+  selectedIds?: string[]
 }
 
 interface BatchOptions<Values, Valid> extends FormOptions<Values, Valid> {
@@ -32,17 +35,20 @@ interface BatchOptions<Values, Valid> extends FormOptions<Values, Valid> {
 export interface Batch<Values extends FieldValues> extends Editor<WithHives<Values>, string> {
   job: Job
   choice: HiveChoice
+  /** Set while a draft's hives stand in place of the selected ones. */
+  restoreSelection?: () => void
 }
 
 /** An editor whose one save, for all of its chosen hives, is one act. */
 export function useBatch<Values extends FieldValues, Valid>(
   job: Job,
-  { apiaryId = 'everywhere', hives, chosenIds }: Yard,
+  { apiaryId = 'everywhere', hives, selectedIds }: Yard,
   options: BatchOptions<Values, Valid>,
 ): Batch<Values> {
   const t = useText()
   const common = useCommonText()
   const { journal } = useAccount()
+  const [hasChosen, setHasChosen] = useState(false)
   const undo = useAction((actId: string) => journal.write((writer) => undoAct(writer, { actId })))
 
   function hivesWith(hiveIds: string[]): HiveSummary[] {
@@ -52,7 +58,7 @@ export function useBatch<Values extends FieldValues, Valid>(
 
   const editor = useEditor<WithHives<Values>, WithHives<Valid>, string>({
     schema: options.schema.and(choiceSchema),
-    initial: { ...options.initial, hiveIds: chosenIds },
+    initial: { ...options.initial, hiveIds: selectedIds ?? hives.map(({ id }) => id) },
     draftKey: draftKeyOf(JOB_DETAILS[job].type, apiaryId, `batch-${job}`),
     messages: options.messages,
     confirm: async ({ hiveIds, ...valid }) =>
@@ -64,6 +70,13 @@ export function useBatch<Values extends FieldValues, Valid>(
     },
   })
   const chosen = hivesWith(editor.values.hiveIds)
+  const isOverruled =
+    !hasChosen && selectedIds && xor(selectedIds, editor.values.hiveIds).length > 0
+
+  function choose(hiveIds: string[]): void {
+    setHasChosen(true)
+    editor.setValues({ hiveIds } as Partial<WithHives<Values>>)
+  }
 
   function leave(actId: string): void {
     stopTicking()
@@ -82,7 +95,8 @@ export function useBatch<Values extends FieldValues, Valid>(
       hives,
       chosen,
       value: chosen.map(({ id }) => id),
-      onChange: (hiveIds) => editor.setValues({ hiveIds } as Partial<WithHives<Values>>),
+      onChange: choose,
     },
+    restoreSelection: isOverruled ? () => choose(selectedIds) : undefined,
   }
 }

@@ -1,12 +1,12 @@
-import { describeFindings, warningsOf } from '@broodbook/domain/inspections'
-import type { Inspection } from '@broodbook/domain/records'
+import { warningsOf, type Visit } from '@broodbook/domain/inspections'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import type { ReactNode } from 'react'
 import { useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
-import { useJournalQuery, usePreferences } from '@/core/session'
-import { Button, Card, Chip, List, Loaded, Row, Screen, Text } from '@/core/ui'
-import { readInspectionsOf, type RoundInYard } from './storedRound'
+import { useFindings } from '@/core/records'
+import { useJournalQuery } from '@/core/session'
+import { Button, Card, Cells, Chip, List, Loaded, Row, Screen, Text } from '@/core/ui'
+import { readVisitsOf, type RoundInYard } from './storedRound'
 import { useText } from './useText'
 
 interface Props extends RoundInYard {
@@ -17,8 +17,8 @@ interface Props extends RoundInYard {
 
 export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactNode {
   const t = useText()
-  const query = useJournalQuery(['roundSummary', round], (db) => readInspectionsOf(db, round), {
-    select: (inspections) => keyBy(inspections, ({ hiveId }) => hiveId),
+  const query = useJournalQuery(['roundSummary', round], (db) => readVisitsOf(db, round), {
+    select: (visits) => keyBy(visits, ({ inspection }) => inspection.hiveId),
   })
   const inspected = hives.filter(({ id }) => query.data?.[id]).length
   return (
@@ -38,9 +38,14 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
             }
             items={hives}
             keyOf={({ id }) => id}
-            render={({ id, name }) => (
-              <Outcome name={name} inspection={byHive[id]} onVisit={() => onVisit(id)} />
-            )}
+            render={({ id, name }) => {
+              const visit = byHive[id]
+              return visit ? (
+                <Found name={name} visit={visit} />
+              ) : (
+                <Skipped name={name} onVisit={() => onVisit(id)} />
+              )
+            }}
           />
         )}
       </Loaded>
@@ -48,39 +53,47 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
   )
 }
 
-function Outcome({
-  name,
-  inspection,
-  onVisit,
-}: {
-  name: string
-  inspection?: Inspection
-  onVisit(): void
-}): ReactNode {
-  const t = useText()
-  const term = useTerms()
-  const preferences = usePreferences()
-  const warnings = inspection ? warningsOf(inspection, term) : []
-  const lines = inspection ? [describeFindings(inspection, preferences), inspection.note] : []
+function Found({ name, visit }: { name: string; visit: Visit }): ReactNode {
+  const { inspection } = visit
+  const warnings = warningsOf(inspection, useTerms())
   return (
     <Card
       attention={warnings.length > 0}
-      onPress={inspection ? () => openRecord({ type: 'inspection', id: inspection.id }) : onVisit}
+      onPress={() => openRecord({ type: 'inspection', id: inspection.id })}
     >
-      <Row gap="xs" wrap>
-        <Text kind="lead" style={{ flexGrow: 1 }}>
-          {name}
-        </Text>
-        {!inspection && <Chip label={t('wasSkipped')} />}
+      <Heading name={name}>
         {warnings.map((label) => (
           <Chip key={label} label={label} status="attention" />
         ))}
-      </Row>
-      {lines.filter(Boolean).map((line) => (
-        <Text key={line} kind="small" tone="inkSoft" numberOfLines={4}>
-          {line}
+      </Heading>
+      <Cells cells={useFindings(visit)} />
+      {inspection.note ? (
+        <Text kind="small" tone="inkSoft" numberOfLines={4}>
+          {inspection.note}
         </Text>
-      ))}
+      ) : null}
     </Card>
+  )
+}
+
+function Skipped({ name, onVisit }: { name: string; onVisit(): void }): ReactNode {
+  const t = useText()
+  return (
+    <Card onPress={onVisit}>
+      <Heading name={name}>
+        <Chip label={t('wasSkipped')} />
+      </Heading>
+    </Card>
+  )
+}
+
+function Heading({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  return (
+    <Row gap="xs" wrap>
+      <Text kind="lead" style={{ flexGrow: 1 }}>
+        {name}
+      </Text>
+      {children}
+    </Row>
   )
 }

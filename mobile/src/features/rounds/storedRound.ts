@@ -1,9 +1,10 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { field, type Inspection } from '@broodbook/domain/records'
+import type { Visit } from '@broodbook/domain/inspections'
+import { field } from '@broodbook/domain/records'
 import { currentHive, isFromEarlierDay, newRound, type Round } from '@broodbook/domain/rounds'
 import { inArray } from 'drizzle-orm'
 import { z } from 'zod'
-import { readLivingHives, type HiveSummary } from '@/core/data'
+import { asVisits, NO_STEP, readLivingHives, type HiveSummary } from '@/core/data'
 import { inspections, readLocal, writeLocal, type Db } from '@/core/journal'
 
 const KEY = 'round'
@@ -64,7 +65,17 @@ export async function changeRound(
   await writeLocal(db, KEY, changed ? [changed, ...others] : others)
 }
 
-export function readInspectionsOf(db: Db, round: Round): Promise<Inspection[]> {
+export async function readVisitsOf(db: Db, round: Round): Promise<Visit[]> {
   const ids = Object.values(round.passed).filter((id) => id !== null)
-  return db.select().from(inspections).where(inArray(inspections.id, ids))
+  const visits: Visit[] = []
+  for (const inspection of await db
+    .select()
+    .from(inspections)
+    .where(inArray(inspections.id, ids))) {
+    // Most visits leave the boxes alone, and a round can have hundreds.
+    const countsBoxes = inspection.supers !== null || inspection.broodBoxes !== null
+    if (countsBoxes) visits.push(...(await asVisits(db, inspection.hiveId, [inspection])))
+    else visits.push({ inspection, boxes: NO_STEP })
+  }
+  return visits
 }

@@ -19,6 +19,10 @@ export const batch: Phrases['batch'] = {
   },
   save: { one: 'Für %{count} Volk speichern', other: 'Für %{count} Völker speichern' },
   saved: { one: 'Für %{count} Volk gespeichert', other: 'Für %{count} Völker gespeichert' },
+  otherHives: {
+    message: 'Der Entwurf gilt für andere Völker als die eben gewählten.',
+    action: 'Meine Auswahl nehmen',
+  },
   doseIsEach: 'Dosis und Menge gelten je Volk.',
   amountIs: 'Die Menge gilt',
   forEach: 'Je Volk',

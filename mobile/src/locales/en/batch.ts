@@ -17,6 +17,10 @@ export const batch = {
   },
   save: { one: 'Save for %{count} hive', other: 'Save for %{count} hives' },
   saved: { one: 'Saved for %{count} hive', other: 'Saved for %{count} hives' },
+  otherHives: {
+    message: 'The draft is for other hives than you have just selected.',
+    action: 'Use my selection',
+  },
   doseIsEach: 'Dose and quantity are for each hive.',
   amountIs: 'The amount is',
   forEach: 'For each hive',

@@ -19,6 +19,10 @@ export const batch: Phrases['batch'] = {
   },
   save: { one: 'Guardar para %{count} colmena', other: 'Guardar para %{count} colmenas' },
   saved: { one: 'Guardado para %{count} colmena', other: 'Guardado para %{count} colmenas' },
+  otherHives: {
+    message: 'El borrador es para colmenas distintas de las que acabas de elegir.',
+    action: 'Usar mi selección',
+  },
   doseIsEach: 'La dosis y la cantidad son por colmena.',
   amountIs: 'La cantidad es',
   forEach: 'Por colmena',

@@ -19,6 +19,10 @@ export const batch: Phrases['batch'] = {
   },
   save: { one: 'Enregistrer pour %{count} ruche', other: 'Enregistrer pour %{count} ruches' },
   saved: { one: 'Enregistré pour %{count} ruche', other: 'Enregistré pour %{count} ruches' },
+  otherHives: {
+    message: 'Le brouillon concerne d’autres ruches que celles que vous venez de choisir.',
+    action: 'Utiliser ma sélection',
+  },
   doseIsEach: 'La dose et la quantité s’entendent par ruche.',
   amountIs: 'La quantité s’entend',
   forEach: 'Par ruche',
