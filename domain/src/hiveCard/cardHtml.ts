@@ -18,7 +18,8 @@ const STYLE = `
 table { margin-top: 14pt; font-size: 9pt; }
 tbody tr { height: 20pt; }
 th { vertical-align: bottom; }
-th:first-child, th.weightKg { width: 46pt; }
+th:first-child { width: 54pt; }
+th.weightKg { width: 46pt; }
 th span { writing-mode: vertical-rl; transform: rotate(180deg); }
 .figure { width: 26pt; padding-inline: 0; text-align: center; white-space: nowrap; }
 .remarks p { white-space: pre-wrap; }`
@@ -87,7 +88,7 @@ export function cardHtml(card: SeasonCard, options: FormatOptions & { caveat?: s
     ${BRAND}
   </header>
   <table>
-    <thead><tr><th style="width: 7%">${t('date')}</th>${figures.join('')}<th>${t('remarks')}</th></tr></thead>
+    <thead><tr><th>${t('date')}</th>${figures.join('')}<th>${t('remarks')}</th></tr></thead>
     ${rowsOf(card, options)
       .map((row) => `<tbody><tr>${row}</tr></tbody>`)
       .join('\n')}

@@ -34,6 +34,8 @@ export function useTableShape({ hives, ticking }: Yard): TableShape {
   const spare = rowWidth - TABLE_COLUMNS.length * COLUMN_WIDTH * fontScale
   const isStacked = spare < nameWidth + tickWidth
   const wraps = spare < 0
+  // Under a name, a cell needs a width of its own, or it would still fit on the name's line.
+  const stackedBasis = wraps ? '33%' : '16%'
 
   return {
     namesApiary,
@@ -49,6 +51,6 @@ export function useTableShape({ hives, ticking }: Yard): TableShape {
       paddingRight: space.xxs,
     },
     name: { width: isStacked ? '100%' : nameWidth + (ticking.isOn ? tickWidth : 0) },
-    cell: { flexGrow: 1, flexBasis: wraps ? '33%' : 0, alignItems: 'center' },
+    cell: { flexGrow: 1, flexBasis: isStacked ? stackedBasis : 0, alignItems: 'center' },
   }
 }

@@ -1,8 +1,8 @@
 import { ACCOUNT_DELETED } from '@broodbook/domain/accounts'
 import { emptyReply } from '@broodbook/domain/api'
-import { count, countDistinct } from 'drizzle-orm'
+import { count } from 'drizzle-orm'
 import { ServerError } from '@/core/api'
-import { outbox, photoUploads, type Db } from '@/core/journal'
+import { lostTexts, outbox, photoUploads, type Db } from '@/core/journal'
 import type { Account, Session } from '@/core/session'
 
 /** The server answers only once it has removed every photo. */
@@ -14,9 +14,13 @@ export interface UnsentWork {
 }
 
 export async function readUnsentWork(db: Db): Promise<UnsentWork> {
-  const [records] = await db.select({ total: countDistinct(outbox.id) }).from(outbox)
+  // A text that lost to another phone's is on this phone alone, too.
+  const records = await db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .union(db.select({ id: lostTexts.id }).from(lostTexts))
   const [photos] = await db.select({ total: count() }).from(photoUploads)
-  return { records: records?.total ?? 0, photos: photos?.total ?? 0 }
+  return { records: records.length, photos: photos?.total ?? 0 }
 }
 
 export async function deleteAccount(session: Session, account: Account): Promise<void> {

@@ -36,7 +36,7 @@ import { RestNotice } from './Resting'
 import { useText } from './useText'
 
 interface Slots {
-  /** Stands above the hives, where every line pushes a tile off the first screen. */
+  /** Above the hives, except while selecting. Every line pushes a tile off the first screen. */
   above(apiary: Apiary): ReactNode
   below(apiary: Apiary): ReactNode
   /** Beside Edit in the header, once the apiary has living hives. */
@@ -98,7 +98,7 @@ function WithHives({
         header={
           <>
             <RestNotice apiary={apiary} />
-            {slots.above(apiary)}
+            {!yard.ticking.isOn && slots.above(apiary)}
             <SectionTitle
               title={t('hivesTitle')}
               action={count > 0 && <ViewSwitch yard={yard} usual="tiles" />}
