@@ -1,4 +1,3 @@
-import { dotted } from '@broodbook/domain/language'
 import type { Apiary } from '@broodbook/domain/records'
 import { upperFirst } from 'es-toolkit/string/upperFirst'
 import { router } from 'expo-router'

@@ -5,9 +5,9 @@ import { ScanButton } from '@/features/labels'
 import { ResumeRound } from '@/features/rounds'
 import { NextTaskLine, useTaskCounts } from '@/features/tasks'
 import { WeatherCredit, WeatherLine } from '@/features/weather'
+import { RestOffer } from '@/features/winter'
 
 export { ErrorBoundary } from '@/core/ui'
-import { RestOffer } from '@/features/winter'
 
 export default function ApiariesRoute(): ReactNode {
   return (

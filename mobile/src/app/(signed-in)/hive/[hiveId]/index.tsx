@@ -12,9 +12,9 @@ import { QueenAndColony } from '@/features/queens'
 import { PlanCard } from '@/features/raising'
 import { HiveTasks } from '@/features/tasks'
 import { Timeline } from '@/features/timeline'
+import { HiveStores } from '@/features/winter'
 
 export { ErrorBoundary } from '@/core/ui'
-import { HiveStores } from '@/features/winter'
 
 export default function HiveRoute(): ReactNode {
   const { hiveId, tab } = useLocalSearchParams<{ hiveId: string; tab?: HiveTab }>()
