@@ -1,4 +1,4 @@
-"""Other keepers' boards. Every photo shows a white one, so the rest are painted under its debris."""
+"""Every photo shows a white board, so other boards are painted under its debris."""
 
 from functools import cache
 

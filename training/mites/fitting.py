@@ -7,11 +7,14 @@ from dataclasses import dataclass
 import numpy as np
 import torch
 from torch import Tensor, nn
+from torch.optim.lr_scheduler import OneCycleLR
 from torch.utils.data import DataLoader, Dataset
 
 from .arrays import Array, Random
+from .muon import Muon
 
 REPORT_EVERY = 250
+WEIGHT_DECAY = 0.05
 
 
 @dataclass
@@ -32,20 +35,30 @@ class Batches(Dataset):
         return [np.stack(part) for part in zip(*examples, strict=True)]
 
 
+def optimizers_for(network: nn.Module) -> list[torch.optim.Optimizer]:
+    """Muon for the inner layers, and AdamW for the biases, the scales and the answer."""
+    inner = [each for each in network.parameters() if each.ndim > 1][:-1]
+    rest = [each for each in network.parameters() if all(each is not other for other in inner)]
+    return [Muon(inner, WEIGHT_DECAY), torch.optim.AdamW(rest, weight_decay=0)]
+
+
 def fit(
     network: nn.Module, batches: Batches, loss_of: Callable[[Tensor, Tensor], Tensor], rate: float
 ) -> None:
     torch.manual_seed(batches.seed)
     network.to(memory_format=torch.channels_last).train()
-    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.05)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, rate, len(batches), pct_start=0.05)
+    schedules = [
+        OneCycleLR(optimizer, rate, len(batches), pct_start=0.05, cycle_momentum=False)
+        for optimizer in optimizers_for(network)
+    ]
     total = 0.0
     for step, (pixels, targets) in enumerate(DataLoader(batches, None), 1):
         loss = loss_of(network(pixels), targets)
-        optimizer.zero_grad()
+        network.zero_grad()
         loss.backward()
-        optimizer.step()
-        schedule.step()
+        for schedule in schedules:
+            schedule.optimizer.step()
+            schedule.step()
         total += loss.item()
         if step % REPORT_EVERY == 0:
             name = type(network).__name__

@@ -51,6 +51,8 @@ def mites_of(photo: Photo, candidates: Array) -> list[Thing]:
 def debris_of(photo: Photo, candidates: Array) -> list[Thing]:
     debris = candidates[photo.is_debris(candidates)]
     weights = (0.01 + debris[:, SCORE]) * DEBRIS_WEIGHTS.get(photo.kind, 1)
+    # A tiny speck looks just like a mite from afar, and only the size vote can tell them apart.
+    weights[debris[:, LENGTH] < 0.55 * photo.mite_length] *= 0.25
     if photo.kind in LOOSELY_LABELLED:
         # What has a mite's look and size may be one that the labels missed.
         sized = np.abs(np.log(debris[:, LENGTH] / photo.mite_length)) < 0.25

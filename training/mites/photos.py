@@ -13,8 +13,8 @@ from .arrays import Array, distances
 BOARD_GREY = 190
 BARE_BOARD = (BOARD_GREY,) * 3
 LEVELS = 3
-# The boxes of this source are about a third longer than the mites inside them.
-BOX_TO_MITE = {"nolan": 0.76}
+# The boxes on these kinds of photo are longer than the mites inside them.
+BOX_TO_MITE = {"tray-tile": 0.78, "close-up": 0.95}
 # Two of the debris-only boards also exist with their mites, which are this long.
 LENGTH_WITHOUT_MITES = 22.0
 
@@ -67,7 +67,7 @@ def pyramid(pixels: Array) -> list[Array]:
 
 def read_photo(folder: Path, entry: dict[str, Any]) -> Photo:
     boxes = [2 * mite["r"] for mite in entry["mites"]]
-    tightening = BOX_TO_MITE.get(entry["source"], 1.0)
+    tightening = BOX_TO_MITE.get(entry["kind"], 1.0)
     return Photo(
         name=entry["file"],
         kind=entry["kind"],

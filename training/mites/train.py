@@ -58,6 +58,7 @@ def main() -> None:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
     # More threads would add numbers in another order, and the seed would not fix the result.
     torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
     cv2.setNumThreads(0)
     train(args.data, args.out, args.stages, args.seed, args.rounds)
 

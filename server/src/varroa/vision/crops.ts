@@ -3,8 +3,8 @@ import { toLevel, type Pyramid } from './pyramid'
 import { resample } from './resample'
 
 export const CROP_SIDE = 32
-const CROP_MITE_LENGTH = 14
-const SHORTEST_CROPPED = 11
+const CROP_MITE_LENGTH = 17
+const SHORTEST_CROPPED = 13
 
 /** A square around the candidate, which fills the same share of it whatever its size. */
 export function cropOf(pyramid: Pyramid, { x, y, length }: Candidate): Uint8Array {

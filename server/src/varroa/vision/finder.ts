@@ -9,7 +9,7 @@ const PLANES = { score: 0, offsetX: 1, offsetY: 2, logLength: 3 }
 const NEIGHBORS = [-1, 0, 1]
 
 const MIN_SCORE = -3
-const MAX_CANDIDATES = 1500
+const MAX_CANDIDATES = 5000
 /** Anything shorter is seen better on the level before. */
 const SHORTEST_WHEN_HALVED = 8
 
@@ -56,7 +56,7 @@ function onPhoto(level: Level, { x, y, length, score }: Candidate): Candidate {
   return { x: toPhoto(level, x), y: toPhoto(level, y), length: length * level.shrink, score }
 }
 
-/** The finder knows mites of 7 to 20 pixels, so it meets larger ones on the smaller levels. */
+/** The finder knows mites of 6 to 20 pixels, so it meets larger ones on the smaller levels. */
 export async function findCandidates(finder: Network, pyramid: Pyramid): Promise<Candidate[]> {
   const found: Candidate[] = []
   for (const level of pyramid) {
