@@ -75,5 +75,5 @@ def lay_on_board(random: Random, scene: Array) -> tuple[Array, Array]:
         whole = pattern(int(random.integers(PATTERNS)))
         surface = colour * whole[top : top + len(scene), left : left + len(scene)]
     # Some of a board's colour shines through what lies on it, or is mirrored there.
-    covered = 1 + random.uniform(0, 0.7) * (colour - 1)
+    covered = 1 + random.uniform(0, 1) * (colour - 1)
     return scene * (covered + bareness(scene) * (surface - covered)), colour

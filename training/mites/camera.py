@@ -47,6 +47,9 @@ def expose(random: Random, scene: Array, mite_length: float) -> Array:
         scene = cv2.GaussianBlur(scene, (0, 0), sigmaX=across, sigmaY=down)
     grain = random.standard_normal((*scene.shape[:2], 1), dtype=np.float32)
     scene = scene + log_uniform(random, 0.002, 0.02) * grain
+    if random.random() < 0.2:
+        # Noise reduction leaves a mite's outline, and takes its legs and glints.
+        scene = cv2.medianBlur(scene, 5 if mite_length > 17 else 3)
     if random.random() < 0.3:
         scene = smear_colour(scene, random.uniform(0.05, 0.16) * mite_length)
     if random.random() < 0.5:

@@ -31,7 +31,7 @@ def view(random: Random, photo: Photo, at: Array, scale: float, side: int) -> tu
     level = min(max(int(np.log2(1.3 / scale)), 0), LEVELS - 1)
     step = 2**level
     turn = cv2.getRotationMatrix2D((0, 0), random.uniform(0, 360), scale)[:, :2]
-    turn[0] *= pick(random, [-1, 1]) * random.uniform(0.94, 1.06)
+    turn[0] *= pick(random, [-1, 1]) * random.uniform(0.91, 1.09)
     middle = (side - 1) / 2
     move = np.column_stack([turn * step, middle - turn @ (at - (step - 1) / 2)])
     pixels = cv2.warpAffine(

@@ -30,6 +30,8 @@ describe('finding mites', () => {
     ['in blue shade', '#a9bce8'],
     ['in dim light', '#86837d'],
     ['of yellow plastic', '#e8cf45'],
+    ['under a warm lamp', '#d9a05c'],
+    ['of pale wood', '#c8a878'],
   ])('counts a board %s', async (_, color) => {
     expect(await count({ color })).toEqual(ALL_TWELVE)
   })
@@ -75,10 +77,28 @@ describe('telling a board from other photos', () => {
     expect(await analyze(await drawMeadow())).toBeNull()
   })
 
+  it('counts a tray that fills a third of the photo, on dark ground', async () => {
+    const onSoil = { left: 400, right: 400, top: 350, bottom: 350, background: '#2b2420' }
+
+    expect((await analyzeChanged((photo) => photo.extend(onSoil)))?.count).toBe(12)
+  })
+
   it('counts a board that fills only half of the photo', async () => {
     const onGrass = { left: 600, right: 600, background: '#47702f' }
 
     expect((await analyzeChanged((photo) => photo.extend(onGrass)))?.count).toBe(12)
+  })
+})
+
+describe('doubting a count', () => {
+  it('has no doubt about a close photo', async () => {
+    expect(await analyze((await drawBoard()).jpeg)).toMatchObject({ count: 12, doubt: undefined })
+  })
+
+  it.each([3, 4, 6])('doubts a tray whose many mites are %i pixels long', async (miteLength) => {
+    const { jpeg } = await drawBoard({ mites: 200, miteLength })
+
+    expect((await analyze(jpeg))?.doubt).toBe('too_far')
   })
 })
 

@@ -7,7 +7,7 @@ import { drawMeadow } from '@broodbook/dev/boards/drawMeadow'
 import { clientOf, newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { joinPieces } from '@broodbook/domain/varroaAnalysis'
-import { afterAll, describe, expect, it } from 'vitest'
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
 import { loadDetector } from './detector'
 
 const server = await startServer({ miteDetector: await loadDetector() })
@@ -40,6 +40,22 @@ describe('POST /varroa/analyze', () => {
     const reply = await analyze(await upload(keeper, await drawMeadow()))
 
     expect(reply).toMatchObject({ status: 422, data: { code: 'no_board' } })
+  })
+
+  it('gives a doubtful zero only to an app that shows the doubt', async () => {
+    const zero = { points: [], count: 0, doubt: 'too_far' as const }
+    const doubting = await startServer({ miteDetector: { analyze: async () => [zero] } })
+    onTestFinished(() => doubting.stop())
+    const owner = await newKeeper(doubting)
+    const photoKey = await upload(owner, (await drawBoard()).jpeg)
+
+    const replies = await Promise.all(
+      [true, undefined].map((showsDoubt) =>
+        owner.http.post('/varroa/analyze', { photoKey, showsDoubt }),
+      ),
+    )
+
+    expect(replies).toMatchObject([{ data: zero }, { data: { code: 'no_board' } }])
   })
 
   it("does not find another keeper's photo", async () => {

@@ -1,31 +1,66 @@
+import type { Box } from '@broodbook/domain/varroaAnalysis'
+import { maxBy } from 'es-toolkit'
 import { measureFocus } from './focus'
-import { brightness, type Color, type Picture } from './picture'
-import { measureSurface, type Surface } from './surface'
+import type { Color, Picture } from './picture'
+import { measureSurface, patchesOf, type Surface } from './surface'
+import { boardColor } from './whiteBalance'
 
-/** A doubtful photo may be a board lying in grass, or a grey sky. Only mites on it can tell. */
-export type BoardVerdict = 'board' | 'doubtful' | 'noBoard'
+/** Short of `clear`, it may be a tray lying in grass or a grey sky. What lies on it must tell. */
+export type Likeness = 'clear' | 'likely' | 'faint'
 
-interface Look extends Surface {
-  focus: number
+export interface Board {
+  color: Color
+  likeness: Likeness
 }
+
+type Ground = Surface & { color: Color }
 
 const MIN_SIDE = 200
-const MIN_BRIGHTNESS = 65
-const CLEARLY_A_BOARD: Look = { boardColored: 0.7, even: 0.25, focus: 0.175 }
-const MAYBE_A_BOARD: Look = { boardColored: 0.3, even: 0.1, focus: 0.15 }
+const MIN_BRIGHTNESS = 55
 
-function reaches(look: Look, needed: Look): boolean {
-  return (
-    look.boardColored >= needed.boardColored &&
-    look.even >= needed.even &&
-    look.focus >= needed.focus
-  )
+/** The first row that a photo reaches is its likeness. */
+const LIKENESSES: (Surface & { focus: number; likeness: Likeness })[] = [
+  { boardColored: 0.7, even: 0.25, focus: 0.175, likeness: 'clear' },
+  { boardColored: 0.4, even: 0.25, focus: 0.15, likeness: 'likely' },
+  // Wood grain, a mesh or heaped debris leave nothing even.
+  { boardColored: 0.65, even: 0, focus: 0.15, likeness: 'likely' },
+  { boardColored: 0.15, even: 0.08, focus: 0.15, likeness: 'faint' },
+]
+
+/** The middle and the four quarters. */
+function partsOf(picture: Picture): Box[] {
+  const [width, height] = [picture.width / 2, picture.height / 2]
+  const quarters = [0, height].flatMap((top) => [0, width].map((left) => ({ left, top })))
+  const middle = { left: width / 2, top: height / 2 }
+  return [middle, ...quarters].map((corner) => ({ ...corner, width, height }))
 }
 
-export async function boardVerdict(picture: Picture, board: Color): Promise<BoardVerdict> {
-  if (Math.min(picture.width, picture.height) < MIN_SIDE) return 'noBoard'
-  if (brightness(board) < MIN_BRIGHTNESS) return 'noBoard'
-  const look = { ...(await measureSurface(picture, board)), focus: await measureFocus(picture) }
-  if (!reaches(look, MAYBE_A_BOARD)) return 'noBoard'
-  return reaches(look, CLEARLY_A_BOARD) ? 'board' : 'doubtful'
+/** If the photo's own colour is a blend of board and surroundings, some part shows the board's. */
+async function groundOf(picture: Picture): Promise<Ground> {
+  const patches = await patchesOf(picture)
+  const groundIn = (box: Box): Ground => {
+    const color = boardColor(picture, box)
+    return { color, ...measureSurface(patches, color) }
+  }
+  const whole = groundIn({ left: 0, top: 0, width: picture.width, height: picture.height })
+  if (whole.boardColored >= 0.5) return whole
+  const lit = [whole, ...partsOf(picture).map(groundIn)].filter(isLit)
+  return maxBy(lit, ({ even }) => even) ?? whole
+}
+
+function isLit({ color }: Ground): boolean {
+  return Math.max(...color) >= MIN_BRIGHTNESS
+}
+
+/** Null when the picture is tiny, dark, blurred or nothing like a board. */
+export async function findBoard(picture: Picture): Promise<Board | null> {
+  if (Math.min(picture.width, picture.height) < MIN_SIDE) return null
+  const ground = await groundOf(picture)
+  if (!isLit(ground)) return null
+  const focus = await measureFocus(picture)
+  const reached = LIKENESSES.find(
+    (row) =>
+      ground.boardColored >= row.boardColored && ground.even >= row.even && focus >= row.focus,
+  )
+  return reached ? { color: ground.color, likeness: reached.likeness } : null
 }

@@ -3,12 +3,13 @@ import type { Analysis, FoundMite, Size } from '@broodbook/domain/varroaAnalysis
 import { clamp, orderBy, partition, round } from 'es-toolkit'
 import { sigmoid, type Candidate } from './candidates'
 import { standOutFromClutter } from './clutter'
-import { doubtAbout } from './doubt'
+import { doubtAbout, showsBoard } from './doubt'
 import { agreedLength, agreeOnSize } from './sizeVote'
 import type { View } from './viewPiece'
 
 /** A photo with more mites than this may offer as many maybes as it has mites. */
 const MAYBES = 60
+const FAINTEST_MAYBE = -8
 
 function fraction(pixels: number, whole: number): number {
   return round(clamp(pixels / whole, 0, 1), 5)
@@ -24,17 +25,20 @@ function toPoint({ x, y, score }: Candidate, { width, height }: Size): FoundMite
 
 /** The pieces share one size vote and one bar, so a piece with no mites is held to the others'. */
 export function countMites(views: (View | null)[]): (Analysis | null)[] {
-  const seen = views.flatMap((view) => view?.spots.map((spot) => ({ ...spot, view })) ?? [])
-  const miteLength = agreedLength(seen)
-  const spots = orderBy(standOutFromClutter(agreeOnSize(seen)), ['score'], ['desc'])
-  const [mites, others] = partition(spots.slice(0, MAX_MITE_POINTS), ({ score }) => score > 0)
-  const maybe = others.slice(0, Math.max(MAYBES, mites.length))
-  const isSurelyBoard = views.some((view) => view?.isSurelyBoard)
-  const doubt = doubtAbout({ spots, miteLength, isSurelyBoard })
+  const judged = views.flatMap((view) => view?.spots.map((spot) => ({ ...spot, view })) ?? [])
+  const miteLength = agreedLength(judged)
+  const ranked = orderBy(standOutFromClutter(agreeOnSize(judged)), ['score'], ['desc'])
+  const [mites, others] = partition(ranked.slice(0, MAX_MITE_POINTS), ({ score }) => score > 0)
+  const maybe = others
+    .filter(({ score }) => score > FAINTEST_MAYBE)
+    .slice(0, Math.max(MAYBES, mites.length))
+  const findings = { likenesses: views.map((view) => view?.likeness), judged, ranked, miteLength }
+  if (showsBoard(findings) === 'no') return views.map(() => null)
+  const doubt = doubtAbout(findings)
 
   return views.map((view) => {
     if (!view) return null
-    const pointsAmong = (some: typeof spots): FoundMite[] =>
+    const pointsAmong = (some: typeof ranked): FoundMite[] =>
       some.filter((spot) => spot.view === view).map((spot) => toPoint(spot, view))
     const points = pointsAmong(mites)
     return {

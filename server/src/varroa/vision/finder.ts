@@ -8,8 +8,8 @@ const TYPICAL_LENGTH = 12
 const PLANES = { score: 0, offsetX: 1, offsetY: 2, logLength: 3 }
 const NEIGHBORS = [-1, 0, 1]
 
-const MIN_SCORE = -3
-const MAX_CANDIDATES = 5000
+const MIN_SCORE = -1.7
+const MAX_CANDIDATES = 4000
 /** Anything shorter is seen better on the level before. */
 const SHORTEST_WHEN_HALVED = 8
 

@@ -4,14 +4,14 @@ import { CROP_SIDE, cropOf, otherTurns } from './crops'
 import type { Network } from './networks'
 import type { Pyramid } from './pyramid'
 
-const MITE_SCORE = 1
 const BATCH = 128
+const WORTH_ANOTHER_LOOK = -2.5
 
 /** A mite lies any way round, so the mean of four turns is steadier than one look. */
-async function lookAgain(judge: Network, pyramid: Pyramid, seen: Candidate): Promise<Candidate> {
-  const turns = Buffer.concat(otherTurns(cropOf(pyramid, seen)))
-  const scores = await judge(turns, CROP_SIDE, CROP_SIDE)
-  return { ...seen, score: mean([seen.score, ...scores]) }
+async function lookAgain(judge: Network, crop: Uint8Array, firstScore: number): Promise<number> {
+  if (firstScore < WORTH_ANOTHER_LOOK) return firstScore
+  const scores = await judge(Buffer.concat(otherTurns(crop)), CROP_SIDE, CROP_SIDE)
+  return mean([firstScore, ...scores])
 }
 
 /** The candidates that are still plausible after a close look, with the judge's scores. */
@@ -20,16 +20,13 @@ export async function judgeCandidates(
   pyramid: Pyramid,
   candidates: Candidate[],
 ): Promise<Candidate[]> {
-  const plausible: Candidate[] = []
+  const judged: Candidate[] = []
   for (const batch of chunk(candidates, BATCH)) {
-    const crops = Buffer.concat(batch.map((candidate) => cropOf(pyramid, candidate)))
-    const scores = await judge(crops, CROP_SIDE, CROP_SIDE)
-    const seen = batch.map((each, index) => ({ ...each, score: scores[index] ?? -Infinity }))
-    for (const candidate of seen.filter(isPlausible)) {
-      plausible.push(await lookAgain(judge, pyramid, candidate))
+    const cropped = batch.map((candidate) => ({ candidate, crop: cropOf(pyramid, candidate) }))
+    const scores = await judge(Buffer.concat(cropped.map(({ crop }) => crop)), CROP_SIDE, CROP_SIDE)
+    for (const [index, { candidate, crop }] of cropped.entries()) {
+      judged.push({ ...candidate, score: await lookAgain(judge, crop, scores[index] ?? -Infinity) })
     }
-    // The finder's best come first, so after a whole batch of debris the rest is debris too.
-    if (seen.every(({ score }) => score < MITE_SCORE)) break
   }
-  return plausible
+  return judged.filter(isPlausible)
 }

@@ -3,9 +3,10 @@ import { sigmoid, type Candidate } from './candidates'
 
 /** Differences in length are logs of ratios, so 0.15 is about 15%. */
 const AGREEMENT = 0.15
-const TOLERANCE = 0.08
-const PENALTY = 12
-const CONVINCING_SCORE = 2
+const TOLERANCE = 0.1
+const PENALTY = 9
+const CONVINCING_SCORE = 3
+const MOST_VOTERS = 200
 
 function misfit(candidate: Candidate, length: number): number {
   return Math.abs(Math.log(candidate.length / length))
@@ -16,7 +17,8 @@ function vote(voter: Candidate, length: number): number {
   return agreement * sigmoid(voter.score - CONVINCING_SCORE) ** 2
 }
 
-export function agreedLength(voters: Candidate[]): number | null {
+export function agreedLength(spots: Candidate[]): number | null {
+  const voters = spots.toSorted((a, b) => b.score - a.score).slice(0, MOST_VOTERS)
   const support = ({ length }: Candidate): number => sumBy(voters, (voter) => vote(voter, length))
   const winner = maxBy(voters, support)
   if (!winner) return null

@@ -40,10 +40,14 @@ function isEven(patch: Color[]): boolean {
   return spread < MAX_UNEVENNESS * brightness(quantile(patch, 0.75))
 }
 
-export async function measureSurface(picture: Picture, board: Color): Promise<Surface> {
+/** The picture in small squares, each as its colours from dark to light. */
+export async function patchesOf(picture: Picture): Promise<Color[][]> {
   const small = await render(edit(picture).resize(SIDE, SIDE, { fit: 'fill' }))
   const corners = range(0, SIDE, PATCH)
-  const patches = corners.flatMap((top) => corners.map((left) => patchAt(small, left, top)))
+  return corners.flatMap((top) => corners.map((left) => patchAt(small, left, top)))
+}
+
+export function measureSurface(patches: Color[][], board: Color): Surface {
   const showing = patches.filter((patch) => showsBoard(patch, board))
   return {
     boardColored: showing.length / patches.length,

@@ -1,3 +1,4 @@
+import type { Box } from '@broodbook/domain/varroaAnalysis'
 import { meanBy } from 'es-toolkit'
 import { brightness, colorAt, edit, render, type Color, type Picture } from './picture'
 
@@ -7,11 +8,11 @@ const CLIPPED = 250
 /** A yellow board has little blue, and making it fully grey would turn its mites blue. */
 const WEAKEST_CHANNEL = 0.6
 
-/** The board is the lighter half of a photo, short of its highlights. */
-export function boardColor(picture: Picture): Color {
+/** The board is the lighter half of what it fills, short of its highlights. */
+export function boardColor(picture: Picture, { left, top, width, height }: Box): Color {
   const samples: Color[] = []
-  for (let y = 0; y < picture.height; y += SAMPLE_EVERY) {
-    for (let x = 0; x < picture.width; x += SAMPLE_EVERY) {
+  for (let y = Math.floor(top); y < top + height; y += SAMPLE_EVERY) {
+    for (let x = Math.floor(left); x < left + width; x += SAMPLE_EVERY) {
       const color = colorAt(picture, x, y)
       if (Math.min(...color) < CLIPPED) samples.push(color)
     }
