@@ -96,8 +96,10 @@ describe('POST /varroa/analyze-pieces', () => {
     expect(await stored()).toEqual(before)
   })
 
-  it('counts the other pieces when one shows no board', async () => {
-    const { data } = await analyzePieces([await drawMeadow(), (await drawBoard()).jpeg])
+  it('counts the other pieces when one is too dark', async () => {
+    const dark = await drawBoard({ color: '#201e1c' })
+
+    const { data } = await analyzePieces([dark.jpeg, (await drawBoard()).jpeg])
 
     expect(data.pieces).toMatchObject([null, { count: 12 }])
   })

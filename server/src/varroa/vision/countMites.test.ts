@@ -8,6 +8,7 @@ const view = (likeness: Likeness, ...groups: ReturnType<typeof spots>[]) => ({
   width: 1000,
   height: 1000,
   likeness,
+  dots: 0,
   spots: groups.flat(),
 })
 

@@ -1,6 +1,6 @@
 import { MAX_MITE_POINTS } from '@broodbook/domain/records'
 import type { Analysis, FoundMite, Size } from '@broodbook/domain/varroaAnalysis'
-import { clamp, orderBy, partition, round } from 'es-toolkit'
+import { clamp, orderBy, partition, round, sumBy } from 'es-toolkit'
 import { sigmoid, type Candidate } from './candidates'
 import { standOutFromClutter } from './clutter'
 import { doubtAbout, showsBoard } from './doubt'
@@ -32,7 +32,9 @@ export function countMites(views: (View | null)[]): (Analysis | null)[] {
   const maybe = others
     .filter(({ score }) => score > FAINTEST_MAYBE)
     .slice(0, Math.max(MAYBES, mites.length))
-  const findings = { likenesses: views.map((view) => view?.likeness), judged, ranked, miteLength }
+  const likenesses = views.map((view) => view?.likeness)
+  const dots = sumBy(views, (view) => view?.dots ?? 0)
+  const findings = { likenesses, judged, ranked, miteLength, dots }
   if (showsBoard(findings) === 'no') return views.map(() => null)
   const doubt = doubtAbout(findings)
 

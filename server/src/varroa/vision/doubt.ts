@@ -11,6 +11,8 @@ export interface Findings {
   ranked: Candidate[]
   /** In pixels. */
   miteLength: number | null
+  /** How many dark specks are too small to be judged. */
+  dots: number
 }
 
 const CLEAR_SCORE = 3
@@ -22,13 +24,19 @@ const NEAR_MISS = -2
 const USUAL_NEAR_MISSES = 5
 const USUAL_RULED_OUT = 10
 const RULED_OUT_PER_MITE = 5
+const USUAL_DOTS = 15
 
 function countAbove(spots: Candidate[], bar: number): number {
   return spots.filter(({ score }) => score > bar).length
 }
 
-export function showsBoard({ likenesses, judged, ranked }: Findings): 'yes' | 'perhaps' | 'no' {
-  const clearMites = Math.min(countAbove(ranked, 0), countAbove(judged, CLEAR_SCORE))
+function clearMitesOf({ judged, ranked }: Findings): number {
+  return Math.min(countAbove(ranked, 0), countAbove(judged, CLEAR_SCORE))
+}
+
+export function showsBoard(findings: Findings): 'yes' | 'perhaps' | 'no' {
+  const { likenesses, judged } = findings
+  const clearMites = clearMitesOf(findings)
   const clearPieces = likenesses.filter((likeness) => likeness === 'clear').length
   if (clearMites >= PROOF_MITES || 2 * clearPieces > likenesses.length) return 'yes'
   // A sky or a wall is as plain as a board, but nothing has fallen on it.
@@ -37,16 +45,21 @@ export function showsBoard({ likenesses, judged, ranked }: Findings): 'yes' | 'p
   return (isPlain && isSpeckled) || clearMites > 0 ? 'perhaps' : 'no'
 }
 
-export function doubtAbout(findings: Findings): Doubt | undefined {
-  const { judged, ranked, miteLength } = findings
-  if (miteLength !== null && miteLength < SHORTEST_CLEAR_MITE) return 'too_far'
-  if (showsBoard(findings) !== 'yes') return 'not_sure_board'
+function isUnclear(findings: Findings): boolean {
+  const { judged, ranked, dots } = findings
   const mites = countAbove(ranked, 0)
   const nearMisses = countAbove(ranked, NEAR_MISS) - mites
+  if (nearMisses > mites + USUAL_NEAR_MISSES) return true
   // The size vote may have followed the debris, and ruled out the mites.
   const ruledOut = countAbove(judged, 0) - mites
-  const isUnclear =
-    nearMisses > mites + USUAL_NEAR_MISSES ||
-    ruledOut > RULED_OUT_PER_MITE * mites + USUAL_RULED_OUT
-  return isUnclear ? 'unclear' : undefined
+  if (ruledOut > RULED_OUT_PER_MITE * mites + USUAL_RULED_OUT) return true
+  // With no clear mite to give the scale, dots may be dust from near or mites from afar.
+  return clearMitesOf(findings) === 0 && dots > USUAL_DOTS
+}
+
+export function doubtAbout(findings: Findings): Doubt | undefined {
+  const { miteLength } = findings
+  if (miteLength !== null && miteLength < SHORTEST_CLEAR_MITE) return 'too_far'
+  if (showsBoard(findings) !== 'yes') return 'not_sure_board'
+  return isUnclear(findings) ? 'unclear' : undefined
 }

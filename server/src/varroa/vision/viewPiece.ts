@@ -1,6 +1,7 @@
 import type { Size } from '@broodbook/domain/varroaAnalysis'
 import { findBoard, type Likeness } from './boardGate'
 import type { Candidate } from './candidates'
+import { countDots } from './dots'
 import { findCandidates } from './finder'
 import { judgeCandidates } from './judge'
 import type { Networks } from './networks'
@@ -12,6 +13,7 @@ import { whiteBalance } from './whiteBalance'
 export interface View extends Size {
   likeness: Likeness
   spots: Candidate[]
+  dots: number
 }
 
 /** Null when the piece is dark, blurred or plainly not of a board. */
@@ -23,5 +25,6 @@ export async function viewPiece(networks: Networks, piece: Buffer): Promise<View
   const pyramid = pyramidOf(await whiteBalance(picture, board.color))
   const candidates = await findCandidates(networks.finder, pyramid)
   const spots = await judgeCandidates(networks.judge, pyramid, candidates)
-  return { width: picture.width, height: picture.height, likeness: board.likeness, spots }
+  const dots = countDots(pyramid[0].picture)
+  return { width: picture.width, height: picture.height, likeness: board.likeness, spots, dots }
 }
