@@ -52,7 +52,7 @@ def main() -> None:
     parser.add_argument("stages", type=Path, help="the folder that keeps each finished stage")
     parser.add_argument("--out", type=Path, default=MODELS, help="where the ONNX files go")
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--rounds", type=int, default=3, help="how often to mine and teach")
+    parser.add_argument("--rounds", type=int, default=4, help="how often to mine and teach")
     args = parser.parse_args()
 
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")

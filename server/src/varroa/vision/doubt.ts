@@ -23,7 +23,7 @@ const SHORTEST_CLEAR_MITE = 8
 const NEAR_MISS = -2
 const USUAL_NEAR_MISSES = 5
 const USUAL_RULED_OUT = 10
-const RULED_OUT_PER_MITE = 5
+const RULED_OUT_PER_MITE = 4
 const USUAL_DOTS = 15
 
 function countAbove(spots: Candidate[], bar: number): number {
