@@ -18,14 +18,14 @@ function lastCount(what: SQL, kind: BoxKind, before: string): SQL {
   return sql`(select ${what} from (${sql.join(counts, sql` union all `)} order by at desc, id desc limit 1))`
 }
 
-const supersOnAndOff = sql`(select id, hive_id, at, supers_added from ${boxChanges}
-  union all select id, hive_id, at, cast(-supers_taken as integer) from ${honeyTakes} where supers_taken > 0)`
-
 function supersAddedSinceCount(before: string): SQL<Figure[]> {
   const countedAt = lastCount(sql`at`, 'supers', before)
-  return sql`json((select json_group_array(json_object('value', supers_added, 'at', at) order by at, id)
-    from ${supersOnAndOff} where hive_id = hives.id and supers_added is not null
-      and at > coalesce(${countedAt}, '') and at < ${before}))`
+  // Outside the union, SQLite would test this on the hive's whole history.
+  const sinceCount = sql`hive_id = hives.id and at > coalesce(${countedAt}, '') and at < ${before}`
+  return sql`json((select json_group_array(json_object('value', added, 'at', at) order by at, id) from (
+    select id, at, supers_added as added from ${boxChanges} where ${sinceCount} and supers_added is not null
+    union all
+    select id, at, cast(-supers_taken as integer) from ${honeyTakes} where ${sinceCount} and supers_taken > 0)))`
 }
 
 /** Each hive's boxes, with the time of the last record of them. */

@@ -135,9 +135,13 @@ function isLatest(table: CountTable): SQL {
     where own.hive_id = ${hives.id} order by own.at desc, own.id desc limit 1)`
 }
 
-/** Errs by two days, for time zones, and takes any series, since only its passes together tell its end. */
+/**
+ * Looks back a year, which no treatment outlasts. It errs by two days, for time zones, and takes
+ * any series, since only its passes together tell its end.
+ */
 const mayFollowTreatment = sql`exists (select 1 from ${events} as given
   where given.hive_id = ${hives.id} and given.kind = 'treatment' and given.at < ${varroaCounts.at}
+    and given.at > date(${varroaCounts.at}, '-1 year')
     and (given.course_id is not null or julianday(coalesce(given.last_day_on, given.at))
       + ${DAYS_UNTIL_NATURAL} + 2 >= julianday(${varroaCounts.at}) - ${varroaCounts.days}))`
 
