@@ -26,6 +26,9 @@ const NEW_OPERATION: Cue[] = [
   'howOften',
 ]
 
+/** These fit many measures, so they start a question of their own. */
+const OF_ITS_OWN: Cue[] = ['frames', 'bees', 'seen', 'noted', 'count', 'give', 'putOn', 'takeOff']
+
 /** The hives that a question names, or else those that the chat is about. */
 export function hivesMeant({ scope, chat }: Asked, tokens: Token[]): Hives {
   const named = { hiveIds: scope.hiveIds, apiaryIds: scope.apiaryIds }
@@ -42,8 +45,11 @@ export function hivesMeant({ scope, chat }: Asked, tokens: Token[]): Hives {
 export function carriedOn(said: Said, { chat, scope, facts }: Asked): Query | null {
   const { cues, tokens, mentions } = said
   const previous = chat?.previous
-  const goesOn = means(tokens[0], 'and') || !isEverywhere(scope) || mentions.length > 0
-  if (!previous || !goesOn || cues.some(mustBeAccountedFor)) return null
+  const isBare = tokens.every((token) => means(token, 'hive', 'apiary', 'it'))
+  const goesOn =
+    means(tokens[0], 'and') || (isBare && (!isEverywhere(scope) || mentions.length > 0))
+  const hasOwnSubject = cues.some((cue) => mustBeAccountedFor(cue) || OF_ITS_OWN.includes(cue))
+  if (!previous || !goesOn || hasOwnSubject) return null
 
   const operation = NEW_OPERATION.some((cue) => cues.includes(cue)) ? undefined : previous.operation
   const changed = fillQuery({ measure: previous.measure, needs: [], operation }, said, facts)
