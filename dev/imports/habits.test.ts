@@ -77,7 +77,10 @@ describe('several hives in a cell', () => {
   it('shares a harvest between them', async () => {
     const { rows } = await read('Hive;Date;Honey\nH1, H2;2025-07-20;30')
 
-    expect(rows).toMatchObject([{ honeyKg: 15, note: 'Hive: H1, H2\nHoney: 30' }, { honeyKg: 15 }])
+    expect(rows).toMatchObject([
+      { honeyKg: 15, note: 'Hive: H1, H2\nHoney: 30' },
+      { honeyKg: 15, isEstimate: true },
+    ])
   })
 })
 

@@ -120,6 +120,18 @@ it('takes a hive’s share of a harvest once, as a plain harvest', async () => {
   expect(event).toMatchObject([{ honeyKg: 8, frames: 5, lotId: null, note: 'Lot number: L9' }])
 })
 
+it('marks the shares of several hives as estimates', async () => {
+  const harvestHives = [
+    { hiveId: 'h', framesTaken: 5, honeyAmount: 8 },
+    { hiveId: 'other', framesTaken: 10, honeyAmount: 16 },
+  ]
+  const harvests = [{ id: 'x', date, status: 'COMPLETED', harvestHives }]
+
+  const { event } = await importZip(hivePalZip({}, { harvests }))
+
+  expect(event).toContainEqual(expect.objectContaining({ honeyKg: 8, isEstimate: true }))
+})
+
 it('does not take the weight of one side for the hive’s', async () => {
   const measurements = [
     { id: 'm', metric: 'weight', value: 17, unit: 'kg', recordedAt: date, side: 'LEFT' },

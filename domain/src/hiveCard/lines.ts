@@ -1,6 +1,8 @@
 import { describeBoxes } from '../boxes'
 import { feedAmountText, feedName } from '../feeding'
-import { describeTake, markEstimate } from '../honey/wording'
+import type { Portion } from '../honey/portions'
+import { honeyTotal } from '../honey/total'
+import { describeHoney, describeTake } from '../honey/wording'
 import type { Visit } from '../inspections'
 import { dotted, formatsFor, terms, type FormatOptions } from '../language'
 import { miteWording, type MiteLevel } from '../mites'
@@ -16,6 +18,7 @@ export interface SeasonCard {
   events: HiveEvent[]
   boxChanges: BoxChange[]
   takes: HoneyTake[]
+  portions: Portion[]
   counts: MiteLevel[]
 }
 
@@ -26,13 +29,17 @@ export interface Line {
 }
 
 export function linesOf(
-  { events, boxChanges, takes, counts }: SeasonCard,
+  { events, boxChanges, takes, portions, counts }: SeasonCard,
   options: FormatOptions,
 ): Line[] {
   const say = miteWording(options.locale)
   const term = terms[options.locale]
   const format = formatsFor(options)
 
+  function honeyOf({ id }: { id: string }): string | undefined {
+    const portion = portions.find((one) => one.id === id)
+    return portion && describeHoney(honeyTotal([portion]), options)
+  }
   const ofEvent = (event: HiveEvent): string =>
     dotted(
       term(event.change ? `colonyChange.${event.change}` : `eventKind.${event.kind}`),
@@ -40,8 +47,7 @@ export function linesOf(
       event.dose,
       event.amountKg !== null && feedAmountText(event, format),
       event.feedType && feedName(event.feedType, term),
-      event.honeyKg !== null &&
-        markEstimate(format.typedWeight(event.honeyKg), event.isEstimate === true),
+      honeyOf(event),
       event.otherHiveName,
       event.toApiaryName,
       event.note,
@@ -54,7 +60,12 @@ export function linesOf(
     })),
     ...takes.map((take) => ({
       at: take.at,
-      text: dotted(term('record.honeyTake'), describeTake(take, options.locale), take.note),
+      text: dotted(
+        term('record.honeyTake'),
+        describeTake(take, options.locale),
+        honeyOf(take),
+        take.note,
+      ),
     })),
     ...counts.map((level) => ({
       at: level.at,

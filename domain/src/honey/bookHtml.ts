@@ -66,11 +66,13 @@ export function honeyBookHtml(book: HoneyBook, options: DocumentOptions): string
     ]),
   ]
   const inAll = t('total', { amount: formatsFor(options).weight(total.kg) })
+  const body = tableHtml({ columns, rows }, options)
   return documentHtml(
     {
       title: `${t('book')} ${season.name}`,
       summary: dotted(t('lots', { count: lots.length }), inAll),
-      body: tableHtml({ columns, rows }, options),
+      body,
+      footnote: body.includes('≈') ? t('estimates') : null,
     },
     options,
   )

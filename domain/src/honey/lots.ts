@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit/array/compact'
 import { sortBy } from 'es-toolkit/array/sortBy'
-import { yearOf } from '../dates'
+import { daysBetween, yearOf } from '../dates'
 import { nextFreeName, sameName } from '../hives'
 import { LIMITS, type HoneyLot } from '../records'
-import type { Gathered } from './portions'
+import { hasDeletedHives, type Gathered } from './portions'
 import type { Traced } from './trace'
 
 /** Honey above 18% can ferment. Directive 2001/110/EC allows 20%, and 23% for heather. */
@@ -13,10 +13,13 @@ const WETTER_THAN = [
   [18, 'mayFerment'],
 ] as const
 
+/** A take that has waited so much longer than the newest is of an earlier season. */
+const MOST_DAYS_APART = 180
+
 export type Wetness = (typeof WETTER_THAN)[number][1]
 
 export type LotWarning =
-  Wetness | 'withdrawal' | 'empty' | 'tooLight' | 'takenLater' | 'numberTaken'
+  Wetness | 'withdrawal' | 'empty' | 'hiveDeleted' | 'tooLight' | 'takenLater' | 'numberTaken'
 
 export function wetnessOf(waterPercent: number | null): Wetness | null {
   return WETTER_THAN.find(([limit]) => (waterPercent ?? 0) > limit)?.[1] ?? null
@@ -27,13 +30,11 @@ export function isNumberTaken(lot: Pick<HoneyLot, 'id' | 'lotNumber'>, lots: Hon
 }
 
 export function warningsOfLot(lot: HoneyLot, portions: Traced[], lots: HoneyLot[]): LotWarning[] {
-  const getsNothing = ({ type, basis, kg }: Traced): boolean =>
-    type === 'honeyTake' && basis === 'share' && kg === 0
   return compact<LotWarning | false | null>([
     portions.some(({ underTreatment }) => underTreatment) && 'withdrawal',
     wetnessOf(lot.waterPercent),
-    portions.length === 0 && 'empty',
-    portions.some(getsNothing) && 'tooLight',
+    hasDeletedHives(lot) ? 'hiveDeleted' : portions.length === 0 && 'empty',
+    lot.lotKg !== null && portions.some(({ basis }) => basis === 'waiting') && 'tooLight',
     portions.some(({ day }) => day > lot.extractedOn) && 'takenLater',
     isNumberTaken(lot, lots) && 'numberTaken',
   ])
@@ -54,9 +55,11 @@ export function mixesSupersAndFrames(members: Gathered[]): boolean {
   return takes.some(({ supersTaken }) => supersTaken) && takes.some(({ frames }) => frames)
 }
 
-/** What a new lot starts with: all that waits to be weighed, or else the last day's harvests. */
+/** What a new lot starts with: the takes that wait to be weighed, or else the last day's harvests. */
 export function likelyMembers<T extends Gathered>(loose: T[]): T[] {
-  const takes = loose.filter(({ type }) => type === 'honeyTake')
-  const lastDay = sortBy(loose, ['day']).at(-1)?.day
+  const lastDay = sortBy(loose, ['day']).at(-1)?.day ?? ''
+  const takes = loose.filter(
+    ({ type, day }) => type === 'honeyTake' && daysBetween(day, lastDay) <= MOST_DAYS_APART,
+  )
   return takes.length > 0 ? takes : loose.filter(({ day }) => day === lastDay)
 }

@@ -50,6 +50,14 @@ it('gives a take no weight until its lot has one', () => {
   })
 })
 
+it('does not take the rest of a lot for one hive’s weighing', () => {
+  expect(estimates(shares(50, [aHarvest(10), ...supers(2)]))).toEqual([false, true])
+})
+
+it('lets a take wait when its lot leaves it nothing', () => {
+  expect(shares(8, [aHarvest(10), ...supers(2)])).toMatchObject([{ kg: 8 }, { basis: 'waiting' }])
+})
+
 it('takes all the shares of a lot together for a weighing', () => {
   expect(honeyTotal(shares(80, supers(1, 3)))).toMatchObject({ kg: 80, isEstimate: false })
 })
@@ -63,7 +71,8 @@ it('lets a take wait again once its lot is deleted', () => {
 it.each([
   [[27, 27, 27], true],
   [[27, 27], false],
-  [[27, 27, 27, 12], false],
+  [[27, 27, 27, 12], true],
+  [[27, 27, 27, 12, 14, 20], false],
 ])('takes old harvests of one moment that weigh %j for estimates: %s', (kgs, isEstimate) => {
   const harvests = kgs.map((kg) => aHarvest(kg))
 

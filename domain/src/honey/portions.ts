@@ -1,7 +1,10 @@
+import { countBy } from 'es-toolkit/array/countBy'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import { partition } from 'es-toolkit/array/partition'
 import { sumBy } from 'es-toolkit/math/sumBy'
+import { findKey } from 'es-toolkit/object/findKey'
+import { mapValues } from 'es-toolkit/object/mapValues'
 import type { HiveEvent, HoneyLot, HoneyTake } from '../records'
 
 export const USUAL_FRAMES_PER_SUPER = 10
@@ -29,7 +32,7 @@ export interface Portion extends Gathered {
   /** Zero while it is waiting to be weighed. */
   kg: number
   basis: 'weighed' | 'share' | 'estimate' | 'waiting'
-  /** Among how many portions a share's weight was divided. */
+  /** For a share, how many portions it takes to make its lot whole. */
   sharedBy?: number
 }
 
@@ -38,46 +41,90 @@ function asEntered(one: Gathered, lot: HoneyLot | null): Portion {
   return { ...one, lot, kg: one.honeyKg ?? 0, basis: one.honeyKg === null ? 'waiting' : withWeight }
 }
 
+type DeletedPart = Pick<HoneyLot, 'deletedFrames' | 'deletedKg'>
+
+export function hasDeletedHives({ deletedFrames, deletedKg }: DeletedPart): boolean {
+  return Boolean(deletedFrames || deletedKg)
+}
+
+/** A take that names no amount counts as one frame. */
+function framesOf({ supersTaken, frames }: Gathered, lot: HoneyLot): number {
+  return (supersTaken ?? 0) * (lot.framesPerSuper ?? USUAL_FRAMES_PER_SUPER) + (frames ?? 0) || 1
+}
+
+/** What these gave to a lot, together with its deleted hives: frames of takes, and kg of harvests. */
+export function givenTo(lot: HoneyLot, members: Gathered[]): { frames: number; kg: number } {
+  const takes = members.filter(({ honeyKg }) => honeyKg === null)
+  return {
+    frames: (lot.deletedFrames ?? 0) + sumBy(takes, (take) => framesOf(take, lot)),
+    kg: (lot.deletedKg ?? 0) + sumBy(members, ({ honeyKg }) => honeyKg ?? 0),
+  }
+}
+
 /**
  * Harvests keep their weights, and takes share the rest by their frames. If there is no rest, or
- * no take to give it to, the lot's weight is shared by what the harvests weighed.
+ * no take to give it to, the lot's weight is shared by what the harvests weighed. A deleted hive's
+ * part goes to nobody.
  */
 export function shareLot(lot: HoneyLot, members: Gathered[]): Portion[] {
-  function divide(kg: number, among: Gathered[], sizeOf: (one: Gathered) => number): Portion[] {
-    const whole = sumBy(among, sizeOf)
-    const sharedBy = among.length
-    return among.map((one) => {
-      const part = whole > 0 ? sizeOf(one) / whole : 1 / sharedBy
-      return { ...one, lot, kg: kg * part, basis: 'share', sharedBy }
-    })
-  }
-  const weightOf = ({ honeyKg }: Gathered): number => honeyKg ?? 0
-  const framesOf = ({ supersTaken, frames }: Gathered): number =>
-    (supersTaken ?? 0) * (lot.framesPerSuper ?? USUAL_FRAMES_PER_SUPER) + (frames ?? 0)
+  const { lotKg } = lot
+  const sharedBy = members.length + (hasDeletedHives(lot) ? 1 : 0)
   const kept = (some: Gathered[]): Portion[] => some.map((one) => asEntered(one, lot))
+  const shared = (some: Gathered[], kgOf: (one: Gathered) => number): Portion[] =>
+    some.map((one) => ({ ...one, lot, kg: kgOf(one), basis: 'share', sharedBy }))
 
-  if (lot.lotKg === null) return kept(members)
+  if (lotKg === null) return kept(members)
   const [takes, harvests] = partition(members, ({ honeyKg }) => honeyKg === null)
-  const rest = lot.lotKg - sumBy(harvests, weightOf)
-  if (takes.length > 0 && rest > 0) return [...kept(harvests), ...divide(rest, takes, framesOf)]
-  if (takes.length === 0 && Math.abs(rest) < SAME_WEIGHT_KG) return kept(harvests)
-  return divide(lot.lotKg, members, weightOf)
+  const given = givenTo(lot, members)
+  const rest = lotKg - given.kg
+  if (Math.abs(rest) < SAME_WEIGHT_KG) return kept(members)
+  if (given.frames > 0 && rest > 0)
+    return [
+      ...kept(harvests),
+      ...shared(takes, (take) => (rest * framesOf(take, lot)) / given.frames),
+    ]
+
+  const byWeight = ({ honeyKg }: Gathered): number =>
+    given.kg > 0 ? (lotKg * (honeyKg ?? 0)) / given.kg : lotKg / harvests.length
+  return [...shared(harvests, byWeight), ...kept(takes)]
 }
 
-/** Release 1.0 and spreadsheets do not say that one figure stood for many hives, but it shows. */
-function withOldBatchesMarked(gathered: Gathered[]): Gathered[] {
-  const unmarked = gathered.filter(({ actId, honeyKg }) => actId === null && honeyKg !== null)
-  const batches = Object.values(groupBy(unmarked, ({ at }) => at)).filter(
-    (all) => all.length >= ALIKE_IN_A_BATCH && all.every((one) => one.honeyKg === all[0]?.honeyKg),
+export type Entered = Pick<Gathered, 'at' | 'honeyKg' | 'actId'>
+
+/** Release 1.0 and spreadsheets do not say whether one figure stood for many hives. */
+export function mayBeOfBatch({ actId, honeyKg }: Entered): boolean {
+  return actId === null && honeyKg !== null
+}
+
+/** The weight that most of a moment's harvests have. Some may have been corrected since. */
+function batchWeightOf(ofOneMoment: Entered[]): string | undefined {
+  return findKey(
+    countBy(ofOneMoment, ({ honeyKg }) => String(honeyKg)),
+    (alike) => alike >= ALIKE_IN_A_BATCH && alike > ofOneMoment.length / 2,
   )
-  const inBatch = new Set(batches.flat())
-  return gathered.map((one) => (inBatch.has(one) ? { ...one, isEstimate: true } : one))
 }
 
-/** Counts each kilo once. With a lot's take or harvest, all the others of that lot must be given. */
-export function portionsOf(gathered: Gathered[], lots: HoneyLot[]): Portion[] {
+function withOldBatchesMarked(gathered: Gathered[], ofTheirMoments: Entered[]): Gathered[] {
+  const byMoment = groupBy(ofTheirMoments.filter(mayBeOfBatch), ({ at }) => at)
+  const batchWeightAt = mapValues(byMoment, batchWeightOf)
+  return gathered.map((one) =>
+    mayBeOfBatch(one) && batchWeightAt[one.at] === String(one.honeyKg)
+      ? { ...one, isEstimate: true }
+      : one,
+  )
+}
+
+/**
+ * Counts each kilo once. With a lot's take or harvest, all the others of that lot must be given.
+ * `ofTheirMoments` are the harvests that any hive has at the same times.
+ */
+export function portionsOf(
+  gathered: Gathered[],
+  lots: HoneyLot[],
+  ofTheirMoments: Entered[] = gathered,
+): Portion[] {
   const lotWith = keyBy(lots, ({ id }) => id)
-  const byLot = groupBy(withOldBatchesMarked(gathered), ({ lotId }) => lotId ?? '')
+  const byLot = groupBy(withOldBatchesMarked(gathered, ofTheirMoments), ({ lotId }) => lotId ?? '')
   return Object.entries(byLot).flatMap(([lotId, members]) => {
     const lot = lotWith[lotId]
     return lot ? shareLot(lot, members) : members.map((one) => asEntered(one, null))

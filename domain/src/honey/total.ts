@@ -11,10 +11,10 @@ export interface HoneyTotal {
   waiting: number
 }
 
-/** The honey of a hive, a queen, an apiary or a lot. All the shares of a lot add up to a weighing. */
+/** The honey of a hive, a queen, an apiary or a lot. Shares are a weighing only as a whole lot. */
 export function honeyTotal(portions: Portion[]): HoneyTotal {
   const shares = portions.filter(({ basis }) => basis === 'share')
-  const held = countBy(shares, ({ lotId }) => lotId ?? '')
+  const held = countBy(portions, ({ lotId }) => lotId ?? '')
   return {
     kg: sumBy(portions, ({ kg }) => kg),
     isEstimate:

@@ -32,12 +32,17 @@ export const honeyTakeDescription = {
   keptFromAssistant: [],
 } satisfies Description<typeof honeyTakeFields>
 
+const lotWeight = ofKind('weight', z.number().min(0).max(100_000))
+
 export const honeyLotFields = z.object({
   lotNumber: name,
   extractedOn: day,
-  lotKg: optional(ofKind('weight', z.number().min(0).max(100_000))),
+  lotKg: optional(lotWeight),
   /** Needed only to compare whole supers with single frames. */
   framesPerSuper: optional(z.int().min(1).max(MAX_FRAMES_PER_SUPER)),
+  /** What hives that have since been deleted gave as takes, and as weighed harvests. */
+  deletedFrames: optional(z.int().min(0).max(1_000_000)),
+  deletedKg: optional(lotWeight),
   variety: line,
   waterPercent: optional(z.number().min(10).max(40)),
   bestBeforeOn: optional(day),

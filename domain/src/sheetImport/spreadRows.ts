@@ -19,6 +19,7 @@ function isAmountShared({ kind, ask, t }: Reading): boolean {
 function shareOf(row: Row, hives: number): Row {
   const values = { ...row.values, frames: undefined }
   for (const name of AMOUNTS) values[name] &&= values[name] / hives
+  if (values.honeyKg) values.isEstimate = true
   return { ...row, values, kept: [...row.kept, ...AMOUNTS, 'frames', 'hive'] }
 }
 

@@ -73,6 +73,8 @@ export const DETAILS = {
     'waterPercent',
     'bestBeforeOn',
     'framesPerSuper',
+    'deletedFrames',
+    'deletedKg',
     'note',
   ],
   apiaryNotes: ['note'],

@@ -95,6 +95,8 @@ export const HEADINGS = {
     'waterPercent',
     'bestBeforeOn',
     'framesPerSuper',
+    'deletedFrames',
+    'deletedKg',
     'note',
   ],
   honeyTakes: [...DATED, 'supersTaken', 'frames', 'lotNumber', 'note'],

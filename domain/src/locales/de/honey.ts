@@ -13,8 +13,11 @@ export const honey: Phrases['honey'] = {
   inSeason: 'davon %{amount} in %{season} entnommen',
   total: 'insgesamt %{amount}',
   sources: 'Bienenstand, Erntedatum, Völker',
+  estimates:
+    '≈ steht für eine Schätzung: ein Anteil an einem Gewicht, das für mehrere Völker ermittelt wurde.',
   warning: {
-    empty: 'Enthält keinen Honig',
+    empty: 'Keine Völker, nicht in der Summe',
+    hiveDeleted: 'Gelöschte Völker fehlen in der Summe',
     withdrawal: 'Während Behandlung oder Wartezeit',
     mayFerment: 'Kann gären',
     onlyHeather: 'Über 20 % Wasser',

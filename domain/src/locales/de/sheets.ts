@@ -114,6 +114,8 @@ export const sheets: Phrases['sheets'] = {
     extractedOn: 'Geschleudert am',
     lotKg: 'Gewicht des Loses',
     framesPerSuper: 'Waben je Honigraum',
+    deletedFrames: 'Waben gelöschter Völker',
+    deletedKg: 'Gewogen von gelöschten Völkern',
     variety: 'Sorte',
     waterPercent: 'Wassergehalt (%)',
     bestBeforeOn: 'Mindestens haltbar bis',

@@ -11,8 +11,10 @@ export const honey = {
   inSeason: '%{amount} of it taken in %{season}',
   total: '%{amount} in all',
   sources: 'Apiary, harvest date, hives',
+  estimates: '≈ marks an estimate: a share of a weight that was taken for several hives.',
   warning: {
-    empty: 'Holds no honey',
+    empty: 'No hives, not in the total',
+    hiveDeleted: 'Deleted hives are not in the total',
     withdrawal: 'During treatment or withdrawal',
     mayFerment: 'Can ferment',
     onlyHeather: 'Over 20% water',

@@ -112,6 +112,8 @@ export const sheets = {
     extractedOn: 'Extracted on',
     lotKg: 'Weight of lot',
     framesPerSuper: 'Frames in a super',
+    deletedFrames: 'Frames from deleted hives',
+    deletedKg: 'Weighed from deleted hives',
     variety: 'Variety',
     waterPercent: 'Water (%)',
     bestBeforeOn: 'Best before',

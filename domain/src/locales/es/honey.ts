@@ -13,8 +13,10 @@ export const honey: Phrases['honey'] = {
   inSeason: '%{amount} retirados en %{season}',
   total: '%{amount} en total',
   sources: 'Colmenar, fecha de cosecha, colmenas',
+  estimates: '≈ indica una estimación: la parte de un peso tomado para varias colmenas.',
   warning: {
-    empty: 'No contiene miel',
+    empty: 'Sin colmenas, fuera del total',
+    hiveDeleted: 'Colmenas eliminadas fuera del total',
     withdrawal: 'Durante un tratamiento o su espera',
     mayFerment: 'Puede fermentar',
     onlyHeather: 'Más del 20 % de agua',

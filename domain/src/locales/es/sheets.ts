@@ -114,6 +114,8 @@ export const sheets: Phrases['sheets'] = {
     extractedOn: 'Extraída el',
     lotKg: 'Peso del lote',
     framesPerSuper: 'Cuadros por alza',
+    deletedFrames: 'Cuadros de colmenas eliminadas',
+    deletedKg: 'Pesado de colmenas eliminadas',
     variety: 'Variedad',
     waterPercent: 'Humedad de la miel (%)',
     bestBeforeOn: 'Consumo preferente',

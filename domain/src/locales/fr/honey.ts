@@ -13,8 +13,10 @@ export const honey: Phrases['honey'] = {
   inSeason: 'dont %{amount} récoltés en %{season}',
   total: '%{amount} au total',
   sources: 'Rucher, date de récolte, ruches',
+  estimates: '≈ signale une estimation\u00a0: la part d’un poids relevé pour plusieurs ruches.',
   warning: {
-    empty: 'Ne contient pas de miel',
+    empty: 'Sans ruche, hors total',
+    hiveDeleted: 'Ruches supprimées hors total',
     withdrawal: 'Pendant un traitement ou son délai d’attente',
     mayFerment: 'Peut fermenter',
     onlyHeather: 'Plus de 20\u00a0% d’eau',

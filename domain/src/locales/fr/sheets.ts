@@ -114,6 +114,8 @@ export const sheets: Phrases['sheets'] = {
     extractedOn: 'Extrait le',
     lotKg: 'Poids du lot',
     framesPerSuper: 'Cadres par hausse',
+    deletedFrames: 'Cadres de ruches supprimées',
+    deletedKg: 'Pesé de ruches supprimées',
     variety: 'Variété',
     waterPercent: 'Teneur en eau (%)',
     bestBeforeOn: 'Date de durabilité minimale',

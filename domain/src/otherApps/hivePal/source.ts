@@ -31,6 +31,8 @@ function addHarvests(account: Account, apiary: Apiary): void {
       bottledAt: lot?.bottledAt,
     }
     const item = { id, at: whenOf(date), texts: [notes, lot?.notes], rest }
+    // hive-pal weighs the whole, and divides it by each hive's frames.
+    const isEstimate = harvestHives.length > 1 || null
 
     for (const { hiveId, honeyAmount, honeyAmountUnit, framesTaken } of harvestHives) {
       const where = account.hives.get(hiveId) ?? { ...addressOf(apiary), hiveKey: hiveId }
@@ -38,7 +40,12 @@ function addHarvests(account: Account, apiary: Apiary): void {
         account,
         'event',
         { ...item, id: `${id} ${hiveId}`, where },
-        { kind: 'harvest', honeyKg: kgOf(honeyAmount, honeyAmountUnit), frames: framesTaken },
+        {
+          kind: 'harvest',
+          honeyKg: kgOf(honeyAmount, honeyAmountUnit),
+          frames: framesTaken,
+          isEstimate,
+        },
       )
     }
     if (harvestHives.length === 0) {

@@ -1,11 +1,18 @@
 import { dayOf, type DayRange } from '@broodbook/domain/dates'
-import { portionsOf, type Gathered, type Portion } from '@broodbook/domain/honey'
-import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm'
+import {
+  mayBeOfBatch,
+  portionsOf,
+  type Entered,
+  type Gathered,
+  type Portion,
+} from '@broodbook/domain/honey'
+import { and, eq, not, sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
 import { apiaries, events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson } from './asJson'
+import { isAmong } from './isAmong'
 import { during } from './yards'
 
 type HoneyTable = typeof honeyTakes | typeof events
@@ -19,7 +26,7 @@ export interface HoneyWanted {
 
 function meets({ hiveIds, days, where }: HoneyWanted, table: HoneyTable): SQL {
   const all = and(
-    hiveIds && inArray(table.hiveId, hiveIds),
+    hiveIds && isAmong(table.hiveId, hiveIds),
     days && during(table.at, days),
     where?.(table),
   )
@@ -33,9 +40,9 @@ async function readGathered(db: Db, where: (table: HoneyTable) => SQL): Promise<
   async function read(type: Gathered['type'], table: HoneyTable): Promise<Gathered[]> {
     const { id, hiveId, at, frames, lotId, actId } = table
     const isTake = type === 'honeyTake'
-    const rows = await db
+    const [found] = await db
       .select(
-        asJson({
+        allAsJson({
           id,
           hiveId,
           at,
@@ -51,7 +58,7 @@ async function readGathered(db: Db, where: (table: HoneyTable) => SQL): Promise<
       .crossJoin(hives)
       .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
       .where(and(eq(hives.id, hiveId), where(table)))
-    return rows.map(({ row }) => ({
+    return (found?.rows ?? []).map((row) => ({
       ...row,
       type,
       day: dayAt(row.at),
@@ -59,6 +66,18 @@ async function readGathered(db: Db, where: (table: HoneyTable) => SQL): Promise<
     }))
   }
   return [...(await read('honeyTake', honeyTakes)), ...(await read('event', events))]
+}
+
+/** One hive's harvest alone does not show that its weight was entered for many. */
+async function readHarvestsBeside(db: Db, gathered: Gathered[]): Promise<Entered[]> {
+  const moments = uniq(gathered.filter(mayBeOfBatch).map((one) => one.at))
+  if (moments.length === 0) return []
+  const { at, honeyKg, actId } = events
+  const [found] = await db
+    .select(allAsJson({ at, honeyKg, actId }))
+    .from(events)
+    .where(and(eq(events.kind, 'harvest'), isAmong(at, moments)))
+  return found?.rows ?? []
 }
 
 /** The wanted takes and harvests, and apart from them all the others in their lots. */
@@ -70,14 +89,16 @@ export async function readWholeLots(
     table === events ? sql`kind = 'harvest' and ${meets(wanted, table)}` : meets(wanted, table),
   )
   const lotIds = uniq(compact(own.map(({ lotId }) => lotId)))
-  if (lotIds.length === 0) return { portions: portionsOf(own, []), others: [] }
+  if (lotIds.length === 0)
+    return { portions: portionsOf(own, [], await readHarvestsBeside(db, own)), others: [] }
 
   const mates = await readGathered(
     db,
-    (table) => sql`${inArray(table.lotId, lotIds)} and ${not(sql`(${meets(wanted, table)})`)}`,
+    (table) => sql`${isAmong(table.lotId, lotIds)} and ${not(sql`(${meets(wanted, table)})`)}`,
   )
-  const lots = await db.select().from(honeyLots).where(inArray(honeyLots.id, lotIds))
-  const all = portionsOf([...own, ...mates], lots)
+  const lots = await db.select().from(honeyLots).where(isAmong(honeyLots.id, lotIds))
+  const gathered = [...own, ...mates]
+  const all = portionsOf(gathered, lots, await readHarvestsBeside(db, gathered))
   const mateIds = new Set(mates.map(({ id }) => id))
   return {
     portions: all.filter(({ id }) => !mateIds.has(id)),

@@ -1,8 +1,9 @@
+import { twinsOf } from '@broodbook/domain/acts'
 import type { Hive, HiveEvent } from '@broodbook/domain/records'
 import { takeOutTask, type CourseTitles } from '@broodbook/domain/treatments'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import type { Writer } from '@/core/journal'
-import type { ActWriter } from './acts'
+import type { Db, Writer } from '@/core/journal'
+import { readAct, type ActWriter } from './acts'
 import { startCourse } from './courses'
 import { editInAct, type Scope } from './editAct'
 import { eventFieldsOf, workOf, type Work } from './work'
@@ -32,7 +33,14 @@ export async function addWork(
   }
 }
 
-export function editWork(
+/** A weight is an estimate when it is typed once for many hives. */
+async function isForMany(db: Db, harvest: HiveEvent, scope?: Scope): Promise<boolean> {
+  const { actId } = harvest
+  if (scope === 'one' || actId === null) return false
+  return twinsOf(await readAct(db, { actId }), 'event', harvest).length > 0
+}
+
+export async function editWork(
   writer: Writer,
   opened: HiveEvent,
   work: Work,
@@ -42,8 +50,10 @@ export function editWork(
   const untouched = { ...opened, ...eventFieldsOf(workOf(opened)) }
   // A last day that only follows the first is moved with the act.
   const lastDayOn = work.keepsLength ? opened.lastDayOn : work.lastDayOn
-  const isWeighedAlone = scope === 'one' && work.honeyKg !== opened.honeyKg
-  const isEstimate = isWeighedAlone ? null : opened.isEstimate
+  const isEstimate =
+    work.honeyKg === opened.honeyKg
+      ? opened.isEstimate
+      : (await isForMany(writer.db, opened, scope)) || null
   const form = { ...eventFieldsOf(work), lastDayOn, isEstimate }
   return editInAct(writer, 'event', untouched, form, scope)
 }

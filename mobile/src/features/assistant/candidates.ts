@@ -2,7 +2,7 @@ import type { Cutoff } from '@broodbook/domain/hives'
 import type { RecordType } from '@broodbook/domain/records'
 import { sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
-import { isOpenTask, mayLastUntil } from '@/core/data'
+import { isAmong, isOpenTask, mayLastUntil } from '@/core/data'
 import {
   boxChanges,
   events,
@@ -17,7 +17,6 @@ import {
   varroaCounts,
   weighings,
 } from '@/core/journal'
-import { isAmong } from './isAmong'
 
 /** The places and the time that a question is about. */
 export interface Reach {

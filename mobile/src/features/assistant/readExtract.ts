@@ -12,10 +12,9 @@ import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodbook/domain/records'
 import { hemisphereAt } from '@broodbook/domain/season'
-import { readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
+import { isAmong, readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
 import { hives, recordTables, type Db } from '@/core/journal'
 import { chooseRecords } from './chooseRecords'
-import { isAmong } from './isAmong'
 
 type ChooseHives = (all: Places) => Partial<Scope>
 

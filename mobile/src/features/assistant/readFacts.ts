@@ -17,9 +17,8 @@ import { dayOf, daysBetween, shiftDay, startOf } from '@broodbook/domain/dates'
 import type { Apiary } from '@broodbook/domain/records'
 import { isNull } from 'drizzle-orm'
 import type { Api } from '@/core/api'
-import { readFigures, readLives, readNewestReadings, readPortions } from '@/core/data'
+import { isAmong, readFigures, readLives, readNewestReadings, readPortions } from '@/core/data'
 import { assignments, hives, type Db, type Journal } from '@/core/journal'
-import { isAmong } from './isAmong'
 import { readExtract } from './readExtract'
 
 /** What other features know. The route hands them in. */

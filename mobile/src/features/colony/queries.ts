@@ -12,6 +12,7 @@ import {
   readApiaries,
   readLastVisits,
   readMiteSettings,
+  readPortions,
 } from '@/core/data'
 import {
   boxChanges,
@@ -129,6 +130,7 @@ export async function readSeasonCard(
       .select()
       .from(honeyTakes)
       .where(inSeason(honeyTakes, hiveId, season)),
+    portions: await readPortions(db, { hiveIds: [hiveId], days: season }),
     counts: await readLevels(db, hiveId, season, miteLimits),
   }
 }

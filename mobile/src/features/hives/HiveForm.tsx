@@ -6,7 +6,7 @@ import {
   type Hive,
 } from '@broodbook/domain/records'
 import { useState, type ReactNode } from 'react'
-import { withTakeOuts } from '@/core/data'
+import { removeHive } from '@/core/data'
 import { DayField, FormScreen, optionsOf, PickerField, TextField, useEditor } from '@/core/forms'
 import { apiaryOptions, KeepRecordsSheet } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
@@ -46,7 +46,7 @@ export function HiveForm({ apiaries, initial, hive, recentTreatments = 0 }: Prop
   function remove({ id, name, apiaryId }: Hive): void {
     editor.remove(
       { title: t('delete.title', { name }), message: t('delete.message') },
-      (writer) => withTakeOuts(writer, () => writer.remove('hive', id)),
+      (writer) => removeHive(writer, id),
       () => leaveDeletedHive(apiaryId),
     )
   }

@@ -1,5 +1,7 @@
 import { dayOf, startOf } from '@broodbook/domain/dates'
 import {
+  hasDeletedHives,
+  markEstimate,
   mixesSupersAndFrames,
   USUAL_FRAMES_PER_SUPER,
   wetnessOf,
@@ -32,6 +34,10 @@ export function LotFields({
   const chosen = new Set(memberIds)
   const members = offered.filter(({ id }) => chosen.has(id))
   const weighedKg = sumBy(members, ({ honeyKg }) => honeyKg ?? 0)
+  const weighed = markEstimate(
+    format.weight(weighedKg),
+    members.some(({ isEstimate }) => isEstimate),
+  )
   const wetness = wetnessOf(waterPercent)
   const inTwoYears = dayOf(addYears(startOf(extractedOn), 2))
 
@@ -41,15 +47,22 @@ export function LotFields({
       {members.some(({ underTreatment }) => underTreatment) && (
         <Warning warning="withdrawal" portions={members} />
       )}
+      {hasDeletedHives(form.values) && (
+        <Notice
+          message={t('warning.hiveDeleted')}
+          action={{
+            label: t('lot.giveToOthers'),
+            onPress: () => form.setValues({ deletedFrames: null, deletedKg: null }),
+          }}
+        />
+      )}
       <WeightField
         label={t('lot.weight')}
         hint={t('lot.weightHint')}
         usualMax={USUAL_MAX.honeyKg * (members.length || Infinity)}
         {...form.bind('lotKg')}
       />
-      {weighedKg > 0 && (
-        <Notice message={t('lot.harvestsWeighed', { amount: format.weight(weighedKg) })} />
-      )}
+      {weighedKg > 0 && <Notice message={t('lot.harvestsWeighed', { amount: weighed })} />}
       {mixesSupersAndFrames(members) && (
         <CountField
           label={t('lot.framesPerSuper')}

@@ -1,4 +1,4 @@
-import { haulsOf, type Traced } from '@broodbook/domain/honey'
+import { haulsOf, markEstimate, type Traced } from '@broodbook/domain/honey'
 import { dotted } from '@broodbook/domain/language'
 import { difference } from 'es-toolkit/array/difference'
 import { union } from 'es-toolkit/array/union'
@@ -62,7 +62,11 @@ function MemberList(props: Omit<Props, 'members'> & { title: string; onClose(): 
     const ids = (portion ? [portion] : haul.portions).map(({ id }) => id)
     const checked = ids.every((id) => chosen.has(id))
     const detail = portion
-      ? dotted(takenIn(portion), portion.honeyKg !== null && format.weight(portion.honeyKg))
+      ? dotted(
+          takenIn(portion),
+          portion.honeyKg !== null &&
+            markEstimate(format.weight(portion.honeyKg), portion.isEstimate === true),
+        )
       : format.day(haul.day)
     return (
       <Column style={portion && { paddingLeft: space.xl }}>

@@ -15,6 +15,7 @@ import { and, eq, gte, inArray, or, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import {
+  isAmong,
   readPortions,
   readTreatments,
   readWholeLots,
@@ -35,7 +36,7 @@ function reachOf(portions: Portion[]): { hiveIds: string[]; firstDay?: string } 
 async function readTraces(db: Db, portions: Portion[]): Promise<Traced[]> {
   const { hiveIds, firstDay } = reachOf(portions)
   if (!firstDay) return []
-  const yards = await readYards(db, { which: inArray(hives.id, hiveIds), fromDay: firstDay })
+  const yards = await readYards(db, { which: isAmong(hives.id, hiveIds), fromDay: firstDay })
   return trace(portions, yards, await readTreatments(db, hiveIds, firstDay))
 }
 

@@ -1,4 +1,4 @@
-import { isNumberTaken, type Gathered } from '@broodbook/domain/honey'
+import { hasDeletedHives, isNumberTaken, type Gathered } from '@broodbook/domain/honey'
 import { honeyLotFields, type HoneyLot } from '@broodbook/domain/records'
 import { z } from 'zod'
 import { findRecord, InvalidFields, type Writer } from '@/core/journal'
@@ -29,7 +29,8 @@ export async function saveLot(
 ): Promise<string> {
   const chosen = new Set(memberIds)
   const members = offered.filter(({ id }) => chosen.has(id))
-  if (members.length === 0) throw new InvalidFields({ memberIds: 'no_honey' })
+  if (members.length === 0 && !hasDeletedHives(fields))
+    throw new InvalidFields({ memberIds: 'no_honey' })
   if (members.some(({ day }) => day > fields.extractedOn))
     throw new InvalidFields({ extractedOn: 'before_take' })
   const isRenumbered = fields.lotNumber !== lot?.lotNumber

@@ -26,6 +26,7 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
   const harvests = { now: now.harvests, before: before.harvests }
   const apiaries = sharesBy(harvests, ({ place }) => place.id).length
   const waiting = hivesWaiting(now.harvests)
+  const toBook = { label: say('book'), onPress: () => router.navigate(routes.honeyBook) }
   const [grouping, setGrouping] = useState<Grouping>(apiaries > 1 ? 'place' : 'hive')
   const homeOf = ({ hive, place }: Placed<Portion>): string =>
     dotted(hive.name, apiaries > 1 && place.name)
@@ -36,11 +37,9 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
         <Total amounts={harvests} seasons={{ now: now.season, before: before.season }} />
         <HoneyByMonth now={now} before={before} />
       </Card>
-      {waiting > 0 && (
-        <Notice
-          message={yieldText('waiting', { count: waiting })}
-          action={{ label: say('book'), onPress: () => router.navigate(routes.honeyBook) }}
-        />
+      {waiting > 0 && <Notice message={yieldText('waiting', { count: waiting })} action={toBook} />}
+      {now.uncountedLots > 0 && (
+        <Notice message={yieldText('uncounted', { count: now.uncountedLots })} action={toBook} />
       )}
       {apiaries > 0 && (
         <>

@@ -1,16 +1,28 @@
 import { isWithin } from '@broodbook/domain/dates'
 import { placeRecords, type Placed } from '@broodbook/domain/hives'
-import type { Portion } from '@broodbook/domain/honey'
+import { hasDeletedHives, type Portion } from '@broodbook/domain/honey'
 import { winterLosses, type Both, type Season, type WinterLosses } from '@broodbook/domain/season'
-import { eq, sql } from 'drizzle-orm'
+import { and, between, eq, gt, sql } from 'drizzle-orm'
 import { eventsDuring, readLives, readPortions, readYards } from '@/core/data'
-import { events, hives, type Db } from '@/core/journal'
+import { events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
 
 export interface SeasonRecords {
   season: Season
   harvests: Placed<Portion>[]
+  /** How many of its lots weigh more than their hives are credited with. */
+  uncountedLots: number
   feeds: { feedType: string | null; kg: number }[]
   losses: WinterLosses
+}
+
+async function countUncountedLots(db: Db, { from, to }: Season): Promise<number> {
+  const hasHoney = sql`exists (select 1 from ${honeyTakes} where lot_id = ${honeyLots}.id)
+    or exists (select 1 from ${events} where lot_id = ${honeyLots}.id)`.mapWith(Boolean)
+  const weighed = await db
+    .select({ lot: honeyLots, hasHoney })
+    .from(honeyLots)
+    .where(and(between(honeyLots.extractedOn, from, to), gt(honeyLots.lotKg, 0)))
+  return weighed.filter((one) => !one.hasHoney || hasDeletedHives(one.lot)).length
 }
 
 export async function readSeasonRecords(
@@ -32,6 +44,7 @@ export async function readSeasonRecords(
     return {
       season,
       harvests: harvests.filter(({ day }) => isWithin(day, season)),
+      uncountedLots: await countUncountedLots(db, season),
       feeds,
       losses: winterLosses(lives, season.winter),
     }

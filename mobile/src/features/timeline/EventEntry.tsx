@@ -58,7 +58,7 @@ function useFacts(event: HiveEvent, portion?: Portion): (string | false | null)[
     return [feedAmountText(event, format), feedType && feedName(feedType, term)]
   }
   if (kind === 'harvest' && honeyKg !== null) {
-    const weight = markEstimate(format.typedWeight(honeyKg), event.isEstimate === true)
+    const weight = markEstimate(format.typedWeight(honeyKg), (portion ?? event).isEstimate === true)
     return [
       frames === null ? weight : t('harvest', { weight, count: frames }),
       portion?.lot ? nameOfLot(portion.lot) : null,

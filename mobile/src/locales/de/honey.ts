@@ -45,6 +45,7 @@ export const honey: Phrases['honey'] = {
     weight: 'Gewicht',
     weightHint: 'des ganzen Loses',
     harvestsWeighed: 'Seine Ernten wogen %{amount}.',
+    giveToOthers: 'Den Teil den anderen Völkern geben',
     framesPerSuper: 'Waben je Honigraum',
     extractedOn: 'Geschleudert am',
     beforeTake: 'Ein Teil des Honigs wurde erst danach entnommen',
@@ -74,6 +75,8 @@ export const honey: Phrases['honey'] = {
       'Dieser Honig kann gären und liegt sogar über dem EU-Grenzwert für Heidehonig von 23 % Wasser.',
     empty:
       'Sein Honig wurde gelöscht oder ist in einem anderen Los, daher zählt sein Gewicht in keiner Summe. Wähle den Honig neu oder lösche das Los.',
+    hiveDeleted:
+      'Es enthält Honig eines gelöschten Volkes. Dieser Teil zählt in keiner Summe, und die Behandlungen des Volkes sind nicht mehr bekannt.',
     tooLight:
       'Das Los wiegt nicht mehr als seine gewogenen Ernten. Für die anderen Völker bleibt so nichts.',
     takenLater: 'Ein Teil des Honigs ist nach dem Schleudern datiert.',

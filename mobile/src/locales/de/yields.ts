@@ -5,6 +5,10 @@ export const yields: Phrases['yields'] = {
     one: 'Honig von %{count} Volk ist noch nicht gewogen und fehlt in dieser Summe.',
     other: 'Honig von %{count} Völkern ist noch nicht gewogen und fehlt in dieser Summe.',
   },
+  uncounted: {
+    one: '%{count} Los enthält Honig, der zu keinem Volk gehört und in dieser Summe fehlt.',
+    other: '%{count} Lose enthalten Honig, der zu keinem Volk gehört und in dieser Summe fehlt.',
+  },
   weighed: 'Gewogen',
   notWeighed: 'Nicht einzeln gewogen',
   estimates:

@@ -42,6 +42,7 @@ export const honey = {
     weight: 'Weight',
     weightHint: 'of the whole lot',
     harvestsWeighed: 'Its harvests weighed %{amount}.',
+    giveToOthers: 'Give that part to the other hives',
     framesPerSuper: 'Frames in a super',
     extractedOn: 'Extracted on',
     beforeTake: 'Some of its honey was taken after this day',
@@ -70,6 +71,8 @@ export const honey = {
       'This can ferment, and is over the EU’s limit even for heather honey, which is 23% water.',
     empty:
       'Its honey was deleted, or is in another lot, so its weight counts in no total. Choose its honey again, or delete the lot.',
+    hiveDeleted:
+      'It holds honey from a hive that was deleted. That part counts in no total, and the hive’s treatments are no longer known.',
     tooLight:
       'The lot weighs no more than its weighed harvests, which leaves nothing for the other hives.',
     takenLater: 'Some of its honey is dated after the extraction.',

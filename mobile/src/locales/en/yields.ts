@@ -3,6 +3,10 @@ export const yields = {
     one: 'Honey from %{count} hive is not weighed yet, and is not in this total.',
     other: 'Honey from %{count} hives is not weighed yet, and is not in this total.',
   },
+  uncounted: {
+    one: '%{count} lot has honey that belongs to no hive, and is not in this total.',
+    other: '%{count} lots have honey that belongs to no hive, and is not in this total.',
+  },
   weighed: 'Weighed',
   notWeighed: 'Not weighed on its own',
   estimates: '≈ marks an estimate: a share of a weight that was entered for many hives.',

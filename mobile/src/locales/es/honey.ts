@@ -44,6 +44,7 @@ export const honey: Phrases['honey'] = {
     weight: 'Peso',
     weightHint: 'de todo el lote',
     harvestsWeighed: 'Sus cosechas pesaron %{amount}.',
+    giveToOthers: 'Dar esa parte a las demás colmenas',
     framesPerSuper: 'Cuadros por alza',
     extractedOn: 'Extraída el',
     beforeTake: 'Parte de su miel se retiró después de este día',
@@ -73,6 +74,8 @@ export const honey: Phrases['honey'] = {
       'Puede fermentar y supera incluso el límite de la UE para la miel de brezo, del 23 % de agua.',
     empty:
       'Su miel se eliminó o está en otro lote, así que su peso no cuenta en ningún total. Vuelve a elegir su miel o elimina el lote.',
+    hiveDeleted:
+      'Contiene miel de una colmena eliminada. Esa parte no cuenta en ningún total, y ya no se conocen los tratamientos de la colmena.',
     tooLight:
       'El lote no pesa más que sus cosechas ya pesadas, así que no queda nada para las demás colmenas.',
     takenLater: 'Parte de su miel tiene una fecha posterior a la extracción.',

@@ -5,6 +5,10 @@ export const yields: Phrases['yields'] = {
     one: 'La miel de %{count} colmena aún no se ha pesado y no cuenta en este total.',
     other: 'La miel de %{count} colmenas aún no se ha pesado y no cuenta en este total.',
   },
+  uncounted: {
+    one: '%{count} lote tiene miel que no es de ninguna colmena y no cuenta en este total.',
+    other: '%{count} lotes tienen miel que no es de ninguna colmena y no cuenta en este total.',
+  },
   weighed: 'Pesado',
   notWeighed: 'Sin pesar por separado',
   estimates: '≈ indica una estimación: una parte de un peso anotado para varias colmenas.',

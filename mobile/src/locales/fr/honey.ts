@@ -44,6 +44,7 @@ export const honey: Phrases['honey'] = {
     weight: 'Poids',
     weightHint: 'de tout le lot',
     harvestsWeighed: 'Ses récoltes pesaient %{amount}.',
+    giveToOthers: 'Donner cette part aux autres ruches',
     framesPerSuper: 'Cadres par hausse',
     extractedOn: 'Extrait le',
     beforeTake: 'Une partie du miel a été retirée après ce jour',
@@ -73,6 +74,8 @@ export const honey: Phrases['honey'] = {
       'Ce miel peut fermenter et dépasse même la limite européenne du miel de callune, soit 23\u00a0% d’eau.',
     empty:
       'Son miel a été supprimé ou se trouve dans un autre lot\u00a0: son poids ne compte dans aucun total. Choisissez de nouveau son miel, ou supprimez le lot.',
+    hiveDeleted:
+      'Il contient du miel d’une ruche supprimée. Cette part ne compte dans aucun total, et les traitements de la ruche ne sont plus connus.',
     tooLight:
       'Le lot ne pèse pas plus que ses récoltes déjà pesées\u00a0: il ne reste rien pour les autres ruches.',
     takenLater: 'Une partie du miel est datée d’après l’extraction.',

@@ -5,6 +5,10 @@ export const yields: Phrases['yields'] = {
     one: 'Le miel de %{count} ruche n’est pas encore pesé et manque à ce total.',
     other: 'Le miel de %{count} ruches n’est pas encore pesé et manque à ce total.',
   },
+  uncounted: {
+    one: '%{count} lot contient du miel qui ne revient à aucune ruche et manque à ce total.',
+    other: '%{count} lots contiennent du miel qui ne revient à aucune ruche et manque à ce total.',
+  },
   weighed: 'Pesé',
   notWeighed: 'Non pesé séparément',
   estimates: '≈ signale une estimation\u00a0: une part d’un poids noté pour plusieurs ruches.',

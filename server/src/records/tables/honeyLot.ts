@@ -10,6 +10,8 @@ export const honeyLot = pgTable(
     extractedOn: date('extracted_on').notNull(),
     lotKg: doublePrecision('lot_kg'),
     framesPerSuper: integer('frames_per_super'),
+    deletedFrames: integer('deleted_frames'),
+    deletedKg: doublePrecision('deleted_kg'),
     variety: text('variety'),
     waterPercent: doublePrecision('water_percent'),
     bestBeforeOn: date('best_before_on'),

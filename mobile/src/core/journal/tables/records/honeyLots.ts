@@ -8,6 +8,8 @@ export const honeyLots = sqliteTable('honey_lots', {
   extractedOn: text('extracted_on').notNull(),
   lotKg: real('lot_kg'),
   framesPerSuper: integer('frames_per_super'),
+  deletedFrames: integer('deleted_frames'),
+  deletedKg: real('deleted_kg'),
   variety: text('variety'),
   waterPercent: real('water_percent'),
   bestBeforeOn: text('best_before_on'),

@@ -1,0 +1,61 @@
+import { honeyTotal } from '@broodbook/domain/honey'
+import { expect, it } from 'vitest'
+import { readPortions, removeHive } from '@/core/data'
+import { findLotTrace } from '@/features/honey/queries'
+import { readSeasonRecords } from '@/features/season/queries'
+import { everywhere, honeyOnScreens, SEASON } from './screens'
+import { extraction, noon } from './yard'
+
+async function remove(journal, hives) {
+  for (const { id } of hives) await journal.write((writer) => removeHive(writer, id))
+}
+
+async function honeyOf(journal, hive) {
+  return honeyTotal(await journal.read((db) => readPortions(db, { hiveIds: [hive.id] })))
+}
+
+async function uncountedLots(journal) {
+  const { now } = await journal.read((db) => readSeasonRecords(db, { now: SEASON, before: SEASON }))
+  return now.uncountedLots
+}
+
+it('takes a deleted hive’s share out of every total, and says so', async () => {
+  const { journal, hives, lot } = await extraction()
+
+  await remove(journal, [hives[2]])
+
+  expect(await journal.read(honeyOnScreens)).toEqual(everywhere(45))
+  expect(await uncountedLots(journal)).toBe(1)
+  expect(await journal.read((db) => findLotTrace(db, lot.id))).toMatchObject({
+    lot: { lotKg: 90 },
+    warnings: ['hiveDeleted'],
+  })
+})
+
+it('leaves the last hive of a lot its own share, as an estimate', async () => {
+  const { journal, hives } = await extraction()
+
+  await remove(journal, hives.slice(1))
+
+  expect(await honeyOf(journal, hives[0])).toMatchObject({ kg: 15, isEstimate: true })
+})
+
+it('gives nobody a deleted hive’s harvest, even when the lot is weighed again', async () => {
+  const { journal, add, hives, lot } = await extraction()
+  const harvest = { kind: 'harvest', hiveId: hives[2].id, at: noon('2025-07-01') } as const
+  await add('event', { ...harvest, honeyKg: 30, lotId: lot.id })
+
+  await remove(journal, [hives[2]])
+  await journal.write((writer) => writer.update('honeyLot', lot.id, { lotKg: 150 }))
+
+  expect(await honeyOf(journal, hives[0])).toMatchObject({ kg: 20 })
+})
+
+it('tells the season of a lot that has lost all of its takes', async () => {
+  const { journal, takes } = await extraction()
+  expect(await uncountedLots(journal)).toBe(0)
+
+  for (const { id } of takes) await journal.write((writer) => writer.remove('honeyTake', id))
+
+  expect(await uncountedLots(journal)).toBe(1)
+})
