@@ -11,8 +11,15 @@ export interface Value {
   value: unknown
 }
 
+export interface Replaced extends Value {
+  /** Where an undo replaced it, the records which that undo removed. */
+  undone: string[]
+}
+
 /** What the keepers saw and typed, noted apart from the outbox and its stamps, to judge them. */
 export interface Diary {
+  /** The last number that a keeper typed. */
+  lastNumber: number
   saved: Set<string>
   /** Records that a keeper chose to work on. */
   picked: Set<string>
@@ -34,7 +41,7 @@ export interface Diary {
   givenUp: Set<string>
   typed: Value[]
   /** Values that a keeper had on screen, and typed over. */
-  replaced: Value[]
+  replaced: Replaced[]
   sentTexts: (Value & { updatedAt: string })[]
   purgedSinceRestore: Set<string>
   /** Purged records of which some phone has heard. */
@@ -45,6 +52,7 @@ export interface Diary {
 
 export function newDiary(): Diary {
   return {
+    lastNumber: 10,
     saved: new Set(),
     picked: new Set(),
     removed: new Set(),
@@ -68,33 +76,37 @@ export function newDiary(): Diary {
 const RESCUES: DeedName[] = ['retryFailed', 'moveFailed', 'putTextBack']
 
 export function noteDeed(diary: Diary, name: DeedName, before: View, after: View): void {
-  for (const old of before.records.values()) {
-    const record = after.records.get(old.id)
-    if (!record) diary.removed.add(old.id)
-    const gone = difference(contentsOf(old), record ? contentsOf(record) : [])
-    for (const content of gone) diary.givenUp.add(content)
+  const removed = [...before.records.values()].filter(({ id }) => !after.records.has(id))
+  const undone = removed.map(({ id }) => id)
+  for (const old of removed) {
+    diary.removed.add(old.id)
+    for (const content of contentsOf(old)) diary.givenUp.add(content)
   }
   for (const record of after.records.values()) {
     const old = before.records.get(record.id)
     if (RESCUES.includes(name) && !diary.saved.has(record.id)) diary.rescued.add(record.id)
-    if (!isEqual(old, record)) noteSave(diary, old, record)
+    if (!isEqual(old, record)) noteSave(diary, old, record, undone)
   }
   noteSyncScreen(diary, name, before, after)
 }
 
-function noteSave(diary: Diary, old: Held | undefined, record: Held): void {
+function noteSave(diary: Diary, old: Held | undefined, record: Held, undone: string[]): void {
   const { type, id, fields } = record
   const parent = parentOf(type, fields)
   diary.saved.add(id)
   if (parent) diary.links.push([id, parent.id])
   if (old?.fields.doneAt && fields.doneAt) diary.editedWhenDone.add(id)
+  const gone = difference(old ? contentsOf(old) : [], contentsOf(record))
+  for (const content of gone) diary.givenUp.add(content)
   for (const content of contentsOf(record)) {
     if (!diary.contents.has(content)) diary.contents.set(content, id)
   }
   for (const [field, value] of Object.entries(fields)) {
     if (isEqual(value, old?.fields[field])) continue
     diary.typed.push({ id, field, value })
-    if (old && diary.picked.has(id)) diary.replaced.push({ id, field, value: old.fields[field] })
+    if (old && diary.picked.has(id)) {
+      diary.replaced.push({ id, field, value: old.fields[field], undone })
+    }
   }
 }
 

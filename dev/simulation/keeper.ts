@@ -5,7 +5,7 @@ import { DEEDS } from './deeds'
 import { noteDeed, type Diary } from './diary'
 import type { Deed } from './history'
 import type { Phone } from './phone'
-import { readView, TEXT_PREFIX, textsIn } from './view'
+import { readView, TEXT_PREFIX } from './view'
 
 class NothingToPick extends Error {}
 
@@ -27,8 +27,7 @@ export function keeperWith(
   diary: Diary,
   newId: () => string,
 ): (phone: Phone, deed: Deed) => Promise<void> {
-  let lastNumber = 10
-  const number = (): number => ++lastNumber
+  const number = (): number => ++diary.lastNumber
 
   async function perform(phone: Phone, writer: Writer, { name, choice }: Deed): Promise<void> {
     const view = await readView(phone, writer.db)
@@ -45,10 +44,8 @@ export function keeperWith(
     await DEEDS[name]({ writer, view, choose, pick, newId, number, text })
 
     const after = await readView(phone, writer.db)
-    if (typed && !textsIn([...after.records]).includes(typed)) {
-      throw new Error(`${name} was not saved`)
-    }
     noteDeed(diary, name, view, after)
+    if (typed && !diary.contents.has(typed)) throw new Error(`${name} was not saved`)
   }
 
   return (phone, deed) =>

@@ -4,8 +4,8 @@ import { createApi, ServerError, Unreachable } from '@/core/api'
 import { openJournal, type Journal } from '@/core/journal'
 import type { SqlConnection } from '@/core/services'
 import { syncRecords } from '@/core/sync'
-import { openSqlite } from '../testing/sqlite'
-import { copyReader, type Copy } from './copy'
+import type { Copy } from './copy'
+import type { Storage } from './storage'
 
 /** The app's journal and sync on real SQLite, with a clock that can be wrong. */
 export interface Phone {
@@ -26,15 +26,14 @@ function limitRoundTrips(): () => void {
   }
 }
 
-export async function newPhone(newId: () => string): Promise<Phone> {
-  const sqlite = openSqlite()
+export async function newPhone(storage: Storage, newId: () => string): Promise<Phone> {
   let statementsLeft = Infinity
   const connection: SqlConnection = {
-    ...sqlite,
+    close: storage.close,
     async query(sql, params) {
       // SQLite itself rolls back what a killed app leaves open.
       if (--statementsLeft < 0 && sql !== 'rollback') throw new Error('The app was killed')
-      return sqlite.query(sql, params)
+      return storage.query(sql, params)
     },
   }
   const clock = (): number => Date.now() + phone.daysWrong * millisecondsInDay
@@ -42,7 +41,7 @@ export async function newPhone(newId: () => string): Promise<Phone> {
   const phone: Phone = {
     journal: await openJournal(connection, newId, clock),
     daysWrong: 0,
-    readCopy: copyReader(sqlite),
+    readCopy: storage.readCopy,
     sync: (adapter) =>
       syncRecords(phone.journal, createApi({ url: '', adapter }), {
         clock,

@@ -1,17 +1,13 @@
-import { startSession } from '@broodbook/server/accounts/sessions'
-import { randomUUID } from 'node:crypto'
-import { readSyncState } from '@/core/journal'
-import { administer } from '../postgres'
+import type { Sql } from '@broodbook/server/database/database'
 import { countingIds } from '../testing/ids'
-import { startServer, type TestServer } from '../testing/server'
-import { backUp } from './backup'
+import type { TestServer } from '../testing/server'
+import { dumpOf, fill, restore, type Dump } from './backup'
 import type { DeedName } from './deeds'
-import { newDiary, noteExchange, noteFullSync, noteRestore } from './diary'
+import { newDiary, noteFullSync, noteRestore } from './diary'
 import { readPhoneEnding, readServerCopy, type Ending } from './ending'
 import type { Step } from './history'
-import { keeperWith } from './keeper'
-import { networkTo, type Network } from './network'
-import { newPhone, type Phone } from './phone'
+import { newStage, syncUntilLevel, type Stage } from './stage'
+import { openStorage, snapshot } from './storage'
 
 /** A small yard, so that the phones often work on the same records. */
 const OPENING: DeedName[] = [
@@ -26,53 +22,39 @@ const OPENING: DeedName[] = [
   'split',
 ]
 
-const MOST_ROUNDS = 10
+const IDS_FOR_OPENING = 1000
 
-/** The real server, on a database that does not wait for the disk. */
-export async function startQuickServer(): Promise<TestServer> {
-  const server = await startServer()
-  await administer(`alter database ${server.databaseName} set synchronous_commit = off`)
-  return server
-}
+/** Plays one history at a time. */
+export type Play = (steps: Step[]) => Promise<Ending>
 
-/** Without a password, since hashing one would take longer than the history. */
-async function newAccount({ services }: TestServer): Promise<{ id: string; token: string }> {
-  const id = randomUUID()
-  await services.database.query(
-    `insert into accounts (id, email, password_hash, preferences) values ($1, $2, '', '{}')`,
-    [id, `${id}@example.org`],
-  )
-  return { id, token: await startSession(services.database, id) }
-}
+/** Plays the opening once. Each history starts from a copy of it, on an account of its own. */
+export async function playerOn(server: TestServer): Promise<Play> {
+  const { database } = server.services
+  const storages = [openStorage(), openStorage(), openStorage()] as const
+  const opening = await newStage(server, storages, newDiary(), countingIds())
+  for (const name of OPENING) await opening.perform(opening.phones[0], { name, choice: 0 })
+  await syncUntilLevel(opening)
+  const backup = await dumpOf(database, opening.ownerId)
+  const rewinds = await Promise.all(storages.map(snapshot))
 
-/** The phones sync in turn, until all of them in a row are given the same cursor. */
-async function syncUntilLevel(phones: readonly Phone[], network: Network): Promise<void> {
-  const cursors: (string | null)[] = []
-  for (let round = 0; round < MOST_ROUNDS; round++) {
-    for (const { sync, journal } of phones) {
-      await sync(network.adapter())
-      const { cursor } = await journal.read(readSyncState)
-      cursors.push(cursor)
-      if (cursors.at(-phones.length) === cursor) return
-    }
+  return async (steps) => {
+    for (const rewind of rewinds) await rewind()
+    const diary = structuredClone(opening.diary)
+    const stage = await newStage(server, storages, diary, countingIds(IDS_FOR_OPENING))
+    await fill(database, stage.ownerId, backup)
+    return playSteps(stage, steps, database, backup)
   }
-  throw new Error('The phones never come to rest')
 }
 
-/** Plays a history on a new account with three phones, then lets them all sync in peace. */
-export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
-  const account = await newAccount(server)
-  const newId = countingIds()
-  const diary = newDiary()
-  const network = networkTo(server.app, account.token, (...exchange) =>
-    noteExchange(diary, ...exchange),
-  )
-  const perform = keeperWith(diary, newId)
-  const phones = [await newPhone(newId), await newPhone(newId), await newPhone(newId)] as const
-
-  for (const name of OPENING) await perform(phones[0], { name, choice: 0 })
-  await syncUntilLevel(phones, network)
-  let restore = await backUp(server.services.database, account.id)
+/** Takes the steps, and then lets the phones sync in peace. */
+async function playSteps(
+  stage: Stage,
+  steps: Step[],
+  database: Sql,
+  firstBackup: Dump,
+): Promise<Ending> {
+  const { ownerId, diary, network, phones, perform } = stage
+  let backup = firstBackup
 
   async function take(step: Step): Promise<void> {
     switch (step.step) {
@@ -95,18 +77,17 @@ export async function play(server: TestServer, steps: Step[]): Promise<Ending> {
       case 'deliver late requests':
         return network.deliverLateRequests()
       case 'back up':
-        restore = await backUp(server.services.database, account.id)
+        backup = await dumpOf(database, ownerId)
         return
       case 'restore':
         noteRestore(diary)
-        return restore()
+        return restore(database, ownerId, backup)
     }
   }
 
   for (const step of steps) await take(step)
-  await syncUntilLevel(phones, network)
+  await syncUntilLevel(stage)
 
   const endings = await Promise.all(phones.map(readPhoneEnding))
-  await Promise.all(phones.map(({ journal }) => journal.close()))
   return { steps, diary, server: await readServerCopy(network), phones: endings }
 }

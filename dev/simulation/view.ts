@@ -1,5 +1,12 @@
 import { parentOf, photoKeysOf } from '@broodbook/domain/records'
-import { lostTexts, readFailures, type Db, type Failure, type LostText } from '@/core/journal'
+import {
+  getRows,
+  lostTexts,
+  readFailures,
+  type Db,
+  type Failure,
+  type LostText,
+} from '@/core/journal'
 import type { Copy, Held } from './copy'
 import type { Phone } from './phone'
 
@@ -46,6 +53,6 @@ export async function readView(phone: Phone, db: Db): Promise<View> {
   return {
     records: new Map([...copy].filter(([, record]) => isShown(record, copy))),
     failures: await readFailures(db),
-    lostTexts: await db.select().from(lostTexts),
+    lostTexts: await getRows(db, lostTexts),
   }
 }

@@ -20,3 +20,14 @@ export const PROMISES: Record<string, (ending: Ending) => string[]> = {
   'the entries of an act keep one date': actsWithTwoDates,
   'no queen stays ended by an act that was undone': endedByUndoneAct,
 }
+
+export interface Broken {
+  promise: string
+  ids: string[]
+}
+
+export function brokenIn(ending: Ending): Broken[] {
+  return Object.entries(PROMISES)
+    .map(([promise, brokenFor]) => ({ promise, ids: brokenFor(ending) }))
+    .filter(({ ids }) => ids.length > 0)
+}

@@ -29,11 +29,11 @@ export async function readCursor(
 
   const [, position, seq, mark] = CURSOR.exec(cursor) ?? []
   if (!mark || Number(position) > Number(seq)) return null
-  const issued = await sql.orm.$count(
-    commits,
-    and(eq(commits.ownerId, ownerId), eq(commits.seq, Number(seq)), eq(commits.mark, mark)),
+  const issued = await sql.query(
+    'select from commits where owner_id = $1 and seq = $2 and mark = $3',
+    [ownerId, seq, mark],
   )
-  return issued > 0 ? Number(position) : null
+  return issued.length > 0 ? Number(position) : null
 }
 
 /**
@@ -53,19 +53,21 @@ export async function positionSeen(ledger: Ledger, cursor: string): Promise<numb
   return Math.min(Number(position), shared.seq)
 }
 
-export async function lastCommit({ orm }: Sql, ownerId: string): Promise<Commit> {
-  const [last] = await orm
-    .select({ seq: commits.seq, mark: commits.mark })
-    .from(commits)
-    .where(eq(commits.ownerId, ownerId))
-    .orderBy(desc(commits.seq))
-    .limit(1)
-  return last ?? EMPTY
+export async function lastCommit(transaction: Sql, ownerId: string): Promise<Commit> {
+  const [last] = await transaction.query<{ seq: string; mark: string }>(
+    'select seq, mark from commits where owner_id = $1 order by seq desc limit 1',
+    [ownerId],
+  )
+  return last ? { seq: Number(last.seq), mark: last.mark } : EMPTY
 }
 
 export async function addCommit({ sql, ownerId, seq }: Ledger): Promise<Commit> {
   // A mark starts with its time, which `positionSeen` relies on.
   const mark = Date.now().toString(16).padStart(12, '0') + randomBytes(8).toString('hex')
-  await sql.orm.insert(commits).values({ ownerId, seq, mark })
+  await sql.query('insert into commits (owner_id, seq, mark) values ($1, $2, $3)', [
+    ownerId,
+    seq,
+    mark,
+  ])
   return { seq, mark }
 }

@@ -1,11 +1,9 @@
 import { hash } from 'node:crypto'
 import { MAX_CHANGES } from '@broodbook/domain/sync'
-import { and, eq } from 'drizzle-orm'
 import { union } from 'es-toolkit'
 import type { Batch } from './incoming'
 import { push, type Pushed } from './push'
 import type { Ledger } from './saving'
-import { receipts } from './tables'
 
 /**
  * Pushes only what was not taken from the sender's last request. Judged a second time, a change
@@ -28,10 +26,10 @@ export async function pushOnce(ledger: Ledger, batch: Batch, sender: string): Pr
 }
 
 async function readReceipt({ sql, ownerId }: Ledger, sender: string): Promise<string[]> {
-  const [receipt] = await sql.orm
-    .select({ fingerprints: receipts.fingerprints })
-    .from(receipts)
-    .where(and(eq(receipts.ownerId, ownerId), eq(receipts.sender, sender)))
+  const [receipt] = await sql.query<{ fingerprints: string[] }>(
+    'select fingerprints from receipts where owner_id = $1 and sender = $2',
+    [ownerId, sender],
+  )
   return receipt?.fingerprints ?? []
 }
 
@@ -40,8 +38,9 @@ async function saveReceipt(
   sender: string,
   fingerprints: string[],
 ): Promise<void> {
-  await sql.orm
-    .insert(receipts)
-    .values({ ownerId, sender, fingerprints })
-    .onConflictDoUpdate({ target: [receipts.ownerId, receipts.sender], set: { fingerprints } })
+  await sql.query(
+    `insert into receipts (owner_id, sender, fingerprints) values ($1, $2, $3)
+     on conflict (owner_id, sender) do update set fingerprints = $3`,
+    [ownerId, sender, fingerprints],
+  )
 }

@@ -1,7 +1,7 @@
 import { photoKeysOf } from '@broodbook/domain/records'
 import type { Version } from '@broodbook/domain/sync'
 import { inArray, type SQL } from 'drizzle-orm'
-import { putRows, type Db } from './db'
+import { getRows, putRows, type Db } from './db'
 import { outbox, photoUploads } from './tables'
 
 export type OutboxEntry = typeof outbox.$inferSelect
@@ -22,6 +22,12 @@ export function asBefore({
 export function among(entries: OutboxEntry[]): SQL {
   const seqs = entries.map(({ seq }) => seq)
   return inArray(outbox.seq, seqs)
+}
+
+/** The outbox's entries for some records, oldest first. */
+export function entriesFor(db: Db, ids: string[]): Promise<OutboxEntry[]> {
+  const clauses = 'where id in (select value from json_each(?)) order by seq'
+  return getRows(db, outbox, clauses, [JSON.stringify(ids)])
 }
 
 /** Queues changes for the server, along with the photos that they refer to. */

@@ -1,9 +1,8 @@
 import { parentOf, RECORD_TYPES, type AnyFields, type RecordRef } from '@broodbook/domain/records'
 import { isDeletion, merge, type Version } from '@broodbook/domain/sync'
-import { and, inArray, isNotNull } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
-import type { Db } from './db'
+import { getRows, type Db } from './db'
 import { among, type OutboxEntry } from './enqueue'
 import { purgeRows } from './rows'
 import { outbox } from './tables'
@@ -20,11 +19,10 @@ export interface Failure extends RecordRef {
 
 /** Every failure, parents first, or those of one record. */
 export async function readFailures(db: Db, only?: string | string[]): Promise<Failure[]> {
-  const failedIds = db
-    .select({ id: outbox.id })
-    .from(outbox)
-    .where(and(isNotNull(outbox.refusal), only ? inArray(outbox.id, [only].flat()) : undefined))
-  const all = await db.select().from(outbox).where(inArray(outbox.id, failedIds))
+  const failedIds = 'select id from outbox where refusal is not null'
+  const chosen = only ? 'and id in (select value from json_each(?))' : ''
+  const params = only ? [JSON.stringify([only].flat())] : []
+  const all = await getRows(db, outbox, `where id in (${failedIds} ${chosen})`, params)
   const groups = groupBy(sortBy(all, ['seq']), (one) => `${one.type} ${one.id} ${isDeletion(one)}`)
   const failures = Object.values(groups).flatMap((entries) => toFailure(entries) ?? [])
   return sortBy(failures, [({ type }) => RECORD_TYPES.indexOf(type)])

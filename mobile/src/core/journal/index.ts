@@ -1,4 +1,4 @@
-export { putRows, type Db } from './db'
+export { getRows, putRows, type Db } from './db'
 export * from './dependants'
 export * from './drafts'
 export * from './enqueue'

@@ -1,8 +1,8 @@
 import type { RecordOf, RecordRef, RecordType } from '@broodbook/domain/records'
 import type { Version } from '@broodbook/domain/sync'
-import { eq, getTableColumns, inArray } from 'drizzle-orm'
+import { getTableColumns, inArray } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import { putRows, type Db } from './db'
+import { getRows, putRows, type Db } from './db'
 import type * as tables from './tables'
 import { recordTables } from './tables'
 
@@ -23,8 +23,7 @@ export function toVersion({ id, updatedAt, fieldTimes, ...fields }: Row): Versio
 }
 
 export async function readVersion(db: Db, { type, id }: RecordRef): Promise<Version | undefined> {
-  const table = recordTables[type]
-  const [row] = await db.select().from(table).where(eq(table.id, id))
+  const [row] = await getRows(db, recordTables[type], 'where id = ?', [id])
   return row && toVersion(row)
 }
 

@@ -1,6 +1,5 @@
 import { MAX_CHANGES, type SyncRequest } from '@broodbook/domain/sync'
-import { isNull } from 'drizzle-orm'
-import { outbox, readSyncState, type Db, type OutboxEntry } from '@/core/journal'
+import { getRows, outbox, readSyncState, type Db, type OutboxEntry } from '@/core/journal'
 import { toChange } from './toChange'
 import { LARGEST_TRIP_BYTES } from './tripSize'
 
@@ -9,15 +8,14 @@ export interface Batch {
   request: SyncRequest
 }
 
+function oldestWaiting(db: Db, limit: number): Promise<OutboxEntry[]> {
+  return getRows(db, outbox, 'where refusal is null order by seq limit ?', [limit])
+}
+
 /** The oldest changes that are waiting, as many as fit in one request. */
 export async function nextBatch(db: Db): Promise<Batch> {
   const { cursor, sender, fromStart, tripBytes } = await readSyncState(db)
-  const waiting = await db
-    .select()
-    .from(outbox)
-    .where(isNull(outbox.refusal))
-    .orderBy(outbox.seq)
-    .limit(MAX_CHANGES)
+  const waiting = await oldestWaiting(db, MAX_CHANGES)
 
   const entries: OutboxEntry[] = []
   let size = 0
@@ -32,10 +30,5 @@ export async function nextBatch(db: Db): Promise<Batch> {
 }
 
 export async function hasMoreToSync(db: Db): Promise<boolean> {
-  const rows = await db
-    .select({ seq: outbox.seq })
-    .from(outbox)
-    .where(isNull(outbox.refusal))
-    .limit(1)
-  return rows.length > 0 || (await readSyncState(db)).fromStart
+  return (await oldestWaiting(db, 1)).length > 0 || (await readSyncState(db)).fromStart
 }

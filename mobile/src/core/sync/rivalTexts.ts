@@ -8,11 +8,18 @@ import {
   type SyncReply,
   type Version,
 } from '@broodbook/domain/sync'
-import { eq, inArray } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { omit } from 'es-toolkit/object/omit'
-import { asBefore, keepLostTexts, outbox, type Db, type OutboxEntry } from '@/core/journal'
+import {
+  asBefore,
+  entriesFor,
+  keepLostTexts,
+  outbox,
+  type Db,
+  type OutboxEntry,
+} from '@/core/journal'
 import { replacedBy } from './toChange'
 
 /**
@@ -27,10 +34,7 @@ export async function settleRivalTexts(
   const records = reply.records.filter((record) => !isDeletion(record))
   if (records.length === 0) return
   const ids = records.map(({ id }) => id)
-  const queued = groupBy(
-    await db.select().from(outbox).where(inArray(outbox.id, ids)),
-    ({ id }) => id,
-  )
+  const queued = groupBy(await entriesFor(db, ids), ({ id }) => id)
   const sentFor = groupBy(sent, ({ id }) => id)
   const contested = new Set(
     reply.refused.filter(({ code }) => code === 'rival_text').map(({ id }) => id),

@@ -1,10 +1,9 @@
 import type { Task } from '@broodbook/domain/records'
 import { isDeletion, isStampOfTheApp, type SyncedRecord } from '@broodbook/domain/sync'
-import { eq } from 'drizzle-orm'
 import { uniq } from 'es-toolkit/array/uniq'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { followTask, lineUpRepeats, repeatOf } from '@/core/data'
-import { findRecord, outbox, type Db, type OutboxEntry, type Writer } from '@/core/journal'
+import { findRecord, getRows, outbox, type Db, type OutboxEntry, type Writer } from '@/core/journal'
 
 /** The tasks whose next task a change has a hand in. */
 function tasksShapedBy({ id, fields, before, updatedAt }: OutboxEntry): string[] {
@@ -31,7 +30,7 @@ export async function watchSeries(
   if (pulled.length === 0) return () => Promise.resolve()
 
   const named = new Set(pulled.flatMap(({ id, fields }) => [id, fields.previousTaskId]))
-  const changes = await db.select().from(outbox).where(eq(outbox.type, 'task'))
+  const changes = await getRows(db, outbox, "where type = 'task'")
   const shown = new Map<string, unknown>()
   for (const id of uniq(changes.flatMap(tasksShapedBy))) {
     if (named.has(id)) shown.set(id, await taskAndNext(db, id))

@@ -48,7 +48,8 @@ export async function syncRecords(
       if (reply === 'refused') await failAll(db, batch.entries)
       else await takeReply(writer, batch, reply, receivedAt)
       if (tripBytes !== batch.request.pageBytes) await updateSyncState(db, { tripBytes })
-      return countFailed(db, batch.entries)
+      const isAllTaken = reply !== 'refused' && reply.refused.length === 0
+      return isAllTaken ? 0 : countFailed(db, batch.entries)
     })
     onRoundTrip?.(refusals)
     more = reply === 'refused' || reply.more || reply.reset || (await journal.read(hasMoreToSync))

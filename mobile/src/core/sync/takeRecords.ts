@@ -8,14 +8,14 @@ import {
   type Understanding,
   type Version,
 } from '@broodbook/domain/sync'
-import { and, inArray, isNull } from 'drizzle-orm'
+import { inArray } from 'drizzle-orm'
 import { chunk } from 'es-toolkit/array/chunk'
 import { difference } from 'es-toolkit/array/difference'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import {
+  entriesFor,
   newerRecords,
-  outbox,
   purgeRows,
   putRows,
   putVersions,
@@ -41,6 +41,7 @@ export async function takeRecords(db: Db, records: SyncedRecord[]): Promise<void
   const unsent = await unsentChanges(db, living)
   for (const type of RECORD_TYPES) {
     const isOfType = (record: SyncedRecord): boolean => record.type === type
+    if (!records.some(isOfType)) continue
     const shown = pulled
       .filter(isOfType)
       .flatMap((record) => versionToShow(type, record, unsent[`${type} ${record.id}`] ?? []) ?? [])
@@ -77,10 +78,7 @@ async function unsentChanges(
   db: Db,
   records: SyncedRecord[],
 ): Promise<Record<string, OutboxEntry[]>> {
-  const entries = await db
-    .select()
-    .from(outbox)
-    .where(and(inArray(outbox.id, idsOf(records)), isNull(outbox.refusal)))
-    .orderBy(outbox.seq)
-  return groupBy(entries, ({ type, id }) => `${type} ${id}`)
+  const entries = await entriesFor(db, idsOf(records))
+  const unsent = entries.filter(({ refusal }) => !refusal)
+  return groupBy(unsent, ({ type, id }) => `${type} ${id}`)
 }
