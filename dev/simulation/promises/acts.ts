@@ -1,7 +1,7 @@
 import { groupBy, uniqBy } from 'es-toolkit'
 import type { Held } from '../copy'
 import type { Ending } from '../ending'
-import { everFailed, had, hadRequestRefused } from './circumstances'
+import { everFailed, had, hadRequestRefused, isListed } from './circumstances'
 
 function entriesIn({ server }: Ending): Held[] {
   return [...server.values()].filter(({ type, fields }) => type === 'event' && fields.actId)
@@ -10,7 +10,10 @@ function entriesIn({ server }: Ending): Held[] {
 export function actsWithTwoDates(ending: Ending): string[] {
   if (had(ending, 'set clock', 'restore')) return []
   const entries = entriesIn(ending).filter(
-    ({ id }) => !everFailed(ending, id) && !ending.diary.rescued.has(id),
+    ({ id, fields }) =>
+      !everFailed(ending, id) &&
+      !isListed(ending, String(fields.hiveId)) &&
+      !ending.diary.rescued.has(id),
   )
   return Object.values(groupBy(entries, ({ fields }) => String(fields.actId)))
     .filter((ofAct) => uniqBy(ofAct, ({ fields }) => fields.at).length > 1)

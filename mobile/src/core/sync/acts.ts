@@ -29,7 +29,7 @@ export async function watchActs(
 ): Promise<(refused: Refusal[]) => Promise<void>> {
   const mayBeGone = sent
     .filter((entry) => isDeletion(entry) && !entry.resent)
-    .flatMap((entry) => actEnteredAs(entry, entry.before ?? {})?.actId ?? [])
+    .flatMap(actDeletedWith)
   // End queen makes no entry, so only an act that has one now can be seen to lose it.
   for (const actId of uniq(sent.flatMap(endHandedTo))) {
     if (await hasEntries(writer.db, actId)) mayBeGone.push(actId)
@@ -39,6 +39,13 @@ export async function watchActs(
     await mendRefused(writer, sent, refused)
     for (const actId of uniq(mayBeGone)) await finishUndo(writer, actId)
   }
+}
+
+/** The hive that a split made may hold the last of that split. */
+function actDeletedWith(deletion: OutboxEntry): string[] {
+  const fields = deletion.before ?? {}
+  const isOfAct = deletion.type === 'hive' || actEnteredAs(deletion, fields)
+  return isOfAct && typeof fields.actId === 'string' ? [fields.actId] : []
 }
 
 /** The later act that ends a queen, now that the one which ended her first is undone. */
@@ -90,7 +97,7 @@ async function readEffects(db: Db, actId: string): Promise<Act> {
   return { ...(await readAct(db, { actId })), made: journalOf(() => []) }
 }
 
-async function applyEdits(writer: Writer, edits: RecordEdit[]): Promise<void> {
+export async function applyEdits(writer: Writer, edits: RecordEdit[]): Promise<void> {
   for (const { type, record, fields } of edits) {
     if (!(await isNewer(writer.db, record.id))) await writer.update(type, record.id, fields)
   }

@@ -12,6 +12,7 @@ import { watchActs } from './acts'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
 import { resendEverything } from './resend'
 import { restamp } from './restamp'
+import { watchReturningHives } from './returningHives'
 import { reviewFailures } from './reviewFailures'
 import { settleRivalTexts } from './rivalTexts'
 import { watchSeries } from './series'
@@ -99,6 +100,7 @@ async function takeReply(
 
   const mendSeries = await watchSeries(writer, reply.records)
   const mendActs = await watchActs(writer, batch.entries)
+  const mendHives = await watchReturningHives(writer, reply.records)
   await settle(db, batch.entries, reply)
   await settleRivalTexts(db, batch.entries, reply)
   await takeTombstones(db, reply)
@@ -106,6 +108,7 @@ async function takeReply(
   await reviewFailures(db, reply.records)
   await mendSeries()
   await mendActs(reply.refused)
+  await mendHives()
   await updateSyncState(db, {
     cursor: reply.cursor,
     progress: reply.more ? (reply.progress ?? 0) : 1,

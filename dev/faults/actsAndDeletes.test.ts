@@ -1,0 +1,53 @@
+import { afterAll, expect, it } from 'vitest'
+import { editInAct, readAct, startAct, undoAct } from '@/core/data'
+import { retryFailures } from '@/core/sync'
+import { split } from '../acts/doings'
+import { noonOf } from '../acts/yard'
+import { startServer } from '../testing/server'
+import { twoPhones } from './phones'
+
+const server = await startServer()
+afterAll(() => server.stop())
+
+/** Both phones know that H1 was split on 14 May, and that its queen went to the new hive. */
+async function afterSplit() {
+  const phones = await twoPhones(server)
+  const { home, h1, syncBoth } = phones
+  const queen = await home.add('queen', { hiveId: h1.id })
+  const ref = await home.write(async (writer) => {
+    const act = startAct(writer)
+    await split(act, h1, noonOf('2026-05-14'))
+    return { actId: act.actId }
+  })
+  await syncBoth()
+  const readMade = async () => (await home.read((db) => readAct(db, ref))).made
+  return { ...phones, queen, ref, readMade, made: await readMade() }
+}
+
+it('gives the queen back when a refused undo ends with "Delete anyway" on the new hive', async () => {
+  const { home, yard, queen, ref, made, syncBoth } = await afterSplit()
+  await home.add('queenObservation', { queenId: made.queen[0].id })
+  await yard.write((writer) => undoAct(writer, ref))
+  await syncBoth()
+
+  await yard.write((writer) => retryFailures(writer, [{ id: made.hive[0].id, kind: 'deletion' }]))
+  await syncBoth()
+
+  expect(await home.find('queen', queen.id)).toMatchObject({ endedOn: null, endActId: null })
+})
+
+it('gives a hive whose delete is refused the date that its act got meanwhile', async () => {
+  const { home, yard, h1, made, readMade, syncBoth } = await afterSplit()
+  const entry = made.event.find(({ hiveId }) => hiveId === h1.id)
+  const at = noonOf('2026-05-10')
+  await home.add('inspection', { hiveId: made.hive[0].id })
+  await yard.write((writer) => writer.remove('hive', made.hive[0].id))
+  await yard.write((writer) => editInAct(writer, 'event', entry, { at }))
+
+  await syncBoth()
+
+  expect(await readMade()).toMatchObject({
+    event: [{ at }, { at }],
+    queen: [{ startedOn: '2026-05-10' }],
+  })
+})
