@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { basename, resolve } from 'node:path'
+import { basename, parse, resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
 import { journalJson, journalOf } from '@broodbook/domain/archive'
@@ -15,10 +15,10 @@ import {
 } from '@broodbook/domain/importing'
 import { dotted } from '@broodbook/domain/language'
 import { readSheet } from '@broodbook/domain/sheetImport'
-import { findTables, UnreadableSheet, type Table } from '@broodbook/domain/spreadsheet'
+import { findTables, readCsv, UnreadableSheet, type Table } from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
 import { importWithPhotos } from '@/features/import/importWithPhotos'
-import { openCsv, openFile } from '@/features/import/openFile'
+import { openFile } from '@/features/import/openFile'
 import { accountWith } from './archives/account'
 import { pickedFile } from './archives/pickedFile'
 import { previewSource } from './testing/imports'
@@ -49,7 +49,7 @@ async function importedRecords(file: PickedFile): Promise<unknown> {
     const preview = await previewSource(account.journal, opened.source)
     takePreselected(preview.guesses)
     for (const problem of preview.problems) console.error(lineOf(problem))
-    await importWithPhotos(account, { ...preview, ...opened })
+    await importWithPhotos(account, { ...preview, ...opened, shrinkPhoto: async (photo) => photo })
   }
   const pieces = journalJson(await account.records(), { exportedAt: '', maxBytes: Infinity })
   return JSON.parse([...pieces].map(([, text]) => text).join('')).records
@@ -86,10 +86,10 @@ async function main(): Promise<void> {
     values,
   } = parseArgs({ options: { records: { type: 'boolean' } }, allowPositionals: true })
   if (!path) throw new Error('Usage: npm run -s import:preview -- FILE [--records]')
-  const file = pickedFile(basename(path), readFileSync(resolve(process.env.INIT_CWD ?? '.', path)))
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', path))
   const result = values.records
-    ? await importedRecords(file)
-    : findTables(await openCsv(file)).flatMap(inspectionRows)
+    ? await importedRecords(pickedFile(basename(path), bytes))
+    : findTables({ name: parse(path).name, cells: readCsv(bytes) }).flatMap(inspectionRows)
   console.log(JSON.stringify(result, null, 2))
 }
 

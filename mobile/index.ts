@@ -21,6 +21,7 @@ import { photoPicker } from '@/device/photoPicker'
 import { printer } from '@/device/printer'
 import { scanner } from '@/device/scanner'
 import { secrets } from '@/device/secrets'
+import { shrinkPhoto } from '@/device/shrinkPhoto'
 import { removeTemporaryFiles } from '@/device/temporaryFiles'
 
 reportUncaughtErrors()
@@ -45,6 +46,7 @@ const services: Services = {
   haptic,
   locate,
   photoPicker,
+  shrinkPhoto,
   photoFolder,
   crop,
   notifications,

@@ -183,6 +183,28 @@ describe('a photo', () => {
     expect([...account.jpegs]).toEqual([[inspection[0]?.photoKeys[0], JPEG]])
   })
 
+  it('is kept as the phone has shrunk it', async () => {
+    const small = Uint8Array.of(0xff, 0xd8)
+
+    const { account } = await importZip(zip(), { shrinkPhoto: async () => small })
+
+    expect([...account.jpegs.values()]).toEqual([small])
+  })
+
+  it('is left out if it is no picture', async () => {
+    const shrinkPhoto = () => Promise.reject(new Error('Not a picture'))
+
+    const imported = await importZip(zip(), { shrinkPhoto })
+
+    expect(imported).toMatchObject({ damagedPhotos: 1, inspection: [{ photoKeys: [] }] })
+  })
+
+  it('is not called damaged because the phone is full', async () => {
+    const shrinkPhoto = () => Promise.reject(new Error('No space left'))
+
+    await expect(importZip(zip(), { shrinkPhoto })).rejects.toThrow('No space left')
+  })
+
   it('is not added twice, and nor is anything else', async () => {
     const { account } = await importZip(zip())
 

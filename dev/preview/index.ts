@@ -12,7 +12,7 @@ import { confirm, DatePicker } from './dialogs'
 import { files } from './files'
 import { hideFocusRings, locate, onReconnect } from './surroundings'
 import { notifications } from './notifications'
-import { photoFolder, photoPicker } from './photos'
+import { photoFolder, photoPicker, shrinkPhoto } from './photos'
 import { printer } from './printer'
 import { scanner } from './scanner'
 
@@ -40,6 +40,7 @@ const services: Services = {
   haptic: nothing,
   locate,
   photoPicker,
+  shrinkPhoto,
   photoFolder,
   crop,
   notifications,

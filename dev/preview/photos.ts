@@ -1,6 +1,12 @@
 import { MAX_PHOTO_SIDE } from '@broodbook/domain/media'
 import { fitWithin, planPieces, type Box, type Size } from '@broodbook/domain/varroaAnalysis'
-import type { PhotoFolder, PhotoPicker, PickedPhoto, PickOptions } from '@/core/services'
+import type {
+  PhotoFolder,
+  PhotoPicker,
+  PickedPhoto,
+  PickOptions,
+  ShrinkPhoto,
+} from '@/core/services'
 import { chooseFiles } from './chooseFiles'
 
 function resize(picture: ImageBitmap, { width, height }: Size): Promise<ImageBitmap> {
@@ -21,7 +27,7 @@ async function cut(original: ImageBitmap): Promise<PickedPhoto['pieces']> {
   return Promise.all(boxes.map(async (box) => ({ box, uri: await save(reduced, 0.9, box) })))
 }
 
-async function shrink(file: File, { inPieces }: PickOptions): Promise<PickedPhoto> {
+async function shrink(file: Blob, { inPieces }: PickOptions): Promise<PickedPhoto> {
   const original = await createImageBitmap(file)
   const uri = await save(await resize(original, fitWithin(original, MAX_PHOTO_SIDE)), 0.85)
   return { uri, pieces: inPieces ? await cut(original) : [] }
@@ -36,6 +42,11 @@ export const photoPicker: PhotoPicker = {
   take: (options) => choose(1, options),
   choose,
   recover: async () => [],
+}
+
+export const shrinkPhoto: ShrinkPhoto = async (photo) => {
+  const { uri } = await shrink(new Blob([photo.slice()]), { inPieces: false })
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer())
 }
 
 /** Keeps photos in the browser's cache storage, which outlives a reload. */

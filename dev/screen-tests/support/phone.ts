@@ -77,6 +77,7 @@ export function newPhone(overrides: Partial<Services> = {}): Phone {
     locate: async () => ({ lat: 52.09, lon: 5.12 }),
     photoPicker: camera,
     photoFolder: (accountId) => diskPhotoFolder(join(folder, accountId)),
+    shrinkPhoto: async (photo) => photo,
     crop: async (uri, squares) => squares.map(() => uri),
     removeTemporaryFiles: jest.fn(async () => undefined),
     ...overrides,

@@ -1,2 +1,3 @@
+export { csvSource } from './csvSource'
 export { readSheet } from './readSheet'
-export * from './sheetSource'
+export { sheetSource } from './sheetSource'

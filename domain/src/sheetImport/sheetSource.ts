@@ -33,7 +33,7 @@ function oneOfSeveral(open: OpenTable, number: number, all: Table[]): OpenTable 
 function chooseTables(tables: Table[], surroundings: Surroundings): OpenTable[] {
   const t = importPhrases[surroundings.preferences.locale]
   const opened = tables.map((table) => ({ ...surroundings, table, t }))
-  if (opened.length === 1) return opened
+  if (opened.length < 2) return opened
 
   const all = opened.map((open, number) => oneOfSeveral(open, number, tables))
   const holdsRecords = ({ headers }: Table): boolean =>
@@ -50,9 +50,13 @@ function chooseTables(tables: Table[], surroundings: Surroundings): OpenTable[] 
   return all.filter((_open, number) => chosen?.split(',').includes(String(number)))
 }
 
-/** The source for a CSV file or a workbook. It throws if no sheet holds a table of records. */
-export function sheetSource(grids: Grid[]): Source {
-  const refusals: { sheet: string; error: UnreadableSheet }[] = []
+interface FoundTables {
+  tables: Table[]
+  refusals: { sheet: string; error: UnreadableSheet }[]
+}
+
+export function tablesIn(grids: Grid[]): FoundTables {
+  const refusals: FoundTables['refusals'] = []
   const tables = grids.flatMap((grid) => {
     try {
       return findTables(grid)
@@ -62,8 +66,10 @@ export function sheetSource(grids: Grid[]): Source {
       return []
     }
   })
-  if (tables.length === 0) throw refusals[0]?.error ?? new UnreadableSheet('noRows')
+  return { tables, refusals }
+}
 
+export function tablesSource({ tables, refusals }: FoundTables): Source {
   return (surroundings) => {
     const sheets = chooseTables(tables, surroundings).map(readSheet)
     const unread = refusals.map(({ sheet, error }) => {
@@ -76,4 +82,11 @@ export function sheetSource(grids: Grid[]): Source {
       problems: [...unread, ...sheets.flatMap(({ problems }) => problems)],
     }
   }
+}
+
+/** The source for a file's sheets. It throws if none holds a table of records. */
+export function sheetSource(grids: Grid[]): Source {
+  const found = tablesIn(grids)
+  if (found.tables.length === 0) throw found.refusals[0]?.error ?? new UnreadableSheet('noRows')
+  return tablesSource(found)
 }

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array/maxBy'
 import { trimEnd } from 'es-toolkit/string/trimEnd'
 import Papa from 'papaparse'
 import { headerScore } from './findTables'
-import { readText } from './readText'
+import { likeliestEncoding, readText } from './readText'
 import { MAX_SHEET_ROWS, refuseIfTooLarge, ROWS_ABOVE_HEADER, UnreadableSheet } from './table'
 
 const SEPARATORS = [',', ';', '\t', '|'] as const
@@ -27,9 +27,9 @@ function withoutEmptyEnd(text: string): string {
   return end < 0 ? text : text.slice(0, end)
 }
 
-export function readCsv(bytes: Uint8Array): string[][] {
+export function readCsv(bytes: Uint8Array, encoding = likeliestEncoding(bytes)): string[][] {
   refuseIfTooLarge(bytes.length)
-  const text = readText(bytes).replace(/\r\n?/g, '\n')
+  const text = readText(bytes, encoding).replace(/\r\n?/g, '\n')
   const limit = MAX_SHEET_ROWS + ROWS_ABOVE_HEADER
   const { data, errors } = parse(withoutEmptyEnd(text), separatorOf(text), limit + 1)
   if (data.length > limit) throw new UnreadableSheet('tooLarge')

@@ -82,6 +82,16 @@ export const importing: Phrases['importing'] = {
     strength: 'Was ist „Strength“ am Stand %{text}?',
     queenOrigin: 'Herkunft der Königinnen ohne Angabe',
   },
+  codePage: {
+    ask: 'Welche Schreibweise stimmt?',
+    hint: 'Wenn keine stimmt, speichere die Datei als „CSV UTF-8“ oder „.xlsx“.',
+    'windows-1252': 'Westeuropäisch',
+    'windows-1250': 'Mitteleuropäisch',
+    'windows-1251': 'Kyrillisch',
+    'windows-1253': 'Griechisch',
+    'windows-1254': 'Türkisch',
+    'windows-1257': 'Baltisch',
+  },
   line: 'Zeile %{line}',
   strength: { counted: 'Besetzte Wabengassen', rated: 'Eine Bewertung: in die Notiz' },
   use: {

@@ -78,6 +78,16 @@ export const importing = {
     strength: 'What is “Strength” at %{text}?',
     queenOrigin: 'Origin of queens that have none in the file',
   },
+  codePage: {
+    ask: 'Which spelling is right?',
+    hint: 'If none is, save the file as “CSV UTF-8” or “.xlsx”.',
+    'windows-1252': 'Western European',
+    'windows-1250': 'Central European',
+    'windows-1251': 'Cyrillic',
+    'windows-1253': 'Greek',
+    'windows-1254': 'Turkish',
+    'windows-1257': 'Baltic',
+  },
   line: 'Line %{line}',
   strength: { counted: 'Seams of bees', rated: 'A rating: keep in the note' },
   use: {

@@ -82,6 +82,16 @@ export const importing: Phrases['importing'] = {
     strength: '¿Qué es «Strength» en %{text}?',
     queenOrigin: 'Origen de las reinas que no lo indican',
   },
+  codePage: {
+    ask: '¿Cuál está bien escrito?',
+    hint: 'Si ninguno lo está, guarda el archivo como «CSV UTF-8» o «.xlsx».',
+    'windows-1252': 'Europa occidental',
+    'windows-1250': 'Europa central',
+    'windows-1251': 'cirílico',
+    'windows-1253': 'griego',
+    'windows-1254': 'turco',
+    'windows-1257': 'báltico',
+  },
   line: 'Línea %{line}',
   strength: { counted: 'Calles con abejas', rated: 'Una valoración: guardar en la nota' },
   use: {

@@ -82,6 +82,16 @@ export const importing: Phrases['importing'] = {
     strength: 'Que signifie « Strength » au rucher %{text} ?',
     queenOrigin: 'Origine des reines qui n’en ont pas',
   },
+  codePage: {
+    ask: 'Quelle graphie est la bonne ?',
+    hint: 'Si aucune ne l’est, enregistrez le fichier en « CSV UTF-8 » ou « .xlsx ».',
+    'windows-1252': 'Europe occidentale',
+    'windows-1250': 'Europe centrale',
+    'windows-1251': 'cyrillique',
+    'windows-1253': 'grec',
+    'windows-1254': 'turc',
+    'windows-1257': 'balte',
+  },
   line: 'Ligne %{line}',
   strength: { counted: 'Ruelles occupées', rated: 'Une appréciation : garder dans la note' },
   use: {

@@ -20,6 +20,9 @@ export interface PhotoPicker {
   recover(options: PickOptions): Promise<PickedPhoto[]>
 }
 
+/** Makes of a photo from a file what the picker makes of its own. Rejects what is no picture. */
+export type ShrinkPhoto = (photo: Uint8Array, key: string) => Promise<Uint8Array>
+
 /** One account's photos on this phone, by key. */
 export interface PhotoFolder {
   keep(key: string, temporaryUri: string): Promise<void>

@@ -6,7 +6,7 @@ import type { DatePickerProps, Question } from './dialogs'
 import type { Files } from './files'
 import type { Locate } from './location'
 import type { Notifications } from './notifications'
-import type { PhotoFolder, PhotoPicker } from './photos'
+import type { PhotoFolder, PhotoPicker, ShrinkPhoto } from './photos'
 import type { Printer } from './printer'
 import type { Scanner } from './scanner'
 import type { Databases, KeyValueStore } from './storage'
@@ -38,6 +38,7 @@ export interface Services extends Diagnostics {
   locate: Locate
   photoPicker: PhotoPicker
   photoFolder(accountId: string): PhotoFolder
+  shrinkPhoto: ShrinkPhoto
   crop: Crop
   notifications: Notifications
   scanner: Scanner

@@ -44,7 +44,7 @@ function Preview({
 }: Props & { held: WholeJournal }): ReactNode {
   const t = useText()
   const account = useAccount()
-  const { newId } = useServices()
+  const { newId, shrinkPhoto } = useServices()
   const preferences = usePreferences()
   const [answers, setAnswers] = useState<Answers>({})
   const answer: Answering = (given) => setAnswers((earlier) => withAnswers(earlier, given))
@@ -65,7 +65,7 @@ function Preview({
       label={open.length > 0 ? t('check.open', { count: open.length }) : action}
       ready={count > 0 && open.length === 0}
       add={(onProgress) =>
-        importWithPhotos(account, { ...preview, name: frame.name, zipped }, onProgress)
+        importWithPhotos(account, { ...preview, name: frame.name, zipped, shrinkPhoto }, onProgress)
       }
     >
       <List

@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_BYTES } from '@broodbook/domain/media'
+import { isStorageFull } from '@/core/journal'
 import type { PhotoFolder } from '@/core/services'
 import type { ReportProgress } from './addRecords'
 import type { ZippedPhotos } from './zipContents'
@@ -20,7 +21,12 @@ export function shareProgress(
   }
 }
 
-/** Returns the keys of the photos that cannot be unpacked. A full phone still throws. */
+function unlessPhoneIsFull(error: unknown): null {
+  if (isStorageFull(error)) throw error
+  return null
+}
+
+/** Returns the keys of the photos that cannot be read. A full phone still throws. */
 export async function copyPhotos(
   keys: string[],
   zipped: ZippedPhotos,
@@ -30,7 +36,8 @@ export async function copyPhotos(
   const damaged: string[] = []
   for (const [index, key] of keys.entries()) {
     const file = zipped.get(key)
-    const photo = file && file.size <= MAX_UPLOAD_BYTES && (await file.unpack().catch(() => null))
+    const photo =
+      file && file.size <= MAX_UPLOAD_BYTES && (await file.unpack().catch(unlessPhoneIsFull))
     if (photo) await folder.write(key, photo)
     else damaged.push(key)
     await onProgress((index + 1) / keys.length)

@@ -1,12 +1,7 @@
 import { JOURNAL_FILE, UnreadableArchive } from '@broodbook/domain/archive'
 import type { Source } from '@broodbook/domain/importing'
-import { sheetSource } from '@broodbook/domain/sheetImport'
-import {
-  readCsv,
-  refuseIfTooLarge,
-  UnreadableSheet,
-  type Grid,
-} from '@broodbook/domain/spreadsheet'
+import { csvSource, sheetSource } from '@broodbook/domain/sheetImport'
+import { refuseIfTooLarge, UnreadableSheet } from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
 import { openArchive, type Archive } from './openArchive'
 import { openOtherApp } from './openOtherApp'
@@ -42,14 +37,14 @@ async function openZip(file: PickedFile): Promise<Content> {
   return openExport(contentsOf(zip, file.size)).catch(asDamage)
 }
 
-export async function openCsv(file: PickedFile): Promise<Grid> {
+async function openCsv(file: PickedFile): Promise<Content> {
   refuseIfTooLarge(file.size)
-  return { name: file.name.replace(/\.\w+$/, ''), cells: readCsv(await file.read(0, file.size)) }
+  return { source: csvSource(file.name.replace(/\.\w+$/, ''), await file.read(0, file.size)) }
 }
 
 export async function openFile(file: PickedFile): Promise<OpenedFile> {
   const start = await file.read(0, ZIP_SIGNATURE.length)
   const isZip = ZIP_SIGNATURE.every((byte, index) => start[index] === byte)
-  const content = isZip ? await openZip(file) : { source: sheetSource([await openCsv(file)]) }
+  const content = isZip ? await openZip(file) : await openCsv(file)
   return { name: file.name, ...content }
 }
