@@ -15,7 +15,10 @@ interface PhotoQuery {
 }
 
 /** Where a photo is on this phone. One taken on another phone is fetched and kept. */
-export function photoQuery({ api, photos }: Account, key: string): PhotoQuery {
+export function photoQuery(
+  { api, photos }: Pick<Account, 'api' | 'photos'>,
+  key: string,
+): PhotoQuery {
   return {
     queryKey: ['photo', key],
     async queryFn() {

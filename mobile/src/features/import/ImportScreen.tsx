@@ -22,6 +22,9 @@ export function ImportScreen({ drawRecord }: { drawRecord: DrawRecord }): ReactN
   const ways = { onDone: setStep, onCancel: startOver }
   if ('source' in step) return <SourcePreview {...step} {...ways} drawRecord={drawRecord} />
   if ('archive' in step) return <ArchivePreview {...step} {...ways} />
+
+  // A long undo can end after the keeper has opened another file, which must stay open.
+  const leaveResult = (): void => setStep((latest) => (latest === step ? null : latest))
   return (
     <Screen
       title={t('title')}
@@ -41,7 +44,7 @@ export function ImportScreen({ drawRecord }: { drawRecord: DrawRecord }): ReactN
           message={t('done.message')}
           action={{ label: t('done.action'), onPress: () => router.dismissTo(routes.home) }}
         />
-        <EarlierImports onUndone={startOver} />
+        <EarlierImports onUndone={leaveResult} />
       </Page>
     </Screen>
   )
