@@ -104,3 +104,17 @@ it('prints a keeper’s words as text', async () => {
 
   expect(html.match(/<i>|&lt;i&gt;/g)).toEqual(Array(3).fill('&lt;i&gt;'))
 })
+
+it('prints how much is in no lot, and explains an estimate’s mark', async () => {
+  const { journal, add, hives } = await extraction()
+  const harvest = { kind: 'harvest', hiveId: hives[0].id, at: noon('2025-06-01') } as const
+  await add('event', { ...harvest, honeyKg: 7, isEstimate: true })
+
+  const html = honeyBookHtml(
+    await journal.read((db) => readHoneyBook(db, SEASON)),
+    DEFAULT_PREFERENCES,
+  )
+
+  expect(html).toMatch(/97\skg in all · 7\skg of it in no lot/)
+  expect(html).toContain('≈ marks an estimate')
+})

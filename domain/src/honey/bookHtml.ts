@@ -65,12 +65,17 @@ export function honeyBookHtml(book: HoneyBook, options: DocumentOptions): string
       paragraph(describeHoney(honeyTotal(haul.portions), options)),
     ]),
   ]
-  const inAll = t('total', { amount: formatsFor(options).weight(total.kg) })
+  const { weight } = formatsFor(options)
+  const looseKg = honeyTotal(loose).kg
   const body = tableHtml({ columns, rows }, options)
   return documentHtml(
     {
       title: `${t('book')} ${season.name}`,
-      summary: dotted(t('lots', { count: lots.length }), inAll),
+      summary: dotted(
+        t('lots', { count: lots.length }),
+        t('total', { amount: weight(total.kg) }),
+        looseKg > 0 && t('loose', { amount: weight(looseKg) }),
+      ),
       body,
       footnote: body.includes('≈') ? t('estimates') : null,
     },

@@ -12,6 +12,7 @@ export const honey: Phrases['honey'] = {
   inNoLot: 'In keinem Los',
   inSeason: 'davon %{amount} in %{season} entnommen',
   total: 'insgesamt %{amount}',
+  loose: 'davon %{amount} in keinem Los',
   sources: 'Bienenstand, Erntedatum, Völker',
   estimates:
     '≈ steht für eine Schätzung: ein Anteil an einem Gewicht, das für mehrere Völker ermittelt wurde.',

@@ -10,6 +10,7 @@ export const honey = {
   inNoLot: 'In no lot',
   inSeason: '%{amount} of it taken in %{season}',
   total: '%{amount} in all',
+  loose: '%{amount} of it in no lot',
   sources: 'Apiary, harvest date, hives',
   estimates: '≈ marks an estimate: a share of a weight that was taken for several hives.',
   warning: {

@@ -12,6 +12,7 @@ export const honey: Phrases['honey'] = {
   inNoLot: 'Sin lote',
   inSeason: '%{amount} retirados en %{season}',
   total: '%{amount} en total',
+  loose: '%{amount} sin lote',
   sources: 'Colmenar, fecha de cosecha, colmenas',
   estimates: '≈ indica una estimación: la parte de un peso tomado para varias colmenas.',
   warning: {

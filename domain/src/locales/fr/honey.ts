@@ -12,6 +12,7 @@ export const honey: Phrases['honey'] = {
   inNoLot: 'Hors lot',
   inSeason: 'dont %{amount} récoltés en %{season}',
   total: '%{amount} au total',
+  loose: 'dont %{amount} hors lot',
   sources: 'Rucher, date de récolte, ruches',
   estimates: '≈ signale une estimation\u00a0: la part d’un poids relevé pour plusieurs ruches.',
   warning: {

@@ -7,11 +7,12 @@ import {
   type Course,
   type Treatment,
 } from '@broodbook/domain/treatments'
-import { and, desc, eq, getTableColumns, inArray, isNotNull, max, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, isNotNull, max, sql, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { pick } from 'es-toolkit/object/pick'
 import { events, hives, tasks, type Db } from '@/core/journal'
 import { asJson } from './asJson'
+import { isAmong } from './isAmong'
 import { hivesAwaitingTask, isOpenTask } from './openTasks'
 import type { Work } from './work'
 
@@ -73,7 +74,7 @@ export async function readTreatments(
     .select(asJson(pick(getTableColumns(events), PASS_FIELDS)))
     .from(events)
     .where(
-      and(inArray(events.hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)),
+      and(isAmong(events.hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)),
     )
     .orderBy(events.hiveId, events.at, events.id)
   const passes = found.map(({ row }) => row)

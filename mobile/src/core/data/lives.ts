@@ -4,6 +4,7 @@ import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { apiaries, columnsOf, events, hives, queens, recordTables, type Db } from '@/core/journal'
+import { allAsJson } from './asJson'
 
 /** When a hive last got new bees, or `''`. Its records from before then are another colony's. */
 export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<string> {
@@ -30,23 +31,23 @@ function edgeTimes(edge: 'min' | 'max', which = sql`true`): SQL[] {
   )
 }
 
-function asList(times: SQL[]): SQL<string[]> {
-  return sql`json_array(${sql.join(times, sql`, `)})`.mapWith((json) =>
-    compact<string>(JSON.parse(json)),
-  )
+function asList(times: SQL[]): SQL<(string | null)[]> {
+  return sql`json_array(${sql.join(times, sql`, `)})`
 }
 
 /** Each hive's colonies, oldest first, by its id. `which` is a condition on the hives table. */
 export async function readLives(db: Db, which?: SQL): Promise<Map<string, Life[]>> {
   const firstQueenOn = sql`(select min(started_on) from ${queens} where hive_id = ${hives.id})`
-  const rows = await db
-    .select({
-      id: hives.id,
-      status: hives.status,
-      origin: hives.origin,
-      establishedOn: hives.establishedOn,
-      times: asList([firstQueenOn, ...edgeTimes('min'), ...edgeTimes('max')]),
-    })
+  const [standing] = await db
+    .select(
+      allAsJson({
+        id: hives.id,
+        status: hives.status,
+        origin: hives.origin,
+        establishedOn: hives.establishedOn,
+        times: asList([firstQueenOn, ...edgeTimes('min'), ...edgeTimes('max')]),
+      }),
+    )
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
@@ -57,17 +58,17 @@ export async function readLives(db: Db, which?: SQL): Promise<Map<string, Life[]
     ...edgeTimes('min', sql`record.at > ${at}`),
   ])
   const mayStartOrEndLife = inArray(change, ['died', 'sold', 'merge', 'restocked'])
-  const allChanges = await db
-    .select({ hiveId, at, change, direction, formerStatus, deathCause, origin, times })
+  const [allChanges] = await db
+    .select(allAsJson({ hiveId, at, change, direction, formerStatus, deathCause, origin, times }))
     .from(events)
     .innerJoin(hives, eq(hives.id, hiveId))
     .where(and(eq(events.kind, 'colonyChange'), mayStartOrEndLife, which))
 
-  const changesOf = groupBy(allChanges, (one) => one.hiveId)
+  const changesOf = groupBy(allChanges?.rows ?? [], (one) => one.hiveId)
   return new Map(
-    rows.map((hive) => {
+    standing?.rows.map((hive) => {
       const changes = changesOf[hive.id] ?? []
-      const recordTimes = [hive, ...changes].flatMap((one) => one.times)
+      const recordTimes = [hive, ...changes].flatMap((one) => compact(one.times))
       return [hive.id, livesOf({ ...hive, changes, recordTimes })]
     }),
   )

@@ -4,7 +4,7 @@ import type { EventKind } from '@broodbook/domain/records'
 import { and, eq, getTableColumns, gte, inArray, lt, type Column, type SQL } from 'drizzle-orm'
 import { omit } from 'es-toolkit/object/omit'
 import { apiaries, events, hives, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import { allAsJson, asJson } from './asJson'
 import { readApiaries } from './hives'
 
 interface Reach {
@@ -17,8 +17,8 @@ interface Reach {
 export async function readYards(db: Db, { which, fromDay }: Reach = {}): Promise<Yards> {
   const { hiveId, at, fromApiaryId, fromApiaryName, formerName } = events
   const isMove = and(eq(events.kind, 'colonyChange'), inArray(events.change, ['moved', 'renamed']))
-  const standing = await db
-    .select(asJson(omit(getTableColumns(hives), ['updatedAt', 'fieldTimes'])))
+  const [standing] = await db
+    .select(allAsJson(omit(getTableColumns(hives), ['updatedAt', 'fieldTimes'])))
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
@@ -29,7 +29,7 @@ export async function readYards(db: Db, { which, fromDay }: Reach = {}): Promise
     .where(and(isMove, which, fromDay ? gte(at, startOf(fromDay).toISOString()) : undefined))
   return {
     apiaries: await readApiaries(db),
-    hives: standing.map(({ row }) => row),
+    hives: standing?.rows ?? [],
     moves: moves.map(({ row }) => row),
   }
 }

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: size.touch,
     minWidth: size.touch,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,8 +11,8 @@ interface TitleProps {
 
 export function SectionTitle({ title, action }: TitleProps): ReactNode {
   return (
-    <Row style={{ paddingTop: action ? 0 : space.gap }}>
-      <Text kind="heading" tone="inkQuiet" role="heading" grow>
+    <Row style={{ paddingTop: action ? 0 : space.gap, flexWrap: 'wrap' }}>
+      <Text kind="heading" tone="inkQuiet" role="heading" style={{ flexGrow: 1 }}>
         {title}
       </Text>
       {action}

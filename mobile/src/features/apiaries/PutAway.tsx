@@ -38,14 +38,21 @@ export function PutAwayRow({
   )
 }
 
-export function PutAwayNotice({ apiary }: { apiary: Apiary }): ReactNode {
+/** An apiary that is put away says so, in place of what prepares a visit. */
+export function UnlessPutAway({
+  apiary,
+  children,
+}: {
+  apiary: Apiary
+  children: ReactNode
+}): ReactNode {
   const t = useText()
   const { journal } = useAccount()
   const bringBack = useAction(() =>
     journal.write((writer) => writer.update('apiary', apiary.id, { putAway: null })),
   )
   const living = useLivingCount(apiary.id)
-  if (living === undefined || !isPutAway(apiary, living)) return null
+  if (living === undefined || !isPutAway(apiary, living)) return children
   return (
     <Notice
       icon={Archive}

@@ -1,4 +1,4 @@
 export { ApiariesScreen } from './ApiariesScreen'
 export { ApiaryForm, EditApiaryScreen } from './ApiaryForm'
 export { ApiaryScreen } from './ApiaryScreen'
-export { PutAwayNotice } from './PutAway'
+export { UnlessPutAway } from './PutAway'

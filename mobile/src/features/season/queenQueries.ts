@@ -12,7 +12,7 @@ import { and, getTableColumns, gte, inArray, isNull, lte, or, type SQL } from 'd
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
-import { asJson, during, readTreatments } from '@/core/data'
+import { allAsJson, during, readTreatments } from '@/core/data'
 import { inspections, miteWashes, queens, varroaCounts, type Db } from '@/core/journal'
 
 export async function readQueensDuring(
@@ -20,8 +20,8 @@ export async function readQueensDuring(
   days: DayRange,
   hiveIds?: string[],
 ): Promise<ComparedQueen[]> {
-  const rows = await db
-    .select(asJson(pick(getTableColumns(queens), COMPARED_FIELDS)))
+  const [found] = await db
+    .select(allAsJson(pick(getTableColumns(queens), COMPARED_FIELDS)))
     .from(queens)
     .where(
       and(
@@ -30,7 +30,7 @@ export async function readQueensDuring(
         or(isNull(queens.endedOn), gte(queens.endedOn, days.from)),
       ),
     )
-  return rows.map(({ row }) => row)
+  return found?.rows ?? []
 }
 
 /** From the records of the hives that a queen headed in these days, while she did. */
@@ -45,10 +45,17 @@ export async function readQueenTraits(
     records.filter(({ hiveId, at }) => headOn(hiveId, dayOf(at))?.id === queenId)
   const wanted = (table: Record<'hiveId' | 'at', SQLiteColumn>): SQL | undefined =>
     and(inArray(table.hiveId, hiveIds), during(table.at, days))
+  const visit = pick(getTableColumns(inspections), [
+    'hiveId',
+    'at',
+    'temperament',
+    'swarmSigns',
+    'cellPurpose',
+  ])
   const board = omit(getTableColumns(varroaCounts), ['points'])
 
   return queenTraits({
-    inspections: hers(await db.select().from(inspections).where(wanted(inspections))),
+    inspections: hers(await db.select(visit).from(inspections).where(wanted(inspections))),
     boards: hers(await db.select(board).from(varroaCounts).where(wanted(varroaCounts))),
     washes: hers(await db.select().from(miteWashes).where(wanted(miteWashes))),
     treatments: await readTreatments(

@@ -18,7 +18,7 @@ export const apiaries: Phrases['apiaries'] = {
       'Ein Stand ist ein Ort, an dem deine Völker stehen, etwa der Garten oder eine Obstwiese.',
   },
   noHives: {
-    title: 'Hier steht noch kein Volk',
+    title: 'Hier steht kein Volk',
     message: 'Lege ein Volk an, um seine Stockkarte zu beginnen.',
   },
   form: {

@@ -14,7 +14,7 @@ export const apiaries = {
     title: 'Add your first apiary',
     message: 'An apiary is a place where your hives stand, such as the garden or an orchard.',
   },
-  noHives: { title: 'No hives here yet', message: 'Add a hive to start its history.' },
+  noHives: { title: 'No hives here', message: 'Add a hive to start its history.' },
   form: {
     name: 'Name',
     nameInUse: 'You already have an apiary named %{name}.',

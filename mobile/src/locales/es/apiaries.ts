@@ -17,7 +17,7 @@ export const apiaries: Phrases['apiaries'] = {
     message: 'Un colmenar es el lugar donde están tus colmenas, como el jardín o un huerto.',
   },
   noHives: {
-    title: 'Aún no hay colmenas aquí',
+    title: 'No hay colmenas aquí',
     message: 'Añade una colmena para empezar su historial.',
   },
   form: {

@@ -17,7 +17,7 @@ export const apiaries: Phrases['apiaries'] = {
     message: 'Un rucher est un lieu où se trouvent vos ruches, comme le jardin ou un verger.',
   },
   noHives: {
-    title: 'Pas encore de ruche ici',
+    title: 'Pas de ruche ici',
     message: 'Ajoutez une ruche pour commencer son suivi.',
   },
   form: {
