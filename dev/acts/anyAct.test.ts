@@ -3,9 +3,10 @@ import { dayOf, shiftDay } from '@broodbook/domain/dates'
 import { isLiving } from '@broodbook/domain/hives'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import { editInAct, readHiveSummaries } from '@/core/data'
+import { editInAct, editPlan, readHiveSummaries } from '@/core/data'
 import { InvalidFields } from '@/core/journal'
 import { editQueen } from '@/features/queens/saveQueen'
+import { plainWording } from '../needs/colony'
 import { DOINGS } from './doings'
 import { readScreens } from './screens'
 import { newYard, noonOf, type Yard } from './yard'
@@ -43,6 +44,9 @@ function correct(yard: Yard, { id, made, changed }: Act, at: string, choice: num
     const forms = [
       ...made.event.map((one) => () => editInAct(writer, 'event', one, { at })),
       ...made.inspection.map((one) => () => editInAct(writer, 'inspection', one, { at })),
+      ...made.weighing.map((one) => () => editInAct(writer, 'weighing', one, { at })),
+      ...made.miteWash.map((one) => () => editInAct(writer, 'miteWash', one, { at })),
+      ...made.queenPlan.map((one) => () => editPlan(writer, one, { ...one, at }, plainWording)),
       ...made.queen.map((one) => () => editQueen(writer, one, { ...one, startedOn: dayOf(at) })),
       ...changed.queen
         .filter(({ endActId }) => endActId === id)

@@ -8,6 +8,7 @@ import {
   flagHive,
   moveHives,
   restockHive,
+  startPlan,
   type ActWriter,
   type HiveSummary,
   type Work,
@@ -74,6 +75,11 @@ function yardOf({ hive, everyHive }: Picks): HiveSummary[] {
   return everyHive.filter(({ apiaryId, status }) => apiaryId === hive.apiaryId && isLiving(status))
 }
 
+function plan(act: ActWriter, { hive, at, yes }: Picks): Promise<void> {
+  const choice = { leftWith: yes ? 'sealedCell' : 'cagedQueen', reminders: true } as const
+  return startPlan(act, { hiveId: hive.id, at, ...choice }, (title) => ({ title, note: '' }))
+}
+
 export const DOINGS: Record<string, (act: ActWriter, picks: Picks) => Promise<unknown>> = {
   split: (act, { hive, at, newName, yes }) =>
     split(act, hive, at, { name: newName, queenGoes: yes }),
@@ -93,6 +99,19 @@ export const DOINGS: Record<string, (act: ActWriter, picks: Picks) => Promise<un
   treatYard: (act, picks) => addWork(act, yardOf(picks), strips(picks.at), TASK_TITLES),
   harvestYard: (act, picks) =>
     addWork(act, yardOf(picks), { ...emptyWork('harvest'), at: picks.at, honeyKg: 9 }, TASK_TITLES),
+  plan,
+  async splitWithPlan(act, picks) {
+    await split(act, picks.hive, picks.at, { name: picks.newName })
+    await plan(act, picks)
+  },
+  async weighYard(act, picks) {
+    for (const { id: hiveId } of yardOf(picks))
+      await act.create('weighing', { hiveId, at: picks.at, weightKg: 41 })
+  },
+  async washYard(act, picks) {
+    for (const { id: hiveId } of yardOf(picks))
+      await act.create('miteWash', { hiveId, at: picks.at, mites: 9, bees: 300 })
+  },
   async flagYard(act, picks) {
     for (const { id } of yardOf(picks)) await flagHive(act, id, { flag: 'blue', flagNote: '' })
   },

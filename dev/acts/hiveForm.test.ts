@@ -2,11 +2,10 @@ import { placesOn } from '@broodbook/domain/hives'
 import { seasonOf, winterLosses } from '@broodbook/domain/season'
 import { eq } from 'drizzle-orm'
 import { beforeEach, describe, expect, it } from 'vitest'
-import { readHiveSummaries, readLives, readYards, readLastVisits } from '@/core/data'
+import { readFigures, readHiveSummaries, readLives, readYards, readLastVisits } from '@/core/data'
 import { events, hives } from '@/core/journal'
 import { hiveValues, type HiveValues } from '@/features/hives/hiveValues'
 import { editHive, openHive } from '@/features/hives/saveHive'
-import { readMitesSince } from '@/features/varroa/queries'
 import { readScreens } from './screens'
 import { newYard, noonOf, type Yard } from './yard'
 
@@ -105,7 +104,7 @@ describe('new bees', () => {
     await save(NEW_BEES)
 
     expect(await yard.read((db) => readLastVisits(db, hiveId, 1))).toEqual([])
-    expect(await yard.read((db) => readMitesSince(db, hiveId, ''))).toMatchObject({ counts: [] })
+    expect((await yard.read(readFigures)).get(hiveId).mites).toBeNull()
   })
 })
 

@@ -1,10 +1,12 @@
-import { journalJson, journalOf } from '@broodbook/domain/archive'
+import { filledDetails, journalJson, journalOf } from '@broodbook/domain/archive'
 import { range } from 'es-toolkit'
 import { strFromU8, unzipSync, zipSync } from 'fflate'
 import { describe, expect, it } from 'vitest'
 import { assignments, devices, putRows, readings } from '@/core/journal'
+import { openFile } from '@/features/import/openFile'
 import { a } from '../testing/records'
 import { accountWith } from './account'
+import { pickedFile } from './pickedFile'
 
 const apiary = a('apiary', { name: 'Moor' })
 const hive = a('hive', { apiaryId: apiary.id, name: 'H1' })
@@ -27,6 +29,26 @@ it('lists a scale’s readings, each with the hive that stood on it then', async
     'Scale,,,2026-05-01 09:00:00,15,0,,,',
     'Scale,Moor,H1,2026-05-01 11:00:00,15,41.5,20,68,55',
   ])
+})
+
+describe('the keeper’s details', () => {
+  const details = { keeperName: 'Moor "Bees"', keeperAddress: 'Mill Lane', keeperNumber: '=7' }
+  const exported = async () => (await accountWith()).exportZip(details)
+
+  it('have a sheet, in which they stay text', async () => {
+    const sheet = strFromU8(unzipSync(await exported())['Beekeeper.csv'])
+
+    expect(sheet.split('\r\n')[1]).toBe(`"Moor ""Bees""",Mill Lane,'=7`)
+  })
+
+  it('are restored where the account has none of its own', async () => {
+    const { archive } = await openFile(pickedFile('archive.zip', await exported()))
+
+    expect(filledDetails(archive.keeper, { keeperName: '', keeperAddress: 'New Road' })).toEqual({
+      keeperName: 'Moor "Bees"',
+      keeperNumber: '=7',
+    })
+  })
 })
 
 describe('a journal that is too large for one file', () => {

@@ -1,6 +1,6 @@
 import { packingList } from '@broodbook/domain/needs'
 import { describe, expect, it } from 'vitest'
-import { clearFoulbrood, readSuspicions } from '@/core/data'
+import { clearFoulbrood, readSuspicions, restockHive, startAct } from '@/core/data'
 import { readWishes } from '@/features/packing/queries'
 import { aColony, on } from './colony'
 
@@ -41,6 +41,17 @@ describe('suspected foulbrood', () => {
     await colony.write((writer) => writer.update('hive', colony.hive.id, { status: 'dead' }))
 
     expect([...(await colony.read((db) => readSuspicions(db))).keys()]).toEqual([colony.hive.id])
+  })
+
+  it('is not lifted by new bees in the same box', async () => {
+    const colony = await aColony()
+    await colony.inspect('05-09', SUSPECT)
+    await colony.write(async (writer) => {
+      await writer.update('hive', colony.hive.id, { status: 'dead' })
+      await restockHive(startAct(writer), colony.hive.id, { at: on('06-01'), origin: 'swarm' })
+    })
+
+    expect((await colony.viewOn('06-02')).reasons).toEqual(['foulbrood'])
   })
 })
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { findSite, readHivesAt, readStores } from '@/features/winter/queries'
+import { findSite, isAtTarget, readHivesAt, readStores } from '@/features/winter/queries'
 import { closeOffer, readOffer, startRest } from '@/features/winter/restOffers'
 import { aColony, on } from './colony'
 
@@ -81,6 +81,38 @@ describe('stores from 7 National frames on 10 September', () => {
     await setHive(colony, { type: 'topBar' })
 
     expect((await storesOn(colony, '09-26')).stores).toBe('frameKg')
+  })
+})
+
+describe('a hive of 50 kg that was weighed with two supers on', () => {
+  async function weighed() {
+    const colony = await aColony()
+    await setHive(colony, { emptyKg: 15 })
+    await colony.inspect('07-01', { supers: 2 })
+    await colony.add('weighing', { at: on('09-10'), weightKg: 50 })
+    return colony
+  }
+
+  it('is not at its target', async () => {
+    expect(isAtTarget(await storesOn(await weighed(), '09-11'))).toBe(false)
+  })
+
+  it.each([
+    ['boxChange', { supersAdded: -2, supers: null }],
+    ['inspection', { supers: 0 }],
+  ])('has unknown stores once a %s takes them off', async (type, given) => {
+    const colony = await weighed()
+    await colony.add(type, { ...given, at: on('09-12') })
+
+    expect((await storesOn(colony, '09-13')).stores).toBe('takenSince')
+  })
+
+  it('is at its target if it is heavy enough without them', async () => {
+    const colony = await weighed()
+    await colony.inspect('09-12', { supers: 0 })
+    await colony.add('weighing', { at: on('09-13'), weightKg: 40 })
+
+    expect(isAtTarget(await storesOn(colony, '09-13'))).toBe(true)
   })
 })
 

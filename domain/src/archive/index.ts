@@ -1,5 +1,6 @@
 export * from './format'
 export * from './journalJson'
+export * from './keeper'
 export * from './lineage'
 export * from './places'
 export * from './restore'

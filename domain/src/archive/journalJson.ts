@@ -1,15 +1,17 @@
 import { chunk } from 'es-toolkit/array/chunk'
 import { ARCHIVE_VERSION, RECORD_TYPES, type AnyFields } from '../records'
 import { FORMAT, journalPath, MAX_JOURNAL_MB } from './format'
+import type { KeeperDetails } from './keeper'
 import type { WholeJournal } from './wholeJournal'
 
 /** So many of the largest records, which are mite counts, still fit in one file. */
 const RECORDS_PER_PIECE = 300
-const BYTES_AROUND_RECORDS = 1000
+const BYTES_AROUND_RECORDS = 4000
 
 interface Options {
   exportedAt: string
   isPartial?: boolean
+  keeper?: KeeperDetails
   maxBytes?: number
 }
 
@@ -22,10 +24,10 @@ function lineOf(record: AnyFields): string {
 /** The JSON files in pieces, so that none is ever held whole. Empty fields are left out. */
 export function* journalJson(
   journal: WholeJournal,
-  { exportedAt, isPartial, maxBytes = MAX_JOURNAL_MB * 1e6 }: Options,
+  { exportedAt, isPartial, keeper = {}, maxBytes = MAX_JOURNAL_MB * 1e6 }: Options,
 ): Generator<[path: string, text: string]> {
   const mark = isPartial ? '"partial":true,' : ''
-  const start = `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}",${mark}"records":{`
+  const start = `{"format":"${FORMAT}","version":${ARCHIVE_VERSION},"exportedAt":"${exportedAt}",${mark}"keeper":${JSON.stringify(keeper)},"records":{`
   let part = 1
   let size = BYTES_AROUND_RECORDS
 

@@ -26,7 +26,7 @@ export function needsIn(hive: Colony, today: string, timeZone?: string): Needs {
   return {
     lastInspectionAt,
     chargedCellsAt: hasCells ? check.at : null,
-    foulbrood: inspections.filter(isOpenSuspicion).at(-1) ?? null,
+    foulbrood: [...inspections, ...hive.earlierInspections].filter(isOpenSuspicion).at(-1) ?? null,
     lowStores: lowStores(inspections, feeds, timeZone),
     noEggs: noEggsTwice(inspections),
     raising: isRaising ? standingOf(plan, { today, lastInspectionAt, timeZone }) : null,

@@ -1,5 +1,4 @@
-import { orderBy } from 'es-toolkit/array/orderBy'
-import { carryBoxes, UNKNOWN_BOXES, type BoxRecord } from '../boxes'
+import { superChanges, UNKNOWN_BOXES, type BoxRecord } from '../boxes'
 import { isRestock } from '../hives'
 import type { RecordType } from '../records'
 import type { Colony } from './colonies'
@@ -20,11 +19,5 @@ export function superChangesIn(hive: Colony): (Typed & { added: number })[] {
       .filter(isRestock)
       .map((one): Typed => ({ ...one, type: 'event', startsColony: true })),
   ]
-  const steps = carryBoxes(UNKNOWN_BOXES, records)
-  return orderBy(records, ['at'], ['desc']).flatMap((record) => {
-    const step = steps.get(record.id)
-    const after = step?.after.supers ?? 0
-    const added = record.supersAdded ?? after - (step?.before.supers ?? after)
-    return added === 0 ? [] : { ...record, added }
-  })
+  return superChanges(UNKNOWN_BOXES, records)
 }

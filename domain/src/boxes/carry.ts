@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit/array/orderBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import type { BoxChange } from '../records'
 
@@ -54,4 +55,18 @@ export function carryBoxes(start: Boxes, records: BoxRecord[]): Map<string, BoxS
     before = after
   }
   return steps
+}
+
+/** The records that put supers on or took them off, newest first. Taking off is negative. */
+export function superChanges<R extends BoxRecord>(
+  start: Boxes,
+  records: R[],
+): (R & { added: number })[] {
+  const steps = carryBoxes(start, records)
+  return orderBy(records, ['at'], ['desc']).flatMap((record) => {
+    const step = steps.get(record.id)
+    const after = step?.after.supers ?? 0
+    const added = record.supersAdded ?? after - (step?.before.supers ?? after)
+    return added === 0 ? [] : [{ ...record, added }]
+  })
 }

@@ -1,6 +1,6 @@
 import { dayOf, daysBetween } from '../dates'
+import type { AttentionReason } from '../hives'
 import { isWorrying, type MiteLevel } from '../mites'
-import type { LowStores } from '../needs'
 
 /** The last value that was checked, and when that was. */
 export interface Figure {
@@ -47,20 +47,16 @@ export function isOldFigure(figure: Figure, today: string): boolean {
   return ageInDays(figure, today) > FRESH_FOR_DAYS
 }
 
-/** A hive's figures, with its count of low stores unless a feed has answered that. */
-export interface FiguredHive {
-  figures: Figures
-  lowStores: LowStores | null
-}
-
-/** An old figure raises no alarm, since it may long since have been dealt with. */
+/** A figure is marked for just as long as its hive needs attention for it. */
 export function isAlarming(
-  { figures, lowStores }: FiguredHive,
+  { figures, reasons }: { figures: Figures; reasons: AttentionReason[] },
   name: keyof Figures,
   today: string,
 ): boolean {
-  const figure = figures[name]
-  if (!figure || isOldFigure(figure, today)) return false
-  if (name === 'mites') return figures.mites !== null && isWorrying(figures.mites)
-  return name === 'framesOfStores' && lowStores !== null
+  const { mites } = figures
+  if (name === 'framesOfStores') return reasons.includes('lowStores')
+  if (name !== 'mites' || !mites) return false
+  if (mites.limit !== null) return reasons.includes('tooManyMites')
+  // With the limits off no count raises attention, so the keeper's own thresholds decide.
+  return isWorrying(mites) && !isOldFigure(mites, today)
 }

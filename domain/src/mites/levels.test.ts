@@ -82,6 +82,14 @@ describe('too many mites', () => {
     expect(alarm([high, wash('09-08', 9)], '09-09', { courses: [thymol] })?.value).toBe(3)
   })
 
+  it.each([
+    ['a treatment comes out', thymol, 3],
+    ['a single dose is given', treatment('09-05'), undefined],
+    ['a series gets its last pass', { ...thymol, pass: 1 }, undefined],
+  ])('judges a high wash on the day that %s', (_day, course, percent) => {
+    expect(alarm([wash('09-05', 9)], '09-06', { courses: [course] })?.value).toBe(percent)
+  })
+
   it('is never raised with the limits off', () => {
     expect(alarm([high], '08-02', { miteLimits: false })).toBeNull()
   })
@@ -101,6 +109,10 @@ describe('whether a treatment worked', () => {
     const counts = [wash('08-08', 15), board('09-26', 1.4), wash('09-28', 9)]
 
     expect(outcome(counts)).toBe('5% → 3%, over the limit')
+  })
+
+  it('takes a wash on the day that it comes out as the recount', () => {
+    expect(outcome([wash('08-08', 15), wash('09-05', 9)])).toBe('5% → 3%, over the limit')
   })
 
   it('never compares a wash with a board', () => {

@@ -1,7 +1,7 @@
 import { dayOf } from '../dates'
 import { lastDayOf, type Treatment } from '../treatments/withdrawal'
 import type { MiteLevel } from './levels'
-import { isRecent, stillHolds } from './standing'
+import { hasWorkedBy, isRecent, stillHolds } from './standing'
 
 /** Whether a treatment worked. Where both counts are there, they are of one type. */
 export interface Outcome {
@@ -20,13 +20,13 @@ export function outcomeOf(course: Treatment, levels: MiteLevel[], all: Treatment
 
   const earlier = natural.filter(({ at }) => {
     const isBetween = (other: Treatment): boolean =>
-      dayOf(other.at) < firstDay && lastDayOf(other) >= dayOf(at)
+      dayOf(other.at) < firstDay && !hasWorkedBy(other, dayOf(at))
     return dayOf(at) <= firstDay && stillHolds(at, firstDay) && !all.some(isBetween)
   })
   const later = natural.filter(({ at }) => {
     const isBetween = (other: Treatment): boolean =>
       lastDayOf(other) > lastDay && dayOf(other.at) < dayOf(at)
-    const isInTime = dayOf(at) > lastDay && isRecent(course, dayOf(at))
+    const isInTime = hasWorkedBy(course, dayOf(at)) && isRecent(course, dayOf(at))
     return isInTime && !all.some(isBetween)
   })
 

@@ -9,9 +9,17 @@ export function stillHolds(when: string, today: string): boolean {
   return daysBetween(dayOf(when), today) <= DAYS_A_COUNT_HOLDS
 }
 
-/** A treatment on the day of a count answers it, whichever of the two was written down first. */
-export function isTreatedSince({ at }: Pick<MiteLevel, 'at'>, courses: Treatment[]): boolean {
-  return courses.some((course) => lastDayOf(course) >= dayOf(at))
+/**
+ * Whether a count on this day shows what a course has done. A dose or a pass on that day has yet to
+ * work, whichever was written down first. Strips that come out on that day have had their time.
+ */
+export function hasWorkedBy(course: Treatment & { pass?: number | null }, day: string): boolean {
+  const wasLeftIn = !course.pass && dayOf(course.at) < day
+  return wasLeftIn ? lastDayOf(course) <= day : lastDayOf(course) < day
+}
+
+function isTreatedSince({ at }: Pick<MiteLevel, 'at'>, courses: Treatment[]): boolean {
+  return courses.some((course) => !hasWorkedBy(course, dayOf(at)))
 }
 
 /**

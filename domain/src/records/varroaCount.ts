@@ -6,9 +6,10 @@ import { SEVERITIES } from './severities'
 
 export const MAX_DROP_DAYS = 14
 export const MAX_MITE_POINTS = 5000
+const MAX_MITES = 100_000
 
 const fraction = z.number().min(0).max(1)
-const mites = z.int().min(0).max(100_000)
+const mites = z.int().min(0).max(MAX_MITES)
 
 const mitePoint = z.object({
   x: fraction,
@@ -28,11 +29,26 @@ export const varroaCountFields = z.object({
   points: list(mitePoint, MAX_MITE_POINTS),
   detectedCount: optional(mites),
   finalCount: mites,
+  /** How many marks there were when the total was given. Release 1.0 does not say. */
+  marksInTotal: optional(mites),
   days: z.int().min(1).max(MAX_DROP_DAYS),
-  perDay: z.number().min(0).max(100_000),
+  perDay: z.number().min(0).max(MAX_MITES),
   severity: z.enum(SEVERITIES),
   ...madeBy,
 })
+
+type Count = z.output<typeof varroaCountFields>
+
+/** A total takes in the marks that another phone made meanwhile. */
+function withNewMarks({ points, finalCount, marksInTotal }: Count): Partial<Count> {
+  if (marksInTotal === null || points.length <= marksInTotal) return {}
+  // A total from before there were any marks was counted by eye, and they show the same mites.
+  const total =
+    marksInTotal === 0
+      ? Math.max(finalCount, points.length)
+      : finalCount + points.length - marksInTotal
+  return { finalCount: Math.min(total, MAX_MITES), marksInTotal: points.length }
+}
 
 export const varroaCountDescription = {
   schema: varroaCountFields,
@@ -40,12 +56,15 @@ export const varroaCountDescription = {
   dateField: 'at',
   mergeGroups: [
     ['photoKey', 'morePhotoKeys', 'points', 'detectedCount'],
+    ['finalCount', 'marksInTotal'],
     ['perDay', 'severity'],
   ],
   workedOut(count, thresholds) {
-    const perDay = mitesPerDay(count.finalCount, count.days)
+    const raised = withNewMarks(count)
+    const perDay = mitesPerDay(raised.finalCount ?? count.finalCount, count.days)
     // A count keeps its severity until its rate changes, even if the thresholds have.
-    return perDay === count.perDay ? {} : { perDay, severity: severityOf(perDay, thresholds) }
+    if (perDay === count.perDay) return raised
+    return { ...raised, perDay, severity: severityOf(perDay, thresholds) }
   },
   keptFromAssistant: ['points'],
 } satisfies Description<typeof varroaCountFields>

@@ -105,6 +105,7 @@ export const HEADINGS = {
   queenPlans: [...DATED, 'leftWith'],
   tasks: [...PLACE, 'title', 'dueAt', 'repeat', 'doneAt', 'note', 'pass'],
   chatMessages: ['at', 'role', 'text'],
+  keeper: ['keeperName', 'keeperAddress', 'keeperNumber'],
   readings: ['device', ...DATED, 'minutes', 'weightKg', 'tempC', 'tempF', 'humidityPct'],
 } satisfies Record<SheetName, Heading[]>
 
@@ -134,6 +135,7 @@ type NotShown =
   | 'direction'
   | 'points'
   | 'detectedCount'
+  | 'marksInTotal'
   | 'reminderOffsetMin'
   | 'firstDueAt'
   | 'previousTaskId'

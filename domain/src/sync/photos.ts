@@ -12,7 +12,7 @@ export interface PhotoLists {
 }
 
 /** A mite count keeps its photos together with their marks. Other records keep a plain list. */
-type Photos = PhotoLists & Partial<PhotoFields>
+type Photos = PhotoLists & Partial<PhotoFields> & { marksInTotal?: number | null }
 
 /** These add up when merged, so a later edit of one does not replace an earlier edit. */
 export const PHOTO_FIELDS: (keyof Photos)[] = [
@@ -44,8 +44,9 @@ export function mergePhotos(current: Photos, edit: Photos, hasLaterMarks: boolea
     const all = union(current.photoKeys, edit.photoKeys ?? [])
     return { photoKeys: difference(all, removedPhotoKeys), removedPhotoKeys }
   }
-  // Release 1.0 does not name the photos that it removes from a count, so its list wins whole.
-  if (!current.points || !edit.removedPhotoKeys) return {}
+  if (!current.points) return {}
+  // Release 1.0 does not name the photos that it removes, so its list and its total win whole.
+  if (!edit.removedPhotoKeys) return edit.points ? { marksInTotal: null } : {}
 
   const held = boardOf(current)
   const kept = mergeBoards(held, boardOf(edit), hasLaterMarks).filter(

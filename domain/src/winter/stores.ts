@@ -12,7 +12,8 @@ type Basis = (typeof BASES)[number]
 
 export interface StoresFacts
   extends Pick<Hive, 'type' | 'frameKg' | 'emptyKg'>, Pick<Figures, Basis> {
-  /** Of both, at least those since the two figures. */
+  /** Of these three, at least those since the two figures. */
+  superChanges: { at: string; added: number }[]
   takes: Pick<HoneyTake, 'at'>[]
   events: (FeedAmount & Pick<HiveEvent, 'at' | 'kind' | 'change' | 'direction'>)[]
 }
@@ -33,13 +34,15 @@ const LACKS = ['emptyKg', 'frameKg', 'belowEmpty', 'takenSince', 'nothingRecent'
 export type Lack = (typeof LACKS)[number]
 
 /** A visit's harvest leaves its brood frames alone, but may have come after its weighing. */
-function wereTakenSince({ events, takes }: StoresFacts, basis: Basis, { at }: Figure): boolean {
+function wereTakenSince(hive: StoresFacts, basis: Basis, { at }: Figure): boolean {
+  const { events, takes, superChanges } = hive
   const harvests = [...takes, ...events.filter(({ kind }) => kind === 'harvest')]
   const splits = events.filter(({ change, direction }) => change === 'split' && direction === 'to')
-  return (
-    harvests.some((harvest) => (basis === 'weightKg' ? harvest.at >= at : harvest.at > at)) ||
-    splits.some((split) => split.at >= at)
-  )
+  const supersOff = superChanges.filter(({ added }) => added < 0)
+  if (splits.some((split) => split.at >= at)) return true
+  return basis === 'weightKg'
+    ? [...harvests, ...supersOff].some((taken) => taken.at >= at)
+    : harvests.some((harvest) => harvest.at > at)
 }
 
 function measuredKg(hive: StoresFacts, basis: Basis, { value }: Figure): number | Lack {

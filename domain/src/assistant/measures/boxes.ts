@@ -75,7 +75,7 @@ export const winterStores: HiveMeasure = {
   amount: (kg, { formats }) => formats.weight(kg),
   entries(hive, { onPhone, today, t, formats }) {
     const figures = onPhone.figures?.get(hive.id) ?? NO_FIGURES
-    const stores = storesOf({ ...hive, ...figures }, today)
+    const stores = storesOf({ ...hive, ...figures, superChanges: superChangesIn(hive) }, today)
     if (!isEstimate(stores)) return []
     const targetKg = winterTargetKg(hive, hive.apiary ?? hive)
     const shortKg = shortfallKg(stores.kg, targetKg)

@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const miteLevels: Phrases['miteLevels'] = {
   perDay: '%{value} pro Tag',
   percent: '%{value}\u00a0%',
-  limit: { is: 'Monatsgrenze: %{limit}', over: 'Über der Monatsgrenze von %{limit}' },
+  limit: { is: 'Monatsgrenze: %{limit}', over: 'Über der Grenze von %{limit}' },
   treated: { during: 'Während der Behandlung', after: 'Bis 14 Tage nach Behandlung' },
   outcome: {
     afterwards: 'Danach %{amount}',

@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Standnotizen',
     weighings: 'Wägungen',
     queenPlans: 'Königinnenpläne',
+    keeper: 'Tierhalter',
     readings: 'Messwerte',
   },
   column: {
@@ -133,6 +134,9 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Verdacht aufgehoben',
     bring: 'Mitbringen',
     leftWith: 'Zurückgelassen mit',
+    keeperName: 'Name des Tierhalters',
+    keeperAddress: 'Anschrift des Tierhalters',
+    keeperNumber: 'Registriernummer',
     device: 'Gerät',
     minutes: 'Zeitraum in Minuten',
     tempC: 'Temperatur (°C)',

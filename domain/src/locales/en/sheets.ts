@@ -20,6 +20,7 @@ export const sheets = {
     apiaryNotes: 'Apiary notes',
     weighings: 'Weighings',
     queenPlans: 'Queen plans',
+    keeper: 'Beekeeper',
     readings: 'Readings',
   },
   column: {
@@ -131,6 +132,9 @@ export const sheets = {
     foulbroodClearedOn: 'Suspicion cleared',
     bring: 'Bring',
     leftWith: 'Left with',
+    keeperName: 'Beekeeper’s name',
+    keeperAddress: 'Beekeeper’s address',
+    keeperNumber: 'Registration number',
     device: 'Device',
     minutes: 'Minutes covered',
     tempC: 'Temperature (°C)',

@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Notas del colmenar',
     weighings: 'Pesajes',
     queenPlans: 'Planes de cría',
+    keeper: 'Apicultor',
     readings: 'Lecturas',
   },
   column: {
@@ -133,6 +134,9 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Sospecha descartada',
     bring: 'Llevar',
     leftWith: 'Se queda con',
+    keeperName: 'Nombre del apicultor',
+    keeperAddress: 'Dirección del apicultor',
+    keeperNumber: 'Código de explotación',
     device: 'Dispositivo',
     minutes: 'Periodo en minutos',
     tempC: 'Temperatura (°C)',

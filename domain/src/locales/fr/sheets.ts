@@ -22,6 +22,7 @@ export const sheets: Phrases['sheets'] = {
     apiaryNotes: 'Notes de rucher',
     weighings: 'Pesées',
     queenPlans: 'Plans d’élevage',
+    keeper: 'Apiculteur',
     readings: 'Mesures',
   },
   column: {
@@ -133,6 +134,9 @@ export const sheets: Phrases['sheets'] = {
     foulbroodClearedOn: 'Suspicion levée',
     bring: 'À apporter',
     leftWith: 'Laissée avec',
+    keeperName: 'Nom de l’apiculteur',
+    keeperAddress: 'Adresse de l’apiculteur',
+    keeperNumber: 'Numéro d’apiculteur',
     device: 'Appareil',
     minutes: 'Période en minutes',
     tempC: 'Température (°C)',

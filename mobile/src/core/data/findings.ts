@@ -20,7 +20,7 @@ import { newestInspection } from './newestInspection'
 const last = alias(inspections, 'last')
 const earlier = alias(inspections, 'earlier')
 
-/** The earliest open suspicion of foulbrood, also in a colony that is gone. */
+/** The earliest open suspicion of foulbrood, also of an earlier colony: its spores stay in the box. */
 export async function readSuspicions(
   db: Db,
   which?: SQL,
@@ -29,14 +29,7 @@ export async function readSuspicions(
     .select({ hiveId: hives.id, name: hives.name, id: inspections.id, at: inspections.at })
     .from(inspections)
     .crossJoin(hives)
-    .where(
-      and(
-        suspectsFoulbrood,
-        eq(hives.id, inspections.hiveId),
-        gte(inspections.at, restockedAt(hives.id)),
-        which,
-      ),
-    )
+    .where(and(suspectsFoulbrood, eq(hives.id, inspections.hiveId), which))
     .orderBy(desc(inspections.at))
   return new Map(rows.map(({ hiveId, ...suspicion }) => [hiveId, suspicion]))
 }

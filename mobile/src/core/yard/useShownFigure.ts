@@ -2,7 +2,7 @@ import {
   ageInDays,
   isAlarming,
   isOldFigure,
-  type FiguredHive,
+  type Figure,
   type TableColumn,
 } from '@broodbook/domain/figures'
 import { fromKg } from '@broodbook/domain/units'
@@ -13,6 +13,7 @@ import { usePreferences } from '@/core/session'
 import type { Tone } from '@/core/theme'
 import { useToday } from '@/core/time'
 import { useText } from './useText'
+import type { YardHive } from './useYard'
 
 const MOST_DAYS = 99
 
@@ -25,7 +26,7 @@ export interface ShownFigure {
   spoken: string
 }
 
-export function useShownFigure(): (hive: FiguredHive, name: TableColumn) => ShownFigure {
+export function useShownFigure(): (hive: YardHive, name: TableColumn) => ShownFigure {
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
@@ -33,6 +34,13 @@ export function useShownFigure(): (hive: FiguredHive, name: TableColumn) => Show
   const say = useMiteWording()
   const today = useToday()
   const { unitWeight } = usePreferences()
+
+  function ageOf(figure: Figure): string {
+    const days = ageInDays(figure, today)
+    return days > MOST_DAYS
+      ? t('age.months', { count: differenceInMonths(today, figure.at) })
+      : t('age.days', { count: days })
+  }
 
   return (hive, name) => {
     const { figures } = hive
@@ -48,28 +56,18 @@ export function useShownFigure(): (hive: FiguredHive, name: TableColumn) => Show
         ? say.figure(mites)
         : format.number(value, { max: value < 100 ? 1 : 0 })
     const spoken = mites?.treated ? `${label} ${text} (${say.remark(mites)})` : `${label} ${text}`
-    if (isAlarming(hive, name, today)) return { label, text: `${text}!`, tone: 'attention', spoken }
+    const mark = isAlarming(hive, name, today) && ({ text: `${text}!`, tone: 'attention' } as const)
     if (!isOldFigure(figure, today)) {
-      return {
-        label,
-        text,
-        tone: 'ink',
-        caption: mites?.treated ? t('treated') : undefined,
-        spoken,
-      }
+      const caption = mites?.treated ? t('treated') : undefined
+      return { label, text, tone: 'ink', caption, spoken, ...mark }
     }
-
-    const days = ageInDays(figure, today)
-    const age =
-      days > MOST_DAYS
-        ? t('age.months', { count: differenceInMonths(today, figure.at) })
-        : t('age.days', { count: days })
     return {
       label,
       text,
       tone: 'inkQuiet',
-      caption: age,
+      caption: ageOf(figure),
       spoken: `${spoken} (${format.daysAgo(figure.at)})`,
+      ...mark,
     }
   }
 }

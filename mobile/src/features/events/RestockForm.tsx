@@ -3,7 +3,7 @@ import type { z } from 'zod'
 import { useActText } from '@/core/acts'
 import { restockHive, startAct } from '@/core/data'
 import { useEditor } from '@/core/forms'
-import { NewBeesField } from '@/core/hives'
+import { FoulbroodCheck, NewBeesField } from '@/core/hives'
 import { draftKeyOf } from '@/core/journal'
 import { Notice } from '@/core/ui'
 import { EventForm } from './EventForm'
@@ -23,6 +23,7 @@ export function RestockForm({ hive }: Surroundings): ReactNode {
   })
   return (
     <EventForm title={t('restocked.title')} hive={hive} editor={editor}>
+      <FoulbroodCheck apiaryIds={[hive.apiaryId]} />
       <NewBeesField {...editor.bind('origin')} />
       <Notice message={say('newLife', { name: hive.name })} />
     </EventForm>

@@ -1,4 +1,11 @@
-import { countRecords, journalOf, photoKeysIn, placesIn } from '@broodbook/domain/archive'
+import {
+  countRecords,
+  filledDetails,
+  journalOf,
+  photoKeysIn,
+  placesIn,
+  type KeeperDetails,
+} from '@broodbook/domain/archive'
 import { sortByName } from '@broodbook/domain/hives'
 import { devices, readWholeJournal, type Journal } from '@/core/journal'
 import type { OutgoingFile, PhotoFolder } from '@/core/services'
@@ -6,10 +13,8 @@ import { missingPhotos, type MissingPhotos } from './missingPhotos'
 import { readingRows } from './readingRows'
 import { writeArchive, type Packing } from './writeArchive'
 
-export interface ExportOptions extends Pick<
-  Packing,
-  'locale' | 'unitWeight' | 'caveat' | 'onProgress'
-> {
+export interface ExportOptions
+  extends KeeperDetails, Pick<Packing, 'locale' | 'unitWeight' | 'caveat' | 'onProgress'> {
   withPhotos: boolean
 }
 
@@ -36,7 +41,8 @@ export async function exportJournal(
     (device) => () => account.journal.read((db) => readingRows(db, device, places)),
   )
 
-  await writeArchive(file, { ...options, journal, readings, photoKeys, photos })
+  const keeper = filledDetails(options)
+  await writeArchive(file, { ...options, journal, keeper, readings, photoKeys, photos })
   return {
     records: countRecords(journal),
     photos: photoKeys.length,

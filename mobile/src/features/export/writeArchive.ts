@@ -1,4 +1,9 @@
-import { journalJson, photoPath, type WholeJournal } from '@broodbook/domain/archive'
+import {
+  journalJson,
+  photoPath,
+  type KeeperDetails,
+  type WholeJournal,
+} from '@broodbook/domain/archive'
 import {
   csvHeader,
   csvPieces,
@@ -17,6 +22,7 @@ import { zipInto } from './zipInto'
 
 export interface Packing extends CsvOptions {
   journal: WholeJournal
+  keeper: KeeperDetails
   /** For each device, what reads its readings. */
   readings: (() => Promise<CsvRow[]>)[]
   /** The photos to include, all of which are in `photos`. */
@@ -36,7 +42,7 @@ export async function writeArchive(
   file: Pick<OutgoingFile, 'append'>,
   packing: Packing,
 ): Promise<void> {
-  const { journal, readings, photoKeys, photos, caveat, locale, onProgress } = packing
+  const { journal, keeper, readings, photoKeys, photos, caveat, locale, onProgress } = packing
   const zip = zipInto(file)
   const pathOf = (sheet: SheetName): string => `${sheetPhrases[locale](`sheet.${sheet}`)}.csv`
   const steps = 1 + SHEET_NAMES.length + readings.length + photoKeys.length
@@ -56,13 +62,16 @@ export async function writeArchive(
   }
 
   if (caveat) await write(CAVEAT_FILE, `${caveat}\r\n`)
-  const about = { exportedAt: new Date().toISOString(), isPartial: Boolean(caveat) }
+  const about = { exportedAt: new Date().toISOString(), isPartial: Boolean(caveat), keeper }
   for (const [path, piece] of journalJson(journal, about)) await write(path, piece)
   done += 1
 
   const rowsOf = journalSheets(journal)
   for (const sheet of SHEET_NAMES) {
     await step(pathOf(sheet), csvPieces(HEADINGS[sheet], rowsOf(sheet), packing))
+  }
+  if (Object.keys(keeper).length > 0) {
+    await write(pathOf('keeper'), [...csvPieces(HEADINGS.keeper, [keeper], packing)].join(''))
   }
   if (readings.length > 0) await write(pathOf('readings'), csvHeader(HEADINGS.readings, packing))
   for (const read of readings) {

@@ -1,4 +1,9 @@
-import { countRecords, NAMESAKE_WAYS, type NamesakeWay } from '@broodbook/domain/archive'
+import {
+  countRecords,
+  filledDetails,
+  NAMESAKE_WAYS,
+  type NamesakeWay,
+} from '@broodbook/domain/archive'
 import { RECORD_TYPES } from '@broodbook/domain/records'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -7,8 +12,10 @@ import { ChoiceField } from '@/core/forms'
 import { usePartialText } from '@/core/i18n'
 import { readSyncState } from '@/core/journal'
 import { useServices } from '@/core/services'
-import { useAccount, useJournalQuery, useJournalSnapshot } from '@/core/session'
+import { useAccount, useJournalQuery, useJournalSnapshot, usePreferences } from '@/core/session'
 import { Loaded, Notice, Page, Section, Text } from '@/core/ui'
+import type { ReportProgress } from './addRecords'
+import type { Added } from './copyPhotos'
 import type { Archive } from './openArchive'
 import { PreviewScreen, type PreviewProps } from './PreviewScreen'
 import { previewRestore, restoreArchive } from './restoreArchive'
@@ -22,7 +29,9 @@ export function ArchivePreview({
 }: PreviewProps & { archive: Archive }): ReactNode {
   const t = useText()
   const partial = usePartialText()
-  const { journal, photos } = useAccount()
+  const { journal, photos, changePreferences } = useAccount()
+  const details = filledDetails(archive.keeper, usePreferences())
+  const detailCount = Object.keys(details).length
   const { newId } = useServices()
   const [answer, setAnswer] = useState<NamesakeWay | null>(null)
   const restoring = { archive, photos, newId, way: answer ?? 'same' }
@@ -30,15 +39,21 @@ export function ArchivePreview({
   const neverSynced =
     useJournalQuery(['restore', 'sync'], readSyncState).data?.lastSyncedAt === null
   const missing = plan.data ? countRecords(plan.data.records) : 0
-  const addsSome = missing > 0 || Boolean(plan.data?.photoKeys.length)
+  const addsSome = missing + detailCount > 0 || Boolean(plan.data?.photoKeys.length)
   const asks = missing > 0 && Boolean(plan.data?.namesakes.length)
+
+  async function restore(onProgress: ReportProgress): Promise<Added> {
+    const added = await restoreArchive(journal, restoring, onProgress)
+    if (detailCount > 0) changePreferences(details)
+    return added
+  }
 
   return (
     <PreviewScreen
       {...frame}
       label={asks && !answer ? t('check.open', { count: 1 }) : t('restore')}
       ready={addsSome && (!asks || answer !== null)}
-      add={(onProgress) => restoreArchive(journal, restoring, onProgress)}
+      add={restore}
     >
       <Page>
         {archive.isPartial && (
@@ -68,6 +83,7 @@ export function ArchivePreview({
                       count: records[type].length,
                     })),
                     { title: t('photos'), count: photoKeys.length },
+                    { title: t('keeperDetails'), count: detailCount },
                     {
                       title: t('alreadyThere.title'),
                       detail: t('alreadyThere.detail'),

@@ -3,12 +3,15 @@ import {
   isMarkedPartial,
   journalPath,
   parseJournalJson,
+  parseKeeper,
+  type KeeperDetails,
   type WholeJournal,
 } from '@broodbook/domain/archive'
 import type { ZipContents, ZippedPhotos } from './zipContents'
 
 export interface Archive {
   journal: WholeJournal
+  keeper: KeeperDetails
   isPartial: boolean
   /** By their keys. */
   photos: ZippedPhotos
@@ -19,5 +22,10 @@ export async function openArchive({ readText, photos }: ZipContents): Promise<Ar
   const files: unknown[] = []
   do files.push(JSON.parse(await readText(journalPath(files.length + 1))))
   while (isContinued(files.at(-1)))
-  return { journal: parseJournalJson(...files), isPartial: isMarkedPartial(files[0]), photos }
+  return {
+    journal: parseJournalJson(...files),
+    keeper: parseKeeper(files[0]),
+    isPartial: isMarkedPartial(files[0]),
+    photos,
+  }
 }

@@ -27,6 +27,7 @@ export function YardMitesScreen({ apiaryId }: { apiaryId: string }): ReactNode {
             label={t('list.title')}
             look="secondary"
             onPress={() => router.navigate(routes.yardWash(apiaryId))}
+            grow
           />
           <Button
             label={count > 0 ? t('yard.treatSome', { count }) : t('yard.treat')}

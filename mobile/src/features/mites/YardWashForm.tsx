@@ -2,14 +2,14 @@ import { levelOf } from '@broodbook/domain/mites'
 import { miteWashFields } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { z } from 'zod'
-import { startAct, undoAct, type HiveSummary } from '@/core/data'
+import { useUndoToast } from '@/core/acts'
+import { startAct, type HiveSummary } from '@/core/data'
 import { CountField, FormScreen, TextField, useEditor } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { LevelChips, useMiteSetting } from '@/core/mites'
 import { goBack } from '@/core/navigation'
-import { useAccount } from '@/core/session'
-import { Column, Section, showToast, Text, useAction } from '@/core/ui'
+import { Column, Section, Text } from '@/core/ui'
 import { SamplingFields, type SamplingValues } from './SamplingFields'
 import { useText } from './useText'
 import { MITES_FOUND, sampleSchema, samplingSchema, type Sampling } from './washes'
@@ -30,8 +30,7 @@ interface Props {
 export function YardWashForm({ apiaryId, hives, sampling }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const { journal } = useAccount()
-  const undo = useAction((actId: string) => journal.write((writer) => undoAct(writer, { actId })))
+  const offerUndo = useUndoToast()
 
   const sampledIn = ({ mitesByHive }: Values): { hiveId: string; mites: number }[] =>
     hives.flatMap(({ id }) => {
@@ -61,10 +60,7 @@ export function YardWashForm({ apiaryId, hives, sampling }: Props): ReactNode {
 
   function leave(actId: string): void {
     goBack()
-    showToast({
-      text: t('list.saved', { count }),
-      action: { label: common('undo'), onPress: () => undo.run(actId) },
-    })
+    offerUndo(t('list.saved', { count }), actId)
   }
 
   return (

@@ -1,5 +1,11 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { isOverLimit, isRecent, naturalAgainOn, outcomeOf } from '@broodbook/domain/mites'
+import {
+  isOverLimit,
+  isRecent,
+  isWorrying,
+  naturalAgainOn,
+  outcomeOf,
+} from '@broodbook/domain/mites'
 import { lastDayOf } from '@broodbook/domain/treatments'
 import type { Href } from 'expo-router'
 import type { ColonyMites, GivenTreatment } from '@/core/data'
@@ -35,7 +41,7 @@ export function useCourseNews(
     const { before, after } = outcome
     const text = say.outcome(outcome)
     if (text && after) {
-      const unlessOver = after.limit === null ? 'inkSoft' : 'good'
+      const unlessOver = after.limit === null || isWorrying(after) ? 'inkSoft' : 'good'
       return { text, tone: isOverLimit(after) ? 'attention' : unlessOver }
     }
     if (planned[0]) {

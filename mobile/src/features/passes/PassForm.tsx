@@ -1,13 +1,13 @@
 import { dotted } from '@broodbook/domain/language'
 import type { ReactNode } from 'react'
-import { skipPasses, undoAct, type PassTask } from '@/core/data'
+import { useUndoToast } from '@/core/acts'
+import { skipPasses, type PassTask } from '@/core/data'
 import { EVENT_ICONS, useWorkText } from '@/core/events'
 import { FormScreen, InstantField, TextField } from '@/core/forms'
 import { HivesField } from '@/core/hives'
 import { useCommonText, useFormats } from '@/core/i18n'
 import { goBack } from '@/core/navigation'
-import { useAccount } from '@/core/session'
-import { Button, Card, MenuRow, Notice, Section, showToast, useAction } from '@/core/ui'
+import { Button, Card, MenuRow, Notice, Section } from '@/core/ui'
 import type { DuePass } from './duePass'
 import { usePassEditor } from './usePassEditor'
 import { useText } from './useText'
@@ -18,18 +18,14 @@ export function PassForm(due: DuePass): ReactNode {
   const say = useWorkText()
   const common = useCommonText()
   const format = useFormats()
-  const { journal } = useAccount()
   const editor = usePassEditor(due)
-  const undo = useAction((actId: string) => journal.write((writer) => undoAct(writer, { actId })))
+  const offerUndo = useUndoToast()
   const count = editor.chosen.length
   const lastPass = last.pass ?? 1
 
   function leave(actId: string): void {
     goBack()
-    showToast({
-      text: t('recorded', { count }),
-      action: { label: common('undo'), onPress: () => undo.run(actId) },
-    })
+    offerUndo(t('recorded', { count }), actId)
   }
 
   const skip = (which: 'skip' | 'end', skipped: PassTask[]): void =>

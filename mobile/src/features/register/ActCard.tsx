@@ -31,6 +31,8 @@ export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
     .flatMap(({ withdrawalEndsOn }) => withdrawalEndsOn ?? [])
     .sort()
     .at(-1)
+  // An early pass's own withdrawal would read as leave to harvest while the series goes on.
+  const isEarlyPass = pass !== null && pass < (passes ?? pass)
 
   return (
     <Card attention={lacking !== ''} onPress={() => router.navigate(route)}>
@@ -48,7 +50,7 @@ export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
           {dotted(
             first.place.name,
             pass ? work('series.pass', { pass, passes: passes ?? pass }) : durations.join(' / '),
-            lastEnd && t('withdrawal', { day: format.dayAndMonth(lastEnd) }),
+            lastEnd && !isEarlyPass && t('withdrawal', { day: format.dayAndMonth(lastEnd) }),
           )}
         </Text>
       </Column>

@@ -76,11 +76,15 @@ export function countFields(
     (sum, { detected }) => (detected === undefined ? sum : (sum ?? 0) + detected),
     opened?.detectedCount ?? null,
   )
+  const marks = countMarks(photos)
+  // An untouched total must not be sent again, where it could undo another phone's correction.
+  const isUntouched = opened?.finalCount === finalCount && opened.points.length === marks
   return {
     hiveId,
     at,
     days,
     finalCount,
+    marksInTotal: isUntouched ? opened.marksInTotal : marks,
     detectedCount,
     ...photoFieldsOf(photos),
     ...rateOf(valid, thresholds, opened),

@@ -20,9 +20,7 @@ interface Props {
 export function StoresCard({ title, winter, hemisphere }: Props): ReactNode {
   const t = useText()
   const say = useWording(hemisphere)
-  const { hive, stores, targetKg, shortKg, hasSupers } = winter
-  // Supers may yet come off, so a weight that includes them gives no comfort.
-  const countsSupers = hasSupers && isEstimate(stores) && stores.basis === 'weightKg'
+  const { hive, stores, targetKg, shortKg, countsSupers } = winter
   return (
     <Card onPress={() => router.navigate(routes.hiveStores(hive.id))}>
       <Row justify="space-between">

@@ -1,3 +1,4 @@
+import { superChanges, UNKNOWN_BOXES, type BoxRecord } from '@broodbook/domain/boxes'
 import { shiftDay, startOf } from '@broodbook/domain/dates'
 import { FRESH_FOR_DAYS, withFigures } from '@broodbook/domain/figures'
 import { LIVING_STATUSES, sortByName } from '@broodbook/domain/hives'
@@ -11,10 +12,10 @@ import {
   type Lack,
   type Stores,
 } from '@broodbook/domain/winter'
-import { and, eq, gte, inArray } from 'drizzle-orm'
+import { and, eq, gte, inArray, type Column, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import { readApiaries, readFigures } from '@/core/data'
-import { events, hives, honeyTakes, type Db } from '@/core/journal'
+import { readApiaries, readBoxes, readFigures } from '@/core/data'
+import { boxChanges, events, hives, honeyTakes, inspections, type Db } from '@/core/journal'
 
 export type Site = Apiary & { hemisphere: Hemisphere }
 
@@ -24,7 +25,12 @@ export interface WinterStores {
   targetKg: number
   /** Also 0 when its stores are not known. */
   shortKg: number
-  hasSupers: boolean
+  /** Supers may yet come off, so a weight that includes them gives no comfort. */
+  countsSupers: boolean
+}
+
+export function isAtTarget({ stores, shortKg, countsSupers }: WinterStores): boolean {
+  return isEstimate(stores) && shortKg === 0 && !countsSupers
 }
 
 export async function findSite(db: Db, apiaryId: string): Promise<Site | null> {
@@ -39,6 +45,10 @@ export async function readHivesAt(db: Db, { id }: Apiary): Promise<Hive[]> {
   return sortByName(await db.select().from(hives).where(living))
 }
 
+function byHive<T extends { hiveId: string }>(rows: T[]): Record<string, T[]> {
+  return groupBy(rows, ({ hiveId }) => hiveId)
+}
+
 export async function readStores(
   db: Db,
   site: Site,
@@ -47,23 +57,32 @@ export async function readStores(
 ): Promise<WinterStores[]> {
   const hiveIds = wanted.map(({ id }) => id)
   const since = startOf(shiftDay(today, -FRESH_FOR_DAYS)).toISOString()
-  const recent = await db
-    .select()
-    .from(events)
-    .where(and(inArray(events.hiveId, hiveIds), gte(events.at, since)))
-  const eventsOf = groupBy(recent, ({ hiveId }) => hiveId)
-  const takes = await db
-    .select()
-    .from(honeyTakes)
-    .where(and(inArray(honeyTakes.hiveId, hiveIds), gte(honeyTakes.at, since)))
-  const takesOf = groupBy(takes, ({ hiveId }) => hiveId)
+  const isRecent = (table: Record<'hiveId' | 'at', Column>): SQL | undefined =>
+    and(inArray(table.hiveId, hiveIds), gte(table.at, since))
+  const { id, hiveId, at, supers } = inspections
+  const eventsOf = byHive(await db.select().from(events).where(isRecent(events)))
+  const takesOf = byHive(await db.select().from(honeyTakes).where(isRecent(honeyTakes)))
+  const boxRecordsOf = byHive<BoxRecord & { hiveId: string }>([
+    ...(await db.select({ id, hiveId, at, supers }).from(inspections).where(isRecent(inspections))),
+    ...(await db.select().from(boxChanges).where(isRecent(boxChanges))),
+  ])
+  const boxesThen = await readBoxes(db, inArray(hives.id, hiveIds), since)
   const figuresOf = await readFigures(db, inArray(hives.id, hiveIds))
 
   return withFigures(wanted, figuresOf).map(({ figures, ...hive }) => {
-    const records = { events: eventsOf[hive.id] ?? [], takes: takesOf[hive.id] ?? [] }
+    const records = {
+      events: eventsOf[hive.id] ?? [],
+      takes: takesOf[hive.id] ?? [],
+      superChanges: superChanges(
+        boxesThen.get(hive.id) ?? UNKNOWN_BOXES,
+        boxRecordsOf[hive.id] ?? [],
+      ),
+    }
     const stores = storesOf({ ...hive, ...figures, ...records }, today)
     const targetKg = winterTargetKg(hive, site)
     const shortKg = isEstimate(stores) ? shortfallKg(stores.kg, targetKg) : 0
-    return { hive, stores, targetKg, shortKg, hasSupers: (figures.supers?.value ?? 0) > 0 }
+    const isWeighed = isEstimate(stores) && stores.basis === 'weightKg'
+    const countsSupers = isWeighed && (figures.supers?.value ?? 0) > 0
+    return { hive, stores, targetKg, shortKg, countsSupers }
   })
 }

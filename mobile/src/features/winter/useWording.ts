@@ -9,7 +9,7 @@ import { sumBy } from 'es-toolkit/math/sumBy'
 import { useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
-import type { WinterStores } from './queries'
+import { isAtTarget, type WinterStores } from './queries'
 import { useText } from './useText'
 
 export interface Wording {
@@ -52,7 +52,7 @@ export function useWording(hemisphere: Hemisphere): Wording {
 
   function workedFrom(
     { basis, figure, fedKg, leftOut }: Stores,
-    { hive, hasSupers }: WinterStores,
+    { hive, countsSupers }: WinterStores,
   ): string {
     const date = format.dayAndMonth(figure.at)
     const kinds = leftOut.map((kind) => (kind ? feedName(kind, term) : t('unnamedFeed')))
@@ -69,7 +69,7 @@ export function useWording(hemisphere: Hemisphere): Wording {
             empty: format.weight(hive.emptyKg ?? 0),
             bees: format.weight(COLONY_KG),
           }),
-      basis === 'weightKg' && hasSupers && t('withSupers'),
+      countsSupers && t('withSupers'),
       fedKg > 0 && t('fedSince', { weight: format.weight(round(fedKg, 1)) }),
       kinds.length > 0 && t('leftOut', { kinds: kinds.join(', ') }),
       fedKg === 0 && kinds.length === 0 && t('notFedSince'),
@@ -83,8 +83,8 @@ export function useWording(hemisphere: Hemisphere): Wording {
       t('about', { weight: whole(kg, Math.floor), target: whole(targetKg, Math.round) }),
     tally(all) {
       const short = all.filter(({ shortKg }) => shortKg > 0).length
-      const unknown = all.filter(({ stores }) => !isEstimate(stores)).length
-      const enough = all.length - short - unknown
+      const enough = all.filter(isAtTarget).length
+      const unknown = all.length - short - enough
       return dotted(
         short > 0 && t('tally.short', { count: short }),
         enough > 0 && t('tally.enough', { count: enough }),

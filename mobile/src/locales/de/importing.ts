@@ -89,6 +89,7 @@ export const importing: Phrases['importing'] = {
   nothingAdded: 'Es wurde nichts hinzugefügt.',
   neverSynced:
     'Dieses Handy hat noch nicht vollständig synchronisiert. Sind diese Einträge schon in deinem Konto, warte ab, sonst hast du sie doppelt.',
+  keeperDetails: 'Deine Angaben fürs Bestandsbuch',
   photos: 'Fotos',
   namesakes: {
     ask: 'Bei dir gibt es schon %{names}. Sind die im Archiv dieselben?',

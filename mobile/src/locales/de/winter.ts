@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const winter: Phrases['winter'] = {
   title: 'Wintervorrat',
-  short: 'Es fehlen %{weight}, etwa %{feed}',
+  short: '%{weight} zu wenig, etwa %{feed}',
   syrup: '%{volume} Sirup 2:1',
   fondant: '%{weight} Futterteig',
   enough: 'Das Ziel ist erreicht',
@@ -20,7 +20,8 @@ export const winter: Phrases['winter'] = {
   lack: {
     nothingRecent:
       'Unbekannt: in den letzten %{days} Tagen weder Futterwaben gezählt noch gewogen.',
-    takenSince: 'Seit der Ernte oder Teilung unbekannt. Bitte neu zählen oder wiegen.',
+    takenSince:
+      'Unbekannt, seit geerntet, geteilt oder ein Honigraum abgenommen wurde. Bitte neu zählen oder wiegen.',
     emptyKg: 'Um mit dem Gewicht zu rechnen, fehlt das Leergewicht der Beute.',
     frameKg: 'Um mit den Waben zu rechnen, fehlt der Inhalt einer vollen Wabe.',
     belowEmpty: 'Unbekannt: Das Gewicht liegt unter dem Leergewicht. Bitte beide Werte prüfen.',

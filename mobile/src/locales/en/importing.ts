@@ -85,6 +85,7 @@ export const importing = {
   nothingAdded: 'Nothing was added.',
   neverSynced:
     'This phone has not finished its first sync. If these records are in your account already, wait for it, or you will have them twice.',
+  keeperDetails: 'Your details for the register',
   photos: 'Photos',
   namesakes: {
     ask: 'Your journal already has %{names}. Are those in the archive the same?',

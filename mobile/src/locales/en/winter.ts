@@ -17,7 +17,8 @@ export const winter = {
   unnamedFeed: 'feed of no stated kind',
   lack: {
     nothingRecent: 'Not known: no count of stores and no weight in the last %{days} days.',
-    takenSince: 'Not known since its harvest or split. Count or weigh it again.',
+    takenSince:
+      'Not known since its harvest, its split or a super coming off. Count or weigh it again.',
     emptyKg: 'To work from its weight, enter what the empty hive weighs.',
     frameKg: 'To work from its frames, enter what a full one holds.',
     belowEmpty: 'Not known: it weighs less than the empty hive. Check both figures.',

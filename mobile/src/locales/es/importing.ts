@@ -87,6 +87,7 @@ export const importing: Phrases['importing'] = {
   nothingAdded: 'No se ha añadido nada.',
   neverSynced:
     'Este teléfono no ha terminado su primera sincronización. Si estos registros ya están en tu cuenta, espera o los tendrás duplicados.',
+  keeperDetails: 'Tus datos para el registro',
   photos: 'Fotos',
   namesakes: {
     ask: 'Tu diario ya tiene %{names}. ¿Son los mismos que los del archivo?',

@@ -19,7 +19,8 @@ export const winter: Phrases['winter'] = {
   unnamedFeed: 'alimento sin especificar',
   lack: {
     nothingRecent: 'Sin datos: ni recuento de reservas ni peso en los últimos %{days} días.',
-    takenSince: 'Sin datos desde la cosecha o la división. Vuelve a contar o pesar.',
+    takenSince:
+      'No se conocen desde la cosecha, la división o la retirada de un alza. Cuenta o pesa de nuevo.',
     emptyKg: 'Para calcular con su peso, falta el de la colmena vacía.',
     frameKg: 'Para calcular con sus cuadros, falta lo que contiene uno lleno.',
     belowEmpty: 'Sin datos: pesa menos que la colmena vacía. Revisa ambas cifras.',

@@ -87,6 +87,7 @@ export const importing: Phrases['importing'] = {
   nothingAdded: 'Rien n’a été ajouté.',
   neverSynced:
     'Ce téléphone n’a pas fini sa première synchronisation. Si ces fiches sont déjà dans votre compte, attendez-la pour ne pas les avoir en double.',
+  keeperDetails: 'Vos coordonnées pour le registre',
   photos: 'Photos',
   namesakes: {
     ask: 'Votre journal contient déjà %{names}. Ceux de l’archive sont-ils les mêmes ?',

@@ -19,7 +19,8 @@ export const winter: Phrases['winter'] = {
   unnamedFeed: 'nourriture non précisée',
   lack: {
     nothingRecent: 'Inconnues : ni comptage des réserves ni pesée depuis %{days} jours.',
-    takenSince: 'Inconnues depuis la récolte ou la division. Recompter ou repeser.',
+    takenSince:
+      'Inconnues depuis la récolte, la division ou le retrait d’une hausse. Recompter ou repeser.',
     emptyKg: 'Pour partir de son poids, il manque celui de la ruche vide.',
     frameKg: 'Pour partir de ses cadres, il manque le contenu d’un cadre plein.',
     belowEmpty: 'Inconnues : elle pèse moins que la ruche vide. Vérifier les deux valeurs.',

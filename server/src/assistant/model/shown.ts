@@ -27,7 +27,7 @@ type NotShown = [
   ['name', 'type', 'establishedOn', 'emptyKg', 'frameKg', 'winterTargetKg'],
   ['formerFlag', 'formerFlagNote', 'formerStatus'],
   ['markNumber', 'breeder', 'breedingLine', 'motherName'],
-  ['volume', 'volumeUnit', 'frames', 'bring', 'detectedCount', 'perDay'],
+  ['volume', 'volumeUnit', 'frames', 'bring', 'detectedCount', 'marksInTotal', 'perDay'],
   ['otherHiveName', 'direction', 'fromApiaryName', 'toApiaryName'],
   ['reminderOffsetMin', 'repeat', 'doneAt', 'firstDueAt', 'planStep'],
   ['photoKey', 'photoKeys', 'morePhotoKeys', 'removedPhotoKeys', 'points'],

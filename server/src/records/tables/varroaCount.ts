@@ -15,6 +15,7 @@ export const varroaCount = pgTable(
     points: jsonb('points').notNull(),
     detectedCount: integer('detected_count'),
     finalCount: integer('final_count').notNull(),
+    marksInTotal: integer('marks_in_total'),
     days: integer('days').notNull(),
     perDay: doublePrecision('per_day').notNull(),
     severity: text('severity').notNull(),

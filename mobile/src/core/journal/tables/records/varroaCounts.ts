@@ -17,6 +17,7 @@ export const varroaCounts = sqliteTable(
       .default([]),
     detectedCount: integer('detected_count'),
     finalCount: integer('final_count').notNull(),
+    marksInTotal: integer('marks_in_total'),
     days: integer('days').notNull(),
     perDay: real('per_day').notNull(),
     severity: text('severity', { enum: SEVERITIES }).notNull(),

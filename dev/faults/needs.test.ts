@@ -1,0 +1,43 @@
+import { dayOf } from '@broodbook/domain/dates'
+import { afterAll, expect, it } from 'vitest'
+import {
+  clearFoulbrood,
+  readHiveSummaries,
+  readOpenTasksOfHive,
+  startAct,
+  startPlan,
+} from '@/core/data'
+import { plainWording } from '../needs/colony'
+import { startServer } from '../testing/server'
+import { twoPhones } from './phones'
+
+const server = await startServer()
+afterAll(() => server.stop())
+
+const summaryOn = async (phone, { id }) =>
+  (await phone.read(readHiveSummaries)).find((hive) => hive.id === id)
+
+it('follows one plan, with one set of tasks, when each phone makes one', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  const plan = { hiveId: h1.id, at: new Date().toISOString(), leftWith: 'virgin', reminders: true }
+  for (const phone of [home, yard])
+    await phone.write((writer) => startPlan(startAct(writer), plan, plainWording))
+
+  await syncBoth()
+
+  const planId = (await summaryOn(yard, h1)).plan.id
+  const tasks = await home.read((db) => readOpenTasksOfHive(db, h1.id))
+  expect(tasks).toMatchObject([{ planId }, { planId }])
+})
+
+it('keeps a suspicion of foulbrood that the clearing phone had not heard of', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  const suspect = { hiveId: h1.id, healthSigns: ['suspectedFoulbrood'] }
+  await home.add('inspection', suspect)
+  const unheard = await yard.add('inspection', suspect)
+  await home.write((writer) => clearFoulbrood(writer, h1.id, dayOf(new Date())))
+
+  await syncBoth()
+
+  expect((await summaryOn(home, h1)).foulbrood.id).toBe(unheard.id)
+})

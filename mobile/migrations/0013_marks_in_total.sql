@@ -1,0 +1,1 @@
+ALTER TABLE `varroa_counts` ADD `marks_in_total` integer;
