@@ -18,15 +18,19 @@ const DAYS_OF_A_CHANGE = 30
 function usualPeriod(facts: Facts, query: Query): Period {
   const measure = measureOf(query.measure)
   const { operation, count } = query
-  if (measure.shape === 'listing' || hasPeriod(query)) return {}
+  if (measure.shape === 'listing') return {}
+  // Colonies' ends are known however long ago they were.
+  const isBounded = measure.shape === 'deed' && !(measure.source === 'hives' && measure.countsGone)
+  if (hasPeriod(query)) {
+    const isOpenBefore = !query.from && query.to !== undefined && query.to >= facts.knownFrom
+    return isBounded && isOpenBefore ? { from: facts.knownFrom } : {}
+  }
   if (measure.change && isOneOf(operation, TRENDS)) return lastDays(DAYS_OF_A_CHANGE, facts.today)
   if (operation === 'without' && measure.usualDays) {
     return lastDays(measure.usualDays(facts), facts.today)
   }
   const isOfLatest =
     isOneOf(operation, ['whenLast', 'longestAgo']) || (operation === 'list' && count)
-  // Colonies' ends are known however long ago they were.
-  const isBounded = measure.shape === 'deed' && !(measure.source === 'hives' && measure.countsGone)
   return isBounded && !isOfLatest ? { from: facts.knownFrom } : {}
 }
 

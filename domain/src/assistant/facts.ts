@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { memoize } from 'es-toolkit/function/memoize'
 import type { Preferences } from '../accounts'
@@ -25,6 +26,8 @@ export interface Facts {
   colonies: Colony[]
   /** Those that are living, or that the question names. */
   current: Colony[]
+  /** Those that have left an apiary asked about. */
+  movedAway: Colony[]
   apiaries: Apiary[]
   /** Soonest first. */
   openTasks: LabelledTask[]
@@ -78,9 +81,10 @@ export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper)
     isLiving(hive.status)
       ? hive
       : { ...hive, label: `${hive.label} (${term(`hiveStatus.${hive.status}`)})` }
-  const colonies = coloniesOf(extract, keeper.timeZone)
-    .filter((hive) => isNamed(hive) || covers(hive.apiaryId))
-    .map(labelled)
+  const [colonies, others] = partition(
+    coloniesOf(extract, keeper.timeZone).map(labelled),
+    (hive) => isNamed(hive) || covers(hive.apiaryId),
+  )
   const apiaries = extract.records.apiary.filter(({ id }) => covers(id))
   const yards = apiaries.map(({ id, name }) => ({ id, label: name }))
   const today = dayOf(keeper.now, keeper.timeZone)
@@ -88,6 +92,9 @@ export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper)
   return {
     colonies,
     current: colonies.filter((hive) => isLiving(hive.status) || isNamed(hive)),
+    movedAway: others.filter(({ events }) =>
+      events.some(({ fromApiaryId }) => fromApiaryId && covers(fromApiaryId)),
+    ),
     apiaries,
     ...tasksOf(extract.records.task, [...colonies, ...yards]),
     onPhone: extract.onPhone ?? {},

@@ -36,6 +36,8 @@ export interface Entry {
   /** It says nothing about a trend, as a drop under treatment does not. */
   isSkewed?: boolean
   portion?: Portion
+  /** A move also counts at the apiary that it left. */
+  fromApiaryId?: string | null
 }
 
 /** With no `value`, the way that it went cannot be told. */
@@ -68,6 +70,8 @@ export interface HiveMeasure extends Common {
   usualKind?: string
   /** Colonies that have died or gone count too. */
   countsGone?: boolean
+  /** Asked of an apiary, it takes in the hives that have left. */
+  isOfPlaces?: boolean
   /** For how many days a hive must have gone without it, when the question gives no period. */
   usualDays?(facts: Facts): number
   /** A colony that came within the period has not gone without it. */

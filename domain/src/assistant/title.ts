@@ -47,13 +47,20 @@ function operationName(facts: Facts, query: Query): string | null {
   return t(`${limit}.${operation === 'above' ? 'above' : 'below'}`)
 }
 
+/** "H3 — Queenless" would pass for a verdict, though the answer under it may be no. */
+function asksWhether({ measure, operation }: Query): boolean {
+  const describes = isOneOf(measure, ['overview', 'hives', 'queen'])
+  return operation === 'latest' && measureOf(measure).shape === 'state' && !describes
+}
+
 /** What was understood. It is an answer's first line, and the label of a reading that is offered. */
 export function titleOf(facts: Facts, query: Query): string {
   const { operation, count } = query
   const looksBack = count !== undefined && operation !== 'most' && operation !== 'least'
   const records = measureOf(query.measure).shape === 'finding' ? 'lastInspections' : 'lastRecords'
+  const what = subjectOf(facts, query, operation === 'without' ? 'lack' : 'name')
   const title = dotted(
-    subjectOf(facts, query, operation === 'without' ? 'lack' : 'name'),
+    asksWhether(query) ? facts.t('whether', { what }) : what,
     operationName(facts, query),
     looksBack && facts.t(records, { count }),
     describePeriod(facts, query),

@@ -1,6 +1,7 @@
 import {
   answerQuery,
   factsOf,
+  isTally,
   measureOf,
   type Answer,
   type Query,
@@ -19,8 +20,11 @@ function needsPhone({ chat, facts, scope }: Asked, query: Query): boolean {
   const isPastChosenHive =
     Boolean(chat?.hiveId) && scope.hiveIds.length === 0 && !isEqual(query.hiveIds, [chat?.hiveId])
   const reachesBack = query.from !== undefined && query.from < facts.knownFrom
+  const measure = measureOf(query.measure)
+  // A summary has only the hives that stand in an apiary now.
+  const countsMovedAway = Boolean(query.apiaryIds?.length) && isTally(measure, query)
   return (
-    Boolean(measureOf(query.measure).onPhone ?? facts.leftOut) || reachesBack || isPastChosenHive
+    Boolean(measure.onPhone ?? facts.leftOut) || reachesBack || isPastChosenHive || countsMovedAway
   )
 }
 

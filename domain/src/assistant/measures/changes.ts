@@ -61,12 +61,15 @@ function changed(change: ColonyChange): HiveMeasure {
       events
         // Both halves record a split, and it must count once.
         .filter((one) => one.change === change && (one.direction !== 'from' || hiveIds.length > 0))
-        .map((one) => dated(facts, 'event', one, otherPlace(one), quoted(facts, one.note))),
+        .map((one) => ({
+          ...dated(facts, 'event', one, otherPlace(one), quoted(facts, one.note)),
+          fromApiaryId: one.fromApiaryId,
+        })),
   }
 }
 
 export const split = changed('split')
-export const move = changed('moved')
+export const move: HiveMeasure = { ...changed('moved'), isOfPlaces: true }
 
 /** An inspection, a queen's end and a scale can each tell of a swarm. Those of one day are one. */
 export const swarmed: HiveMeasure = {

@@ -3,6 +3,7 @@ import { HEALTH_SIGNS, type HealthSign, type Inspection } from '@broodbook/domai
 import { orderBy } from 'es-toolkit/array/orderBy'
 import type { Facts } from '../facts'
 import { dated, quoted } from '../finding'
+import { isTally } from '../isTally'
 import type { HiveMeasure } from '../measure'
 import { wordsOf } from '../words'
 
@@ -43,8 +44,8 @@ export const inspection: HiveMeasure = {
   source: 'inspections',
   sparesNew: true,
   usualDays: ({ keeper }) => keeper.inspectionIntervalDays,
-  entries: ({ inspections }, facts) =>
-    inspections.map((visit) =>
+  entries: ({ inspections, earlierInspections }, facts, asked) =>
+    [...inspections, ...(isTally(inspection, asked) ? earlierInspections : [])].map((visit) =>
       dated(
         facts,
         'inspection',

@@ -2,6 +2,7 @@ import { dotted } from '@broodbook/domain/language'
 import {
   DAYS_A_COUNT_HOLDS,
   isOverLimit,
+  isTreatedSince,
   miteWording,
   outcomeOf,
   type MiteLevel,
@@ -19,7 +20,7 @@ function sideOf(level: MiteLevel): Entry['side'] {
 }
 
 /** Each count with its limit, and the treatment whose effect it shows. */
-function countsOf(hive: Colony, { term, formats, keeper }: Facts): Entry[] {
+function countsOf(hive: Colony, { t, term, formats, keeper }: Facts): Entry[] {
   const say = miteWording(keeper.locale)
   const { levels, courses } = mitesIn(hive, keeper)
   const cures = courses.map((course) => ({ course, ...outcomeOf(course, levels, courses) }))
@@ -43,6 +44,10 @@ function countsOf(hive: Colony, { term, formats, keeper }: Facts): Entry[] {
         term(`severity.${level.severity}`),
         formats.date(at),
         say.remark(level),
+        level === levels.at(-1) &&
+          !level.treated &&
+          isTreatedSince(level, courses) &&
+          t('treatedSince'),
         cure && `${cure.course.product} (${say.outcome(cure)})`,
       ),
       citations: [...cite(level.type, level), ...grounds],

@@ -81,8 +81,14 @@ export const queenless: HiveMeasure = {
   shape: 'state',
   source: 'queens',
   entries(hive, facts) {
-    if (hive.status !== 'queenless')
-      return reigning(hive, facts).map((one) => ({ ...one, holds: false }))
+    if (hive.status !== 'queenless') {
+      const verdict = facts.measureName('queenless.lack')
+      return reigning(hive, facts).map((one) => ({
+        ...one,
+        holds: false,
+        text: dotted(verdict, one.text),
+      }))
+    }
     const from = pastQueens(hive.queens)[0]?.endedOn ?? undefined
     const text = dotted(facts.term('hiveStatus.queenless'), describePeriod(facts, { from }))
     return [{ text, citations: cite('hive', hive) }]

@@ -1,8 +1,12 @@
+import { changesPlaceOrName, placeRecords, type Placed } from '@broodbook/domain/hives'
+import { compact } from 'es-toolkit/array/compact'
+import { intersection } from 'es-toolkit/array/intersection'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import type { Colony } from '../colonies'
 import type { Details } from '../details'
 import type { Facts } from '../facts'
 import { gap, type Finding, type Line } from '../finding'
+import { isTally } from '../isTally'
 import type { Entry, HiveMeasure } from '../measure'
 import { fallsIn } from '../period'
 
@@ -39,13 +43,41 @@ function ofKind({ measure, asked: { kind } }: Task, entries: Entry[]): Entry[] {
   return entries.map((entry) => (isOfKind(entry) ? entry : { ...entry, holds: false }))
 }
 
+/** Gives each dated entry the place where its hive stood at the time. */
+export function placed({ facts }: Task, hive: Colony, entries: Entry[]): Placed<Entry>[] {
+  const dated = entries.flatMap((entry) =>
+    entry.at ? { ...entry, at: entry.at, hiveId: hive.id } : [],
+  )
+  return placeRecords(dated, {
+    apiaries: compact([...facts.apiaries, hive.apiary]),
+    hives: [hive],
+    moves: hive.events.filter(changesPlaceOrName),
+  })
+}
+
+function atApiaries(task: Task, hive: Colony, entries: Entry[]): Entry[] {
+  const { hiveIds = [], apiaryIds = [] } = task.asked
+  const isByPlace = apiaryIds.length > 0 && isTally(task.measure, task.asked)
+  if (!isByPlace || hiveIds.includes(hive.id)) return entries
+  return placed(task, hive, entries).filter(({ place, fromApiaryId }) =>
+    apiaryIds.some((id) => id === place.id || id === fromApiaryId),
+  )
+}
+
+function hivesOf({ facts, measure, asked }: Task): Colony[] {
+  const { operation, to } = asked
+  if (isTally(measure, asked)) return [...facts.colonies, ...facts.movedAway]
+  if (operation !== 'without') return measure.countsGone ? facts.colonies : facts.current
+  // A colony that came after a period has not gone without anything in it.
+  return facts.current.filter(({ establishedOn }) => !to || establishedOn <= to)
+}
+
 export function studyOf(task: Task): Study {
   const { facts, measure, asked } = task
   const { operation, count } = asked
-  const hives = measure.countsGone && operation !== 'without' ? facts.colonies : facts.current
   const lookBack = operation === 'most' || operation === 'least' ? undefined : count
-  const rows = hives.map((hive) => {
-    const all = ofKind(task, measure.entries(hive, facts, asked))
+  const rows = hivesOf(task).map((hive) => {
+    const all = atApiaries(task, hive, ofKind(task, measure.entries(hive, facts, asked)))
     const isAsked = (entry: Entry): boolean =>
       measure.shape === 'state' || fallsIn(asked, entry, facts.keeper.timeZone)
     return { hive, all, entries: all.filter(isAsked).slice(0, lookBack) }
@@ -64,7 +96,7 @@ export function sumOf({ measure }: Task, entries: Entry[]): number {
 
 export function unrecorded({ facts, rows }: Study): string[] {
   const hives = rows.filter(({ entries }) => entries.length === 0).map(({ hive }) => hive)
-  return gap(facts, 'noRecord', hives)
+  return gap(facts, 'noRecord', intersection(hives, facts.current))
 }
 
 /** Lines of one hive each, with their number. */

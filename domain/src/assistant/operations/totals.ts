@@ -1,5 +1,4 @@
 import { dayOf } from '@broodbook/domain/dates'
-import { changesPlaceOrName, placeRecords } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
@@ -7,7 +6,7 @@ import { sortBy } from 'es-toolkit/array/sortBy'
 import { meanBy } from 'es-toolkit/math/meanBy'
 import { lineOf, type Finding, type Line } from '../finding'
 import type { Entry } from '../measure'
-import { holds, sumOf, unrecorded, valueOf, type Row, type Study } from './study'
+import { holds, placed, sumOf, unrecorded, valueOf, type Row, type Study } from './study'
 
 function describeSum(study: Study, entries: Entry[]): string {
   const { facts, measure } = study
@@ -70,9 +69,9 @@ function groupLine(study: Study, label: string, entries: Entry[]): Entry & Line 
   return { ...summed(study, entries), label, text: describeSum(study, entries) }
 }
 
-function datedEntries({ rows }: Study): (Entry & { hiveId: string; at: string })[] {
-  return rows.flatMap(({ hive, entries }) =>
-    entries.flatMap((entry) => (entry.at ? { ...entry, at: entry.at, hiveId: hive.id } : [])),
+function datedEntries({ rows }: Study): (Entry & { at: string })[] {
+  return rows.flatMap(({ entries }) =>
+    entries.flatMap((entry) => (entry.at ? { ...entry, at: entry.at } : [])),
   )
 }
 
@@ -88,11 +87,8 @@ export function perMonth(study: Study): Finding {
 
 /** A deed counts where its hive stood at the time. */
 export function perApiary(study: Study): Finding {
-  const { apiaries, colonies: hives } = study.facts
-  const moves = hives.flatMap(({ events }) => events.filter(changesPlaceOrName))
-  const known = [...apiaries, ...hives.flatMap(({ apiary }) => apiary ?? [])]
-  const placed = placeRecords(datedEntries(study), { apiaries: known, hives, moves })
-  const lines = Object.values(groupBy(placed, ({ place }) => place.id)).map((entries) =>
+  const all = study.rows.flatMap(({ hive, entries }) => placed(study, hive, entries))
+  const lines = Object.values(groupBy(all, ({ place }) => place.id)).map((entries) =>
     groupLine(study, entries[0]?.place.name ?? '', entries),
   )
   return { result: inAll(study), lines: orderBy(lines, [valueOf], ['desc']), isOnePiece: true }

@@ -31,7 +31,7 @@ export const measures: Phrases['measures'] = {
   treatment: { name: 'Behandlungen', lack: 'Nicht behandelt' },
   underTreatment: { name: 'In Behandlung', lack: 'Nicht in Behandlung' },
   withdrawal: {
-    name: 'Keine Ernte: in Behandlung oder Wartezeit',
+    name: 'Ernte durch Behandlung oder Wartezeit gesperrt',
     lack: 'Keine eingetragene Behandlung oder Wartezeit sperrt die Ernte',
   },
   feeding: { name: 'Fütterungen', lack: 'Nicht gefüttert' },

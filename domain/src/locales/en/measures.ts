@@ -30,7 +30,7 @@ export const measures = {
   treatment: { name: 'Treatments', lack: 'Not treated' },
   underTreatment: { name: 'Under treatment', lack: 'Not under treatment' },
   withdrawal: {
-    name: 'No harvest: under treatment or withdrawal',
+    name: 'Harvest barred by treatment or withdrawal',
     lack: 'No recorded treatment or withdrawal bars a harvest',
   },
   feeding: { name: 'Feed given', lack: 'Not fed' },

@@ -31,7 +31,7 @@ export const measures: Phrases['measures'] = {
   treatment: { name: 'Tratamientos', lack: 'Sin tratar' },
   underTreatment: { name: 'En tratamiento', lack: 'Sin tratamiento en curso' },
   withdrawal: {
-    name: 'Sin cosecha: en tratamiento o tiempo de espera',
+    name: 'Cosecha impedida por tratamiento o tiempo de espera',
     lack: 'Ningún tratamiento ni tiempo de espera anotado impide cosechar',
   },
   feeding: { name: 'Alimento dado', lack: 'Sin alimentar' },

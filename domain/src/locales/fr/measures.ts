@@ -31,7 +31,7 @@ export const measures: Phrases['measures'] = {
   treatment: { name: 'Traitements', lack: 'Non traitées' },
   underTreatment: { name: 'En traitement', lack: 'Pas de traitement en cours' },
   withdrawal: {
-    name: 'Pas de récolte : traitement ou délai d’attente',
+    name: 'Récolte empêchée par un traitement ou un délai d’attente',
     lack: 'Aucun traitement ni délai d’attente noté n’empêche la récolte',
   },
   feeding: { name: 'Nourrissements', lack: 'Non nourries' },

@@ -23,7 +23,14 @@ async function yard() {
   const { id: apiaryId } = await add('apiary')
   const h1 = (await add('hive', { apiaryId, name: 'H1' })).id
   const h2 = (await add('hive', { apiaryId, name: 'H2' })).id
-  return { journal, add, h1, h2, ask: (query: Query) => askPhone(journal, query, new Date()) }
+  return {
+    journal,
+    add,
+    apiaryId,
+    h1,
+    h2,
+    ask: (query: Query) => askPhone(journal, query, new Date()),
+  }
 }
 
 it('gives a hive its share of a lot that it has with another', async () => {
@@ -43,6 +50,25 @@ it('counts the supers that went on since the last inspection', async () => {
   await add('boxChange', { hiveId: h1, at: inDays(-2), supersAdded: 2 })
 
   expect(await ask({ measure: 'supers', operation: 'latest' })).toContain('H1: 3 supers')
+})
+
+it('counts honey at the apiary where it was taken, also after the hive has moved', async () => {
+  const { add, apiaryId, h1, ask } = await yard()
+  const { id: heath } = await add('apiary', { name: 'Heath' })
+  const moved = {
+    kind: 'colonyChange',
+    change: 'moved',
+    fromApiaryId: heath,
+    fromApiaryName: 'Heath',
+    toApiaryName: 'Home',
+  } as const
+  await add('event', { hiveId: h1, at: inDays(-30), kind: 'harvest', honeyKg: 12 })
+  await add('event', { hiveId: h1, at: inDays(-20), ...moved })
+  await add('event', { hiveId: h1, at: inDays(-10), kind: 'harvest', honeyKg: 5 })
+  const honeyAt = (id: string) => ask({ measure: 'harvest', operation: 'total', apiaryIds: [id] })
+
+  expect(await honeyAt(heath)).toContain('In all: 12 kg')
+  expect(await honeyAt(apiaryId)).toContain('In all: 5 kg')
 })
 
 it('looks further back than a year when it is asked to', async () => {

@@ -1,6 +1,7 @@
 import type { Preferences } from '@broodbook/domain/accounts'
 import {
   factsOf,
+  isTally,
   measureOf,
   needsScaleDays,
   SOURCES,
@@ -15,10 +16,10 @@ import {
 } from '@broodbook/domain/assistant'
 import { dayOf, daysBetween, shiftDay, startOf } from '@broodbook/domain/dates'
 import type { Apiary } from '@broodbook/domain/records'
-import { isNull } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 import type { Api } from '@/core/api'
 import { isAmong, readFigures, readLives, readNewestReadings, readPortions } from '@/core/data'
-import { assignments, hives, type Db, type Journal } from '@/core/journal'
+import { assignments, events, hives, type Db, type Journal } from '@/core/journal'
 import { readExtract } from './readExtract'
 
 /** What other features know. The route hands them in. */
@@ -72,6 +73,17 @@ async function workOut(means: LocalMeans, source: Source, { records }: Extract):
   })
 }
 
+/** An apiary's tally also needs the hives that have left it. */
+async function hiveIdsFor(db: Db, query: Query): Promise<string[]> {
+  const { hiveIds = [], apiaryIds = [] } = query
+  if (apiaryIds.length === 0 || !isTally(measureOf(query.measure), query)) return hiveIds
+  const moves = await db
+    .selectDistinct({ hiveId: events.hiveId })
+    .from(events)
+    .where(and(eq(events.kind, 'colonyChange'), isAmong(events.fromApiaryId, apiaryIds)))
+  return [...hiveIds, ...moves.map(({ hiveId }) => hiveId)]
+}
+
 /** Reads only what a query needs: a year of it, or as far back as the query asks. */
 export async function readFacts(means: LocalMeans, query: Query, now: Date): Promise<Facts> {
   const { journal, preferences, readWeights } = means
@@ -80,9 +92,10 @@ export async function readFacts(means: LocalMeans, query: Query, now: Date): Pro
   const days = Math.max(SUMMARY_DAYS, daysBetween(query.from ?? today, today))
   const since = shiftDay(today, -days)
 
-  const extract = await journal.read((db) =>
-    readExtract(db, () => query, now, { series: SOURCES[source], days }),
-  )
+  const extract = await journal.read(async (db) => {
+    const scope = { ...query, hiveIds: await hiveIdsFor(db, query) }
+    return readExtract(db, () => scope, now, { series: SOURCES[source], days })
+  })
   const hiveIds = new Set(extract.records.hive.map(({ id }) => id))
   const weights = needsScaleDays(query) ? await readWeights(journal, startOf(since), hiveIds) : []
   const onPhone = { ...(await workOut(means, source, extract)), since }

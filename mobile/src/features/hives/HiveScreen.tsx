@@ -6,7 +6,7 @@ import type { HiveView } from '@/core/data'
 import { FLAG_STATUS, useHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { Contained, IconButton, Loaded, Pill, PillBar, Screen } from '@/core/ui'
+import { Contained, IconButton, Loaded, Pill, PillBar, Row, Screen } from '@/core/ui'
 import { AttentionCard } from './AttentionCard'
 import { FlagSheet } from './FlagSheet'
 import { useText } from './useText'
@@ -21,7 +21,7 @@ interface Slots {
   queen: ReactNode
   monitoring: ReactNode
   tasks: ReactNode
-  /** Stands after the tabs. */
+  /** Stands under the hive's news. */
   ask: ReactNode
   footer: ReactNode
   firstTab?: HiveTab
@@ -36,6 +36,12 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
   const term = useTerms()
   const [tab, setTab] = useState(firstTab ?? 'timeline')
   const [flagging, setFlagging] = useState(false)
+  const news = (
+    <>
+      <AttentionCard hive={hive} onFlag={() => setFlagging(true)} />
+      <Row>{slots.ask}</Row>
+    </>
+  )
   return (
     <Screen
       title={hive.name}
@@ -67,13 +73,8 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
             onPress={() => setTab(name)}
           />
         ))}
-        {slots.ask}
       </PillBar>
-      <Contained key={tab}>
-        {tab === 'timeline'
-          ? slots.timeline(<AttentionCard hive={hive} onFlag={() => setFlagging(true)} />)
-          : slots[tab]}
-      </Contained>
+      <Contained key={tab}>{tab === 'timeline' ? slots.timeline(news) : slots[tab]}</Contained>
       {flagging && <FlagSheet hive={hive} onClose={() => setFlagging(false)} />}
     </Screen>
   )

@@ -14,6 +14,8 @@ export interface Outlook {
   isOfLack: boolean
   /** Winter is then as long as in the season's summary. */
   isOfLosses: boolean
+  /** "May and July" then leaves out June. */
+  isPair: boolean
 }
 
 const DAYS_IN: Partial<Record<Cue, number>> = {
@@ -114,6 +116,8 @@ function periodOfOne(mention: Mention, outlook: Outlook, year?: number): Period 
   if (says(tokens, 'after')) return { from: shiftDay(to, 1) }
   if (says(tokens, 'until')) return { to }
   if (says(tokens, 'before')) return { to: shiftDay(from, -1) }
+  // The German for "ago" is also "before", and the French is also "there is".
+  if (says(tokens, 'ago') && (unit === null || MONTHS.includes(unit))) return null
   if (from > today || to < today) return { from, to }
   if (!isAhead) return { from }
   return unit === 'week' ? dueWithin(7, today) : { to }
@@ -134,5 +138,6 @@ export function periodOf(mentions: Mention[], outlook: Outlook): Period | null {
   const isRange = [MONTHS, WEEKDAYS, NEAR_DAYS].some((units) =>
     mentions.every(({ tokens }) => says(tokens, ...units)),
   )
-  return isRange ? { from: one.from, to: other.to } : null
+  const hasGap = outlook.isPair && one.to !== undefined && shiftDay(one.to, 1) !== other.from
+  return isRange && !hasGap ? { from: one.from, to: other.to } : null
 }

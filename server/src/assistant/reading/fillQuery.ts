@@ -50,6 +50,9 @@ function periodIn({ mentions, cues }: Said, name: MeasureName, facts: Facts): Pe
   const { today, knownFrom, colonies } = facts
   const { shape, looksAhead } = measureOf(name)
   const isOfNow = shape === 'state' || shape === 'gauge'
+  const isAhead = looksAhead === true || (isOfNow && name !== 'queen')
+  // "Which were in withdrawal in August?" is not about the August to come.
+  if (isOfNow && isAhead && cues.includes('past') && cues.includes('dated')) return null
   // "What does it weigh today?" asks for the latest weight.
   const wanted = mentions.filter(({ unit }) => shape !== 'level' || unit !== 'today')
   if (wanted.length === 0 && (shape === 'deed' || shape === 'finding')) {
@@ -59,9 +62,10 @@ function periodIn({ mentions, cues }: Said, name: MeasureName, facts: Facts): Pe
   return periodOf(wanted, {
     today,
     hemisphere: colonies[0]?.hemisphere ?? 'north',
-    isAhead: looksAhead === true || (isOfNow && name !== 'queen'),
+    isAhead: isAhead && !cues.includes('past'),
     isOfLack: cues.includes('not'),
     isOfLosses: name === 'death',
+    isPair: cues.includes('and') && !cues.includes('between'),
   })
 }
 

@@ -75,7 +75,8 @@ function ofDeed(has: Has, way: number, name: MeasureName): Operation | null {
     return way > 0 ? 'most' : 'least'
   }
   if (has('howOften')) return 'howMany'
-  if (has('last') && !has('several')) return 'whenLast'
+  // "Which were last inspected in July?" leaves out those inspected since, and no operation does.
+  if (has('last') && !has('several')) return has('whichHives') && has('dated') ? null : 'whenLast'
   if (has('when', 'history')) return 'list'
   if (has('whichHives')) return 'with'
   if (has('howMany', 'howMuch', 'total', 'kg', 'perHive', 'count')) return 'total'
@@ -86,6 +87,7 @@ function ofFinding(has: Has): Operation | null {
   if (has('longest')) return 'longestAgo'
   if (has('more', 'less', 'best', 'worst', 'trend', 'rising', 'falling', 'average', 'perMonth'))
     return null
+  if (has('when') && has('not') && !has('last')) return 'list'
   if (has('when')) return has('future') ? null : 'whenLast'
   if (has('howOften')) return has('not') ? null : 'howMany'
   if (has('howMany', 'howMuch') && !has('whichHives')) return null

@@ -12,6 +12,7 @@ export const asking: Phrases['asking'] = {
   any: 'irgendein irgendeinem irgendwelche alle allen gibt-es',
   all: 'alle allen aller alles überall',
   and: 'und oder sowie was-ist-mit und-wie-sieht-es/s und-wie-siehts',
+  between: 'zwischen',
   seen: `
     gesehen sehen sah gesichtet Sichtung gefunden finden fand entdeckt beobachtet bemerkt
     festgestellt aufgefallen`,

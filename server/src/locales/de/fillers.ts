@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const fillers: Phrases['fillers'] = `
   der die das den dem des dass da dabei dafür damit dazu daran darauf darin darüber davon denn
   dann doch ja also aber auch so um zu zum zur an am ans auf aufs aus bei beim im in ins mit von
-  vom für fürs gegen durch ab hin je pro zwischen während innerhalb laut wegen bezüglich
+  vom für fürs gegen durch ab hin je pro während innerhalb laut wegen bezüglich
   hinsichtlich samt ob wenn weil falls was wie womit worum worauf wovon wofür wobei hier drauf
   rein
 

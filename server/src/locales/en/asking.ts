@@ -10,6 +10,7 @@ export const asking = {
   any: 'any all',
   all: 'all everything everyone everybody everywhere overall things',
   and: 'and or also what/how-about same-for plus',
+  between: 'between',
   seen: `
     see seen saw seeing spot spotted spotting find found sighted sighting sightings notice noticed
     observe observed unseen laid/set/lay-eyes`,

@@ -8,7 +8,7 @@ export const fillers: string = `
 
   i im ive id me my mine myself we us our ours you your u they them their theirs he him his itself
   ones each every both either some something anything somewhere someone such whole entire across
-  among amongst between within during through throughout around near regarding according based per
+  among amongst within during through throughout around near regarding according based per
   via up off out back along down away again already yet so-far thus-far to-date up-to-now by-now
   until-now anymore any-more ahead soon
 

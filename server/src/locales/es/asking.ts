@@ -9,6 +9,7 @@ export const asking: Phrases['asking'] = {
   any: 'alguna algunas algún todas hay',
   all: 'todo toda todos todas',
   and: 'y e o u también lo-mismo y-qué-tal qué-hay-de',
+  between: 'entre',
   seen: `
     vi visto vista vistas vio vimos vieron ver veo ve encontré encontrado observé observado
     detecté detectado localicé avistada`,
@@ -96,7 +97,7 @@ export const asking: Phrases['asking'] = {
     último última últimos últimas última-vez reciente más-reciente cuánto-hace/tiempo/lleva/llevo
     hace-cuánto cuántos-días cuántas-semanas`,
   several: 'últimos últimas días semanas meses años',
-  howMany: 'cuántas cuántos número-de',
+  howMany: 'cuántas cuántos número-de cuántas-bajas',
   howMuch: 'cuánto cuánta cantidad litros litro',
   howOften: 'cuántas-veces veces frecuencia cada-cuánto cuántos-conteos/recuentos',
   total: 'total totales suma acumulado acumulada en-conjunto',

@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const fillers: Phrases['fillers'] = `
-  el la los las lo le les de del a al en con por para entre durante contra según hacia como-de si
+  el la los las lo le les de del a al en con por para durante contra según hacia como-de si
   sí pues pero entonces así porque aunque ese esa eso esos esas esto aquí acá unos unas cada algo
   ambas mismo cosa cosas
 

@@ -9,6 +9,7 @@ export const asking: Phrases['asking'] = {
   any: 'toutes des',
   all: 'tout toute tous toutes partout ensemble',
   and: 'et ainsi-que pareil idem qu-en-est-il',
+  between: 'entre',
   seen: `
     vu vue vues vus voir aperçu aperçue observé observée observés trouvé trouvée repérée constaté
     remarqué`,
@@ -78,7 +79,7 @@ export const asking: Phrases['asking'] = {
   atLeast: 'au-moins ou/et-plus',
   atMost: 'au-plus ou-moins',
   limit: 'seuil seuils limite limites objectif trop',
-  when: 'quand date dates remonte quel-jour quelle-année combien-de-temps/jours/semaines',
+  when: 'quand quand-remonte/remontent date dates quel-jour quelle-année combien-de-temps/jours/semaines',
   last: `
     dernier dernière derniers dernières dernière-fois récent récente le/la-plus-récent/récente
     combien-de-temps/jours/semaines`,

@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const fillers: Phrases['fillers'] = `
-  le la les l de du d à au aux en dans sur pour par avec chez entre parmi vers contre pendant
+  le la les l de du d à au aux en dans sur pour par avec chez parmi vers contre pendant
   durant lors selon concernant dont qui quoi y t c ça cela ceci ci là ici si donc alors mais car
   comme puisque au-cours est-ce c-est ce-que/qu/qui y-a-t-il
 

@@ -44,6 +44,7 @@ export const WORK: Topic[] = [
     allows: [...TREATING, ...WANTING, 'future', 'running'],
     unless: ['past', 'done', 'last'],
   },
+  { measure: 'treatment', needs: [PRODUCTS, 'running', 'past', 'dated'], allows: TREATING },
   { measure: 'underTreatment', needs: [PRODUCTS, 'running'], allows: TREATING },
   {
     measure: 'underTreatment',
