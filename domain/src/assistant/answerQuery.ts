@@ -58,6 +58,8 @@ export function answerQuery(facts: Facts, query: Query): Answer {
   const { answered, result, lines, remarks = [], isOnePiece } = find(facts, query)
   const shown = lines.slice(0, isOnePiece ? MAX_LINES_OF_ONE_PIECE : MAX_LINES)
   const more = lines.length - shown.length
+  const { source } = measureOf(query.measure)
+  const what = t(`source.${source}`)
   return {
     text: compact([
       titleOf(facts, answered),
@@ -70,7 +72,7 @@ export function answerQuery(facts: Facts, query: Query): Answer {
       shown.flatMap(({ citations }) => citations.slice(0, MAX_COUNT)),
       ({ recordId }) => recordId,
     ),
-    basis: basisOf(facts, t(`source.${measureOf(query.measure).source}`)),
+    basis: source === 'forecast' ? t('basis.ahead', { what }) : basisOf(facts, what),
     reading: { query, offers: [], next: more > 0 && !isOnePiece ? 'showAll' : null },
   }
 }

@@ -104,3 +104,9 @@ it('marks a dead colony’s note', () => {
     '• Rose (Dead): 1 Mar 2027 · Strong and healthy',
   )
 })
+
+it('does not say that a forecast rests on records', () => {
+  expect(ask(summary, { measure: 'forecast', operation: 'list' }).basis).toBe(
+    'Looked up: the forecast from Open-Meteo.com.',
+  )
+})

@@ -49,6 +49,7 @@ export const assistant: Phrases['assistant'] = {
   },
   basis: {
     lookedUp: 'Nachgeschlagen: %{what} · %{where} · Einträge seit dem %{date}.',
+    ahead: 'Nachgeschlagen: %{what}.',
     everywhere: 'alle Völker',
     leftOut: {
       one: '%{count} Eintrag hatte keinen Platz und wurde ausgelassen. Nenne ein Volk oder einen Bienenstand, um weiter zurückzuschauen.',

@@ -44,6 +44,7 @@ export const assistant = {
   },
   basis: {
     lookedUp: 'Looked up: %{what} · %{where} · records since %{date}.',
+    ahead: 'Looked up: %{what}.',
     everywhere: 'all hives',
     leftOut: {
       one: '%{count} record did not fit and was left out. Name a hive or an apiary to look further back.',

@@ -45,6 +45,7 @@ export const assistant: Phrases['assistant'] = {
   },
   basis: {
     lookedUp: 'Consultado: %{what} · %{where} · registros desde el %{date}.',
+    ahead: 'Consultado: %{what}.',
     everywhere: 'todas las colmenas',
     leftOut: {
       one: '%{count} registro no cabía y quedó fuera. Nombra una colmena o un colmenar para mirar más atrás.',

@@ -46,6 +46,7 @@ export const assistant: Phrases['assistant'] = {
   },
   basis: {
     lookedUp: 'Consulté : %{what} · %{where} · fiches depuis le %{date}.',
+    ahead: 'Consulté : %{what}.',
     everywhere: 'toutes les ruches',
     leftOut: {
       one: '%{count} fiche a été écartée, faute de place. Nommez une ruche ou un rucher pour remonter plus loin.',
