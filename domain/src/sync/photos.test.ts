@@ -3,7 +3,7 @@ import { at } from '@broodbook/dev/testing/changes'
 import { creation } from '@broodbook/dev/testing/records'
 import { range } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
-import { changedFields, merge, replay, understood } from '.'
+import { changedFields, merge, mergeEdit, replay, understood } from '.'
 import { boardPhotosOf, photoFieldsOf } from '../varroa'
 
 function photo(mites: number, key: string = randomUUID()) {
@@ -57,6 +57,16 @@ describe.each(['first', 'last'])('a count, when the earlier of two edits arrives
 
     expect(understood({ type: 'varroaCount', fields }).fields.morePhotoKeys).toHaveLength(19)
   })
+})
+
+it.each([
+  [22, 42],
+  [50, 50],
+])('takes another phone’s %d marks for the 42 mites that were counted by eye', (marks, total) => {
+  const typed = { fields: { finalCount: 42, marksInTotal: 0 }, updatedAt: at('10:00') }
+  const marked = editTo([photo(marks, first.key)], '09:00')
+
+  expect(mergeEdit('varroaCount', merge(count, marked), typed).fields.finalCount).toBe(total)
 })
 
 it('lets release 1.0 remove a count’s photo without naming it', () => {

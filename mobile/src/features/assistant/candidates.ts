@@ -68,9 +68,11 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     weighing: sql`
       select id, hive_id, 'weighing' as series, at, false as is_current
       from ${weighings} where ${ofHives} and ${isRecent}`,
+    // The plan of a split's other half also answers this half's queen cells.
     queenPlan: sql`
       select id, hive_id, 'queenPlan' as series, at, false as is_current
-      from ${queenPlans} where ${ofHives} and ${isRecent}`,
+      from ${queenPlans} where ${isRecent} and (${ofHives} or act_id in (
+        select act_id from ${events} where ${ofHives} and kind = 'colonyChange' and change = 'split'))`,
     queen: sql`
       select id, hive_id, 'queen' as series, coalesce(ended_on, ${today}) as at,
         ended_on is null as is_current
