@@ -18,7 +18,7 @@ export function hasWorkedBy(course: Treatment & { pass?: number | null }, day: s
   return wasLeftIn ? lastDayOf(course) <= day : lastDayOf(course) < day
 }
 
-function isTreatedSince({ at }: Pick<MiteLevel, 'at'>, courses: Treatment[]): boolean {
+export function isTreatedSince({ at }: Pick<MiteLevel, 'at'>, courses: Treatment[]): boolean {
   return courses.some((course) => !hasWorkedBy(course, dayOf(at)))
 }
 
