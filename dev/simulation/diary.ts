@@ -80,7 +80,9 @@ export function noteDeed(diary: Diary, name: DeedName, before: View, after: View
   const undone = removed.map(({ id }) => id)
   for (const old of removed) {
     diary.removed.add(old.id)
-    for (const content of contentsOf(old)) diary.givenUp.add(content)
+    // The keeper's own failed edits of it were on the sync screen, and go with it.
+    const shown = [old, ...before.failures.filter(({ id }) => id === old.id)]
+    for (const content of shown.flatMap(contentsOf)) diary.givenUp.add(content)
   }
   for (const record of after.records.values()) {
     const old = before.records.get(record.id)
