@@ -51,3 +51,16 @@ it('gives a hive whose delete is refused the date that its act got meanwhile', a
     queen: [{ startedOn: '2026-05-10' }],
   })
 })
+
+it('keeps a hive’s new name when the undo of its queen’s arrival is refused', async () => {
+  const { home, yard, ref, made, syncBoth } = await afterSplit()
+  const hiveId = made.hive[0].id
+  await home.add('queenObservation', { queenId: made.queen[0].id })
+  await yard.add('inspection', { hiveId })
+  await yard.write((writer) => writer.update('hive', hiveId, { name: 'Linden' }))
+  await yard.write((writer) => undoAct(writer, ref))
+
+  await syncBoth()
+
+  expect(await home.find('hive', hiveId)).toMatchObject({ name: 'Linden', status: 'active' })
+})

@@ -1,7 +1,8 @@
 import { afterAll, expect, it } from 'vitest'
 import { backUp } from '../simulation/backup'
 import { startServer } from '../testing/server'
-import { twoPhones, type Phone } from './phones'
+import { answering } from './adapters'
+import { phoneOf, twoPhones, type Phone } from './phones'
 
 const server = await startServer()
 afterAll(() => server.stop())
@@ -121,4 +122,21 @@ it('lists a move that the backup lacks, into a hive that has been deleted since'
   await syncBoth()
 
   expect(await yard.failures()).toMatchObject([{ id, refusal: { code: 'missing_parent' } }])
+})
+
+it('keeps a refused text in its listed record, when the copy that follows it fails too', async () => {
+  const { keeper, yard, home, id, type, remove, restore, syncBoth } = await backUpHarvest()
+  const spare = await phoneOf(server, keeper)
+  await spare.sync()
+  await type(yard, 'Heather')
+  await yard.sync({ adapter: answering(413) })
+  await home.write((writer) => writer.update('event', id, { honeyKg: 20 }))
+  await syncBoth()
+  await restore()
+  await remove(spare)
+  await spare.sync()
+
+  await syncBoth()
+
+  expect(await yard.failures()).toMatchObject([{ fields: { note: 'Heather', honeyKg: 20 } }])
 })

@@ -42,9 +42,11 @@ function kindOf(entry: OutboxEntry): Failure['kind'] {
 
 function wholeRecord(entries: OutboxEntry[]): AnyFields {
   const lastKnown = entries.flatMap(({ before }) => (before ? [before] : [])).slice(-1)
+  // A copy for a restored server is queued after a failed edit, but holds what came before it.
+  const copiesFirst = sortBy(entries, [({ resent }) => !resent])
   // With one stamp for all, each is laid over the one before.
   const updatedAt = new Date().toISOString()
-  return [...lastKnown, ...entries.map(({ fields }) => fields)]
+  return [...lastKnown, ...copiesFirst.map(({ fields }) => fields)]
     .map((fields): Version => ({ fields, updatedAt }))
     .reduce(merge).fields
 }

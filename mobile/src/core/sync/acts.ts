@@ -110,19 +110,21 @@ async function finishUndo(writer: Writer, actId: string): Promise<void> {
   await applyEdits(writer, planUndo(effects, await readSetting(writer.db, effects)).edits)
 }
 
-/** Whether an edit put back something that the act, or its deleted entry, had changed. */
+/** Whether an edit put back something that the act, or one of its deleted entries, had changed. */
 function undid(
   { type, id, before, fields }: OutboxEntry,
   actId: string,
-  deleted: AnyFields,
+  entries: AnyFields[],
 ): boolean {
   const { changesByActs = [] } = descriptionOf(type)
   return (
     changesByActs.some(
       ({ field }) => before?.[field] === actId && field in fields && fields[field] !== actId,
     ) ||
-    (id === deleted.hiveId &&
-      Object.entries(formerValues(deleted)).some(([name, value]) => fields[name] === value))
+    entries
+      .filter(({ hiveId }) => hiveId === id)
+      .flatMap((entry) => Object.entries(formerValues(entry)))
+      .some(([name, value]) => name in fields && fields[name] === value)
   )
 }
 
@@ -139,7 +141,10 @@ async function takeUndoBack(
   if (!standing) return
 
   const date = { from: dateOf(deletion.type, deleted), to: dateOf(deletion.type, standing.fields) }
-  for (const edit of earlier.filter((one) => undid(one, actId, deleted))) {
+  const entries = [...earlier.filter(isDeletion), deletion]
+    .map(({ before }) => before ?? {})
+    .filter((entry) => entry.actId === actId && entry.hiveId === deleted.hiveId)
+  for (const edit of earlier.filter((one) => undid(one, actId, entries))) {
     const { photoKeys, removedPhotoKeys, ...written } = edit.fields
     const names = Object.keys(written)
     const current = await readVersion(db, edit)
