@@ -24,6 +24,13 @@ it('makes a missing apiary and hive once, dated from the first record', async ()
   })
 })
 
+it.each([
+  ['a row', 'Hive,Date\nH1,2025-09-20'],
+  ['a list', 'Hive,Hive type,Origin\nH1,Dadant,\nH2,Dadant,Nucleus'],
+])('tells which hive of %s gets an origin that the file does not give', async (_kind, file) => {
+  expect((await read(file)).plan.withoutOrigin).toMatchObject([{ name: 'H1', origin: 'nucleus' }])
+})
+
 it('does not guess between two hives of one name', async () => {
   await addH1In('North Field')
   await addH1In('Garden')

@@ -179,6 +179,18 @@ describe('its end', () => {
 
     expect(await colony.reasonsOn('06-14')).toEqual(expected)
   })
+
+  it.each([
+    [[], []],
+    [['06-01'], []],
+    [['06-01', '06-05'], ['noEggs']],
+  ])('by a bought queen, with no eggs before her nor on %j, gives %j', async (since, expected) => {
+    const colony = await splitColony('openCells', { reminders: false })
+    await colony.add('queen', { origin: 'purchased', startedOn: '2027-05-25' })
+    for (const day of ['05-16', '05-25', ...since]) await colony.inspect(day, { eggsSeen: false })
+
+    expect(await colony.reasonsOn('06-05')).toEqual(expected)
+  })
 })
 
 describe('a queenless hive', () => {

@@ -16,6 +16,18 @@ it('counts the inspections of colonies that have died since', () => {
   )
 })
 
+it('counts the mite counts made before a hive got new bees, and gives none as theirs', () => {
+  const { summary, add, h1 } = aSummary()
+  add('varroaCount', { hiveId: h1, at: noon('03-01'), finalCount: 14, days: 7 })
+  add('miteWash', { hiveId: h1, at: noon('04-01'), mites: 9 })
+  add('event', { hiveId: h1, at: noon('05-01'), kind, change: 'restocked', origin: 'swarm' })
+
+  expect(ask(summary, { measure: 'miteCount', operation: 'howMany' }).text).toContain(
+    'In all: 2 times',
+  )
+  expect(ask(summary, { measure: 'mites', operation: 'latest' }).citations).toEqual([])
+})
+
 it('does not name a dead colony for giving no honey', () => {
   const { summary, add, apiaryId, h1 } = aSummary()
   add('hive', { apiaryId, name: 'Rose', status: 'dead' })

@@ -35,8 +35,10 @@ export interface Colony extends Hive {
   observations: QueenObservation[]
   /** Like `counts`, only those of its present colony. */
   inspections: Inspection[]
-  /** Those of the colonies that the hive held before. */
+  /** These three are of the colonies that the hive held before. */
   earlierInspections: Inspection[]
+  earlierCounts: VarroaCount[]
+  earlierWashes: MiteWash[]
   events: HiveEvent[]
   counts: VarroaCount[]
   washes: MiteWash[]
@@ -106,6 +108,8 @@ export function coloniesOf(
     const restockedAt = eventsOf[hive.id]?.find(isRestock)?.at ?? ''
     const isPresent = ({ at }: { at: string }): boolean => at >= restockedAt
     const [inspections, earlierInspections] = partition(inspectionsOf[hive.id] ?? [], isPresent)
+    const [counts, earlierCounts] = partition(countsOf[hive.id] ?? [], isPresent)
+    const [washes, earlierWashes] = partition(washesOf[hive.id] ?? [], isPresent)
     const plan = plansOf[hive.id]?.find(isPresent)
     return {
       ...hive,
@@ -117,9 +121,11 @@ export function coloniesOf(
       observations: queens.flatMap(({ id }) => observationsOf[id] ?? []),
       inspections,
       earlierInspections,
+      earlierCounts,
+      earlierWashes,
       events: eventsOf[hive.id] ?? [],
-      counts: countsOf[hive.id]?.filter(isPresent) ?? [],
-      washes: washesOf[hive.id]?.filter(isPresent) ?? [],
+      counts,
+      washes,
       plannedPasses: plannedPasses.filter(
         ({ hiveId, apiaryId }) =>
           isLiving(hive.status) && (hiveId === hive.id || apiaryId === hive.apiaryId),

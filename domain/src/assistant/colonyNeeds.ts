@@ -28,7 +28,7 @@ export function needsIn(hive: Colony, today: string, timeZone?: string): Needs {
     chargedCellsAt: hasCells ? check.at : null,
     foulbrood: [...inspections, ...hive.earlierInspections].filter(isOpenSuspicion).at(-1) ?? null,
     lowStores: lowStores(inspections, feeds, timeZone),
-    noEggs: noEggsTwice(inspections),
+    noEggs: noEggsTwice(hive, timeZone),
     raising: isRaising ? standingOf(plan, { today, lastInspectionAt, timeZone }) : null,
   }
 }

@@ -6,7 +6,15 @@ import { describeHoney, describeTake } from '../honey/wording'
 import type { Visit } from '../inspections'
 import { dotted, formatsFor, terms, type FormatOptions } from '../language'
 import { miteWording, type MiteLevel } from '../mites'
-import type { BoxChange, Hive, HiveEvent, HoneyTake, Queen } from '../records'
+import type {
+  BoxChange,
+  Hive,
+  HiveEvent,
+  HiveWeighing,
+  HoneyTake,
+  Queen,
+  QueenPlan,
+} from '../records'
 import type { Season } from '../season'
 
 /** One hive's records of one season. */
@@ -20,6 +28,8 @@ export interface SeasonCard {
   takes: HoneyTake[]
   portions: Portion[]
   counts: MiteLevel[]
+  weighings: HiveWeighing[]
+  plans: QueenPlan[]
 }
 
 /** What stands on a card between its visits. */
@@ -29,7 +39,7 @@ export interface Line {
 }
 
 export function linesOf(
-  { events, boxChanges, takes, portions, counts }: SeasonCard,
+  { events, boxChanges, takes, portions, counts, weighings, plans }: SeasonCard,
   options: FormatOptions,
 ): Line[] {
   const say = miteWording(options.locale)
@@ -70,6 +80,14 @@ export function linesOf(
     ...counts.map((level) => ({
       at: level.at,
       text: dotted(term(`record.${level.type}`), say.amount(level), say.remark(level)),
+    })),
+    ...weighings.map(({ at, weightKg, note }) => ({
+      at,
+      text: dotted(term('record.weighing'), format.typedWeight(weightKg), note),
+    })),
+    ...plans.map(({ at, leftWith }) => ({
+      at,
+      text: dotted(term('record.queenPlan'), term(`leftWith.${leftWith}`)),
     })),
   ]
 }

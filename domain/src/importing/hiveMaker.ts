@@ -61,6 +61,7 @@ export function hiveMaker(
     })
     made.set(keyOf(incoming), hive)
     if (!fields?.establishedOn) undated.add(hive)
+    if (!fields?.origin) plan.withoutOrigin.push(hive)
     return hive
   }
 

@@ -9,7 +9,7 @@ import {
   type Query,
   type Reading,
 } from '@broodbook/domain/assistant'
-import { uniqBy } from 'es-toolkit'
+import { differenceBy } from 'es-toolkit'
 import type { Asked } from './asked'
 
 const OFFERS = 4
@@ -37,7 +37,8 @@ export function declineWithOffers(
     query: suggestedQuery(name, today),
     label: t(`ask.${name}`),
   }))
-  const offers = uniqBy([...near, ...usual], ({ query }) => query.measure).slice(0, OFFERS)
+  const others = differenceBy(usual, near, ({ query }) => query.measure)
+  const offers = [...near, ...others].slice(0, OFFERS)
   const lines = offers.map(({ label }) => BULLET + label)
   return decline(facts, [t(`decline.${reason}`), ...lines].join('\n'), { offers })
 }

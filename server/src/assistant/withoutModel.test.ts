@@ -162,6 +162,17 @@ it('offers the nearest readings of a question that asks two things', async () =>
   ])
 })
 
+it('asks whether “And treated?” keeps the “not” of the question before', async () => {
+  const previous = { measure: 'feeding', operation: 'without' }
+
+  const { data } = await post('And treated?', { chat: { previous } })
+
+  expect(data.reading?.offers.slice(0, 2)).toMatchObject([
+    { query: { measure: 'treatment', operation: 'without' } },
+    { query: { measure: 'treatment', operation: 'with' } },
+  ])
+})
+
 it('hands a question about the weather back to the phone, which knows where the hives are', async () => {
   const { data } = await post('Will it rain?', { chat: {} })
 

@@ -11,6 +11,7 @@ import type { Colony } from '../colonies'
 import { mitesIn } from '../colonyMites'
 import type { Facts } from '../facts'
 import { cite } from '../finding'
+import { isTally } from '../isTally'
 import type { Entry, HiveMeasure } from '../measure'
 
 /** A small drop under treatment does not show that a colony is within the limit. */
@@ -69,5 +70,10 @@ export const miteCount: HiveMeasure = {
   source: 'counts',
   hasKinds: true,
   usualDays: () => DAYS_A_COUNT_HOLDS,
-  entries: countsOf,
+  entries(hive, facts, asked) {
+    const present = countsOf(hive, facts)
+    if (!isTally(miteCount, asked)) return present
+    const earlier = { ...hive, counts: hive.earlierCounts, washes: hive.earlierWashes }
+    return [...present, ...countsOf(earlier, facts)]
+  },
 }

@@ -9,7 +9,15 @@ import {
 } from '@broodbook/domain/needs'
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
-import { events, hives, inspections, suspectsFoulbrood, weighings, type Db } from '@/core/journal'
+import {
+  events,
+  hives,
+  inspections,
+  queens,
+  suspectsFoulbrood,
+  weighings,
+  type Db,
+} from '@/core/journal'
 import { allAsJson } from './asJson'
 import { restockedAt } from './lives'
 import { newestInspection } from './newestInspection'
@@ -51,6 +59,11 @@ export async function readLowStores(db: Db, which?: SQL): Promise<Map<string, Lo
   return new Map(found?.rows.map((count) => [count.hiveId, lowStores([count], count.feeds)]))
 }
 
+const gotQueenSince = sql`exists (select 1 from ${queens} as came
+  where came.hive_id = hives.id and came.started_on >= date(earlier.at, 'localtime') and (
+    came.origin = 'purchased' or exists (select 1 from ${events} as joining
+      where joining.act_id = came.act_id and joining.change in ('split', 'merge'))))`
+
 /** `noEggsTwice`, as a query. */
 export async function readNoEggs(db: Db, which?: SQL): Promise<Map<string, NoEggs>> {
   const isCheck = sql`eggs_seen is not null`
@@ -63,7 +76,7 @@ export async function readNoEggs(db: Db, which?: SQL): Promise<Map<string, NoEgg
       and(
         sql`last.rowid = ${newestInspection(isCheck)} and not last.eggs_seen`,
         sql`earlier.rowid = ${newestInspection(sql`${isCheck} and id <> last.id`)}`,
-        sql`not earlier.eggs_seen`,
+        sql`not earlier.eggs_seen and not ${gotQueenSince}`,
         which,
       ),
     )

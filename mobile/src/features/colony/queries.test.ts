@@ -76,6 +76,15 @@ describe('the printed card', () => {
     expect(html.match(/bygone|earliest|second|third/g)).toEqual(['earliest', 'second', 'third'])
   })
 
+  it('has the season’s weighings and queen plans', async () => {
+    const html = await print([
+      ['weighing', { at: may(1), weightKg: 31.5 }],
+      ['queenPlan', { at: may(2), leftWith: 'virgin' }],
+    ])
+
+    expect(html).toMatch(/Weighing\s·\s31\.5\skg.*Raising a queen\s·\s[^<]*virgin/is)
+  })
+
   it('keeps what the keeper typed as text', async () => {
     const html = await print([
       ['inspection', { at: may(1), note: '<img>' }],

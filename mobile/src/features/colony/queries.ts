@@ -22,9 +22,11 @@ import {
   honeyTakes,
   inspections,
   miteWashes,
+  queenPlans,
   queens,
   RecordGone,
   varroaCounts,
+  weighings,
   type Db,
 } from '@/core/journal'
 
@@ -132,6 +134,14 @@ export async function readSeasonCard(
       .where(inSeason(honeyTakes, hiveId, season)),
     portions: await readPortions(db, { hiveIds: [hiveId], days: season }),
     counts: await readLevels(db, hiveId, season, miteLimits),
+    weighings: await db
+      .select()
+      .from(weighings)
+      .where(inSeason(weighings, hiveId, season)),
+    plans: await db
+      .select()
+      .from(queenPlans)
+      .where(inSeason(queenPlans, hiveId, season)),
   }
 }
 

@@ -1,4 +1,4 @@
-import { hasPeriod, isEverywhere, type Query } from '@broodbook/domain/assistant'
+import { hasPeriod, isEverywhere, measureOf, type Query } from '@broodbook/domain/assistant'
 import type { Asked } from '../asked'
 import { means, says, type Cue, type Token } from './cues'
 import { fillQuery } from './fillQuery'
@@ -56,4 +56,20 @@ export function carriedOn(said: Said, { chat, scope, facts }: Asked): Query | nu
   if (!changed) return null
   const { from, to } = hasPeriod(changed) ? changed : previous
   return { ...previous, ...changed, kind: changed.kind ?? previous.kind, from, to }
+}
+
+/** After "which were not fed?", "and treated?" can keep the "not" or drop it. Else this is empty. */
+export function bothWays(query: Query, { tokens }: Said, { chat }: Asked): Query[] {
+  const previous = chat?.previous
+  if (previous?.operation !== 'without' || query.operation === 'without') return []
+  const [first, ...rest] = tokens
+  const isBareSubject = rest.length > 0 && rest.every(({ cues }) => cues.some(mustBeAccountedFor))
+  const { shape } = measureOf(query.measure)
+  if (!means(first, 'and') || !isBareSubject || (shape !== 'deed' && shape !== 'finding')) return []
+
+  const { from, to } = hasPeriod(query) ? query : previous
+  return [
+    { ...query, operation: 'without', from, to },
+    { ...query, operation: 'with', from, to },
+  ]
 }

@@ -10,13 +10,14 @@ import {
 } from '@broodbook/domain/assistant'
 import { compact, uniqBy } from 'es-toolkit'
 import type { Asked, Understanding } from '../asked'
-import { carriedOn, hivesMeant, type Hives } from './chat'
+import { bothWays, carriedOn, hivesMeant, type Hives } from './chat'
 import { isUnknown, means, says } from './cues'
 import { fillQuery } from './fillQuery'
 import { noteSearch } from './noteSearch'
 import { saidIn, type Said } from './said'
 import { sentenceOf, withSignsSpelt, type Sentence } from './tokens'
 import { mustBeAccountedFor, topicOf, topicsNear } from './topics'
+import { asksForOtherKinds, asksWhichHaveEnded } from './treating'
 
 const NOTHING_SAID: Said = { tokens: [], cues: [], mentions: [], numbers: [] }
 
@@ -55,7 +56,13 @@ function byTopic(said: Said, hives: Hives, asked: Asked): Query | null {
     )
   }
   const query = fillQuery(topic, said, asked.facts)
-  return query && !asksTwoThings(said) && !ranksOneHive(query, said, hives) ? query : null
+  if (!query) return null
+  const asksMore =
+    asksTwoThings(said) ||
+    ranksOneHive(query, said, hives) ||
+    asksForOtherKinds(query, said) ||
+    asksWhichHaveEnded(query, said)
+  return asksMore ? null : query
 }
 
 function nearest(said: Said, hives: Hives, { facts }: Asked): Query[] {
@@ -93,6 +100,8 @@ export function readQuestion(asked: Asked): Understanding {
   else if (search && isMeant(search)) query = search
   else if (!tokens.some(isUnknown)) query = complete(byTopic(said, hives, asked))
 
+  const ways = query ? compact(bothWays(query, said, asked).map(complete)) : []
+  if (ways.length > 0) return { reason: 'unclear', nearest: ways }
   if (query) return { query, lacksHive: says(tokens, 'thisHive') && hives.hiveIds.length === 0 }
   const reason = wantsAdvice || says(tokens, 'should') ? 'advice' : 'unclear'
   return { reason, nearest: nearest(said, hives, asked) }

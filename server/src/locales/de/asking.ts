@@ -55,6 +55,7 @@ export const asking: Phrases['asking'] = {
   done: `
     gemacht getan erledigt erledigte erledigten abgehakt abgeschlossen geschafft fertig
     durchgeführt gebildet`,
+  finished: 'abgeschlossen fertig',
   putOn: 'aufgesetzt aufsetzen draufgesetzt eingehängt erweitert',
   takeOff: `
     entnommen entnehmen abnehmen runter raus herausnehmen rausnehmen entfernt entfernen genommen
@@ -77,6 +78,7 @@ export const asking: Phrases['asking'] = {
   not: `
     nicht kein keine keinen keinem keiner keines keins nie niemals ohne nichts null fehlt fehlen
     unbehandelt unbehandelte ungefüttert brutfrei brutfreie brutlos nicht/keine-mehr`,
+  without: 'ohne',
   ever: 'jemals nie niemals schon-mal/einmal',
   recently: 'kürzlich neulich letztens in-letzter-Zeit',
   more: `

@@ -44,7 +44,10 @@ export const asking = {
   only: 'only exactly',
   one: 'one a an single',
   do: 'i/we-do be-doing',
-  done: 'done completed complete finished ticked accomplished made make carried-out get/got-done',
+  done: `
+    done done-with completed complete finished ticked accomplished made make carried-out
+    get/got-done`,
+  finished: 'finished completed complete done-with',
   putOn: 'put add added adding placed',
   takeOff: `
     take took taken taking pull pulled pulling remove removed removing removal
@@ -65,6 +68,7 @@ export const asking = {
     not no t never none without nothing zero havent hasnt didnt dont doesnt isnt arent wasnt
     werent cant cannot lack lacks lacking missing untreated unfed unchecked uninspected unseen
     uncounted unweighed unharvested unflagged broodless free-of/from out-of`,
+  without: 'without',
   ever: 'ever never',
   recently: 'recently lately of-late',
   more: `

@@ -50,6 +50,7 @@ export const asking: Phrases['asking'] = {
   done: `
     hice hecho hecha hechas hechos hizo hicimos realicé realizado realizadas completé completado
     completadas terminé terminado terminadas`,
+  finished: 'completé completado completadas terminé terminado terminadas',
   putOn: 'puse puesto poner añadí añadido coloqué colocado',
   takeOff: `
     saqué sacado sacar sacamos quité quitado quitar retiré retirado retirar recogí recogido
@@ -66,6 +67,7 @@ export const asking: Phrases['asking'] = {
     abejas-muertas cría-de-zángano/zánganos avispas pillaje polen propóleo larvas precio cuesta
     tarros cera excepto salvo alimentador alimentadores extractor excluidor`,
   not: 'no nunca jamás ningún ninguna ninguno sin nada ni cero',
+  without: 'sin',
   ever: 'nunca jamás alguna-vez',
   recently: 'recientemente últimamente hace-poco',
   more: `

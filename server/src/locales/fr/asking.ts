@@ -43,6 +43,7 @@ export const asking: Phrases['asking'] = {
   done: `
     fait faite faites faits effectué effectuée effectuées effectués réalisé réalisée réalisées
     réalisés terminée terminées accompli accomplies fini`,
+  finished: 'terminée terminées fini',
   putOn: 'posé posée posées poser mis mise mises ajouté ajoutée',
   takeOff: 'retiré retirée retirer enlevé enlever sorti tiré prélevé prélever prendre',
   left: 'reste restent',
@@ -56,6 +57,7 @@ export const asking: Phrases['asking'] = {
     abeilles-mortes couvain-de-mâles/mâle guêpes pillage pollen propolis larves prix coûte pots
     cire sauf hormis excepté nourrisseur nourrisseurs extracteur grille`,
   not: 'ne n pas non jamais aucun aucune sans rien zéro qui-n',
+  without: 'sans',
   ever: 'jamais',
   recently: 'récemment dernièrement ces-derniers-temps',
   more: `

@@ -40,7 +40,8 @@ export const WORK: Topic[] = [
   },
   {
     measure: 'underTreatment',
-    needs: [PRODUCTS, ['end', 'takeOff']],
+    // "Finished" also means done, so it gets this reading only as a button.
+    needs: [PRODUCTS, ['end', 'takeOff', 'finished']],
     allows: [...TREATING, ...WANTING, 'future', 'running'],
     unless: ['past', 'done', 'last'],
   },
