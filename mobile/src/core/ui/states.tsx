@@ -8,6 +8,7 @@ import { goBack } from '@/core/navigation'
 import { space, useColors } from '@/core/theme'
 import { EmptyPrompt } from './partial'
 import { Prompt } from './Prompt'
+import { ToastDock } from './ToastDock'
 
 export function Spinner(): ReactNode {
   const t = useCommonText()
@@ -29,6 +30,7 @@ export function Failed({ onRetry }: { onRetry(): void }): ReactNode {
   )
 }
 
+/** Stands in place of a deleted record's whole screen. */
 export function Gone(): ReactNode {
   const t = useCommonText()
   return (
@@ -41,6 +43,7 @@ export function Gone(): ReactNode {
         message={t('gone.message')}
         action={{ label: t('gone.back'), look: 'secondary', onPress: goBack }}
       />
+      <ToastDock />
     </>
   )
 }
