@@ -80,8 +80,8 @@ export function noteDeed(diary: Diary, name: DeedName, before: View, after: View
   const undone = removed.map(({ id }) => id)
   for (const old of removed) {
     diary.removed.add(old.id)
-    // The keeper's own failed edits of it were on the sync screen, and go with it.
-    const shown = [old, ...before.failures.filter(({ id }) => id === old.id)]
+    // The keeper's own edits of it go too, also those that a refusal took off its row.
+    const shown = [old, ...[...before.failures, ...before.unsent].filter(({ id }) => id === old.id)]
     for (const content of shown.flatMap(contentsOf)) diary.givenUp.add(content)
   }
   for (const record of after.records.values()) {

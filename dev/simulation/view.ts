@@ -2,10 +2,12 @@ import { parentOf, photoKeysOf } from '@broodbook/domain/records'
 import {
   getRows,
   lostTexts,
+  outbox,
   readFailures,
   type Db,
   type Failure,
   type LostText,
+  type OutboxEntry,
 } from '@/core/journal'
 import type { Copy, Held } from './copy'
 import type { Phone } from './phone'
@@ -15,6 +17,8 @@ export interface View {
   records: Copy
   failures: Failure[]
   lostTexts: LostText[]
+  /** What the keeper has saved here, and the server has not taken. */
+  unsent: OutboxEntry[]
 }
 
 export const TEXT_PREFIX = 'text '
@@ -54,5 +58,6 @@ export async function readView(phone: Phone, db: Db): Promise<View> {
     records: new Map([...copy].filter(([, record]) => isShown(record, copy))),
     failures: await readFailures(db),
     lostTexts: await getRows(db, lostTexts),
+    unsent: await getRows(db, outbox, 'where resent is null'),
   }
 }
