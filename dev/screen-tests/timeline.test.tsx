@@ -29,15 +29,9 @@ describe('the timeline', () => {
     await launch(phone, `/hive/${hiveId}`)
 
     await expectShown('42 mites in 7 days')
-    expect(
-      textsInList(/^(Inspection|6.0 a day.*|During a treatment|April 2025|Treatment)$/),
-    ).toEqual([
-      'Inspection',
-      '6.0 a day · moderate',
-      'During a treatment',
-      'April 2025',
-      'Treatment',
-    ])
+    expect(textsInList(/^(Inspection|6.0 a day.*|During treatment|April 2025|Treatment)$/)).toEqual(
+      ['Inspection', '6.0 a day · moderate', 'During treatment', 'April 2025', 'Treatment'],
+    )
   })
 
   async function launchWithTwoPages() {
