@@ -1,6 +1,6 @@
+import type { AnyFields } from '@broodbook/domain/records'
+import { likelyMeaningOf } from '@broodbook/domain/spreadsheet'
 import { sum } from 'es-toolkit/math/sum'
-import type { AnyFields } from '../../records'
-import { likelyMeaningOf } from '../../spreadsheet'
 import type { Offered } from '../add'
 import type { Inspection } from './format'
 

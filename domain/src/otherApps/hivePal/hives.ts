@@ -1,6 +1,6 @@
+import { isLiving } from '@broodbook/domain/hives'
+import type { AnyFields, Hive as OwnHive, HiveStatus } from '@broodbook/domain/records'
 import { sortBy } from 'es-toolkit/array/sortBy'
-import { isLiving } from '../../hives'
-import type { AnyFields, Hive as OwnHive, HiveStatus } from '../../records'
 import { add } from '../add'
 import { addHive, addLastChange, askStatus } from '../colonies'
 import { longName } from '../values'

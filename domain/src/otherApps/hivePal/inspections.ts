@@ -1,5 +1,5 @@
-import { dayOf } from '../../dates'
-import { formatsFor, terms } from '../../language'
+import { dayOf } from '@broodbook/domain/dates'
+import { formatsFor, terms } from '@broodbook/domain/language'
 import { add, addNote } from '../add'
 import { list } from '../gathering'
 import { addReadings } from '../readings'

@@ -1,6 +1,6 @@
+import type { Source } from '@broodbook/domain/importing'
+import { sheetPhrases } from '@broodbook/domain/spreadsheet'
 import { z } from 'zod'
-import type { Source } from '../../importing'
-import { sheetPhrases } from '../../spreadsheet'
 import { add, addNote, type Item } from '../add'
 import { addApiary } from '../colonies'
 import { list, sourceOf } from '../gathering'

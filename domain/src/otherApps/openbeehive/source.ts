@@ -1,5 +1,5 @@
-import { instantOf, type Source } from '../../importing'
-import { sheetPhrases } from '../../spreadsheet'
+import { instantOf, type Source } from '@broodbook/domain/importing'
+import { sheetPhrases } from '@broodbook/domain/spreadsheet'
 import { add, addNote } from '../add'
 import { addApiary, addQueen } from '../colonies'
 import { sourceOf } from '../gathering'

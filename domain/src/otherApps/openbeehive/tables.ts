@@ -1,9 +1,9 @@
+import { UnreadableArchive } from '@broodbook/domain/archive'
+import { storable } from '@broodbook/domain/spreadsheet'
 import { mapValues } from 'es-toolkit/object/mapValues'
 import { omit } from 'es-toolkit/object/omit'
 import Papa from 'papaparse'
 import { z } from 'zod'
-import { UnreadableArchive } from '../../archive'
-import { storable } from '../../spreadsheet'
 
 /** Its JSON export has the same tables as its CSV files, so every value is read as a cell's text. */
 function asCell(value: unknown): string {

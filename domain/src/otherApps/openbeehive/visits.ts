@@ -1,7 +1,7 @@
+import { sheetPhrases } from '@broodbook/domain/spreadsheet'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { pickBy } from 'es-toolkit/object/pickBy'
-import { sheetPhrases } from '../../spreadsheet'
 import { add, type Offered } from '../add'
 import { addReadings } from '../readings'
 import { whenOf } from '../values'

@@ -1,5 +1,5 @@
+import type { Address } from '@broodbook/domain/importing'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import type { Address } from '../../importing'
 import type { Item } from '../add'
 import type { Gathering } from '../gathering'
 import { nameOf, whenOf } from '../values'
