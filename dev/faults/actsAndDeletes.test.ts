@@ -1,10 +1,10 @@
 import { afterAll, expect, it } from 'vitest'
-import { editInAct, readAct, startAct, undoAct } from '@/core/data'
+import { editInAct, moveHives, readAct, startAct, undoAct } from '@/core/data'
 import { retryFailures } from '@/core/sync'
 import { split } from '../acts/doings'
 import { noonOf } from '../acts/yard'
 import { startServer } from '../testing/server'
-import { twoPhones } from './phones'
+import { phoneOf, twoPhones } from './phones'
 
 const server = await startServer()
 afterAll(() => server.stop())
@@ -63,4 +63,27 @@ it('keeps a hive’s new name when the undo of its queen’s arrival is refused'
   await syncBoth()
 
   expect(await home.find('hive', hiveId)).toMatchObject({ name: 'Linden', status: 'active' })
+})
+
+it('keeps a name that a third phone typed between an undo and its refusal', async () => {
+  const { keeper, home, yard, h1, syncBoth } = await twoPhones(server)
+  const third = await phoneOf(server, keeper)
+  const ref = await home.write(async (writer) => {
+    const act = startAct(writer)
+    await moveHives(act, [{ id: h1.id, name: 'Oak' }], h1.apiaryId, { at: noonOf('2026-05-14') })
+    return { actId: act.actId }
+  })
+  await syncBoth()
+  await third.sync()
+  const [entry] = (await home.read((db) => readAct(db, ref))).made.event
+  await yard.write((writer) => undoAct(writer, ref))
+  await home.write((writer) => editInAct(writer, 'event', entry, { at: noonOf('2026-05-10') }))
+  await home.sync()
+  await third.sync()
+  await third.write((writer) => writer.update('hive', h1.id, { name: 'Linden' }))
+
+  await yard.sync()
+  await third.sync()
+
+  expect(await third.find('hive', h1.id)).toMatchObject({ name: 'Linden' })
 })

@@ -140,3 +140,22 @@ it('keeps a refused text in its listed record, when the copy that follows it fai
 
   expect(await yard.failures()).toMatchObject([{ fields: { note: 'Heather', honeyKg: 20 } }])
 })
+
+it.each(['earlier', 'later'])(
+  'keeps two notes with a restore after each, the %s sent back first',
+  async (first) => {
+    const { yard, home, id, type, restore, syncBoth } = await backUpHarvest()
+    const [earlier, later] = first === 'earlier' ? [home, yard] : [yard, home]
+    await type(earlier, 'Heather')
+    await earlier.sync()
+    await restore()
+    await type(later, 'Clover')
+    await later.sync()
+    await restore()
+
+    await syncBoth()
+
+    expect(await home.find('event', id)).toMatchObject({ note: 'Clover' })
+    expect(await yard.lostTexts()).toMatchObject([{ text: 'Heather' }])
+  },
+)

@@ -36,13 +36,13 @@ export function wonByEarlierWrite(ending: Ending): string[] {
 /** A value that was entered once, and then typed over, can only be back because sync sent it. */
 export function undoneEdits(ending: Ending): string[] {
   const { typed, replaced } = ending.diary
-  // A refused undo is listed, and its act stands whole until the keeper decides.
-  const typedOver = replaced
-    .filter(({ undone }) => !undone.some((id) => everFailed(ending, id)))
+  // A refused undo is listed, and what it had replaced is entered a second time.
+  const putBack = replaced.filter(({ undone }) => undone.some((id) => everFailed(ending, id)))
+  const entered = [...typed, ...putBack.map(({ undone, ...old }) => old)]
+  return replaced
     .map(({ undone, ...old }) => old)
-  return typedOver
     .filter(({ field, value }) => FIGURES.includes(field) || textsIn(value).length > 0)
-    .filter((old) => stands(ending, old) && typed.filter((one) => isEqual(one, old)).length === 1)
+    .filter((old) => stands(ending, old) && entered.filter((one) => isEqual(one, old)).length === 1)
     .filter((old) => !hadFailedChange(ending, old))
     .map(({ id }) => id)
 }

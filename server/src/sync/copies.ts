@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto'
 import { recordSchemas, type RecordRef } from '@broodbook/domain/records'
-import { isDeletion, textsLostBy } from '@broodbook/domain/sync'
+import { isDeletion, textsLostBy, timeOf } from '@broodbook/domain/sync'
 import { and, eq, inArray } from 'drizzle-orm'
-import { chunk } from 'es-toolkit'
-import { positionSeen } from './cursor'
+import { chunk, groupBy } from 'es-toolkit'
+import { positionSeen, timeSeen } from './cursor'
 import type { Incoming } from './incoming'
 import { readRecords } from './reading'
 import type { Ledger } from './saving'
@@ -32,7 +32,7 @@ export async function digestsOf(ledger: Ledger, refs: RecordRef[]): Promise<Map<
 
 /**
  * Prepares the copies that a phone sends back to a restored database. The phones had settled their
- * differences before the restore, so a copy troubles its keeper only where it meets work done since.
+ * differences before the restore, so a copy troubles its keeper only where it meets newer work.
  */
 export async function reviewCopies(
   ledger: Ledger,
@@ -40,9 +40,10 @@ export async function reviewCopies(
   copies: Incoming[],
 ): Promise<Incoming[]> {
   const needless = await knowinglyDeleted(ledger, held, copies)
+  const parts = groupBy(copies, ({ id }) => id)
   const reviewed: Incoming[] = []
   for (const copy of copies.filter(({ id }) => !needless.has(id))) {
-    const isContested = await meetsNewText(ledger, held.get(keyOf(copy)), copy)
+    const isContested = await meetsNewText(ledger, held.get(keyOf(copy)), copy, parts[copy.id])
     reviewed.push(isContested ? copy : { ...copy, replaces: undefined })
   }
   return reviewed
@@ -73,15 +74,27 @@ async function knowinglyDeleted(
   return new Set(seen.map(({ id }) => id))
 }
 
+/** `parts` are all the changes that make up the copy, one for each time in its record. */
 async function meetsNewText(
   ledger: Ledger,
   current: Stored | undefined,
   copy: Incoming,
+  parts: Incoming[] = [],
 ): Promise<boolean> {
   if (!current || !copy.replaces || copy.seen === undefined) return false
-  if (textsLostBy(copy.type, current, copy, copy.replaces).length === 0) return false
+  const lost = textsLostBy(copy.type, current, copy, copy.replaces)
+  if (lost.length === 0) return false
 
   const pulledTo = await positionSeen(ledger, copy.seen)
-  const traces = await tracesOf(ledger, copy.type, [copy.id])
-  return traces.some(({ workSeq }) => workSeq > pulledTo)
+  const [trace] = await tracesOf(ledger, copy.type, [copy.id])
+  if (!trace || trace.seq <= pulledTo) return false
+  if (trace.workSeq > pulledTo) return true
+
+  // Two copies' texts that are both newer than the backup may have had another restore between them.
+  const backedUpAt = await timeSeen(ledger, copy.seen)
+  return lost.some(
+    ({ field }) =>
+      timeOf(current, field) > backedUpAt &&
+      parts.some(({ fields, updatedAt }) => field in fields && updatedAt > backedUpAt),
+  )
 }

@@ -12,6 +12,7 @@ export interface Commit {
 
 const EMPTY: Commit = { seq: 0, mark: '0' }
 const CURSOR = /^(\d{1,15})\.(\d{1,15})\.([0-9a-f]+)$/
+const TIMED_MARK = /^(.{12}).{16}$/
 
 /** A cursor holds how far a phone has pulled, and the newest commit that it has heard of. */
 export function writeCursor(position: number, head: Commit): string {
@@ -41,16 +42,28 @@ export async function readCursor(
  * the commits older than its own, which the backup holds, and none of those made since.
  */
 export async function positionSeen(ledger: Ledger, cursor: string): Promise<number> {
-  const [, position = 0, , mark = ''] = CURSOR.exec(cursor) ?? []
+  const [, position = 0] = CURSOR.exec(cursor) ?? []
+  return Math.min(Number(position), (await lastCommitSeen(ledger, cursor)).seq)
+}
+
+/** For a cursor from before a restore, the time of the backup's last change. */
+export async function timeSeen(ledger: Ledger, cursor: string): Promise<string> {
+  const { mark } = await lastCommitSeen(ledger, cursor)
+  const [, time = '0'] = TIMED_MARK.exec(mark) ?? []
+  return new Date(parseInt(time, 16)).toISOString()
+}
+
+async function lastCommitSeen(ledger: Ledger, cursor: string): Promise<Commit> {
+  const mark = CURSOR.exec(cursor)?.[3] ?? ''
   // The marks of release 1.0 hold no time. They are shorter, and older than any that does.
   const isNoNewer = sql`(length(${commits.mark}), ${commits.mark} collate "C") <= (${mark.length}, ${mark})`
   const [shared = EMPTY] = await ledger.sql.orm
-    .select({ seq: commits.seq })
+    .select({ seq: commits.seq, mark: commits.mark })
     .from(commits)
     .where(and(eq(commits.ownerId, ledger.ownerId), isNoNewer))
     .orderBy(desc(commits.seq))
     .limit(1)
-  return Math.min(Number(position), shared.seq)
+  return shared
 }
 
 export async function lastCommit(transaction: Sql, ownerId: string): Promise<Commit> {
@@ -62,7 +75,7 @@ export async function lastCommit(transaction: Sql, ownerId: string): Promise<Com
 }
 
 export async function addCommit({ sql, ownerId, seq }: Ledger): Promise<Commit> {
-  // A mark starts with its time, which `positionSeen` relies on.
+  // A mark starts with its time, which `positionSeen` and `timeSeen` rely on.
   const mark = Date.now().toString(16).padStart(12, '0') + randomBytes(8).toString('hex')
   await sql.query('insert into commits (owner_id, seq, mark) values ($1, $2, $3)', [
     ownerId,

@@ -1,3 +1,4 @@
+export { saveEdit } from './changes'
 export { getRows, putRows, type Db } from './db'
 export * from './dependants'
 export * from './drafts'

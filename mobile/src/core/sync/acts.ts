@@ -6,7 +6,14 @@ import { uniq } from 'es-toolkit/array/uniq'
 import { pick } from 'es-toolkit/object/pick'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { readAct, readSetting } from '@/core/data'
-import { isNewer, readVersion, type Db, type OutboxEntry, type Writer } from '@/core/journal'
+import {
+  isNewer,
+  readVersion,
+  saveEdit,
+  type Db,
+  type OutboxEntry,
+  type Writer,
+} from '@/core/journal'
 
 /** The act of a colony change or a queen, neither of which is ever deleted but by an undo. */
 export function actEnteredAs(
@@ -149,9 +156,11 @@ async function takeUndoBack(
     const names = Object.keys(written)
     const current = await readVersion(db, edit)
     const isAsUndone = names.every((name) => current?.fields[name] === written[name])
-    if (!edit.before || !isAsUndone || (await isNewer(db, edit.id))) continue
+    if (!current || !edit.before || !isAsUndone || (await isNewer(db, edit.id))) continue
 
-    await writer.update(edit.type, edit.id, pick(edit.before, names))
+    // Stamped just after the undo, so that whatever a keeper has typed since then wins.
+    const { type, id, before, updatedAt } = edit
+    await saveEdit(db, { ...current, type, id }, pick(before, names), updatedAt)
     const redating = planRedating(await readEffects(db, actId), date, new Date())
     await applyEdits(
       writer,
