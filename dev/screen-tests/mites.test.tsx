@@ -57,7 +57,7 @@ it('takes a yard from a count through a series to the recount and the register',
   await comeBack('07', '/tasks')
   await tap(/^Done: Oxalic acid, pass 2 of 2/)
   await tap('Record for 2 hives')
-  await expectShown('Pass recorded for 2 hives')
+  await expectShown(/^Done\s·\sToday/)
   await expectShown('Count mites again after Oxalic acid')
 
   await comeBack('21', `/apiary/${apiary.id}`)
