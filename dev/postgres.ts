@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit'
 import pg from 'pg'
 
 export const DATABASE_URL =
@@ -38,5 +39,7 @@ export async function createDatabase(name: string): Promise<void> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`)
+  const drop = `drop database if exists ${pg.escapeIdentifier(name)} with (force)`
+  // Only a superuser may end an autovacuum worker, so any other role waits for it to leave.
+  await retry(() => administer(drop), { retries: 60, delay: 1000 })
 }
