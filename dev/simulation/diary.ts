@@ -1,6 +1,6 @@
 import { parentOf } from '@broodbook/domain/records'
 import { isDeletion, type SyncReply, type SyncRequest } from '@broodbook/domain/sync'
-import { difference, differenceBy, isEqual } from 'es-toolkit'
+import { difference, differenceBy, isEqual, union } from 'es-toolkit'
 import type { Held } from './copy'
 import type { DeedName } from './deeds'
 import { contentsOf, failedFieldsIn, listedIn, textsIn, type View } from './view'
@@ -75,8 +75,18 @@ export function newDiary(): Diary {
 /** These take something off the sync screen in order to keep it. */
 const RESCUES: DeedName[] = ['retryFailed', 'moveFailed', 'putTextBack']
 
+/** An undo's question covers its whole act, also in a hive whose apiary this phone has deleted. */
+function removedBetween(before: View, after: View): Held[] {
+  const shown = [...before.records.values()].filter(({ id }) => !after.records.has(id))
+  const acts = new Set(shown.map(({ fields }) => fields.actId).filter(Boolean))
+  const ofActs = [...before.copy.values()].filter(
+    ({ id, fields }) => acts.has(fields.actId) && !after.copy.has(id),
+  )
+  return union(shown, ofActs)
+}
+
 export function noteDeed(diary: Diary, name: DeedName, before: View, after: View): void {
-  const removed = [...before.records.values()].filter(({ id }) => !after.records.has(id))
+  const removed = removedBetween(before, after)
   const undone = removed.map(({ id }) => id)
   for (const old of removed) {
     diary.removed.add(old.id)

@@ -11,8 +11,6 @@ import type { Phone } from './phone'
 import { readView, type View } from './view'
 
 export interface PhoneEnding extends View {
-  /** Every row, also those that no screen shows. */
-  copy: Copy
   /** By hive, the ids of the queens that are shown with no end. */
   reigning: Record<string, string[]>
 }
@@ -26,13 +24,13 @@ export interface Ending {
 }
 
 export async function readPhoneEnding(phone: Phone): Promise<PhoneEnding> {
-  const { journal, readCopy } = phone
+  const { journal } = phone
   const allQueens = await journal.read((db) => db.select().from(queens))
   const byHive = groupBy(allQueens, ({ hiveId }) => hiveId)
   const reigning = mapValues(byHive, (all) =>
     [currentQueen(all), ...pastQueens(all).filter(isOpen)].flatMap((queen) => queen?.id ?? []),
   )
-  return { ...(await journal.read((db) => readView(phone, db))), copy: await readCopy(), reigning }
+  return { ...(await journal.read((db) => readView(phone, db))), reigning }
 }
 
 export async function readServerCopy(network: Network): Promise<Copy> {

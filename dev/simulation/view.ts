@@ -15,6 +15,8 @@ import type { Phone } from './phone'
 /** What a keeper can see on one phone. */
 export interface View {
   records: Copy
+  /** Every row, also those that no screen shows. */
+  copy: Copy
   failures: Failure[]
   lostTexts: LostText[]
   /** What the keeper has saved here, and the server has not taken. */
@@ -56,6 +58,7 @@ export async function readView(phone: Phone, db: Db): Promise<View> {
   const copy = await phone.readCopy()
   return {
     records: new Map([...copy].filter(([, record]) => isShown(record, copy))),
+    copy,
     failures: await readFailures(db),
     lostTexts: await getRows(db, lostTexts),
     unsent: await getRows(db, outbox, 'where resent is null'),
