@@ -150,3 +150,19 @@ it('keeps the photo that each phone adds to one count', async () => {
 
   expect(photoKeysOf(await home.find('varroaCount', id))).toEqual(keys)
 })
+
+it('works out the withdrawal’s end of a refused treatment that is then given its period', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  const { id } = await yard.add('event', {
+    hiveId: h1.id,
+    kind: 'treatment',
+    product: 'Strips',
+    lastDayOn: '2026-05-01',
+  })
+  await yard.sync({ adapter: answering(413) })
+
+  await yard.write((writer) => writer.update('event', id, { withdrawalDays: 42 }))
+  await syncBoth()
+
+  expect(await home.find('event', id)).toMatchObject({ withdrawalEndsOn: '2026-06-12' })
+})

@@ -1,5 +1,5 @@
 import { parentOf, RECORD_TYPES, type AnyFields, type RecordRef } from '@broodbook/domain/records'
-import { isDeletion, merge, type Version } from '@broodbook/domain/sync'
+import { isDeletion, merge, mergeEdit, type Version } from '@broodbook/domain/sync'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { getRows, type Db } from './db'
@@ -41,14 +41,18 @@ function kindOf(entry: OutboxEntry): Failure['kind'] {
 }
 
 function wholeRecord(entries: OutboxEntry[]): AnyFields {
-  const lastKnown = entries.flatMap(({ before }) => (before ? [before] : [])).slice(-1)
+  const [lastKnown] = entries.flatMap(({ before }) => (before ? [before] : [])).slice(-1)
   // A copy for a restored server is queued after a failed edit, but holds what came before it.
   const copiesFirst = sortBy(entries, [({ resent }) => !resent])
   // With one stamp for all, each is laid over the one before.
   const updatedAt = new Date().toISOString()
-  return [...lastKnown, ...copiesFirst.map(({ fields }) => fields)]
-    .map((fields): Version => ({ fields, updatedAt }))
-    .reduce(merge).fields
+  const first: Version = { fields: lastKnown ?? copiesFirst[0]?.fields ?? {}, updatedAt }
+  return copiesFirst.reduce((version, entry) => {
+    const edit = { fields: entry.fields, updatedAt }
+    // An edit leaves out the values that follow from it, such as a withdrawal's end.
+    const isEdit = entry.before && !entry.resent && !isDeletion(entry)
+    return isEdit ? mergeEdit(entry.type, version, edit) : merge(version, edit)
+  }, first).fields
 }
 
 /** Whether the record itself is missing on the server, and not just a change to it. */
