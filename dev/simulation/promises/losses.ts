@@ -24,8 +24,10 @@ export function overwrittenUnseen(ending: Ending): string[] {
 
 export function returned(ending: Ending): string[] {
   const { diary, server, phones } = ending
+  // A record that no keeper deleted is new to the delete too, if an earlier restore had hidden it.
   const holdsNewWork = (id: string): boolean =>
     diary.workedOnSinceRestore?.has(id) ||
+    (server.has(id) && !diary.removed.has(id)) ||
     diary.links.some(([child, parent]) => parent === id && holdsNewWork(child))
   // Such a delete is listed for the keeper to decide.
   const wasStopped = (id: string): boolean =>
