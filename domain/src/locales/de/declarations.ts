@@ -9,6 +9,6 @@ export const declarations: Phrases['declarations'] = {
   highest: 'Höchstzahl im Jahr %{year}',
   firstOn: 'erstmals am %{date}',
   movements: 'Wanderungen %{year}',
-  noMovements: 'Kein Volk wurde verstellt.',
+  noMovements: 'Kein Volk wurde umgestellt.',
   rule: 'Ein Volk zählt vom Tag seiner Bildung bis einschließlich zu dem Tag, an dem es starb, verkauft oder vereinigt wurde. Am Tag einer Wanderung zählt es am neuen Stand.',
 }

@@ -21,7 +21,7 @@ export const importing: Phrases['importing'] = {
     sideBySide:
       'In Zeile %{line} beginnen mehrere Tabellen nebeneinander. Setze sie untereinander.',
     scaleReadings:
-      'Das sind Messwerte einer Stockwaage oder eines Sensors, keine Einträge. Um die Werte einer Waage zu sehen, verbinde sie unter Einstellungen, Geräte.',
+      'Das sind Messwerte einer Stockwaage oder eines Sensors, keine Einträge. Um die Werte einer Waage zu sehen, verbinde sie in den Optionen unter „Waagen und Sensoren“.',
   },
   cause: {
     empty: '%{column} ist leer.',
@@ -42,7 +42,7 @@ export const importing: Phrases['importing'] = {
     disagrees: '%{column}: „%{text}“ passt nicht zum Rest der Zeile.',
     future: '%{column}: „%{text}“ liegt in der Zukunft.',
     noHives:
-      'Diese Zeile gilt für alle Völker eines Stands, der keine hat. Lege erst seine Völker an oder nenne ein Volk.',
+      'Diese Zeile gilt für alle Völker eines Standes, der keine hat. Lege erst seine Völker an oder nenne ein Volk.',
     listedTwice: '„%{text}“ steht zweimal in der Liste.',
     becomesNote: 'Ohne „%{column}“ wird diese Zeile zur Notiz.',
     differs: '%{column}: In der Datei steht „%{text}“. Dein Eintrag behält, was er hat.',
@@ -61,7 +61,7 @@ export const importing: Phrases['importing'] = {
     kind: 'Was steht in den Zeilen?',
     column: 'Spalte „%{column}“',
     noHive: 'Zu welchem Volk gehören die Zeilen?',
-    hive: 'Name des Volks',
+    hive: 'Name des Volkes',
     noDate: 'Von welchem Tag sind die Zeilen?',
     day: 'Tag aller Zeilen',
     apiary: 'Bienenstand für Zeilen ohne Angabe',
@@ -128,7 +128,7 @@ export const importing: Phrases['importing'] = {
   inColumn: 'Wie in Spalte „%{column}“',
   oneHive: 'Alle zu einem Volk',
   oneDay: 'Alle von einem Tag',
-  wholeApiary: 'Alle Völker des Stands',
+  wholeApiary: 'Alle Völker des Standes',
   severalHives: {
     one: '%{count} Volk',
     other: '%{count} Völker',

@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const miteLevels: Phrases['miteLevels'] = {
   perDay: '%{value} pro Tag',
-  percent: '%{value}\u00a0%',
+  percent: '%{value} %',
   limit: { is: 'Monatsgrenze: %{limit}', over: 'Über der Grenze von %{limit}' },
   treated: { during: 'Während der Behandlung', after: 'Bis 14 Tage nach Behandlung' },
   outcome: {

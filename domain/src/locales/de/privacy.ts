@@ -31,7 +31,7 @@ export const privacy: Phrases['privacy'] = {
     },
     devices: {
       title: 'Waagen und Sensoren',
-      text: 'Verknüpfst du ein BEEP-Konto, gibt der Server dessen E-Mail-Adresse und Passwort an BEEP weiter und fragt dort fortan deine Geräte und ihre Messwerte ab. Er speichert diese, jene Adresse und einen verschlüsselten Zugangsschlüssel, aber nie das Passwort. BEEP erhält nichts aus deinem Stockbuch. Trennst du die Verknüpfung, wird all das vom Server entfernt.',
+      text: 'Verbindest du ein BEEP-Konto, gibt der Server dessen E-Mail-Adresse und Passwort an BEEP weiter und fragt dort fortan deine Geräte und ihre Messwerte ab. Er speichert diese, jene Adresse und einen verschlüsselten Zugangsschlüssel, aber nie das Passwort. BEEP erhält nichts aus deinem Stockbuch. Trennst du die Verbindung, wird all das vom Server entfernt.',
     },
     assistant: {
       title: 'Der Assistent',
@@ -47,7 +47,7 @@ export const privacy: Phrases['privacy'] = {
     },
     deletion: {
       title: 'Löschen',
-      text: 'Deine Daten bleiben gespeichert, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art, Zeitpunkt und eine Prüfsumme. Löschst du dein Konto, in den Einstellungen oder unter %{deletionPage}, werden alle deine Daten vom Server entfernt. Nur die Hashwerte der Schlüssel deiner Handys bleiben, ohne Bezug zu dir, damit ein noch angemeldetes Handy erfährt, dass es seine Kopie entfernen soll. Sicherungen des Betreibers enthalten deine Daten, bis sie verworfen werden.',
+      text: 'Deine Daten bleiben gespeichert, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art, Zeitpunkt und eine Prüfsumme. Löschst du dein Konto, in den Optionen oder unter %{deletionPage}, werden alle deine Daten vom Server entfernt. Nur die Hashwerte der Schlüssel deiner Handys bleiben, ohne Bezug zu dir, damit ein noch angemeldetes Handy erfährt, dass es seine Kopie entfernen soll. Sicherungen des Betreibers enthalten deine Daten, bis sie verworfen werden.',
     },
     rights: {
       title: 'Deine Rechte',

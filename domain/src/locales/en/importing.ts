@@ -18,7 +18,7 @@ export const importing = {
       'The dates run across the top of this table. Give each record a row of its own, with its date in a column named Date.',
     sideBySide: 'Line %{line} starts several tables side by side. Put them one below the other.',
     scaleReadings:
-      'These are the readings of a hive scale or sensor, and no journal records. To see a scale’s readings, link it under Settings, Devices.',
+      'These are the readings of a hive scale or sensor, and no journal records. To see a scale’s readings, link it under Settings, Scales and sensors.',
   },
   cause: {
     empty: '%{column} is empty.',

@@ -64,10 +64,10 @@ export const assistant: Phrases['assistant'] = {
       'No he encontrado ninguna colmena ni colmenar con el nombre «%{name}», así que no hay ningún registro que coincida.',
     dose: 'No indico dosis. Sigue el prospecto del producto o consulta a tu veterinario. Lo que aplicaste antes está en el historial de la colmena.',
     advice:
-      'Solo cuento lo que hay en tu diario, y no doy consejos. Prueba con una de estas preguntas:',
+      'Solo cuento lo que hay en tu cuaderno, y no doy consejos. Prueba con una de estas preguntas:',
     whichHive: '¿A qué colmena te refieres?',
     notSent:
-      'Tu aplicación no ha enviado lo que hace falta. Actualízala o prueba con una de estas preguntas:',
+      'Tu app no ha enviado lo que hace falta. Actualízala o prueba con una de estas preguntas:',
   },
   operation: {
     latest: 'último dato',
@@ -119,7 +119,7 @@ export const assistant: Phrases['assistant'] = {
     amitraz: 'amitraz',
     syrup: 'jarabe',
     fondant: 'fondant',
-    pollenPatty: 'torta de polen',
+    pollenPatty: 'torta proteica',
     marked: 'marcada',
     clipped: 'ala recortada',
     varroaCount: 'caída diaria en la bandeja',
@@ -135,7 +135,7 @@ export const assistant: Phrases['assistant'] = {
   },
   gain: {
     scale: 'en la báscula, sin saltos bruscos',
-    byHand: 'entre pesadas, con alzas y alimento incluidos',
+    byHand: 'entre pesajes, con alzas y alimento incluidos',
   },
   winter: {
     has: 'unos %{amount} (objetivo antes del invierno: %{target})',
@@ -157,7 +157,7 @@ export const assistant: Phrases['assistant'] = {
     stores: 'reservas, pesos y alimentaciones',
     boxes: 'revisiones y cajas',
     queens: 'reinas',
-    weights: 'básculas y pesadas',
+    weights: 'básculas y pesajes',
     notes: 'notas, signos sanitarios y productos',
     everything: 'el historial',
   },

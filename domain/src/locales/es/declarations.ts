@@ -10,5 +10,5 @@ export const declarations: Phrases['declarations'] = {
   firstOn: 'por primera vez el %{date}',
   movements: 'Traslados en %{year}',
   noMovements: 'No se trasladó ninguna colonia.',
-  rule: 'Una colonia cuenta desde el día en que se formó hasta el día en que murió, se vendió o se unió, ambos incluidos. El día de un traslado cuenta en su nuevo colmenar.',
+  rule: 'Una colonia cuenta desde el día en que se formó hasta el día en que murió, se vendió o se fusionó, ambos incluidos. El día de un traslado cuenta en su nuevo colmenar.',
 }

@@ -21,7 +21,7 @@ export const importing: Phrases['importing'] = {
     sideBySide:
       'En la línea %{line} empiezan varias tablas una junto a otra. Ponlas una debajo de otra.',
     scaleReadings:
-      'Son lecturas de una báscula o un sensor, no registros del diario. Para ver las de una báscula, vincúlala en Ajustes, Dispositivos.',
+      'Son lecturas de una báscula o un sensor, no registros del cuaderno. Para ver las de una báscula, vincúlala en Ajustes, Básculas y sensores.',
   },
   cause: {
     empty: '%{column}: la celda está vacía.',
@@ -48,7 +48,7 @@ export const importing: Phrases['importing'] = {
     becomesNote: 'Sin «%{column}», esta fila pasa a ser una nota.',
     differs: '%{column}: el archivo dice «%{text}». Tu registro conserva lo que tiene.',
     attachment:
-      '«%{text}» no se importa, porque el diario no guarda documentos ni grabaciones. Conserva el zip.',
+      '«%{text}» no se importa, porque el cuaderno no guarda documentos ni grabaciones. Conserva el zip.',
     noPhoto: 'La foto «%{text}» no está en el zip como JPEG, PNG o WebP.',
     appsOwn: 'Sus ajustes, listas de material, avisos y puntuaciones no se importan.',
     noRecord: '«%{text}» se toma por un título o un total.',

@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const miteLevels: Phrases['miteLevels'] = {
   perDay: '%{value} al día',
-  percent: '%{value}\u00a0%',
+  percent: '%{value} %',
   limit: { is: 'Límite del mes: %{limit}', over: 'Supera el límite del mes (%{limit})' },
   treated: { during: 'Durante el tratamiento', after: 'En los 14 días tras tratar' },
   outcome: {

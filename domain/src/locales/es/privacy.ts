@@ -12,7 +12,7 @@ export const privacy: Phrases['privacy'] = {
     },
     account: {
       title: 'Tu cuenta',
-      text: 'El servidor guarda tu correo, el momento en que te registraste y tus ajustes. De tu contraseña, y de la clave que mantiene la sesión de cada teléfono, solo guarda un hash. Si introduces tu nombre, dirección y número de registro para el registro de tratamientos, también los guarda.',
+      text: 'El servidor guarda tu correo, el momento en que te registraste y tus ajustes. De tu contraseña, y de la clave que mantiene la sesión de cada teléfono, solo guarda un hash. Si introduces tu nombre, dirección y código de explotación para el registro de tratamientos, también los guarda.',
     },
     journal: {
       title: 'Tu cuaderno',
@@ -20,11 +20,11 @@ export const privacy: Phrases['privacy'] = {
     },
     phone: {
       title: 'En tu teléfono',
-      text: 'La aplicación conserva una copia de tu cuaderno, que puede entrar en la copia de seguridad del teléfono. Esa copia, tu correo y tus ajustes, con tus datos para el registro de tratamientos, permanecen al cerrar la sesión, salvo que elijas quitarlos. Los recordatorios se crean en el teléfono. Las exportaciones y el diagnóstico solo van adonde tú los compartas, y el diagnóstico no contiene texto de tu cuaderno.',
+      text: 'La app conserva una copia de tu cuaderno, que puede entrar en la copia de seguridad del teléfono. Esa copia, tu correo y tus ajustes, con tus datos para el registro de tratamientos, permanecen al cerrar la sesión, salvo que elijas quitarlos. Los recordatorios se crean en el teléfono. Las exportaciones y el diagnóstico solo van adonde tú los compartas, y el diagnóstico no contiene texto de tu cuaderno.',
     },
     permissions: {
       title: 'Cámara y ubicación',
-      text: 'La aplicación lee tu posición solo cuando se lo pides, y solo las fotos que haces o eliges. Para contar ácaros, la aplicación envía la foto al servidor en trozos nítidos, antes de que guardes. El propio servidor los cuenta y no conserva ningún trozo. Las etiquetas se leen en el teléfono. En Android se usa para ello ML Kit de Google, que puede enviar a Google datos sobre el dispositivo y sobre su propio uso, pero ninguna imagen.',
+      text: 'La app lee tu posición solo cuando se lo pides, y solo las fotos que haces o eliges. Para contar ácaros, la app envía la foto al servidor en trozos nítidos, antes de que guardes. El propio servidor los cuenta y no conserva ningún trozo. Las etiquetas se leen en el teléfono. En Android se usa para ello ML Kit de Google, que puede enviar a Google datos sobre el dispositivo y sobre su propio uso, pero ninguna imagen.',
     },
     weather: {
       title: 'El tiempo',
@@ -52,7 +52,7 @@ export const privacy: Phrases['privacy'] = {
     },
     rights: {
       title: 'Tus derechos',
-      text: 'En la aplicación puedes consultar, corregir, exportar y eliminar tus datos cuando quieras. Para todo lo demás, dirígete al operador. También puedes reclamar ante tu autoridad de protección de datos.',
+      text: 'En la app puedes consultar, corregir, exportar y eliminar tus datos cuando quieras. Para todo lo demás, dirígete al operador. También puedes reclamar ante tu autoridad de protección de datos.',
     },
   },
 }

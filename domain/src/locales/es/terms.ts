@@ -12,7 +12,7 @@ export const terms: Phrases['terms'] = {
     miteWash: 'Muestra de abejas',
     task: 'Tarea',
     chatMessage: 'Mensaje',
-    boxChange: 'Cuerpos y alzas',
+    boxChange: 'Alzas y cámaras',
     honeyLot: 'Lote de miel',
     honeyTake: 'Miel retirada',
     apiaryNote: 'Nota del colmenar',

@@ -21,7 +21,7 @@ export const importing: Phrases['importing'] = {
     sideBySide:
       'À la ligne %{line}, plusieurs tableaux commencent côte à côte. Placez-les l’un sous l’autre.',
     scaleReadings:
-      'Ce sont les mesures d’une balance ou d’un capteur, pas des fiches. Pour voir les mesures d’une balance, associez-la dans Réglages, Appareils.',
+      'Ce sont les mesures d’une balance ou d’un capteur, pas des fiches. Pour voir les mesures d’une balance, associez-la dans Réglages, Balances et capteurs.',
   },
   cause: {
     empty: '%{column} : la cellule est vide.',
@@ -48,7 +48,7 @@ export const importing: Phrases['importing'] = {
     becomesNote: 'Sans « %{column} », cette ligne devient une note.',
     differs: '%{column} : le fichier indique « %{text} ». Votre fiche garde sa valeur.',
     attachment:
-      '« %{text} » n’est pas importé, car le journal ne contient ni documents ni enregistrements. Gardez le zip.',
+      '« %{text} » n’est pas importé, car le carnet ne contient ni documents ni enregistrements. Gardez le zip.',
     noPhoto: 'La photo « %{text} » n’est pas dans le zip au format JPEG, PNG ou WebP.',
     appsOwn: 'Ses réglages, listes de matériel, alertes et scores ne sont pas importés.',
     noRecord: '« %{text} » est pris pour un titre ou un total.',
@@ -73,7 +73,7 @@ export const importing: Phrases['importing'] = {
     newYear: 'Les dates recommencent à la ligne %{line}. En quelle année ?',
     scale: 'Dans quel sens va « %{column} » ?',
     word: 'Que signifie « %{text} » sous « %{column} » ?',
-    gallon: 'De quels gallons ou pintes s’agit-il ?',
+    gallon: 'De quels gallons ou quarts s’agit-il ?',
     syrup: 'Quel sirop est « %{text} » ?',
     unnamedSyrup: 'Quel est le sirop quand aucun aliment n’est indiqué ?',
     days: 'Combien de jours les langes sont-ils restés ?',

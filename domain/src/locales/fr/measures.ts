@@ -13,8 +13,8 @@ export const measures: Phrases['measures'] = {
   bees: { name: 'Cadres d’abeilles', lack: 'Sans abeilles' },
   brood: { name: 'Cadres de couvain', lack: 'Sans couvain' },
   stores: { name: 'Cadres de réserves', lack: 'Sans réserves' },
-  broodPattern: { name: 'Aspect du couvain (5 : compact)', lack: 'Couvain non noté' },
-  temperament: { name: 'Douceur (5 : calme)', lack: 'Douceur non notée' },
+  broodPattern: { name: 'Aspect du couvain (5 : compact)', lack: 'Couvain non noté' },
+  temperament: { name: 'Douceur (5 : calme)', lack: 'Douceur non notée' },
   queenSeen: { name: 'Reine vue', lack: 'Reine non vue' },
   eggs: { name: 'Œufs vus', lack: 'Pas d’œufs' },
   swarmSigns: { name: 'Signes d’essaimage', lack: 'Aucun signe d’essaimage' },
@@ -31,8 +31,8 @@ export const measures: Phrases['measures'] = {
   treatment: { name: 'Traitements', lack: 'Non traitées' },
   underTreatment: { name: 'En traitement', lack: 'Pas de traitement en cours' },
   withdrawal: {
-    name: 'Récolte empêchée par un traitement ou un délai d’attente',
-    lack: 'Aucun traitement ni délai d’attente noté n’empêche la récolte',
+    name: 'Récolte empêchée par un traitement ou un temps d’attente',
+    lack: 'Aucun traitement ni temps d’attente noté n’empêche la récolte',
   },
   feeding: { name: 'Nourrissements', lack: 'Non nourries' },
   lowStores: {

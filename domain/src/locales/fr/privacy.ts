@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const privacy: Phrases['privacy'] = {
   title: 'Confidentialité',
-  named: 'Votre carnet est conservé sur le serveur %{server}. Responsable : %{operator}',
+  named: 'Votre carnet est conservé sur le serveur %{server}. Responsable : %{operator}',
   unnamed:
     'Votre carnet est conservé sur le serveur %{server}. L’exploitant de ce serveur en est responsable.',
   sections: {
@@ -16,7 +16,7 @@ export const privacy: Phrases['privacy'] = {
     },
     journal: {
       title: 'Votre carnet',
-      text: 'Le serveur conserve tout ce que vous enregistrez : fiches, notes, tâches, photos, coordonnées des ruchers, noms des fournisseurs, éleveurs et vétérinaires, ainsi que vos échanges avec l’assistant. Pour réunir le travail de vos téléphones, il note quand une fiche a changé et sur quel téléphone, par un identifiant aléatoire. Les photos sont conservées sans la position ni les données d’appareil qu’elles renferment. L’exploitant, et toute société qui héberge le serveur ou ses photos, peuvent accéder à ces données.',
+      text: 'Le serveur conserve tout ce que vous enregistrez : fiches, notes, tâches, photos, coordonnées des ruchers, noms des fournisseurs, éleveurs et vétérinaires, ainsi que vos échanges avec l’assistant. Pour réunir le travail de vos téléphones, il note quand une fiche a changé et sur quel téléphone, par un identifiant aléatoire. Les photos sont conservées sans la position ni les données d’appareil qu’elles renferment. L’exploitant, et toute société qui héberge le serveur ou ses photos, peuvent accéder à ces données.',
     },
     phone: {
       title: 'Sur votre téléphone',
@@ -32,7 +32,7 @@ export const privacy: Phrases['privacy'] = {
     },
     devices: {
       title: 'Balances et capteurs',
-      text: 'Si vous liez un compte BEEP, le serveur en transmet l’adresse e-mail et le mot de passe à BEEP, puis lui demande vos appareils et leurs mesures. Il les conserve, avec cette adresse et une clé d’accès chiffrée, mais jamais le mot de passe. BEEP ne reçoit rien de votre carnet. Supprimer la liaison efface tout cela du serveur.',
+      text: 'Si vous associez un compte BEEP, le serveur en transmet l’adresse e-mail et le mot de passe à BEEP, puis lui demande vos appareils et leurs mesures. Il les conserve, avec cette adresse et une clé d’accès chiffrée, mais jamais le mot de passe. BEEP ne reçoit rien de votre carnet. Dissocier le compte efface tout cela du serveur.',
     },
     assistant: {
       title: 'L’assistant',

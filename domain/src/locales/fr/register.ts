@@ -19,7 +19,7 @@ export const register: Phrases['register'] = {
   },
   lacks: {
     quantity: 'Quantité manquante',
-    withdrawalDays: 'Délai manquant',
+    withdrawalDays: 'Attente manquante',
     supplierName: 'Fournisseur manquant',
     supplierAddress: 'Adresse manquante',
     photoKeys: 'Preuve manquante',
@@ -33,7 +33,7 @@ export const register: Phrases['register'] = {
   law: 'Registre des médicaments vétérinaires prévu à l’article 108 du règlement (UE) 2019/6. À conserver au moins cinq ans, avec les preuves d’achat.',
   now: {
     moved: 'aujourd’hui au rucher %{apiary}',
-    renamed: 'aujourd’hui « %{name} »',
-    both: 'aujourd’hui « %{name} » au rucher %{apiary}',
+    renamed: 'aujourd’hui « %{name} »',
+    both: 'aujourd’hui « %{name} » au rucher %{apiary}',
   },
 }

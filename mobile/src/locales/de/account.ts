@@ -101,7 +101,7 @@ export const account: Phrases['account'] = {
     export: 'Stockbuch exportieren',
     finalTitle: 'Das ist endgültig',
     whatGoes:
-      'Alle Bienenstände, Völker, Einträge, Fotos und Geräteverknüpfungen werden vom Server und von diesem Handy entfernt. Deine anderen angemeldeten Handys bieten einen Export an und entfernen dann ihre Kopie.',
+      'Alle Bienenstände, Völker, Einträge, Fotos und Geräteverbindungen werden vom Server und von diesem Handy entfernt. Deine anderen angemeldeten Handys bieten einen Export an und entfernen dann ihre Kopie.',
     confirm: 'Tippe zur Bestätigung %{word}',
     wrongWord: 'Tippe das Wort %{word}',
     action: 'Alles löschen',

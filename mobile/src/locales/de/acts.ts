@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const acts: Phrases['acts'] = {
   sameVisit: 'Beim selben Besuch: %{parts}. Ein neues Datum gilt für alles.',
-  onlyInspection: 'Notiz und Fotos werden mit gelöscht. Der Rest des Besuchs bleibt.',
+  onlyInspection: 'Notiz und Fotos werden mitgelöscht. Der Rest des Besuchs bleibt.',
   newLife:
     '%{name} behält Namen und Etikett und beginnt als neues Volk. Befunde, Königinnen, Markierung und offene Aufgaben des alten Volkes gelten dafür nicht.',
   scope: {
@@ -49,7 +49,7 @@ export const acts: Phrases['acts'] = {
       other: 'Die Markierungen von %{names} sind wieder wie zuvor.',
     },
     deleteEntry: '„%{title}“ vom %{date} wird bei %{names} gelöscht.',
-    deleteContent: 'Notiz und Fotos werden mit gelöscht.',
+    deleteContent: 'Notiz und Fotos werden mitgelöscht.',
     leaveRegister:
       'Die Behandlung verschwindet aus dem Bestandsbuch, das du fünf Jahre aufbewahren musst.',
     deleteApiary: 'Der Bienenstand %{name} wird gelöscht.',

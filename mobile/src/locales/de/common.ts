@@ -46,7 +46,7 @@ export const common: Phrases['common'] = {
   },
   shareDiagnostics: 'Diagnose teilen',
   failure: {
-    offline: 'Offline – versuche es erneut, sobald du Netz hast',
+    offline: 'Offline – versuche es erneut, sobald du Empfang hast',
     gone: 'Dieser Eintrag wurde auf einem anderen Handy gelöscht.',
     mismatch:
       'Die App kann die Antwort des Servers nicht lesen. Aktualisiere sie oder wende dich an den Betreiber.',

@@ -14,7 +14,7 @@ export const devices: Phrases['devices'] = {
   },
   none: {
     title: 'Keine Geräte gefunden',
-    message: 'Leg in BEEP ein Gerät an und such dann erneut.',
+    message: 'Lege in BEEP ein Gerät an und suche dann erneut.',
   },
   link: {
     title: 'BEEP-Konto verbinden',
@@ -34,8 +34,8 @@ export const devices: Phrases['devices'] = {
   assign: {
     prompt: 'Volk auswählen',
     rule: 'Das erste Volk eines Geräts erhält alle bisherigen Messwerte. Zieht es um, bleiben frühere Werte dort, wo sie gemessen wurden.',
-    noHives: 'Leg zuerst unter „Völker“ ein Volk an.',
-    notSynced: 'Dieses Volk ist noch nicht auf dem Server. Versuch es nach dem Abgleich erneut.',
+    noHives: 'Lege zuerst unter „Völker“ ein Volk an.',
+    notSynced: 'Dieses Volk ist noch nicht auf dem Server. Versuche es nach dem Abgleich erneut.',
     takeOff: 'Von %{hive} abnehmen',
     takeAlong: 'Messwerte mitnehmen',
     neverOn: 'Nur wenn %{hive} das falsche Volk war',
@@ -68,5 +68,5 @@ export const devices: Phrases['devices'] = {
   humidityPct: 'Luftfeuchte',
   change: { one: '%{change} an einem Tag', other: '%{change} in %{count} Tagen' },
   withoutSteps: 'ohne plötzliche Sprünge',
-  noWeights: 'Keine Gewichte in diesem Zeitraum. Trag bei der nächsten Durchsicht eines ein.',
+  noWeights: 'Keine Gewichte in diesem Zeitraum. Trage bei der nächsten Durchsicht eines ein.',
 }

@@ -49,7 +49,7 @@ export const events: Phrases['events'] = {
   delete: {
     action: 'Ereignis löschen',
     title: 'Dieses Ereignis löschen?',
-    message: 'Notiz und Fotos werden mit gelöscht.',
+    message: 'Notiz und Fotos werden mitgelöscht.',
     treatment: 'Es verschwindet auch aus dem Bestandsbuch, das du fünf Jahre aufbewahren musst.',
     colonyChange:
       'Nur dieser Eintrag wird gelöscht. Völker und Königinnen bleiben, wie sie jetzt sind.',

@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const exporting: Phrases['exporting'] = {
   title: 'Alles exportieren',
   intro:
-    'Alle deine Aufzeichnungen kommen in eine Zip-Datei, die du aufbewahren kannst, wo du willst. Das geht ohne Netz.',
+    'Dein ganzes Stockbuch kommt in eine Zip-Datei, die du aufbewahren kannst, wo du willst. Das geht ohne Empfang.',
   sheets: {
     title: 'Tabellen',
     detail: 'Eine CSV-Datei für jede Art von Eintrag und für die Messwerte deiner Waagen',
@@ -14,7 +14,7 @@ export const exporting: Phrases['exporting'] = {
   },
   withPhotos: {
     title: 'Mit Fotos',
-    detail: 'Macht die Datei viel größer. Fotos anderer Handys brauchen Netz',
+    detail: 'Macht die Datei viel größer. Fotos anderer Handys brauchen Empfang',
   },
   export: 'Exportieren und teilen',
   fetching: 'Fotos laden…',
@@ -24,6 +24,6 @@ export const exporting: Phrases['exporting'] = {
   photos: { one: '%{count} Foto', other: '%{count} Fotos' },
   done: 'Das Archiv enthält %{records} und %{photos}.',
   missing:
-    'Fotos dieser Einträge ließen sich nicht laden. Synchronisiere das Handy, das sie aufgenommen hat, und exportiere dann noch einmal mit Netz.',
+    'Fotos dieser Einträge ließen sich nicht laden. Gleiche das Handy ab, das sie aufgenommen hat, und exportiere dann noch einmal mit Empfang.',
   leftOut: { one: '%{count} Foto fehlt', other: '%{count} Fotos fehlen' },
 }

@@ -16,7 +16,7 @@ export const hives: Phrases['hives'] = {
   all: 'Alle %{count}',
   needAttention: 'Brauchen dich %{count}',
   needsAttention: 'Braucht dich',
-  queenNotRecorded: 'Königin nicht erfasst',
+  queenNotRecorded: 'Königin nicht eingetragen',
   sort: { name: 'Nach Name', lastInspection: 'Nach Durchsicht' },
   tab: {
     timeline: 'Verlauf',
@@ -27,13 +27,13 @@ export const hives: Phrases['hives'] = {
   recordTreatment: 'Behandlung eintragen',
   reason: {
     queenless: 'Das Volk hat keine Königin',
-    chargedCells: 'Bestiftete Schwarmzellen am %{date}',
+    chargedCells: 'Weiselzellen am %{date}',
     mayHaveSwarmed:
       'Vielleicht geschwärmt: Am %{date} zeigte die Waage plötzlich %{weight} weniger',
     overdueTask: 'Eine Aufgabe ist überfällig',
     inspectionDue: 'Seit %{count} Tagen keine Durchsicht',
     foulbrood:
-      'Faulbrutverdacht am %{date}. Melde ihn dem Veterinäramt und bring weder Bienen noch Waben oder Geräte hin oder weg.',
+      'Faulbrutverdacht am %{date}. Melde ihn dem Veterinäramt und bringe weder Bienen noch Waben oder Geräte hin oder weg.',
     planOverdue:
       'Seit %{date} (%{days} Tage) keine Stifte eingetragen. Eine Weiselprobe zeigt, ob eine Königin da ist.',
     readTestFrame: 'Weiselprobe auswerten: Weiselzellen darauf heißen, dass keine Königin da ist',
@@ -69,8 +69,8 @@ export const hives: Phrases['hives'] = {
   form: {
     name: 'Name',
     type: 'Beutentyp',
-    origin: 'Herkunft des Volks',
-    established: 'Besteht seit',
+    origin: 'Herkunft des Volkes',
+    established: 'Gegründet am',
     status: 'Status',
     needsQueen:
       'Die letzte Königin ist nicht mehr da. Wähle Weisellos und trage unter Königin & Volk eine neue ein.',

@@ -68,11 +68,11 @@ export const honey: Phrases['honey'] = {
   },
   warning: {
     withdrawal: 'Während einer Behandlung oder ihrer Wartezeit entnommen: %{names}.',
-    mayFerment: 'Honig mit mehr als 18 % Wasser kann gären.',
+    mayFerment: 'Honig mit mehr als 18 % Wasser kann gären.',
     onlyHeather:
-      'Dieser Honig kann gären und liegt über dem EU-Grenzwert von 20 % Wasser. Nur Heidehonig darf 23 % haben.',
+      'Dieser Honig kann gären und liegt über dem EU-Grenzwert von 20 % Wasser. Nur Heidehonig darf 23 % haben.',
     tooWet:
-      'Dieser Honig kann gären und liegt sogar über dem EU-Grenzwert für Heidehonig von 23 % Wasser.',
+      'Dieser Honig kann gären und liegt sogar über dem EU-Grenzwert für Heidehonig von 23 % Wasser.',
     empty:
       'Sein Honig wurde gelöscht oder ist in einem anderen Los, daher zählt sein Gewicht in keiner Summe. Wähle den Honig neu oder lösche das Los.',
     hiveDeleted:

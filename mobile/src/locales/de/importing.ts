@@ -92,7 +92,7 @@ export const importing: Phrases['importing'] = {
   adding: 'Wird hinzugefügt…',
   nothingAdded: 'Es wurde nichts hinzugefügt.',
   neverSynced:
-    'Dieses Handy hat noch nicht vollständig synchronisiert. Sind diese Einträge schon in deinem Konto, warte ab, sonst hast du sie doppelt.',
+    'Der erste Abgleich dieses Handys ist noch nicht fertig. Sind diese Einträge schon in deinem Konto, warte ab, sonst hast du sie doppelt.',
   keeperDetails: 'Deine Angaben fürs Bestandsbuch',
   photos: 'Fotos',
   namesakes: {
@@ -128,7 +128,7 @@ export const importing: Phrases['importing'] = {
   },
   done: {
     title: { one: '%{count} Eintrag importiert', other: '%{count} Einträge importiert' },
-    message: 'Alles ist jetzt auf diesem Handy und wird synchronisiert, sobald du Netz hast.',
+    message: 'Alles ist jetzt auf diesem Handy und wird abgeglichen, sobald du Empfang hast.',
     action: 'Zu den Bienenständen',
   },
   unreadable: {

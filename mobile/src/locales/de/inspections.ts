@@ -45,5 +45,5 @@ export const inspections: Phrases['inspections'] = {
   clearedOn: 'Verdacht aufgehoben am',
   queenSwarmed: 'Die Königin von %{year} wird als abgeschwärmt eingetragen.',
   isRaising: '%{name} zieht eine Königin nach, und kein Schritt ist fällig. %{step}',
-  skipHive: '%{name} überspringen',
+  skipHive: '%{name} auslassen',
 }

@@ -9,7 +9,7 @@ export const labels: Phrases['labels'] = {
     'Jede zweite Seite bleibt leer, damit kein Etikett auf der Rückseite eines anderen landet.',
   print: { one: '%{count} Etikett drucken', other: '%{count} Etiketten drucken' },
   scan: 'Etikett scannen',
-  aim: 'Richte die Kamera auf das Etikett eines Volks.',
+  aim: 'Richte die Kamera auf das Etikett eines Volkes.',
   foreign: 'Das ist kein Broodbook-Etikett.',
   unknown:
     'Das Volk zu diesem Etikett steht nicht in deinem Stockbuch. Es ist vielleicht gelöscht oder noch nicht abgeglichen.',

@@ -5,7 +5,7 @@ export const mites: Phrases['mites'] = {
   empty:
     'Keine Zählung im letzten Jahr. Zähle, was in einigen Tagen auf die Einlage fällt, oder nimm eine Bienenprobe.',
   guidance:
-    'Die Grenzen sind Richtwerte für gemäßigtes Klima. Du kannst sie in den Einstellungen abschalten.',
+    'Die Grenzen sind Richtwerte für gemäßigtes Klima. Du kannst sie in den Optionen abschalten.',
   add: {
     varroaCount: 'Milben zählen',
     miteWash: 'Probe eintragen',

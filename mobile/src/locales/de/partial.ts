@@ -12,7 +12,7 @@ export const partial: Phrases['partial'] = {
     message:
       'Eine neuere Version hat Einträge geschrieben, die diese nicht ganz lesen kann. Sie sind sicher und erscheinen nach dem Update.',
   },
-  caveat: 'Dies umfasst nur einen Teil der Aufzeichnungen. Es können Einträge fehlen.',
+  caveat: 'Dies umfasst nur einen Teil des Stockbuchs. Es können Einträge fehlen.',
   archive:
     'Dieses Archiv stammt von einem Handy, das nur einen Teil der Einträge hatte. Darin können Einträge fehlen.',
   newerSetting:

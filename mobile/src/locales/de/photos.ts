@@ -17,6 +17,6 @@ export const photos: Phrases['photos'] = {
   missing: {
     title: 'Noch nicht auf diesem Handy',
     message:
-      'Dafür braucht es Netz, und das Handy, das es aufgenommen hat, muss es hochgeladen haben.',
+      'Dafür braucht es Empfang, und das Handy, das es aufgenommen hat, muss es hochgeladen haben.',
   },
 }

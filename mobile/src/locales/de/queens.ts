@@ -6,7 +6,7 @@ export const queens: Phrases['queens'] = {
   named: 'Königin %{year}',
   colony: 'Volk',
   status: 'Status',
-  established: 'Gegründet',
+  established: 'Gegründet am',
   add: 'Königin eintragen',
   replace: 'Umweiseln',
   end: 'Königin austragen',
@@ -32,7 +32,7 @@ export const queens: Phrases['queens'] = {
     message: 'Trage sie ein, sobald sie zugesetzt ist oder legt. Dann ist das Volk wieder aktiv.',
   },
   unrecorded: {
-    title: 'Königin nicht erfasst',
+    title: 'Königin nicht eingetragen',
     message: 'Lege ihr Profil an, um Alter, Zeichnung, Fotos und Beobachtungen festzuhalten.',
   },
   gone: {
@@ -43,7 +43,7 @@ export const queens: Phrases['queens'] = {
     action: 'Königin löschen',
     title: 'Diese Königin löschen?',
     message:
-      'Ihre Beobachtungen und Fotos werden mit gelöscht. Um sie zu behalten, trage sie aus oder weisle um.',
+      'Ihre Beobachtungen und Fotos werden mitgelöscht. Um sie zu behalten, trage sie aus oder weisle um.',
   },
   observation: {
     list: 'Beobachtungen',
@@ -57,7 +57,7 @@ export const queens: Phrases['queens'] = {
   raising: {
     title: 'Zieht eine Königin nach',
     message:
-      'Sobald du sie oder ihre Stifte in einer Durchsicht einträgst, legt ein Tipp ihr Profil an.',
+      'Sobald du sie oder ihre Stifte in einer Durchsicht einträgst, genügt ein Antippen für ihr Profil.',
   },
   sighted: {
     title: 'Königin ohne Profil',

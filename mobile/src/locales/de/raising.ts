@@ -35,6 +35,6 @@ export const raising: Phrases['raising'] = {
     action: 'Plan löschen',
     title: 'Diesen Plan löschen?',
     message:
-      'Seine offenen Aufgaben werden mit gelöscht. Völker und Königinnen bleiben, wie sie sind.',
+      'Seine offenen Aufgaben werden mitgelöscht. Völker und Königinnen bleiben, wie sie sind.',
   },
 }

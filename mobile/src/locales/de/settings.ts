@@ -31,7 +31,7 @@ export const settings: Phrases['settings'] = {
     title: 'Abstand der Durchsichten',
     detail: 'Alle %{count} Tage',
     explanation:
-      'Ein Volk braucht Aufmerksamkeit, wenn seine letzte Durchsicht mehr als %{count} Tage zurückliegt.',
+      'Ein Volk braucht dich, wenn seine letzte Durchsicht mehr als %{count} Tage zurückliegt.',
     label: 'Tage',
     hint: '%{min} bis %{max}',
   },
@@ -45,8 +45,7 @@ export const settings: Phrases['settings'] = {
     unit: 'Milben pro Tag',
     limits: {
       title: 'Grenzen je Monat',
-      detail:
-        'Richtwerte für gemäßigtes Klima. Eine Zählung über der Monatsgrenze braucht Aufmerksamkeit.',
+      detail: 'Richtwerte für gemäßigtes Klima. Ein Volk über der Monatsgrenze braucht dich.',
     },
     belowModerate: 'Darf nicht unter der mittleren Schwelle liegen',
   },

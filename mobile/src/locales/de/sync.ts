@@ -14,7 +14,7 @@ export const sync: Phrases['sync'] = {
     mismatch: 'Kein Abgleich: App oder Server braucht ein Update',
     offline: 'Offline · auf dem Handy gespeichert',
     paused: 'Abgleich pausiert, neuer Versuch folgt',
-    fetching: 'Deine Einträge werden geladen · %{percent} %',
+    fetching: 'Deine Einträge werden geladen · %{percent} %',
     photosStuck: 'Fotos kommen nicht durch',
     syncing: 'Abgleich läuft',
     synced: 'Alles ist abgeglichen',
@@ -55,7 +55,7 @@ export const sync: Phrases['sync'] = {
   moveToApiary: 'Anderem Stand zuordnen',
   insist: {
     title: 'Trotzdem löschen?',
-    message: 'Was auf dem anderen Handy dazukam, wird mit gelöscht.',
+    message: 'Was auf dem anderen Handy dazukam, wird mitgelöscht.',
   },
   unseen: {
     title: 'Seither ergänzt oder geändert:',
@@ -76,9 +76,9 @@ export const sync: Phrases['sync'] = {
     title: 'Diese Änderung verwerfen?',
     message: 'Es gibt sie nur auf diesem Handy, und sie lässt sich nicht zurückholen.',
     withOthers: {
-      one: 'Der Eintrag dazu wird mit verworfen. Das lässt sich nicht rückgängig machen.',
+      one: 'Der Eintrag dazu wird mitverworfen. Das lässt sich nicht rückgängig machen.',
       other:
-        'Die %{count} Einträge dazu werden mit verworfen. Das lässt sich nicht rückgängig machen.',
+        'Die %{count} Einträge dazu werden mitverworfen. Das lässt sich nicht rückgängig machen.',
     },
   },
   photo: {

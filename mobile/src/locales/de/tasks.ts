@@ -17,9 +17,9 @@ export const tasks: Phrases['tasks'] = {
   delete: {
     action: 'Aufgabe löschen',
     title: 'Diese Aufgabe löschen?',
-    message: 'Ihre Notiz und ihre Erinnerung werden mit gelöscht.',
+    message: 'Ihre Notiz und ihre Erinnerung werden mitgelöscht.',
     series:
-      'Ihre Notiz und ihre Erinnerung werden mit gelöscht, und sie wiederholt sich nicht mehr.',
+      'Ihre Notiz und ihre Erinnerung werden mitgelöscht, und sie wiederholt sich nicht mehr.',
   },
   hiddenWhileGone: 'Dieses Volk gibt es nicht mehr. Seine offenen Aufgaben sind ausgeblendet.',
   allApiaries: 'Alle Stände',

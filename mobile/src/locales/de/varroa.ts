@@ -4,7 +4,7 @@ export const varroa: Phrases['varroa'] = {
   pulled: 'Einlage gezogen',
   days: 'Tage',
   total: 'Milben',
-  photos: 'Fotos der Bodeneinlage',
+  photos: 'Fotos der Einlage',
   perDay: '%{rate} Milben pro Tag',
   perDayAtLeast: 'Mindestens %{rate} Milben pro Tag',
   aboveMarks: '%{marked} markiert, dazu %{own} von dir',

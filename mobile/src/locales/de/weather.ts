@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const weather: Phrases['weather'] = {
   noLocation: 'Gib einen Standort an, um zu sehen, wann das Wetter für eine Durchsicht passt.',
   setLocation: 'Standort angeben',
-  notConfigured: 'Wetter ist auf deinem Server nicht eingerichtet. Frag, wer ihn betreibt.',
+  notConfigured: 'Wetter ist auf deinem Server nicht eingerichtet. Wende dich an den Betreiber.',
   age: 'Vorhersage %{age} abgerufen',
   credit: 'Bewertet nach Daten von Open-Meteo.com, CC BY 4.0',
   days: { one: '1 Tag', other: '%{count} Tage' },

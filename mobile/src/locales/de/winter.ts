@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const winter: Phrases['winter'] = {
   title: 'Wintervorrat',
   short: '%{weight} zu wenig, etwa %{feed}',
-  syrup: '%{volume} Sirup 2:1',
+  syrup: '%{volume} Zuckerwasser 2:1',
   fondant: '%{weight} Futterteig',
   enough: 'Das Ziel ist erreicht',
   fromFrames: {
@@ -27,7 +27,7 @@ export const winter: Phrases['winter'] = {
     belowEmpty: 'Unbekannt: Das Gewicht liegt unter dem Leergewicht. Bitte beide Werte prüfen.',
   },
   tally: {
-    short: { one: '%{count} Volk mit zu wenig', other: '%{count} Völker mit zu wenig' },
+    short: { one: '%{count} Volk unter dem Ziel', other: '%{count} Völker unter dem Ziel' },
     enough: '%{count} am Ziel',
     unknown: '%{count} unbekannt',
   },

@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const work: Phrases['work'] = {
-  usedBefore: 'Wie beim letzten Mal',
+  usedBefore: 'Wie zuletzt',
   perHive: 'je Volk',
   product: 'Mittel',
   dose: 'Dosis',
@@ -28,7 +28,7 @@ export const work: Phrases['work'] = {
     evaporator: 'Verdunster',
     gel: 'Gel oder Pad',
     other: 'Andere',
-    name: 'Name der Methode',
+    name: 'Name der Anwendung',
   },
   series: {
     offer: 'Als Serie wiederholen',

@@ -12,13 +12,13 @@ export const yard: Phrases['yard'] = {
   sortBy: 'Nach %{column} sortieren',
   ascending: 'aufsteigend',
   descending: 'absteigend',
-  needsAttention: 'Braucht Aufmerksamkeit',
+  needsAttention: 'Braucht dich',
   age: {
     days: '%{count} T.',
     months: '%{count} Mon.',
   },
   treated: 'beh.',
   legend:
-    'Jeder Wert ist der zuletzt erfasste: Waben, Honigräume (HR), Milben pro Tag (oder % aus einer Bienenprobe) und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
+    'Jeder Wert ist der zuletzt eingetragene: Waben, Honigräume (HR), Milben pro Tag (oder % aus einer Bienenprobe) und Gewicht. Ist er älter als %{count} Tage, steht sein Alter darunter.',
   gone: 'Eingegangen, verkauft oder vereinigt',
 }

@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const assistant: Phrases['assistant'] = {
-  welcome: 'Cada respuesta sale de tu propio diario y muestra los registros en que se basa.',
+  welcome: 'Cada respuesta sale de tu propio cuaderno y muestra los registros en que se basa.',
   suggested: 'Funcionan sin cobertura',
   question: 'Pregunta',
   placeholder: 'Tu pregunta',

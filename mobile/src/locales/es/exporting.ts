@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const exporting: Phrases['exporting'] = {
   title: 'Exportar todo',
   intro:
-    'Todo tu diario va en un archivo zip, para guardarlo donde quieras. No necesita cobertura.',
+    'Todo tu cuaderno va en un archivo zip, para guardarlo donde quieras. No necesita cobertura.',
   sheets: {
     title: 'Hojas de cálculo',
     detail: 'Un archivo CSV por cada tipo de registro y otro con las lecturas de tus básculas',

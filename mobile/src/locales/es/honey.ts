@@ -67,11 +67,11 @@ export const honey: Phrases['honey'] = {
   },
   warning: {
     withdrawal: 'Retirada durante un tratamiento o su tiempo de espera: %{names}.',
-    mayFerment: 'La miel con más del 18 % de agua puede fermentar.',
+    mayFerment: 'La miel con más del 18 % de agua puede fermentar.',
     onlyHeather:
-      'Puede fermentar y supera el límite de la UE del 20 % de agua. Solo la miel de brezo puede tener el 23 %.',
+      'Puede fermentar y supera el límite de la UE del 20 % de agua. Solo la miel de brezo puede tener el 23 %.',
     tooWet:
-      'Puede fermentar y supera incluso el límite de la UE para la miel de brezo, del 23 % de agua.',
+      'Puede fermentar y supera incluso el límite de la UE para la miel de brezo, del 23 % de agua.',
     empty:
       'Su miel se eliminó o está en otro lote, así que su peso no cuenta en ningún total. Vuelve a elegir su miel o elimina el lote.',
     hiveDeleted:

@@ -28,7 +28,7 @@ export const importing: Phrases['importing'] = {
     detail: 'Se registran como «%{origin}». Se puede cambiar en cada colmena.',
   },
   newApiaries: 'Colmenares nuevos',
-  alreadyThere: { title: 'Ya en tu diario', detail: 'Se quedan como están' },
+  alreadyThere: { title: 'Ya en tu cuaderno', detail: 'Se quedan como están' },
   first: 'Los primeros registros',
   check: {
     title: 'Compruébalo',
@@ -51,7 +51,7 @@ export const importing: Phrases['importing'] = {
   },
   outcome: {
     leftOut: 'Filas omitidas',
-    notTaken: 'Distinto en tu diario',
+    notTaken: 'Distinto en tu cuaderno',
     inNote: 'Guardado en la nota',
     passedOver: 'Pasado por alto',
   },
@@ -87,14 +87,14 @@ export const importing: Phrases['importing'] = {
   },
   add: 'Importar',
   restore: 'Restaurar',
-  adding: 'Añadiendo a tu diario…',
+  adding: 'Añadiendo a tu cuaderno…',
   nothingAdded: 'No se ha añadido nada.',
   neverSynced:
     'Este teléfono no ha terminado su primera sincronización. Si estos registros ya están en tu cuenta, espera o los tendrás duplicados.',
   keeperDetails: 'Tus datos para el registro',
   photos: 'Fotos',
   namesakes: {
-    ask: 'Tu diario ya tiene %{names}. ¿Son los mismos que los del archivo?',
+    ask: 'Tu cuaderno ya tiene %{names}. ¿Son los mismos que los del archivo?',
     same: 'Sí, juntarlos',
     apart: 'No, conservar ambos',
     means: {

@@ -23,7 +23,7 @@ export const inspections: Phrases['inspections'] = {
   framesOfStores: 'Cuadros de reservas',
   swarmSigns: 'Signos de enjambrazón',
   swarm: { none: 'No', queenCups: 'Cúpulas', chargedCells: 'Realeras', swarmed: 'Enjambró' },
-  temperament: 'Temperamento',
+  temperament: 'Mansedumbre',
   temperamentScale: '1 agresiva, 5 mansa',
   weight: 'Peso de la colmena',
   setFlag: 'Poner marca',

@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const mites: Phrases['mites'] = {
   title: 'Ácaros',
   empty:
-    'Ningún recuento en el último año. Cuenta lo que cae en la bandeja en unos días, o lava media taza de abejas.',
+    'Ningún conteo en el último año. Cuenta lo que cae en la bandeja en unos días, o lava media taza de abejas.',
   guidance: 'Los límites son orientativos, para climas templados. Puedes desactivarlos en Ajustes.',
   add: {
     varroaCount: 'Contar ácaros',
@@ -48,9 +48,9 @@ export const mites: Phrases['mites'] = {
     between: '%{product}, del %{from} al %{to}',
     nextPass: 'Aplicación %{pass} de %{passes}, prevista el %{date}',
     recordPass: 'Registrar la aplicación',
-    noRecount: 'Ningún recuento muestra su efecto',
+    noRecount: 'Ningún conteo muestra su efecto',
     recountFrom: 'Vuelve a contar desde el %{date}',
-    recountNow: '¿Ha funcionado? Un nuevo recuento lo dirá.',
+    recountNow: '¿Ha funcionado? Un nuevo conteo lo dirá.',
     recount: 'Volver a contar',
   },
   yard: {

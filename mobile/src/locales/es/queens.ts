@@ -6,7 +6,7 @@ export const queens: Phrases['queens'] = {
   named: 'Reina de %{year}',
   colony: 'Colonia',
   status: 'Estado',
-  established: 'Establecida',
+  established: 'Instalada el',
   add: 'Añadir reina',
   replace: 'Cambiar la reina',
   end: 'Dar de baja',

@@ -23,7 +23,7 @@ export const register: Phrases['register'] = {
   wholeEntry: 'Abrir la entrada completa',
   keeper: {
     title: 'Tus datos',
-    empty: 'Nombre, dirección y número de registro, para el documento impreso',
+    empty: 'Nombre, dirección y código de explotación, para el documento impreso',
     name: 'Nombre',
     address: 'Dirección',
   },

@@ -46,7 +46,7 @@ export const settings: Phrases['settings'] = {
     limits: {
       title: 'Límites de cada mes',
       detail:
-        'Orientativos, para climas templados. Un recuento por encima del límite de su mes requiere atención.',
+        'Orientativos, para climas templados. Un conteo por encima del límite de su mes necesita atención.',
     },
     belowModerate: 'No puede ser menor que el umbral moderado',
   },

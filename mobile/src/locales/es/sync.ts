@@ -14,7 +14,7 @@ export const sync: Phrases['sync'] = {
     mismatch: 'Sin sincronizar: hay que actualizar la app o el servidor',
     offline: 'Sin conexión · se guarda en el teléfono',
     paused: 'Sincronización en pausa; se reintentará',
-    fetching: 'Descargando tu cuaderno · %{percent} %',
+    fetching: 'Descargando tu cuaderno · %{percent} %',
     photosStuck: 'Las fotos no se están enviando',
     syncing: 'Sincronizando',
     synced: 'Todo está sincronizado',
@@ -49,12 +49,12 @@ export const sync: Phrases['sync'] = {
   nowhere: 'Aún no hay adónde moverlo. Crea primero el destino y vuelve aquí.',
   fix: 'Corregir',
   keep: 'Conservar',
-  deleteAnyway: 'Eliminar igualmente',
+  deleteAnyway: 'Eliminar de todos modos',
   saveAsNew: 'Crear de nuevo',
   moveToHive: 'Mover a otra colmena',
   moveToApiary: 'Mover a otro colmenar',
   insist: {
-    title: '¿Eliminar igualmente?',
+    title: '¿Eliminar de todos modos?',
     message: 'También se eliminará lo que se añadió en el otro teléfono.',
   },
   unseen: {

@@ -10,7 +10,7 @@ export const timeline: Phrases['timeline'] = {
     harvest: 'Cosechas',
     note: 'Notas',
     colonyChange: 'Cambios',
-    varroaCount: 'Recuentos de varroa',
+    varroaCount: 'Conteos de varroa',
     queen: 'Reinas',
     boxChange: 'Alzas y cámaras',
     weighing: 'Pesajes',

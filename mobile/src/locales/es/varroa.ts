@@ -27,7 +27,7 @@ export const varroa: Phrases['varroa'] = {
       other: 'Al total le faltan partes de las fotos %{numbers}.',
     },
     question: '¿Guardar un conteo incompleto?',
-    save: 'Guardar igualmente',
+    save: 'Guardar de todos modos',
   },
   doubt: {
     total: {

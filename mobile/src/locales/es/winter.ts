@@ -18,7 +18,7 @@ export const winter: Phrases['winter'] = {
   leftOut: 'Sin contar: %{kinds}.',
   unnamedFeed: 'alimento sin especificar',
   lack: {
-    nothingRecent: 'Sin datos: ni recuento de reservas ni peso en los últimos %{days} días.',
+    nothingRecent: 'Sin datos: ni conteo de reservas ni peso en los últimos %{days} días.',
     takenSince:
       'No se conocen desde la cosecha, la división o la retirada de un alza. Cuenta o pesa de nuevo.',
     emptyKg: 'Para calcular con su peso, falta el de la colmena vacía.',

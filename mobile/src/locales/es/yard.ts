@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const yard: Phrases['yard'] = {
   view: {
-    tiles: 'Fichas',
+    tiles: 'Mosaico',
     list: 'Lista',
     table: 'Tabla',
   },

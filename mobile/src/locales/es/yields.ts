@@ -17,7 +17,7 @@ export const yields: Phrases['yields'] = {
   ofMean: '%{percent} de la media',
   partOfSeason: 'Parte de la temporada',
   leftWithSwarm: 'Se fue con un enjambre',
-  temperament: 'Temperamento',
+  temperament: 'Mansedumbre',
   swarming: 'Enjambrazón',
   drop: 'Ácaros al día',
   wash: 'Ácaros por 100 abejas',
@@ -25,6 +25,6 @@ export const yields: Phrases['yields'] = {
   behind: {
     harvests: { one: '%{count} cosecha', other: '%{count} cosechas' },
     inspections: { one: '%{count} revisión', other: '%{count} revisiones' },
-    counts: { one: '%{count} recuento', other: '%{count} recuentos' },
+    counts: { one: '%{count} conteo', other: '%{count} conteos' },
   },
 }

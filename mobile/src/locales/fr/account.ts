@@ -26,7 +26,7 @@ export const account: Phrases['account'] = {
     lapsed: 'Inscrivez-vous avec %{email} pour reprendre le carnet qui se trouve sur ce téléphone.',
   },
   reset: {
-    link: 'Mot de passe oublié ?',
+    link: 'Mot de passe oublié ?',
     title: 'Nouveau mot de passe',
     intro:
       'Saisissez l’adresse e-mail de votre compte. Nous vous enverrons un lien pour choisir un nouveau mot de passe.',
@@ -37,10 +37,10 @@ export const account: Phrases['account'] = {
   },
   signOut: {
     action: 'Se déconnecter',
-    question: 'Se déconnecter ?',
+    question: 'Se déconnecter ?',
     needsSignal: 'Il vous faudra du réseau pour vous reconnecter.',
     unsent:
-      'En attente d’envoi : %{work}. Ce travail reste sur ce seul téléphone jusqu’à votre prochaine connexion ici.',
+      'En attente d’envoi : %{work}. Ce travail reste sur ce seul téléphone jusqu’à votre prochaine connexion ici.',
     records: { one: '%{count} fiche', other: '%{count} fiches' },
     photos: { one: '%{count} photo', other: '%{count} photos' },
   },
@@ -67,11 +67,11 @@ export const account: Phrases['account'] = {
   removal: {
     row: 'Retirer de ce téléphone',
     detail: 'Déconnecte sans garder de copie ici',
-    question: 'Retirer le carnet de ce téléphone ?',
+    question: 'Retirer le carnet de ce téléphone ?',
     stays:
       'Votre session prend fin. Votre compte garde tout ce que vous avez enregistré. Les brouillons sont perdus.',
     unsent:
-      'En attente d’envoi : %{work}. Ce travail et les brouillons seront perdus pour toujours.',
+      'En attente d’envoi : %{work}. Ce travail et les brouillons seront perdus pour toujours.',
     action: 'Retirer',
   },
   held: {
@@ -87,7 +87,7 @@ export const account: Phrases['account'] = {
       remove: 'Retirer de ce téléphone',
     },
     offered: {
-      title: 'Reprendre votre carnet ?',
+      title: 'Reprendre votre carnet ?',
       message:
         'Ce téléphone contient le carnet d’un ancien compte à votre adresse. Ses fiches, son travail non envoyé et ses photos peuvent rejoindre ce compte. Rien n’est ajouté en double si vos autres téléphones font de même.',
       accept: 'Le reprendre',
@@ -102,7 +102,7 @@ export const account: Phrases['account'] = {
     export: 'Exporter mon carnet',
     finalTitle: 'C’est irréversible',
     whatGoes:
-      'Ruchers, ruches, fiches, photos et liaisons d’appareils sont tous effacés du serveur et de ce téléphone. Vos autres téléphones connectés proposent un export, puis retirent leur copie.',
+      'Ruchers, ruches, fiches, photos et associations d’appareils sont tous effacés du serveur et de ce téléphone. Vos autres téléphones connectés proposent un export, puis retirent leur copie.',
     confirm: 'Saisissez %{word} pour confirmer',
     wrongWord: 'Saisissez le mot %{word}',
     action: 'Tout supprimer',

@@ -8,9 +8,9 @@ export const apiaries: Phrases['apiaries'] = {
   addHive: 'Ruche',
   hivesTitle: 'Ruches',
   hives: { one: '%{count} ruche', other: '%{count} ruches' },
-  flagged: { one: '%{count} signalée', other: '%{count} signalées' },
+  flagged: { one: '%{count} avec repère', other: '%{count} avec repère' },
   winterRest: 'Hivernage',
-  winterRestNotice: 'Hivernage : aucune visite n’est attendue ici.',
+  winterRestNotice: 'Hivernage : aucune visite n’est attendue ici.',
   counts: { attention: 'À surveiller', due: 'Cette semaine', colonies: 'Colonies' },
   empty: {
     title: 'Ajoutez votre premier rucher',
@@ -33,13 +33,13 @@ export const apiaries: Phrases['apiaries'] = {
   },
   location: {
     use: 'Utiliser ma position',
-    stillSearching: 'Enregistrer sans attendre votre position ?',
+    stillSearching: 'Enregistrer sans attendre votre position ?',
     denied: 'La localisation n’est pas autorisée. Vous pouvez saisir ou coller les coordonnées.',
     unavailable: 'Le téléphone ne trouve pas sa position. Réessayez ou saisissez les coordonnées.',
   },
   delete: {
     action: 'Supprimer le rucher',
-    title: 'Supprimer %{name} ?',
+    title: 'Supprimer %{name} ?',
     message: 'Ses notes et ses tâches seront aussi supprimées. C’est irréversible.',
     blocked: {
       one: 'Ce rucher a encore une ruche. Déplacez-la ou supprimez-la d’abord.',
@@ -51,5 +51,5 @@ export const apiaries: Phrases['apiaries'] = {
     season: 'Bilan de la saison',
     register: 'Registre des traitements',
   },
-  restsUntil: 'Hivernage jusqu’au %{date} : aucune visite n’est attendue ici.',
+  restsUntil: 'Hivernage jusqu’au %{date} : aucune visite n’est attendue ici.',
 }

@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const assistant: Phrases['assistant'] = {
-  welcome: 'Chaque réponse vient de votre propre journal et montre les fiches qui la fondent.',
+  welcome: 'Chaque réponse vient de votre propre carnet et montre les fiches qui la fondent.',
   suggested: 'Même sans réseau',
   question: 'Question',
   placeholder: 'Votre question',
@@ -22,13 +22,13 @@ export const assistant: Phrases['assistant'] = {
     action: 'Aller aux ruchers',
   },
   consent: {
-    title: 'Envoyer des fiches avec la question ?',
+    title: 'Envoyer des fiches avec la question ?',
     message:
-      'Une question saisie part vers votre serveur Broodbook avec jusqu’à 12 mois de fiches et de notes, pour les ruches nommées ou sinon pour toutes. Le serveur peut les transmettre à un modèle de langage choisi par son administrateur. Les coordonnées et les photos ne sont pas envoyées. Votre accord ne sera pas redemandé.',
+      'Une question saisie part vers votre serveur Broodbook avec jusqu’à 12 mois de fiches et de notes, pour les ruches nommées ou sinon pour toutes. Le serveur peut les transmettre à un modèle de langage choisi par son responsable. Les coordonnées et les photos ne sont pas envoyées. Votre accord ne sera pas redemandé.',
   },
   clear: {
     action: 'Effacer la conversation',
-    title: 'Supprimer cette conversation ?',
+    title: 'Supprimer cette conversation ?',
     message:
       'Toutes les questions et réponses disparaissent, sur tous vos téléphones. Vos fiches restent.',
   },
@@ -39,7 +39,7 @@ export const assistant: Phrases['assistant'] = {
     swarmSigns: 'Essaimage',
     miteLoad: 'Varroa',
     lastVisit: 'Dernière visite',
-    withdrawal: 'Délai d’attente',
+    withdrawal: 'Temps d’attente',
     weightChange: 'Poids',
     harvest: 'Récolte',
     feed: 'Nourrissement',

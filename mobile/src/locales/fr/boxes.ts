@@ -16,11 +16,11 @@ export const boxes: Phrases['boxes'] = {
     one: 'La ruche porte alors %{count} hausse.',
     other: 'La ruche porte alors %{count} hausses.',
   },
-  haveNone: 'D’après vos notes, sans hausse : %{names}.',
+  haveNone: 'D’après vos fiches, sans hausse : %{names}.',
   leaveOut: { one: 'La retirer de la sélection', other: 'Les retirer de la sélection' },
   delete: {
     action: 'Supprimer l’entrée',
-    title: 'Supprimer cette entrée ?',
+    title: 'Supprimer cette entrée ?',
     message: 'Les éléments de la ruche sont recalculés sans elle.',
   },
   when: 'Quand',

@@ -29,7 +29,7 @@ export const devices: Phrases['devices'] = {
   },
   unlink: {
     action: 'Dissocier',
-    question: 'Dissocier votre compte BEEP ?',
+    question: 'Dissocier votre compte BEEP ?',
     message: 'Ses appareils et leurs mesures seront retirés de Broodbook. BEEP garde les siens.',
   },
   assign: {
@@ -61,7 +61,7 @@ export const devices: Phrases['devices'] = {
   },
   lastReading: 'Dernière mesure %{age}',
   noReading: 'Pas encore de mesure',
-  silent: 'Muet : vérifiez la pile',
+  silent: 'Muet : vérifiez la pile',
   addDevice: 'Ajouter une balance ou un capteur',
   days: { one: '%{count} jour', other: '%{count} jours' },
   weightKg: 'Poids',

@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const events: Phrases['events'] = {
   add: 'Événement',
-  whatHappened: 'Que s’est-il passé ?',
+  whatHappened: 'Que s’est-il passé ?',
   when: 'Quand',
   open: 'Ouvrir %{name}',
   underTreatment:
@@ -15,7 +15,7 @@ export const events: Phrases['events'] = {
     into: 'Les abeilles vont dans',
     newHive: 'Une nouvelle ruche',
     name: 'Nom de la nouvelle ruche',
-    otherQueen: 'Et la reine de %{name} ?',
+    otherQueen: 'Et la reine de %{name} ?',
     sheStays: 'Elle reste',
     sheGoes: 'Elle n’y est plus',
     oneQueen: 'Cette ruche aurait deux reines',
@@ -27,7 +27,7 @@ export const events: Phrases['events'] = {
     detail: 'Cette colonie en rejoint une autre',
     needsHive: 'Il faut une deuxième ruche vivante',
     into: 'Ruche d’accueil',
-    queen: 'Quelle reine reste ?',
+    queen: 'Quelle reine reste ?',
     queenOf: 'Reine de %{name}',
     noQueen: 'Aucune',
     effect: '%{name} sera marquée comme réunie et gardera son historique.',
@@ -47,9 +47,10 @@ export const events: Phrases['events'] = {
   },
   delete: {
     action: 'Supprimer l’événement',
-    title: 'Supprimer cet événement ?',
+    title: 'Supprimer cet événement ?',
     message: 'Sa note et ses photos seront supprimées aussi.',
-    treatment: 'Il disparaîtra aussi du registre d’élevage, que la loi demande de garder cinq ans.',
+    treatment:
+      'Il disparaîtra aussi du registre des traitements, que la loi demande de garder cinq ans.',
     colonyChange:
       'Seule cette entrée disparaît. Les ruches et leurs reines restent telles quelles.',
   },

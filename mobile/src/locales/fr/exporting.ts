@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const exporting: Phrases['exporting'] = {
   title: 'Tout exporter',
   intro:
-    'Tout votre journal tient dans un fichier zip, à garder où vous voulez. Aucun réseau n’est nécessaire.',
+    'Tout votre carnet tient dans un fichier zip, à garder où vous voulez. Aucun réseau n’est nécessaire.',
   sheets: {
     title: 'Tableaux',
     detail: 'Un fichier CSV par type de fiche, et un pour les mesures de vos balances',

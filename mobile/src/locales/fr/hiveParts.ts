@@ -11,7 +11,7 @@ export const hiveParts: Phrases['hiveParts'] = {
     some: '%{count} sur %{total} ruches',
   },
   flag: 'Repère',
-  flagNote: 'Pour quoi ?',
+  flagNote: 'Pour quoi ?',
   nameClash: 'Nom en double',
   inspected: 'Visitée %{when}',
   neverInspected: 'Pas encore visitée',
@@ -26,7 +26,7 @@ export const hiveParts: Phrases['hiveParts'] = {
     hint: 'Pour une série, cochez la première et la dernière.',
   },
   foulbrood: {
-    title: 'Déplacer des abeilles malgré la loque suspectée ?',
+    title: 'Déplacer des abeilles malgré la loque suspectée ?',
     message:
       'La loque est suspectée dans %{names}. Déplacer des abeilles, des cadres ou du matériel peut la propager.',
     save: 'Enregistrer quand même',

@@ -5,7 +5,7 @@ export const hives: Phrases['hives'] = {
     title: 'En ajouter plusieurs',
     count: 'Nombre de ruches',
     names: 'Ajoute %{first} à %{last}.',
-    taken: 'Déjà utilisé dans ce rucher : %{names}',
+    taken: 'Déjà utilisé dans ce rucher : %{names}',
   },
   add: 'Ajouter une ruche',
   new: 'Nouvelle ruche',
@@ -32,16 +32,16 @@ export const hives: Phrases['hives'] = {
     overdueTask: 'Une tâche est en retard',
     inspectionDue: 'Aucune visite depuis %{count} jours',
     foulbrood:
-      'Loque suspectée le %{date}. Prévenir les services vétérinaires, et ne faire entrer ni sortir ni abeilles, ni cadres, ni matériel.',
+      'Suspicion de loque le %{date}. Prévenez les services vétérinaires, et ne faites entrer ni sortir ni abeilles, ni cadres, ni matériel.',
     planOverdue:
       'Aucun œuf noté depuis le %{date} (%{days} jours). Un cadre test dira s’il y a une reine.',
     readTestFrame:
-      'Examiner le cadre test : des cellules royales signifient qu’il n’y a pas de reine',
+      'Examinez le cadre test : des cellules royales signifient qu’il n’y a pas de reine',
     noQueenYet: 'Aucune nouvelle reine n’est encore notée',
     cells: {
-      open: 'Cellules royales ouvertes le %{date} : l’essaim part vers l’operculation de la première',
+      open: 'Cellules royales ouvertes le %{date} : l’essaim part vers l’operculation de la première',
       sealed:
-        'Cellules royales operculées le %{date} : l’essaim est peut-être parti, ne pas toutes les détruire',
+        'Cellules royales operculées le %{date} : l’essaim est peut-être parti, ne les détruisez pas toutes',
     },
     lowStores: {
       one: '%{count} cadre de réserves le %{date}',
@@ -52,7 +52,7 @@ export const hives: Phrases['hives'] = {
   },
   empty: {
     title: 'Pas encore de ruche',
-    message: 'Ajoutez une ruche : elle apparaîtra ici avec ce qui demande votre attention.',
+    message: 'Ajoutez une ruche : elle apparaîtra ici avec ce qui demande votre attention.',
   },
   noMatch: {
     title: 'Aucune ruche ne correspond',
@@ -84,12 +84,12 @@ export const hives: Phrases['hives'] = {
   },
   delete: {
     action: 'Supprimer la ruche',
-    title: 'Supprimer %{name} ?',
+    title: 'Supprimer %{name} ?',
     message:
       'Ses visites, événements, reines, comptages, tâches et photos seront aussi supprimés. C’est irréversible.',
   },
   keep: {
-    title: 'Garder son registre de soins ?',
+    title: 'Garder son registre des traitements ?',
     dead: 'Marquer comme morte',
     sold: 'Marquer comme vendue',
     delete: 'Supprimer quand même',
@@ -101,15 +101,15 @@ export const hives: Phrases['hives'] = {
   },
   correction: 'Une correction',
   moved: {
-    question: 'Pourquoi un autre rucher ?',
+    question: 'Pourquoi un autre rucher ?',
     change: 'Un déplacement',
   },
   renamed: {
-    question: 'Pourquoi un autre nom ?',
+    question: 'Pourquoi un autre nom ?',
     change: 'Un nouveau nom',
   },
   revive: {
-    question: 'Une erreur, ou de nouvelles abeilles ?',
+    question: 'Une erreur, ou de nouvelles abeilles ?',
     mistake: 'Une erreur',
     newBees: 'Nouvelles abeilles',
   },
@@ -125,8 +125,8 @@ export const hives: Phrases['hives'] = {
   },
   giveTestFrame: 'Donner un cadre test',
   clear: {
-    title: 'Lever la suspicion de loque ?',
+    title: 'Lever la suspicion de loque ?',
     message:
-      'À faire quand les services vétérinaires ou une analyse l’ont écartée. La visite garde ce qui a été vu.',
+      'À faire quand les services vétérinaires ou une analyse l’ont écartée. La visite garde ce que vous avez vu.',
   },
 }

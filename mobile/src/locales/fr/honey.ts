@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const honey: Phrases['honey'] = {
   take: {
     title: 'Retirer du miel',
-    weighLater: 'Pas encore de poids\u00a0? Peser plus tard',
+    weighLater: 'Pas encore de poids ? Peser plus tard',
     supers: 'Hausses',
     frames: 'Cadres seuls',
     when: 'Quand',
@@ -14,7 +14,7 @@ export const honey: Phrases['honey'] = {
     makeLot: 'Créer un lot',
     delete: {
       action: 'Supprimer la fiche',
-      title: 'Supprimer cette fiche\u00a0?',
+      title: 'Supprimer cette fiche ?',
       message: 'C’est irréversible.',
       inLot: 'Le lot garde son poids, alors réparti sur le reste du lot. C’est irréversible.',
     },
@@ -55,29 +55,29 @@ export const honey: Phrases['honey'] = {
     beforeExtraction: 'Cette date précède l’extraction',
     sources: 'Provenance',
     estimates:
-      '≈ signale une estimation\u00a0: la part du poids qui revient à une ruche, selon ce qu’elle a donné.',
+      '≈ signale une estimation : la part du poids qui revient à une ruche, selon ce qu’elle a donné.',
     treatments: 'Traitements des douze mois précédents',
     noTreatments: 'Aucun n’est noté pour ces ruches.',
     delete: {
       action: 'Supprimer le lot',
-      title: 'Supprimer le lot %{number}\u00a0?',
+      title: 'Supprimer le lot %{number} ?',
       message:
         'Son poids est aussi supprimé. Les ruches gardent leurs fiches, qui peuvent aller dans un autre lot.',
     },
   },
   warning: {
-    withdrawal: 'Retiré pendant un traitement ou son délai d’attente\u00a0: %{names}.',
-    mayFerment: 'Un miel à plus de 18\u00a0% d’eau peut fermenter.',
+    withdrawal: 'Retiré pendant un traitement ou son temps d’attente : %{names}.',
+    mayFerment: 'Un miel à plus de 18 % d’eau peut fermenter.',
     onlyHeather:
-      'Ce miel peut fermenter et dépasse la limite européenne de 20\u00a0% d’eau. Seul le miel de callune peut atteindre 23\u00a0%.',
+      'Ce miel peut fermenter et dépasse la limite européenne de 20 % d’eau. Seul le miel de callune peut atteindre 23 %.',
     tooWet:
-      'Ce miel peut fermenter et dépasse même la limite européenne du miel de callune, soit 23\u00a0% d’eau.',
+      'Ce miel peut fermenter et dépasse même la limite européenne du miel de callune, soit 23 % d’eau.',
     empty:
-      'Son miel a été supprimé ou se trouve dans un autre lot\u00a0: son poids ne compte dans aucun total. Choisissez de nouveau son miel, ou supprimez le lot.',
+      'Son miel a été supprimé ou se trouve dans un autre lot : son poids ne compte dans aucun total. Choisissez de nouveau son miel, ou supprimez le lot.',
     hiveDeleted:
       'Il contient du miel d’une ruche supprimée. Cette part ne compte dans aucun total, et les traitements de la ruche ne sont plus connus.',
     tooLight:
-      'Le lot ne pèse pas plus que ses récoltes déjà pesées\u00a0: il ne reste rien pour les autres ruches.',
+      'Le lot ne pèse pas plus que ses récoltes déjà pesées : il ne reste rien pour les autres ruches.',
     takenLater: 'Une partie du miel est datée d’après l’extraction.',
     numberTaken:
       'Un autre lot porte ce numéro. S’il s’agit de la même extraction, supprimez-en un.',

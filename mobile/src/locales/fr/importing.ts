@@ -28,7 +28,7 @@ export const importing: Phrases['importing'] = {
     detail: 'Elles reçoivent l’origine « %{origin} », modifiable dans chaque ruche.',
   },
   newApiaries: 'Nouveaux ruchers',
-  alreadyThere: { title: 'Déjà dans votre journal', detail: 'Rien n’y est modifié' },
+  alreadyThere: { title: 'Déjà dans votre carnet', detail: 'Rien n’y est modifié' },
   first: 'Les premières fiches',
   check: {
     title: 'À vérifier',
@@ -51,7 +51,7 @@ export const importing: Phrases['importing'] = {
   },
   outcome: {
     leftOut: 'Lignes écartées',
-    notTaken: 'Différent dans votre journal',
+    notTaken: 'Différent dans votre carnet',
     inNote: 'Gardé dans la note',
     passedOver: 'Ignoré',
   },
@@ -69,9 +69,9 @@ export const importing: Phrases['importing'] = {
     },
   },
   undo: {
-    action: 'Annuler cet import',
-    title: 'Annuler cet import ?',
-    confirm: 'Annuler l’import',
+    action: 'Défaire cet import',
+    title: 'Défaire cet import ?',
+    confirm: 'Défaire l’import',
     removes: {
       one: '%{count} fiche sera supprimée, avec ses modifications ultérieures.',
       other: '%{count} fiches seront supprimées, avec leurs modifications ultérieures.',
@@ -82,19 +82,19 @@ export const importing: Phrases['importing'] = {
       other: 'Ce qu’il a rempli est retiré de %{count} fiches.',
     },
     keeps: 'Restent, car ils portent d’autres fiches : %{names}.',
-    busy: 'Annulation de l’import…',
-    done: 'L’import est annulé.',
+    busy: 'Retrait de l’import…',
+    done: 'L’import est défait.',
   },
   add: 'Importer',
   restore: 'Restaurer',
-  adding: 'Ajout à votre journal…',
+  adding: 'Ajout à votre carnet…',
   nothingAdded: 'Rien n’a été ajouté.',
   neverSynced:
     'Ce téléphone n’a pas fini sa première synchronisation. Si ces fiches sont déjà dans votre compte, attendez-la pour ne pas les avoir en double.',
   keeperDetails: 'Vos coordonnées pour le registre',
   photos: 'Photos',
   namesakes: {
-    ask: 'Votre journal contient déjà %{names}. Ceux de l’archive sont-ils les mêmes ?',
+    ask: 'Votre carnet contient déjà %{names}. Ceux de l’archive sont-ils les mêmes ?',
     same: 'Oui, les regrouper',
     apart: 'Non, garder les deux',
     means: {

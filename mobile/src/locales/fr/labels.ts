@@ -3,7 +3,7 @@ import type { Phrases } from '../phrases'
 export const labels: Phrases['labels'] = {
   title: 'Étiquettes de ruche',
   about:
-    'Scannez une étiquette pour ouvrir sa ruche. Elle reste valable si la ruche est renommée ou déplacée. Douze tiennent sur une page ; plastifiez-les contre les intempéries.',
+    'Scannez une étiquette pour ouvrir sa ruche. Elle reste valable si la ruche est renommée ou déplacée. Douze tiennent sur une page ; plastifiez-les contre les intempéries.',
   paper: 'Papier',
   blankBacks:
     'Une page sur deux reste blanche, pour qu’aucune étiquette ne soit imprimée au dos d’une autre.',

@@ -5,7 +5,7 @@ export const mites: Phrases['mites'] = {
   empty:
     'Aucun comptage depuis un an. Comptez ce qui tombe sur le lange en quelques jours, ou lavez un échantillon d’abeilles.',
   guidance:
-    'Les seuils sont des repères pour les climats tempérés. Vous pouvez les désactiver dans les réglages.',
+    'Les seuils sont indicatifs, pour les climats tempérés. Vous pouvez les désactiver dans les réglages.',
   add: {
     varroaCount: 'Compter les varroas',
     miteWash: 'Noter un échantillon',

@@ -13,7 +13,7 @@ export const photos: Phrases['photos'] = {
   cameraDenied:
     'L’appareil photo n’est pas autorisé. Choisissez dans la galerie ou autorisez-le dans les réglages du téléphone.',
   remove: 'Retirer la photo',
-  removeQuestion: 'Retirer cette photo ?',
+  removeQuestion: 'Retirer cette photo ?',
   missing: {
     title: 'Pas encore sur ce téléphone',
     message: 'Il faut une connexion, et le téléphone qui l’a prise doit l’avoir envoyée.',

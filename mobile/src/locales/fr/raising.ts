@@ -1,7 +1,7 @@
 import type { Phrases } from '../phrases'
 
 export const raising: Phrases['raising'] = {
-  leftWith: 'Que reste-t-il à %{name} ?',
+  leftWith: 'Que reste-t-il à %{name} ?',
   noPlan: 'Pas de plan',
   choose: 'À choisir',
   since: 'Depuis',
@@ -16,14 +16,15 @@ export const raising: Phrases['raising'] = {
   weather: 'Le froid ou la pluie retardent la fécondation.',
   note: {
     leaveOneCell:
-      'Garder une belle cellule royale et retirer les autres. Ne pas secouer son cadre.',
-    removeNewCells: 'Retirer les cellules commencées depuis, et laisser celle qui a été choisie.',
-    checkCage: 'Vérifier qu’elle est sortie de la cage, puis refermer.',
+      'Gardez une belle cellule royale et retirez les autres. Ne secouez pas son cadre.',
+    removeNewCells:
+      'Retirez les cellules commencées depuis, et laissez celle que vous avez choisie.',
+    checkCage: 'Vérifiez qu’elle est sortie de la cage, puis refermez.',
     lookForEggs: 'Le mauvais temps peut la retarder d’une semaine ou plus.',
     testFrame:
-      'Donner un cadre d’œufs d’une colonie saine et l’examiner 5 jours plus tard. Des cellules royales signifient qu’il n’y a pas de reine.',
+      'Donnez un cadre d’œufs d’une colonie saine et examinez-le 5 jours plus tard. Des cellules royales signifient qu’il n’y a pas de reine.',
   },
-  ifLate: 'Avec plus de %{count} jours de retard, ne plus ouvrir.',
+  ifLate: 'Avec plus de %{count} jours de retard, n’ouvrez plus.',
   sighted: {
     queen: 'Une reine a été vue le %{date}, et elle n’a pas encore de fiche',
     eggs: 'Des œufs ont été vus le %{date}, et leur reine n’a pas encore de fiche',
@@ -33,7 +34,7 @@ export const raising: Phrases['raising'] = {
   profileAdded: 'Sa fiche est créée',
   delete: {
     action: 'Supprimer le plan',
-    title: 'Supprimer ce plan ?',
+    title: 'Supprimer ce plan ?',
     message:
       'Ses tâches en cours sont supprimées aussi. Les ruches et leurs reines ne changent pas.',
   },

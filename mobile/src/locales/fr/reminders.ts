@@ -19,6 +19,6 @@ export const reminders: Phrases['reminders'] = {
   exact: {
     title: 'Recevoir les rappels à l’heure',
     detail:
-      'Android peut les retarder tant que « Alarmes et rappels » n’est pas autorisé pour Broodbook.',
+      'Android peut les retarder tant que « Alarmes et rappels » n’est pas autorisé pour Broodbook.',
   },
 }

@@ -46,7 +46,7 @@ export const settings: Phrases['settings'] = {
     limits: {
       title: 'Seuils de chaque mois',
       detail:
-        'Repères pour les climats tempérés. Un comptage au-dessus du seuil de son mois est à surveiller.',
+        'Seuils indicatifs, pour les climats tempérés. Un comptage au-dessus du seuil de son mois est à surveiller.',
     },
     belowModerate: 'Ne peut pas être inférieur au seuil modéré',
   },

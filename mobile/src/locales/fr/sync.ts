@@ -11,19 +11,19 @@ export const sync: Phrases['sync'] = {
       other: '%{count} modifications non synchronisées',
     },
     full: 'Téléphone trop plein pour synchroniser',
-    mismatch: 'Pas de synchro : appli ou serveur à mettre à jour',
+    mismatch: 'Pas de synchro : application ou serveur à mettre à jour',
     offline: 'Hors ligne · enregistré sur ce téléphone',
     paused: 'Synchro en pause, nouvel essai à venir',
-    fetching: 'Chargement de votre carnet · %{percent} %',
+    fetching: 'Chargement de votre carnet · %{percent} %',
     photosStuck: 'Les photos ne passent pas',
     syncing: 'Synchro en cours',
     synced: 'Tout est synchronisé',
   },
-  waiting: 'Reste à envoyer : %{what}',
+  waiting: 'Reste à envoyer : %{what}',
   records: { one: '%{count} fiche', other: '%{count} fiches' },
   photos: { one: '%{count} photo', other: '%{count} photos' },
   mites: { one: '%{count} varroa', other: '%{count} varroas' },
-  lastSynced: 'Dernière synchro : %{day}, %{time}',
+  lastSynced: 'Dernière synchro : %{day}, %{time}',
   neverSynced: 'Pas encore synchronisé',
   refused: {
     one: 'Le serveur a refusé une modification. Elle reste sur ce téléphone.',
@@ -32,8 +32,8 @@ export const sync: Phrases['sync'] = {
   review: 'Voir',
   needsYou: 'À vous de décider',
   reason: {
-    changedLater: 'Suppression refusée : un autre téléphone y a écrit depuis.',
-    hasHives: 'Suppression refusée : il y reste des ruches.',
+    changedLater: 'Suppression refusée : un autre téléphone y a écrit depuis.',
+    hasHives: 'Suppression refusée : il y reste des ruches.',
     notDeleted: 'Suppression refusée par le serveur.',
     apiaryGone: 'Son rucher n’est plus dans le carnet.',
     hiveGone: 'Sa ruche n’est plus dans le carnet.',
@@ -54,7 +54,7 @@ export const sync: Phrases['sync'] = {
   moveToHive: 'Changer de ruche',
   moveToApiary: 'Changer de rucher',
   insist: {
-    title: 'Supprimer quand même ?',
+    title: 'Supprimer quand même ?',
     message: 'Ce que l’autre téléphone a ajouté sera aussi supprimé.',
   },
   unseen: {
@@ -72,7 +72,7 @@ export const sync: Phrases['sync'] = {
   },
   discard: {
     action: 'Abandonner',
-    title: 'Abandonner cette modification ?',
+    title: 'Abandonner cette modification ?',
     message: 'Elle n’existe que sur ce téléphone et ne pourra pas être récupérée.',
     withOthers: {
       one: 'La fiche qui en dépend sera aussi perdue, définitivement.',
@@ -81,7 +81,7 @@ export const sync: Phrases['sync'] = {
   },
   photo: {
     title: 'Photo',
-    reason: 'Le serveur l’a refusée : elle n’est que sur ce téléphone.',
+    reason: 'Le serveur l’a refusée : elle n’est que sur ce téléphone.',
     keep: 'Ne pas envoyer',
     tooLarge:
       'Le serveur juge les photos trop lourdes. Demandez à son responsable d’autoriser des envois plus gros. Elles restent sur ce téléphone.',
@@ -94,7 +94,7 @@ export const sync: Phrases['sync'] = {
     title: '%{title} (brouillon)',
     moved: 'Brouillon déplacé. Ouvrez ici son formulaire pour le terminer.',
     occupied:
-      'Non déplacé : un brouillon du même type y attend. Terminez-le ou abandonnez-le d’abord.',
+      'Non déplacé : un brouillon du même type y attend. Terminez-le ou abandonnez-le d’abord.',
   },
   secondQueen: {
     title: 'Cette ruche a déjà une reine',

@@ -2,7 +2,7 @@ import type { Phrases } from '../phrases'
 
 export const taskParts: Phrases['taskParts'] = {
   title: 'Titre',
-  titlePrompt: 'Que faut-il faire ?',
+  titlePrompt: 'Que faut-il faire ?',
   due: 'Échéance',
   reminder: {
     label: 'Rappel',
@@ -33,14 +33,14 @@ export const taskParts: Phrases['taskParts'] = {
     wholeApiary: 'Tout le rucher',
     noMatch: 'Aucune ruche ni aucun rucher ne porte ce nom.',
   },
-  tick: 'Terminée : %{title}',
+  tick: 'Terminée : %{title}',
   done: 'Terminée · %{when}',
   noPass: 'Aucun passage noté · %{when}',
   undoPass: {
     title: 'Supprimer ce passage ?',
     message: 'Il disparaît de l’historique de ses ruches et du registre, et sa tâche est rouverte.',
   },
-  completed: 'Tâche « %{title} » terminée',
+  completed: 'Tâche « %{title} » terminée',
   inDays: { one: 'Demain', other: 'Dans %{count} jours' },
   common: {
     cells: 'Chercher les cellules',

@@ -16,10 +16,10 @@ export const tasks: Phrases['tasks'] = {
   target: 'Ruche ou rucher',
   delete: {
     action: 'Supprimer la tâche',
-    title: 'Supprimer cette tâche ?',
+    title: 'Supprimer cette tâche ?',
     message: 'Sa note et son rappel seront supprimés aussi.',
     series: 'Sa note et son rappel seront supprimés aussi, et elle ne se répétera plus.',
   },
-  hiddenWhileGone: 'Cette colonie n’est plus là : ses tâches en cours sont masquées.',
+  hiddenWhileGone: 'Cette colonie n’est plus là : ses tâches en cours sont masquées.',
   allApiaries: 'Tous les ruchers',
 }

@@ -10,7 +10,7 @@ export const timeline: Phrases['timeline'] = {
     harvest: 'Récoltes',
     note: 'Notes',
     colonyChange: 'Changements',
-    varroaCount: 'Comptages de varroas',
+    varroaCount: 'Comptages varroa',
     queen: 'Reines',
     boxChange: 'Hausses et corps',
     weighing: 'Pesées',
@@ -24,7 +24,7 @@ export const timeline: Phrases['timeline'] = {
   },
   none: {
     title: 'Rien de ce type',
-    message: 'Cette ruche n’a aucun enregistrement de ce type.',
+    message: 'Cette ruche n’a aucune fiche de ce type.',
     action: 'Tout afficher',
   },
   until: 'jusqu’au %{date}',

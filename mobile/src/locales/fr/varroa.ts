@@ -11,7 +11,7 @@ export const varroa: Phrases['varroa'] = {
   belowMarks: 'Marques : %{marked}, moins %{own} de votre part',
   marked: { one: '%{count} varroa marqué', other: '%{count} varroas marqués' },
   proposal:
-    'C’est une proposition. Des débris peuvent passer pour des varroas : vérifiez avant d’enregistrer.',
+    'C’est une proposition. Des débris peuvent passer pour des varroas : vérifiez avant d’enregistrer.',
   duringTreatment:
     'Compté pendant un traitement, quand il tombe bien plus de varroas que d’habitude.',
   afterTreatment:
@@ -59,7 +59,7 @@ export const varroa: Phrases['varroa'] = {
     correct: 'Corriger les marques',
     open: 'Ouvrir la photo',
     remove: 'Retirer la photo',
-    removeQuestion: 'Retirer cette photo et ses marques ?',
+    removeQuestion: 'Retirer cette photo et ses marques ?',
     missing: 'Cette photo n’est pas encore sur ce téléphone.',
   },
   marker: {
@@ -68,7 +68,7 @@ export const varroa: Phrases['varroa'] = {
     hint: 'Touchez un varroa pour le marquer, ou un cercle pour le retirer.',
   },
   review: {
-    title: 'Sont-ce des varroas ?',
+    title: 'Sont-ce des varroas ?',
     hint: 'Un varroa est un ovale lisse, brun-rouge. Touchez tout le reste. Les moins sûrs viennent en premier.',
     mite: 'Varroa %{number}',
     maybeTitle: 'Peut-être manqués',
@@ -88,7 +88,7 @@ export const varroa: Phrases['varroa'] = {
   },
   delete: {
     action: 'Supprimer le comptage',
-    title: 'Supprimer ce comptage ?',
+    title: 'Supprimer ce comptage ?',
     message: 'Ses photos seront aussi supprimées. C’est irréversible.',
   },
 }

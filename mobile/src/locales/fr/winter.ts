@@ -15,15 +15,15 @@ export const winter: Phrases['winter'] = {
   withSupers: 'Le contenu des hausses est compris.',
   fedSince: 'Le nourrissement depuis ajoute %{weight}.',
   notFedSince: 'Pas de nourrissement depuis.',
-  leftOut: 'Non compté : %{kinds}.',
-  unnamedFeed: 'nourriture non précisée',
+  leftOut: 'Non compté : %{kinds}.',
+  unnamedFeed: 'aliment non précisé',
   lack: {
-    nothingRecent: 'Inconnues : ni comptage des réserves ni pesée depuis %{days} jours.',
+    nothingRecent: 'Inconnues : ni comptage des réserves ni pesée depuis %{days} jours.',
     takenSince:
-      'Inconnues depuis la récolte, la division ou le retrait d’une hausse. Recompter ou repeser.',
+      'Inconnues depuis la récolte, la division ou le retrait d’une hausse. Recomptez ou repesez.',
     emptyKg: 'Pour partir de son poids, il manque celui de la ruche vide.',
     frameKg: 'Pour partir de ses cadres, il manque le contenu d’un cadre plein.',
-    belowEmpty: 'Inconnues : elle pèse moins que la ruche vide. Vérifier les deux valeurs.',
+    belowEmpty: 'Inconnues : elle pèse moins que la ruche vide. Vérifiez les deux valeurs.',
   },
   tally: {
     short: { one: '%{count} ruche en manque', other: '%{count} ruches en manque' },
@@ -31,7 +31,7 @@ export const winter: Phrases['winter'] = {
     unknown: '%{count} sans données',
   },
   guidance: 'Ce sont des estimations indicatives, plutôt basses.',
-  yardTarget: 'Objectif : %{weight} par ruche',
+  yardTarget: 'Objectif : %{weight} par ruche',
   feed: { one: 'Nourrir %{count} ruche', other: 'Nourrir %{count} ruches' },
   weigh: {
     title: 'Peser le rucher',
@@ -53,11 +53,11 @@ export const winter: Phrases['winter'] = {
   },
   delete: {
     action: 'Supprimer la pesée',
-    title: 'Supprimer cette pesée ?',
+    title: 'Supprimer cette pesée ?',
     message: 'Les réserves de la ruche sont recalculées sans elle.',
   },
   rest: {
-    title: 'Passer en hivernage ?',
+    title: 'Passer en hivernage ?',
     detail: { one: 'Pour %{count} rucher', other: 'Pour %{count} ruchers à la fois' },
     explanation:
       'Jusqu’au dernier jour, aucune visite n’est attendue et l’absence d’œufs ne donne pas d’alerte.',
@@ -67,5 +67,5 @@ export const winter: Phrases['winter'] = {
     decline: 'Pas cet hiver',
   },
   about: 'Environ %{weight} · objectif %{target}',
-  enoughWithSupers: 'À l’objectif avec ses hausses. Repeser sans elles.',
+  enoughWithSupers: 'À l’objectif avec ses hausses. Repesez-la sans elles.',
 }

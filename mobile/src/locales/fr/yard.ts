@@ -2,13 +2,13 @@ import type { Phrases } from '../phrases'
 
 export const yard: Phrases['yard'] = {
   view: {
-    tiles: 'Tuiles',
+    tiles: 'Vignettes',
     list: 'Liste',
     table: 'Tableau',
   },
   select: 'Choisir',
   stop: 'Terminer la sélection',
-  selected: 'Sélection : %{count} sur %{total}',
+  selected: 'Sélection : %{count} sur %{total}',
   sortBy: 'Trier par %{column}',
   ascending: 'ordre croissant',
   descending: 'ordre décroissant',
@@ -19,6 +19,6 @@ export const yard: Phrases['yard'] = {
   },
   treated: 'traitée',
   legend:
-    'Chaque valeur est la dernière relevée : cadres, hausses, varroas par jour (ou % d’un échantillon) et poids. Au-delà de %{count} jours, son âge est indiqué.',
+    'Chaque valeur est la dernière relevée : cadres, hausses, varroas par jour (ou % d’un échantillon) et poids. Au-delà de %{count} jours, son âge est indiqué.',
   gone: 'Mortes, vendues ou réunies',
 }

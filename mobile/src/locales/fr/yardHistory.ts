@@ -4,7 +4,7 @@ export const yardHistory: Phrases['yardHistory'] = {
   title: 'Historique',
   detail: 'Notes, travaux, déplacements et miel',
   honey: 'Miel',
-  seasonHoney: 'Miel\u00a0: %{amount}',
+  seasonHoney: 'Miel : %{amount}',
   arrival: {
     one: '%{count} ruche arrivée de %{apiary}',
     other: '%{count} ruches arrivées de %{apiary}',
@@ -23,7 +23,7 @@ export const yardHistory: Phrases['yardHistory'] = {
   },
   delete: {
     action: 'Supprimer la note',
-    title: 'Supprimer cette note\u00a0?',
+    title: 'Supprimer cette note ?',
     message: 'Ses photos seront aussi supprimées. C’est irréversible.',
   },
 }

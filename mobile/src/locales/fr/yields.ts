@@ -11,7 +11,7 @@ export const yields: Phrases['yields'] = {
   },
   weighed: 'Pesé',
   notWeighed: 'Non pesé séparément',
-  estimates: '≈ signale une estimation\u00a0: une part d’un poids noté pour plusieurs ruches.',
+  estimates: '≈ signale une estimation : une part d’un poids noté pour plusieurs ruches.',
   honey: 'Miel',
   mean: 'Moyenne du rucher',
   ofMean: '%{percent} de la moyenne',

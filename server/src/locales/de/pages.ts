@@ -35,7 +35,7 @@ export const pages: Phrases['pages'] = {
   delete: {
     title: 'Konto löschen',
     intro:
-      'Dein Broodbook-Konto wird sofort vom Server entfernt, mit allen Einträgen, Fotos und Geräteverknüpfungen. Das lässt sich nicht rückgängig machen.',
+      'Dein Broodbook-Konto wird sofort vom Server entfernt, mit allen Einträgen, Fotos und Geräteverbindungen. Das lässt sich nicht rückgängig machen.',
     exportFirst:
       'Dein Bestandsbuch musst du unter Umständen fünf Jahre aufbewahren. Exportiere dafür zuerst dein Stockbuch in den Optionen der App.',
     action: 'Mein Konto und meine Daten löschen',

@@ -37,13 +37,13 @@ export const pages: Phrases['pages'] = {
     intro:
       'Tu cuenta de Broodbook se borra del servidor al instante, con todos los registros, fotos y dispositivos vinculados. No se puede deshacer.',
     exportFirst:
-      'La ley puede exigirte conservar el registro de tratamientos cinco años. Para guardar una copia, exporta antes tu cuaderno en los ajustes de la aplicación.',
+      'La ley puede exigirte conservar el registro de tratamientos cinco años. Para guardar una copia, exporta antes tu cuaderno en los ajustes de la app.',
     action: 'Eliminar mi cuenta y mis datos',
   },
   deleted: {
     title: 'Tu cuenta se ha eliminado',
     intro:
-      'Tus registros y fotos se han borrado del servidor. Un teléfono con la sesión abierta ofrece exportar en su próxima conexión y después quita su copia. En los demás, desinstala la aplicación.',
+      'Tus registros y fotos se han borrado del servidor. Un teléfono con la sesión abierta ofrece exportar en su próxima conexión y después quita su copia. En los demás, desinstala la app.',
   },
   tooMany: {
     title: 'Demasiados intentos',

@@ -9,7 +9,7 @@ export const pages: Phrases['pages'] = {
   },
   confirmation: { label: 'Saisissez %{word} pour confirmer', error: 'Saisissez le mot %{word}' },
   forgot: {
-    title: 'Mot de passe oublié ?',
+    title: 'Mot de passe oublié ?',
     intro:
       'Saisissez l’adresse e-mail de votre compte. Nous vous enverrons un lien pour choisir un nouveau mot de passe.',
     action: 'Envoyer le lien',
@@ -36,7 +36,7 @@ export const pages: Phrases['pages'] = {
   delete: {
     title: 'Supprimer votre compte',
     intro:
-      'Votre compte Broodbook est aussitôt effacé du serveur, avec toutes vos données, photos et liaisons d’appareils. C’est irréversible.',
+      'Votre compte Broodbook est aussitôt effacé du serveur, avec toutes vos données, photos et associations d’appareils. C’est irréversible.',
     exportFirst:
       'La loi peut vous imposer de conserver votre registre des traitements cinq ans. Pour en garder une copie, exportez d’abord votre carnet dans les réglages de l’application.',
     action: 'Supprimer mon compte et mes données',
