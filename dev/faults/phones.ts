@@ -34,8 +34,12 @@ export interface Phone extends Journal {
   sync(through?: Partial<Services['server']>): Promise<void>
 }
 
-export async function phoneOf(server: TestServer, { token }: Keeper): Promise<Phone> {
-  const journal = await emptyJournal()
+export async function phoneOf(
+  server: TestServer,
+  { token }: Pick<Keeper, 'token'>,
+  file?: string,
+): Promise<Phone> {
+  const journal = await emptyJournal(file)
   const photos = diskPhotoFolder(join(server.mediaDir, randomUUID()))
   const signedIn = {
     token,

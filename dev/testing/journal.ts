@@ -4,8 +4,9 @@ import { openJournal, type Journal, type Writer } from '@/core/journal'
 import { a, type Given } from './records'
 import { openSqlite } from './sqlite'
 
-export function emptyJournal(): Promise<Journal> {
-  return openJournal(openSqlite(), randomUUID)
+/** It is held in memory, unless a file is named. */
+export function emptyJournal(file?: string): Promise<Journal> {
+  return openJournal(openSqlite(file), randomUUID)
 }
 
 export type Add = <T extends RecordType>(type: T, given?: Given<T>) => Promise<RecordOf<T>>
