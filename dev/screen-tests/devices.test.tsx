@@ -131,7 +131,7 @@ describe('Monitoring', () => {
 
     await screen.findByRole('img', { name: /^Weight.*highest 106.3\slb$/ })
     await screen.findByRole('img', { name: /^Temperature.*highest 94.3\s°F$/ })
-    await screen.findByRole('img', { name: /^Humidity.*highest 58\s%$/ })
+    await screen.findByRole('img', { name: /^Humidity.*highest 58%$/ })
   })
 
   it('charts the inspection weights of a hive with no scale', async () => {
@@ -140,7 +140,7 @@ describe('Monitoring', () => {
     await phone.add('inspection', { hiveId: hive.id, at: inDays(-10), weightKg: 38.5 })
     await launch(phone, monitoring)
 
-    await screen.findByRole('img', { name: /Inspection: from 31\skg on .* to 38.5\skg/ })
+    await screen.findByRole('img', { name: /Weighed by hand: from 31\skg on .* to 38.5\skg/ })
   })
 
   it('marks feeds and harvests, and no other event', async () => {

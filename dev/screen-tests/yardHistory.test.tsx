@@ -77,6 +77,6 @@ it('holds a queen against her apiary’s mean, and says what stands behind each 
 
   await tap('By queen')
 
-  for (const text of [/^150\s% of the mean/, '20 kg', '2 hives', '4 of 5', '1 inspection'])
+  for (const text of [/^150% of the mean/, '20 kg', '2 hives', '4 of 5', '1 inspection'])
     await expectShown(text)
 })

@@ -58,5 +58,5 @@ export function weightChange(days: ScaleDay[]): WeightChange | null {
 }
 
 export function signedWeight(formats: Formats, kg: number): string {
-  return (kg > 0 ? '+' : '') + formats.weight(kg)
+  return (kg > 0 ? '+' : '') + formats.roughWeight(kg)
 }

@@ -30,12 +30,3 @@ export function isSudden(earlier: Weighing, later: Weighing): boolean {
 export function isEmptyScale(weightKg: number | null | undefined): boolean {
   return (weightKg ?? Infinity) < LIGHTEST_HIVE_KG
 }
-
-/** The newer of a hive's last weighed inspection and its calibrated scale's last reading. */
-export function latestWeight(
-  inspected: Weighing | null,
-  onScale: Weighing | null,
-): Weighing | null {
-  if (!onScale || isEmptyScale(onScale.weightKg)) return inspected
-  return inspected && inspected.at >= onScale.at ? inspected : onScale
-}

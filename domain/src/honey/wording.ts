@@ -42,7 +42,5 @@ export function describeLotWeight(
 }
 
 export function describeWater({ waterPercent }: HoneyLot, options: FormatOptions): string | null {
-  return waterPercent === null
-    ? null
-    : `${formatsFor(options).number(waterPercent, { max: 2 })}\u00a0%`
+  return waterPercent === null ? null : formatsFor(options).percent(waterPercent, { max: 2 })
 }

@@ -24,6 +24,8 @@ export interface Formats {
   weight(kg: number): string
   /** "12.25 kg". It keeps the digits that a keeper can have typed, and rounds any other figure. */
   typedWeight(kg: number): string
+  /** "4.4 lb", for what is known only to a tenth of a kilogram. */
+  roughWeight(kg: number): string
   typedAmount(amount: number, unit: string): string
   /** "34.6 °C" */
   temperature(celsius: number, digits?: Digits): string
@@ -41,8 +43,8 @@ export interface Formats {
   hour(when: When): string
   /** "3 hours ago" */
   ago(instant: When, now: Date): string
-  /** "58 %" */
-  percent(value: number): string
+  /** "58%" or "58 %" */
+  percent(value: number, digits?: Digits): string
 }
 
 const TYPED_DECIMALS = 3
@@ -51,7 +53,7 @@ const TYPED_DECIMALS = 3
 export function formatsFor(options: FormatOptions): Formats {
   const { locale, unitWeight, unitTemp, timeZone, hour12 } = options
   const zone = inZone(timeZone)
-  const { dates, dayAndMonth } = conventionsOf(locale)
+  const { dates, dayAndMonth, percentSign } = conventionsOf(locale)
   const spell = (when: When, pattern: string): string =>
     format(typeof when === 'string' ? parseISO(when, zone) : when, pattern, {
       locale: dates,
@@ -72,6 +74,7 @@ export function formatsFor(options: FormatOptions): Formats {
     number: (value, digits) => formatNumber(value, locale, digits),
     weight: (kg) => rounded(fromKg(kg, unitWeight), unitWeight),
     typedWeight: (kg) => typedAmount(fromKg(kg, unitWeight), unitWeight),
+    roughWeight: (kg) => rounded(fromKg(kg, unitWeight), unitWeight, 1),
     typedAmount,
     temperature: (celsius, digits) =>
       `${formatNumber(fromCelsius(celsius, unitTemp), locale, digits)} °${unitTemp}`,
@@ -87,6 +90,6 @@ export function formatsFor(options: FormatOptions): Formats {
         roundingMethod: 'floor',
         locale: dates,
       }),
-    percent: (value) => `${formatNumber(value, locale, { max: 0 })}\u00a0%`,
+    percent: (value, digits = { max: 0 }) => formatNumber(value, locale, digits) + percentSign,
   }
 }

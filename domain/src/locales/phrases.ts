@@ -11,6 +11,8 @@ export interface Conventions {
   dates: Locale
   /** A date-fns pattern. */
   dayAndMonth: string
+  /** With the space, if any, that stands before it. */
+  percentSign: string
   /** What a keeper types to show that they mean to delete their account. */
   deletionWord: string
 }

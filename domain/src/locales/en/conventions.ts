@@ -7,5 +7,6 @@ export const conventions = {
   pluralForm,
   dates,
   dayAndMonth: 'd MMM',
+  percentSign: '%',
   deletionWord: 'DELETE',
 }

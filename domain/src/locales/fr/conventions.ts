@@ -8,5 +8,6 @@ export const conventions: Phrases['conventions'] = {
   pluralForm,
   dates,
   dayAndMonth: 'd MMM',
+  percentSign: '\u00a0%',
   deletionWord: 'SUPPRIMER',
 }

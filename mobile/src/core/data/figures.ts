@@ -1,15 +1,12 @@
-import { latestWeight } from '@broodbook/domain/devices'
 import type { Figure, Figures } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import { hives, inspections, readings, type Db } from '@/core/journal'
+import { hives, inspections, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
 import { readBoxFigures } from './boxes'
-import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
 import { readLatestMites } from './mites'
-import { readNewestReadings } from './newestReadings'
-import { whileCalibrated } from './scales'
+import { readWeights } from './weights'
 
 function lastChecked(column: SQLiteColumn): SQL<Figure | null> {
   return sql`json((select json_object('value', ${column}, 'at', at) from ${inspections}
@@ -34,15 +31,13 @@ export async function readFigures(
         bees: lastChecked(inspections.framesOfBees),
         brood: lastChecked(inspections.framesOfBrood),
         stores: lastChecked(inspections.framesOfStores),
-        weight: lastChecked(inspections.weightKg),
       }),
     )
     .from(hives)
     .where(which)
   const boxes = await readBoxFigures(db, which)
   const mites = await readLatestMites(db, { which, miteLimits })
-  const weighings = await readLastWeighings(db, which)
-  const scales = await readNewestReadings(db, 'weightKg', whileCalibrated(readings))
+  const weights = await readWeights(db, which)
 
   return new Map(
     found?.rows.map((row): [string, Figures] => {
@@ -55,9 +50,7 @@ export async function readFigures(
         broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
         supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
         mites: mites.get(row.id) ?? null,
-        weightKg: ofThisColony(
-          newerWeight(newerWeight(row.weight, weighings.get(row.id)), scales.get(row.id)),
-        ),
+        weightKg: weights.get(row.id) ?? null,
       }
       return [row.id, figures]
     }),
@@ -67,13 +60,4 @@ export async function readFigures(
 /** Every inspection shows the boxes, so one that leaves them as they are has checked them. */
 function confirmedAt(visitedAt: string | null, count: Figure | null = null): Figure | null {
   return count && visitedAt && visitedAt > count.at ? { value: count.value, at: visitedAt } : count
-}
-
-function newerWeight(known: Figure | null, other?: Figure): Figure | null {
-  if (!other) return known
-  const newer = latestWeight(known && { at: known.at, weightKg: known.value }, {
-    at: other.at,
-    weightKg: other.value,
-  })
-  return newer && { at: newer.at, value: newer.weightKg }
 }

@@ -1,4 +1,3 @@
-import type { Figure } from '@broodbook/domain/figures'
 import {
   ENOUGH_FRAMES_OF_STORES,
   lowStores,
@@ -7,19 +6,10 @@ import {
   type NoEggs,
   type Suspicion,
 } from '@broodbook/domain/needs'
-import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
-import {
-  events,
-  hives,
-  inspections,
-  queens,
-  suspectsFoulbrood,
-  weighings,
-  type Db,
-} from '@/core/journal'
+import { events, hives, inspections, queens, suspectsFoulbrood, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
-import { restockedAt } from './lives'
 import { newestInspection } from './newestInspection'
 
 // Each of these gives its findings by hive id, and takes a condition on the hives table.
@@ -81,15 +71,4 @@ export async function readNoEggs(db: Db, which?: SQL): Promise<Map<string, NoEgg
       ),
     )
   return new Map(rows.map(({ hiveId, ...checks }) => [hiveId, checks]))
-}
-
-export async function readLastWeighings(db: Db, which?: SQL): Promise<Map<string, Figure>> {
-  const isLast = sql`weighings.rowid = (select rowid from ${weighings}
-    where hive_id = hives.id order by at desc, id desc limit 1)`
-  const rows = await db
-    .select({ hiveId: hives.id, at: weighings.at, value: weighings.weightKg })
-    .from(hives)
-    .crossJoin(weighings)
-    .where(and(isLast, gte(weighings.at, restockedAt(hives.id)), which))
-  return new Map(rows.map(({ hiveId, ...figure }) => [hiveId, figure]))
 }

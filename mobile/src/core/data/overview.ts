@@ -16,7 +16,6 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
 import { allAsJson, asJson } from './asJson'
-import { readLastWeighings } from './findings'
 import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
 import { newestInspection } from './newestInspection'
@@ -37,9 +36,6 @@ export interface HiveSummary
   /** Of the cells seen at `chargedCellsAt`. */
   cellStage: Inspection['cellStage']
   cellPurpose: Inspection['cellPurpose']
-  /** From its last weighing or weighed inspection. */
-  weightKg: number | null
-  weighedAt: string | null
   /** The tasks of its `plan` are left out. */
   nextTaskDueAt: string | null
   /** Two phones gave two hives of one apiary this name. */
@@ -48,7 +44,6 @@ export interface HiveSummary
 
 const latest = alias(inspections, 'latest')
 const swarmCheck = alias(inspections, 'swarm_check')
-const weighed = alias(inspections, 'weighed')
 
 // Older cells never stand. With no bound, a keeper who never checks would have every year read.
 const isRecentSwarmCheck = sql`swarm_signs is not null
@@ -75,8 +70,6 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
           chargedCellsAt: swarmCheck.at,
           cellStage: swarmCheck.cellStage,
           cellPurpose: swarmCheck.cellPurpose,
-          weightKg: weighed.weightKg,
-          weighedAt: weighed.at,
           nextTaskDueAt: sql<string | null>`(select min(due_at) from ${tasks}
         where ${tasks.hiveId} = ${hives.id} and plan_id is null and ${isOpenTask})`,
         }).row,
@@ -99,14 +92,12 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
         eq(swarmCheck.swarmSigns, 'chargedCells'),
       ),
     )
-    .leftJoin(weighed, sql`weighed.rowid = ${newestInspection(sql`weight_kg is not null`)}`)
     .where(which)
   const rows = found?.rows ?? []
 
   const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
   const swarms = await readSuspectedSwarms(db, which)
   const mites = await readTooManyMites(db, which)
-  const weighings = await readLastWeighings(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
     hive.apiaryId + nameKey(hive.name)
   const namesakes = countBy(rows, ({ row }) => placeOf(row))
@@ -115,14 +106,10 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
   const glanced = rows.map(({ row, last }) => {
     const open = queensOf[row.id] ?? []
     const ended = last.queenEndedOn ? [{ endedOn: last.queenEndedOn }] : []
-    const weighing = weighings.get(row.id)
-    const isNewer = weighing && weighing.at > (row.weighedAt ?? '')
     const hive = Object.assign(row, {
       establishedOn: last.restockedAt ? dayOf(last.restockedAt) : row.establishedOn,
       status: hiveStatus(row.status, [...open, ...ended]),
       queen: currentQueen(open),
-      weightKg: isNewer ? weighing.value : row.weightKg,
-      weighedAt: isNewer ? weighing.at : row.weighedAt,
       suspectedSwarm: swarms.get(row.id) ?? null,
       tooManyMites: mites.get(row.id) ?? null,
       nameClash: namesakes[placeOf(row)] !== 1,

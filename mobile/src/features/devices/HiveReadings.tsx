@@ -1,4 +1,4 @@
-import { isOld, latestWeight } from '@broodbook/domain/devices'
+import { isOld } from '@broodbook/domain/devices'
 import Thermometer from 'lucide-react-native/icons/thermometer'
 import type { ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
@@ -17,20 +17,15 @@ export function HiveReadings({ hive }: { hive: HiveView }): ReactNode {
   const { data } = useJournalQuery(['latest readings'], readLatest, {
     select: ({ weights, temperatures, emptyScales }) => ({
       isScaleEmpty: emptyScales.has(hive.id),
-      scale: weights.get(hive.id),
+      weight: weights.get(hive.id),
       temperature: temperatures.get(hive.id),
     }),
   })
-  const { scale, temperature, isScaleEmpty } = data ?? {}
+  const { weight, temperature, isScaleEmpty } = data ?? {}
 
-  const { weighedAt, weightKg, lastInspectionAt } = hive
-  const weight = latestWeight(
-    weighedAt !== null && weightKg !== null ? { at: weighedAt, weightKg } : null,
-    scale ? { at: scale.at, weightKg: scale.value } : null,
-  )
   // The row says already how old its last inspection is.
   const aged = (text: string, at: string): string =>
-    isOld(at, now) && at !== lastInspectionAt ? `${text} · ${formats.ago(at, now)}` : text
+    isOld(at, now) && at !== hive.lastInspectionAt ? `${text} · ${formats.ago(at, now)}` : text
 
   return (
     <Row wrap>
@@ -43,7 +38,7 @@ export function HiveReadings({ hive }: { hive: HiveView }): ReactNode {
       {isScaleEmpty && <Chip status="attention" label={t('empty.mark')} />}
       {weight && !isScaleEmpty && (
         <Text kind="small" tone="inkSoft">
-          {aged(formats.weight(weight.weightKg), weight.at)}
+          {aged(formats.weight(weight.value), weight.at)}
         </Text>
       )}
     </Row>

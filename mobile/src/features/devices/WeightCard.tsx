@@ -1,4 +1,4 @@
-import { latestWeight, signedWeight, type WeightChange } from '@broodbook/domain/devices'
+import { signedWeight, type WeightChange } from '@broodbook/domain/devices'
 import { fromKg, toKg } from '@broodbook/domain/units'
 import { endOfHour } from 'date-fns/endOfHour'
 import type { ReactNode } from 'react'
@@ -12,10 +12,11 @@ import { ChartCard } from './ChartCard'
 import { readsEmpty } from './deviceList'
 import type { Monitoring } from './monitoring'
 import { converted } from './points'
-import { lastCalibrated, lineOf } from './scaleLines'
+import { lineOf } from './scaleLines'
 import { useText } from './useText'
 
-export function WeightCard({ since, sources, weighings, change, events }: Monitoring): ReactNode {
+export function WeightCard(monitoring: Monitoring): ReactNode {
+  const { since, sources, latest, byHand, change, events } = monitoring
   const t = useText()
   const terms = useTerms()
   const formats = useFormats()
@@ -26,7 +27,6 @@ export function WeightCard({ since, sources, weighings, change, events }: Monito
     .filter(({ device }) => device.kind === 'scale')
     .map((scale) => ({ ...scale, ...lineOf(scale) }))
   const isUncalibrated = scales.some(({ device }) => device.calibration === 'needed')
-  const latest = latestWeight(weighings.at(-1) ?? null, lastCalibrated(scales))
   const lastUncalibrated = scales.flatMap(({ uncalibrated }) => uncalibrated).at(-1)
 
   const lines = scales.flatMap(({ device, points, uncalibrated }): TimeSeries[] => [
@@ -39,20 +39,20 @@ export function WeightCard({ since, sources, weighings, change, events }: Monito
     },
   ])
   const hasLines = lines.some(({ points }) => points.length > 0)
-  const inspected: TimeSeries = {
-    label: terms('record.inspection'),
+  const weighed: TimeSeries = {
+    label: t('byHand'),
     look: hasLines ? 'dots' : 'joinedDots',
-    points: weighings.map(({ at, weightKg }) => ({ at, value: weightKg })),
+    points: byHand.map(({ at, weightKg }) => ({ at, value: weightKg })),
   }
 
   return (
     <ChartCard
       title={t('weightKg')}
       badge={isUncalibrated && <Chip status="attention" label={t('uncalibrated.mark')} />}
-      latest={latest && { text: formats.weight(latest.weightKg), at: latest.at }}
+      latest={latest && { text: formats.weight(latest.value), at: latest.at }}
       origin={
-        latest && weighings.includes(latest)
-          ? `${inspected.label} · ${formats.daysAgo(latest.at)}`
+        latest && latest.at === byHand.at(-1)?.at
+          ? `${weighed.label} · ${formats.daysAgo(latest.at)}`
           : undefined
       }
     >
@@ -62,12 +62,12 @@ export function WeightCard({ since, sources, weighings, change, events }: Monito
         </Text>
       )}
       {change && <Change {...change} />}
-      {hasLines || weighings.length > 0 ? (
+      {hasLines || byHand.length > 0 ? (
         <TimeChart
           title={t(isUncalibrated ? 'uncalibrated.title' : 'weightKg')}
           from={new Date(since)}
           to={endOfHour(now)}
-          series={[...lines, inspected].map((one) => ({
+          series={[...lines, weighed].map((one) => ({
             ...one,
             points: converted(one.points, (kg) => fromKg(kg, unitWeight)),
           }))}

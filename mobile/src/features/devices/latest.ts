@@ -1,7 +1,7 @@
 import type { Figure } from '@broodbook/domain/figures'
 import { isNull } from 'drizzle-orm'
-import { readNewestReadings, whileCalibrated } from '@/core/data'
-import { assignments, readings, type Db } from '@/core/journal'
+import { readNewestReadings, readWeights } from '@/core/data'
+import { assignments, type Db } from '@/core/journal'
 import { readDevices, readsEmpty } from './deviceList'
 
 interface Latest {
@@ -14,7 +14,7 @@ interface Latest {
 /** A hive keeps its last weight when its scale moves on, but not its temperature. */
 export async function readLatest(db: Db): Promise<Latest> {
   return {
-    weights: await readNewestReadings(db, 'weightKg', whileCalibrated(readings)),
+    weights: await readWeights(db),
     temperatures: await readNewestReadings(db, 'tempC', isNull(assignments.until)),
     emptyScales: new Set((await readDevices(db)).filter(readsEmpty).map(({ hiveId }) => hiveId)),
   }

@@ -5,17 +5,21 @@ import {
   type Weighing,
   type WeightChange,
 } from '@broodbook/domain/devices'
+import type { Figure } from '@broodbook/domain/figures'
 import type { EventKind } from '@broodbook/domain/records'
 import { subDays } from 'date-fns/subDays'
 import { and, eq, getTableColumns, gte, inArray, isNotNull, sql } from 'drizzle-orm'
-import { duringAssignment } from '@/core/data'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { duringAssignment, readWeights } from '@/core/data'
 import {
   assignments,
   devices,
   events,
+  hives,
   honeyTakes,
   inspections,
   readings,
+  weighings,
   type Db,
 } from '@/core/journal'
 import { readScaleDays } from './dailyWeights'
@@ -30,7 +34,10 @@ export interface Source {
 export interface Monitoring {
   since: string
   sources: Source[]
-  weighings: Weighing[]
+  /** The hive's weight as every screen gives it, also if that is older than `since`. */
+  latest: Figure | null
+  /** Oldest first. */
+  byHand: Weighing[]
   change: WeightChange | null
   /** Feeds and harvests. */
   events: { at: string; kind: EventKind }[]
@@ -41,17 +48,8 @@ export async function readMonitoring(db: Db, hiveId: string, since: string): Pro
     since,
     sources: await readSources(db, hiveId, since),
     change: await readChange(db, hiveId, since),
-    weighings: await db
-      .select({ at: inspections.at, weightKg: sql<number>`${inspections.weightKg}` })
-      .from(inspections)
-      .where(
-        and(
-          eq(inspections.hiveId, hiveId),
-          gte(inspections.at, since),
-          isNotNull(inspections.weightKg),
-        ),
-      )
-      .orderBy(inspections.at),
+    latest: (await readWeights(db, eq(hives.id, hiveId))).get(hiveId) ?? null,
+    byHand: await readByHand(db, hiveId, since),
     events: await db
       .select({ at: events.at, kind: events.kind })
       .from(events)
@@ -69,6 +67,15 @@ export async function readMonitoring(db: Db, hiveId: string, since: string): Pro
           .where(and(eq(honeyTakes.hiveId, hiveId), gte(honeyTakes.at, since))),
       ),
   }
+}
+
+async function readByHand(db: Db, hiveId: string, since: string): Promise<Weighing[]> {
+  const weighedIn = (table: typeof inspections | typeof weighings): Promise<Weighing[]> =>
+    db
+      .select({ at: table.at, weightKg: sql<number>`${table.weightKg}` })
+      .from(table)
+      .where(and(eq(table.hiveId, hiveId), gte(table.at, since), isNotNull(table.weightKg)))
+  return sortBy([...(await weighedIn(inspections)), ...(await weighedIn(weighings))], ['at'])
 }
 
 /** The week before is read too, since a step is told from a flow by the days around it. */

@@ -4,7 +4,6 @@ import {
   type Reading,
   type Weighing,
 } from '@broodbook/domain/devices'
-import { maxBy } from 'es-toolkit/array/maxBy'
 import { partition } from 'es-toolkit/array/partition'
 import type { TimePoint } from '@/core/charts'
 import type { Source } from './monitoring'
@@ -26,14 +25,4 @@ export function lineOf({ device, readings }: Source): ScaleLine {
     ({ at }) => device.calibration === 'calibrated' && !wasCalibrated(device, at),
   )
   return { points, uncalibrated }
-}
-
-export function lastCalibrated(scales: Source[]): Weighing | null {
-  const lasts = scales.flatMap(({ device, readings }) =>
-    readings
-      .filter(isWeighed)
-      .slice(-1)
-      .filter(({ at }) => wasCalibrated(device, at)),
-  )
-  return maxBy(lasts, ({ at }) => Date.parse(at)) ?? null
 }

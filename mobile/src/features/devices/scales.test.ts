@@ -4,7 +4,7 @@ import { adder } from '@broodbook/dev/testing/journal'
 import { meansOf } from '@broodbook/dev/testing/scale'
 import type { Device } from '@broodbook/domain/devices'
 import { describe, expect, it } from 'vitest'
-import { readHiveSummaries, withAttention } from '@/core/data'
+import { readFigures, readHiveSummaries, withAttention } from '@/core/data'
 import { readLatest } from './latest'
 import { readMonitoring } from './monitoring'
 import { lineOf } from './scaleLines'
@@ -99,4 +99,44 @@ it.each([
   const { journal, hiveId } = await hiveReading(kgAt)
 
   expect((await journal.read(readLatest)).emptyScales.has(hiveId)).toBe(isEmpty)
+})
+
+describe('a hive whose scale reads 40 kg until hour 72', () => {
+  const restocked = { at: at(80), kind: 'colonyChange', change: 'restocked' } as const
+
+  it.each([
+    ['an earlier inspection', 'inspection', { at: at(10), weightKg: 35 }, 40],
+    ['a later inspection', 'inspection', { at: at(80), weightKg: 35 }, 35],
+    ['a later weighing', 'weighing', { at: at(80), weightKg: 36 }, 36],
+    ['new bees since', 'event', restocked, undefined],
+  ] as const)(
+    'has one weight in list, table and chart, with %s',
+    async (_what, type, given, kg) => {
+      const { journal, hiveId, monitoring } = await hiveReading(() => 40)
+      await journal.write((writer) => adder(writer)(type, { hiveId, ...given }))
+
+      const inList = (await journal.read(readLatest)).weights.get(hiveId)
+      const inTable = (await journal.read((db) => readFigures(db))).get(hiveId)?.weightKg
+      const { latest } = await monitoring()
+
+      expect([inList?.value, inTable?.value, latest?.value]).toEqual([kg, kg, kg])
+    },
+  )
+})
+
+it('takes no weight from an empty scale', async () => {
+  const { journal, hiveId, monitoring } = await hiveReading((hour) => (hour < 60 ? 40 : 0))
+  await journal.write((writer) => adder(writer)('weighing', { hiveId, at: at(5), weightKg: 41 }))
+
+  expect((await monitoring()).latest).toEqual({ at: at(5), value: 41 })
+})
+
+it('charts an apiary’s weighings along with the weights of inspections', async () => {
+  const { journal, hiveId, monitoring } = await hiveReading(() => 40)
+  await journal.write(async (writer) => {
+    await adder(writer)('inspection', { hiveId, at: at(9), weightKg: 39 })
+    await adder(writer)('weighing', { hiveId, at: at(5), weightKg: 41 })
+  })
+
+  expect((await monitoring()).byHand.map(({ weightKg }) => weightKg)).toEqual([41, 39])
 })

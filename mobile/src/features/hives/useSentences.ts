@@ -41,7 +41,8 @@ export function useSentences(hive: HiveView): Record<AttentionReason, string | n
       on(hive.chargedCellsAt ?? lastSeen),
     ),
     mayHaveSwarmed:
-      swarm && t('reason.mayHaveSwarmed', { ...on(swarm.at), weight: format.weight(swarm.kg) }),
+      swarm &&
+      t('reason.mayHaveSwarmed', { ...on(swarm.at), weight: format.roughWeight(swarm.kg) }),
     lowStores:
       lowStores &&
       dotted(

@@ -64,6 +64,7 @@ export const devices: Phrases['devices'] = {
   addDevice: 'Waage oder Sensor hinzufügen',
   days: { one: '1 Tag', other: '%{count} Tage' },
   weightKg: 'Gewicht',
+  byHand: 'Von Hand gewogen',
   tempC: 'Temperatur',
   humidityPct: 'Luftfeuchte',
   change: { one: '%{change} an einem Tag', other: '%{change} in %{count} Tagen' },

@@ -57,6 +57,7 @@ export const devices = {
   addDevice: 'Add a scale or sensor',
   days: { one: '1 day', other: '%{count} days' },
   weightKg: 'Weight',
+  byHand: 'Weighed by hand',
   tempC: 'Temperature',
   humidityPct: 'Humidity',
   change: { one: '%{change} in 1 day', other: '%{change} in %{count} days' },

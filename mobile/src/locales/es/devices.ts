@@ -64,6 +64,7 @@ export const devices: Phrases['devices'] = {
   addDevice: 'Añadir báscula o sensor',
   days: { one: '1 día', other: '%{count} días' },
   weightKg: 'Peso',
+  byHand: 'Pesada a mano',
   tempC: 'Temperatura',
   humidityPct: 'Humedad',
   change: { one: '%{change} en 1 día', other: '%{change} en %{count} días' },

@@ -65,6 +65,7 @@ export const devices: Phrases['devices'] = {
   addDevice: 'Ajouter une balance ou un capteur',
   days: { one: '%{count} jour', other: '%{count} jours' },
   weightKg: 'Poids',
+  byHand: 'Pesée à la main',
   tempC: 'Température',
   humidityPct: 'Humidité',
   change: { one: '%{change} en %{count} jour', other: '%{change} en %{count} jours' },
