@@ -12,8 +12,12 @@ import { changedFields, type PhotoLists } from '../sync'
 import { hiveIdOf, membersOf, type Act, type Member } from './act'
 
 /** The same entry in the act's other hives. */
-export function twinsOf<T extends RecordType>(act: Act, type: T, record: AnyFields): RecordOf<T>[] {
-  const all: RecordOf<T>[] = act.made[type]
+export function twinsOf<T extends RecordType>(
+  act: Act | null,
+  type: T,
+  record: AnyFields,
+): RecordOf<T>[] {
+  const all: RecordOf<T>[] = act?.made[type] ?? []
   return all.filter(
     ({ hiveId, kind }: AnyFields) => hiveId && hiveId !== record.hiveId && kind === record.kind,
   )

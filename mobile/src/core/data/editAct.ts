@@ -3,6 +3,7 @@ import {
   hiveIdsOf,
   planRedating,
   twinsOf,
+  type Act,
   type DateChange,
 } from '@broodbook/domain/acts'
 import {
@@ -14,13 +15,36 @@ import {
   type RecordType,
 } from '@broodbook/domain/records'
 import { endsBeforeItBegins } from '@broodbook/domain/treatments'
-import { findRecord, InvalidFields, type Writer } from '@/core/journal'
-import { readAct } from './acts'
+import { findRecord, InvalidFields, type Db, type Writer } from '@/core/journal'
+import { findActOf, readAct } from './acts'
 import { keepingOrder } from './chronicle'
+import { findPlacedHive, type PlacedHive } from './hives'
 import { withTakeOuts } from './takeOuts'
 
 /** Of work on many hives: the one whose entry is open, or all of them. */
 export type Scope = 'one' | 'all'
+
+type EntryType =
+  'inspection' | 'event' | 'boxChange' | 'honeyTake' | 'miteWash' | 'weighing' | 'queenPlan'
+
+/** An entry of a hive's timeline, as its form opens it. */
+export interface SavedEntry<T extends EntryType> {
+  saved: RecordOf<T>
+  hive: PlacedHive
+  act: Act | null
+}
+
+/** Null when the entry or its hive has been deleted. */
+export async function findEntry<T extends EntryType>(
+  db: Db,
+  type: T,
+  id: string,
+): Promise<SavedEntry<T> | null> {
+  const saved = await findRecord(db, type, id)
+  if (!saved) return null
+  const hive = await findPlacedHive(db, saved.hiveId)
+  return hive && { saved, hive, act: await findActOf(db, saved) }
+}
 
 /** Moves all of an act. A date that cannot be is refused beside the form's `dateField`. */
 export async function redateAct(

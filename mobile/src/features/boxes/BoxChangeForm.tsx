@@ -1,3 +1,4 @@
+import { twinsOf, type Act } from '@broodbook/domain/acts'
 import { boxesAfter } from '@broodbook/domain/boxes'
 import type { BoxChange } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
@@ -20,14 +21,14 @@ import { Notice } from '@/core/ui'
 interface Props {
   hive: PlacedHive
   saved?: BoxChange
-  /** How many other hives got the same entry at once. */
-  twins?: number
+  act?: Act | null
 }
 
-export function BoxChangeForm({ hive, saved, twins = 0 }: Props): ReactNode {
+export function BoxChangeForm({ hive, saved, act = null }: Props): ReactNode {
   const t = useBoxText()
   const say = useActText()
-  const scope = useScope(twins + 1)
+  const twins = saved ? twinsOf(act, 'boxChange', saved) : []
+  const scope = useScope(twins.length + 1)
   const editor = useEditor({
     schema: boxSchema,
     initial: saved ? boxValuesOf(saved) : emptyBoxValues(),
@@ -41,7 +42,7 @@ export function BoxChangeForm({ hive, saved, twins = 0 }: Props): ReactNode {
   const change = boxChangeOf(editor.values)
   const found = useBoxesFound(hive.id, change.at, saved)
   const supers = found && change.supersAdded !== null ? boxesAfter(found, change).supers : null
-  const batchId = twins > 0 && scope.value === 'all' ? saved?.actId : null
+  const batchId = scope.count > 1 && scope.value === 'all' ? saved?.actId : null
 
   const remove = ({ id }: BoxChange): void =>
     editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>

@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react'
-import { findActOf, findPlacedHive, isWorkKind, type PlacedHive } from '@/core/data'
-import { findRecord } from '@/core/journal'
+import {
+  findEntry,
+  findPlacedHive,
+  isWorkKind,
+  type PlacedHive,
+  type SavedEntry,
+} from '@/core/data'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { NoteForm } from './NoteForm'
 import { PastChangeForm } from './PastChangeForm'
-import { useSavedEvent, type SavedEvent } from './useSavedEvent'
+import { useSavedEvent } from './useSavedEvent'
 import { WorkForm } from './WorkForm'
 
 interface Props {
@@ -15,20 +20,19 @@ interface Props {
 
 export function EventScreen({ eventId, unfolded }: Props & { eventId: string }): ReactNode {
   const query = useJournalSnapshot([eventId], async (db) => {
-    const event = await findRecord(db, 'event', eventId)
-    const hive = event && (await findPlacedHive(db, event.hiveId))
-    const other = event?.otherHiveId ? await findPlacedHive(db, event.otherHiveId) : null
-    return hive && { event, hive, other, act: await findActOf(db, event) }
+    const entry = await findEntry(db, 'event', eventId)
+    if (!entry) return null
+    const { otherHiveId } = entry.saved
+    return { ...entry, other: otherHiveId ? await findPlacedHive(db, otherHiveId) : null }
   })
   return <Loaded query={query}>{(found) => <EditEvent {...found} unfolded={unfolded} />}</Loaded>
 }
 
-interface Found extends Pick<SavedEvent, 'event' | 'act'> {
-  hive: PlacedHive
+interface Found extends SavedEntry<'event'> {
   other: PlacedHive | null
 }
 
-function EditEvent({ event, act, hive, other, unfolded }: Props & Found): ReactNode {
+function EditEvent({ saved: event, act, hive, other, unfolded }: Props & Found): ReactNode {
   const saved = useSavedEvent(event, act, unfolded ? 'all' : 'one')
   const { kind } = event
   if (isWorkKind(kind))

@@ -13,6 +13,6 @@ export interface SavedEvent {
 }
 
 export function useSavedEvent(event: HiveEvent, act: Act | null, first?: Scope): SavedEvent {
-  const twins = act && !joinsTwoHives(event) ? twinsOf(act, 'event', event) : []
+  const twins = joinsTwoHives(event) ? [] : twinsOf(act, 'event', event)
   return { event, act, scope: useScope(twins.length + 1, first) }
 }

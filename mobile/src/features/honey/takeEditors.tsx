@@ -1,8 +1,8 @@
 import { hiveIdsOf } from '@broodbook/domain/acts'
 import { inArray } from 'drizzle-orm'
 import type { ReactNode } from 'react'
-import { findActOf, findPlacedHive } from '@/core/data'
-import { findRecord, hives } from '@/core/journal'
+import { findEntry, findPlacedHive } from '@/core/data'
+import { hives } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { TakeForm } from './TakeForm'
@@ -14,10 +14,9 @@ export function NewTakeScreen({ hiveId }: { hiveId: string }): ReactNode {
 
 export function EditTakeScreen({ takeId }: { takeId: string }): ReactNode {
   const query = useJournalSnapshot([takeId], async (db) => {
-    const saved = await findRecord(db, 'honeyTake', takeId)
-    const hive = saved && (await findPlacedHive(db, saved.hiveId))
-    if (!hive) return null
-    const act = await findActOf(db, saved)
+    const entry = await findEntry(db, 'honeyTake', takeId)
+    if (!entry) return null
+    const { saved, hive, act } = entry
     const ofAct = inArray(hives.id, act ? hiveIdsOf(act) : [hive.id])
     return { hive, saved, hivesOfAct: await db.select().from(hives).where(ofAct) }
   })

@@ -1,13 +1,11 @@
-import { sizeOf, twinsOf, type Act } from '@broodbook/domain/acts'
-import type { Inspection } from '@broodbook/domain/records'
+import { sizeOf, twinsOf } from '@broodbook/domain/acts'
 import type { ReactNode } from 'react'
 import { ScopeField, UndoButton, useActText, useScope, VisitNotice } from '@/core/acts'
-import { editInAct, findActOf, findPlacedHive, type PlacedHive } from '@/core/data'
+import { editInAct, findEntry, type SavedEntry } from '@/core/data'
 import { useConfirmNewDay } from '@/core/events'
 import { FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
-import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { InspectionFields } from './InspectionFields'
@@ -17,26 +15,18 @@ import { useVisit } from './useVisit'
 import { WhenPill } from './WhenPill'
 
 export function EditInspectionScreen({ inspectionId }: { inspectionId: string }): ReactNode {
-  const query = useJournalSnapshot([inspectionId], async (db) => {
-    const inspection = await findRecord(db, 'inspection', inspectionId)
-    const hive = inspection && (await findPlacedHive(db, inspection.hiveId))
-    return hive && { inspection, hive, act: await findActOf(db, inspection) }
-  })
+  const query = useJournalSnapshot([inspectionId], (db) =>
+    findEntry(db, 'inspection', inspectionId),
+  )
   return <Loaded query={query}>{(found) => <EditInspection {...found} />}</Loaded>
 }
 
-interface Props {
-  inspection: Inspection
-  hive: PlacedHive
-  act: Act | null
-}
-
-function EditInspection({ inspection, hive, act }: Props): ReactNode {
+function EditInspection({ saved: inspection, hive, act }: SavedEntry<'inspection'>): ReactNode {
   const t = useText()
   const say = useActText()
   const term = useTerms()
   const confirmNewDay = useConfirmNewDay()
-  const scope = useScope(1 + (act ? twinsOf(act, 'inspection', inspection).length : 0))
+  const scope = useScope(twinsOf(act, 'inspection', inspection).length + 1)
   const isOfMany = scope.count > 1
   const visit = useVisit(hive, async (writer, fields) => {
     await editInAct(writer, 'inspection', inspection, fields, scope.value)

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import { findActOf, findPlacedHive, readLivingHives } from '@/core/data'
-import { findRecord } from '@/core/journal'
+import { findEntry, findPlacedHive, readLivingHives } from '@/core/data'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { readUsualSampling, samplingSchema } from './washes'
@@ -17,10 +16,10 @@ export function NewWashScreen({ hiveId }: { hiveId: string }): ReactNode {
 
 export function EditWashScreen({ washId }: { washId: string }): ReactNode {
   const query = useJournalSnapshot([washId], async (db) => {
-    const wash = await findRecord(db, 'miteWash', washId)
-    const hive = wash && (await findPlacedHive(db, wash.hiveId))
-    if (!hive) return null
-    const hivesInList = (await findActOf(db, wash))?.made.miteWash.length
+    const entry = await findEntry(db, 'miteWash', washId)
+    if (!entry) return null
+    const { saved: wash, hive, act } = entry
+    const hivesInList = act?.made.miteWash.length
     return { hive, wash, hivesInList, sampling: samplingSchema.parse(wash) }
   })
   return <Loaded query={query}>{(found) => <WashForm {...found} />}</Loaded>

@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm'
 import type { ReactNode } from 'react'
-import { findActOf, findPlacedHive } from '@/core/data'
-import { findRecord, tasks } from '@/core/journal'
+import { findEntry, findPlacedHive } from '@/core/data'
+import { tasks } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { PlanForm } from './PlanForm'
@@ -13,11 +13,10 @@ export function NewPlanScreen({ hiveId }: { hiveId: string }): ReactNode {
 
 export function EditPlanScreen({ planId }: { planId: string }): ReactNode {
   const query = useJournalSnapshot([planId], async (db) => {
-    const plan = await findRecord(db, 'queenPlan', planId)
-    const hive = plan && (await findPlacedHive(db, plan.hiveId))
-    if (!hive) return null
+    const entry = await findEntry(db, 'queenPlan', planId)
+    if (!entry) return null
     const openTasks = await db.$count(tasks, and(eq(tasks.planId, planId), isNull(tasks.doneAt)))
-    return { hive, saved: { ...plan, reminders: openTasks > 0 }, act: await findActOf(db, plan) }
+    return { ...entry, saved: { ...entry.saved, reminders: openTasks > 0 } }
   })
   return <Loaded query={query}>{(found) => <PlanForm {...found} />}</Loaded>
 }

@@ -1,13 +1,12 @@
 import { twinsOf } from '@broodbook/domain/acts'
-import { weighingFields, type HiveWeighing, type Inspection } from '@broodbook/domain/records'
+import { weighingFields, type Inspection } from '@broodbook/domain/records'
 import { USUAL_MAX } from '@broodbook/domain/units'
 import type { ReactNode } from 'react'
 import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
-import { editInAct, findActOf, findPlacedHive, type PlacedHive } from '@/core/data'
+import { editInAct, findEntry, type SavedEntry } from '@/core/data'
 import { FormScreen, InstantField, TextField, useEditor, WeightField } from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useCommonText, useTerms } from '@/core/i18n'
-import { findRecord } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded } from '@/core/ui'
 import { useText } from './useText'
@@ -15,29 +14,16 @@ import { useText } from './useText'
 const schema = weighingFields.pick({ at: true, weightKg: true, note: true })
 
 export function WeighingScreen({ weighingId }: { weighingId: string }): ReactNode {
-  const query = useJournalSnapshot([weighingId], async (db) => {
-    const saved = await findRecord(db, 'weighing', weighingId)
-    const hive = saved && (await findPlacedHive(db, saved.hiveId))
-    if (!hive) return null
-    const act = await findActOf(db, saved)
-    return { hive, saved, twins: act ? twinsOf(act, 'weighing', saved).length : 0 }
-  })
+  const query = useJournalSnapshot([weighingId], (db) => findEntry(db, 'weighing', weighingId))
   return <Loaded query={query}>{(found) => <WeighingForm {...found} />}</Loaded>
 }
 
-interface Props {
-  hive: PlacedHive
-  saved: HiveWeighing
-  /** How many other hives were weighed with it. */
-  twins: number
-}
-
-function WeighingForm({ hive, saved, twins }: Props): ReactNode {
+function WeighingForm({ hive, saved, act }: SavedEntry<'weighing'>): ReactNode {
   const t = useText()
   const say = useActText()
   const common = useCommonText()
   const term = useTerms()
-  const scope = useScope(twins + 1)
+  const scope = useScope(twinsOf(act, 'weighing', saved).length + 1)
   const initial: Pick<Inspection, 'at' | 'weightKg' | 'note'> = saved
   const editor = useEditor({
     schema,
@@ -69,7 +55,7 @@ function WeighingForm({ hive, saved, twins }: Props): ReactNode {
       <InstantField label={t('form.when')} notFuture {...editor.bind('at')} />
       {editor.values.at !== saved.at && <ScopeField {...scope} />}
       <TextField label={common('note')} multiline {...editor.bind('note')} />
-      {saved.actId !== null && twins > 0 && (
+      {saved.actId !== null && scope.count > 1 && (
         <UndoButton
           act={{ actId: saved.actId }}
           label={say('undo.all', { count: scope.count })}
