@@ -7,6 +7,7 @@ import { goBack, leaveDeletedHive } from '@/core/navigation'
 import { useAccount } from '@/core/session'
 import { space } from '@/core/theme'
 import { Button, Column, useAction } from '@/core/ui'
+import { useText } from './useText'
 import { useUndoQuestion } from './useUndoQuestion'
 
 interface Props {
@@ -41,4 +42,17 @@ export function UndoButton({ act, label, deleteTitle, hiveId, editor }: Props): 
       <Button label={label} look="danger" icon={deleteTitle ? Trash : Undo2} onPress={ask.run} />
     </Column>
   )
+}
+
+interface BatchProps extends Pick<Props, 'editor'> {
+  /** With none, there is no button. */
+  batchId: string | null
+  /** How many hives the work was done on. */
+  count: number
+}
+
+export function UndoBatchButton({ batchId, count, editor }: BatchProps): ReactNode {
+  const t = useText()
+  if (!batchId) return null
+  return <UndoButton act={{ actId: batchId }} label={t('undo.all', { count })} editor={editor} />
 }

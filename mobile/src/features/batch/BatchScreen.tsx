@@ -9,6 +9,7 @@ import { FlagBatch } from './FlagBatch'
 import type { Job } from './jobs'
 import { MoveBatch } from './MoveBatch'
 import { CheckedBatch, NoteBatch } from './NoteBatches'
+import { onEachHive } from './onEachHive'
 import { TakeBatch } from './TakeBatch'
 import { useBatch, type Yard } from './useBatch'
 import { WorkBatch } from './WorkBatch'
@@ -40,10 +41,7 @@ function TaskBatch({ yard }: { yard: Yard }): ReactNode {
     schema: taskSchema,
     initial: emptyTask(),
     async write(act, task, chosen) {
-      await act.createMany(
-        'task',
-        chosen.map(({ id }) => ({ fields: { ...task, hiveId: id } })),
-      )
+      await act.createMany('task', onEachHive(chosen, task))
     },
   })
   return (

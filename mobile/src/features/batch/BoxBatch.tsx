@@ -7,6 +7,7 @@ import type { HiveChoice } from '@/core/hives'
 import { useJournalQuery } from '@/core/session'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
+import { onEachHive } from './onEachHive'
 import { useBatch, type Yard } from './useBatch'
 
 const MAX_NAMES = 12
@@ -16,10 +17,7 @@ export function BoxBatch({ yard }: { yard: Yard }): ReactNode {
     schema: boxSchema,
     initial: emptyBoxValues(),
     async write(act, values, chosen) {
-      await act.createMany(
-        'boxChange',
-        chosen.map(({ id }) => ({ fields: { ...boxChangeOf(values), hiveId: id } })),
-      )
+      await act.createMany('boxChange', onEachHive(chosen, boxChangeOf(values)))
     },
   })
   const { way, at } = batch.values

@@ -5,6 +5,7 @@ import { InstantField, TextField } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
+import { onEachHive } from './onEachHive'
 import { useBatch, type Batch, type Yard } from './useBatch'
 import { useText } from './useText'
 
@@ -15,10 +16,7 @@ export function NoteBatch({ yard }: { yard: Yard }): ReactNode {
     schema,
     initial: { at: new Date().toISOString(), note: '' },
     async write(act, values, chosen) {
-      await act.createMany(
-        'event',
-        chosen.map(({ id }) => ({ fields: { ...values, hiveId: id, kind: 'note' } })),
-      )
+      await act.createMany('event', onEachHive(chosen, { ...values, kind: 'note' }))
     },
   })
   return <NoteForm batch={batch} />
@@ -31,10 +29,7 @@ export function CheckedBatch({ yard }: { yard: Yard }): ReactNode {
     schema,
     initial: { at: new Date().toISOString(), note: t('job.checked') },
     async write(act, values, chosen) {
-      await act.createMany(
-        'inspection',
-        chosen.map(({ id }) => ({ fields: { ...values, hiveId: id } })),
-      )
+      await act.createMany('inspection', onEachHive(chosen, values))
     },
   })
   return <NoteForm batch={batch} notice={t('countsAsInspection')} />

@@ -3,6 +3,7 @@ import { TakeFields, useHoneyText, useTakeOptions } from '@/core/honey'
 import { SectionTitle } from '@/core/ui'
 import { BatchForm } from './BatchForm'
 import { WithoutSupers } from './BoxBatch'
+import { onEachHive } from './onEachHive'
 import { useBatch, type Yard } from './useBatch'
 
 export function TakeBatch({ yard }: { yard: Yard }): ReactNode {
@@ -10,10 +11,7 @@ export function TakeBatch({ yard }: { yard: Yard }): ReactNode {
   const batch = useBatch('take', yard, {
     ...useTakeOptions(),
     async write(act, take, chosen) {
-      await act.createMany(
-        'honeyTake',
-        chosen.map(({ id }) => ({ fields: { ...take, hiveId: id } })),
-      )
+      await act.createMany('honeyTake', onEachHive(chosen, take))
     },
   })
   return (

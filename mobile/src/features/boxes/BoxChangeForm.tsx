@@ -2,7 +2,7 @@ import { twinsOf, type Act } from '@broodbook/domain/acts'
 import { boxesAfter } from '@broodbook/domain/boxes'
 import type { BoxChange } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { batchIdOf, ScopeField, UndoBatchButton, useScope } from '@/core/acts'
 import {
   BoxChangeFields,
   boxChangeOf,
@@ -26,7 +26,6 @@ interface Props {
 
 export function BoxChangeForm({ hive, saved, act = null }: Props): ReactNode {
   const t = useBoxText()
-  const say = useActText()
   const twins = saved ? twinsOf(act, 'boxChange', saved) : []
   const scope = useScope(twins.length + 1)
   const editor = useEditor({
@@ -42,7 +41,7 @@ export function BoxChangeForm({ hive, saved, act = null }: Props): ReactNode {
   const change = boxChangeOf(editor.values)
   const found = useBoxesFound(hive.id, change.at, saved)
   const supers = found && change.supersAdded !== null ? boxesAfter(found, change).supers : null
-  const batchId = scope.count > 1 && scope.value === 'all' ? saved?.actId : null
+  const batchId = batchIdOf(scope, saved)
 
   const remove = ({ id }: BoxChange): void =>
     editor.remove({ title: t('delete.title'), message: t('delete.message') }, (writer) =>
@@ -63,13 +62,7 @@ export function BoxChangeForm({ hive, saved, act = null }: Props): ReactNode {
         form={editor}
         outcome={supers !== null && <Notice message={t('comesTo', { count: supers })} />}
       />
-      {batchId ? (
-        <UndoButton
-          act={{ actId: batchId }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
-      ) : null}
+      <UndoBatchButton batchId={batchId} count={scope.count} editor={editor} />
     </FormScreen>
   )
 }

@@ -2,7 +2,7 @@ import { dayOf } from '@broodbook/domain/dates'
 import type { HoneyTake } from '@broodbook/domain/records'
 import { eq } from 'drizzle-orm'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { batchIdOf, ScopeField, UndoBatchButton, useScope } from '@/core/acts'
 import { editInAct, readPortions, type PlacedHive, type WorkedHive } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
@@ -22,7 +22,6 @@ interface Props {
 export function TakeForm({ hive, hivesOfAct, saved }: Props): ReactNode {
   const t = useHoneyText()
   const term = useTerms()
-  const say = useActText()
   const scope = useScope(hivesOfAct.length)
   const options = useTakeOptions(saved)
   const editor = useEditor({
@@ -40,7 +39,7 @@ export function TakeForm({ hive, hivesOfAct, saved }: Props): ReactNode {
   const portion = useJournalQuery(['portion', saved?.id], async (db) =>
     saved ? readPortions(db, { where: ({ id }) => eq(id, saved.id) }) : [],
   ).data?.[0]
-  const batchId = scope.count > 1 && scope.value === 'all' ? saved?.actId : null
+  const batchId = batchIdOf(scope, saved)
 
   function remove({ id }: HoneyTake): void {
     const message = t(portion?.basis === 'share' ? 'take.delete.inLot' : 'take.delete.message')
@@ -62,13 +61,7 @@ export function TakeForm({ hive, hivesOfAct, saved }: Props): ReactNode {
     >
       <ScopeField {...scope} />
       <TakeFields form={editor} outcome={saved && <TakeOutcome portion={portion} />} />
-      {batchId ? (
-        <UndoButton
-          act={{ actId: batchId }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
-      ) : null}
+      <UndoBatchButton batchId={batchId} count={scope.count} editor={editor} />
     </FormScreen>
   )
 }

@@ -1,6 +1,14 @@
 import { sizeOf, twinsOf } from '@broodbook/domain/acts'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope, VisitNotice } from '@/core/acts'
+import {
+  batchIdOf,
+  ScopeField,
+  UndoBatchButton,
+  UndoButton,
+  useActText,
+  useScope,
+  VisitNotice,
+} from '@/core/acts'
 import { editInAct, findEntry, type SavedEntry } from '@/core/data'
 import { useConfirmNewDay } from '@/core/events'
 import { FormScreen, useEditor } from '@/core/forms'
@@ -42,7 +50,7 @@ function EditInspection({ saved: inspection, hive, act }: SavedEntry<'inspection
       (await confirmNewDay(act?.made.event ?? [], values.at)) && visit.confirm(values),
   })
   const hasMore = act !== null && sizeOf(act) > 1 && !isOfMany
-  const isForAll = act !== null && isOfMany && scope.value === 'all'
+  const batchId = batchIdOf(scope, inspection)
 
   const remove = (): void =>
     editor.remove(
@@ -56,18 +64,12 @@ function EditInspection({ saved: inspection, hive, act }: SavedEntry<'inspection
       subtitle={fullName(hive)}
       actions={<WhenPill {...editor.bind('at')} />}
       editor={editor}
-      deletion={isForAll ? undefined : { label: t('delete.action'), onPress: remove }}
+      deletion={batchId ? undefined : { label: t('delete.action'), onPress: remove }}
     >
       <ScopeField {...scope} />
       <VisitNotice act={act} record={inspection} />
       <InspectionFields form={editor} hive={hive} saved={inspection} />
-      {isForAll && (
-        <UndoButton
-          act={{ actId: act.id }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
-      )}
+      <UndoBatchButton batchId={batchId} count={scope.count} editor={editor} />
       {hasMore && <UndoButton act={{ actId: act.id }} label={say('undo.visit')} editor={editor} />}
     </FormScreen>
   )

@@ -1,7 +1,7 @@
 import { levelOf } from '@broodbook/domain/mites'
 import type { MiteWash } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { batchIdOf, ScopeField, UndoBatchButton, useScope } from '@/core/acts'
 import type { PlacedHive } from '@/core/data'
 import { CountField, FormScreen, TextField, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
@@ -29,9 +29,8 @@ export function WashForm({ hive, sampling, wash, hivesInList = 1 }: Props): Reac
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
-  const say = useActText()
   const scope = useScope(hivesInList)
-  const listId = scope.count > 1 && scope.value === 'all' ? wash?.actId : null
+  const batchId = batchIdOf(scope, wash)
   const initial: SamplingValues & { mites: number | null } = {
     ...sampling,
     mites: wash?.mites ?? null,
@@ -61,7 +60,7 @@ export function WashForm({ hive, sampling, wash, hivesInList = 1 }: Props): Reac
       subtitle={fullName(hive)}
       editor={editor}
       deletion={
-        wash && !listId ? { label: t('delete.action'), onPress: () => remove(wash) } : undefined
+        wash && !batchId ? { label: t('delete.action'), onPress: () => remove(wash) } : undefined
       }
     >
       <CountField label={t('wash.mites')} {...MITES_FOUND} {...editor.bind('mites')} />
@@ -77,13 +76,7 @@ export function WashForm({ hive, sampling, wash, hivesInList = 1 }: Props): Reac
         bees={editor.bind('bees')}
       />
       <TextField label={common('note')} multiline {...editor.bind('note')} />
-      {listId ? (
-        <UndoButton
-          act={{ actId: listId }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
-      ) : null}
+      <UndoBatchButton batchId={batchId} count={scope.count} editor={editor} />
     </FormScreen>
   )
 }

@@ -1,7 +1,7 @@
 import { editForTwin } from '@broodbook/domain/acts'
 import { inconsistencies, taskFields, type Task } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { batchIdOf, ScopeField, UndoBatchButton, useScope } from '@/core/acts'
 import { editTask, removeTask } from '@/core/data'
 import { FormScreen, useEditor } from '@/core/forms'
 import { useCommonText, useTerms } from '@/core/i18n'
@@ -38,11 +38,10 @@ export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNo
   const t = useText()
   const common = useCommonText()
   const term = useTerms()
-  const say = useActText()
   const tick = useTick()
   const scope = useScope(twins.length + 1)
   const others = scope.value === 'all' ? twins : []
-  const batchId = others.length > 0 ? task?.actId : null
+  const batchId = batchIdOf(scope, task)
   const editor = useEditor({
     schema,
     initial,
@@ -106,13 +105,7 @@ export function TaskForm({ targets, initial, task, twins = [] }: Props): ReactNo
           )
         }
       />
-      {batchId ? (
-        <UndoButton
-          act={{ actId: batchId }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
-      ) : null}
+      <UndoBatchButton batchId={batchId} count={scope.count} editor={editor} />
     </FormScreen>
   )
 }

@@ -2,7 +2,7 @@ import { twinsOf } from '@broodbook/domain/acts'
 import { weighingFields, type Inspection } from '@broodbook/domain/records'
 import { USUAL_MAX } from '@broodbook/domain/units'
 import type { ReactNode } from 'react'
-import { ScopeField, UndoButton, useActText, useScope } from '@/core/acts'
+import { ScopeField, UndoBatchButton, useScope } from '@/core/acts'
 import { editInAct, findEntry, type SavedEntry } from '@/core/data'
 import { FormScreen, InstantField, TextField, useEditor, WeightField } from '@/core/forms'
 import { fullName } from '@/core/hives'
@@ -20,7 +20,6 @@ export function WeighingScreen({ weighingId }: { weighingId: string }): ReactNod
 
 function WeighingForm({ hive, saved, act }: SavedEntry<'weighing'>): ReactNode {
   const t = useText()
-  const say = useActText()
   const common = useCommonText()
   const term = useTerms()
   const scope = useScope(twinsOf(act, 'weighing', saved).length + 1)
@@ -55,12 +54,8 @@ function WeighingForm({ hive, saved, act }: SavedEntry<'weighing'>): ReactNode {
       <InstantField label={t('form.when')} notFuture {...editor.bind('at')} />
       {editor.values.at !== saved.at && <ScopeField {...scope} />}
       <TextField label={common('note')} multiline {...editor.bind('note')} />
-      {saved.actId !== null && scope.count > 1 && (
-        <UndoButton
-          act={{ actId: saved.actId }}
-          label={say('undo.all', { count: scope.count })}
-          editor={editor}
-        />
+      {scope.count > 1 && (
+        <UndoBatchButton batchId={saved.actId} count={scope.count} editor={editor} />
       )}
     </FormScreen>
   )
