@@ -4,18 +4,14 @@ import { sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { isAmong, isOpenTask, mayLastUntil } from '@/core/data'
 import {
-  boxChanges,
   events,
-  honeyTakes,
   inspections,
-  miteWashes,
   queenObservations,
   queenPlans,
   queens,
+  recordTables,
   suspectsFoulbrood,
   tasks,
-  varroaCounts,
-  weighings,
 } from '@/core/journal'
 
 /** The places and the time that a question is about. */
@@ -37,6 +33,9 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const isRecent = sql`at >= ${since.instant}`
   const isStepDone = sql`(plan_id is not null and done_at >= ${since.instant})`
   const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
+  const recent = (type: RecordType): SQL => sql`
+    select id, hive_id, ${type} as series, at, false as is_current
+    from ${recordTables[type]} where ${ofHives} and ${isRecent}`
 
   const selections: Record<RecordType, SQL | null> = {
     // Apiaries and hives always go, and honey is counted from its lots by `readPortions`.
@@ -53,21 +52,11 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
     event: sql`
       select id, hive_id, kind as series, at, ${mayBeRunning} as is_current
       from ${events} where ${ofHives} and (${isRecent} or ${mayBeRunning})`,
-    varroaCount: sql`
-      select id, hive_id, 'varroaCount' as series, at, false as is_current
-      from ${varroaCounts} where ${ofHives} and ${isRecent}`,
-    miteWash: sql`
-      select id, hive_id, 'miteWash' as series, at, false as is_current
-      from ${miteWashes} where ${ofHives} and ${isRecent}`,
-    boxChange: sql`
-      select id, hive_id, 'boxChange' as series, at, false as is_current
-      from ${boxChanges} where ${ofHives} and ${isRecent}`,
-    honeyTake: sql`
-      select id, hive_id, 'honeyTake' as series, at, false as is_current
-      from ${honeyTakes} where ${ofHives} and ${isRecent}`,
-    weighing: sql`
-      select id, hive_id, 'weighing' as series, at, false as is_current
-      from ${weighings} where ${ofHives} and ${isRecent}`,
+    varroaCount: recent('varroaCount'),
+    miteWash: recent('miteWash'),
+    boxChange: recent('boxChange'),
+    honeyTake: recent('honeyTake'),
+    weighing: recent('weighing'),
     // The plan of a split's other half also answers this half's queen cells.
     queenPlan: sql`
       select id, hive_id, 'queenPlan' as series, at, false as is_current

@@ -1,13 +1,14 @@
-import { dayOf, shiftDay, startOf } from '@broodbook/domain/dates'
+import { dayOf, startOf } from '@broodbook/domain/dates'
 import { fromVisitToVisit, VISITS_ON_CARD, type SeasonCard } from '@broodbook/domain/hiveCard'
 import type { Visit } from '@broodbook/domain/inspections'
 import { levelsOf, type MiteLevel } from '@broodbook/domain/mites'
 import type { Inspection } from '@broodbook/domain/records'
-import { hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
+import { hemisphereAt, hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
 import { and, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import {
   asVisits,
+  during,
   findPlacedHive,
   readApiaries,
   readLastVisits,
@@ -40,8 +41,8 @@ export async function readCardVisits(db: Db, hiveId: string): Promise<Visit[]> {
 export async function readSeasonsOfHive(db: Db, hiveId: string): Promise<Season[]> {
   const hive = await findRecord(db, 'hive', hiveId)
   const apiaries = await readApiaries(db)
-  const located = apiaries.filter(({ id, lat }) => id === hive?.apiaryId && lat !== null)
-  const hemisphere = hemisphereOf(located.length > 0 ? located : apiaries)
+  const own = apiaries.find(({ id }) => id === hive?.apiaryId)
+  const hemisphere = own ? hemisphereAt(own, apiaries) : hemisphereOf(apiaries)
 
   async function seasonsBefore(later?: Season): Promise<Season[]> {
     const [last] = await db
@@ -63,13 +64,9 @@ export async function readSeasonsOfHive(db: Db, hiveId: string): Promise<Season[
 function inSeason(
   table: Record<'hiveId' | 'at', SQLiteColumn>,
   hiveId: string,
-  { from, to }: Season,
+  season: Season,
 ): SQL | undefined {
-  return and(
-    eq(table.hiveId, hiveId),
-    gte(table.at, startOf(from).toISOString()),
-    lt(table.at, startOf(shiftDay(to, 1)).toISOString()),
-  )
+  return and(eq(table.hiveId, hiveId), during(table.at, season))
 }
 
 async function readLevels(

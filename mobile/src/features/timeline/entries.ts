@@ -1,5 +1,5 @@
 import { LIMITS } from '@broodbook/domain/records'
-import { eq, gte, sql } from 'drizzle-orm'
+import { eq, gte, sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { readMiteSettings, readPortions } from '@/core/data'
@@ -15,7 +15,7 @@ import {
   weighings,
   type Db,
 } from '@/core/journal'
-import { shows, type Entry, type Wanted } from './page'
+import { shows, type Entry, type Filter, type Wanted } from './page'
 import { READERS } from './readers'
 
 const THE_BEGINNING = `${LIMITS.firstYear}-01-01T00:00:00.000Z`
@@ -42,22 +42,20 @@ export async function readEntries(db: Db, wanted: Wanted): Promise<Entry[]> {
 
 /** Reads only indexes, so that no table has to give a whole page of rows. */
 async function findPageStart(db: Db, { hiveId, filter, limit }: Wanted): Promise<string> {
-  const last = await db.get<[string] | undefined>(sql`
-    select at from ${inspections} where hive_id = ${hiveId} and ${shows(filter, 'inspection')}
-    union all
-    select at from ${events} where hive_id = ${hiveId} and ${shows(filter, events.kind)}
-    union all
-    select at from ${honeyTakes} where hive_id = ${hiveId} and ${shows(filter, 'harvest')}
-    union all
-    select at from ${boxChanges} where hive_id = ${hiveId} and ${shows(filter, 'boxChange')}
-    union all
-    select at from ${varroaCounts} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
-    union all
-    select at from ${miteWashes} where hive_id = ${hiveId} and ${shows(filter, 'varroaCount')}
-    union all
-    select at from ${weighings} where hive_id = ${hiveId} and ${shows(filter, 'weighing')}
-    union all
-    select at from ${queenPlans} where hive_id = ${hiveId} and ${shows(filter, 'queen')}
-    order by at desc limit 1 offset ${limit - 1}`)
+  const timesIn = (table: Table, kind: Filter | SQLWrapper): SQL =>
+    sql`select at from ${table} where hive_id = ${hiveId} and ${shows(filter, kind)}`
+  const times = [
+    timesIn(inspections, 'inspection'),
+    timesIn(events, events.kind),
+    timesIn(honeyTakes, 'harvest'),
+    timesIn(boxChanges, 'boxChange'),
+    timesIn(varroaCounts, 'varroaCount'),
+    timesIn(miteWashes, 'varroaCount'),
+    timesIn(weighings, 'weighing'),
+    timesIn(queenPlans, 'queen'),
+  ]
+  const last = await db.get<[string] | undefined>(
+    sql`${sql.join(times, sql` union all `)} order by at desc limit 1 offset ${limit - 1}`,
+  )
   return last?.[0] ?? THE_BEGINNING
 }
