@@ -1,18 +1,15 @@
 import type { Undo } from '@broodbook/domain/acts'
 import { router } from 'expo-router'
-import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useServices } from '@/core/services'
-import type { DeleteQuestion } from '@/core/ui'
+import { useConfirm, type DeleteQuestion } from '@/core/ui'
 import { useText } from './useText'
 import { useUndoSentences } from './useUndoSentences'
 
 /** The question to ask before an undo. Null if a later entry is in its way, which it offers to open. */
 export function useUndoQuestion(): (undo: Undo) => Promise<DeleteQuestion | null> {
   const t = useText()
-  const common = useCommonText()
   const sentencesOf = useUndoSentences()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
 
   return async (undo) => {
     if (!undo.obstacle) {
@@ -26,7 +23,6 @@ export function useUndoQuestion(): (undo: Undo) => Promise<DeleteQuestion | null
       title: t('obstacle.title'),
       message: t('obstacle.message'),
       confirmLabel: t('obstacle.open'),
-      cancelLabel: common('cancel'),
     })
     // It is pushed, since it may be a second screen of the kind that is open.
     if (opens) router.push(routes[undo.obstacle.type](undo.obstacle.id))

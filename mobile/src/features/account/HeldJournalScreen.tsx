@@ -1,20 +1,17 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactNode } from 'react'
-import { useCommonText } from '@/core/i18n'
-import { useServices } from '@/core/services'
 import { useAccount, useLogin, useSession } from '@/core/session'
-import { Button, Page, Prompt, Screen, useAction } from '@/core/ui'
+import { Button, Page, Prompt, Screen, useAction, useConfirm } from '@/core/ui'
 import { HeldContents } from './HeldContents'
 import { useText } from './useText'
 
 /** Asks what becomes of a journal whose account the server no longer has. */
 export function HeldJournalScreen(): ReactNode {
   const t = useText()
-  const common = useCommonText()
   const session = useSession()
   const account = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
   const { hold, email } = useLogin() ?? {}
   const isOffered = hold === 'offered'
 
@@ -24,7 +21,6 @@ export function HeldJournalScreen(): ReactNode {
       title: t('removal.question'),
       message: t('held.final'),
       confirmLabel: t('removal.action'),
-      cancelLabel: common('cancel'),
       destructive: true,
     })
     if (agreed) await (isOffered ? session.declineOffer(account) : session.erase(account))

@@ -1,19 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser'
 import LogOut from 'lucide-react-native/icons/log-out'
 import type { ReactNode } from 'react'
-import { useCommonText } from '@/core/i18n'
-import { useServices } from '@/core/services'
 import { useAccount, useSession } from '@/core/session'
-import { MenuRow, useAction } from '@/core/ui'
+import { MenuRow, useAction, useConfirm } from '@/core/ui'
 import { readUnsentWork } from './leaving'
 import { useText } from './useText'
 
 export function SignOutRows(): ReactNode {
   const t = useText()
-  const common = useCommonText()
   const session = useSession()
   const account = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
 
   /** Such as "2 records, 1 photo". Empty when all is sent. */
   async function unsentWork(): Promise<string> {
@@ -30,7 +27,6 @@ export function SignOutRows(): ReactNode {
       title: t('signOut.question'),
       message: work ? t('signOut.unsent', { work }) : t('signOut.needsSignal'),
       confirmLabel: t('signOut.action'),
-      cancelLabel: common('cancel'),
       destructive: work !== '',
     })
     if (agreed) await session.signOut(account)
@@ -42,7 +38,6 @@ export function SignOutRows(): ReactNode {
       title: t('removal.question'),
       message: work ? t('removal.unsent', { work }) : t('removal.stays'),
       confirmLabel: t('removal.action'),
-      cancelLabel: common('cancel'),
       destructive: true,
     })
     if (agreed) await session.erase(account)

@@ -1,8 +1,7 @@
 import { z } from 'zod'
-import { useCommonText } from '@/core/i18n'
 import { readLocal, writeLocal } from '@/core/journal'
-import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
+import { useConfirm } from '@/core/ui'
 import { useText } from './useText'
 
 const CONSENT = 'assistant.consent'
@@ -10,9 +9,8 @@ const CONSENT = 'assistant.consent'
 /** Says what a typed question sends, until the keeper has agreed once. */
 export function useConsent(): () => Promise<boolean> {
   const t = useText()
-  const common = useCommonText()
   const { journal } = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
 
   return async () => {
     if (await journal.read((db) => readLocal(db, CONSENT, z.boolean()))) return true
@@ -20,7 +18,6 @@ export function useConsent(): () => Promise<boolean> {
       title: t('consent.title'),
       message: t('consent.message'),
       confirmLabel: t('send'),
-      cancelLabel: common('cancel'),
     })
     if (agreed) await journal.write(({ db }) => writeLocal(db, CONSENT, true))
     return agreed

@@ -3,9 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Unlink from 'lucide-react-native/icons/unlink'
 import Weight from 'lucide-react-native/icons/weight'
 import type { ReactNode } from 'react'
-import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useServices } from '@/core/services'
 import { useAccount, useJournalQuery } from '@/core/session'
 import {
   Card,
@@ -20,6 +18,7 @@ import {
   Section,
   showToast,
   useAction,
+  useConfirm,
 } from '@/core/ui'
 import { unlink } from './actions'
 import { DeviceCard } from './DeviceCard'
@@ -87,9 +86,8 @@ function PlacedCard({ device }: { device: PlacedDevice }): ReactNode {
 
 function LinkedAccount({ email }: { email: string }): ReactNode {
   const t = useText()
-  const common = useCommonText()
   const account = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
   const { refetch } = usePoll()
 
   const refresh = useAction(async () => {
@@ -101,7 +99,6 @@ function LinkedAccount({ email }: { email: string }): ReactNode {
       title: t('unlink.question'),
       message: t('unlink.message'),
       confirmLabel: t('unlink.action'),
-      cancelLabel: common('cancel'),
       destructive: true,
     })
     if (isSure) await unlink(account)

@@ -1,13 +1,11 @@
 import type { AttentionReason } from '@broodbook/domain/hives'
 import { router, type Href } from 'expo-router'
 import { clearFoulbrood, type HiveView } from '@/core/data'
-import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useAddSightedQueen } from '@/core/raising'
-import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { useToday } from '@/core/time'
-import { useAction, type ButtonProps } from '@/core/ui'
+import { useAction, useConfirm, type ButtonProps } from '@/core/ui'
 import { useOverdueTask } from './useOverdueTask'
 import { useText } from './useText'
 
@@ -21,10 +19,9 @@ export function useRemedies(
   onFlag: () => void,
 ): Record<AttentionReason, ButtonProps> {
   const t = useText()
-  const common = useCommonText()
   const today = useToday()
   const { journal } = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
   const task = useOverdueTask(hive)
   const addQueen = useAddSightedQueen(hive)
 
@@ -33,7 +30,6 @@ export function useRemedies(
       title: t('clear.title'),
       message: t('clear.message'),
       confirmLabel: t('remedy.clear'),
-      cancelLabel: common('cancel'),
     })
     if (isSure) await journal.write((writer) => clearFoulbrood(writer, hive.id, today))
   })

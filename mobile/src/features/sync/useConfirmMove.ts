@@ -1,18 +1,16 @@
 import { currentQueen, isOpen } from '@broodbook/domain/queens'
 import { queenFields, type RecordRef } from '@broodbook/domain/records'
 import { readQueens } from '@/core/data'
-import { useCommonText } from '@/core/i18n'
 import type { Failure } from '@/core/journal'
-import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
+import { useConfirm } from '@/core/ui'
 import { useText } from './useText'
 
 /** Asks before a living queen joins a hive that has one, since the later of the two ends the other. */
 export function useConfirmMove(): (failure: Failure, parent: RecordRef) => Promise<boolean> {
   const t = useText()
-  const common = useCommonText()
   const { journal } = useAccount()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
 
   return async ({ type, id, fields }, parent) => {
     if (type !== 'queen') return true
@@ -25,7 +23,6 @@ export function useConfirmMove(): (failure: Failure, parent: RecordRef) => Promi
       title: t('secondQueen.title'),
       message: t(`secondQueen.${outcome}`, { year: String(reigning.year) }),
       confirmLabel: t('secondQueen.action'),
-      cancelLabel: common('cancel'),
     })
   }
 }

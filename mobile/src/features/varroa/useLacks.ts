@@ -1,6 +1,5 @@
 import { lackedPhotos, type BoardPhoto } from '@broodbook/domain/varroa'
-import { useCommonText } from '@/core/i18n'
-import { useServices } from '@/core/services'
+import { useConfirm } from '@/core/ui'
 import { useText } from './useText'
 
 interface Lacks {
@@ -12,8 +11,7 @@ interface Lacks {
 
 export function useLacks(): Lacks {
   const t = useText()
-  const common = useCommonText()
-  const { confirm } = useServices()
+  const confirm = useConfirm()
 
   function describe(photos: BoardPhoto[]): string {
     const lacked = lackedPhotos(photos)
@@ -32,7 +30,6 @@ export function useLacks(): Lacks {
       title: t('lacks.question'),
       message,
       confirmLabel: t('lacks.save'),
-      cancelLabel: common('cancel'),
     })
   }
 
