@@ -17,8 +17,8 @@ export interface BoardPhoto {
   doubt?: Doubt
   /** The parts that the detector could not read, in fractions of the photo. */
   refused?: Box[]
-  /** The detector was asked to count it, and the keeper has typed no total since. */
-  isReliedOn?: boolean
+  /** The keeper has said that the total holds all its mites, whatever the detector made of it. */
+  isChecked?: boolean
 }
 
 export type PhotoFields = Pick<VarroaCount, 'photoKey' | 'morePhotoKeys' | 'points'>

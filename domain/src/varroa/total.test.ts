@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { lackedPhotos, withMarks, withoutPhoto, withTypedTotal } from './total'
+import { gapsIn, isSettled, withChecked, withMarks, withoutPhoto, withTypedTotal } from './total'
 
 const photo = (key: string, marks: number) => ({
   key,
@@ -63,23 +63,54 @@ describe('removing photos', () => {
   it('leaves the total of a saved count', () => {
     expect(withoutPhoto(withoutPhoto(tally, first, true), second, true).finalCount).toBe(27)
   })
+
+  it('does not count a saved quarter twice when it is removed and then retaken', () => {
+    const without = withoutPhoto(tally, first, true)
+
+    expect(withMarks(without, [...without.photos, photo('c', 23)]).finalCount).toBe(28)
+  })
+
+  it('does not count a saved quarter twice when it is retaken and then removed', () => {
+    const both = withMarks(tally, [...tally.photos, photo('c', 23)])
+
+    expect(withoutPhoto(both, first, true).finalCount).toBe(28)
+  })
 })
 
-describe('what the total lacks', () => {
-  const failed = { ...photo('c', 0), isReliedOn: true }
+it('does not add a photo that is counted late to the total that was typed for it', () => {
+  const tally = withTypedTotal([first, photo('b', 0)], 42)
+
+  expect(withMarks(tally, [first, photo('b', 19)]).finalCount).toBe(42)
+})
+
+describe('the gaps in a total', () => {
+  const failed = photo('c', 0)
+  const doubted = { ...second, doubt: 'too_far' as const }
   const refused = [{ left: 0, top: 0, width: 0.5, height: 0.5 }]
 
-  it('is each photo, or part of one, that nobody counted', () => {
-    const photos = [first, failed, { ...failed, detected: 0, refused }]
+  it('are the photos that were not counted, counted in part, or doubted', () => {
+    const photos = [first, failed, { ...failed, detected: 0, refused }, doubted]
 
-    expect(lackedPhotos(photos)).toEqual({ whole: [2], part: [3] })
+    expect(gapsIn(photos)).toEqual({ whole: [2], part: [3], doubt: [4] })
   })
 
-  it('is not a part that the keeper marked', () => {
-    expect(lackedPhotos([{ ...second, isReliedOn: true, refused }]).part).toEqual([])
+  it('leave out a part that the keeper marked', () => {
+    expect(isSettled([{ ...second, refused }])).toBe(true)
   })
 
-  it('is nothing once the keeper has typed the total', () => {
-    expect(lackedPhotos(withTypedTotal([first, failed], 42).photos).whole).toEqual([])
+  it('close when the keeper types the total', () => {
+    expect(isSettled(withTypedTotal([doubted, failed], 42).photos)).toBe(true)
+  })
+
+  it.each([null, NaN])('open again when the total is changed to %s', (typed) => {
+    const { photos } = withTypedTotal([doubted], 4)
+
+    expect(isSettled(withTypedTotal(photos, typed).photos)).toBe(false)
+  })
+
+  it.each([0, 3])('open again when one photo alone has more than the %i typed', (typed) => {
+    const tally = withTypedTotal([photo('b', 0), failed], typed)
+
+    expect(gapsIn(withMarks(tally, withChecked([second, failed], true)).photos).whole).toEqual([2])
   })
 })

@@ -5,16 +5,23 @@ import { countMarks, isCounted, type BoardPhoto } from './marks'
 export interface Tally {
   photos: BoardPhoto[]
   finalCount: number | null
-  /** A total from before there were any marks. Those show the same mites, so they fill it up. */
+  /** A total with mites that had no marks yet. New marks show the same mites, so they fill it up. */
   countedByEye: number | null
+}
+
+export function withChecked(photos: BoardPhoto[], isChecked: boolean): BoardPhoto[] {
+  return photos.map((photo) => ({ ...photo, isChecked }))
 }
 
 /** A typed total is the keeper's word on every photo that is there so far. */
 export function withTypedTotal(photos: BoardPhoto[], finalCount: number | null): Tally {
+  const isNumber = finalCount !== null && !Number.isNaN(finalCount)
+  const marks = countMarks(photos)
+  const isByEye = isNumber && (marks === 0 || (finalCount > marks && !photos.every(isCounted)))
   return {
-    photos: photos.map((photo) => ({ ...photo, isReliedOn: false })),
+    photos: withChecked(photos, isNumber),
     finalCount,
-    countedByEye: countMarks(photos) === 0 && finalCount ? finalCount : null,
+    countedByEye: isByEye ? finalCount : null,
   }
 }
 
@@ -34,9 +41,15 @@ function totalFor(tally: Tally, marks: number): number {
 
 /** The total follows the marks, and what the keeper added stays on top of them. */
 export function withMarks(tally: Tally, photos: BoardPhoto[]): Tally {
+  const { countedByEye } = tally
   const total = totalFor(tally, countMarks(photos))
-  const finalCount = total > 0 || photos.some(isCounted) ? total : null
-  return { photos, finalCount, countedByEye: tally.countedByEye }
+  // Once the marks outnumber it, the keeper's total no longer speaks for the other photos.
+  const outgrows = tally.finalCount === countedByEye && total !== countedByEye
+  return {
+    photos: outgrows ? withChecked(photos, false) : photos,
+    finalCount: total > 0 || photos.some(isCounted) ? total : countedByEye,
+    countedByEye,
+  }
 }
 
 /** A photo takes its marks off the total, unless that was saved with it or typed over it. */
@@ -44,10 +57,11 @@ export function withoutPhoto(tally: Tally, photo: BoardPhoto, wasSaved: boolean)
   const { finalCount, countedByEye } = tally
   const photos = tally.photos.filter(({ key }) => key !== photo.key)
   if (!isCounted(photo)) return { photos, finalCount, countedByEye }
-  const tookLastMarks = countMarks(photos) === 0
-  const totalStays = wasSaved || (tookLastMarks && beyondMarks(tally) !== 0)
-  if (!totalStays) return withMarks(tally, photos)
-  return { photos, finalCount, countedByEye: (tookLastMarks && finalCount) || countedByEye }
+  const totalStays = wasSaved || (countMarks(photos) === 0 && beyondMarks(tally) !== 0)
+  if (!totalStays || !finalCount) return withMarks(tally, photos)
+  // A newer photo is taken to replace it, whether it was added before this or comes after.
+  const newer = countMarks(photos.filter(({ isChecked }) => !isChecked))
+  return withMarks({ ...tally, countedByEye: countedByEye ?? finalCount - newer }, photos)
 }
 
 /** The parts that the detector refused, and that the keeper has not marked either. */
@@ -56,12 +70,21 @@ export function uncountedParts({ refused = [], marks }: BoardPhoto): Box[] {
   return refused.filter((part) => !byHand.some((mark) => holds(part, mark)))
 }
 
-/** The numbers, from 1, of the photos that the total should include and lacks, wholly or in part. */
-export function lackedPhotos(photos: BoardPhoto[]): Record<'whole' | 'part', number[]> {
-  const numbersOf = (lacks: (photo: BoardPhoto) => boolean): number[] =>
-    photos.flatMap((photo, index) => (photo.isReliedOn && lacks(photo) ? [index + 1] : []))
+/** A photo was not counted, or only in part, or with a doubt. */
+export const GAPS = ['whole', 'part', 'doubt'] as const
+
+/** The numbers, from 1, of the photos that may leave the total too low. */
+export function gapsIn(photos: BoardPhoto[]): Record<(typeof GAPS)[number], number[]> {
+  const numbersOf = (hasGap: (photo: BoardPhoto) => boolean): number[] =>
+    photos.flatMap((photo, index) => (!photo.isChecked && hasGap(photo) ? [index + 1] : []))
   return {
     whole: numbersOf((photo) => !isCounted(photo)),
     part: numbersOf((photo) => uncountedParts(photo).length > 0),
+    doubt: numbersOf(({ doubt }) => doubt !== undefined),
   }
+}
+
+/** Only such a total is saved, since every reader takes a record for the whole board's. */
+export function isSettled(photos: BoardPhoto[]): boolean {
+  return Object.values(gapsIn(photos)).flat().length === 0
 }

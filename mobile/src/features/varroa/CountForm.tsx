@@ -1,5 +1,10 @@
 import { levelOf, treatedWhileIn } from '@broodbook/domain/mites'
-import { MAX_DROP_DAYS, MAX_MITE_POINTS, type VarroaCount } from '@broodbook/domain/records'
+import {
+  MAX_DROP_DAYS,
+  MAX_MITE_POINTS,
+  varroaCountFields,
+  type VarroaCount,
+} from '@broodbook/domain/records'
 import { USUAL_MAX } from '@broodbook/domain/units'
 import { countMarks, type BoardPhoto } from '@broodbook/domain/varroa'
 import { useState, type ReactNode } from 'react'
@@ -28,10 +33,9 @@ import { Review } from './Review'
 import { saveCount } from './saveCount'
 import { TotalNotes } from './TotalNotes'
 import { useBoard } from './useBoard'
-import { useLacks } from './useLacks'
 import { useText } from './useText'
 
-const figures = countSchema.pick({ finalCount: true, days: true })
+const figures = varroaCountFields.pick({ finalCount: true, days: true })
 
 interface Props {
   hiveId: string
@@ -44,7 +48,6 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const thresholds = usePreferences()
-  const lacks = useLacks()
   const [reviewing, setReviewing] = useState(false)
   const texts = { flagNote: t('high.flagNote'), taskTitle: t('high.taskTitle') }
   const editor = useEditor({
@@ -52,8 +55,10 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
     initial: countValues(hiveId, count),
     draftKey: count ? null : draftKeyOf('varroaCount', hiveId),
     draftSchema: countDraft,
-    messages: { too_many_marks: t('tooManyMarks', { count: MAX_MITE_POINTS }) },
-    confirm: ({ photos }) => lacks.confirmSaving(photos),
+    messages: {
+      too_many_marks: t('tooManyMarks', { count: MAX_MITE_POINTS }),
+      unsettled: t('gaps.error'),
+    },
     write: (writer, valid) => saveCount(writer, valid, { opened: count, thresholds, ...texts }),
   })
   const board = useBoard(editor, count)
@@ -68,10 +73,14 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
   const marks = countMarks(board.photos)
   const photosError = editor.bind('photos').error
 
-  function confirm(photos: BoardPhoto[]): void {
+  function closeReview(photos: BoardPhoto[]): void {
     board.setPhotos(photos)
-    editor.setValues({ isProposal: false })
     setReviewing(false)
+  }
+
+  function confirm(photos: BoardPhoto[]): void {
+    closeReview(photos)
+    editor.setValues({ isProposal: false })
   }
 
   const save = (): void => (editor.values.isProposal ? setReviewing(true) : editor.save())
@@ -113,7 +122,7 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
           />
         </Column>
       </Row>
-      <TotalNotes values={editor.values} isPending={board.isTotalPending} />
+      <TotalNotes values={editor.values} board={board} />
       {level && <Result form={editor} level={level} />}
       {treated ? <Notice icon={EVENT_ICONS.treatment} message={t(`${treated}Treatment`)} /> : null}
       <Section title={t('photos')}>
@@ -122,11 +131,9 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
         {board.photos.map((photo, index) => (
           <PhotoCard key={photo.key} photo={photo} number={index + 1} board={board} />
         ))}
-        {!board.analysing && <PhotoButtons held={board.photos.length} inPieces onAdd={board.add} />}
+        <PhotoButtons held={board.photos.length} inPieces onAdd={board.add} />
       </Section>
-      {reviewing && (
-        <Review photos={board.photos} onConfirm={confirm} onClose={() => setReviewing(false)} />
-      )}
+      {reviewing && <Review photos={board.photos} onConfirm={confirm} onClose={closeReview} />}
     </FormScreen>
   )
 }

@@ -88,7 +88,7 @@ export function PhotoCard({ photo, number, board }: Props): ReactNode {
                 icon={ScanSearch}
                 look="secondary"
                 busy={board.analysing}
-                onPress={() => board.analyse([photo.key])}
+                onPress={() => board.analyse(photo)}
                 grow
               />
             )}

@@ -1,5 +1,5 @@
 import type { MiteLevel } from '@broodbook/domain/mites'
-import { lackedPhotos } from '@broodbook/domain/varroa'
+import { isSettled } from '@broodbook/domain/varroa'
 import Flag from 'lucide-react-native/icons/flag'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import type { ReactNode } from 'react'
@@ -15,11 +15,9 @@ export function Result({ form, level }: { form: Form<CountValues>; level: MiteLe
   const term = useTerms()
   const say = useMiteWording()
   const { isProposal, photos } = form.values
-  const { whole, part } = lackedPhotos(photos)
-  const isInDoubt = isProposal && photos.some(({ doubt }) => doubt)
-  const mayBeMore = isInDoubt || whole.length + part.length > 0
-  // What is high without some of the board is high with it too.
-  const showsSeverity = !mayBeMore || (!isInDoubt && level.severity === 'high')
+  const mayBeMore = !isSettled(photos)
+  // What is high without some of the mites is high with them too.
+  const showsSeverity = !mayBeMore || level.severity === 'high'
   return (
     <>
       <Card>

@@ -16,7 +16,8 @@ const MAYBE_TITLE = 'maybeTitle'
 interface Props {
   photos: BoardPhoto[]
   onConfirm(photos: BoardPhoto[]): void
-  onClose(): void
+  /** What was tapped so far is kept. */
+  onClose(photos: BoardPhoto[]): void
 }
 
 interface Spot {
@@ -74,7 +75,7 @@ export function Review({ photos, onConfirm, onClose }: Props): ReactNode {
   return (
     <Cover
       title={t('review.title')}
-      onClose={onClose}
+      onClose={() => onClose(reviewed)}
       footer={
         <Button
           label={t('review.confirm', { count: countMarks(reviewed) })}
@@ -85,7 +86,6 @@ export function Review({ photos, onConfirm, onClose }: Props): ReactNode {
     >
       <List
         header={marks.length > 0 && <Text tone="inkSoft">{t('review.hint')}</Text>}
-        empty={<Text tone="inkSoft">{t('review.nothing')}</Text>}
         items={rows}
         getItemType={(row) => typeof row}
         keyOf={(row) => (row === MAYBE_TITLE ? row : row.map(({ id }) => id).join())}

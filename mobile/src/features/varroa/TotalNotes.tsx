@@ -1,22 +1,20 @@
-import { beyondMarks, countMarks } from '@broodbook/domain/varroa'
+import { beyondMarks, countMarks, GAPS, gapsIn } from '@broodbook/domain/varroa'
 import type { ReactNode } from 'react'
 import { Notice, Text } from '@/core/ui'
 import type { CountValues } from './countValues'
-import { useLacks } from './useLacks'
+import type { Board } from './useBoard'
 import { useText } from './useText'
 
-interface Props {
-  values: CountValues
-  isPending: boolean
-}
-
 /** What the total is made of, and why it may be too low. */
-export function TotalNotes({ values, isPending }: Props): ReactNode {
+export function TotalNotes({ values, board }: { values: CountValues; board: Board }): ReactNode {
   const t = useText()
-  const lacking = useLacks().describe(values.photos)
   const marked = countMarks(values.photos)
   const own = beyondMarks(values)
-  const doubted = values.photos.flatMap(({ doubt }, index) => (doubt ? [index + 1] : []))
+  const gaps = gapsIn(values.photos)
+  const reasons = GAPS.filter((gap) => gaps[gap].length > 0).map((gap) =>
+    t(`gaps.${gap}`, { count: gaps[gap].length, numbers: gaps[gap].join(', ') }),
+  )
+  const canSettle = values.finalCount !== null && !values.isProposal
   return (
     <>
       {marked > 0 && own !== 0 && (
@@ -24,11 +22,11 @@ export function TotalNotes({ values, isPending }: Props): ReactNode {
           {t(own > 0 ? 'aboveMarks' : 'belowMarks', { marked, own: Math.abs(own) })}
         </Text>
       )}
-      {lacking !== '' && !isPending && <Notice status="attention" message={lacking} />}
-      {values.isProposal && doubted.length > 0 && (
+      {reasons.length > 0 && !board.isTotalPending && (
         <Notice
           status="attention"
-          message={t('doubt.total', { count: doubted.length, numbers: doubted.join(', ') })}
+          message={[...reasons, t('gaps.advice')].join(' ')}
+          action={canSettle ? { label: t('gaps.settle'), onPress: board.settle } : undefined}
         />
       )}
     </>

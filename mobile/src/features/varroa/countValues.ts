@@ -7,6 +7,7 @@ import {
 import {
   boardPhotosOf,
   countMarks,
+  isSettled,
   mitesPerDay,
   photoFieldsOf,
   severityOf,
@@ -36,6 +37,7 @@ export const countSchema = varroaCountFields
     setRedFlag: z.boolean(),
     addTask: z.boolean(),
   })
+  .refine(({ photos }) => isSettled(photos), { path: ['finalCount'], error: 'unsettled' })
 
 export type ValidCount = z.output<typeof countSchema>
 

@@ -16,7 +16,7 @@ const boardPhoto = z.object({
   maybe: spots.optional().catch(undefined),
   doubt: analyzeReply.shape.doubt,
   refused: z.array(photoBox).optional().catch(undefined),
-  isReliedOn: z.boolean().optional().catch(undefined),
+  isChecked: z.boolean().optional().catch(undefined),
 })
 
 const draftFields = z.object({

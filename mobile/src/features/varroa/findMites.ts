@@ -14,7 +14,7 @@ import { uploadPhoto } from '@/core/sync'
 const ANALYSIS_MS = 90_000
 const UPLOAD_MS = 180_000
 
-export type Findings = Omit<BoardPhoto, 'key' | 'pieces' | 'isReliedOn'>
+export type Findings = Omit<BoardPhoto, 'key' | 'pieces' | 'isChecked'>
 
 async function analyseWhole({ api, photos }: Account, photoKey: string): Promise<Analysis> {
   await uploadPhoto(api, photos, photoKey)

@@ -1,4 +1,5 @@
 import type { BoardPhoto } from '@broodbook/domain/varroa'
+import pLimit from 'p-limit'
 import { useState } from 'react'
 import { Unreachable } from '@/core/api'
 import { useAccount } from '@/core/session'
@@ -15,6 +16,7 @@ export function useAnalysis(
   onFound: (key: string, findings: Findings) => void,
 ): [Analysis, analyse: (photos: BoardPhoto[]) => Promise<void>] {
   const account = useAccount()
+  const [inTurn] = useState(() => pLimit(1))
   const [running, setRunning] = useState(0)
   const [failures, setFailures] = useState<[key: string, error: unknown][]>([])
 
@@ -23,7 +25,7 @@ export function useAnalysis(
     setFailures((all) => all.filter(([failed]) => !photos.some(({ key }) => key === failed)))
     for (const [index, photo] of photos.entries()) {
       try {
-        onFound(photo.key, await findMites(account, photo))
+        onFound(photo.key, await inTurn(findMites, account, photo))
       } catch (error) {
         // With no signal, each of the rest would only wait as long and fail too.
         const isOffline = error instanceof Unreachable

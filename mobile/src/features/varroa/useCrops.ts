@@ -38,7 +38,7 @@ export function useCrops(photos: BoardPhoto[]): (Crops | undefined)[] {
   const account = useAccount()
   return useQueries({
     queries: photos.map((photo) => ({
-      queryKey: ['crops', photo.key],
+      queryKey: ['crops', photo.key, spotsOf(photo)],
       queryFn: () => cutCrops(crop, account.photos, photo),
     })),
   }).map(({ data }) => data)

@@ -18,7 +18,7 @@ export const varroa: Phrases['varroa'] = {
   noBoard: 'Keine Einlage erkannt – bitte bei gleichmäßigem Licht neu aufnehmen',
   tooManyMarks:
     'Eine Zählung fasst höchstens %{count} Markierungen. Entferne ein Foto und tippe die Summe ein.',
-  lacks: {
+  gaps: {
     whole: {
       one: 'In der Summe fehlt Foto %{numbers}.',
       other: 'In der Summe fehlen die Fotos %{numbers}.',
@@ -27,15 +27,15 @@ export const varroa: Phrases['varroa'] = {
       one: 'In der Summe fehlt ein Teil von Foto %{numbers}.',
       other: 'In der Summe fehlen Teile der Fotos %{numbers}.',
     },
-    question: 'Unvollständige Zählung speichern?',
-    save: 'Trotzdem speichern',
+    doubt: {
+      one: 'Auf Foto %{numbers} können Milben übersehen worden sein.',
+      other: 'Auf den Fotos %{numbers} können Milben übersehen worden sein.',
+    },
+    advice: 'Versuche es vor dem Speichern noch einmal aus der Nähe oder prüfe die Einlage selbst.',
+    settle: 'Geprüft: Die Summe stimmt',
+    error: 'Vielleicht zu niedrig',
   },
   doubt: {
-    total: {
-      one: 'Auf Foto %{numbers} können Milben übersehen worden sein. Fotografiere näher oder prüfe selbst.',
-      other:
-        'Auf den Fotos %{numbers} können Milben übersehen worden sein. Fotografiere näher oder prüfe selbst.',
-    },
     too_far:
       'Die Punkte sind sehr klein, daher können Milben fehlen. Geh näher heran und mach ein Foto je Viertel.',
     not_sure_board:
@@ -74,7 +74,6 @@ export const varroa: Phrases['varroa'] = {
     maybeHint:
       'Diese sind nicht gezählt. Tippe auf jede Milbe. Die wahrscheinlichsten stehen vorn.',
     maybe: 'Mögliche Milbe %{number}',
-    nothing: 'Es wurde nichts gefunden. Sieh dir die Einlage selbst an, bevor du bestätigst.',
     check: 'Auf übersehene Milben prüfen',
     open: { one: '%{count} Milbe prüfen', other: '%{count} Milben prüfen' },
     confirm: { one: '%{count} Milbe bestätigen', other: '%{count} Milben bestätigen' },

@@ -14,7 +14,7 @@ export const varroa = {
     'The board was in within 14 days after a treatment, when more mites still fall than usual.',
   noBoard: 'No board detected — retake in even light',
   tooManyMarks: 'A count holds at most %{count} marks. Remove a photo and type the total.',
-  lacks: {
+  gaps: {
     whole: {
       one: 'The total lacks photo %{numbers}.',
       other: 'The total lacks photos %{numbers}.',
@@ -23,15 +23,15 @@ export const varroa = {
       one: 'The total lacks part of photo %{numbers}.',
       other: 'The total lacks parts of photos %{numbers}.',
     },
-    question: 'Save an incomplete count?',
-    save: 'Save anyway',
+    doubt: {
+      one: 'The count of photo %{numbers} may be too low.',
+      other: 'The counts of photos %{numbers} may be too low.',
+    },
+    advice: 'Before you save, try again from close above, or check the board yourself.',
+    settle: 'I checked: the total is right',
+    error: 'May be too low',
   },
   doubt: {
-    total: {
-      one: 'The count of photo %{numbers} may be too low. Retake it from closer, or check it yourself.',
-      other:
-        'The counts of photos %{numbers} may be too low. Retake them from closer, or check them yourself.',
-    },
     too_far:
       'The spots are too small to be sure of, so mites may have been missed. Retake it from closer, one photo for each quarter.',
     not_sure_board:
@@ -68,7 +68,6 @@ export const varroa = {
     maybeTitle: 'Possibly missed',
     maybeHint: 'These are not counted. Tap any that is a mite. The likeliest come first.',
     maybe: 'Possible mite %{number}',
-    nothing: 'No spots were found. Look over the board yourself before you confirm.',
     check: 'Check for missed mites',
     open: { one: 'Review %{count} mite', other: 'Review %{count} mites' },
     confirm: { one: 'Confirm %{count} mite', other: 'Confirm %{count} mites' },

@@ -17,7 +17,7 @@ export const varroa: Phrases['varroa'] = {
     'La bandeja estuvo puesta en los 14 días tras un tratamiento, cuando aún caen más ácaros de lo normal.',
   noBoard: 'No se detecta la bandeja — repite la foto con luz uniforme',
   tooManyMarks: 'Un conteo admite como máximo %{count} marcas. Quita una foto y escribe el total.',
-  lacks: {
+  gaps: {
     whole: {
       one: 'Al total le falta la foto %{numbers}.',
       other: 'Al total le faltan las fotos %{numbers}.',
@@ -26,15 +26,15 @@ export const varroa: Phrases['varroa'] = {
       one: 'Al total le falta una parte de la foto %{numbers}.',
       other: 'Al total le faltan partes de las fotos %{numbers}.',
     },
-    question: '¿Guardar un conteo incompleto?',
-    save: 'Guardar de todos modos',
+    doubt: {
+      one: 'El conteo de la foto %{numbers} puede quedarse corto.',
+      other: 'El conteo de las fotos %{numbers} puede quedarse corto.',
+    },
+    advice: 'Antes de guardar, vuelve a intentarlo de cerca o revisa tú la bandeja.',
+    settle: 'Lo revisé: el total es correcto',
+    error: 'Puede quedarse corto',
   },
   doubt: {
-    total: {
-      one: 'El conteo de la foto %{numbers} puede quedarse corto. Repítela más de cerca o revísala tú.',
-      other:
-        'El conteo de las fotos %{numbers} puede quedarse corto. Repítelas más de cerca o revísalas tú.',
-    },
     too_far:
       'Los puntos son muy pequeños y pueden faltar ácaros. Repítela más de cerca, con una foto de cada cuarto.',
     not_sure_board:
@@ -71,7 +71,6 @@ export const varroa: Phrases['varroa'] = {
     maybeTitle: 'Posibles ácaros',
     maybeHint: 'Estos no se han contado. Toca los que sean ácaros. Los más probables van primero.',
     maybe: 'Posible ácaro %{number}',
-    nothing: 'No se ha encontrado nada. Mira tú la bandeja antes de confirmar.',
     check: 'Revisar si faltan ácaros',
     open: { one: 'Revisar %{count} ácaro', other: 'Revisar %{count} ácaros' },
     confirm: { one: 'Confirmar %{count} ácaro', other: 'Confirmar %{count} ácaros' },

@@ -19,7 +19,7 @@ export const varroa: Phrases['varroa'] = {
   noBoard: 'Aucun lange détecté — reprenez la photo sous une lumière uniforme',
   tooManyMarks:
     'Un comptage contient au plus %{count} marques. Retirez une photo et saisissez le total.',
-  lacks: {
+  gaps: {
     whole: {
       one: 'Il manque la photo %{numbers} dans le total.',
       other: 'Il manque les photos %{numbers} dans le total.',
@@ -28,15 +28,15 @@ export const varroa: Phrases['varroa'] = {
       one: 'Il manque une partie de la photo %{numbers} dans le total.',
       other: 'Il manque des parties des photos %{numbers} dans le total.',
     },
-    question: 'Enregistrer un comptage incomplet ?',
-    save: 'Enregistrer quand même',
+    doubt: {
+      one: 'Le compte de la photo %{numbers} est peut-être trop bas.',
+      other: 'Le compte des photos %{numbers} est peut-être trop bas.',
+    },
+    advice: 'Avant d’enregistrer, réessayez de près ou vérifiez le lange vous-même.',
+    settle: 'J’ai vérifié : le total est juste',
+    error: 'Peut-être trop bas',
   },
   doubt: {
-    total: {
-      one: 'Le compte de la photo %{numbers} est peut-être trop bas. Reprenez-la de plus près ou vérifiez-la.',
-      other:
-        'Le compte des photos %{numbers} est peut-être trop bas. Reprenez-les de plus près ou vérifiez-les.',
-    },
     too_far:
       'Les points sont très petits, des varroas ont pu être manqués. Reprenez de plus près, une photo par quart.',
     not_sure_board:
@@ -75,7 +75,6 @@ export const varroa: Phrases['varroa'] = {
     maybeHint:
       'Ceux-ci ne sont pas comptés. Touchez ceux qui sont des varroas. Les plus probables viennent en premier.',
     maybe: 'Varroa possible %{number}',
-    nothing: 'Rien n’a été trouvé. Regardez vous-même le lange avant de confirmer.',
     check: 'Chercher les varroas manqués',
     open: { one: 'Vérifier %{count} varroa', other: 'Vérifier %{count} varroas' },
     confirm: { one: 'Confirmer %{count} varroa', other: 'Confirmer %{count} varroas' },
