@@ -14,7 +14,7 @@ import {
   type Problem,
 } from '@broodbook/domain/importing'
 import { dotted } from '@broodbook/domain/language'
-import { readSheet } from '@broodbook/domain/sheetImport'
+import { readSheets } from '@broodbook/domain/sheetImport'
 import { findTables, readCsv, UnreadableSheet, type Table } from '@broodbook/domain/spreadsheet'
 import type { PickedFile } from '@/core/services'
 import { importWithPhotos } from '@/features/import/importWithPhotos'
@@ -59,7 +59,7 @@ async function importedRecords(file: PickedFile): Promise<unknown> {
 function inspectionRows(table: Table): object[] {
   const guesses = new Map<string, Guess>()
   const answers = { kind: 'inspections' }
-  const { rows, problems, reading } = readSheet({
+  const open = {
     table,
     answers,
     ask: askingInto(guesses, answers),
@@ -67,17 +67,19 @@ function inspectionRows(table: Table): object[] {
     preferences: DEFAULT_PREFERENCES,
     now: new Date().toISOString(),
     t: importPhrases.en,
-  })
+  }
+  const sheets = readSheets([open], open.held)
+  const problems = sheets.flatMap((sheet) => sheet.problems)
   takePreselected([...guesses.values()])
   const faults = problems.filter(({ outcome }) => outcome !== 'passedOver')
   if (faults.length > 0) throw new Error(faults.map(lineOf).join('\n'))
 
-  const read = Object.values(reading.matching)
+  const read = sheets.flatMap(({ reading }) => Object.values(reading.matching))
   table.headers.forEach((header, place) => {
     const isUnread = !read.includes(place) && table.rows.some(({ cells }) => cells[place])
     if (isUnread) console.error(`Column ${place + 1} is not read: ${header}`)
   })
-  return rows.map(({ values: { time, ...values } }) => values)
+  return sheets.flatMap(({ rows }) => rows).map(({ values: { time, ...values } }) => values)
 }
 
 async function main(): Promise<void> {

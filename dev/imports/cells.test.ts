@@ -122,6 +122,13 @@ describe('the keeper’s answers', () => {
       { 'column 2': 'temperament' },
       { temperament: 4, note: 'Temper (1-10): 7' },
     ],
+    [
+      'a breeder’s scale of four',
+      'Sanftmut (1-4)',
+      '4',
+      { 'column 2': 'temperament' },
+      { temperament: 5, note: 'Sanftmut (1-4): 4' },
+    ],
     ['the kind', 'Weight', '12', { kind: 'harvests' }, { honeyKg: 12 }],
     [
       'another column for a field',

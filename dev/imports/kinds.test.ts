@@ -5,6 +5,11 @@ import { read, readOne, recordsIn } from './read'
 
 it.each([
   ['Mittel;Menge', 'Thymol;2', { kind: 'treatment', quantity: '2' }],
+  [
+    'Arzneimittel;Menge pro Volk;Art der Anwendung;Chargen-Nr.',
+    'Ameisensäure;200 ml;Schwammtuch;A22',
+    { quantity: '200 ml', method: 'Schwammtuch', batchNumber: 'A22' },
+  ],
   ['Product;Dose (ml)', 'Oxalic acid;50', { dose: '50 ml' }],
   [
     'Product;Duration;Withdrawal period',

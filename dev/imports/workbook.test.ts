@@ -1,6 +1,6 @@
 import { MAX_UNPACKED_MB } from '@broodbook/domain/spreadsheet'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { workbookOf } from '../testing/workbook'
 import { read } from './read'
 
@@ -75,6 +75,52 @@ it('takes a sheet for each hive', async () => {
   const { rows } = await read(workbookOf({ Borage: card, Clover: card }))
 
   expect(rows).toMatchObject([{ hive: 'Borage' }, { hive: 'Clover' }])
+})
+
+describe('"All" in one sheet', () => {
+  const Register = [
+    ['Apiary', 'Hive', 'Date', 'Product'],
+    ['Home', 'All', '2025-08-01', 'Acid'],
+  ]
+
+  async function treatedWith(sheets: Record<string, string[][]>) {
+    const { rows } = await read(workbookOf({ Register, ...sheets }))
+    return rows.filter(({ product }) => product).map(({ hive }) => hive)
+  }
+
+  it('means the hives that another sheet has at that apiary', async () => {
+    const Visits = [
+      ['Apiary', 'Hive', 'Date', 'Eggs'],
+      ['Home', 'H1', '2025-05-01', 'yes'],
+      ['Moor', 'H2', '2025-05-01', 'yes'],
+    ]
+
+    expect(await treatedWith({ Visits })).toEqual(['H1'])
+  })
+
+  it('means the listed hives that held bees that day', async () => {
+    const Hives = [
+      ['Apiary', 'Hive', 'Established', 'Status', 'Died on'],
+      ['Home', 'Old', '2024-05-01', 'Active', ''],
+      ['Home', 'Young', '2025-09-01', 'Active', ''],
+      ['Home', 'Died before', '2024-05-01', 'Dead', '2025-02-01'],
+      ['Home', 'Died after', '2024-05-01', 'Dead', '2025-12-01'],
+      ['Home', 'Died some day', '2024-05-01', 'Dead', ''],
+    ]
+
+    expect(await treatedWith({ Hives })).toEqual(['Old', 'Died after'])
+  })
+
+  it('leaves out a colony that had died, unless the hive had bees again', async () => {
+    const Changes = [
+      ['Apiary', 'Hive', 'Date', 'Change'],
+      ['Home', 'H1', '2025-02-01', 'Died'],
+      ['Home', 'H2', '2025-02-01', 'Died'],
+      ['Home', 'H2', '2025-06-01', 'New bees'],
+    ]
+
+    expect(await treatedWith({ Changes })).toEqual(['H2'])
+  })
 })
 
 it('lists a sheet that it cannot read, and reads the others', async () => {

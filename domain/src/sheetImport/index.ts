@@ -1,3 +1,3 @@
 export { csvSource } from './csvSource'
-export { readSheet } from './readSheet'
+export { readSheets } from './readSheet'
 export { sheetSource } from './sheetSource'

@@ -85,7 +85,8 @@ function scoreReader(column: Score, reading: Reading): (amount: number) => CellR
     if (amount > top) return { fault: { cause: 'tooBig', limit: top } }
     if (amount < 1 || !Number.isInteger(amount)) return checked(column, amount)
     const upwards = isReversed ? top + 1 - amount : amount
-    return { values: { [column]: Math.ceil((upwards * 5) / top) }, keep: top !== 5 }
+    const score = 1 + Math.round((4 * (upwards - 1)) / (top - 1))
+    return { values: { [column]: score }, keep: top !== 5 }
   }
 }
 

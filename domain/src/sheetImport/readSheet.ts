@@ -1,5 +1,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { once } from 'es-toolkit/function/once'
 import { pickBy } from 'es-toolkit/object/pickBy'
+import type { WholeJournal } from '../archive'
 import { problemAt, type Ask, type Fault, type Outcome, type Problem } from '../importing'
 import { LIMITS } from '../records'
 import {
@@ -21,7 +23,9 @@ import { fileColumnsOf } from './matching'
 import { guessMissing, type ForAllRows } from './missingColumns'
 import type { OpenTable, Reading, Row } from './reading'
 import { readRows } from './readRows'
-import { spreadRows } from './spreadRows'
+import { hiveSplitter } from './severalHives'
+import { namedHives, spreadRows, type Unspread } from './spreadRows'
+import { apiaryLister } from './wholeApiary'
 
 export interface Sheet {
   reading: Reading
@@ -77,40 +81,70 @@ function faultOfPlace(row: Row, { kind }: Reading): Fault | undefined {
   return lackOf(!isOfHives(kind) || (kind === 'tasks' && apiary) ? 'apiary' : 'hive', row)
 }
 
-export function readSheet(open: OpenTable): Sheet {
-  const { reading, forAll } = settleColumns(withKnownAnswers(open))
-  const { kind, table, sheet } = reading
-  const problems: Problem[] = []
-  const list = ({ line }: TableRow, outcome: Outcome, fault: Fault): void =>
-    void problems.push(problemAt({ line, sheet }, outcome, fault))
-  const without = (rows: Row[], faultOf: (row: Row) => Fault | undefined): Row[] =>
-    rows.filter((row) => {
-      const fault = faultOf(row)
-      if (fault) list(row, 'leftOut', fault)
-      return !fault
-    })
+function problemOf(
+  { line }: TableRow,
+  outcome: Outcome,
+  fault: Fault,
+  { sheet }: Reading,
+): Problem {
+  return problemAt({ line, sheet }, outcome, fault)
+}
 
+/** Leaves out the rows that have such a fault. */
+function without(
+  { reading, rows, problems }: Sheet,
+  faultOf: (row: Row) => Fault | undefined,
+): Sheet {
+  const leftOut = rows.flatMap((row) => {
+    const fault = faultOf(row)
+    return fault ? problemOf(row, 'leftOut', fault, reading) : []
+  })
+  return { reading, rows: rows.filter((row) => !faultOf(row)), problems: [...problems, ...leftOut] }
+}
+
+function readCells(open: OpenTable): Sheet & Unspread {
+  const { reading, forAll } = settleColumns(withKnownAnswers(open))
+  const { kind, table } = reading
   const { wholeApiary = false, ...given } = forAll
   const filled = fillDown(reading)
-  const read = readRows(filled.rows, reading, given)
+  const problems = [...table.titles, ...filled.passedOver, ...table.totals].map((row) =>
+    problemOf(row, 'passedOver', { cause: 'noRecord', text: filledCells(row).join(', ') }, reading),
+  )
+  const read = { reading, rows: readRows(filled.rows, reading, given), problems }
   const dated = isDated(kind) ? without(read, (row) => lackOf('at', row)) : read
-  completeRows(dated, reading)
-  giveApiaries(dated, reading)
-  const spread = spreadRows(dated, reading, wholeApiary || filled.wholeApiary)
-  const rows = without(spread, (row) => faultOfPlace(row, reading))
-
-  for (const row of rows) {
-    for (const fault of row.faults) list(row, 'inNote', fault)
-    if (row.faults.length === 0 && !isOfItsKind(row, kind)) {
-      list(row, 'inNote', { cause: 'becomesNote', column: NEEDS_ONE_OF[kind]?.[0] })
-    }
-  }
-  for (const row of [...table.titles, ...filled.passedOver, ...table.totals]) {
-    list(row, 'passedOver', { cause: 'noRecord', text: filledCells(row).join(', ') })
-  }
+  completeRows(dated.rows, reading)
+  giveApiaries(dated.rows, reading)
   return {
-    reading,
-    rows,
-    problems: uniqBy(problems, ({ line, cause, column }) => `${line} ${cause} ${column}`),
+    ...dated,
+    split: hiveSplitter(reading),
+    emptyMeansAll: wholeApiary || filled.wholeApiary,
   }
+}
+
+function faultsInNote(row: Row, { kind }: Reading): Fault[] {
+  if (row.faults.length > 0 || isOfItsKind(row, kind)) return row.faults
+  return [{ cause: 'becomesNote', column: NEEDS_ONE_OF[kind]?.[0] }]
+}
+
+/** A file's sheets are read together, since "All" in one means the hives of the others too. */
+export function readSheets(tables: OpenTable[], held: WholeJournal): Sheet[] {
+  const sheets = tables.map(readCells)
+  const everyHive = once(() => apiaryLister(held, sheets.flatMap(namedHives)))
+
+  return sheets.map((sheet) => {
+    const { reading } = sheet
+    const spread = { ...sheet, rows: spreadRows(sheet, (row) => everyHive()(row)) }
+    const { rows, problems } = without(spread, (row) => faultOfPlace(row, reading))
+    const inNotes = rows.flatMap((row) =>
+      faultsInNote(row, reading).map((fault) => problemOf(row, 'inNote', fault, reading)),
+    )
+    return {
+      reading,
+      rows,
+      problems: uniqBy(
+        [...problems, ...inNotes],
+        ({ line, cause, column }) => `${line} ${cause} ${column}`,
+      ),
+    }
+  })
 }

@@ -11,7 +11,7 @@ import {
 import { entriesOf } from './entries'
 import { joinVisits } from './joinVisits'
 import type { OpenTable } from './reading'
-import { readSheet } from './readSheet'
+import { readSheets } from './readSheet'
 
 /** A table whose guesses and answers are apart from those of the file's other tables. */
 function oneOfSeveral(open: OpenTable, number: number, all: Table[]): OpenTable {
@@ -71,7 +71,7 @@ export function tablesIn(grids: Grid[]): FoundTables {
 
 export function tablesSource({ tables, refusals }: FoundTables): Source {
   return (surroundings) => {
-    const sheets = chooseTables(tables, surroundings).map(readSheet)
+    const sheets = readSheets(chooseTables(tables, surroundings), surroundings.held)
     const unread = refusals.map(({ sheet, error }) => {
       const text = describeRefusal(error, surroundings.preferences.locale)
       const outcome = error.reason === 'noRows' ? 'passedOver' : 'leftOut'

@@ -1,8 +1,8 @@
 import { once } from 'es-toolkit/function/once'
 import type { Address } from '../importing'
-import { labelled, type Reading, type Row } from './reading'
-import { hiveSplitter } from './severalHives'
-import { apiaryLister } from './wholeApiary'
+import { isDated } from '../spreadsheet'
+import { labelled, type Reading, type Row, type Values } from './reading'
+import type { HivesMeant } from './severalHives'
 
 const AMOUNTS = ['amountKg', 'volume', 'honeyKg'] as const
 
@@ -23,25 +23,36 @@ function shareOf(row: Row, hives: number): Row {
   return { ...row, values, kept: [...row.kept, ...AMOUNTS, 'frames', 'hive'] }
 }
 
-/** Makes a row for each hive that a row is of. One for an apiary with no hives gets a fault. */
-export function spreadRows(rows: Row[], reading: Reading, emptyMeansAll: boolean): Row[] {
-  const split = hiveSplitter(reading)
-  const isShared = once(() => isAmountShared(reading))
-  const everyHive = once(() => {
-    const named = rows.flatMap(({ values }) => {
-      const names = values.hive ? split(values.hive) : 'all'
-      return names === 'all' ? [] : names.map((hive) => ({ ...values, hive }))
-    })
-    return apiaryLister(reading, named)
-  })
+/** A sheet whose rows can still be of several hives each. */
+export interface Unspread {
+  reading: Reading
+  rows: Row[]
+  split(cell: string): HivesMeant
+  emptyMeansAll: boolean
+}
 
+/** What a sheet says of each hive that it names. A list of queens tells nothing of their time. */
+export function namedHives({ reading: { kind }, rows, split }: Unspread): Values[] {
+  if (!isDated(kind) && kind !== 'hives') return []
+  return rows.flatMap(({ values }) => {
+    const names = values.hive ? split(values.hive) : 'all'
+    return names === 'all' ? [] : names.map((hive) => ({ ...values, hive }))
+  })
+}
+
+/** Makes a row for each hive that a row is of. One for an apiary with no hives gets a fault. */
+export function spreadRows(
+  { reading, rows, split, emptyMeansAll }: Unspread,
+  everyHive: (row: Values) => Address[],
+): Row[] {
+  const isShared = once(() => isAmountShared(reading))
   return rows.flatMap((row) => {
     const { values } = row
     if (!values.hive && !emptyMeansAll) return row
     const names = values.hive ? split(values.hive) : 'all'
     if (names !== 'all' && names.length === 1) return row
 
-    const hives: Address[] = names === 'all' ? everyHive()(values) : names.map((hive) => ({ hive }))
+    const hives: Address[] = names === 'all' ? everyHive(values) : names.map((hive) => ({ hive }))
     if (hives.length === 0) {
       return {
         ...row,

@@ -64,6 +64,7 @@ export const sheetWords = {
     startedOn: 'introduced, date introduced',
     endedOn: 'replaced on, date replaced',
     endReason: 'fate',
+    breedingLine: 'breed, race, strain',
   },
   /** Names that count only when no column has a better one. */
   vagueColumns: {
@@ -95,6 +96,8 @@ export const sheetWords = {
       lightSyrup: '1:1, syrup 1:1, 1:1 syrup, light syrup, thin syrup',
       mediumSyrup: '3:2, 3:2 syrup',
       heavySyrup: '2:1, syrup 2:1, 2:1 syrup, thick syrup',
+      invertSyrup: 'invert, apiinvert',
+      fondant: 'apifonda',
     },
     origin: {
       nucleus: 'nuc',

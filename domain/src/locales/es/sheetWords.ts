@@ -57,6 +57,7 @@ export const sheetWords: Phrases['sheetWords'] = {
     startedOn: 'introducida',
     endedOn: '',
     endReason: '',
+    breedingLine: 'línea, raza',
   },
   vagueColumns: {
     hive: 'nombre',
@@ -86,6 +87,8 @@ export const sheetWords: Phrases['sheetWords'] = {
       lightSyrup: 'jarabe 1:1',
       mediumSyrup: '',
       heavySyrup: 'jarabe 2:1',
+      invertSyrup: '',
+      fondant: '',
     },
     origin: {
       nucleus: '',

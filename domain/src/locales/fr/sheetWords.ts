@@ -57,6 +57,7 @@ export const sheetWords: Phrases['sheetWords'] = {
     startedOn: 'introduite le',
     endedOn: '',
     endReason: '',
+    breedingLine: 'race',
   },
   vagueColumns: {
     hive: 'nom',
@@ -86,6 +87,8 @@ export const sheetWords: Phrases['sheetWords'] = {
       lightSyrup: 'sirop 1:1, sirop 50/50',
       mediumSyrup: '',
       heavySyrup: 'sirop 2:1',
+      invertSyrup: '',
+      fondant: '',
     },
     origin: {
       nucleus: '',
