@@ -3,7 +3,6 @@ import { isRestock } from '../hives'
 import { levelsOf, type MiteLevel } from '../mites'
 import type { HiveEvent } from '../records'
 import { coursesOf, type Course } from '../treatments'
-import { mitesPerDay, severityOf } from '../varroa'
 import type { Colony } from './colonies'
 import type { Keeper } from './facts'
 
@@ -24,11 +23,7 @@ export function mitesIn(
   const restockedAt = hive.events.find(isRestock)?.at ?? ''
   const events = hive.events.filter(({ at }) => at >= restockedAt)
   const courses = coursesIn({ ...hive, events }, keeper)
-  const boards = hive.counts.map((count) => {
-    const perDay = mitesPerDay(count.finalCount, count.days)
-    return { ...count, perDay, severity: severityOf(perDay, keeper) }
-  })
-  const counts = [...boards, ...hive.washes].map((count) => ({
+  const counts = [...hive.counts, ...hive.washes].map((count) => ({
     ...count,
     at: wallTime(count.at, keeper.timeZone),
   }))

@@ -15,6 +15,7 @@ import { SUMMARY_DAYS, type LeftOut } from './summary'
 export interface Keeper extends Preferences {
   now: Date
   timeZone?: string
+  hour12?: boolean
 }
 
 /** A task, with the name of its hive or apiary. */

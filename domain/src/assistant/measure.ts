@@ -22,6 +22,8 @@ export interface Entry {
   at?: string
   /** The last day of something that lasts. */
   until?: string
+  /** Labels its line in place of the hive's name, where a hive gets several. */
+  heading?: string
   /** All that is to be said of it, with its date. */
   text: string
   citations: Citation[]
@@ -36,6 +38,7 @@ export interface Entry {
   /** It says nothing about a trend, as a drop under treatment does not. */
   isSkewed?: boolean
   portion?: Portion
+  syrupLitres?: number
   /** A move also counts at the apiary that it left. */
   fromApiaryId?: string | null
 }

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy'
+
 export const SYRUPS = ['lightSyrup', 'mediumSyrup', 'heavySyrup', 'invertSyrup'] as const
 
 export type Syrup = (typeof SYRUPS)[number]
@@ -12,6 +14,11 @@ const KG_PER_LITRE: Record<Syrup, number> = {
 
 export function isSyrup(feedType: string | null): feedType is Syrup {
   return feedType !== null && Object.hasOwn(KG_PER_LITRE, feedType)
+}
+
+/** The volume of the syrups among some feeds. */
+export function syrupLitres(feeds: { feedType: string | null; kg: number }[]): number {
+  return sumBy(feeds, ({ feedType, kg }) => (isSyrup(feedType) ? kg / KG_PER_LITRE[feedType] : 0))
 }
 
 export function syrupKg(litres: number, syrup: Syrup): number {

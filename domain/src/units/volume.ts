@@ -8,3 +8,7 @@ const LITRES_PER: Record<VolumeUnit, number> = { L: 1, qt: 0.946352946, gal: 3.7
 export function toLitres(volume: number, unit: VolumeUnit): number {
   return volume * LITRES_PER[unit]
 }
+
+export function fromLitres(litres: number, unit: VolumeUnit): number {
+  return litres / LITRES_PER[unit]
+}

@@ -1,3 +1,4 @@
+export * from './assessment'
 export * from './rest'
 export * from './shortfall'
 export * from './stores'

@@ -8,7 +8,7 @@ export const USUAL_WINTER_TARGET_KG = 20
 const SYRUP_MONTHS = [3, 4, 5, 6, 7, 8, 9, 10]
 const MONTHS_BEFORE_WINTER = [8, 9, 10, 11]
 
-type Target = Pick<Hive, 'winterTargetKg'>
+export type Target = Pick<Hive, 'winterTargetKg'>
 
 export function winterTargetKg(hive: Target, apiary: Target): number {
   return hive.winterTargetKg ?? apiary.winterTargetKg ?? USUAL_WINTER_TARGET_KG

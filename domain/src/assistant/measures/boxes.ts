@@ -3,11 +3,11 @@ import { NO_FIGURES } from '@broodbook/domain/figures'
 import { dotted } from '@broodbook/domain/language'
 import { packingList } from '@broodbook/domain/needs'
 import {
+  assessStores,
+  inWholeUnits,
+  isAtTarget,
   isBeforeWinter,
   isEstimate,
-  shortfallKg,
-  storesOf,
-  winterTargetKg,
 } from '@broodbook/domain/winter'
 import { superChangesIn } from '../colonySupers'
 import { cite, dated } from '../finding'
@@ -57,7 +57,8 @@ export const bring: HiveMeasure = {
     const broughtAt = {
       super: superChangesIn(hive).find(({ added }) => added > 0)?.at,
       feed: hive.events.find(({ kind }) => kind === 'feeding')?.at,
-      nucBox: hive.events.find(({ change }) => change === 'split')?.at,
+      nucBox: hive.events.find(({ change, direction }) => change === 'split' && direction === 'to')
+        ?.at,
     }
     const things = packingList([{ ...visit, broughtAt }]).map(({ thing }) =>
       facts.term(`bring.${thing}`),
@@ -73,21 +74,24 @@ export const winterStores: HiveMeasure = {
   unit: 'weight',
   hasLimit: true,
   amount: (kg, { formats }) => formats.weight(kg),
-  entries(hive, { onPhone, today, t, formats }) {
+  entries(hive, { onPhone, today, t, formats, keeper: { unitWeight } }) {
     const figures = onPhone.figures?.get(hive.id) ?? NO_FIGURES
-    const stores = storesOf({ ...hive, ...figures, superChanges: superChangesIn(hive) }, today)
+    const records = { ...hive, ...figures, superChanges: superChangesIn(hive) }
+    const assessment = assessStores(records, hive.apiary ?? hive, today)
+    const { stores, countsSupers } = assessment
     if (!isEstimate(stores)) return []
-    const targetKg = winterTargetKg(hive, hive.apiary ?? hive)
-    const shortKg = shortfallKg(stores.kg, targetKg)
-    const countsSupers = stores.basis === 'weightKg' && Boolean(figures.supers?.value)
-    const canBeMadeUp = shortKg > 0 && isBeforeWinter(today, hive.hemisphere)
+    const { has, target, short } = inWholeUnits(assessment, unitWeight)
+    const weight = (amount: number): string => formats.typedAmount(amount, unitWeight)
+    const canBeMadeUp = short > 0 && isBeforeWinter(today, hive.hemisphere)
     const text = dotted(
-      t('winter.has', { amount: formats.weight(stores.kg), target: formats.weight(targetKg) }),
-      canBeMadeUp && t('winter.short', { amount: formats.weight(shortKg) }),
+      t('winter.has', { amount: weight(has) }),
+      t('winter.target', { amount: weight(target) }),
+      canBeMadeUp && t('winter.short', { amount: weight(short) }),
       countsSupers && t('winter.withSupers'),
       formats.date(stores.figure.at),
     )
-    const side = shortKg > 0 ? 'below' : 'above'
+    const unlessShort = isAtTarget(assessment) ? 'above' : undefined
+    const side = short > 0 ? 'below' : unlessShort
     return [{ value: stores.kg, side, text, citations: cite('hive', hive) }]
   },
 }

@@ -1,20 +1,12 @@
-import { dayOf, wallTime } from '@broodbook/domain/dates'
-import { endingOf, livesOf, type Ending, type Life } from '@broodbook/domain/hives'
+import { dayOf } from '@broodbook/domain/dates'
+import { endingOf, type Ending } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
 import type { ColonyChange, HiveEvent } from '@broodbook/domain/records'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
-import type { Colony } from '../colonies'
-import type { Facts } from '../facts'
+import { livesIn } from '../colonyLives'
 import { cite, dated, quoted } from '../finding'
 import type { HiveMeasure } from '../measure'
-
-function livesIn(hive: Colony, { keeper }: Facts): Life[] {
-  const onKeepersClock = (at: string): string => wallTime(at, keeper.timeZone)
-  const changes = hive.events.map((event) => ({ ...event, at: onKeepersClock(event.at) }))
-  const visits = [...hive.inspections, ...hive.counts].map(({ at }) => onKeepersClock(at))
-  return livesOf({ ...hive, changes, recordTimes: [...visits, ...changes.map(({ at }) => at)] })
-}
 
 function ending(as: Ending): HiveMeasure {
   return {
@@ -24,8 +16,7 @@ function ending(as: Ending): HiveMeasure {
     countsGone: true,
     entries(hive, facts) {
       const { t, term, formats, keeper, onPhone, knownFrom } = facts
-      const lives = onPhone.lives?.get(hive.id) ?? livesIn(hive, facts)
-      return [...lives].reverse().flatMap(({ end }) => {
+      return [...livesIn(hive, facts)].reverse().flatMap(({ end }) => {
         if (end?.as !== as) return []
         // A summary lacks the records that would date an older end.
         const at = onPhone.lives || end.on >= knownFrom ? end.on : undefined

@@ -1,6 +1,14 @@
-import { feedAmountText, feedName, isSyrup } from '@broodbook/domain/feeding'
+import {
+  feedAmountText,
+  feedName,
+  isSyrup,
+  syrupLitres,
+  volumeText,
+} from '@broodbook/domain/feeding'
 import { describeHoney, honeyTotal } from '@broodbook/domain/honey'
 import { FRESH_FOR_DAYS } from '@broodbook/domain/figures'
+import { dotted } from '@broodbook/domain/language'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { dated } from '../finding'
 import type { HiveMeasure } from '../measure'
 
@@ -31,14 +39,23 @@ export const feeding: HiveMeasure = {
   source: 'feedings',
   hasKinds: true,
   usualDays: () => FRESH_FOR_DAYS,
+  sum(entries, { t, formats, keeper }) {
+    const litres = sumBy(entries, (entry) => entry.syrupLitres ?? 0)
+    return dotted(
+      formats.weight(sumBy(entries, ({ value }) => value ?? 0)),
+      litres > 0 && t('syrupVolume', { volume: volumeText(litres, keeper.unitVolume, formats) }),
+    )
+  },
   entries: ({ events }, facts) =>
     events
       .filter(({ kind }) => kind === 'feeding')
       .map((feed) => {
         const name = feed.feedType && feedName(feed.feedType, facts.term)
+        const kg = feed.amountKg ?? 0
         return {
           ...dated(facts, 'event', feed, name, feedAmountText(feed, facts.formats)),
-          value: feed.amountKg ?? 0,
+          value: kg,
+          syrupLitres: syrupLitres([{ feedType: feed.feedType, kg }]),
           kinds: [isSyrup(feed.feedType) ? 'syrup' : (feed.feedType ?? '')],
         }
       }),

@@ -9,6 +9,7 @@ import { feeding, harvest } from './honeyAndFeed'
 import { miteCount, mites } from './mites'
 import * as needs from './needs'
 import { notes } from './notes'
+import { overview } from './overview'
 import * as places from './places'
 import * as queens from './queens'
 import { doneTasks, overdue, tasks } from './tasks'
@@ -25,7 +26,7 @@ const MEASURES = {
   ...places,
   ...queens,
   ...weights,
-  ...{ activity, forecast, feeding, harvest, miteCount, mites, notes },
+  ...{ activity, forecast, feeding, harvest, miteCount, mites, notes, overview },
   ...{ doneTasks, overdue, tasks, treatment, underTreatment, withdrawal },
 } satisfies Record<string, Measure>
 

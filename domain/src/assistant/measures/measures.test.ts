@@ -35,13 +35,19 @@ it('lists overdue tasks as due, but no done task, hidden repeat or later task', 
   )
 })
 
-it('rates mites by the keeper’s own thresholds', () => {
+it('keeps a count’s severity when the thresholds change, as the screens do', () => {
   const { summary, add, h1 } = aSummary()
-  add('varroaCount', { hiveId: h1, at: noon('05-20'), finalCount: 42, days: 7 })
+  add('varroaCount', {
+    hiveId: h1,
+    at: noon('05-20'),
+    finalCount: 42,
+    perDay: 6,
+    severity: 'moderate',
+  })
 
   expect(
-    ask(summary, { measure: 'mites', operation: 'above' }, { varroaHighAbove: 5 }).text,
-  ).toContain('• H1: 6.0 a day · High · 20 May 2027')
+    ask(summary, { measure: 'mites', operation: 'latest' }, { varroaHighAbove: 5 }).text,
+  ).toContain('• H1: 6.0 a day · Moderate · 20 May 2027')
 })
 
 it('does not take a drop under treatment for a rise', () => {

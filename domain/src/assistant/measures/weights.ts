@@ -67,9 +67,11 @@ export const weight: HiveMeasure = {
   entries(hive, facts) {
     const shown = facts.onPhone.figures?.get(hive.id)?.weightKg
     const days = daysOf(hive).map(({ at, weightKg }) => ({ at, value: weightKg }))
-    const read = [...(shown ? [shown] : []), ...days].map((figure) =>
-      weightOf(facts, { ...figure, citations: cite('hive', hive) }, facts.t('onScale')),
-    )
+    const read = [...(shown ? [shown] : []), ...days].map((figure) => {
+      // One from before the records at hand may as well have been typed.
+      const how = figure.at >= facts.knownFrom ? facts.t('onScale') : undefined
+      return weightOf(facts, { ...figure, citations: cite('hive', hive) }, how)
+    })
     const all = uniqBy([...byHand(hive, facts), ...read], ({ at }) => at)
     return orderBy(all, ['at'], ['desc'])
   },

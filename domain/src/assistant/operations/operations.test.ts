@@ -88,7 +88,7 @@ it.each<[string, Query, string[]]>([
   [
     'says of a dead colony that it is dead, and not how it last looked',
     { measure: 'overview', operation: 'latest', hiveIds: [rose] },
-    ['Rose (Dead) — Overview', '• Rose (Dead): Dead · 1 Apr 2027'],
+    ['Rose (Dead) — Overview', '• Dead: 1 Apr 2027'],
   ],
   [
     'names the colonies that died',

@@ -1,5 +1,7 @@
 import { isLiving } from '@broodbook/domain/hives'
+import { dotted } from '@broodbook/domain/language'
 import { orderBy } from 'es-toolkit/array/orderBy'
+import type { Colony } from '../colonies'
 import { cite, gap, lineOf, type Finding, type Line } from '../finding'
 import type { Entry } from '../measure'
 import { holds, valueOf, type Row, type Study } from './study'
@@ -30,13 +32,17 @@ function newest(
 }
 
 function standing({ facts, measure, rows, lack }: Study): Finding {
+  const labelled = (hive: Colony, entry: Entry): Line => ({
+    ...lineOf(hive, entry),
+    label: entry.heading ? dotted(rows.length > 1 && hive.label, entry.heading) : hive.label,
+  })
   const lines = rows.flatMap(({ hive, entries }) => {
-    if (entries.length > 0) return entries.map((entry) => lineOf(hive, entry))
+    if (entries.length > 0) return entries.map((entry) => labelled(hive, entry))
     const applies = isLiving(hive.status) || measure.countsGone
     const text = applies ? lack : facts.term(`hiveStatus.${hive.status}`)
     return lineOf(hive, { text, citations: cite('hive', hive) })
   })
-  return { lines }
+  return { lines, isOnePiece: rows.some(({ entries }) => entries[0]?.heading) }
 }
 
 export function latest(study: Study): Finding {

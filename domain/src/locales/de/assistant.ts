@@ -17,6 +17,8 @@ export const assistant: Phrases['assistant'] = {
   },
   quoted: '„%{text}“',
   whether: '%{what}?',
+  no: 'nein',
+  syrupVolume: '%{volume} Sirup',
   moreNames: '%{names} und %{count} weitere',
   times: { one: '%{count}-mal', other: '%{count}-mal' },
   frames: { one: '%{count} Wabe', other: '%{count} Waben' },
@@ -142,7 +144,8 @@ export const assistant: Phrases['assistant'] = {
     byHand: 'zwischen Wägungen, samt Zargen und Futter',
   },
   winter: {
-    has: 'etwa %{amount} (Ziel vor dem Winter: %{target})',
+    has: 'etwa %{amount}',
+    target: 'Ziel vor dem Winter: %{amount}',
     short: '%{amount} fehlen',
     withSupers: 'mit Honigräumen, also ohne sie neu wiegen',
   },

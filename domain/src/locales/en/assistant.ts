@@ -15,6 +15,8 @@ export const assistant = {
   },
   quoted: '“%{text}”',
   whether: '%{what}?',
+  no: 'no',
+  syrupVolume: '%{volume} of syrup',
   moreNames: '%{names} and %{count} more',
   times: { one: '%{count} time', other: '%{count} times' },
   frames: { one: '%{count} frame', other: '%{count} frames' },
@@ -133,7 +135,8 @@ export const assistant = {
     byHand: 'between weighings, boxes and feed included',
   },
   winter: {
-    has: 'about %{amount} (target before winter: %{target})',
+    has: 'about %{amount}',
+    target: 'target before winter: %{amount}',
     short: '%{amount} short',
     withSupers: 'with its supers on, so weigh again once they are off',
   },

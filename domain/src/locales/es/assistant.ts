@@ -16,6 +16,8 @@ export const assistant: Phrases['assistant'] = {
   },
   quoted: '«%{text}»',
   whether: '¿%{what}?',
+  no: 'no',
+  syrupVolume: '%{volume} de jarabe',
   moreNames: '%{names} y %{count} más',
   times: { one: '%{count} vez', other: '%{count} veces' },
   frames: { one: '%{count} cuadro', other: '%{count} cuadros' },
@@ -138,7 +140,8 @@ export const assistant: Phrases['assistant'] = {
     byHand: 'entre pesajes, con alzas y alimento incluidos',
   },
   winter: {
-    has: 'unos %{amount} (objetivo antes del invierno: %{target})',
+    has: 'unos %{amount}',
+    target: 'objetivo antes del invierno: %{amount}',
     short: 'faltan %{amount}',
     withSupers: 'con sus alzas, así que vuelve a pesar sin ellas',
   },

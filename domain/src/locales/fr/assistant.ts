@@ -17,6 +17,8 @@ export const assistant: Phrases['assistant'] = {
   },
   quoted: '« %{text} »',
   whether: '%{what} ?',
+  no: 'non',
+  syrupVolume: '%{volume} de sirop',
   moreNames: '%{names} et %{count} de plus',
   times: { one: '%{count} fois', other: '%{count} fois' },
   frames: { one: '%{count} cadre', other: '%{count} cadres' },
@@ -139,7 +141,8 @@ export const assistant: Phrases['assistant'] = {
     byHand: 'entre deux pesées, hausses et sirop compris',
   },
   winter: {
-    has: 'environ %{amount} (objectif avant l’hiver : %{target})',
+    has: 'environ %{amount}',
+    target: 'objectif avant l’hiver : %{amount}',
     short: 'il manque %{amount}',
     withSupers: 'avec ses hausses, donc à repeser sans elles',
   },

@@ -34,3 +34,9 @@ export function answerParts(message: ChatMessage): AnswerParts {
     reading,
   }
 }
+
+/** Takes "H1: 12 frames · 14 May" apart. Null for a line of another shape, as a model may write. */
+export function lineParts(line: string): Record<'label' | 'fact' | 'detail', string> | null {
+  const [, label, fact, detail = ''] = /^(.+?): (.+?)(?: · (.+))?$/.exec(line) ?? []
+  return label && fact ? { label, fact, detail } : null
+}

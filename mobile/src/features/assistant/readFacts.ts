@@ -34,6 +34,7 @@ export interface Means extends Readers {
   journal: Journal
   api: Api
   preferences: Preferences
+  hour12?: boolean
 }
 
 type LocalMeans = Omit<Means, 'api'>
@@ -86,7 +87,7 @@ async function hiveIdsFor(db: Db, query: Query): Promise<string[]> {
 
 /** Reads only what a query needs: a year of it, or as far back as the query asks. */
 export async function readFacts(means: LocalMeans, query: Query, now: Date): Promise<Facts> {
-  const { journal, preferences, readWeights } = means
+  const { journal, preferences, hour12, readWeights } = means
   const { source } = measureOf(query.measure)
   const today = dayOf(now)
   const days = Math.max(SUMMARY_DAYS, daysBetween(query.from ?? today, today))
@@ -99,5 +100,5 @@ export async function readFacts(means: LocalMeans, query: Query, now: Date): Pro
   const hiveIds = new Set(extract.records.hive.map(({ id }) => id))
   const weights = needsScaleDays(query) ? await readWeights(journal, startOf(since), hiveIds) : []
   const onPhone = { ...(await workOut(means, source, extract)), since }
-  return factsOf({ ...extract, weights, onPhone }, query, { ...preferences, now })
+  return factsOf({ ...extract, weights, onPhone }, query, { ...preferences, hour12, now })
 }

@@ -40,11 +40,11 @@ export interface Asking {
 /** `hiveId` is the hive that the keeper chose to ask about. */
 export function useAsking(readers: Readers, hiveId: string | null): Asking {
   const { journal, api } = useAccount()
-  const { reportError } = useServices()
+  const { reportError, hour12 } = useServices()
   const preferences = usePreferences()
   const explain = useFailureText()
   const readCaveat = useCaveat()
-  const means = { ...readers, journal, api, preferences }
+  const means = { ...readers, journal, api, preferences, hour12 }
   const [attempts, setAttempts] = useState<Asking['attempts']>({})
 
   async function attempt(question: Question, answering: Answering): Promise<void> {

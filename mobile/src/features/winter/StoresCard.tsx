@@ -32,12 +32,12 @@ export function StoresCard({ title, winter, hemisphere }: Props): ReactNode {
           <Row>
             <Progress
               role="meter"
-              label={say.amount(stores, targetKg)}
+              label={say.amount(winter)}
               fraction={shortKg > 0 ? stores.kg / targetKg : 1}
             />
           </Row>
           <Text kind="strong" tone={shortKg > 0 || countsSupers ? 'attention' : 'good'}>
-            {shortKg > 0 ? say.shortfall(shortKg) : t(countsSupers ? 'enoughWithSupers' : 'enough')}
+            {shortKg > 0 ? say.shortfall(winter) : t(countsSupers ? 'enoughWithSupers' : 'enough')}
           </Text>
         </>
       )}

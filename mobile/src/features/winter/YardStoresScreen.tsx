@@ -1,9 +1,10 @@
+import { fromKg } from '@broodbook/domain/units'
 import { USUAL_WINTER_TARGET_KG } from '@broodbook/domain/winter'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { useJournalQuery } from '@/core/session'
+import { useJournalQuery, usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
 import { Button, Card, List, Loaded, MenuRow, Screen, Text } from '@/core/ui'
 import { findSite, readHivesAt, readStores, type Site, type WinterStores } from './queries'
@@ -24,6 +25,8 @@ function YardStores({ site, all }: { site: Site; all: WinterStores[] }): ReactNo
   const t = useText()
   const format = useFormats()
   const say = useWording(site.hemisphere)
+  const { unitWeight } = usePreferences()
+  const target = fromKg(site.winterTargetKg ?? USUAL_WINTER_TARGET_KG, unitWeight)
   const total = say.total(all)
   const hiveIds = all.filter(({ shortKg }) => shortKg > 0).map(({ hive }) => hive.id)
 
@@ -38,9 +41,7 @@ function YardStores({ site, all }: { site: Site; all: WinterStores[] }): ReactNo
       </Card>
       <Card flush>
         <MenuRow
-          title={t('yardTarget', {
-            weight: format.weight(site.winterTargetKg ?? USUAL_WINTER_TARGET_KG),
-          })}
+          title={t('yardTarget', { weight: format.typedAmount(Math.round(target), unitWeight) })}
           onPress={() => router.navigate(routes.editApiary(site.id))}
         />
       </Card>

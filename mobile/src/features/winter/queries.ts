@@ -4,14 +4,7 @@ import { FRESH_FOR_DAYS, withFigures } from '@broodbook/domain/figures'
 import { LIVING_STATUSES, sortByName } from '@broodbook/domain/hives'
 import type { Apiary, Hive } from '@broodbook/domain/records'
 import { hemisphereAt, type Hemisphere } from '@broodbook/domain/season'
-import {
-  isEstimate,
-  shortfallKg,
-  storesOf,
-  winterTargetKg,
-  type Lack,
-  type Stores,
-} from '@broodbook/domain/winter'
+import { assessStores, type Assessment } from '@broodbook/domain/winter'
 import { and, eq, gte, inArray, type Column, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { readApiaries, readBoxes, readFigures } from '@/core/data'
@@ -19,19 +12,7 @@ import { boxChanges, events, hives, honeyTakes, inspections, type Db } from '@/c
 
 export type Site = Apiary & { hemisphere: Hemisphere }
 
-export interface WinterStores {
-  hive: Hive
-  stores: Stores | Lack
-  targetKg: number
-  /** Also 0 when its stores are not known. */
-  shortKg: number
-  /** Supers may yet come off, so a weight that includes them gives no comfort. */
-  countsSupers: boolean
-}
-
-export function isAtTarget({ stores, shortKg, countsSupers }: WinterStores): boolean {
-  return isEstimate(stores) && shortKg === 0 && !countsSupers
-}
+export type WinterStores = Assessment & { hive: Hive }
 
 export async function findSite(db: Db, apiaryId: string): Promise<Site | null> {
   const all = await readApiaries(db)
@@ -61,10 +42,12 @@ export async function readStores(
     and(inArray(table.hiveId, hiveIds), gte(table.at, since))
   const { id, hiveId, at, supers } = inspections
   const eventsOf = byHive(await db.select().from(events).where(isRecent(events)))
-  const takesOf = byHive(await db.select().from(honeyTakes).where(isRecent(honeyTakes)))
+  const takes = await db.select().from(honeyTakes).where(isRecent(honeyTakes))
+  const takesOf = byHive(takes)
   const boxRecordsOf = byHive<BoxRecord & { hiveId: string }>([
     ...(await db.select({ id, hiveId, at, supers }).from(inspections).where(isRecent(inspections))),
     ...(await db.select().from(boxChanges).where(isRecent(boxChanges))),
+    ...takes.map((take) => ({ ...take, supersAdded: -(take.supersTaken ?? 0) })),
   ])
   const boxesThen = await readBoxes(db, inArray(hives.id, hiveIds), since)
   const figuresOf = await readFigures(db, inArray(hives.id, hiveIds))
@@ -78,11 +61,6 @@ export async function readStores(
         boxRecordsOf[hive.id] ?? [],
       ),
     }
-    const stores = storesOf({ ...hive, ...figures, ...records }, today)
-    const targetKg = winterTargetKg(hive, site)
-    const shortKg = isEstimate(stores) ? shortfallKg(stores.kg, targetKg) : 0
-    const isWeighed = isEstimate(stores) && stores.basis === 'weightKg'
-    const countsSupers = isWeighed && (figures.supers?.value ?? 0) > 0
-    return { hive, stores, targetKg, shortKg, countsSupers }
+    return { hive, ...assessStores({ ...hive, ...figures, ...records }, site, today) }
   })
 }

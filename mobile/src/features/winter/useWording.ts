@@ -1,22 +1,29 @@
-import { feedName } from '@broodbook/domain/feeding'
+import { feedName, volumeText } from '@broodbook/domain/feeding'
 import { dotted } from '@broodbook/domain/language'
 import type { Hemisphere } from '@broodbook/domain/season'
-import { fromKg, toLitres } from '@broodbook/domain/units'
-import { COLONY_KG, feedFor, fullFrameKg, type Stores } from '@broodbook/domain/winter'
+import { fromKg, toKg } from '@broodbook/domain/units'
+import {
+  COLONY_KG,
+  feedFor,
+  fullFrameKg,
+  inWholeUnits,
+  isAtTarget,
+  type Stores,
+} from '@broodbook/domain/winter'
 import { compact } from 'es-toolkit/array/compact'
 import { round } from 'es-toolkit/math/round'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { useFormats, useTerms } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { useToday } from '@/core/time'
-import { isAtTarget, type WinterStores } from './queries'
+import type { WinterStores } from './queries'
 import { useText } from './useText'
 
 export interface Wording {
   /** "About 14 kg · target 20 kg" */
-  amount(stores: Stores, targetKg: number): string
+  amount(of: WinterStores): string
   /** "6 kg short, about 7 L of 2:1 syrup" */
-  shortfall(shortKg: number): string
+  shortfall(of: WinterStores): string
   workedFrom(stores: Stores, of: WinterStores): string
   /** How many hives are short, have enough, and are not known. */
   tally(all: WinterStores[]): string
@@ -24,7 +31,6 @@ export interface Wording {
   total(all: WinterStores[]): string | null
 }
 
-/** Stores are rounded down and shortfalls up, since an overestimate starves a colony. */
 export function useWording(hemisphere: Hemisphere): Wording {
   const t = useText()
   const term = useTerms()
@@ -32,23 +38,22 @@ export function useWording(hemisphere: Hemisphere): Wording {
   const today = useToday()
   const { unitWeight, unitVolume } = usePreferences()
 
-  const whole = (kg: number, toWhole: (amount: number) => number): string =>
-    format.typedAmount(toWhole(round(fromKg(kg, unitWeight), 2)), unitWeight)
+  const weight = (amount: number): string => format.typedAmount(amount, unitWeight)
+  const shortOf = (one: WinterStores): number => inWholeUnits(one, unitWeight).short
 
-  function syrup(litres: number): string {
-    const decimals = unitVolume === 'L' ? 0 : 1
-    const volume = round(Math.max(litres, 1) / toLitres(1, unitVolume), decimals)
-    return t('syrup', { volume: format.typedAmount(volume, unitVolume) })
+  function feed(short: number): string {
+    const need = feedFor(toKg(short, unitWeight), today, hemisphere)
+    if ('fondantKg' in need) {
+      const amount = Math.ceil(round(fromKg(need.fondantKg, unitWeight), 2))
+      return t('fondant', { weight: weight(amount) })
+    }
+    const litres = Math.max(need.syrupLitres, 1)
+    const volume = volumeText(unitVolume === 'L' ? Math.round(litres) : litres, unitVolume, format)
+    return t('syrup', { volume })
   }
 
-  function shortfall(shortKg: number): string {
-    const need = feedFor(shortKg, today, hemisphere)
-    const feed =
-      'fondantKg' in need
-        ? t('fondant', { weight: whole(need.fondantKg, Math.ceil) })
-        : syrup(need.syrupLitres)
-    return t('short', { weight: whole(shortKg, Math.ceil), feed })
-  }
+  const shortfall = (short: number): string =>
+    t('short', { weight: weight(short), feed: feed(short) })
 
   function workedFrom(
     { basis, figure, fedKg, leftOut }: Stores,
@@ -67,20 +72,22 @@ export function useWording(hemisphere: Hemisphere): Wording {
             date,
             weight: format.weight(figure.value),
             empty: format.weight(hive.emptyKg ?? 0),
-            bees: format.weight(COLONY_KG),
+            bees: format.roughWeight(COLONY_KG),
           }),
       countsSupers && t('withSupers'),
-      fedKg > 0 && t('fedSince', { weight: format.weight(round(fedKg, 1)) }),
+      fedKg > 0 && t('fedSince', { weight: format.roughWeight(fedKg) }),
       kinds.length > 0 && t('leftOut', { kinds: kinds.join(', ') }),
       fedKg === 0 && kinds.length === 0 && t('notFedSince'),
     ]).join(' ')
   }
 
   return {
-    shortfall,
+    shortfall: (one) => shortfall(shortOf(one)),
     workedFrom,
-    amount: ({ kg }, targetKg) =>
-      t('about', { weight: whole(kg, Math.floor), target: whole(targetKg, Math.round) }),
+    amount(one) {
+      const { has, target } = inWholeUnits(one, unitWeight)
+      return t('about', { weight: weight(has), target: weight(target) })
+    },
     tally(all) {
       const short = all.filter(({ shortKg }) => shortKg > 0).length
       const enough = all.filter(isAtTarget).length
@@ -92,8 +99,8 @@ export function useWording(hemisphere: Hemisphere): Wording {
       )
     },
     total(all) {
-      const shortKg = sumBy(all, (one) => one.shortKg)
-      return shortKg > 0 ? shortfall(shortKg) : null
+      const short = sumBy(all, shortOf)
+      return short > 0 ? shortfall(short) : null
     },
   }
 }

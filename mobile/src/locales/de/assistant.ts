@@ -9,6 +9,7 @@ export const assistant: Phrases['assistant'] = {
   retry: 'Erneut versuchen',
   waiting: 'Ich sehe deine Einträge durch…',
   unanswered: 'Darauf gibt es noch keine Antwort.',
+  cited: 'Aus diesen Einträgen',
   deleted: 'Dieser Eintrag wurde gelöscht',
   more: '%{count} weitere',
   showAll: 'Ganze Liste zeigen',

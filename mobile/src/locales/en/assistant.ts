@@ -7,6 +7,7 @@ export const assistant = {
   retry: 'Retry',
   waiting: 'Looking through your records…',
   unanswered: 'This has not been answered yet.',
+  cited: 'From these records',
   deleted: 'This record has been deleted',
   more: '%{count} more',
   showAll: 'Show the whole list',

@@ -9,6 +9,7 @@ export const assistant: Phrases['assistant'] = {
   retry: 'Reintentar',
   waiting: 'Buscando en tus registros…',
   unanswered: 'Esta pregunta aún no tiene respuesta.',
+  cited: 'Según estos registros',
   deleted: 'Este registro se ha eliminado',
   more: '%{count} más',
   showAll: 'Ver toda la lista',
