@@ -92,7 +92,6 @@ describe('new bees', () => {
       flag: 'none',
       queen: null,
       lastInspectionAt: null,
-      weightKg: null,
       nextTaskDueAt: null,
     })
   })

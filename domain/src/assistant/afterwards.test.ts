@@ -18,7 +18,7 @@ it('counts the inspections of colonies that have died since', () => {
 
 it('counts the mite counts made before a hive got new bees, and gives none as theirs', () => {
   const { summary, add, h1 } = aSummary()
-  add('varroaCount', { hiveId: h1, at: noon('03-01'), finalCount: 14, days: 7 })
+  add('varroaCount', { hiveId: h1, at: noon('03-01'), finalCount: 14, days: 7, perDay: 2 })
   add('miteWash', { hiveId: h1, at: noon('04-01'), mites: 9 })
   add('event', { hiveId: h1, at: noon('05-01'), kind, change: 'restocked', origin: 'swarm' })
 
@@ -73,7 +73,14 @@ it('says how far back "before May" reaches', () => {
 
 it('says of a high count that the colony has been treated since', () => {
   const { summary, add, h1 } = aSummary()
-  add('varroaCount', { hiveId: h1, at: noon('05-01'), finalCount: 140, days: 7 })
+  add('varroaCount', {
+    hiveId: h1,
+    at: noon('05-01'),
+    finalCount: 140,
+    days: 7,
+    perDay: 20,
+    severity: 'high',
+  })
   add('event', { hiveId: h1, at: noon('05-02'), kind: 'treatment', product: 'Oxuvar' })
 
   expect(ask(summary, { measure: 'mites', operation: 'above' }).text).toContain('treated since')

@@ -18,7 +18,7 @@ it('answers with a wash, its limit, and the treatment that it followed', () => {
 
 it('takes 2 a day in a southern May for too many', () => {
   const { summary, apiaryId, h1, add } = aSummary()
-  add('varroaCount', { hiveId: h1, at: noon('05-20'), finalCount: 14, days: 7 })
+  add('varroaCount', { hiveId: h1, at: noon('05-20'), finalCount: 14, days: 7, perDay: 2 })
   const inTheSouth = { ...summary, southernApiaryIds: [apiaryId] }
 
   expect(ask(summary, { measure: 'mites', operation: 'above' }).citations).toEqual([])
@@ -29,7 +29,13 @@ it('takes 2 a day in a southern May for too many', () => {
 
 it('finds a count’s month in the keeper’s time zone', () => {
   const { summary, h1, add } = aSummary()
-  add('varroaCount', { hiveId: h1, at: '2027-02-28T20:00:00.000Z', finalCount: 14, days: 7 })
+  add('varroaCount', {
+    hiveId: h1,
+    at: '2027-02-28T20:00:00.000Z',
+    finalCount: 14,
+    days: 7,
+    perDay: 2,
+  })
 
   expect(
     ask(summary, { measure: 'mites', operation: 'latest' }, { timeZone: 'Asia/Tokyo' }).text,

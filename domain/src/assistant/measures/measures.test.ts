@@ -52,9 +52,16 @@ it('keeps a count’s severity when the thresholds change, as the screens do', (
 
 it('does not take a drop under treatment for a rise', () => {
   const { summary, add, h1 } = aSummary()
-  add('varroaCount', { hiveId: h1, at: noon('05-01'), finalCount: 14, days: 7 })
+  add('varroaCount', { hiveId: h1, at: noon('05-01'), finalCount: 14, days: 7, perDay: 2 })
   add('event', { hiveId: h1, at: noon('05-15'), kind: 'treatment', product: 'Thymol' })
-  add('varroaCount', { hiveId: h1, at: noon('05-20'), finalCount: 140, days: 7 })
+  add('varroaCount', {
+    hiveId: h1,
+    at: noon('05-20'),
+    finalCount: 140,
+    days: 7,
+    perDay: 20,
+    severity: 'high',
+  })
 
   expect(ask(summary, { measure: 'mites', operation: 'trend' }).text).toContain(
     'not comparable · 2.0 a day (1 May 2027) → 20.0 a day · During treatment (20 May 2027)',

@@ -18,7 +18,7 @@ export const assistant: Phrases['assistant'] = {
   quoted: '„%{text}“',
   whether: '%{what}?',
   no: 'nein',
-  syrupVolume: '%{volume} Sirup',
+  syrupVolume: 'davon %{volume} Sirup',
   moreNames: '%{names} und %{count} weitere',
   times: { one: '%{count}-mal', other: '%{count}-mal' },
   frames: { one: '%{count} Wabe', other: '%{count} Waben' },

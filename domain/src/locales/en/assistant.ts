@@ -16,7 +16,7 @@ export const assistant = {
   quoted: '“%{text}”',
   whether: '%{what}?',
   no: 'no',
-  syrupVolume: '%{volume} of syrup',
+  syrupVolume: 'including %{volume} of syrup',
   moreNames: '%{names} and %{count} more',
   times: { one: '%{count} time', other: '%{count} times' },
   frames: { one: '%{count} frame', other: '%{count} frames' },

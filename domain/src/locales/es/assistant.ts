@@ -17,7 +17,7 @@ export const assistant: Phrases['assistant'] = {
   quoted: '«%{text}»',
   whether: '¿%{what}?',
   no: 'no',
-  syrupVolume: '%{volume} de jarabe',
+  syrupVolume: 'incluye %{volume} de jarabe',
   moreNames: '%{names} y %{count} más',
   times: { one: '%{count} vez', other: '%{count} veces' },
   frames: { one: '%{count} cuadro', other: '%{count} cuadros' },

@@ -18,7 +18,7 @@ export const assistant: Phrases['assistant'] = {
   quoted: '« %{text} »',
   whether: '%{what} ?',
   no: 'non',
-  syrupVolume: '%{volume} de sirop',
+  syrupVolume: 'dont %{volume} de sirop',
   moreNames: '%{names} et %{count} de plus',
   times: { one: '%{count} fois', other: '%{count} fois' },
   frames: { one: '%{count} cadre', other: '%{count} cadres' },

@@ -9,7 +9,7 @@ export function AnswerLine({ line }: { line: string }): ReactNode {
   const parts = lineParts(line)
   if (!parts) return <Text selectable>{line}</Text>
   return (
-    <Column gap="hair" accessible aria-label={line}>
+    <Column gap="hair" accessible>
       <Row justify="space-between" style={{ columnGap: space.l, rowGap: 0 }} wrap>
         <Text kind="strong">{parts.label}</Text>
         <Text selectable>{upperFirst(parts.fact)}</Text>

@@ -12,7 +12,9 @@ import {
   type Query,
 } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
+import { syrupKg } from '@broodbook/domain/feeding'
 import type { NewFields, RecordType } from '@broodbook/domain/records'
+import { toKg, toLitres } from '@broodbook/domain/units'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 import type { Journal } from '@/core/journal'
 import { readFacts } from './readFacts'
@@ -69,6 +71,54 @@ it('counts honey at the apiary where it was taken, also after the hive has moved
 
   expect(await honeyAt(heath)).toContain('In all: 12 kg')
   expect(await honeyAt(apiaryId)).toContain('In all: 5 kg')
+})
+
+it('gives a hive’s overview a labelled line for each figure, from the visit that checked it', async () => {
+  const { add, h1, ask } = await yard()
+  await add('inspection', { hiveId: h1, at: inDays(-9), framesOfBees: 8, framesOfStores: 4 })
+  await add('inspection', { hiveId: h1, at: inDays(-2), framesOfBees: 12, queenSeen: 'yes' })
+
+  const answer = await ask({ measure: 'overview', operation: 'latest', hiveIds: [h1] })
+
+  expect(answer.replace(/\d+ \w+ \d{4}/g, 'DATE').split('\n')).toEqual([
+    'H1 — Overview',
+    '• Needs attention: no',
+    '• Inspection: DATE · Queen seen',
+    '• Bees: 12 frames · DATE',
+    '• Stores: 4 frames · DATE',
+  ])
+})
+
+it('tells the origin of bees that came more than a year ago', async () => {
+  const { add, h1, ask } = await yard()
+  const change = { hiveId: h1, kind: 'colonyChange' } as const
+  await add('event', { ...change, at: '2025-02-01T12:00:00.000Z', change: 'died' })
+  await add('event', {
+    ...change,
+    at: '2025-04-10T12:00:00.000Z',
+    change: 'restocked',
+    origin: 'package',
+  })
+
+  expect(await ask({ measure: 'hives', operation: 'latest', hiveIds: [h1] })).toMatch(
+    /Package · since 1\d Apr 2025/,
+  )
+})
+
+it('adds up syrup by volume too', async () => {
+  const { journal, add, h1 } = await yard()
+  const feed = { hiveId: h1, at: inDays(-2), kind: 'feeding' } as const
+  await add('event', {
+    ...feed,
+    feedType: 'heavySyrup',
+    amountKg: syrupKg(toLitres(2, 'gal'), 'heavySyrup'),
+  })
+  await add('event', { ...feed, feedType: 'fondant', amountKg: toKg(5, 'lb') })
+  const american = { ...preferences, unitWeight: 'lb', unitVolume: 'gal' } as const
+
+  expect(
+    await askPhone(journal, { measure: 'feeding', operation: 'total' }, new Date(), american),
+  ).toMatch(/In all: 27.2\slb · including 2\sgal of syrup · 2 times/)
 })
 
 it('looks further back than a year when it is asked to', async () => {

@@ -9,7 +9,7 @@ export const assistant: Phrases['assistant'] = {
   retry: 'Réessayer',
   waiting: 'Recherche dans vos fiches…',
   unanswered: 'Cette question est restée sans réponse.',
-  cited: 'D’après ces entrées',
+  cited: 'D’après ces fiches',
   deleted: 'Cette fiche a été supprimée',
   more: '%{count} de plus',
   showAll: 'Voir toute la liste',
