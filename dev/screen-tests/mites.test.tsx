@@ -123,7 +123,7 @@ describe('2.6 a day in November', () => {
   it('needs attention', async () => {
     await openHive()
 
-    await expectShown('Mite count · 15 Nov · 2.6 a day · Over the month’s limit of 1')
+    await expectShown('2.6 mites a day on 15 Nov, over the month’s limit of 1')
   })
 
   it('needs none with the limits switched off', async () => {

@@ -10,6 +10,8 @@ export interface MiteWording {
   figure(amount: Amount): string
   /** "1.4 a day" or "2.3%" */
   amount(amount: Amount): string
+  /** "10" or "2%", for a count that has a limit. */
+  limit(level: MiteLevel): string
   /** What stands beside a count: the month's limit, or that its drop is not natural. */
   remark(level: MiteLevel): string | null
   /** "14 → 1.4 a day, within the limit". Null until the colony has been counted again. */
@@ -37,14 +39,18 @@ export function miteWording(language: Language): MiteWording {
     return given.type === 'miteWash' ? value : t('perDay', { value })
   }
 
+  function limit(level: MiteLevel): string {
+    return figure({ type: level.type, value: level.limit ?? 0 }, 0)
+  }
+
   return {
     figure,
     amount,
+    limit,
     remark(level) {
       if (level.treated) return t(`treated.${level.treated}`)
       if (level.limit === null) return null
-      const limit = figure({ type: level.type, value: level.limit }, 0)
-      return t(isOverLimit(level) ? 'limit.over' : 'limit.is', { limit })
+      return t(isOverLimit(level) ? 'limit.over' : 'limit.is', { limit: limit(level) })
     },
     outcome({ before, after }) {
       if (!after) return null

@@ -52,7 +52,11 @@ export function useSentences(hive: HiveView): Record<AttentionReason, string | n
     noEggs: noEggs && t('reason.noEggs', { ...on(noEggs.at), first: on(noEggs.firstAt).date }),
     tooManyMites:
       mites &&
-      dotted(term(`record.${mites.type}`), on(mites.at).date, say.amount(mites), say.remark(mites)),
+      t(`reason.tooManyMites.${mites.type}`, {
+        ...on(mites.at),
+        value: say.figure(mites),
+        limit: say.limit(mites),
+      }),
     overdueTask: dotted(t('reason.overdueTask'), task?.title),
     inspectionDue: t('reason.inspectionDue', { count: daysBetween(dayOf(lastSeen), today) }),
   }

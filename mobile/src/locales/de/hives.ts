@@ -44,6 +44,10 @@ export const hives: Phrases['hives'] = {
         'Verdeckelte Weiselzellen am %{date}: Der Schwarm kann schon weg sein, also nicht alle brechen',
     },
     lowStores: { one: '%{count} Futterwabe am %{date}', other: '%{count} Futterwaben am %{date}' },
+    tooManyMites: {
+      varroaCount: '%{value} Milben pro Tag am %{date}, über der Monatsgrenze von %{limit}',
+      miteWash: '%{value} Befall am %{date}, über der Monatsgrenze von %{limit}',
+    },
     unknownFeed: 'das Futter seither ist nicht als Sirup, Futterteig oder Honig eingetragen',
     noEggs: 'Keine Stifte am %{first} und am %{date}',
   },

@@ -43,6 +43,10 @@ export const hives = {
       one: '%{count} frame of stores on %{date}',
       other: '%{count} frames of stores on %{date}',
     },
+    tooManyMites: {
+      varroaCount: '%{value} mites a day on %{date}, over the month’s limit of %{limit}',
+      miteWash: '%{value} mites in a wash on %{date}, over the month’s limit of %{limit}',
+    },
     unknownFeed: 'the feed since is not recorded as syrup, fondant or honey',
     noEggs: 'No eggs on %{first} or on %{date}',
   },

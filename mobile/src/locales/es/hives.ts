@@ -46,6 +46,10 @@ export const hives: Phrases['hives'] = {
       one: '%{count} cuadro de reservas el %{date}',
       other: '%{count} cuadros de reservas el %{date}',
     },
+    tooManyMites: {
+      varroaCount: '%{value} ácaros al día el %{date}, por encima del límite del mes (%{limit})',
+      miteWash: '%{value} de infestación el %{date}, por encima del límite del mes (%{limit})',
+    },
     unknownFeed: 'el alimento posterior no consta como jarabe, fondant o miel',
     noEggs: 'Sin huevos el %{first} ni el %{date}',
   },

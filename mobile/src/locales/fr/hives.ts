@@ -47,6 +47,10 @@ export const hives: Phrases['hives'] = {
       one: '%{count} cadre de réserves le %{date}',
       other: '%{count} cadres de réserves le %{date}',
     },
+    tooManyMites: {
+      varroaCount: '%{value} varroas par jour le %{date}, au-dessus du seuil du mois (%{limit})',
+      miteWash: '%{value} d’infestation le %{date}, au-dessus du seuil du mois (%{limit})',
+    },
     unknownFeed: 'le nourrissement depuis n’est pas noté comme sirop, candi ou miel',
     noEggs: 'Pas d’œufs le %{first} ni le %{date}',
   },
