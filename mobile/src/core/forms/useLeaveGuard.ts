@@ -18,6 +18,22 @@ export function useConfirmDiscard(): () => Promise<boolean> {
     })
 }
 
+export interface SheetGuard {
+  dismissible: boolean
+  onClose(): void
+}
+
+/** For a `Sheet` that holds a form, so that it asks before it drops an edit. */
+export function useSheetGuard(edited: boolean, onClose: () => void): SheetGuard {
+  const confirmDiscard = useConfirmDiscard()
+
+  async function close(): Promise<void> {
+    if (!edited || (await confirmDiscard())) onClose()
+  }
+
+  return { dismissible: !edited, onClose: () => void close() }
+}
+
 /** Asks before an edited form is left. Returns a function that lifts the guard, for after a save. */
 export function useLeaveGuard(edited: boolean, onDiscard: () => Promise<void>): () => void {
   const navigation = useNavigation()

@@ -1,5 +1,4 @@
 export * from './TakeFields'
 export * from './useHoneyWording'
 export * from './useTakeOptions'
-export * from './WeighLaterButton'
 export { useText as useHoneyText } from './useText'

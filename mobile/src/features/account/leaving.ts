@@ -19,8 +19,7 @@ export async function readUnsentWork(db: Db): Promise<UnsentWork> {
     .select({ id: outbox.id })
     .from(outbox)
     .union(db.select({ id: lostTexts.id }).from(lostTexts))
-  const [photos] = await db.select({ total: count() }).from(photoUploads)
-  return { records: records.length, photos: photos?.total ?? 0 }
+  return { records: records.length, photos: await db.$count(photoUploads) }
 }
 
 export async function deleteAccount(session: Session, account: Account): Promise<void> {

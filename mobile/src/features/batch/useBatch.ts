@@ -2,14 +2,12 @@ import { xor } from 'es-toolkit/array/xor'
 import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { z } from 'zod'
-import { startAct, undoAct, type ActWriter, type HiveSummary } from '@/core/data'
+import { useUndoToast } from '@/core/acts'
+import { startAct, type ActWriter, type HiveSummary } from '@/core/data'
 import { useEditor, type Editor, type FormOptions } from '@/core/forms'
 import type { HiveChoice } from '@/core/hives'
-import { useCommonText } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { goBack } from '@/core/navigation'
-import { useAccount } from '@/core/session'
-import { showToast, useAction } from '@/core/ui'
 import { stopTicking } from '@/core/yard'
 import { JOB_DETAILS, type Job } from './jobs'
 import { useText } from './useText'
@@ -46,10 +44,8 @@ export function useBatch<Values extends FieldValues, Valid>(
   options: BatchOptions<Values, Valid>,
 ): Batch<Values> {
   const t = useText()
-  const common = useCommonText()
-  const { journal } = useAccount()
   const [hasChosen, setHasChosen] = useState(false)
-  const undo = useAction((actId: string) => journal.write((writer) => undoAct(writer, { actId })))
+  const offerUndo = useUndoToast()
 
   function hivesWith(hiveIds: string[]): HiveSummary[] {
     const ids = new Set(hiveIds)
@@ -81,10 +77,7 @@ export function useBatch<Values extends FieldValues, Valid>(
   function leave(actId: string): void {
     stopTicking()
     goBack()
-    showToast({
-      text: t('saved', { count: chosen.length }),
-      action: { label: common('undo'), onPress: () => undo.run(actId) },
-    })
+    offerUndo(t('saved', { count: chosen.length }), actId)
   }
 
   return {

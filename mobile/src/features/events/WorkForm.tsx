@@ -10,11 +10,11 @@ import {
 } from '@/core/data'
 import { useConfirmNewDay, useWork, WorkFields } from '@/core/events'
 import { useEditor } from '@/core/forms'
-import { WeighLaterButton } from '@/core/honey'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { EventForm } from './EventForm'
 import type { SavedEvent } from './useSavedEvent'
+import { WeighLaterButton } from './WeighLaterButton'
 
 interface Props {
   hive: PlacedHive

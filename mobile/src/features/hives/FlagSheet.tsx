@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { flagHive, type HiveFlag, type HiveView } from '@/core/data'
-import { useConfirmDiscard } from '@/core/forms'
+import { useSheetGuard } from '@/core/forms'
 import { FlagFields } from '@/core/hives'
 import { useCommonText, useFailureText } from '@/core/i18n'
 import { useServices } from '@/core/services'
@@ -14,11 +14,11 @@ export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }
   const t = useText()
   const common = useCommonText()
   const explain = useFailureText()
-  const confirmDiscard = useConfirmDiscard()
   const { journal } = useAccount()
   const { haptic } = useServices()
   const [flag, setFlag] = useState<HiveFlag>({ flag: hive.flag, flagNote: hive.flagNote })
   const edited = flag.flag !== hive.flag || flag.flagNote !== hive.flagNote
+  const guard = useSheetGuard(edited, onClose)
 
   const save = useMutation({
     mutationFn: () => journal.write((writer) => flagHive(writer, hive.id, flag)),
@@ -28,12 +28,8 @@ export function FlagSheet({ hive, onClose }: { hive: HiveView; onClose(): void }
     },
   })
 
-  async function close(): Promise<void> {
-    if (!edited || (await confirmDiscard())) onClose()
-  }
-
   return (
-    <Sheet title={t('setFlag')} dismissible={!edited} onClose={() => void close()}>
+    <Sheet title={t('setFlag')} {...guard}>
       <FlagFields value={flag} onChange={setFlag} />
       {save.isError && <Notice status="danger" message={explain(save.error)} />}
       <Button label={common('save')} busy={save.isPending} onPress={save.mutate} />
