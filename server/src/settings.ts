@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit'
 import { z } from 'zod'
 import { address, webAddress } from './addresses'
 import { modelSettings } from './assistant'
@@ -49,7 +50,7 @@ export type Settings = z.output<typeof withFolder | typeof withBucket>
 
 /** Throws a message that names each missing or wrong setting. An empty one counts as missing. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+  const given = pickBy(environment, Boolean)
   const parsed = ('S3_BUCKET' in given ? withBucket : withFolder).safeParse(given)
   if (parsed.success) return parsed.data
 

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array/uniq'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { parentOf, photoKeysOf, RECORD_TYPES, type RecordOf, type RecordType } from '../records'
 
 export type WholeJournal = { [T in RecordType]: RecordOf<T>[] }
@@ -10,11 +12,11 @@ export function journalOf(recordsOf: (type: RecordType) => AnyRecord[]): WholeJo
 }
 
 export function countRecords(journal: WholeJournal): number {
-  return RECORD_TYPES.reduce((count, type) => count + journal[type].length, 0)
+  return sumBy(RECORD_TYPES, (type) => journal[type].length)
 }
 
 export function photoKeysIn(journal: WholeJournal): string[] {
-  return [...new Set(RECORD_TYPES.flatMap((type) => journal[type].flatMap(photoKeysOf)))]
+  return uniq(RECORD_TYPES.flatMap((type) => journal[type].flatMap(photoKeysOf)))
 }
 
 /** A deleted record's children stay on the phone until the server has heard of the delete. */

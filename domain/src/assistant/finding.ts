@@ -1,4 +1,4 @@
-import { dotted } from '../language'
+import { dotted, shortened } from '../language'
 import type { Citation, RecordType } from '../records'
 import type { Colony } from './colonies'
 import type { Facts } from './facts'
@@ -45,10 +45,9 @@ export function dated(
   return { at, text: dotted(formats.date(at), ...parts), citations: cite(type, record) }
 }
 
-/** On one line, and cut between characters, never inside an emoji. */
+/** The beginning of a text, on one line. */
 export function excerpt(text: string, length: number): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()]
-  return characters.slice(0, length).join('') + (characters.length > length ? '…' : '')
+  return shortened(text.replace(/\s+/g, ' ').trim(), length)
 }
 
 export function quoted({ t }: Facts, note: string): string {

@@ -1,10 +1,9 @@
 import { tz } from '@date-fns/tz'
 import type { ContextOptions } from 'date-fns'
+import { millisecondsInDay } from 'date-fns/constants'
 import { format } from 'date-fns/format'
 import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
-
-const MS_PER_DAY = 86_400_000
 
 /** The server names the keeper's time zone. A phone names none, and gets its own. */
 export function inZone(timeZone?: string): ContextOptions<Date> {
@@ -37,9 +36,9 @@ export function momentOn(day: string, now: Date): string {
 }
 
 export function shiftDay(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * MS_PER_DAY).toISOString().slice(0, 10)
+  return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10)
 }
 
 export function daysBetween(earlierDay: string, laterDay: string): number {
-  return (Date.parse(laterDay) - Date.parse(earlierDay)) / MS_PER_DAY
+  return (Date.parse(laterDay) - Date.parse(earlierDay)) / millisecondsInDay
 }

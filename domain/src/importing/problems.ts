@@ -1,4 +1,4 @@
-import { dotted, type Language } from '../language'
+import { dotted, shortened, type Language } from '../language'
 import type { PHRASES } from '../locales'
 import {
   isWeight,
@@ -12,8 +12,6 @@ import {
 } from '../spreadsheet'
 import type { Origin } from './entry'
 import { importPhrases } from './phrases'
-
-const LONGEST_QUOTE = 60
 
 /** What becomes of a row or a cell that is not read as it stands, the gravest first. */
 export const OUTCOMES = ['leftOut', 'notTaken', 'inNote', 'passedOver'] as const
@@ -33,10 +31,6 @@ export type Problem = Fault & Origin & { outcome: Outcome }
 
 export function problemAt({ line, sheet }: Origin, outcome: Outcome, fault: Fault): Problem {
   return { ...fault, line, sheet, outcome }
-}
-
-export function shortened(text: string, length = LONGEST_QUOTE): string {
-  return text.length > length ? `${[...text].slice(0, length).join('')}…` : text
 }
 
 export function describeOrigin({ sheet, line }: Origin, language: Language): string {

@@ -2,7 +2,7 @@ import { isValid } from 'date-fns/isValid'
 import { parseISO } from 'date-fns/parseISO'
 import { v5 } from 'uuid'
 import { dayOf } from '../dates'
-import { shortened } from '../importing'
+import { shortened } from '../language'
 import { field, LIMITS } from '../records'
 import { storable } from '../spreadsheet'
 

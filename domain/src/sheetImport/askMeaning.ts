@@ -1,4 +1,5 @@
-import { shortened, type Guess } from '../importing'
+import type { Guess } from '../importing'
+import { shortened } from '../language'
 import { plain, type Column } from '../spreadsheet'
 import { headerOf, type Reading } from './reading'
 

@@ -2,7 +2,7 @@ import {
   filledCells,
   inAnyLanguage,
   isDated,
-  numberReadings,
+  looksLikeNumber,
   plain,
   type TableRow,
 } from '../spreadsheet'
@@ -35,12 +35,11 @@ function isHeading(row: TableRow, next: TableRow | undefined, reading: Reading):
 function isUnlabelledTotal(row: TableRow, reading: Reading): boolean {
   const { rows } = reading.table
   const isBare = (one: TableRow): boolean => KEYS.every((key) => !cellOf(one, key, reading))
-  const isNumber = (text: string): boolean => Object.keys(numberReadings(text)).length > 0
   return (
     row === rows.at(-1) &&
     rows.length > 2 &&
     rows.find(isBare) === row &&
-    filledCells(row).every(isNumber)
+    filledCells(row).every(looksLikeNumber)
   )
 }
 

@@ -1,4 +1,4 @@
-import { shortened } from '../importing'
+import { shortened } from '../language'
 import { columnsOf, sheetPhrases, type Column, type SheetKind } from '../spreadsheet'
 import { suggestMatching, type FileColumn } from './matching'
 import { headerAt, labelled, type Matching, type OpenTable } from './reading'

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq'
 import type { Fault, Guess, ImportText, Surroundings } from '../importing'
 import type { Fields, Queen, RecordType } from '../records'
 import { splitHeader, type Column, type SheetKind, type Table, type TableRow } from '../spreadsheet'
@@ -61,7 +62,7 @@ export function cellOf({ cells }: TableRow, column: Column, { matching }: Readin
 /** The different texts that a column holds. */
 export function textsOf(column: Column, reading: Reading): string[] {
   if (reading.matching[column] === undefined) return []
-  return [...new Set(reading.table.rows.map((row) => cellOf(row, column, reading)))]
+  return uniq(reading.table.rows.map((row) => cellOf(row, column, reading)))
 }
 
 export function headerAt(place: number, { table, t }: OpenTable): string {

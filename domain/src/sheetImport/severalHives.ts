@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
 import { nameKey, numberedNames } from '../hives'
-import { shortened } from '../importing'
+import { shortened } from '../language'
 import { anyOf, fold, inAnyLanguage, isDated } from '../spreadsheet'
 import { labelled, textsOf, type Reading } from './reading'
 

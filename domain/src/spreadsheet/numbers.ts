@@ -27,3 +27,7 @@ export function numberReadings(text: string): Readings<number> {
   const value = Number(whole) + Number(FRACTIONS[fraction])
   return { point: value, comma: value }
 }
+
+export function looksLikeNumber(text: string): boolean {
+  return Object.keys(numberReadings(text)).length > 0
+}

@@ -1,14 +1,15 @@
+import { millisecondsInHour } from 'date-fns/constants'
 import { uniq } from 'es-toolkit/array/uniq'
 import { anyOf } from './anyLanguage'
 import { dateReadings, dateWithin, looksLikeDate, yearlessReadings } from './dates'
 import { plain } from './fold'
 import { isNameOf } from './headers'
-import { numberReadings } from './numbers'
+import { looksLikeNumber } from './numbers'
 import { MAX_COLUMNS, UnreadableSheet, type Table } from './table'
 
 const SENSOR = new RegExp(`(^|[^a-z])${anyOf(({ sensors }) => sensors)}($|[^a-z])`)
 const ROWS_TO_JUDGE_BY = 4
-const LONGEST_STEP_MS = 12 * 3_600_000
+const LONGEST_STEP_MS = 12 * millisecondsInHour
 const JITTER_MS = 120_000
 
 function comesAtEvenSteps(texts: string[]): boolean {
@@ -33,10 +34,9 @@ function isScaleLog({ headers, rows }: Table): boolean {
     }))
     .filter(({ texts }) => uniq(texts).length > 1)
   const others = changing.filter(({ texts }) => !comesAtEvenSteps(texts))
-  const isNumber = (text: string): boolean => Object.keys(numberReadings(text)).length > 0
   return (
     others.length < changing.length &&
-    others.every(({ header, texts }) => !isNameOf('hive', header) && texts.every(isNumber))
+    others.every(({ header, texts }) => !isNameOf('hive', header) && texts.every(looksLikeNumber))
   )
 }
 

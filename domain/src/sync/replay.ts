@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq'
 import { timeOf, type Edit, type Version } from './merge'
 
 /**
@@ -6,7 +7,7 @@ import { timeOf, type Edit, type Version } from './merge'
  */
 export function replay(version: Version): Edit[] {
   const entries = Object.entries(version.fields)
-  const times = [...new Set(entries.map(([name]) => timeOf(version, name)))].sort()
+  const times = uniq(entries.map(([name]) => timeOf(version, name))).sort()
 
   return times.map((updatedAt) => ({
     updatedAt,

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp'
 import { range } from 'es-toolkit/math/range'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
@@ -38,7 +39,7 @@ export function CountField({
   const text = value === null ? null : format.number(value, { max: 2 })
   useUnusualQuestion({ label, value, usualMax }, format.number)
 
-  const step = (by: number): void => onChange(Math.min(Math.max((value ?? 0) + by, min), max))
+  const step = (by: number): void => onChange(clamp((value ?? 0) + by, min, max))
 
   function choose(count: number | null): void {
     setOpen(false)

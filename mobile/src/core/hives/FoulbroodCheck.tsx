@@ -1,5 +1,6 @@
 import { sortByName } from '@broodbook/domain/hives'
 import { inArray } from 'drizzle-orm'
+import { uniq } from 'es-toolkit/array/uniq'
 import { compact } from 'es-toolkit/array/compact'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
@@ -19,7 +20,7 @@ export function FoulbroodCheck({
 }): ReactNode {
   const t = useText()
   const common = useCommonText()
-  const ids = [...new Set(compact(apiaryIds))]
+  const ids = uniq(compact(apiaryIds))
   const { data: names } = useJournalQuery(['suspicions', ids], async (db) => {
     const suspicions = await readSuspicions(db, inArray(hives.apiaryId, ids))
     return sortByName([...suspicions.values()])

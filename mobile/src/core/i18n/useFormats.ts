@@ -1,4 +1,4 @@
-import { dayOf, daysBetween } from '@broodbook/domain/dates'
+import { dayOf, daysBetween, yearOf } from '@broodbook/domain/dates'
 import { formatsFor, terms, type Formats, type Terms } from '@broodbook/domain/language'
 import { useMemo } from 'react'
 import { useServices } from '@/core/services'
@@ -28,7 +28,7 @@ export function useFormats(): ScreenFormats {
         const ahead = daysBetween(today, day)
         if (ahead === 0) return t('day.today')
         if (Math.abs(ahead) === 1) return t(ahead > 0 ? 'day.tomorrow' : 'day.yesterday')
-        return day.slice(0, 4) === today.slice(0, 4) ? formats.dayAndMonth(day) : formats.date(day)
+        return yearOf(day) === yearOf(today) ? formats.dayAndMonth(day) : formats.date(day)
       },
       daysAgo(when) {
         const count = daysBetween(dayOf(when), today)

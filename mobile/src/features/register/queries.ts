@@ -2,6 +2,7 @@ import { dayOf, wholeYear, yearOf } from '@broodbook/domain/dates'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { actsIn, registerOf, type RegisterAct, type RegisterPart } from '@broodbook/domain/register'
 import { eq, max, min, sql } from 'drizzle-orm'
+import { uniq } from 'es-toolkit/array/uniq'
 import { eventsDuring, readPasses, readYards } from '@/core/data'
 import { events, findRecord, hives, type Db } from '@/core/journal'
 
@@ -17,7 +18,7 @@ export async function readTreatedYears(db: Db): Promise<number[]> {
   const years = months
     .flatMap(({ first, last }) => (first && last ? [first, last] : []))
     .map((at) => yearOf(dayOf(at)))
-  return [...new Set(years)].sort((a, b) => b - a)
+  return uniq(years).sort((a, b) => b - a)
 }
 
 /** A treatment belongs to the year in which it was first given. */

@@ -1,5 +1,6 @@
 import { feedAmountText, feedName } from '@broodbook/domain/feeding'
 import { markEstimate, type Portion } from '@broodbook/domain/honey'
+import { dotted } from '@broodbook/domain/language'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { lastDayOf, withdrawalEnd } from '@broodbook/domain/treatments'
 import type { ReactNode } from 'react'
@@ -26,7 +27,7 @@ export function EventEntry({ event, underTreatment, portion }: Props): ReactNode
       icon={change ? CHANGE_ICONS[change] : EVENT_ICONS[kind]}
       title={term(change ? `colonyChange.${change}` : `eventKind.${kind}`)}
       when={event.at}
-      summary={useFacts(event, portion).filter(Boolean).join(' · ')}
+      summary={dotted(...useFacts(event, portion))}
       note={event.note}
       chips={underTreatment ? [{ label: t('unfitHarvest'), status: 'danger' }] : []}
     >
