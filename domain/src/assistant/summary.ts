@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { field } from '../records'
 
 export const MAX_SUMMARY_RECORDS = 5000
-export const MAX_DAILY_WEIGHTS = 20_000
+const MAX_DAILY_WEIGHTS = 20_000
 export const SUMMARY_DAYS = 365
 
 const dailyWeight = z.object({

@@ -6,7 +6,7 @@ export const DEVICE_KINDS = ['scale', 'climate'] as const
 export const CALIBRATIONS = ['calibrated', 'needed', 'unknown'] as const
 
 /** A device's time on one hive. An end that is null is open. */
-export const assignment = z.object({
+const assignment = z.object({
   hiveId: field.id,
   from: field.optional(field.instant),
   until: field.optional(field.instant),
@@ -25,7 +25,7 @@ export const device = z.object({
   assignments: z.array(assignment).describe('The hives that it has been on, oldest first.'),
 })
 
-export const reading = z.object({
+const reading = z.object({
   deviceId: field.id,
   at: field.instant,
   minutes: z.number().describe('A reading is the mean over so many minutes from `at`.'),

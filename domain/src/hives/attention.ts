@@ -70,7 +70,7 @@ export function notInspectedSince(
 export const CHARGED_CELLS_DAYS = 21
 
 /** After this, low stores and a lack of eggs lapse, so that old or imported records raise no alarm. */
-export const DAYS_A_FINDING_HOLDS = 60
+const DAYS_A_FINDING_HOLDS = 60
 
 export type Cutoffs = Record<'inspection' | 'chargedCells' | 'findings', Cutoff> & { today: string }
 

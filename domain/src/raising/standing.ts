@@ -2,7 +2,7 @@ import { dayOf, daysBetween, shiftDay } from '../dates'
 import type { PlanStep, QueenPlan, Task } from '../records'
 import { scheduleOf } from './schedule'
 
-export const DAYS_TO_READ_TEST_FRAME = 5
+const DAYS_TO_READ_TEST_FRAME = 5
 
 /** Any later, opening the hive for an early step would do more harm than leaving it undone. */
 export const DAYS_TO_CATCH_UP = 3

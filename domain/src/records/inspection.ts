@@ -23,7 +23,6 @@ export const MAX_FRAMES_OF_BEES = 30
 export const MAX_FRAMES_OF_BROOD = 30
 export const MAX_FRAMES_OF_STORES = 60
 
-export type SwarmSigns = (typeof SWARM_SIGNS)[number]
 export type HealthSign = (typeof HEALTH_SIGNS)[number]
 export type ThingToBring = (typeof THINGS_TO_BRING)[number]
 

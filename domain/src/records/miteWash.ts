@@ -4,12 +4,10 @@ import { instant, link, madeBy, note, optional } from './fields'
 
 export const WASH_METHODS = ['alcohol', 'sugar'] as const
 export const MAX_WASHED_MITES = 1000
-export const MAX_WASHED_BEES = 5000
+const MAX_WASHED_BEES = 5000
 
 /** Half a cup. */
 export const USUAL_WASHED_BEES = 300
-
-export type WashMethod = (typeof WASH_METHODS)[number]
 
 /** The mites on a sample of bees. As a type of its own, no older app takes it for a board's count. */
 export const miteWashFields = z.object({

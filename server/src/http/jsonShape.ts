@@ -1,4 +1,4 @@
-export const JSON_LIMITS = { depth: 64, listLength: 25_000, values: 1_500_000 }
+const JSON_LIMITS = { depth: 64, listLength: 25_000, values: 1_500_000 }
 
 /**
  * Says which limit a JSON text is past, if any, without parsing it. A body within the limit on

@@ -5,7 +5,7 @@ import { MARKER_BYTES, SELECT_MARKERS, type Row } from './reading'
 import type { Stored } from './stored'
 
 export const PAGE_SIZE = 1000
-export const PAGE_BYTES = 2 * 1024 * 1024
+const PAGE_BYTES = 2 * 1024 * 1024
 
 /** The first changes after a position ($2) among all of some selects. */
 function nextChanged(selects: string[], condition = 'true'): string {

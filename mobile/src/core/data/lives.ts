@@ -13,11 +13,6 @@ export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<s
     and restock.kind = 'colonyChange' and restock.change = 'restocked' ${byThen}), '')`
 }
 
-export async function readRestockedAt(db: Db, hiveId: string): Promise<string> {
-  const [at] = await db.get<[string]>(sql`select ${restockedAt(hiveId)}`)
-  return at
-}
-
 /** Every table of what happened to a hive at some instant. */
 const HISTORY_TABLES = PARENT_LINKS.filter(
   ({ child, parent }) => parent === 'hive' && 'at' in columnsOf(child),

@@ -1,6 +1,5 @@
 import { ACCOUNT_DELETED } from '@broodbook/domain/accounts'
 import { emptyReply } from '@broodbook/domain/api'
-import { count } from 'drizzle-orm'
 import { ServerError } from '@/core/api'
 import { lostTexts, outbox, photoUploads, type Db } from '@/core/journal'
 import type { Account, Session } from '@/core/session'

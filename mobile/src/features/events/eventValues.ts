@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { planChoiceSchema } from '@/core/data'
 import { NEW_HIVE, type Details } from './colonyChanges'
 
-export const detailsSchema = eventFields.pick({ at: true, note: true, photoKeys: true })
+const detailsSchema = eventFields.pick({ at: true, note: true, photoKeys: true })
 
 /** A photo alone is a note too. */
 export const noteSchema = detailsSchema.refine(

@@ -25,7 +25,7 @@ export async function readForecast(db: Db, { apiaryId, lat, lon }: Site): Promis
   return cached ?? null
 }
 
-export async function saveForecast(db: Db, site: Site, reply: ForecastReply): Promise<void> {
+async function saveForecast(db: Db, site: Site, reply: ForecastReply): Promise<void> {
   const { fetchedAt, hours, laterHours } = reply
   await putRows(db, weatherCache, [{ ...site, fetchedAt, hours: [...hours, ...laterHours] }])
   const existing = db.select({ id: apiaries.id }).from(apiaries)
