@@ -35,9 +35,9 @@ export async function capture(page: Page, folder: string, name: string): Promise
   return paths
 }
 
-/** Lays pictures side by side, each dark one under its light one. */
+/** Lays columns of pictures side by side. */
 export async function saveSheet(
-  pairs: string[][],
+  columns: string[][],
   size: { width: number; height: number },
   path: string,
 ): Promise<void> {
@@ -45,20 +45,21 @@ export async function saveSheet(
   const down = size.height + GUTTER
   await sharp({
     create: {
-      width: across * pairs.length + GUTTER,
-      height: down * 2 + GUTTER,
+      width: across * columns.length + GUTTER,
+      height: down * Math.max(...columns.map(({ length }) => length)) + GUTTER,
       channels: 3,
       background: '#777',
     },
   })
     .composite(
-      pairs.flatMap((pair, column) =>
-        pair.map((input, row) => ({
+      columns.flatMap((pictures, column) =>
+        pictures.map((input, row) => ({
           input,
           left: GUTTER + column * across,
           top: GUTTER + row * down,
         })),
       ),
     )
+    .png({ palette: true, dither: 0 })
     .toFile(path)
 }

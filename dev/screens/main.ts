@@ -11,6 +11,7 @@ import { DEMO_LOGIN } from '../demo/login'
 import { newKeeper } from '../testing/keeper'
 import { startServer, type TestServer } from '../testing/server'
 import { capture, enlargeText, saveSheet, settle } from './capture'
+import { isInDocs, saveDocPictures } from './docPictures'
 import type { Scene } from './scene'
 
 const { values: options, positionals: wanted } = parseArgs({
@@ -21,6 +22,7 @@ const { values: options, positionals: wanted } = parseArgs({
     height: { type: 'string', default: '844' },
     language: { type: 'string', default: 'en' },
     'large-text': { type: 'boolean', default: false },
+    docs: { type: 'boolean', default: false },
     offline: { type: 'boolean', default: false },
   },
 })
@@ -30,6 +32,7 @@ async function wantedScenes(): Promise<Scene[]> {
   const files = await readdir(join(__dirname, 'scenes'))
   const modules = await Promise.all(files.map((file) => import(`./scenes/${file}`)))
   const scenes: Scene[] = modules.flatMap((module) => module.scenes)
+  if (options.docs) return scenes.filter(({ name }) => isInDocs(name))
   return scenes.filter(
     ({ name }) => wanted.length === 0 || wanted.some((start) => name.startsWith(start)),
   )
@@ -92,6 +95,7 @@ async function main(): Promise<void> {
   for (const [index, pairs] of chunk(pictures, 5).entries()) {
     await saveSheet(pairs, viewport, join(options.out, `sheet-${index + 1}.png`))
   }
+  if (options.docs) await saveDocPictures(options.out, viewport)
   console.log(`Saved ${pictures.length} screens, light and dark, in ${options.out}`)
 }
 
