@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { copyFile, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { afterAll, expect, it } from 'vitest'
+import type { Writer } from '@/core/journal'
 import { picture } from '../testing/api/photos'
 import { adder } from '../testing/journal'
 import { clientOf, newKeeper, type Keeper } from '../testing/keeper'
@@ -93,15 +94,25 @@ it('brings in the photos and the settings', async () => {
   await soon(async () => (await asAccountOf(app).get('/account')).data.unitWeight).toBe('lb')
 })
 
-it('adds nothing twice and undoes no edit when a second phone does the same', async () => {
+/** Both phones hold two apiaries, and the second has not heard of the first one's last edit. */
+async function twoPhonesAfterRestore(
+  lastEdit: (writer: Writer, apiaryId: string) => Promise<void>,
+) {
   const { keeper, app, apiaryId } = await phoneWithOrchard()
   const second = await startApp(newHandset(server))
   await addApiary(await second.signIn(keeper), 'Heath')
   await syncFully(second.account())
-  await app.account().journal.write((writer) => writer.update('apiary', apiaryId, { name: 'Pear' }))
+  await app.account().journal.write((writer) => lastEdit(writer, apiaryId))
   await syncFully(app.account())
   await lose(keeper)
   for (const phone of [app, second]) await hearOfRestore(phone)
+  return { keeper, app, second }
+}
+
+it('adds nothing twice and undoes no edit when a second phone does the same', async () => {
+  const { keeper, app, second } = await twoPhonesAfterRestore((writer, apiaryId) =>
+    writer.update('apiary', apiaryId, { name: 'Pear' }),
+  )
 
   await app.signUp(keeper)
   await bringIn(app)
@@ -113,14 +124,9 @@ it('adds nothing twice and undoes no edit when a second phone does the same', as
 })
 
 it('keeps deleted what one phone deleted, though the other brings it in first', async () => {
-  const { keeper, app, apiaryId } = await phoneWithOrchard()
-  const second = await startApp(newHandset(server))
-  await addApiary(await second.signIn(keeper), 'Heath')
-  await syncFully(second.account())
-  await app.account().journal.write((writer) => writer.remove('apiary', apiaryId))
-  await syncFully(app.account())
-  await lose(keeper)
-  for (const phone of [app, second]) await hearOfRestore(phone)
+  const { keeper, app, second } = await twoPhonesAfterRestore((writer, apiaryId) =>
+    writer.remove('apiary', apiaryId),
+  )
 
   await second.signUp(keeper)
   await bringIn(second)

@@ -14,7 +14,7 @@ import {
 } from '@/core/journal'
 import type { PhotoFolder, Services } from '@/core/services'
 import { syncRecords, uploadPhotos } from '@/core/sync'
-import { adder, emptyJournal, type Add } from '../testing/journal'
+import { adderTo, emptyJournal, type Add } from '../testing/journal'
 import { newKeeper, type Keeper } from '../testing/keeper'
 import { diskPhotoFolder } from '../testing/photoFolder'
 import type { TestServer } from '../testing/server'
@@ -52,7 +52,7 @@ export async function phoneOf(
   return {
     ...journal,
     photos,
-    add: (type, given) => journal.write((writer) => adder(writer)(type, given)),
+    add: adderTo(journal),
     find: (type, id) => journal.read((db) => findRecord(db, type, id)),
     async takePhoto() {
       const key = randomUUID()

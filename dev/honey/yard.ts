@@ -1,6 +1,6 @@
 import type { Apiary, Hive, HoneyLot, HoneyTake } from '@broodbook/domain/records'
 import type { Journal } from '@/core/journal'
-import { adder, emptyJournal, type Add } from '../testing/journal'
+import { adderTo, emptyJournal, type Add } from '../testing/journal'
 import { localTime } from '../testing/records'
 
 export const noon = (day: string): string => localTime(`${day}T12:00`)
@@ -18,7 +18,7 @@ interface Extraction {
 /** H1, H2 and H3 on the moor gave 1, 2 and 3 supers on 15 July 2025, which came to 90 kg. */
 export async function extraction(): Promise<Extraction> {
   const journal = await emptyJournal()
-  const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const add = adderTo(journal)
   const moor = await add('apiary', { name: 'Moor' })
   const home = await add('apiary', { name: 'Home' })
   const lot = await add('honeyLot', { extractedOn: '2025-07-20', lotKg: 90 })

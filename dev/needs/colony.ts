@@ -16,7 +16,7 @@ import { readHiveSummaries, withAttention, type HiveView } from '@/core/data'
 import { hives, type Journal } from '@/core/journal'
 import { readExtract } from '@/features/assistant/readExtract'
 import { askPhone } from '../testing/askPhone'
-import { adder, emptyJournal, type Add } from '../testing/journal'
+import { adderTo, emptyJournal, type Add } from '../testing/journal'
 import { localTime, type Given } from '../testing/records'
 
 /** Noon on a day of 2027, such as `05-09`. */
@@ -44,7 +44,7 @@ export async function aColony(
 ): Promise<TestColony> {
   const preferences = { ...DEFAULT_PREFERENCES, inspectionIntervalDays }
   const journal = await emptyJournal()
-  const put: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const put = adderTo(journal)
   const apiary = await put('apiary', site)
   const hive = await put('hive', { apiaryId: apiary.id, name: 'H1', type: 'national' })
   const add: Add = (type, given) => put(type, Object.assign({ hiveId: hive.id }, given))

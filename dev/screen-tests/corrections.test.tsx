@@ -11,13 +11,10 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   type,
   waitFor,
 } from './support'
-
-async function tapAll(...names: (string | RegExp)[]) {
-  for (const name of names) await tap(name)
-}
 
 /** Opens H1, which has a queen, in a yard of three. */
 async function openH1() {

@@ -9,6 +9,7 @@ import {
   pickDate,
   screen,
   tap,
+  tapAll,
   textsInList,
   type,
   waitFor,
@@ -16,7 +17,7 @@ import {
 } from './support'
 
 async function startEvent(...choices: string[]) {
-  for (const choice of ['Add event', ...choices]) await tap(choice)
+  await tapAll('Add event', ...choices)
 }
 
 function expectSent(phone: Phone, fields: object[]) {

@@ -7,6 +7,7 @@ import {
   pickDate,
   saved,
   tap,
+  tapAll,
   textsInList,
   type,
   waitFor,
@@ -59,7 +60,7 @@ describe('the Hives tab', () => {
     await launchWithThreeHives()
 
     await tap('Filters')
-    for (const control of taps) await tap(control)
+    await tapAll(...taps)
     await tap('Show 1 hive')
 
     await expectHives([name])

@@ -6,6 +6,7 @@ import {
   expectShown,
   goBack,
   launch,
+  newInspection,
   phoneWithHive,
   pickDate,
   saved,
@@ -14,13 +15,6 @@ import {
   touchAfter,
   type,
 } from './support'
-
-async function newInspection(preferences) {
-  const { phone, hive } = await phoneWithHive(preferences)
-  await launch(phone, `/hive/${hive.id}`)
-  await tap('Add inspection')
-  return { phone, hive }
-}
 
 describe('a new inspection', () => {
   it('leaves empty what the keeper did not say', async () => {

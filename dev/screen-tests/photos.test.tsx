@@ -7,6 +7,7 @@ import {
   phoneWithHive,
   screen,
   tap,
+  tapAll,
   waitFor,
 } from './support'
 
@@ -14,7 +15,7 @@ it('shows a photo at once, with a badge until it is uploaded', async () => {
   const { phone, hive } = await phoneWithHive()
   phone.disconnect()
   await launch(phone, `/hive/${hive.id}`)
-  for (const name of ['Add event', 'Note', 'Take photo']) await tap(name)
+  await tapAll('Add event', 'Note', 'Take photo')
   await control('Photo 1')
   await tap('Save')
   await screen.findByLabelText('Photo 1, upload pending')

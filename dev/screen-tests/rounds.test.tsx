@@ -11,6 +11,7 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   waitFor,
 } from './support'
 
@@ -135,7 +136,7 @@ describe('when another phone deletes a hive', () => {
 
   it('still saves what was being entered for it, even with a flag', async () => {
     const { phone, hives } = await startRound()
-    for (const name of ['Queen seen: Yes', 'Set flag', 'Flag: Red']) await tap(name)
+    await tapAll('Queen seen: Yes', 'Set flag', 'Flag: Red')
 
     await deleteElsewhere(phone, hives[0])
     await tap('Save and go to H2')

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays'
-import { inDays } from '../testing/records'
+import { inDays, localTime } from '../testing/records'
 import {
   control,
   expectGone,
@@ -9,6 +9,7 @@ import {
   pick,
   pickDate,
   saved,
+  setClock,
   signedInPhone,
   tap,
   textsInList,
@@ -55,22 +56,9 @@ it('puts a weekly task back with Undo, and hides next week’s', async () => {
 
 it('moves the groups and the badge on at midnight', async () => {
   const { phone, hive } = await phoneWithHive()
-  const dueAt = new Date('2027-05-15T10:00').toISOString()
+  const dueAt = localTime('2027-05-15T10:00')
   await phone.add('task', { hiveId: hive.id, title: 'Feed', dueAt })
-  jest.useFakeTimers({
-    now: new Date('2027-05-14T23:59:59'),
-    doNotFake: [
-      'setTimeout',
-      'clearTimeout',
-      'setInterval',
-      'clearInterval',
-      'setImmediate',
-      'clearImmediate',
-      'nextTick',
-      'queueMicrotask',
-      'performance',
-    ],
-  })
+  setClock('2027-05-14T23:59:59')
   await launch(phone, '/tasks')
   await expectShown('Tomorrow, 10:00')
 

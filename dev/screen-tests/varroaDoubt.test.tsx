@@ -7,6 +7,7 @@ import {
   phoneWithHive,
   saved,
   tap,
+  tapAll,
   type,
   waitFor,
 } from './support'
@@ -18,7 +19,7 @@ async function newCount(size = { width: 2000, height: 1500 }) {
   const { phone, hive } = await phoneWithHive()
   phone.camera.size = size
   await launch(phone, `/hive/${hive.id}?tab=monitoring`)
-  for (const name of ['Count mites', 'Drop days: one more']) await tap(name)
+  await tapAll('Count mites', 'Drop days: one more')
   return { phone, path: `/varroa/new?hiveId=${hive.id}` }
 }
 
@@ -35,7 +36,7 @@ describe('four quarters, the second too dark', () => {
     }
     await tap('Gallery')
     await expectShown(/^The total lacks photo 2/)
-    for (const name of ['Review 2 mites', 'Confirm 2 mites']) await tap(name)
+    await tapAll('Review 2 mites', 'Confirm 2 mites')
     return phone
   }
 
@@ -57,7 +58,7 @@ describe('four quarters, the second too dark', () => {
   it('is saved once the keeper has checked the board', async () => {
     const phone = await chooseQuarters()
 
-    for (const name of ['Save', CHECKED, 'Save']) await tap(name)
+    await tapAll('Save', CHECKED, 'Save')
 
     expect(await saved(phone)).toMatchObject([{ fields: { finalCount: 2, severity: 'low' } }])
   })
@@ -90,7 +91,7 @@ it('keeps the total of a saved count whose photo is removed', async () => {
 it('shows no severity for a doubtful count until the keeper has checked the board', async () => {
   const { phone, path } = await newCount()
   phone.server.handlers['POST /varroa/analyze'] = () => ({ ...ONE_MITE, doubt: 'too_far' })
-  for (const name of ['Take photo', 'Review 1 mite', 'Confirm 1 mite']) await tap(name)
+  await tapAll('Take photo', 'Review 1 mite', 'Confirm 1 mite')
   await launch(phone, path)
   await expectShown(/^The count of photo 1 may be too low/)
   await expectGone('Low')
@@ -103,7 +104,7 @@ it('shows no severity for a doubtful count until the keeper has checked the boar
 it('keeps what was tapped when the review is closed halfway', async () => {
   await newCount()
 
-  for (const name of ['Take photo', 'Review 3 mites', 'Mite 1', 'Close']) await tap(name)
+  await tapAll('Take photo', 'Review 3 mites', 'Mite 1', 'Close')
 
   await expectShown('Review 2 mites')
 })

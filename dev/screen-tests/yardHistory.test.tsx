@@ -7,6 +7,7 @@ import {
   phoneWithYard,
   saved,
   tap,
+  tapAll,
   type,
 } from './support'
 
@@ -20,12 +21,12 @@ it('puts an empty apiary away with its notes, and brings it back', async () => {
   await expectGone('Save')
   await goBack()
 
-  for (const control of ['Edit apiary', 'Put away', 'Save']) await tap(control)
+  await tapAll('Edit apiary', 'Put away', 'Save')
   await expectShown('This apiary is put away.')
   await goBack()
   await expectGone('North Field')
 
-  for (const control of ['1 apiary put away', 'North Field', 'Bring it back']) await tap(control)
+  await tapAll('1 apiary put away', 'North Field', 'Bring it back')
   await expectGone('This apiary is put away.')
   await tap(/^Timeline/)
   await expectShown('Heather is over')

@@ -19,3 +19,8 @@ export function adder(writer: Writer): Add {
     return record
   }
 }
+
+/** The same, with a transaction for each record. */
+export function adderTo(journal: Journal): Add {
+  return (type, given) => journal.write((writer) => adder(writer)(type, given))
+}

@@ -5,6 +5,7 @@ import { connect } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createDatabase, dropDatabase, urlOf } from '@broodbook/dev/postgres'
+import { waitingForLocks } from '@broodbook/dev/testing/api/stored'
 import { clientOf, newKeeper } from '@broodbook/dev/testing/keeper'
 import { startProcess } from '@broodbook/dev/testing/process'
 import { creation } from '@broodbook/dev/testing/records'
@@ -83,15 +84,11 @@ describe('two processes started together on an empty database', () => {
 it('finishes the sync under way on SIGTERM, and then exits cleanly', async () => {
   const server = await startProcess(place)
   const keeper = await keeperOn(server)
-  const waiting = () =>
-    database.query(
-      `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`,
-    )
 
   const { syncing, stopping } = await database.transaction(async (sql) => {
     await sql.query('select from accounts where id = $1 for update', [keeper.id])
     const syncing = keeper.sync([creation('apiary')])
-    await expect.poll(waiting, { timeout: 30_000 }).toHaveLength(1)
+    await expect.poll(() => waitingForLocks(database), { timeout: 30_000 }).toHaveLength(1)
     const stopping = server.stop('SIGTERM')
     await expect.poll(() => isListening(server), { timeout: 30_000 }).toBe(false)
     return { syncing, stopping }

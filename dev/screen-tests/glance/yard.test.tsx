@@ -10,6 +10,7 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   textsInList,
   type,
 } from '../support'
@@ -28,10 +29,6 @@ async function openYard() {
   }
   await launch(yard.phone, `/apiary/${yard.apiary.id}`)
   return yard
-}
-
-async function tapAll(...controls) {
-  for (const name of controls) await tap(name)
 }
 
 const hiveIdsIn = async (phone) => (await saved(phone)).map(({ fields }) => fields.hiveId)

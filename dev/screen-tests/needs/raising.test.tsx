@@ -11,14 +11,11 @@ import {
   phoneWithYard,
   setClock,
   tap,
+  tapAll,
 } from '../support'
 
 beforeEach(() => setClock('2026-05-09T12:00'))
 afterEach(() => jest.useRealTimers())
-
-async function tapAll(...names) {
-  for (const name of names) await tap(name)
-}
 
 it('follows a colony from charged cells through a split to a laying queen, with no false alarm', async () => {
   const { phone, hive } = await phoneWithHive()

@@ -8,13 +8,14 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   type,
 } from '../support'
 
 async function newEvent(kind, preferences) {
   const { phone, hive } = await phoneWithHive(preferences)
   await launch(phone, `/hive/${hive.id}`)
-  for (const name of ['Add event', kind]) await tap(name)
+  await tapAll('Add event', kind)
   return phone
 }
 
@@ -40,7 +41,7 @@ describe('"1,200" in English', () => {
     const phone = await newEvent('Harvest')
 
     await type('Honey', '1,200')
-    for (const name of ['Which do you mean?: 1.2 kg', 'Save']) await tap(name)
+    await tapAll('Which do you mean?: 1.2 kg', 'Save')
 
     expect(await saved(phone)).toMatchObject([{ fields: { honeyKg: 1.2 } }])
   })
@@ -64,7 +65,7 @@ describe('syrup', () => {
     await pick('Feed', 'Heavy syrup (2:1)')
 
     await type('Amount', '2.5')
-    for (const name of ['Measured in: Litres', 'Save']) await tap(name)
+    await tapAll('Measured in: Litres', 'Save')
 
     await expectShown('2.5 L · Heavy syrup (2:1)')
   })

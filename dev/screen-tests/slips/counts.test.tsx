@@ -5,6 +5,7 @@ import {
   launch,
   phoneWithHive,
   tap,
+  tapAll,
   textsInList,
   waitFor,
 } from '../support'
@@ -44,7 +45,7 @@ it('turns the timeline’s filter off on a tap', async () => {
   await phone.add('event', { hiveId: hive.id, note: 'Roof mended' })
   await phone.add('inspection', { hiveId: hive.id })
   await launch(phone, `/hive/${hive.id}`)
-  for (const name of ['All records', 'Show: Inspections']) await tap(name)
+  await tapAll('All records', 'Show: Inspections')
   await expectGone('Roof mended')
 
   await tap('Inspections')

@@ -3,27 +3,22 @@ import { inDays } from '../../testing/records'
 import {
   expectShown,
   launch,
+  newInspection,
   phoneWithHive,
   phoneWithYard,
   saved,
   screen,
   slipOnto,
   tap,
+  tapAll,
 } from '../support'
 
-async function newInspection() {
-  const { phone, hive } = await phoneWithHive()
-  await launch(phone, `/hive/${hive.id}`)
-  await tap('Add inspection')
-  return phone
-}
-
 it('saves nothing when the second tap on Add inspection lands on Save', async () => {
-  const phone = await newInspection()
+  const { phone } = await newInspection()
 
   await slipOnto('Save')
 
-  for (const name of ['Queen seen: Yes', 'Save']) await tap(name)
+  await tapAll('Queen seen: Yes', 'Save')
   expect(await saved(phone)).toMatchObject([{ fields: { queenSeen: 'yes' } }])
 })
 
@@ -36,7 +31,7 @@ it('completes one week of a weekly task whose circle is tapped twice', async () 
 
   await slipOnto('Done: Feed')
 
-  for (const name of ['Queen seen: Yes', 'Save']) await tap(name)
+  await tapAll('Queen seen: Yes', 'Save')
   expect((await saved(phone)).filter(({ fields }) => fields.doneAt)).toHaveLength(1)
 })
 
@@ -63,7 +58,7 @@ it('counts each of a stepper’s quick taps', async () => {
 
 it('does not step when the grid closes under the finger', async () => {
   await newInspection()
-  for (const name of ['Frames of bees: Not set', 'Frames of bees: 8']) await tap(name)
+  await tapAll('Frames of bees: Not set', 'Frames of bees: 8')
 
   await slipOnto('Frames of bees: one more')
 
@@ -71,7 +66,7 @@ it('does not step when the grid closes under the finger', async () => {
 })
 
 it('asks before it saves an empty inspection', async () => {
-  const phone = await newInspection()
+  const { phone } = await newInspection()
   phone.dialogs.answer = false
 
   await tap('Save')

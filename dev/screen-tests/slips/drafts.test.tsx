@@ -12,6 +12,7 @@ import {
   screen,
   setClock,
   tap,
+  tapAll,
   type,
 } from '../support'
 import { Refused } from '../../memoryServer/calls'
@@ -68,7 +69,7 @@ describe('a draft of release 1.0 that is nine days old', () => {
 
     await tap(/^Save it for/)
     await expectShown('Last time · 9 days ago')
-    for (const name of ['Queen seen: Yes', 'Save']) await tap(name)
+    await tapAll('Queen seen: Yes', 'Save')
 
     expect(await saved(phone)).toMatchObject([
       { fields: { at, note: 'Calm' } },
@@ -79,7 +80,7 @@ describe('a draft of release 1.0 that is nine days old', () => {
   it('does not date a visit that starts afresh', async () => {
     const phone = await openIt()
 
-    for (const name of ['Start afresh', 'Queen seen: Yes', 'Save']) await tap(name)
+    await tapAll('Start afresh', 'Queen seen: Yes', 'Save')
 
     const [{ fields }] = await saved(phone)
     expect([dayOf(fields.at), fields.note]).toEqual([dayOf(new Date()), ''])

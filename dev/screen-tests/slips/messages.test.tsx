@@ -1,16 +1,16 @@
 import { addDays } from 'date-fns/addDays'
 import { inspections } from '@/core/journal'
-import { expectShown, launch, phoneWithHive, pickDate, screen, tap, type } from '../support'
+import { expectShown, launch, phoneWithHive, pickDate, screen, tap, tapAll, type } from '../support'
 
 const NOT_SAVED = 'Not saved. Check the marked fields.'
 
 it('refuses an inspection that lies ahead', async () => {
   const { phone, hive } = await phoneWithHive()
   await launch(phone, `/inspection/new?hiveId=${hive.id}`)
-  for (const name of ['Queen seen: Yes', /^Today \d/]) await tap(name)
+  await tapAll('Queen seen: Yes', /^Today \d/)
   await pickDate('Date', addDays(new Date(), 2))
 
-  for (const name of ['Done', 'Save']) await tap(name)
+  await tapAll('Done', 'Save')
 
   await expectShown('This lies in the future')
   expect(await phone.read((db) => db.$count(inspections))).toBe(0)

@@ -2,7 +2,16 @@ import { dayOf } from '@broodbook/domain/dates'
 import { writeLocal } from '@/core/journal'
 import { labelCode } from '@/features/labels/labelCode'
 import { inDays } from '../../testing/records'
-import { expectShown, launch, phoneWithYard, pickDate, saved, screen, tap } from '../support'
+import {
+  expectShown,
+  launch,
+  phoneWithYard,
+  pickDate,
+  saved,
+  screen,
+  tap,
+  tapAll,
+} from '../support'
 
 async function openRound(prepare) {
   const yard = await phoneWithYard(['H1', 'H2', 'H3'])
@@ -15,14 +24,14 @@ describe('a filled form', () => {
   it('is saved when the round is ended', async () => {
     await openRound()
 
-    for (const name of ['Queen seen: Yes', 'End the round here']) await tap(name)
+    await tapAll('Queen seen: Yes', 'End the round here')
 
     await expectShown('1 inspected · 2 skipped')
   })
 
   it('is saved when the next hive is scanned', async () => {
     const { phone, hives } = await openRound()
-    for (const name of ['Queen seen: Yes', 'Scan a label']) await tap(name)
+    await tapAll('Queen seen: Yes', 'Scan a label')
 
     await phone.scanner.show(labelCode(hives[2].id))
 
@@ -34,7 +43,7 @@ describe('a filled form', () => {
     const { phone } = await openRound()
     phone.dialogs.answer = false
 
-    for (const name of ['Queen seen: Yes', 'Skip']) await tap(name)
+    await tapAll('Queen seen: Yes', 'Skip')
 
     expect(phone.dialogs.asked).toMatchObject([{ title: 'Discard your changes?' }])
   })
@@ -44,10 +53,10 @@ it('keeps a back-dated day for the next hives', async () => {
   const { phone } = await openRound()
   await tap(/^Today \d/)
   await pickDate('Date', new Date(inDays(-3)))
-  for (const name of ['Done', 'Queen seen: Yes', 'Save and go to H2']) await tap(name)
+  await tapAll('Done', 'Queen seen: Yes', 'Save and go to H2')
   await expectShown('Inspect H2')
 
-  for (const name of ['Queen seen: No', 'Save and go to H3']) await tap(name)
+  await tapAll('Queen seen: No', 'Save and go to H3')
 
   await expectShown('Inspect H3')
   const [, second] = await saved(phone)
@@ -96,7 +105,7 @@ describe('a round of three weeks ago', () => {
 
   it('does not open its old inspection on a scan today', async () => {
     const { phone, hives } = await openOldRound()
-    for (const name of ['Do the rest today', 'Scan a label']) await tap(name)
+    await tapAll('Do the rest today', 'Scan a label')
 
     await phone.scanner.show(labelCode(hives[0].id))
 

@@ -29,6 +29,10 @@ export async function tap(name: Name): Promise<void> {
   await fireEventAsync.press(await control(name), touchAfter(1000))
 }
 
+export async function tapAll(...names: Name[]): Promise<void> {
+  for (const name of names) await tap(name)
+}
+
 /** The second tap of a double tap, which lands on this control. */
 export async function slipOnto(name: Name): Promise<void> {
   await fireEventAsync.press(await control(name), touchAfter(150))

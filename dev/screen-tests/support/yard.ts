@@ -1,7 +1,8 @@
 import type { Preferences } from '@broodbook/domain/accounts'
 import { dayOf } from '@broodbook/domain/dates'
 import type { Apiary, Hive } from '@broodbook/domain/records'
-import { signedInPhone, type SignedInPhone } from './app'
+import { launch, signedInPhone, type SignedInPhone } from './app'
+import { tap } from './gestures'
 
 interface PhoneWithApiary {
   phone: SignedInPhone
@@ -29,4 +30,12 @@ export type PhoneWithHive = PhoneWithApiary & { hive: Hive }
 export async function phoneWithHive(preferences?: Partial<Preferences>): Promise<PhoneWithHive> {
   const yard = await phoneWithYard([], preferences)
   return { ...yard, hive: await addHive(yard, 'H1') }
+}
+
+/** The same, with the form for a new inspection open. */
+export async function newInspection(preferences?: Partial<Preferences>): Promise<PhoneWithHive> {
+  const yard = await phoneWithHive(preferences)
+  await launch(yard.phone, `/hive/${yard.hive.id}`)
+  await tap('Add inspection')
+  return yard
 }

@@ -24,3 +24,10 @@ export async function storedAbout(server: TestServer, { id, email }: Keeper): Pr
     rows.filter((row) => row.includes(id) || row.includes(email)),
   )
 }
+
+/** A row for each connection that waits for a lock. */
+export function waitingForLocks({ query }: TestServer['services']['database']): Promise<unknown[]> {
+  return query(
+    `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`,
+  )
+}

@@ -1,3 +1,4 @@
+import { waitingForLocks } from '@broodbook/dev/testing/api/stored'
 import { PATIENTLY } from '@broodbook/dev/testing/gate'
 import { newKeeper } from '@broodbook/dev/testing/keeper'
 import { creation } from '@broodbook/dev/testing/records'
@@ -11,11 +12,6 @@ const server = await startServer({
 })
 afterAll(server.stop)
 const { database } = server.services
-
-const waitingForLocks = () =>
-  database.query(
-    `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`,
-  )
 
 it.each([
   ['pushes', ({ http }) => http.post('/sync', { changes: [creation('apiary')] })],
@@ -33,7 +29,7 @@ it.each([
       await expect.poll(() => arrived, PATIENTLY).toBe(40)
 
       expect((await neighbour.sync([creation('apiary')])).records).toHaveLength(1)
-      await expect.poll(waitingForLocks, PATIENTLY).toHaveLength(1)
+      await expect.poll(() => waitingForLocks(database), PATIENTLY).toHaveLength(1)
       return requests
     })
 

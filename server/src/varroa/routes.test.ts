@@ -4,6 +4,7 @@ import { tally } from '@broodbook/dev/bench/varroa/score'
 import { send } from '@broodbook/dev/bench/varroa/send'
 import { drawBoard } from '@broodbook/dev/boards/drawBoard'
 import { drawMeadow } from '@broodbook/dev/boards/drawMeadow'
+import { upload } from '@broodbook/dev/testing/api/photos'
 import { clientOf, newKeeper, type Keeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { joinPieces } from '@broodbook/domain/varroaAnalysis'
@@ -14,10 +15,8 @@ const server = await startServer({ miteDetector: await loadDetector() })
 const keeper = await newKeeper(server)
 afterAll(() => server.stop())
 
-async function upload(owner: Keeper, jpeg: Buffer): Promise<string> {
-  const form = new FormData()
-  form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'board.jpg')
-  return (await owner.http.post('/media', form)).data.key
+async function uploadedKey(owner: Keeper, jpeg: Buffer): Promise<string> {
+  return (await upload(owner, jpeg)).data.key
 }
 
 function analyze(photoKey: string) {
@@ -28,7 +27,7 @@ describe('POST /varroa/analyze', () => {
   it('marks the mite in the middle of an uploaded board', async () => {
     const { jpeg } = await drawBoard({ mites: 1 })
 
-    const { data } = await analyze(await upload(keeper, jpeg))
+    const { data } = await analyze(await uploadedKey(keeper, jpeg))
 
     expect(data).toMatchObject({
       count: 1,
@@ -37,7 +36,7 @@ describe('POST /varroa/analyze', () => {
   })
 
   it('answers no_board for a photo of something else', async () => {
-    const reply = await analyze(await upload(keeper, await drawMeadow()))
+    const reply = await analyze(await uploadedKey(keeper, await drawMeadow()))
 
     expect(reply).toMatchObject({ status: 422, data: { code: 'no_board' } })
   })
@@ -47,7 +46,7 @@ describe('POST /varroa/analyze', () => {
     const doubting = await startServer({ miteDetector: { analyze: async () => [zero] } })
     onTestFinished(() => doubting.stop())
     const owner = await newKeeper(doubting)
-    const photoKey = await upload(owner, (await drawBoard()).jpeg)
+    const photoKey = await uploadedKey(owner, (await drawBoard()).jpeg)
 
     const replies = await Promise.all(
       [true, undefined].map((showsDoubt) =>
@@ -60,7 +59,7 @@ describe('POST /varroa/analyze', () => {
 
   it("does not find another keeper's photo", async () => {
     const { jpeg } = await drawBoard()
-    const photoKey = await upload(await newKeeper(server), jpeg)
+    const photoKey = await uploadedKey(await newKeeper(server), jpeg)
 
     expect((await analyze(photoKey)).status).toBe(404)
   })

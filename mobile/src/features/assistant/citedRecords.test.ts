@@ -1,11 +1,11 @@
-import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
+import { adderTo, emptyJournal } from '@broodbook/dev/testing/journal'
 import type { RecordType } from '@broodbook/domain/records'
 import { expect, it } from 'vitest'
 import { readCited } from './citedRecords'
 
 async function yard() {
   const journal = await emptyJournal()
-  const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const add = adderTo(journal)
   const apiary = await add('apiary', { name: 'Orchard' })
   const hive = await add('hive', { apiaryId: apiary.id, name: 'H7' })
   const queen = await add('queen', { hiveId: hive.id })

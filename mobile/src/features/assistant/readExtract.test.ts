@@ -1,4 +1,4 @@
-import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
+import { adderTo, emptyJournal } from '@broodbook/dev/testing/journal'
 import { inDays } from '@broodbook/dev/testing/records'
 import { fromSummary, scopeOf, SENT_SERIES, toSummary } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
@@ -9,7 +9,7 @@ import { readExtract } from './readExtract'
 
 async function yard() {
   const journal = await emptyJournal()
-  const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const add = adderTo(journal)
   const apiary = await add('apiary', { lat: 52.0625, lon: -2.71875, notes: 'Behind the church' })
   const h1 = await add('hive', { apiaryId: apiary.id, name: 'H1' })
   const h10 = await add('hive', { apiaryId: apiary.id, name: 'H10' })

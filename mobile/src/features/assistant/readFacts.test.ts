@@ -1,7 +1,7 @@
 import { demoId } from '@broodbook/dev/demo/entry'
 import { demoJournal } from '@broodbook/dev/demo/journal'
 import { askPhone, READERS } from '@broodbook/dev/testing/askPhone'
-import { adder, emptyJournal, type Add } from '@broodbook/dev/testing/journal'
+import { adderTo, emptyJournal } from '@broodbook/dev/testing/journal'
 import { inDays } from '@broodbook/dev/testing/records'
 import { DEFAULT_PREFERENCES as preferences } from '@broodbook/domain/accounts'
 import {
@@ -21,7 +21,7 @@ import { readFacts } from './readFacts'
 
 async function yard() {
   const journal = await emptyJournal()
-  const add: Add = (type, given) => journal.write((writer) => adder(writer)(type, given))
+  const add = adderTo(journal)
   const { id: apiaryId } = await add('apiary')
   const h1 = (await add('hive', { apiaryId, name: 'H1' })).id
   const h2 = (await add('hive', { apiaryId, name: 'H2' })).id
