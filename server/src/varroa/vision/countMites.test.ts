@@ -31,6 +31,8 @@ it.each([
   ['not_sure_board', view('faint', spots(1, 5))],
   ['not_sure_board', view('likely', spots(6, 0.5), spots(300, -3))],
   ['unclear', view('clear', spots(2, 6, 40), spots(30, 0.5, 10))],
+  ['unclear', view('clear', spots(6, 5), spots(250, -3))],
+  [undefined, view('clear', spots(60, 5), spots(250, -3))],
   [undefined, view('faint', spots(5, 5))],
 ])('has the doubt %s', (doubt, seen) => {
   expect(countMites([seen])).toMatchObject([{ doubt }])

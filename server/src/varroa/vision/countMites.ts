@@ -2,7 +2,7 @@ import { MAX_MITE_POINTS } from '@broodbook/domain/records'
 import type { Analysis, FoundMite, Size } from '@broodbook/domain/varroaAnalysis'
 import { clamp, orderBy, partition, round, sumBy } from 'es-toolkit'
 import { sigmoid, type Candidate } from './candidates'
-import { standOutFromClutter } from './clutter'
+import { barAmong } from './clutter'
 import { doubtAbout, showsBoard } from './doubt'
 import { agreedLength, agreeOnSize } from './sizeVote'
 import type { View } from './viewPiece'
@@ -27,14 +27,16 @@ function toPoint({ x, y, score }: Candidate, { width, height }: Size): FoundMite
 export function countMites(views: (View | null)[]): (Analysis | null)[] {
   const judged = views.flatMap((view) => view?.spots.map((spot) => ({ ...spot, view })) ?? [])
   const miteLength = agreedLength(judged)
-  const ranked = orderBy(standOutFromClutter(agreeOnSize(judged)), ['score'], ['desc'])
+  const sized = orderBy(agreeOnSize(judged), ['score'], ['desc'])
+  const bar = barAmong(sized)
+  const ranked = sized.map((spot) => ({ ...spot, score: spot.score - bar }))
   const [mites, others] = partition(ranked.slice(0, MAX_MITE_POINTS), ({ score }) => score > 0)
   const maybe = others
     .filter(({ score }) => score > FAINTEST_MAYBE)
     .slice(0, Math.max(MAYBES, mites.length))
   const likenesses = views.map((view) => view?.likeness)
   const dots = sumBy(views, (view) => view?.dots ?? 0)
-  const findings = { likenesses, judged, ranked, miteLength, dots }
+  const findings = { likenesses, judged, ranked, bar, miteLength, dots }
   if (showsBoard(findings) === 'no') return views.map(() => null)
   const doubt = doubtAbout(findings)
 

@@ -9,6 +9,7 @@ export interface Findings {
   judged: Candidate[]
   /** The same, with their lead over the photo's bar. */
   ranked: Candidate[]
+  bar: number
   /** In pixels. */
   miteLength: number | null
   /** How many dark specks are too small to be judged. */
@@ -20,6 +21,8 @@ const PROOF_MITES = 3
 const FEWEST_SPECKS = 5
 
 const SHORTEST_CLEAR_MITE = 8
+/** At about 20 pieces of debris for each mite. A higher bar keeps out many true mites. */
+const HIGHEST_SAFE_BAR = 0.7
 const NEAR_MISS = -2
 const USUAL_NEAR_MISSES = 5
 const USUAL_RULED_OUT = 10
@@ -46,7 +49,8 @@ export function showsBoard(findings: Findings): 'yes' | 'perhaps' | 'no' {
 }
 
 function isUnclear(findings: Findings): boolean {
-  const { judged, ranked, dots } = findings
+  const { judged, ranked, bar, dots } = findings
+  if (bar > HIGHEST_SAFE_BAR) return true
   const mites = countAbove(ranked, 0)
   const nearMisses = countAbove(ranked, NEAR_MISS) - mites
   if (nearMisses > mites + USUAL_NEAR_MISSES) return true
