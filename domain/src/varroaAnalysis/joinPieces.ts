@@ -17,6 +17,8 @@ interface Sighting extends FoundMite {
 
 /** In mite lengths. Two mites side by side are 0.7 apart. */
 const SAME_MITE = 0.5
+/** In pixels. More than half of any mite, and less than half of the overlap. */
+const NEAR_CUT = 35
 
 function sightingsIn(box: Box, analysis?: Analysis | null): Sighting[] {
   const place = (spots: FoundMite[] = [], isCounted: boolean): Sighting[] =>
@@ -28,6 +30,16 @@ function sightingsIn(box: Box, analysis?: Analysis | null): Sighting[] {
       isCounted,
     }))
   return [...place(analysis?.points, true), ...place(analysis?.maybe, false)]
+}
+
+/** A mite that a piece's edge cuts in two seems to lie elsewhere. The next piece shows it whole. */
+function isAtCut({ x, y, box }: Sighting, counted: Box[]): boolean {
+  return [-NEAR_CUT, NEAR_CUT]
+    .flatMap((step) => [
+      { x: x + step, y },
+      { x, y: y + step },
+    ])
+    .some((beside) => !holds(box, beside) && counted.some((other) => holds(other, beside)))
 }
 
 /** Where two pieces saw one thing, the surer sighting stands. */
@@ -54,7 +66,10 @@ export function joinPieces(boxes: Box[], analyses: (Analysis | null)[]): JoinedA
   })
 
   const length = Math.max(...boxes.map(({ width }, at) => width * (analyses[at]?.miteLength ?? 0)))
-  const sightings = boxes.flatMap((box, at) => sightingsIn(box, analyses[at]))
+  const counted = boxes.filter((_box, at) => analyses[at])
+  const sightings = boxes
+    .flatMap((box, at) => sightingsIn(box, analyses[at]))
+    .filter((one) => !isAtCut(one, counted))
   const distinct = withoutRepeats(sightings, boxes, SAME_MITE * length)
   const [points, maybe] = partition(distinct, ({ isCounted }) => isCounted)
   return {

@@ -47,6 +47,16 @@ describe('joining the pieces', () => {
     expect(points).toEqual([{ x: 0.5, y: 0.5, confidence: 0.9 }])
   })
 
+  it('counts a mite once that the edge of a piece cuts in two', () => {
+    const { points } = joinPieces(boxes, [found([at(1994)]), found([at(106, 0.7)])])
+
+    expect(points).toMatchObject([{ confidence: 0.7 }])
+  })
+
+  it('counts a mite at the edge when the next piece is refused', () => {
+    expect(joinPieces(boxes, [found([at(1994)]), null]).count).toBe(1)
+  })
+
   it('counts both of two mites that touch in the overlap', () => {
     const analyses = [found([at(1950), at(1964)]), found([at(50), at(64)])]
 
