@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
-import { corner, space, useColors } from '@/core/theme'
+import { corner, MITE_RING, size, space, useColors } from '@/core/theme'
 import { Icon, Touchable } from '@/core/ui'
 
 interface Props {
@@ -27,7 +27,7 @@ export function MiteCrop({ uri, label, state, onPress }: Props): ReactNode {
       {uri ? (
         <Image source={{ uri }} style={[StyleSheet.absoluteFill, rejected && styles.faded]} />
       ) : null}
-      {rejected && <Icon of={X} tone="danger" size="iconLarge" />}
+      {rejected ? <Icon of={X} tone="danger" size="iconLarge" /> : <View style={styles.ring} />}
       {state === 'counted' && (
         <View style={[styles.tick, { backgroundColor: colors.action }]}>
           <Icon of={Check} tone="onAction" size="iconSmall" />
@@ -44,6 +44,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.m,
+  },
+  // A crop may also show a neighbour, which has a crop of its own.
+  ring: {
+    width: '56%',
+    aspectRatio: 1,
+    borderRadius: corner.pill,
+    borderWidth: size.line,
+    borderColor: MITE_RING,
   },
   faded: { opacity: 0.2 },
   tick: {
