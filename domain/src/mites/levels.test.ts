@@ -90,6 +90,14 @@ describe('too many mites', () => {
     expect(alarm([wash('09-05', 9)], '09-06', { courses: [course] })?.value).toBe(percent)
   })
 
+  it.each([
+    ['that has most of its time to come', '08-21', thymol, undefined],
+    ['that has had half of its time', '08-22', thymol, 3],
+    ['with a pass to come', '09-01', { ...thymol, pass: 1 }, undefined],
+  ])('judges a high wash during a treatment %s', (_when, day, course, percent) => {
+    expect(alarm([wash(day, 9)], day, { courses: [course] })?.value).toBe(percent)
+  })
+
   it('is never raised with the limits off', () => {
     expect(alarm([high], '08-02', { miteLimits: false })).toBeNull()
   })

@@ -2,6 +2,8 @@ import { dayOf, daysBetween } from '../dates'
 import { lastDayOf, type Treatment } from '../treatments/withdrawal'
 import { isOverLimit, naturalAgainOn, type MiteLevel } from './levels'
 
+type Course = Treatment & { pass?: number | null }
+
 /** After this, a count says little about the colony. */
 export const DAYS_A_COUNT_HOLDS = 60
 
@@ -13,13 +15,20 @@ export function stillHolds(when: string, today: string): boolean {
  * Whether a count on this day shows what a course has done. A dose or a pass on that day has yet to
  * work, whichever was written down first. Strips that come out on that day have had their time.
  */
-export function hasWorkedBy(course: Treatment & { pass?: number | null }, day: string): boolean {
+export function hasWorkedBy(course: Course, day: string): boolean {
   const wasLeftIn = !course.pass && dayOf(course.at) < day
   return wasLeftIn ? lastDayOf(course) <= day : lastDayOf(course) < day
 }
 
+/** Strips that have had half their time, and still leave too many mites, are failing. */
+function isHalfSpentBy(course: Course, day: string): boolean {
+  const daysIn = daysBetween(dayOf(course.at), day)
+  return !course.pass && daysIn > 0 && daysIn >= daysBetween(day, lastDayOf(course))
+}
+
 export function isTreatedSince({ at }: Pick<MiteLevel, 'at'>, courses: Treatment[]): boolean {
-  return courses.some((course) => !hasWorkedBy(course, dayOf(at)))
+  const day = dayOf(at)
+  return courses.some((course) => !hasWorkedBy(course, day) && !isHalfSpentBy(course, day))
 }
 
 /**
