@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
-import { withMarks, withTypedTotal } from '@broodbook/domain/varroa'
+import { withMarks, withoutPhoto, withTypedTotal } from '@broodbook/domain/varroa'
 import { range } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
 import { countFields, countValues } from '@/features/varroa/countValues'
@@ -21,14 +21,18 @@ async function shareCount(marked, total) {
   const count = await home.add('varroaCount', countFields(values, DEFAULT_PREFERENCES))
   await world.syncBoth()
 
-  async function addPhoto(phone, mites) {
+  function edit(phone, change) {
     const form = countValues(h1.id, count)
-    const edited = { ...form, ...withMarks(form, [...form.photos, await photoBy(phone, mites)]) }
-    await phone.write((writer) =>
+    const edited = { ...form, ...change(form, form.photos[0]) }
+    return phone.write((writer) =>
       writer.edit('varroaCount', count, countFields(edited, DEFAULT_PREFERENCES, count)),
     )
   }
-  return { ...world, id: count.id, count, addPhoto }
+  async function addPhoto(phone, mites) {
+    const photo = await photoBy(phone, mites)
+    await edit(phone, (form) => withMarks(form, [...form.photos, photo]))
+  }
+  return { ...world, id: count.id, count, edit, addPhoto }
 }
 
 it.each([
@@ -48,6 +52,23 @@ it.each([
     expect(await yard.find('varroaCount', id)).toMatchObject(expected)
   },
 )
+
+it.each([
+  ['4 of 10 marks', (form, photo) => withMarks(form, [{ ...photo, marks: marksOf(6) }]), 13],
+  [
+    'the photo, which leaves its 10 in the total',
+    (form, photo) => withoutPhoto(form, photo, true),
+    17,
+  ],
+])('totals a photo of 7 mites after another phone removed %s', async (_case, change, total) => {
+  const { yard, home, id, edit, addPhoto, syncBoth } = await shareCount(10, 10)
+  await edit(home, change)
+  await addPhoto(yard, 7)
+
+  await syncBoth()
+
+  expect((await home.find('varroaCount', id)).finalCount).toBe(total)
+})
 
 it('counts once a photo that arrives while the form is open', async () => {
   const { yard, home, id, addPhoto, syncBoth } = await shareCount(10, 10)

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { followMarks } from '../varroa/followMarks'
 import { mitesPerDay, severityOf } from '../varroa/severity'
 import type { Description } from './description'
 import { instant, LIMITS, link, list, madeBy, optional, photo, photos } from './fields'
@@ -39,14 +40,17 @@ export const varroaCountFields = z.object({
 
 type Count = z.output<typeof varroaCountFields>
 
-/** A total takes in the marks that another phone made meanwhile. */
-function withNewMarks({ points, finalCount, marksInTotal }: Count): Partial<Count> {
-  if (marksInTotal === null || points.length <= marksInTotal) return {}
+/** A total follows the marks that another phone made or removed meanwhile. */
+function withNewMarks(count: Count): Partial<Count> {
+  const { points, finalCount, marksInTotal, removedPhotoKeys } = count
+  if (marksInTotal === null || points.length === marksInTotal) return {}
+  // Marks that went with a saved photo were mites all the same.
+  if (points.length < marksInTotal && removedPhotoKeys.length > 0) return {}
   // A total from before there were any marks was counted by eye, and they show the same mites.
   const total =
     marksInTotal === 0
       ? Math.max(finalCount, points.length)
-      : finalCount + points.length - marksInTotal
+      : followMarks(finalCount, marksInTotal, points.length)
   return { finalCount: Math.min(total, MAX_MITES), marksInTotal: points.length }
 }
 
@@ -60,11 +64,11 @@ export const varroaCountDescription = {
     ['perDay', 'severity'],
   ],
   workedOut(count, thresholds) {
-    const raised = withNewMarks(count)
-    const perDay = mitesPerDay(raised.finalCount ?? count.finalCount, count.days)
+    const followed = withNewMarks(count)
+    const perDay = mitesPerDay(followed.finalCount ?? count.finalCount, count.days)
     // A count keeps its severity until its rate changes, even if the thresholds have.
-    if (perDay === count.perDay) return raised
-    return { ...raised, perDay, severity: severityOf(perDay, thresholds) }
+    if (perDay === count.perDay) return followed
+    return { ...followed, perDay, severity: severityOf(perDay, thresholds) }
   },
   keptFromAssistant: ['points'],
 } satisfies Description<typeof varroaCountFields>

@@ -1,4 +1,5 @@
 import { holds, type Box } from '../varroaAnalysis'
+import { followMarks } from './followMarks'
 import { countMarks, isCounted, type BoardPhoto } from './marks'
 
 /** A board's photos and its total, while the keeper works on them. */
@@ -32,11 +33,8 @@ export function beyondMarks({ photos, finalCount }: Tally): number {
 
 function totalFor(tally: Tally, marks: number): number {
   if (tally.countedByEye !== null) return Math.max(marks, tally.countedByEye)
-  const extra = beyondMarks(tally)
-  if (extra >= 0) return marks + extra
-  // Wrong marks that the keeper has taken off the total must not be taken off twice.
-  const removed = Math.max(countMarks(tally.photos) - marks, 0)
-  return marks + Math.min(extra + removed, 0)
+  const had = countMarks(tally.photos)
+  return followMarks(had + beyondMarks(tally), had, marks)
 }
 
 /** The total follows the marks, and what the keeper added stays on top of them. */
