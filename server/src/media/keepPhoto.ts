@@ -4,7 +4,7 @@ import { accounts } from '../accounts/tables'
 import type { Sql } from '../database/database'
 import { ApiError, busy, unauthorized } from '../http/ApiError'
 import type { Services } from '../services'
-import { noteLeftover, removeLeftover } from './leftovers'
+import { forgetLeftover, noteLeftover, removeLeftover } from './leftovers'
 import { NOT_BEING_REMOVED } from './removal'
 import { photos } from './tables'
 
@@ -21,18 +21,20 @@ export async function keepPhoto(
   jpeg: Buffer,
 ): Promise<void> {
   const { database, photoStore, quota } = stores
-  await database.transactionFor(ownerId, async (transaction) => {
+  const leftover = await database.transactionFor(ownerId, async (transaction) => {
     await lockAccount(transaction, ownerId)
     const others = and(eq(photos.ownerId, ownerId), ne(photos.key, key))
     if ((await transaction.orm.$count(photos, others)) >= quota.photos) {
       throw new ApiError(413, 'over_quota', `An account keeps at most ${quota.photos} photos.`)
     }
     await addRow(transaction, ownerId, key)
+    // Deleting the account takes the row, but not this.
+    return noteLeftover(transaction, ownerId)
   })
   try {
     await photoStore.put(ownerId, key, jpeg)
   } finally {
-    await checkStillKept(stores, ownerId, key)
+    await checkStillKept(stores, ownerId, key).finally(() => forgetLeftover(database, leftover))
   }
 }
 

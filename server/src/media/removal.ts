@@ -3,9 +3,9 @@ import { chunk, groupBy } from 'es-toolkit'
 import { lockAccount } from '../accounts/accounts'
 import type { Sql } from '../database/database'
 import type { Services } from '../services'
-import { removeLeftover } from './leftovers'
+import { leftoversOfDeleted, removeLeftover } from './leftovers'
 import { REMOVALS_AT_ONCE } from './photoStore'
-import { leftovers, photos, photoUses } from './tables'
+import { photos, photoUses } from './tables'
 
 type Stores = Pick<Services, 'database' | 'photoStore'>
 
@@ -52,7 +52,7 @@ async function beginRemoval(transaction: Sql, ownerId: string, keys: string[]): 
 /** Finishes failed removals, and removes what no record refers to 30 days after its upload. */
 export async function sweepPhotos(stores: Stores): Promise<void> {
   const { database } = stores
-  for (const leftover of await database.orm.select().from(leftovers)) {
+  for (const leftover of await leftoversOfDeleted(database)) {
     await removeLeftover(stores, leftover)
   }
 

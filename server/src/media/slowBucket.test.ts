@@ -10,6 +10,7 @@ import { creation } from '@broodbook/dev/testing/records'
 import { startServer } from '@broodbook/dev/testing/server'
 import { range } from 'es-toolkit'
 import { afterAll, afterEach, describe, expect, it } from 'vitest'
+import { keepPhoto } from './keepPhoto'
 import { sweepPhotos } from './removal'
 
 let log = ''
@@ -47,6 +48,20 @@ it('lets an uploader sync while the bucket stalls ten keepers’ uploads', async
 
   puts.open()
   expect((await uploads).map(({ status }) => status)).toEqual(Array(10).fill(200))
+})
+
+it('sweeps no photo of a keeper whose next upload is under way', async () => {
+  const keeper = await newKeeper(server)
+  await upload(keeper, picture())
+  const puts = stall('PUT')
+  const uploading = upload(keeper, picture())
+  await reached(puts, 1)
+
+  await sweepPhotos(server.services)
+
+  puts.open()
+  await uploading
+  expect(bucket.keysOf(keeper.id)).toHaveLength(2)
 })
 
 it('logs why the bucket failed', async () => {
@@ -175,6 +190,23 @@ describe('deleting an account', () => {
 
     expect(bucket.keysOf(keeper.id)).toEqual([])
     expect((await storedAbout(server, keeper)).leftovers).toEqual([])
+  })
+
+  it('leaves it to the sweep if the process dies just after a late upload', async () => {
+    const keeper = await newKeeper(server)
+    const death = newGate()
+    async function put(ownerId, key, jpeg) {
+      await keeper.http.delete('/account')
+      await bucket.photoStore.put(ownerId, key, jpeg)
+      await death.pass()
+    }
+    const dying = { ...server.services, photoStore: { ...bucket.photoStore, put } }
+    void keepPhoto(dying, keeper.id, randomUUID(), Buffer.from('A photo'))
+    await reached(death, 1)
+
+    await sweepPhotos(server.services)
+
+    expect(bucket.keysOf(keeper.id)).toEqual([])
   })
 
   it('leaves it to the sweep if a late upload cannot remove its own photo', async () => {

@@ -33,7 +33,7 @@ export const photoUses = pgTable(
   ],
 )
 
-/** A deleted account's id, kept only until the store has removed the last of its photos. */
+/** An account's id, kept during an upload, and from its deletion until its photos are gone. */
 export const leftovers = pgTable('leftovers', {
   id: uuid('id').primaryKey(),
   formerOwnerId: uuid('former_owner_id').notNull(),
