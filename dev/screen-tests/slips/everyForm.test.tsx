@@ -1,4 +1,4 @@
-import { launch, phoneWithYard, screen, type } from '../support'
+import { expectShown, launch, phoneWithHive, phoneWithYard, pick, screen, type } from '../support'
 
 it.each([
   ['/apiary/new', 'Name'],
@@ -28,4 +28,15 @@ it.each([
   await launch(phone, path)
 
   await screen.findByDisplayValue('42')
+})
+
+it('End queen keeps a draft', async () => {
+  const { phone, hive } = await phoneWithHive()
+  await phone.add('queen', { hiveId: hive.id })
+  await launch(phone, `/queen/end?hiveId=${hive.id}`)
+  await pick('Reason', 'Lost')
+
+  await launch(phone, `/queen/end?hiveId=${hive.id}`)
+
+  await expectShown('Start afresh')
 })

@@ -12,6 +12,7 @@ import {
 } from '@/core/data'
 import { DayField, FormScreen, useEditor } from '@/core/forms'
 import { fullName } from '@/core/hives'
+import { draftKeyOf } from '@/core/journal'
 import { PlanField, useStepWording } from '@/core/raising'
 import { useJournalSnapshot } from '@/core/session'
 import { useNow, useToday } from '@/core/time'
@@ -39,7 +40,7 @@ function EndQueen({ hive }: Colony): ReactNode {
   const editor = useEditor({
     schema,
     initial,
-    draftKey: null,
+    draftKey: draftKeyOf('queen', hive.id, 'end'),
     messages: { before_queen: t('beforeArrival'), invalid: t('chooseReason') },
     async write(writer, { plan, ...ending }) {
       const act = startAct(writer)
