@@ -1,4 +1,5 @@
 import { BEFORE_ANY_EDIT } from '@broodbook/domain/sync'
+import { range } from 'es-toolkit'
 import { afterAll, describe, expect, it } from 'vitest'
 import { endColony, moveHives, readAct, readHiveSummaries, startAct, undoAct } from '@/core/data'
 import { retryFailures } from '@/core/sync'
@@ -56,6 +57,28 @@ describe.each([
       ])
     },
   )
+})
+
+it('brings the queen back though the phone with the later undo is pages behind', async () => {
+  const { home, yard, apiary, h1, syncBoth } = await twoPhones(server)
+  const queen = await home.add('queen', { hiveId: h1.id })
+  const earlier = await enter(home, 'split', h1, '2026-05-14')
+  const death = await enter(home, 'death', h1, '2026-06-20')
+  await syncBoth()
+  const fields = { apiaryId: apiary.id, at: noonOf('2026-06-21'), note: 'Long. '.repeat(1500) }
+  await home.write((writer) =>
+    writer.createMany(
+      'apiaryNote',
+      range(300).map(() => ({ fields })),
+    ),
+  )
+  await home.sync()
+  await yard.write((writer) => undoAct(writer, death))
+  await home.write((writer) => undoAct(writer, earlier))
+
+  await syncBoth()
+
+  expect((await home.find('queen', queen.id)).endedOn).toBeNull()
 })
 
 it.each([BEFORE_ANY_EDIT, 'now'])(

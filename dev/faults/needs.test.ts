@@ -1,9 +1,11 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { afterAll, expect, it } from 'vitest'
 import {
+  addSightedQueen,
   clearFoulbrood,
   readHiveSummaries,
   readOpenTasksOfHive,
+  readQueens,
   startAct,
   startPlan,
 } from '@/core/data'
@@ -40,4 +42,17 @@ it('keeps a suspicion of foulbrood that the clearing phone had not heard of', as
   await syncBoth()
 
   expect((await summaryOn(home, h1)).foulbrood.id).toBe(unheard.id)
+})
+
+it('makes one queen when each phone adds the profile of one that was seen', async () => {
+  const { yard, home, h1, syncBoth } = await twoPhones(server)
+  await home.write((writer) => writer.update('hive', h1.id, { status: 'queenless' }))
+  await home.add('inspection', { hiveId: h1.id, queenSeen: 'yes' })
+  await syncBoth()
+  const hive = await summaryOn(home, h1)
+  for (const phone of [home, yard]) await phone.write((writer) => addSightedQueen(writer, hive))
+
+  await syncBoth()
+
+  expect(await home.read((db) => readQueens(db, h1.id))).toHaveLength(1)
 })

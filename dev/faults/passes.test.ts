@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm'
-import { afterAll, expect, it } from 'vitest'
-import { skipPasses, undoAct } from '@/core/data'
+import { afterAll, describe, expect, it } from 'vitest'
+import { moveHives, skipPasses, startAct, undoAct } from '@/core/data'
 import { events } from '@/core/journal'
 import { givePass, inAugust, readPlan, startSeries, taskOfPass } from '../testing/series'
 import { startServer } from '../testing/server'
@@ -57,4 +57,55 @@ it('lists a pass that was recorded while another phone recorded and undid it', a
 
   const pass = { fields: { product: 'Oxalic acid', pass: 2 } }
   expect(await yard.failures()).toMatchObject([pass, pass])
+})
+
+describe('a hive that moves during its series', () => {
+  const REST = ['08-06 Pass 2', '08-11 Pass 3', '08-16 Pass 4', '08-30 Recount']
+
+  async function withHeath(world) {
+    const heath = await world.home.add('apiary', { name: 'Heath' })
+    await world.syncBoth()
+    const details = { at: inAugust(2) }
+    return {
+      ...world,
+      move: (phone) =>
+        phone.write((writer) => moveHives(startAct(writer), [world.h1], heath.id, details)),
+      planThere: async () =>
+        (await world.yard.read(readPlan)).flatMap((task) => /(.*), Heath/.exec(task)?.[1] ?? []),
+    }
+  }
+
+  it('gets its tasks though the moving phone had not heard of the series', async () => {
+    const { yard, home, h1, h2, move, planThere, syncBoth } = await withHeath(
+      await twoPhones(server),
+    )
+    await home.write((writer) => startSeries(writer, [h1, h2]))
+    await move(yard)
+
+    await syncBoth()
+    await yard.sync()
+
+    expect(await planThere()).toEqual(REST)
+  })
+
+  it('gets them once when both phones move it', async () => {
+    const { yard, home, move, planThere, syncBoth } = await withHeath(await shareSeries())
+    await move(home)
+    await move(yard)
+
+    await syncBoth()
+
+    expect(await planThere()).toEqual(REST)
+  })
+
+  it('gets none for a pass that the moving phone had skipped', async () => {
+    const { yard, move, planThere, syncBoth } = await withHeath(await shareSeries())
+    await yard.write(async (writer) => skipPasses(writer, [await taskOfPass(writer.db, 2)]))
+    await move(yard)
+
+    await syncBoth()
+    await yard.sync()
+
+    expect(await planThere()).toEqual(REST.slice(1))
+  })
 })

@@ -155,7 +155,7 @@ describe('its end', () => {
     await colony.inspect('05-16', { eggsSeen: false, swarmSigns: 'chargedCells' })
     await colony.inspect('06-04', { eggsSeen: true })
     const view = await colony.viewOn('06-04')
-    await colony.write((writer) => addSightedQueen(startAct(writer), view))
+    await colony.write((writer) => addSightedQueen(writer, view))
 
     expect(await colony.reasonsOn('06-04')).toEqual([])
     expect(await colony.dueDays()).toEqual([])
@@ -202,12 +202,25 @@ describe('a queenless hive', () => {
     const colony = await splitColony(null)
     await colony.inspect('06-01', { queenSeen: 'yes' })
     const view = await colony.viewOn('06-02')
-    const add = () => colony.write((writer) => addSightedQueen(startAct(writer), view))
+    const add = () => colony.write((writer) => addSightedQueen(writer, view))
     await add()
     const { queen } = await colony.viewOn('06-02')
     await add()
 
     expect(queen).toMatchObject({ year: 2027, startedOn: '2027-06-01' })
     expect(await colony.read((db) => readQueens(db, colony.hive.id))).toHaveLength(2)
+  })
+
+  it('gets her profile again after an undo', async () => {
+    const colony = await splitColony(null)
+    await colony.inspect('06-01', { queenSeen: 'yes' })
+    const view = await colony.viewOn('06-02')
+    const actId = await colony.write((writer) => addSightedQueen(writer, view))
+    await colony.write((writer) => undoAct(writer, { actId }))
+    expect((await colony.viewOn('06-02')).queen).toBeNull()
+
+    await colony.write((writer) => addSightedQueen(writer, view))
+
+    expect((await colony.viewOn('06-02')).queen).toMatchObject({ year: 2027 })
   })
 })

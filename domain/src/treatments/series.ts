@@ -1,15 +1,11 @@
 import { setHours } from 'date-fns/setHours'
 import { maxBy } from 'es-toolkit/array/maxBy'
 import { range } from 'es-toolkit/math/range'
-import { v5 as uuidFrom } from 'uuid'
 import { dayOf, shiftDay, startOf } from '../dates'
 import { naturalAgainOn } from '../mites/levels'
 import { LIMITS, type HiveEvent, type Task } from '../records'
 import { shortened, TASK_HOUR } from './takeOuts'
 import type { Treatment } from './withdrawal'
-
-/** Every phone must derive the same ids, so this can never change. */
-const PASSES_NAMESPACE = '5b1f0c7e-92d4-4c38-8a61-0e7d3f49b2a6'
 
 type Plan = Pick<HiveEvent, 'passes' | 'passEveryDays'>
 type SeriesPass = Treatment & Plan & Pick<HiveEvent, 'pass'>
@@ -18,11 +14,6 @@ export interface CourseTitles {
   pass(pass: number): string
   /** Null if the keeper wants no task for it. */
   recount: string | null
-}
-
-/** Derived, so that two phones which both record a pass make one record between them. */
-export function idOfPass(...parts: (string | number | null)[]): string {
-  return uuidFrom(parts.join(' '), PASSES_NAMESPACE)
 }
 
 export function lastPassOf<P extends Pick<SeriesPass, 'pass'>>(given: P[]): P | undefined {

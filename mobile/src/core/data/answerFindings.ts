@@ -1,11 +1,12 @@
 import { dayOf } from '@broodbook/domain/dates'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import { profileOfSighted } from '@broodbook/domain/raising'
+import { derivedId } from '@broodbook/domain/records'
 import { and, desc, eq } from 'drizzle-orm'
 import { inspections, queenPlans, suspectsFoulbrood, type Writer } from '@/core/journal'
-import type { ActWriter } from './acts'
 import type { HiveSummary } from './overview'
 import { readQueens } from './queenChanges'
+import { usableId } from './usableId'
 
 /** Only the suspicions that this phone knows of, so one that another phone has yet to send stands. */
 export async function clearFoulbrood(writer: Writer, hiveId: string, today: string): Promise<void> {
@@ -16,15 +17,18 @@ export async function clearFoulbrood(writer: Writer, hiveId: string, today: stri
   for (const { id } of open) await writer.update('inspection', id, { foulbroodClearedOn: today })
 }
 
-/** Gives a profile to the queen who has turned up in a queenless hive. */
+/**
+ * Gives a profile to the queen who has turned up in a queenless hive, and returns that act's id.
+ * Two phones that know the same past queens make one between them.
+ */
 export async function addSightedQueen(
-  act: ActWriter,
+  writer: Writer,
   { id: hiveId, sighting }: HiveSummary,
-): Promise<void> {
-  const all = await readQueens(act.db, hiveId)
-  if (!sighting || currentQueen(all)) return
+): Promise<string | null> {
+  const all = await readQueens(writer.db, hiveId)
+  if (!sighting || currentQueen(all)) return null
   const [last] = pastQueens(all)
-  const [lastPlan] = await act.db
+  const [lastPlan] = await writer.db
     .select()
     .from(queenPlans)
     .where(eq(queenPlans.hiveId, hiveId))
@@ -32,8 +36,14 @@ export async function addSightedQueen(
     .limit(1)
   const wasForHer = lastPlan && dayOf(lastPlan.at) >= (last?.endedOn ?? '')
   const leftWith = wasForHer ? lastPlan.leftWith : undefined
-  await act.create('queen', {
-    hiveId,
-    ...profileOfSighted(sighting, { leftWith, endReason: last?.endReason }),
-  })
+  const profile = profileOfSighted(sighting, { leftWith, endReason: last?.endReason })
+
+  const id = await usableId(
+    writer.db,
+    'queen',
+    derivedId(hiveId, ...all.map((one) => one.id).sort()),
+  )
+  const actId = derivedId(id, 'act')
+  await writer.createOnce('queen', id, { hiveId, ...profile, actId })
+  return actId
 }

@@ -1,5 +1,5 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
-import { taskFields } from '@broodbook/domain/records'
+import { derivedId, taskFields, type Task } from '@broodbook/domain/records'
 import { plannedDay } from '@broodbook/domain/treatments'
 import { addDays } from 'date-fns/addDays'
 import { and, eq, inArray, isNull, notExists } from 'drizzle-orm'
@@ -7,8 +7,9 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
-import { events, hives, tasks, type Db, type Writer } from '@/core/journal'
+import { events, findRecord, hives, tasks, type Db, type Writer } from '@/core/journal'
 import { readCourseTasks, readTreatments, type CourseTask } from './events'
+import { usableId } from './usableId'
 
 /** A pass or a recount that one hive is waiting for. */
 interface Step {
@@ -54,9 +55,8 @@ export async function withCourseTasks(writer: Writer, work: () => Promise<void>)
   await removeTasksOfUndoneCourses(writer, before)
 }
 
-/** A hive that leaves its apiary's task behind gets that task at the apiary where it now stands. */
-async function followMovedHives(writer: Writer, before: Step[]): Promise<void> {
-  const { db } = writer
+/** One step for each task that a hive has left behind, with the apiary where that hive now stands. */
+async function readMoved(db: Db, before: Step[]): Promise<(Step & { apiaryId: string })[]> {
   const places = await db.select({ id: hives.id, apiaryId: hives.apiaryId }).from(hives)
   const apiaryOf = new Map(places.map(({ id, apiaryId }) => [id, apiaryId]))
   const moved = before.flatMap((step) => {
@@ -64,15 +64,60 @@ async function followMovedHives(writer: Writer, before: Step[]): Promise<void> {
     const hasLeft = step.task.apiaryId && apiaryId && apiaryId !== step.task.apiaryId
     return hasLeft ? { ...step, apiaryId } : []
   })
+  return uniqBy(moved, ({ task, apiaryId }) => `${task.id} ${apiaryId}`)
+}
+
+/** How many tasks an apiary has for the same pass or recount, done or not. */
+async function countAlike(db: Db, { courseId, pass }: Task, apiaryId: string): Promise<number> {
+  const there = await db
+    .select({ pass: tasks.pass })
+    .from(tasks)
+    .where(and(eq(tasks.courseId, courseId ?? ''), eq(tasks.apiaryId, apiaryId)))
+  return there.filter((one) => one.pass === pass).length
+}
+
+function idOfCopy({ courseId, pass }: Task, apiaryId: string, alike: number): string {
+  return derivedId(courseId, pass, apiaryId, alike)
+}
+
+/** A hive that leaves its apiary's task behind gets that task at the apiary where it now stands. */
+async function followMovedHives(writer: Writer, before: Step[]): Promise<void> {
+  const { db } = writer
+  const moved = await readMoved(db, before)
   if (moved.length === 0) return
 
   const now = keyBy(await readSteps(db), keyOf)
   const wereShown = new Set(before.map(({ task }) => task.id))
-  for (const step of uniqBy(moved, ({ task, apiaryId }) => `${task.id} ${apiaryId}`)) {
+  for (const step of moved) {
     const { task, apiaryId } = step
     const there = now[keyOf(step)]?.task
-    if (!there) await writer.create('task', { ...taskFields.parse(task), apiaryId })
-    else if (!wereShown.has(there.id)) await writer.update('task', there.id, { dueAt: task.dueAt })
+    if (!there) {
+      const id = idOfCopy(task, apiaryId, await countAlike(db, task, apiaryId))
+      await writer.createOnce('task', await usableId(db, 'task', id), {
+        ...taskFields.parse(task),
+        apiaryId,
+      })
+    } else if (!wereShown.has(there.id))
+      await writer.update('task', there.id, { dueAt: task.dueAt })
+  }
+}
+
+/**
+ * The same for a move by a phone that had not heard of the course. Call it before that move is
+ * stored, and what it returns afterwards. A task that was done or deleted stays so.
+ */
+export async function watchCourses(writer: Writer): Promise<() => Promise<void>> {
+  const { db } = writer
+  const before = await readSteps(db)
+  return async () => {
+    for (const { apiaryId, ...step } of await readMoved(db, before)) {
+      const task = await findRecord(db, 'task', step.task.id)
+      if (task?.doneAt !== null || (await countAlike(db, task, apiaryId)) > 0) continue
+      await writer.createOnce('task', idOfCopy(task, apiaryId, 0), {
+        ...taskFields.parse(task),
+        apiaryId,
+      })
+    }
   }
 }
 

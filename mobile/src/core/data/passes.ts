@@ -1,14 +1,21 @@
 import { dayOf } from '@broodbook/domain/dates'
-import type { Fields, Hive, HiveEvent, Task } from '@broodbook/domain/records'
-import { idOfPass, lastPassOf, repeatTreatment } from '@broodbook/domain/treatments'
+import {
+  derivedId,
+  type Fields,
+  type Hive,
+  type HiveEvent,
+  type Task,
+} from '@broodbook/domain/records'
+import { lastPassOf, repeatTreatment } from '@broodbook/domain/treatments'
 import { eq } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import { events, InvalidFields, RecordGone, wasDeleted, type Db, type Writer } from '@/core/journal'
+import { events, InvalidFields, RecordGone, type Db, type Writer } from '@/core/journal'
 import { widenToApiary } from './courses'
 import { withCourseTasks } from './courseTasks'
 import { readCourseTasks } from './events'
 import { completeTask, reopenTask } from './taskChanges'
 import { undoAct } from './undoAct'
+import { usableId } from './usableId'
 
 export type PassTask = Task & { courseId: string; pass: number }
 
@@ -24,11 +31,6 @@ export function readPasses(db: Db, courseId: string): Promise<HiveEvent[]> {
   return db.select().from(events).where(eq(events.courseId, courseId)).orderBy(events.at)
 }
 
-/** A deleted id can never be used again, so a pass that was undone takes the id after it. */
-async function usableId(db: Db, id: string): Promise<string> {
-  return (await wasDeleted(db, { type: 'event', id })) ? usableId(db, idOfPass(id)) : id
-}
-
 /** Records a pass on these hives as one act, and completes its task. Returns the act's id. */
 export async function recordPass(
   writer: Writer,
@@ -41,7 +43,7 @@ export async function recordPass(
   const given = await readPasses(writer.db, courseId)
   const earlier = given.filter((one) => (one.pass ?? 0) < pass)
   const earlierOf = groupBy(earlier, ({ hiveId }) => hiveId)
-  const actId = idOfPass(task.id)
+  const actId = derivedId(task.id)
 
   await withCourseTasks(writer, async () => {
     for (const { id: hiveId, apiaryId } of treated) {
@@ -50,7 +52,7 @@ export async function recordPass(
       if (dayOf(at) < dayOf(last.at)) throw new InvalidFields({ at: 'before_last_pass' })
       if (!earlierOf[hiveId]) await widenToApiary(writer, courseId, apiaryId)
 
-      const id = await usableId(writer.db, idOfPass(courseId, pass, hiveId))
+      const id = await usableId(writer.db, 'event', derivedId(courseId, pass, hiveId))
       const own = { kind: 'treatment', hiveId, at, courseId, pass, actId } as const
       await writer.createOnce('event', id, { ...repeatTreatment(last, dayOf(at)), ...own })
       // Written as an edit, so that it is merged even if another phone made the record first.

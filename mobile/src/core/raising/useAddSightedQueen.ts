@@ -1,5 +1,5 @@
 import { useUndoToast } from '@/core/acts'
-import { addSightedQueen, startAct, type HiveSummary } from '@/core/data'
+import { addSightedQueen, type HiveSummary } from '@/core/data'
 import { useServices } from '@/core/services'
 import { useAccount } from '@/core/session'
 import { useAction, type ButtonProps } from '@/core/ui'
@@ -13,11 +13,8 @@ export function useAddSightedQueen(hive: HiveSummary): ButtonProps {
   const offerUndo = useUndoToast()
 
   const add = useAction(async () => {
-    const actId = await journal.write(async (writer) => {
-      const act = startAct(writer)
-      await addSightedQueen(act, hive)
-      return act.actId
-    })
+    const actId = await journal.write((writer) => addSightedQueen(writer, hive))
+    if (!actId) return
     haptic()
     offerUndo(t('profileAdded'), actId)
   })

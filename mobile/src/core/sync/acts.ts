@@ -1,19 +1,26 @@
 import { planRedating, planUndo, type Act, type RecordEdit } from '@broodbook/domain/acts'
 import { journalOf } from '@broodbook/domain/archive'
 import { dateOf, descriptionOf, type AnyFields, type RecordRef } from '@broodbook/domain/records'
-import { isDeletion, type Refusal } from '@broodbook/domain/sync'
+import { isDeletion, type Refusal, type SyncReply } from '@broodbook/domain/sync'
 import { uniq } from 'es-toolkit/array/uniq'
 import { pick } from 'es-toolkit/object/pick'
 import { pickBy } from 'es-toolkit/object/pickBy'
+import { z } from 'zod'
 import { readAct, readSetting } from '@/core/data'
 import {
   isNewer,
+  readLocal,
   readVersion,
   saveEdit,
+  writeLocal,
   type Db,
   type OutboxEntry,
   type Writer,
 } from '@/core/journal'
+
+/** The acts that are looked at again after each page, until a pull is complete. */
+const STILL_WATCHED = 'watched acts'
+const actIds = z.array(z.string())
 
 /** The act of a colony change or a queen, neither of which is ever deleted but by an undo. */
 export function actEnteredAs(
@@ -33,7 +40,7 @@ export function actEnteredAs(
 export async function watchActs(
   writer: Writer,
   sent: OutboxEntry[],
-): Promise<(refused: Refusal[]) => Promise<void>> {
+): Promise<(reply: SyncReply) => Promise<void>> {
   const mayBeGone = sent
     .filter((entry) => isDeletion(entry) && !entry.resent)
     .flatMap(actDeletedWith)
@@ -42,9 +49,12 @@ export async function watchActs(
     if (await hasEntries(writer.db, actId)) mayBeGone.push(actId)
   }
 
-  return async (refused) => {
-    await mendRefused(writer, sent, refused)
-    for (const actId of uniq(mayBeGone)) await finishUndo(writer, actId)
+  return async ({ refused, more }) => {
+    const earlier = await readLocal(writer.db, STILL_WATCHED, actIds)
+    const undoneElsewhere = await mendRefused(writer, sent, refused)
+    const watched = uniq([...(earlier ?? []), ...undoneElsewhere, ...mayBeGone])
+    for (const actId of watched) await finishUndo(writer, actId)
+    if (watched.length > 0) await writeLocal(writer.db, STILL_WATCHED, more ? watched : null)
   }
 }
 
@@ -67,7 +77,13 @@ async function hasEntries(db: Db, actId: string): Promise<boolean> {
   return made.event.length > 0 || made.queen.length > 0
 }
 
-async function mendRefused(writer: Writer, sent: OutboxEntry[], refused: Refusal[]): Promise<void> {
+/** Returns the acts that turn out to have been undone. */
+async function mendRefused(
+  writer: Writer,
+  sent: OutboxEntry[],
+  refused: Refusal[],
+): Promise<string[]> {
+  const undone: string[] = []
   for (const { index, code } of refused) {
     const entry = sent[index]
     const act = entry?.before && !entry.resent && actEnteredAs(entry, entry.before)
@@ -76,7 +92,9 @@ async function mendRefused(writer: Writer, sent: OutboxEntry[], refused: Refusal
     if (code !== 'deleted' || isDeletion(entry)) continue
     await finishUndo(writer, act.actId)
     await handOnToHive(writer, entry)
+    undone.push(act.actId)
   }
+  return undone
 }
 
 /** What a colony change says that its hive had until then. */

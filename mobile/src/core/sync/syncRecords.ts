@@ -10,6 +10,7 @@ import {
 import type { ReportError } from '@/core/services'
 import { watchActs } from './acts'
 import { hasMoreToSync, nextBatch, type Batch } from './batch'
+import { watchMovedHives } from './movedHives'
 import { resendEverything } from './resend'
 import { restamp } from './restamp'
 import { watchReturningHives } from './returningHives'
@@ -101,14 +102,16 @@ async function takeReply(
   const mendSeries = await watchSeries(writer, reply.records)
   const mendActs = await watchActs(writer, batch.entries)
   const mendHives = await watchReturningHives(writer, reply.records)
+  const mendCourses = await watchMovedHives(writer, reply.records)
   await settle(db, batch.entries, reply)
   await settleRivalTexts(db, batch.entries, reply)
   await takeTombstones(db, reply)
   await takeRecords(db, reply.records)
   await reviewFailures(db, reply.records)
   await mendSeries()
-  await mendActs(reply.refused)
+  await mendActs(reply)
   await mendHives()
+  await mendCourses()
   await updateSyncState(db, {
     cursor: reply.cursor,
     progress: reply.more ? (reply.progress ?? 0) : 1,
