@@ -27,8 +27,16 @@ it('makes a missing apiary and hive once, dated from the first record', async ()
 it.each([
   ['a row', 'Hive,Date\nH1,2025-09-20'],
   ['a list', 'Hive,Hive type,Origin\nH1,Dadant,\nH2,Dadant,Nucleus'],
-])('tells which hive of %s gets an origin that the file does not give', async (_kind, file) => {
-  expect((await read(file)).plan.withoutOrigin).toMatchObject([{ name: 'H1', origin: 'nucleus' }])
+])('makes up no origin for a hive of %s', async (_kind, file) => {
+  expect((await read(file)).plan.records.hive[0]).toMatchObject({ name: 'H1', origin: 'unknown' })
+})
+
+it('takes a hive’s origin from a later list', async () => {
+  await importFile(journal, 'Hive,Hive type,Origin\nH1,Dadant,')
+
+  await importFile(journal, 'Hive,Hive type,Origin\nH1,Dadant,Swarm')
+
+  expect((await recordsIn(journal)).hive).toMatchObject([{ origin: 'swarm' }])
 })
 
 it('does not guess between two hives of one name', async () => {

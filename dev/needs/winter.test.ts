@@ -1,7 +1,10 @@
 import { isAtTarget } from '@broodbook/domain/winter'
 import { describe, expect, it } from 'vitest'
+import { undoAct } from '@/core/data'
+import { findRecord } from '@/core/journal'
 import { findSite, readHivesAt, readStores } from '@/features/winter/queries'
 import { closeOffer, readOffer, startRest } from '@/features/winter/restOffers'
+import { setHiveFigures, weighYard } from '@/features/winter/saveWeights'
 import { aColony, on } from './colony'
 
 async function storesOn({ read, apiary }, day) {
@@ -173,4 +176,22 @@ describe('winter rest', () => {
     expect(await colony.reasonsOn('03-15')).toEqual([])
     expect(await colony.reasonsOn('03-16')).toEqual(['inspectionDue'])
   })
+})
+
+it.each([
+  ['takes back the empty weight that it filled in', 52, null],
+  ['leaves an empty weight that was corrected since', 25, 25],
+])('undoing a yard’s weighing %s', async (_what, emptyKg, left) => {
+  const { read, write, hive } = await aColony()
+  const stored = () => read((db) => findRecord(db, 'hive', hive.id))
+  const list = { at: on('09-10'), byHive: { [hive.id]: 60 }, emptyByType: { national: 52 } }
+  const actId = await write((writer) => weighYard(writer, [hive], list))
+  const weighed = await stored()
+  await write((writer) =>
+    setHiveFigures(writer, weighed, { emptyKg, frameKg: 2, winterTargetKg: null }),
+  )
+
+  await write((writer) => undoAct(writer, { actId }))
+
+  expect((await stored()).emptyKg).toBe(left)
 })

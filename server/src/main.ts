@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit'
+import { resumeResets } from './accounts/reset'
 import { causeOf } from './http/causeOf'
 import { gentleClose } from './http/gentleClose'
 import { sweepPhotos } from './media/removal'
@@ -33,6 +34,7 @@ async function serve(): Promise<void> {
   })
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, shutDown)
 
+  await resumeResets(services, app.log)
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(blame('PORT and HOST'))
 }
 

@@ -33,7 +33,7 @@ export function warningsOfLot(lot: HoneyLot, portions: Traced[], lots: HoneyLot[
   return compact<LotWarning | false | null>([
     portions.some(({ underTreatment }) => underTreatment) && 'withdrawal',
     wetnessOf(lot.waterPercent),
-    hasDeletedHives(lot) ? 'hiveDeleted' : portions.length === 0 && 'empty',
+    hasDeletedHives(lot, portions) ? 'hiveDeleted' : portions.length === 0 && 'empty',
     lot.lotKg !== null && portions.some(({ basis }) => basis === 'waiting') && 'tooLight',
     portions.some(({ day }) => day > lot.extractedOn) && 'takenLater',
     isNumberTaken(lot, lots) && 'numberTaken',

@@ -5,7 +5,7 @@ import { partition } from 'es-toolkit/array/partition'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { findKey } from 'es-toolkit/object/findKey'
 import { mapValues } from 'es-toolkit/object/mapValues'
-import type { HiveEvent, HoneyLot, HoneyTake } from '../records'
+import type { HiveEvent, HoneyLot, HoneyTake, PartOfLot } from '../records'
 
 export const USUAL_FRAMES_PER_SUPER = 10
 
@@ -41,10 +41,23 @@ function asEntered(one: Gathered, lot: HoneyLot | null): Portion {
   return { ...one, lot, kg: one.honeyKg ?? 0, basis: one.honeyKg === null ? 'waiting' : withWeight }
 }
 
-type DeletedPart = Pick<HoneyLot, 'deletedFrames' | 'deletedKg'>
+type Given = Omit<PartOfLot, 'hiveId'>
+type DeletedParts = Pick<HoneyLot, 'deletedHives' | 'deletedFrames' | 'deletedKg'>
 
-export function hasDeletedHives({ deletedFrames, deletedKg }: DeletedPart): boolean {
-  return Boolean(deletedFrames || deletedKg)
+/** A hive that is among the `members` is not deleted after all: the server has refused that. */
+export function givenByDeleted(lot: DeletedParts, members: { hiveId: string }[]): Given {
+  const gone = lot.deletedHives.filter(
+    ({ hiveId }) => !members.some((one) => one.hiveId === hiveId),
+  )
+  return {
+    frames: (lot.deletedFrames ?? 0) + sumBy(gone, ({ frames }) => frames),
+    kg: (lot.deletedKg ?? 0) + sumBy(gone, ({ kg }) => kg),
+  }
+}
+
+export function hasDeletedHives(lot: DeletedParts, members: { hiveId: string }[]): boolean {
+  const { frames, kg } = givenByDeleted(lot, members)
+  return frames > 0 || kg > 0
 }
 
 /** A take that names no amount counts as one frame. */
@@ -52,12 +65,11 @@ function framesOf({ supersTaken, frames }: Gathered, lot: HoneyLot): number {
   return (supersTaken ?? 0) * (lot.framesPerSuper ?? USUAL_FRAMES_PER_SUPER) + (frames ?? 0) || 1
 }
 
-/** What these gave to a lot, together with its deleted hives: frames of takes, and kg of harvests. */
-export function givenTo(lot: HoneyLot, members: Gathered[]): { frames: number; kg: number } {
+export function givenTo(lot: HoneyLot, members: Gathered[]): Given {
   const takes = members.filter(({ honeyKg }) => honeyKg === null)
   return {
-    frames: (lot.deletedFrames ?? 0) + sumBy(takes, (take) => framesOf(take, lot)),
-    kg: (lot.deletedKg ?? 0) + sumBy(members, ({ honeyKg }) => honeyKg ?? 0),
+    frames: sumBy(takes, (take) => framesOf(take, lot)),
+    kg: sumBy(members, ({ honeyKg }) => honeyKg ?? 0),
   }
 }
 
@@ -68,14 +80,15 @@ export function givenTo(lot: HoneyLot, members: Gathered[]): { frames: number; k
  */
 export function shareLot(lot: HoneyLot, members: Gathered[]): Portion[] {
   const { lotKg } = lot
-  const sharedBy = members.length + (hasDeletedHives(lot) ? 1 : 0)
+  const sharedBy = members.length + (hasDeletedHives(lot, members) ? 1 : 0)
   const kept = (some: Gathered[]): Portion[] => some.map((one) => asEntered(one, lot))
   const shared = (some: Gathered[], kgOf: (one: Gathered) => number): Portion[] =>
     some.map((one) => ({ ...one, lot, kg: kgOf(one), basis: 'share', sharedBy }))
 
   if (lotKg === null) return kept(members)
   const [takes, harvests] = partition(members, ({ honeyKg }) => honeyKg === null)
-  const given = givenTo(lot, members)
+  const [held, gone] = [givenTo(lot, members), givenByDeleted(lot, members)]
+  const given = { frames: held.frames + gone.frames, kg: held.kg + gone.kg }
   const rest = lotKg - given.kg
   if (Math.abs(rest) < SAME_WEIGHT_KG) return kept(members)
   if (given.frames > 0 && rest > 0)

@@ -3,7 +3,7 @@ import { QUEEN_ORIGINS, type Queen } from '../records'
 import { importPhrases } from './phrases'
 import type { Surroundings } from './previewImport'
 
-/** A queen must have an origin, and many files give none. */
+/** Many files give no origin, and the keeper may know one that holds for all. */
 export function askQueenOrigin({
   ask,
   preferences: { locale },
@@ -16,8 +16,8 @@ export function askQueenOrigin({
       value,
       label: terms[locale](`queenOrigin.${value}`),
     })),
-    value: 'ownRearing',
-    doubtful: true,
+    value: 'unknown',
+    doubtful: false,
   })
   return QUEEN_ORIGINS.find((origin) => origin === answer)
 }

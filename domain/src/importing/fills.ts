@@ -72,6 +72,7 @@ export function planFill(
   const news = type === entry.type ? newsIn(entry, asShown(held.record), keepersOwn) : []
 
   const madeUp = type === 'hive' ? madeUpFields(record, planning) : []
+  if (record.origin === UNSAID.origin) madeUp.push('origin')
   const wasImported = cameFromFile(id) || Boolean(record.importId)
   const isFree = (name: string): boolean =>
     wasImported &&

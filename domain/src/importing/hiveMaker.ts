@@ -10,7 +10,7 @@ import type { Incoming } from './identify'
 import { addRecord, type Planning } from './plan'
 
 /** What a hive is made with when no file has said. */
-export const UNSAID = { type: 'other', origin: 'nucleus', status: 'active', flag: 'none' } as const
+export const UNSAID = { type: 'other', origin: 'unknown', status: 'active', flag: 'none' } as const
 
 export interface HiveMaker {
   /** The hives of the journal that an entry can mean. */
@@ -61,7 +61,6 @@ export function hiveMaker(
     })
     made.set(keyOf(incoming), hive)
     if (!fields?.establishedOn) undated.add(hive)
-    if (!fields?.origin) plan.withoutOrigin.push(hive)
     return hive
   }
 

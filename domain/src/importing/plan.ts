@@ -32,8 +32,6 @@ export interface ImportPlan {
   records: WholeJournal
   /** The new records that the file itself holds, in its order. */
   added: Member[]
-  /** The new hives whose origin the file does not give. */
-  withoutOrigin: RecordOf<'hive'>[]
   fills: Fill[]
   /** What a colony's end or new bees do to a hive and to queens that the journal holds. */
   edits: RecordEdit[]

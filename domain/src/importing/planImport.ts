@@ -93,7 +93,7 @@ export function planImport(
 ): ImportPlan {
   const importId = newImportId(options.now, options.newId())
   const counts = { alreadyThere: 0, atSameTime: 0 }
-  const lists = { added: [], withoutOrigin: [], fills: [], edits: [], problems: [] }
+  const lists = { added: [], fills: [], edits: [], problems: [] }
   const plan: ImportPlan = { importId, records: journalOf(() => []), ...counts, ...lists }
   const planning = { ...options, held, plan }
   const today = dayOf(options.now)

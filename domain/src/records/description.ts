@@ -29,6 +29,8 @@ export interface Description<Schema extends z.ZodObject = z.ZodObject> {
   dateField: FieldOf<Schema>
   /** Fields that make one value, so that an edit of one sends them all. */
   mergeGroups: FieldOf<Schema>[][]
+  /** The values in which an edit adds to the record, whichever of the two is later. */
+  addedUp?(fields: z.output<Schema>, edit: Partial<z.output<Schema>>): Partial<z.output<Schema>>
   /** The values that follow from other fields. They are worked out again after each merge. */
   workedOut?(fields: z.output<Schema>, preferences: Preferences): Partial<z.output<Schema>>
   /** What changes when the act that made it is re-dated. Left out, `dateField` takes the new date. */

@@ -27,7 +27,14 @@ export const HIVE_TYPES = [
   'nucBox',
   'other',
 ] as const
-export const HIVE_ORIGINS = ['swarm', 'package', 'split', 'nucleus', 'purchased'] as const
+export const HIVE_ORIGINS = [
+  'swarm',
+  'package',
+  'split',
+  'nucleus',
+  'purchased',
+  'unknown',
+] as const
 export const HIVE_STATUSES = ['active', 'queenless', 'dead', 'sold', 'merged'] as const
 export const FLAGS = ['none', 'red', 'yellow', 'green', 'blue'] as const
 
@@ -50,6 +57,8 @@ export const hiveFields = z.object({
   formerFlagNote: optional(ofKind(undefined, text(LIMITS.line))),
   /** What it weighs with empty combs and no bees. */
   emptyKg: optional(kilograms),
+  /** The act that filled it in. */
+  emptyKgActId: optional(group),
   /** These two stand in for its type's full frame of stores, and for its apiary's target. */
   frameKg: optional(kilograms),
   winterTargetKg: optional(kilograms),
@@ -60,11 +69,12 @@ export const hiveDescription = {
   schema: hiveFields,
   parents: { apiaryId: 'apiary' },
   dateField: 'establishedOn',
-  // A flag that one phone sets by hand must not pass for that of another phone's act.
+  // A value that one phone sets by hand must not pass for that of another phone's act.
   mergeGroups: [
     ['flagActId', 'formerFlag', 'formerFlagNote'],
     ['flag', 'flagActId'],
     ['flagNote', 'flagActId'],
+    ['emptyKg', 'emptyKgActId'],
   ],
   changesByActs: [
     {
@@ -76,6 +86,7 @@ export const hiveDescription = {
         formerFlagNote: null,
       }),
     },
+    { field: 'emptyKgActId', undone: () => ({ emptyKg: null }) },
   ],
   keptFromAssistant: [],
 } satisfies Description<typeof hiveFields>

@@ -1,10 +1,12 @@
+import { unionBy } from 'es-toolkit/array/unionBy'
 import { z } from 'zod'
 import { MAX_SUPERS } from './boxChange'
 import type { Description } from './description'
 import { ofKind } from './fieldKinds'
-import { day, instant, line, link, madeBy, name, note, optional } from './fields'
+import { day, id, instant, line, link, list, madeBy, name, note, optional } from './fields'
 
 export const MAX_FRAMES_PER_SUPER = 20
+const MAX_DELETED_HIVES = 5000
 
 /** What a take and a weighed harvest both hold. */
 export const fromHive = {
@@ -33,6 +35,12 @@ export const honeyTakeDescription = {
 } satisfies Description<typeof honeyTakeFields>
 
 const lotWeight = ofKind('weight', z.number().min(0).max(100_000))
+const lotFrames = z.int().min(0).max(1_000_000)
+
+/** What a hive gave as takes, and as weighed harvests. */
+const partOfLot = z.object({ hiveId: id, frames: lotFrames, kg: lotWeight })
+
+export type PartOfLot = z.output<typeof partOfLot>
 
 export const honeyLotFields = z.object({
   lotNumber: name,
@@ -40,8 +48,10 @@ export const honeyLotFields = z.object({
   lotKg: optional(lotWeight),
   /** Needed only to compare whole supers with single frames. */
   framesPerSuper: optional(z.int().min(1).max(MAX_FRAMES_PER_SUPER)),
-  /** What hives that have since been deleted gave as takes, and as weighed harvests. */
-  deletedFrames: optional(z.int().min(0).max(1_000_000)),
+  /** The parts of hives that have since been deleted. A restore keeps their ids. */
+  deletedHives: list(ofKind('group', partOfLot), MAX_DELETED_HIVES),
+  /** A lot from a spreadsheet has only the sums of such parts. */
+  deletedFrames: optional(lotFrames),
   deletedKg: optional(lotWeight),
   variety: line,
   waterPercent: optional(z.number().min(10).max(40)),
@@ -55,5 +65,10 @@ export const honeyLotDescription = {
   parents: {},
   dateField: 'extractedOn',
   mergeGroups: [],
+  // An empty list is the keeper's word that the other hives share the whole lot.
+  addedUp: (lot, { deletedHives }) =>
+    deletedHives?.length
+      ? { deletedHives: unionBy(deletedHives, lot.deletedHives, ({ hiveId }) => hiveId) }
+      : {},
   keptFromAssistant: [],
 } satisfies Description<typeof honeyLotFields>

@@ -15,7 +15,7 @@ import {
   text,
 } from './fields'
 
-export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure'] as const
+export const QUEEN_ORIGINS = ['ownRearing', 'purchased', 'swarm', 'supersedure', 'unknown'] as const
 export const MARK_COLORS = ['white', 'yellow', 'red', 'green', 'blue', 'none'] as const
 export const END_REASONS = ['superseded', 'replaced', 'lost', 'died', 'swarmed', 'sold'] as const
 

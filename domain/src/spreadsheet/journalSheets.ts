@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import { photoPath, placesIn, type WholeJournal } from '../archive'
 import { hiveStatus, sortByName } from '../hives'
+import { givenByDeleted } from '../honey/portions'
 import { percentOf } from '../mites'
 import { dateOf, photoKeysOf, type EventKind, type RecordOf, type RecordType } from '../records'
 import { typeShownBy } from './headings'
@@ -34,6 +35,14 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
     return rowsOf('event', events)
   }
 
+  function lotRows(): CsvRow[] {
+    const held = journal.hive.map(({ id }) => ({ hiveId: id }))
+    return rowsOf('honeyLot').map((lot) => {
+      const { frames, kg } = givenByDeleted(lot, held)
+      return { ...lot, deletedFrames: frames || null, deletedKg: kg || null }
+    })
+  }
+
   /** Any other sheet lists all the records of its type, as they are. */
   const ownRows: Partial<Record<SheetName, () => CsvRow[]>> = {
     apiaries: () => sortByName(rowsOf('apiary')).map((one) => ({ ...one, note: one.notes })),
@@ -51,6 +60,7 @@ export function journalSheets(journal: WholeJournal): (sheet: SheetName) => CsvR
     notes: () => eventRows('note'),
     colonyChanges: () => eventRows('colonyChange'),
     miteWashes: () => rowsOf('miteWash').map((wash) => ({ ...wash, percent: percentOf(wash) })),
+    honeyLots: lotRows,
   }
 
   return (sheet) => ownRows[sheet]?.() ?? rowsOf(typeShownBy(sheet))

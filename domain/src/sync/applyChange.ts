@@ -21,9 +21,10 @@ export function mergeEdit(
   edit: Edit,
   preferences: Preferences = DEFAULT_PREFERENCES,
 ): Version {
+  const description = descriptionOf(type)
   const merged = merge(current, edit)
-  const workedOut = descriptionOf(type).workedOut?.(merged.fields, preferences)
-  return { ...merged, fields: { ...merged.fields, ...workedOut } }
+  const fields = { ...merged.fields, ...description.addedUp?.(current.fields, edit.fields) }
+  return { ...merged, fields: { ...fields, ...description.workedOut?.(fields, preferences) } }
 }
 
 /**

@@ -1,10 +1,11 @@
 import { linkIn, newMailbox } from '@broodbook/dev/testing/api/mailbox'
 import { everythingStored } from '@broodbook/dev/testing/api/stored'
+import { newGate, PATIENTLY } from '@broodbook/dev/testing/gate'
 import { clientOf, newKeeper } from '@broodbook/dev/testing/keeper'
 import { startServer } from '@broodbook/dev/testing/server'
 import { range } from 'es-toolkit'
 import { afterAll, expect, it } from 'vitest'
-import { addResetLink } from './reset'
+import { addResetLink, requestReset, resumeResets } from './reset'
 import { signIn } from './signIn'
 
 const mailbox = newMailbox()
@@ -38,6 +39,24 @@ it('swaps the old password for the new one', async () => {
 
   expect(await signInStatus(email, 'a new password')).toBe(200)
   expect(await signInStatus(email, password)).toBe(422)
+})
+
+it('mails a link after a restart that cut its mail off, and no other', async () => {
+  await keeperWithLink()
+  const { email } = await newKeeper(server)
+  const cutOff = newGate()
+  await requestReset({ ...server.services, mailer: { send: cutOff.pass } }, email, server.app.log)
+  await expect.poll(() => cutOff.arrivals, PATIENTLY).toBe(1)
+  const afterRestart = newMailbox()
+
+  const [mail] = await Promise.all([
+    afterRestart.next(),
+    resumeResets({ ...server.services, mailer: afterRestart }, server.app.log),
+  ])
+
+  await choose(linkIn(mail))
+  expect(await signInStatus(email, 'a new password')).toBe(200)
+  expect(afterRestart.mails).toHaveLength(1)
 })
 
 it('signs out every phone', async () => {

@@ -23,6 +23,30 @@ export async function requestReset(
   log: FastifyBaseLogger,
 ): Promise<void> {
   await countAttempt(services.database, RESET_MAILS, email)
+  sendInBackground(services, email, log)
+}
+
+/** Sends the mails that a restart cut off. They get new links, since only a link's hash is kept. */
+export async function resumeResets(services: Services, log: FastifyBaseLogger): Promise<void> {
+  const { awaitsMail, used, ownerId, createdAt } = resetLinks
+  const waiting = await services.database.orm
+    .update(resetLinks)
+    .set({ awaitsMail: false })
+    .from(accounts)
+    .where(
+      and(
+        eq(accounts.id, ownerId),
+        eq(awaitsMail, true),
+        eq(used, false),
+        gt(createdAt, AN_HOUR_AGO),
+      ),
+    )
+    .returning({ email: accounts.email })
+  for (const email of new Set(waiting.map((one) => one.email)))
+    sendInBackground(services, email, log)
+}
+
+function sendInBackground(services: Services, email: string, log: FastifyBaseLogger): void {
   sendResetLink(services, email, log).catch((error: Error) =>
     log.error({ cause: causeOf(error) }, 'A reset link could not be made.'),
   )
@@ -39,6 +63,10 @@ async function sendResetLink(
   if (!token) return
   const link = `${publicUrl}${PAGES.newPassword}?token=${token}`
   await deliver(mailer, resetMail(account.user, link), log)
+  await database.orm
+    .update(resetLinks)
+    .set({ awaitsMail: false })
+    .where(eq(resetLinks.tokenHash, hashToken(token)))
 }
 
 /** Gives the link's token, or null if the address has changed: the old one may be a stranger's. */
@@ -51,7 +79,9 @@ export async function addResetLink(
     await lockAccount(sql, id)
     if ((await findUser(sql, id)).email !== email) return null
     const token = newToken()
-    await sql.orm.insert(resetLinks).values({ tokenHash: hashToken(token), ownerId: id })
+    await sql.orm
+      .insert(resetLinks)
+      .values({ tokenHash: hashToken(token), ownerId: id, awaitsMail: true })
     return token
   })
 }

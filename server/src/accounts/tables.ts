@@ -31,7 +31,12 @@ export const sessions = pgTable('sessions', tokenColumns, (table) => [index().on
 
 export const resetLinks = pgTable(
   'reset_links',
-  { ...tokenColumns, used: boolean('used').notNull().default(false) },
+  {
+    ...tokenColumns,
+    used: boolean('used').notNull().default(false),
+    /** Until its mail is sent or given up. */
+    awaitsMail: boolean('awaits_mail').notNull().default(false),
+  },
   (table) => [index().on(table.ownerId)],
 )
 

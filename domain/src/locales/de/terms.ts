@@ -38,6 +38,7 @@ export const terms: Phrases['terms'] = {
     split: 'Teilung',
     nucleus: 'Ableger',
     purchased: 'Gekauft',
+    unknown: 'Herkunft unbekannt',
   },
   hiveStatus: {
     active: 'Aktiv',
@@ -79,6 +80,7 @@ export const terms: Phrases['terms'] = {
     purchased: 'Gekauft',
     swarm: 'Schwarm',
     supersedure: 'Stille Umweiselung',
+    unknown: 'Herkunft unbekannt',
   },
   endReason: {
     superseded: 'Still umgeweiselt',

@@ -36,6 +36,7 @@ export const terms = {
     split: 'Split',
     nucleus: 'Nucleus',
     purchased: 'Purchased',
+    unknown: 'Unknown origin',
   },
   hiveStatus: {
     active: 'Active',
@@ -77,6 +78,7 @@ export const terms = {
     purchased: 'Purchased',
     swarm: 'Swarm',
     supersedure: 'Supersedure',
+    unknown: 'Unknown origin',
   },
   endReason: {
     superseded: 'Superseded',

@@ -38,6 +38,7 @@ export const terms: Phrases['terms'] = {
     split: 'División',
     nucleus: 'Núcleo',
     purchased: 'Comprada',
+    unknown: 'Origen desconocido',
   },
   hiveStatus: {
     active: 'Activa',
@@ -79,6 +80,7 @@ export const terms: Phrases['terms'] = {
     purchased: 'Comprada',
     swarm: 'Enjambre',
     supersedure: 'Renovación natural',
+    unknown: 'Origen desconocido',
   },
   endReason: {
     superseded: 'Renovada por las abejas',

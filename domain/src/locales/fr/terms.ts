@@ -38,6 +38,7 @@ export const terms: Phrases['terms'] = {
     split: 'Division',
     nucleus: 'Nucléus',
     purchased: 'Achat',
+    unknown: 'Origine inconnue',
   },
   hiveStatus: {
     active: 'Active',
@@ -79,6 +80,7 @@ export const terms: Phrases['terms'] = {
     purchased: 'Achetée',
     swarm: 'Essaim',
     supersedure: 'Supersédure',
+    unknown: 'Origine inconnue',
   },
   endReason: {
     superseded: 'Supersédure',

@@ -58,6 +58,7 @@ export function useUndoSentences(): (undo: Undo) => string[] {
       apiary && ['will.moveBack', { apiary: apiary.name }],
       fields.name !== undefined && ['will.rename', { name: fields.name }],
       fields.flag && ['will.flag'],
+      fields.emptyKg === null && ['will.dropEmptyWeight'],
     ]
   }
 

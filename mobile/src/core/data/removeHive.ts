@@ -10,11 +10,9 @@ export async function removeHive(writer: Writer, hiveId: string): Promise<void> 
   const portions = await readPortions(writer.db, { hiveIds: [hiveId] })
   for (const lot of uniq(compact(portions.map((one) => one.lot)))) {
     const inLot = portions.filter(({ lotId }) => lotId === lot.id)
-    const { frames, kg } = givenTo(lot, inLot)
-    await writer.update('honeyLot', lot.id, {
-      deletedFrames: frames || null,
-      deletedKg: kg || null,
-    })
+    const others = lot.deletedHives.filter((part) => part.hiveId !== hiveId)
+    const deletedHives = [...others, { hiveId, ...givenTo(lot, inLot) }]
+    await writer.update('honeyLot', lot.id, { deletedHives })
   }
   await withTakeOuts(writer, () => writer.remove('hive', hiveId))
 }

@@ -47,12 +47,13 @@ export function LotFields({
       {members.some(({ underTreatment }) => underTreatment) && (
         <Warning warning="withdrawal" portions={members} />
       )}
-      {hasDeletedHives(form.values) && (
+      {hasDeletedHives(form.values, members) && (
         <Notice
           message={t('warning.hiveDeleted')}
           action={{
             label: t('lot.giveToOthers'),
-            onPress: () => form.setValues({ deletedFrames: null, deletedKg: null }),
+            onPress: () =>
+              form.setValues({ deletedHives: [], deletedFrames: null, deletedKg: null }),
           }}
         />
       )}

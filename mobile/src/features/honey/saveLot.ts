@@ -29,7 +29,7 @@ export async function saveLot(
 ): Promise<string> {
   const chosen = new Set(memberIds)
   const members = offered.filter(({ id }) => chosen.has(id))
-  if (members.length === 0 && !hasDeletedHives(fields))
+  if (members.length === 0 && !hasDeletedHives(fields, members))
     throw new InvalidFields({ memberIds: 'no_honey' })
   if (members.some(({ day }) => day > fields.extractedOn))
     throw new InvalidFields({ extractedOn: 'before_take' })

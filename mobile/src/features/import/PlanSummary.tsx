@@ -1,11 +1,11 @@
 import type { Member } from '@broodbook/domain/acts'
-import { UNSAID, type ImportPlan } from '@broodbook/domain/importing'
+import type { ImportPlan } from '@broodbook/domain/importing'
 import { dateOf } from '@broodbook/domain/records'
 import { SHEET_NAMES, sheetOf, sheetPhrases } from '@broodbook/domain/spreadsheet'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import type { ReactNode } from 'react'
-import { useFormats, useTerms } from '@/core/i18n'
+import { useFormats } from '@/core/i18n'
 import { usePreferences } from '@/core/session'
 import { Section } from '@/core/ui'
 import { newPhotosOf } from './importWithPhotos'
@@ -18,7 +18,6 @@ const DATED_SHEETS = SHEET_NAMES.filter((sheet) => sheet !== 'apiaries' && sheet
 
 export function PlanSummary({ plan, leftOut }: { plan: ImportPlan; leftOut: number }): ReactNode {
   const t = useText()
-  const term = useTerms()
   const format = useFormats()
   const say = sheetPhrases[usePreferences().locale]
   const { apiary, hive } = plan.records
@@ -40,12 +39,6 @@ export function PlanSummary({ plan, leftOut }: { plan: ImportPlan; leftOut: numb
           })),
           { title: t('photos'), count: newPhotosOf(plan).length },
           { title: t('newHives'), count: hive.length, detail: someNames(hive) },
-          {
-            title: t('withoutOrigin.title'),
-            detail: t('withoutOrigin.detail', { origin: term(`hiveOrigin.${UNSAID.origin}`) }),
-            count: plan.withoutOrigin.length,
-            tone: 'inkQuiet',
-          },
           { title: t('newApiaries'), count: apiary.length, detail: someNames(apiary) },
           { title: t('filled.title'), detail: t('filled.detail'), count: plan.fills.length },
           {

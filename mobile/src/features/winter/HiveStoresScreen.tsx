@@ -9,6 +9,7 @@ import { useFormats } from '@/core/i18n'
 import { draftKeyOf } from '@/core/journal'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Section } from '@/core/ui'
+import { setHiveFigures } from './saveWeights'
 import { useText } from './useText'
 
 const schema = hiveFields
@@ -29,7 +30,7 @@ function StoresForm({ hive }: { hive: PlacedHive }): ReactNode {
     initial: schema.parse({ ...hive, at: new Date().toISOString() }),
     draftKey: draftKeyOf('weighing', hive.id),
     async write(writer, { at, weightKg, ...figures }) {
-      await writer.edit('hive', hive, figures)
+      await setHiveFigures(writer, hive, figures)
       if (weightKg === null) return
       await writer.create('weighing', { hiveId: hive.id, at, weightKg })
     },

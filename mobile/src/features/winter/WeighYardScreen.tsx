@@ -1,10 +1,8 @@
-import { field, type Apiary, type Hive } from '@broodbook/domain/records'
+import type { Apiary, Hive } from '@broodbook/domain/records'
 import { USUAL_MAX } from '@broodbook/domain/units'
 import { uniq } from 'es-toolkit/array/uniq'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 import { useUndoToast } from '@/core/acts'
-import { startAct } from '@/core/data'
 import { FormScreen, InstantField, useEditor, WeightField } from '@/core/forms'
 import { useTerms } from '@/core/i18n'
 import { draftKeyOf, findRecord } from '@/core/journal'
@@ -12,12 +10,8 @@ import { goBack } from '@/core/navigation'
 import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Section, Text } from '@/core/ui'
 import { readHivesAt } from './queries'
+import { weighYard, yardWeights, type YardWeights } from './saveWeights'
 import { useText } from './useText'
-
-const weights = z.record(z.string(), field.kilograms.nullable())
-const schema = z.object({ at: field.instant, byHive: weights, emptyByType: weights })
-
-type Values = z.output<typeof schema>
 
 export function WeighYardScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   const query = useJournalSnapshot([apiaryId], async (db) => {
@@ -27,26 +21,16 @@ export function WeighYardScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   return <Loaded query={query}>{(found) => <WeighYard {...found} />}</Loaded>
 }
 
-/** One list, saved as one act. A hive that is left empty was not weighed. */
 function WeighYard({ apiary, hives }: { apiary: Apiary; hives: Hive[] }): ReactNode {
   const t = useText()
   const term = useTerms()
   const offerUndo = useUndoToast()
-  const initial: Values = { at: new Date().toISOString(), byHive: {}, emptyByType: {} }
+  const initial: YardWeights = { at: new Date().toISOString(), byHive: {}, emptyByType: {} }
   const editor = useEditor({
-    schema,
+    schema: yardWeights,
     initial,
     draftKey: draftKeyOf('weighing', apiary.id, 'yard'),
-    async write(writer, { at, byHive, emptyByType }) {
-      const act = startAct(writer)
-      for (const hive of hives) {
-        const weightKg = byHive[hive.id] ?? null
-        if (weightKg === null) continue
-        await act.create('weighing', { hiveId: hive.id, at, weightKg })
-        await act.edit('hive', hive, { emptyKg: hive.emptyKg ?? emptyByType[hive.type] })
-      }
-      return act.actId
-    },
+    write: (writer, values) => weighYard(writer, hives, values),
   })
   const { byHive, emptyByType } = editor.values
   const count = hives.filter(({ id }) => (byHive[id] ?? null) !== null).length

@@ -48,6 +48,7 @@ export const acts: Phrases['acts'] = {
       one: 'Die Markierung von %{names} ist wieder wie zuvor.',
       other: 'Die Markierungen von %{names} sind wieder wie zuvor.',
     },
+    dropEmptyWeight: 'Das für %{names} eingetragene Leergewicht wird entfernt.',
     deleteEntry: '„%{title}“ vom %{date} wird bei %{names} gelöscht.',
     deleteContent: 'Notiz und Fotos werden mitgelöscht.',
     leaveRegister:

@@ -25,10 +25,6 @@ export const importing: Phrases['importing'] = {
   willAdd: 'Kommt hinzu',
   nothingNew: 'Nichts Neues',
   newHives: 'Neue Völker',
-  withoutOrigin: {
-    title: 'Davon ohne Herkunft in der Datei',
-    detail: 'Sie werden als „%{origin}“ eingetragen. Das lässt sich bei jedem Volk ändern.',
-  },
   newApiaries: 'Neue Bienenstände',
   alreadyThere: { title: 'Schon vorhanden', detail: 'Daran ändert sich nichts' },
   first: 'Die ersten Einträge',

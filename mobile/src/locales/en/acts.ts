@@ -40,6 +40,7 @@ export const acts = {
       one: 'The flag of %{names} is as it was before.',
       other: 'The flags of %{names} are as they were before.',
     },
+    dropEmptyWeight: 'The empty weight entered for %{names} is removed.',
     deleteEntry: '“%{title}” of %{date} is removed from %{names}.',
     deleteContent: 'Its note and photos go with it.',
     leaveRegister:

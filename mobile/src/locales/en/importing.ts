@@ -21,10 +21,6 @@ export const importing = {
   willAdd: 'Will be added',
   nothingNew: 'Nothing to add',
   newHives: 'New hives',
-  withoutOrigin: {
-    title: 'Of these, with no origin in the file',
-    detail: 'They are entered as “%{origin}”. You can change that in each hive.',
-  },
   newApiaries: 'New apiaries',
   alreadyThere: { title: 'Already in your journal', detail: 'These stay as they are' },
   first: 'The first records',

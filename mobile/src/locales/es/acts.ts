@@ -42,6 +42,7 @@ export const acts: Phrases['acts'] = {
       one: 'La marca de %{names} queda como antes.',
       other: 'Las marcas de %{names} quedan como antes.',
     },
+    dropEmptyWeight: 'Se quita el peso en vacío anotado para %{names}.',
     deleteEntry: 'Se quita «%{title}» del %{date} de %{names}.',
     deleteContent: 'Su nota y sus fotos también se eliminan.',
     leaveRegister: 'El tratamiento desaparece del registro, que la ley pide guardar cinco años.',

@@ -23,10 +23,6 @@ export const importing: Phrases['importing'] = {
   willAdd: 'Se añadirá',
   nothingNew: 'Nada que añadir',
   newHives: 'Colmenas nuevas',
-  withoutOrigin: {
-    title: 'De ellas, sin origen en el archivo',
-    detail: 'Se registran como «%{origin}». Se puede cambiar en cada colmena.',
-  },
   newApiaries: 'Colmenares nuevos',
   alreadyThere: { title: 'Ya en tu cuaderno', detail: 'Se quedan como están' },
   first: 'Los primeros registros',

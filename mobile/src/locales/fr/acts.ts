@@ -46,6 +46,7 @@ export const acts: Phrases['acts'] = {
       one: 'Le repère de %{names} redevient comme avant.',
       other: 'Les repères de %{names} redeviennent comme avant.',
     },
+    dropEmptyWeight: 'Le poids à vide saisi pour %{names} est retiré.',
     deleteEntry: 'L’entrée « %{title} » du %{date} est retirée de %{names}.',
     deleteContent: 'Sa note et ses photos sont supprimées aussi.',
     leaveRegister:

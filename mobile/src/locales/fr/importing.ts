@@ -23,10 +23,6 @@ export const importing: Phrases['importing'] = {
   willAdd: 'Sera ajouté',
   nothingNew: 'Rien à ajouter',
   newHives: 'Nouvelles ruches',
-  withoutOrigin: {
-    title: 'Dont sans origine dans le fichier',
-    detail: 'Elles reçoivent l’origine « %{origin} », modifiable dans chaque ruche.',
-  },
   newApiaries: 'Nouveaux ruchers',
   alreadyThere: { title: 'Déjà dans votre carnet', detail: 'Rien n’y est modifié' },
   first: 'Les premières fiches',

@@ -33,7 +33,7 @@ type NotShown = [
   ['photoKey', 'photoKeys', 'morePhotoKeys', 'removedPhotoKeys', 'points'],
   ['hiveId', 'otherHiveId', 'movedToHiveId', 'apiaryId', 'fromApiaryId', 'toApiaryId'],
   ['queenId', 'motherId', 'lotId', 'planId', 'courseId', 'takeOutTaskId', 'previousTaskId'],
-  ['actId', 'importId', 'flagActId', 'endActId', 'restockActId', 'doneActId'],
+  ['actId', 'importId', 'flagActId', 'emptyKgActId', 'endActId', 'restockActId', 'doneActId'],
 ]
 
 type Listed = (typeof SHOWN | NotShown)[number][number]

@@ -19,6 +19,7 @@ export const hive = pgTable(
     formerFlag: text('former_flag'),
     formerFlagNote: text('former_flag_note'),
     emptyKg: doublePrecision('empty_kg'),
+    emptyKgActId: uuid('empty_kg_act_id'),
     frameKg: doublePrecision('frame_kg'),
     winterTargetKg: doublePrecision('winter_target_kg'),
   },

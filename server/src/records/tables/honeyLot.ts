@@ -1,4 +1,4 @@
-import { date, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core'
+import { date, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { belongsToAccount, madeBy, recordColumns, recordKeys } from '../columns'
 
 export const honeyLot = pgTable(
@@ -10,6 +10,7 @@ export const honeyLot = pgTable(
     extractedOn: date('extracted_on').notNull(),
     lotKg: doublePrecision('lot_kg'),
     framesPerSuper: integer('frames_per_super'),
+    deletedHives: jsonb('deleted_hives').notNull().default([]),
     deletedFrames: integer('deleted_frames'),
     deletedKg: doublePrecision('deleted_kg'),
     variety: text('variety'),

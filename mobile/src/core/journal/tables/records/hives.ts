@@ -19,6 +19,7 @@ export const hives = sqliteTable(
     formerFlag: text('former_flag', { enum: FLAGS }),
     formerFlagNote: text('former_flag_note'),
     emptyKg: real('empty_kg'),
+    emptyKgActId: text('empty_kg_act_id'),
     frameKg: real('frame_kg'),
     winterTargetKg: real('winter_target_kg'),
   },
