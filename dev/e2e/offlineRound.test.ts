@@ -32,7 +32,7 @@ it('syncs a whole round that was done offline and killed halfway', async () => {
   await tap(page, /^Resume round/)
   await inspect(3)
   await inspect(4)
-  await shown(page, '4 inspected · 0 skipped').waitFor()
+  await shown(page, '4 inspected').waitFor()
   await page.unrouteAll()
   await page.evaluate(() => window.dispatchEvent(new Event('online')))
 

@@ -15,6 +15,7 @@ import {
 } from '@/core/data'
 import { splitWithPlans } from '@/features/events/splitPlans'
 import { readSurroundings } from '@/features/events/surroundings'
+import { readEntries } from '@/features/timeline/entries'
 import { aColony, on, plainWording } from './colony'
 
 beforeEach(() => vi.useFakeTimers({ now: new Date(on('05-09')), toFake: ['Date'] }))
@@ -63,6 +64,16 @@ it.each([
   ['cagedQueen', ['05-13', '05-19', '05-23']],
 ])('gives a colony left with %s on 9 May tasks on %j', async (leftWith, days) => {
   expect(await (await splitColony(leftWith)).dueDays()).toEqual(days)
+})
+
+it('shows the queen leaving with the split, after the inspection that saw her', async () => {
+  const colony = await splitColony(null)
+
+  const entries = await colony.read((db) =>
+    readEntries(db, { hiveId: colony.hive.id, filter: 'all', limit: 3, miteLimits: true }),
+  )
+
+  expect(entries.find(({ type }) => type === 'end')?.at).toBe(on('05-09'))
 })
 
 it('raises no alarm through its last step, and does the day after', async () => {
@@ -159,6 +170,18 @@ describe('its end', () => {
 
     expect(await colony.reasonsOn('06-04')).toEqual([])
     expect(await colony.dueDays()).toEqual([])
+  })
+
+  it.each([
+    ['openCells', 'none'],
+    ['cagedQueen', 'yellow'],
+  ])('gives a queen from %s the mark %s', async (leftWith, markColor) => {
+    const colony = await splitColony(leftWith)
+    await colony.inspect('06-04', { eggsSeen: true })
+    const view = await colony.viewOn('06-04')
+    await colony.write((writer) => addSightedQueen(startAct(writer), view))
+
+    expect((await colony.viewOn('06-04')).queen).toMatchObject({ markColor })
   })
 
   it('is taken back with the inspection that saw them', async () => {

@@ -44,5 +44,7 @@ export function profileOfSighted(
   const year = yearOf(startedOn)
   const ifTheirOwn = endReason === 'superseded' ? 'supersedure' : 'ownRearing'
   const origin = leftWith === 'cagedQueen' ? 'purchased' : ifTheirOwn
-  return { year, origin, markColor: markColorOf(year), startedOn }
+  // Nobody has yet marked a queen who emerged in the hive.
+  const markColor = origin === 'purchased' ? markColorOf(year) : 'none'
+  return { year, origin, markColor, startedOn }
 }

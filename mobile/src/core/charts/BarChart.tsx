@@ -47,6 +47,8 @@ export function BarChart(props: Props): ReactNode {
       spacing: place === all.length - 1 ? gap : 0,
     })),
   )
+  // An empty bar, since the library sets `initialSpacing` on two views, one inside the other.
+  const margin = { value: 0, barWidth: gap / 2, spacing: 0 }
   const everyNth = Math.ceil(frame.widthOf(categories) / slot)
   const labels = categories
     .map((content, index) => ({ content, x: (index + 0.5) * slot }))
@@ -77,9 +79,9 @@ export function BarChart(props: Props): ReactNode {
         <View aria-hidden style={{ pointerEvents: 'none' }}>
           <Bars
             {...frame.look}
-            data={bars}
+            data={[margin, ...bars]}
             barWidth={barWidth}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             barBorderTopLeftRadius={space.hair}
             barBorderTopRightRadius={space.hair}
             disablePress

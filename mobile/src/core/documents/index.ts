@@ -1,2 +1,1 @@
-export * from './rows'
 export * from './ShareButtons'

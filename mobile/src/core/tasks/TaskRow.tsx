@@ -21,10 +21,11 @@ export interface TaskRowProps {
   task: PlacedTask
   /** Names its hive and apiary, where the screen does not. */
   showPlace?: boolean
+  wholeNote?: boolean
 }
 
 /** A task's card. Its circle ticks it off, with Undo, and the rest opens it. */
-export function TaskRow({ task, showPlace }: TaskRowProps): ReactNode {
+export function TaskRow({ task, showPlace, wholeNote }: TaskRowProps): ReactNode {
   const t = useText()
   const tick = useTick()
   const isDone = task.doneAt !== null
@@ -58,7 +59,7 @@ export function TaskRow({ task, showPlace }: TaskRowProps): ReactNode {
             <SyncChip id={task.id} />
           </Row>
           {task.note !== '' && !isDone && (
-            <Text kind="small" tone="inkQuiet" numberOfLines={2}>
+            <Text kind="small" tone="inkQuiet" numberOfLines={wholeNote ? undefined : 2}>
               {task.note}
             </Text>
           )}

@@ -22,7 +22,7 @@ export const size = {
   button: 52,
   row: 56,
   /** The width of a figure with its label. */
-  cell: 62,
+  cell: 58,
   iconSmall: 15,
   icon: 20,
   iconLarge: 24,

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable'
 
 interface Props {
   label: string
+  /** For a screen reader, where the label is shortened. */
+  spoken?: string
   onPress(): void
   selected?: boolean
   icon?: LucideIcon
@@ -18,12 +20,13 @@ interface Props {
 
 const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.1 }
 
-export function Pill({ label, onPress, selected, icon, role, inHeader }: Props): ReactNode {
+export function Pill({ label, spoken, onPress, selected, icon, role, inHeader }: Props): ReactNode {
   const colors = useColors()
   const tone = selected ? 'ink' : 'inkSoft'
   return (
     <Touchable
       role={role}
+      aria-label={spoken}
       aria-selected={selected}
       onPress={onPress}
       style={[
@@ -73,5 +76,5 @@ const styles = StyleSheet.create({
   },
   inHeader: { maxWidth: size.touch * 2.75, marginHorizontal: space.s },
   bar: { flexGrow: 0, flexShrink: 0 },
-  pills: { gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.xs },
+  pills: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.l, paddingBottom: space.xs },
 })

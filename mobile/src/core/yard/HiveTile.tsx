@@ -20,7 +20,7 @@ export function HiveTile({ hive, checked, onPress }: Props): ReactNode {
   const show = useShownFigure()
   return (
     <Card attention={hive.reasons.length > 0} checked={checked} onPress={onPress} tight grow>
-      <Row align="flex-end">
+      <Row align="flex-end" style={styles.top}>
         <HiveSketch hive={hive} />
         <Column gap="hair" justify="space-between" style={styles.facts} grow>
           <Row justify="space-between" style={styles.close} wrap>
@@ -61,6 +61,7 @@ function Figure({ label, text, tone, caption, spoken }: ShownFigure): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  top: { flexGrow: 1 },
   facts: { alignSelf: 'stretch' },
   close: { columnGap: space.xxs, rowGap: 0 },
   figure: { flexGrow: 1 },

@@ -9,6 +9,8 @@ import { hives as hivesTable } from '@/core/journal'
 import { useJournalQuery, usePreferences, useSession, useSetting } from '@/core/session'
 import { useTicking, type Ticking } from './useTicking'
 
+const HIVES_FOR_A_TABLE = 3
+
 export interface YardHive extends HiveView {
   figures: Figures
 }
@@ -20,6 +22,8 @@ export interface Yard {
   /** Those that are dead, sold or merged. They have no figures, and cannot be selected. */
   gone: YardHive[]
   figures: UseQueryResult<Map<string, Figures>>
+  /** False for so few hives that they need no table. */
+  hasTable: boolean
   isTable: boolean
   showTable(isTable: boolean): void
   order: Order | null
@@ -39,7 +43,8 @@ export function useYard({ apiaryId, all, shown = all }: Options): Yard {
   const { settings } = useSession()
   const { miteLimits } = usePreferences()
   const setting = apiaryId ? 'apiaryAsTable' : 'hivesAsTable'
-  const isTable = useSetting(setting)
+  const hasTable = all.filter(({ status }) => isLiving(status)).length >= HIVES_FOR_A_TABLE
+  const isTable = useSetting(setting) && hasTable
   const [order, setOrder] = useState<Order | null>(null)
   const ticking = useTicking(all)
 
@@ -55,6 +60,7 @@ export function useYard({ apiaryId, all, shown = all }: Options): Yard {
     hives: sortByFigure(withFigures(living, figures.data), isTable ? order : null),
     gone: ticking.isOn ? [] : withFigures(gone),
     figures,
+    hasTable,
     isTable,
     showTable: (wanted) => settings.setState({ [setting]: wanted }),
     order,

@@ -10,7 +10,7 @@ import { useHives } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
-import { EmptyPrompt, Fab, List, Loaded, Page, SectionTitle, TabScreen } from '@/core/ui'
+import { EmptyPrompt, Fab, HiveIcon, List, Loaded, Page, SectionTitle, TabScreen } from '@/core/ui'
 import { ApiaryCard } from './ApiaryCard'
 import { Counts } from './Counts'
 import { PutAwayList } from './PutAway'
@@ -29,6 +29,7 @@ interface Props {
 }
 
 const addApiary = (): void => router.navigate(routes.newApiary)
+const addHive = (): void => router.navigate(routes.newHive())
 
 export function ApiariesScreen({ actions, ...slots }: Props): ReactNode {
   const t = useText()
@@ -79,7 +80,7 @@ function ApiaryList({
               keyOf={(apiary) => apiary.id}
               header={
                 <>
-                  <Counts hives={living} dueThisWeek={dueThisWeek} />
+                  {hives.length > 0 && <Counts hives={living} dueThisWeek={dueThisWeek} />}
                   {notices}
                   <SectionTitle title={t('yours')} />
                 </>
@@ -88,7 +89,16 @@ function ApiaryList({
                 <>
                   <PutAwayList apiaries={putAway} />
                   {credit}
-                  {hives.length > 0 && <Reports apiaries={apiaries.length} />}
+                  {hives.length > 0 ? (
+                    <Reports apiaries={apiaries.length} colonies={living.length} />
+                  ) : (
+                    <EmptyPrompt
+                      icon={HiveIcon}
+                      title={t('firstHive.title')}
+                      message={t('firstHive.message')}
+                      action={{ label: t('addHive'), onPress: addHive }}
+                    />
+                  )}
                 </>
               }
               render={(apiary) => (

@@ -52,7 +52,7 @@ export function ApiaryForm({ apiary }: { apiary?: Apiary }): ReactNode {
       <NameInUse name={editor.values.name} ownId={apiary?.id} />
       <LocationFields form={editor} />
       <TextField label={t('form.notes')} multiline {...editor.bind('notes')} />
-      <WinterFields form={editor} saved={apiaryValues(apiary)} />
+      {apiary && <WinterFields form={editor} saved={apiaryValues(apiary)} />}
       {apiary && <PutAwayRow apiaryId={apiary.id} {...editor.bind('putAway')} />}
     </FormScreen>
   )

@@ -15,6 +15,7 @@ import {
   HiveIcon,
   IconButton,
   Loaded,
+  Pill,
   Screen,
   Section,
   SectionTitle,
@@ -65,9 +66,11 @@ function WithHives({
 }: Slots & { apiary: Apiary; all: HiveView[] }): ReactNode {
   const t = useText()
   const say = useYardText()
+  const term = useTerms()
   const tilesInRow = useTilesInRow()
   const yard = useYard({ apiaryId: apiary.id, all })
   const count = yard.hives.length
+  const addHive = { icon: Plus, onPress: () => router.navigate(routes.newHive(apiary.id)) }
 
   const looking = {
     subtitle: t('hives', { count }),
@@ -81,7 +84,14 @@ function WithHives({
         {count > 0 && slots.actions}
       </>
     ),
-    footer: <Buttons apiaryId={apiary.id} yard={yard} main={slots.mainAction} />,
+    footer: (
+      <>
+        {count > 1 && (
+          <Button label={say('select')} look="secondary" onPress={yard.ticking.start} />
+        )}
+        {count > 0 ? slots.mainAction : <Button {...addHive} label={t('addHive')} grow />}
+      </>
+    ),
   }
   const selecting = {
     subtitle: say('selected', { count: yard.ticking.value.length, total: count }),
@@ -101,7 +111,16 @@ function WithHives({
             {!yard.ticking.isOn && slots.above(apiary)}
             <SectionTitle
               title={t('hivesTitle')}
-              action={count > 0 && <ViewSwitch yard={yard} usual="tiles" />}
+              action={
+                count > 0 && (
+                  <>
+                    {!yard.ticking.isOn && (
+                      <Pill {...addHive} label={term('record.hive')} spoken={t('addHive')} />
+                    )}
+                    {yard.hasTable && <ViewSwitch yard={yard} usual="tiles" />}
+                  </>
+                )
+              }
             />
           </>
         }
@@ -120,30 +139,5 @@ function WithHives({
         }
       />
     </Screen>
-  )
-}
-
-function Buttons({
-  apiaryId,
-  yard,
-  main,
-}: {
-  apiaryId: string
-  yard: Yard
-  main: ReactNode
-}): ReactNode {
-  const t = useText()
-  const say = useYardText()
-  const term = useTerms()
-  const add = { icon: Plus, onPress: () => router.navigate(routes.newHive(apiaryId)) }
-  if (yard.hives.length === 0) return <Button {...add} label={t('addHive')} grow />
-  return (
-    <>
-      <Button {...add} label={term('record.hive')} spoken={t('addHive')} look="secondary" grow />
-      {yard.hives.length > 1 && (
-        <Button label={say('select')} look="secondary" grow onPress={yard.ticking.start} />
-      )}
-      {main}
-    </>
   )
 }

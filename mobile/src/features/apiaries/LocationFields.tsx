@@ -2,7 +2,7 @@ import { splitPair } from '@broodbook/domain/apiaries'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import { useState, type ReactNode } from 'react'
 import { Platform } from 'react-native'
-import { TextField, useSaveQuestion, type Form } from '@/core/forms'
+import { Field, TextField, useSaveQuestion, type Form } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { useServices } from '@/core/services'
 import { Button, Column, Notice, Row, useAction } from '@/core/ui'
@@ -45,6 +45,16 @@ export function LocationFields({ form }: { form: Form<ApiaryValues> }): ReactNod
 
   return (
     <>
+      <Field label={t('location.title')} hint={t('location.purpose')}>
+        <Button
+          label={t('location.use')}
+          icon={LocateFixed}
+          look="secondary"
+          busy={find.busy}
+          onPress={find.run}
+        />
+      </Field>
+      {problem && <Notice status="attention" message={t(`location.${problem}`)} />}
       <Row align="flex-start">
         {(['lat', 'lon'] as const).map((name) => (
           <Column key={name} grow>
@@ -58,14 +68,6 @@ export function LocationFields({ form }: { form: Form<ApiaryValues> }): ReactNod
           </Column>
         ))}
       </Row>
-      <Button
-        label={t('location.use')}
-        icon={LocateFixed}
-        look="secondary"
-        busy={find.busy}
-        onPress={find.run}
-      />
-      {problem && <Notice status="attention" message={t(`location.${problem}`)} />}
     </>
   )
 }

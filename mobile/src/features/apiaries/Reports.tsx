@@ -1,34 +1,81 @@
+import { declarationPhrases } from '@broodbook/domain/declarations'
+import { eq } from 'drizzle-orm'
 import { router } from 'expo-router'
+import BookOpen from 'lucide-react-native/icons/book-open'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Landmark from 'lucide-react-native/icons/landmark'
 import type { ReactNode } from 'react'
 import { hasLotsOrTakes } from '@/core/data'
-import { DeclarationRow, HoneyBookRow } from '@/core/documents'
+import { useHoneyWording } from '@/core/honey'
+import { events, type Db } from '@/core/journal'
 import { routes } from '@/core/navigation'
-import { useJournalQuery } from '@/core/session'
-import { Card, MenuRow, Section } from '@/core/ui'
+import { useJournalQuery, usePreferences } from '@/core/session'
+import { Card, Fold, MenuRow, Section } from '@/core/ui'
 import { useText } from './useText'
 
-/** The last two show once the records call for them. The season summary always leads to both. */
-export function Reports({ apiaries }: { apiaries: number }): ReactNode {
+/** With more colonies than this, a keeper is likely to sell honey and to have forms to fill in. */
+const A_FEW_COLONIES = 5
+
+const REPORTS = ['season', 'register', 'honeyBook', 'declaration'] as const
+
+type Report = (typeof REPORTS)[number]
+
+async function readRecorded(db: Db): Promise<Record<'event' | 'treatment' | 'honey', boolean>> {
+  const [event] = await db.select({ id: events.id }).from(events).limit(1)
+  const [treatment] = await db
+    .select({ id: events.id })
+    .from(events)
+    .where(eq(events.kind, 'treatment'))
+    .limit(1)
+  return { event: Boolean(event), treatment: Boolean(treatment), honey: await hasLotsOrTakes(db) }
+}
+
+/** The reports that the records call for. */
+export function Reports({ apiaries, colonies }: { apiaries: number; colonies: number }): ReactNode {
   const t = useText()
-  const keepsHoneyBook = useJournalQuery(['hasLotsOrTakes'], hasLotsOrTakes).data
+  const has = useJournalQuery(['recorded'], readRecorded).data
+  if (!has) return null
+  const hasMany = colonies > A_FEW_COLONIES
+  const isWanted: Record<Report, boolean> = {
+    season: hasMany || has.event || has.honey,
+    register: hasMany || has.treatment,
+    honeyBook: hasMany || has.honey,
+    declaration: hasMany || apiaries > 1,
+  }
+  const wanted = REPORTS.filter((report) => isWanted[report])
+  if (wanted.length === 0) return null
   return (
     <Section title={t('reports.title')}>
-      <Card flush>
-        <MenuRow
-          icon={ChartColumn}
-          title={t('reports.season')}
-          onPress={() => router.navigate(routes.season)}
-        />
-        <MenuRow
-          icon={ClipboardList}
-          title={t('reports.register')}
-          onPress={() => router.navigate(routes.register)}
-        />
-        {keepsHoneyBook && <HoneyBookRow />}
-        {apiaries > 1 && <DeclarationRow />}
-      </Card>
+      <Rows reports={wanted} />
     </Section>
+  )
+}
+
+export function AllReports(): ReactNode {
+  const t = useText()
+  return (
+    <Fold icon={ChartColumn} title={t('reports.title')} detail={t('reports.all')}>
+      <Rows reports={REPORTS} />
+    </Fold>
+  )
+}
+
+function Rows({ reports }: { reports: readonly Report[] }): ReactNode {
+  const t = useText()
+  const { say } = useHoneyWording()
+  const { locale } = usePreferences()
+  const rows = {
+    season: { icon: ChartColumn, title: t('reports.season') },
+    register: { icon: ClipboardList, title: t('reports.register') },
+    honeyBook: { icon: BookOpen, title: say('book') },
+    declaration: { icon: Landmark, title: declarationPhrases[locale]('title') },
+  }
+  return (
+    <Card flush>
+      {reports.map((report) => (
+        <MenuRow key={report} {...rows[report]} onPress={() => router.navigate(routes[report])} />
+      ))}
+    </Card>
   )
 }

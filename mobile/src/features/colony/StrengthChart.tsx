@@ -29,10 +29,13 @@ export function StrengthChart({ hiveId }: { hiveId: string }): ReactNode {
   if (!season)
     return (
       <Card>
+        <Text kind="heading" tone="inkQuiet" role="heading">
+          {t('strength.title')}
+        </Text>
         <Text tone="inkSoft">{t('strength.empty')}</Text>
       </Card>
     )
-  const title = t('strength.title', { season: season.name })
+  const title = dotted(t('strength.title'), season.name)
   return (
     <Card>
       <Row gap="hair">
@@ -83,7 +86,7 @@ function Lines({ strength, title }: { strength: Strength; title: string }): Reac
   const term = useTerms()
   const format = useFormats()
   const [first, last] = [strength.counted[0], strength.counted.at(-1)]
-  if (!first || !last) return <Text tone="inkSoft">{t('strength.empty')}</Text>
+  if (!first || !last || first === last) return <Text tone="inkSoft">{t('strength.empty')}</Text>
 
   const series = STRENGTH_LINES.map(({ name, stroke }): TimeSeries => ({
     label: term(`figure.${name}`),

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useNow } from '@/core/time'
-import { Card, Column, Loaded, MenuRow, Pill, Row, Spinner } from '@/core/ui'
+import { Card, Column, Contained, Loaded, MenuRow, Pill, Row, Spinner } from '@/core/ui'
 import { ClimateCards } from './ClimateCards'
 import { DeviceCard, needsKeeper } from './DeviceCard'
 import { readDevicesOn, type StoredDevice } from './deviceList'
@@ -22,7 +22,7 @@ const PERIODS = [7, 30, 90]
 
 interface Props {
   hiveId: string
-  /** What the inspections show. It comes first for a hive with no device. */
+  /** What the keeper's own records show. It comes first for a hive with no device. */
   findings: ReactNode
 }
 
@@ -40,9 +40,6 @@ function Monitor({ hiveId, findings, devices }: Props & { devices: StoredDevice[
   const now = useNow()
   const { isPending } = usePoll()
   const hasDevices = devices.length > 0
-  const [chosenDays, setDays] = useState<number>()
-  // A week holds at most one inspection, which makes no chart.
-  const days = chosenDays ?? (hasDevices ? 7 : 90)
   const [troubled, working] = partition(devices, (device) => needsKeeper(device, now))
   const cardOf = (device: StoredDevice): ReactNode => <DeviceCard key={device.id} device={device} />
 
@@ -50,19 +47,9 @@ function Monitor({ hiveId, findings, devices }: Props & { devices: StoredDevice[
     <Column>
       {hasDevices ? <PollNotice /> : findings}
       {troubled.map(cardOf)}
-      <Row gap="xs" role="tablist" wrap>
-        {PERIODS.map((count) => (
-          <Column key={count} style={{ flexGrow: 1 }}>
-            <Pill
-              role="tab"
-              label={t('days', { count })}
-              selected={count === days}
-              onPress={() => setDays(count)}
-            />
-          </Column>
-        ))}
-      </Row>
-      <Charts hiveId={hiveId} days={days} />
+      <Contained>
+        <Charts hiveId={hiveId} hasDevices={hasDevices} />
+      </Contained>
       {hasDevices && isPending && <Spinner />}
       {working.map(cardOf)}
       {hasDevices && findings}
@@ -71,6 +58,7 @@ function Monitor({ hiveId, findings, devices }: Props & { devices: StoredDevice[
           <MenuRow
             icon={Link}
             title={t('addDevice')}
+            detail={t('orWeigh')}
             onPress={() => router.navigate(routes.devices)}
           />
         </Card>
@@ -79,7 +67,11 @@ function Monitor({ hiveId, findings, devices }: Props & { devices: StoredDevice[
   )
 }
 
-function Charts({ hiveId, days }: { hiveId: string; days: number }): ReactNode {
+function Charts({ hiveId, hasDevices }: { hiveId: string; hasDevices: boolean }): ReactNode {
+  const t = useText()
+  const [chosenDays, setDays] = useState<number>()
+  // A week holds at most one inspection, which makes no chart.
+  const days = chosenDays ?? (hasDevices ? 7 : 90)
   const now = useNow()
   const since = startOfHour(subDays(now, days)).toISOString()
   const query = useJournalQuery(
@@ -91,12 +83,28 @@ function Charts({ hiveId, days }: { hiveId: string; days: number }): ReactNode {
   )
   return (
     <Loaded query={query}>
-      {(monitoring) => (
-        <>
-          <WeightCard {...monitoring} />
-          <ClimateCards {...monitoring} />
-        </>
-      )}
+      {(monitoring) => {
+        const isEmpty = monitoring.sources.length === 0 && monitoring.weighings.length === 0
+        if (isEmpty && chosenDays === undefined) return null
+        return (
+          <>
+            <Row gap="xs" role="tablist" wrap>
+              {PERIODS.map((count) => (
+                <Column key={count} style={{ flexGrow: 1 }}>
+                  <Pill
+                    role="tab"
+                    label={t('days', { count })}
+                    selected={count === days}
+                    onPress={() => setDays(count)}
+                  />
+                </Column>
+              ))}
+            </Row>
+            <WeightCard {...monitoring} />
+            <ClimateCards {...monitoring} />
+          </>
+        )
+      }}
     </Loaded>
   )
 }

@@ -33,6 +33,7 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
                 key={kind}
                 icon={EVENT_ICONS[kind]}
                 title={term(`eventKind.${kind}`)}
+                detail={kind === 'colonyChange' ? t('means.colonyChange') : undefined}
                 onPress={() => go(routes.newEvent(hiveId, kind))}
               />
             ))}
@@ -44,11 +45,13 @@ export function AddEventButton({ hiveId }: { hiveId: string }): ReactNode {
             <MenuRow
               icon={Bug}
               title={term('record.varroaCount')}
+              detail={t('means.varroaCount')}
               onPress={() => go(routes.newVarroaCount(hiveId))}
             />
             <MenuRow
               icon={FlaskConical}
               title={term('record.miteWash')}
+              detail={t('means.miteWash')}
               onPress={() => go(routes.newMiteWash(hiveId))}
             />
           </Card>

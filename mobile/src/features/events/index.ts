@@ -1,4 +1,5 @@
 export { AddEventButton } from './AddEventButton'
+export { EmptyHiveNotice } from './EmptyHiveNotice'
 export { EventScreen } from './EventScreen'
 export { NewEventScreen } from './NewEventScreen'
 export { SplitScreen } from './SplitForm'

@@ -3,10 +3,11 @@ import Flag from 'lucide-react-native/icons/flag'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState, type ReactNode } from 'react'
 import type { HiveView } from '@/core/data'
+import { optionsOf } from '@/core/forms'
 import { FLAG_STATUS, useHive } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { routes } from '@/core/navigation'
-import { Contained, IconButton, Loaded, Pill, PillBar, Row, Screen } from '@/core/ui'
+import { Contained, IconButton, Loaded, PillBar, Screen, Segments } from '@/core/ui'
 import { AttentionCard } from './AttentionCard'
 import { FlagSheet } from './FlagSheet'
 import { useText } from './useText'
@@ -21,8 +22,6 @@ interface Slots {
   queen: ReactNode
   monitoring: ReactNode
   tasks: ReactNode
-  /** Stands under the hive's news. */
-  ask: ReactNode
   footer: ReactNode
   firstTab?: HiveTab
 }
@@ -36,12 +35,7 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
   const term = useTerms()
   const [tab, setTab] = useState(firstTab ?? 'timeline')
   const [flagging, setFlagging] = useState(false)
-  const news = (
-    <>
-      <AttentionCard hive={hive} onFlag={() => setFlagging(true)} />
-      <Row>{slots.ask}</Row>
-    </>
-  )
+  const news = <AttentionCard hive={hive} onFlag={() => setFlagging(true)} />
   return (
     <Screen
       title={hive.name}
@@ -64,15 +58,12 @@ function HiveTabs({ hive, firstTab, ...slots }: Slots & { hive: HiveView }): Rea
       footer={slots.footer}
     >
       <PillBar>
-        {TABS.map((name) => (
-          <Pill
-            key={name}
-            role="tab"
-            label={t(`tab.${name}`)}
-            selected={name === tab}
-            onPress={() => setTab(name)}
-          />
-        ))}
+        <Segments
+          asTabs
+          options={optionsOf(TABS, (name) => t(`tab.${name}`))}
+          value={tab}
+          onChange={setTab}
+        />
       </PillBar>
       <Contained key={tab}>{tab === 'timeline' ? slots.timeline(news) : slots[tab]}</Contained>
       {flagging && <FlagSheet hive={hive} onClose={() => setFlagging(false)} />}

@@ -127,12 +127,14 @@ function Overview({ hives, Readings, actionsFor }: Slots & { hives: HiveView[] }
           hive && <HiveCard hive={hive} Readings={Readings} {...ticking.controlOf(hive)} />
         }
         header={
-          <Row justify="space-between" wrap>
-            <ViewSwitch yard={yard} usual="list" />
-            {!ticking.isOn && yard.hives.length > 1 && (
-              <Pill icon={CircleCheck} label={say('select')} onPress={ticking.start} />
-            )}
-          </Row>
+          yard.hasTable && (
+            <Row justify="space-between" wrap>
+              <ViewSwitch yard={yard} usual="list" />
+              {!ticking.isOn && yard.hives.length > 1 && (
+                <Pill icon={CircleCheck} label={say('select')} onPress={ticking.start} />
+              )}
+            </Row>
+          )
         }
         empty={
           <EmptyPrompt

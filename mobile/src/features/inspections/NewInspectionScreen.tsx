@@ -2,6 +2,7 @@ import { dayOf } from '@broodbook/domain/dates'
 import { isLiving } from '@broodbook/domain/hives'
 import type { Visit } from '@broodbook/domain/inspections'
 import type { Plan } from '@broodbook/domain/raising'
+import { dueLimits } from '@broodbook/domain/tasks'
 import { eq } from 'drizzle-orm'
 import { useState, type ReactNode } from 'react'
 import {
@@ -18,8 +19,8 @@ import { useCommonText, useFormats } from '@/core/i18n'
 import { hives } from '@/core/journal'
 import { useJournalQuery, useJournalSnapshot } from '@/core/session'
 import { TaskRow } from '@/core/tasks'
-import { useToday } from '@/core/time'
-import { Button, Loaded, showToast } from '@/core/ui'
+import { useNow, useToday } from '@/core/time'
+import { Button, Loaded, showToast, Text } from '@/core/ui'
 import { draftKey, draftSchema } from './draft'
 import { InspectionFields } from './InspectionFields'
 import { emptyInspection } from './inspectionValues'
@@ -135,8 +136,14 @@ function NewInspection({ hive, last, plan, step, reopen }: Props): ReactNode {
           onSkip={step && (() => step.skip(exits))}
         />
       )}
-      {last && <LastTime visit={last} onRepeat={editor.setValues} />}
-      <OpenTasks hiveId={hive.id} />
+      {last ? (
+        <LastTime visit={last} onRepeat={editor.setValues} />
+      ) : (
+        <Text kind="small" tone="inkQuiet">
+          {t('allOptional')}
+        </Text>
+      )}
+      <DueTasks hiveId={hive.id} />
       <InspectionFields form={editor} hive={hive} />
       {isLiving(hive.status) && <WhileOpen hiveId={hive.id} at={at} />}
       {step?.moreButtons(exits)}
@@ -144,7 +151,11 @@ function NewInspection({ hive, last, plan, step, reopen }: Props): ReactNode {
   )
 }
 
-function OpenTasks({ hiveId }: { hiveId: string }): ReactNode {
+/** Later tasks are left for a later visit, so that they do not push the form out of sight. */
+function DueTasks({ hiveId }: { hiveId: string }): ReactNode {
+  const { thisWeek } = dueLimits(useNow())
   const tasks = useJournalQuery(['tasksAtVisit', hiveId], (db) => readOpenTasksOfHive(db, hiveId))
-  return tasks.data?.map((task) => <TaskRow key={task.id} task={task} />)
+  return tasks.data
+    ?.filter(({ dueAt }) => dueAt < thisWeek)
+    .map((task) => <TaskRow key={task.id} task={task} wholeNote />)
 }

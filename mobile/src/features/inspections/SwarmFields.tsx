@@ -20,6 +20,7 @@ export function SwarmFields({ form, afterSwarm }: Props): ReactNode {
     <>
       <OptionalChoiceField
         label={t('swarmSigns')}
+        hint={t('swarmHint')}
         options={optionsOf(SWARM_SIGNS, (sign) => t(`swarm.${sign}`))}
         {...form.bind('swarmSigns')}
         onChange={(swarmSigns) =>
@@ -35,6 +36,7 @@ export function SwarmFields({ form, afterSwarm }: Props): ReactNode {
           />
           <OptionalChoiceField
             label={t('cellPurpose')}
+            hint={t('ifKnown')}
             options={optionsOf(CELL_PURPOSES, (purpose) => term(`cellPurpose.${purpose}`))}
             {...form.bind('cellPurpose')}
           />

@@ -1,6 +1,8 @@
 import { warningsOf, type Visit } from '@broodbook/domain/inspections'
+import { dotted } from '@broodbook/domain/language'
 import { keyBy } from 'es-toolkit/array/keyBy'
 import type { ReactNode } from 'react'
+import { useHives } from '@/core/hives'
 import { useTerms } from '@/core/i18n'
 import { openRecord } from '@/core/navigation'
 import { useFindings } from '@/core/records'
@@ -21,6 +23,8 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
     select: (visits) => keyBy(visits, ({ inspection }) => inspection.hiveId),
   })
   const inspected = hives.filter(({ id }) => query.data?.[id]).length
+  const skipped = hives.length - inspected
+  const needy = useHives(round.apiaryId).data?.filter(({ reasons }) => reasons.length > 0) ?? []
   return (
     <Screen
       title={t('summary')}
@@ -32,8 +36,10 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
           <List
             header={
               <Text kind="lead">
-                {t('inspected', { count: inspected })} ·{' '}
-                {t('skipped', { count: hives.length - inspected })}
+                {dotted(
+                  t('inspected', { count: inspected }),
+                  skipped > 0 && t('skipped', { count: skipped }),
+                )}
               </Text>
             }
             items={hives}
@@ -41,7 +47,7 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
             render={({ id, name }) => {
               const visit = byHive[id]
               return visit ? (
-                <Found name={name} visit={visit} />
+                <Found name={name} visit={visit} isNeedy={needy.some((hive) => hive.id === id)} />
               ) : (
                 <Skipped name={name} onVisit={() => onVisit(id)} />
               )
@@ -53,17 +59,24 @@ export function RoundSummary({ round, hives, onVisit, onFinish }: Props): ReactN
   )
 }
 
-function Found({ name, visit }: { name: string; visit: Visit }): ReactNode {
+interface FoundProps {
+  name: string
+  visit: Visit
+  /** A finding alone does not tell: a colony that is raising a queen should have queen cells. */
+  isNeedy: boolean
+}
+
+function Found({ name, visit, isNeedy }: FoundProps): ReactNode {
   const { inspection } = visit
   const warnings = warningsOf(inspection, useTerms())
   return (
     <Card
-      attention={warnings.length > 0}
+      attention={isNeedy && warnings.length > 0}
       onPress={() => openRecord({ type: 'inspection', id: inspection.id })}
     >
       <Heading name={name}>
         {warnings.map((label) => (
-          <Chip key={label} label={label} status="attention" />
+          <Chip key={label} label={label} status={isNeedy ? 'attention' : undefined} />
         ))}
       </Heading>
       <Cells cells={useFindings(visit)} />

@@ -27,7 +27,8 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
   const apiaries = sharesBy(harvests, ({ place }) => place.id).length
   const waiting = hivesWaiting(now.harvests)
   const toBook = { label: say('book'), onPress: () => router.navigate(routes.honeyBook) }
-  const [grouping, setGrouping] = useState<Grouping>(apiaries > 1 ? 'place' : 'hive')
+  const [chosen, setGrouping] = useState<Grouping>('place')
+  const grouping = chosen === 'place' && apiaries < 2 ? 'hive' : chosen
   const homeOf = ({ hive, place }: Placed<Portion>): string =>
     dotted(hive.name, apiaries > 1 && place.name)
 
@@ -44,7 +45,7 @@ export function Honey({ now, before }: Both<SeasonRecords>): ReactNode {
       {apiaries > 0 && (
         <>
           <Row gap="xs" role="tablist" wrap>
-            {GROUPINGS.map((by) => (
+            {GROUPINGS.filter((by) => by !== 'place' || apiaries > 1).map((by) => (
               <Pill
                 key={by}
                 role="tab"

@@ -20,7 +20,7 @@ export function HoneyByMonth({ now, before }: Both<SeasonRecords>): ReactNode {
     months.map((month) => fromKg(month[when], unitWeight))
   const title = t('byMonth', { unit: unitWeight })
 
-  if (months.length === 0) return null
+  if (months.length < 2) return null
   return (
     <>
       <SectionTitle title={title} />
@@ -30,7 +30,11 @@ export function HoneyByMonth({ now, before }: Both<SeasonRecords>): ReactNode {
           localize.month((month - 1) as Month, { width: 'abbreviated' }),
         )}
         series={{ label: now.season.name, values: valuesOf('now') }}
-        comparedWith={{ label: before.season.name, values: valuesOf('before') }}
+        comparedWith={
+          before.harvests.length > 0
+            ? { label: before.season.name, values: valuesOf('before') }
+            : undefined
+        }
         formatValue={(amount) => format.weight(toKg(amount, unitWeight))}
       />
     </>

@@ -3,12 +3,11 @@ import { router } from 'expo-router'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import { useState, type ReactNode } from 'react'
 import { readSeasons } from '@/core/data'
-import { DeclarationRow, HoneyBookRow } from '@/core/documents'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { useJournalQuery } from '@/core/session'
 import { useToday } from '@/core/time'
-import { Card, EmptyPrompt, Loaded, Page, Pill, PillBar, Screen } from '@/core/ui'
+import { EmptyPrompt, Loaded, Page, Pill, PillBar, Screen } from '@/core/ui'
 import { Feed } from './Feed'
 import { Honey } from './Honey'
 import { readSeasonRecords } from './queries'
@@ -28,16 +27,18 @@ export function SeasonScreen(): ReactNode {
       title={t('title')}
       subtitle={chosen && `${format.date(chosen.now.from)} – ${format.date(chosen.now.to)}`}
     >
-      <PillBar>
-        {seasons.data?.map(({ now }) => (
-          <Pill
-            key={now.year}
-            label={now.name}
-            selected={now === chosen?.now}
-            onPress={() => setYear(now.year)}
-          />
-        ))}
-      </PillBar>
+      {seasons.data && seasons.data.length > 1 && (
+        <PillBar>
+          {seasons.data.map(({ now }) => (
+            <Pill
+              key={now.year}
+              label={now.name}
+              selected={now === chosen?.now}
+              onPress={() => setYear(now.year)}
+            />
+          ))}
+        </PillBar>
+      )}
       <Page syncs>
         <Loaded query={seasons}>
           {() =>
@@ -70,10 +71,6 @@ function Summary({ seasons }: { seasons: Both<Season> }): ReactNode {
           <Honey {...both} />
           <Feed {...both} />
           <Winter {...both} />
-          <Card flush>
-            <HoneyBookRow />
-            <DeclarationRow />
-          </Card>
         </>
       )}
     </Loaded>

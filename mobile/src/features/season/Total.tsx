@@ -19,8 +19,7 @@ export function Total({ amounts, seasons }: Props): ReactNode {
   const before = sumBy(amounts.before, ({ kg }) => kg)
   const percent = Math.round((now / before - 1) * 100)
 
-  function comparison(): 'nothing' | 'soFar' | 'plain' | 'more' | 'less' {
-    if (before === 0) return 'nothing'
+  function comparison(): 'soFar' | 'plain' | 'more' | 'less' {
     // Half a season would look like a poor one beside a whole.
     if (today <= seasons.now.to) return 'soFar'
     if (percent === 0 || now === 0) return 'plain'
@@ -30,13 +29,15 @@ export function Total({ amounts, seasons }: Props): ReactNode {
   return (
     <Column gap="hair">
       <Text kind="display">{format.weight(now)}</Text>
-      <Text kind="small" tone="inkSoft">
-        {t(`against.${comparison()}`, {
-          percent: format.number(Math.abs(percent)),
-          amount: format.weight(before),
-          season: seasons.before.name,
-        })}
-      </Text>
+      {before > 0 && (
+        <Text kind="small" tone="inkSoft">
+          {t(`against.${comparison()}`, {
+            percent: format.number(Math.abs(percent)),
+            amount: format.weight(before),
+            season: seasons.before.name,
+          })}
+        </Text>
+      )}
     </Column>
   )
 }

@@ -22,6 +22,7 @@ export function Winter({ now, before }: Both<SeasonRecords>): ReactNode {
     percent: percentLost(records),
   })
 
+  if (now.losses.wintered === 0 && before.losses.wintered === 0) return null
   return (
     <Section title={t('winter.title')}>
       <Card>

@@ -1,6 +1,4 @@
 import { router } from 'expo-router'
-import ChartColumn from 'lucide-react-native/icons/chart-column'
-import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Import from 'lucide-react-native/icons/import'
 import Scale from 'lucide-react-native/icons/scale'
 import Share from 'lucide-react-native/icons/share'
@@ -19,8 +17,6 @@ import { useText } from './useText'
 
 const LINK_ICONS = {
   devices: Scale,
-  register: ClipboardList,
-  season: ChartColumn,
   export: Share,
   import: Import,
 }
@@ -28,10 +24,11 @@ const LINK_ICONS = {
 interface Props {
   syncRow: ReactNode
   reminderRows: ReactNode
+  reports: ReactNode
   accountRows: ReactNode
 }
 
-export function SettingsScreen({ syncRow, reminderRows, accountRows }: Props): ReactNode {
+export function SettingsScreen({ syncRow, reminderRows, reports, accountRows }: Props): ReactNode {
   const t = useText()
   const common = useCommonText()
   return (
@@ -51,11 +48,10 @@ export function SettingsScreen({ syncRow, reminderRows, accountRows }: Props): R
           <LinkRow to="devices" />
         </Group>
         <Group title={t('groups.records')}>
-          <LinkRow to="register" />
-          <LinkRow to="season" />
           <LinkRow to="export" />
           <LinkRow to="import" />
         </Group>
+        {reports}
         <Group title={t('groups.help')}>
           <DiagnosticsRow />
         </Group>

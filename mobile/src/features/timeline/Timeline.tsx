@@ -1,11 +1,9 @@
 import { isSameMonth } from 'date-fns/isSameMonth'
-import { router } from 'expo-router'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { useState, type ReactNode } from 'react'
 import { useFormats } from '@/core/i18n'
-import { routes } from '@/core/navigation'
 import { useJournalQuery, usePreferences } from '@/core/session'
-import { Button, EmptyPrompt, List, Loaded, SectionTitle, Spinner } from '@/core/ui'
+import { Button, EmptyPrompt, List, Loaded, Row, SectionTitle, Spinner } from '@/core/ui'
 import { readEntries } from './entries'
 import { EntryCard } from './EntryCard'
 import { FilterPill } from './FilterPill'
@@ -16,17 +14,23 @@ const PAGE = 30
 
 type Row = Entry | { type: 'month'; id: string; at: string }
 
-/** The first month has no row, since its title stands beside the filter. */
 function withMonths(entries: Entry[]): Row[] {
   return entries.flatMap((entry, index): Row[] => {
-    const above = entries[index - 1] ?? entry
-    return isSameMonth(above.at, entry.at)
+    const above = entries[index - 1]
+    return above && isSameMonth(above.at, entry.at)
       ? [entry]
       : [{ type: 'month', id: entry.at, at: entry.at }, entry]
   })
 }
 
-export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode }): ReactNode {
+interface Props {
+  hiveId: string
+  header: ReactNode
+  /** Stands beside the filter. */
+  ask: ReactNode
+}
+
+export function Timeline({ hiveId, header, ask }: Props): ReactNode {
   const t = useText()
   const format = useFormats()
   const [filter, setFilter] = useState<Filter>('all')
@@ -47,12 +51,20 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
     setLimit(PAGE)
   }
 
-  const nothing =
-    filter === 'all' ? (
-      <Nothing state="empty" onPress={() => router.navigate(routes.newInspection(hiveId))} />
-    ) : (
-      <Nothing state="none" onPress={() => show('all')} />
-    )
+  const state = filter === 'all' ? 'empty' : 'none'
+  const showAll = {
+    label: t('none.action'),
+    look: 'secondary',
+    onPress: () => show('all'),
+  } as const
+  const nothing = (
+    <EmptyPrompt
+      icon={ClipboardCheck}
+      title={t(`${state}.title`)}
+      message={t(`${state}.message`)}
+      action={state === 'none' ? showAll : undefined}
+    />
+  )
 
   return (
     <Loaded query={query}>
@@ -72,11 +84,11 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
           header={
             <>
               {header}
-              {entries[0] && (
-                <SectionTitle
-                  title={format.month(entries[0].at)}
-                  action={<FilterPill value={filter} onChange={show} />}
-                />
+              {entries.length > 0 && (
+                <Row gap="xs" justify="space-between" wrap>
+                  {ask}
+                  <FilterPill value={filter} onChange={show} />
+                </Row>
               )}
             </>
           }
@@ -86,17 +98,5 @@ export function Timeline({ hiveId, header }: { hiveId: string; header: ReactNode
         />
       )}
     </Loaded>
-  )
-}
-
-function Nothing({ state, onPress }: { state: 'empty' | 'none'; onPress(): void }): ReactNode {
-  const t = useText()
-  return (
-    <EmptyPrompt
-      icon={ClipboardCheck}
-      title={t(`${state}.title`)}
-      message={t(`${state}.message`)}
-      action={{ label: t(`${state}.action`), look: 'secondary', onPress }}
-    />
   )
 }

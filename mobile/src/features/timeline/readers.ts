@@ -142,10 +142,25 @@ async function readReigns(db: Db, { hiveId, filter, since }: Page): Promise<Entr
     .select()
     .from(queens)
     .where(and(eq(queens.hiveId, hiveId), reachesPage, shows(filter, 'queen')))
+  const changes = await db
+    .select({ at: events.at })
+    .from(events)
+    .where(
+      and(
+        eq(events.hiveId, hiveId),
+        eq(events.kind, 'colonyChange'),
+        gte(events.at, dawnOf(dayOf(since))),
+      ),
+    )
+    .orderBy(events.at)
+  // A queen has only days. On the day of a split or a death, she stands beside its entry.
+  const timeOf = (day: string): string =>
+    changes.find(({ at }) => dayOf(at) === day)?.at ?? dawnOf(day)
+
   return compact([currentQueen(all), ...pastQueens(all)]).flatMap((queen): Entry[] => {
     const { id, startedOn, endedOn } = queen
-    const arrival = { type: 'arrival', id, at: dawnOf(startedOn), queen } as const
-    return endedOn ? [{ type: 'end', id, at: dawnOf(endedOn), queen }, arrival] : [arrival]
+    const arrival = { type: 'arrival', id, at: timeOf(startedOn), queen } as const
+    return endedOn ? [{ type: 'end', id, at: timeOf(endedOn), queen }, arrival] : [arrival]
   })
 }
 

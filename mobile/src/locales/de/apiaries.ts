@@ -17,6 +17,10 @@ export const apiaries: Phrases['apiaries'] = {
     message:
       'Ein Stand ist ein Ort, an dem deine Völker stehen, etwa der Garten oder eine Obstwiese.',
   },
+  firstHive: {
+    title: 'Lege jetzt deine Völker an',
+    message: 'Jedes Volk bekommt seinen eigenen Verlauf.',
+  },
   noHives: {
     title: 'Hier steht kein Volk',
     message: 'Lege ein Volk an, um seine Stockkarte zu beginnen.',
@@ -33,6 +37,8 @@ export const apiaries: Phrases['apiaries'] = {
     usually: 'ohne Angabe %{weight}',
   },
   location: {
+    title: 'Standort',
+    purpose: 'für Wetter und Jahreszeiten',
     use: 'Meinen Standort verwenden',
     stillSearching: 'Speichern, bevor dein Standort gefunden ist?',
     denied:
@@ -51,6 +57,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   reports: {
     title: 'Berichte',
+    all: 'Saison, Arzneimittel, Honig, Völkerzahl',
     season: 'Saisonbilanz',
     register: 'Bestandsbuch',
   },

@@ -5,10 +5,10 @@ export const colony: Phrases['colony'] = {
   print: 'Stockkarte drucken',
   season: 'Saison %{name}',
   strength: {
-    title: 'Waben · %{season}',
+    title: 'Waben',
     earlier: 'Frühere Saison',
     later: 'Spätere Saison',
     empty:
-      'Zähle bei einer Durchsicht besetzte Waben, Brut- oder Futterwaben, dann erscheint hier ihr Verlauf.',
+      'Zähle bei zwei Durchsichten besetzte Waben, Brut- oder Futterwaben, dann erscheint hier ihr Verlauf.',
   },
 }

@@ -62,6 +62,7 @@ export const devices: Phrases['devices'] = {
   noReading: 'Noch kein Messwert',
   silent: 'Kein Signal: Batterie prüfen',
   addDevice: 'Waage oder Sensor hinzufügen',
+  orWeigh: 'Auch selbst eingetragene Gewichte erscheinen hier',
   days: { one: '1 Tag', other: '%{count} Tage' },
   weightKg: 'Gewicht',
   byHand: 'Von Hand gewogen',

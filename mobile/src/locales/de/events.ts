@@ -3,6 +3,11 @@ import type { Phrases } from '../phrases'
 export const events: Phrases['events'] = {
   add: 'Ereignis',
   whatHappened: 'Was gibt es einzutragen?',
+  means: {
+    colonyChange: 'Teilen, vereinigen, umweiseln, Verlust',
+    varroaCount: 'Mit der Einlage unter dem Volk',
+    miteWash: 'Mit einer Bienenprobe',
+  },
   when: 'Wann',
   open: '%{name} öffnen',
   underTreatment:
@@ -64,6 +69,8 @@ export const events: Phrases['events'] = {
     effect: '%{name} und seine Königin gelten dann als verkauft. Der Verlauf bleibt.',
   },
   restocked: {
+    notice: 'In dieser Beute lebt kein Volk mehr. Der Verlauf bleibt erhalten.',
+    offer: 'Beute neu besetzen',
     title: 'Neu besetzen',
     detail: 'Ein neues Volk zieht in diese Beute',
   },

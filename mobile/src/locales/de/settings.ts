@@ -52,8 +52,6 @@ export const settings: Phrases['settings'] = {
   diagnostics: 'Die letzten Fehler, ohne deine Einträge',
   links: {
     devices: 'Waagen und Sensoren',
-    register: 'Bestandsbuch',
-    season: 'Saisonbilanz',
     export: 'Exportieren',
     import: 'Importieren',
   },

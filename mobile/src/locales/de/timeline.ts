@@ -19,9 +19,7 @@ export const timeline: Phrases['timeline'] = {
   older: 'Ältere Einträge anzeigen',
   empty: {
     title: 'Noch keine Einträge',
-    message:
-      'Aus Durchsichten, Behandlungen, Ernten und Königinnen entsteht hier die Geschichte des Volkes.',
-    action: 'Jetzt durchsehen',
+    message: 'Mit der ersten Durchsicht beginnt die Geschichte dieses Volkes.',
   },
   none: {
     title: 'Davon gibt es noch nichts',

@@ -9,7 +9,7 @@ export const work: Phrases['work'] = {
   lastDay: 'Letzter Tag',
   lastDayHint: 'leer bei einmaliger Gabe',
   withdrawal: 'Wartezeit',
-  withdrawalHint: 'ab dem letzten Tag',
+  withdrawalHint: 'vom letzten Tag bis zur Ernte',
   days: 'Tage',
   withdrawalEnds: 'Oder das Ende der Wartezeit',
   noHarvestThrough: 'Keine Ernte bis einschließlich %{date}.',

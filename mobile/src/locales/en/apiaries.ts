@@ -14,6 +14,10 @@ export const apiaries = {
     title: 'Add your first apiary',
     message: 'An apiary is a place where your hives stand, such as the garden or an orchard.',
   },
+  firstHive: {
+    title: 'Now add your hives',
+    message: 'Each hive keeps the history of the colony that lives in it.',
+  },
   noHives: { title: 'No hives here', message: 'Add a hive to start its history.' },
   form: {
     name: 'Name',
@@ -27,6 +31,8 @@ export const apiaries = {
     usually: '%{weight} if left empty',
   },
   location: {
+    title: 'Location',
+    purpose: 'for the weather and the seasons',
     use: 'Use my location',
     stillSearching: 'Save before your location is found?',
     denied: 'Location is not allowed. You can type or paste the coordinates instead.',
@@ -43,6 +49,7 @@ export const apiaries = {
   },
   reports: {
     title: 'Reports',
+    all: 'Season, medicines, honey, colonies',
     season: 'Season summary',
     register: 'Medicine register',
   },

@@ -3,9 +3,9 @@ export const colony = {
   print: 'Print the hive card',
   season: 'Season %{name}',
   strength: {
-    title: 'Frames · %{season}',
+    title: 'Frames',
     earlier: 'Earlier season',
     later: 'Later season',
-    empty: 'Count frames of bees, brood or stores at an inspection, and their course shows here.',
+    empty: 'Count frames of bees, brood or stores at two inspections, and they are charted here.',
   },
 }

@@ -55,6 +55,7 @@ export const devices = {
   noReading: 'No reading yet',
   silent: 'Silent: check its battery',
   addDevice: 'Add a scale or sensor',
+  orWeigh: 'Weights that you enter are charted here too',
   days: { one: '1 day', other: '%{count} days' },
   weightKg: 'Weight',
   byHand: 'Weighed by hand',

@@ -1,6 +1,11 @@
 export const events = {
   add: 'Add event',
   whatHappened: 'What happened?',
+  means: {
+    colonyChange: 'Split, merge, new queen, death',
+    varroaCount: 'From a board under the hive',
+    miteWash: 'From a sample of bees',
+  },
   when: 'When',
   open: 'Open %{name}',
   underTreatment:
@@ -61,6 +66,8 @@ export const events = {
     effect: '%{name} and its queen will be marked as sold. Their history stays.',
   },
   restocked: {
+    notice: 'This hive has no colony now. Its history stays.',
+    offer: 'Give it new bees',
     title: 'New bees',
     detail: 'A new colony moves into this hive',
   },

@@ -49,8 +49,6 @@ export const settings = {
   diagnostics: 'Recent errors, without your records',
   links: {
     devices: 'Scales and sensors',
-    register: 'Medicine register',
-    season: 'Season summary',
     export: 'Export',
     import: 'Import',
   },

@@ -17,8 +17,7 @@ export const timeline = {
   older: 'Show older records',
   empty: {
     title: 'No records yet',
-    message: 'Inspections, treatments, harvests and queens will build this colony’s history.',
-    action: 'Inspect it now',
+    message: 'Add an inspection to begin this colony’s history.',
   },
   none: {
     title: 'None of these yet',
@@ -37,7 +36,7 @@ export const timeline = {
   },
   queen: {
     arrival: 'New queen',
-    end: 'Queen ended',
+    end: 'Queen gone',
     number: 'no. %{number}',
     moved: 'Went to another hive',
   },

@@ -7,7 +7,7 @@ export const work = {
   lastDay: 'Last day',
   lastDayHint: 'empty if given once',
   withdrawal: 'Withdrawal period',
-  withdrawalHint: 'from the last day',
+  withdrawalHint: 'from the last day to a harvest',
   days: 'days',
   withdrawalEnds: 'Or the day withdrawal ends',
   noHarvestThrough: 'No harvest up to and including %{date}.',

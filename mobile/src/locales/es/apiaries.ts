@@ -5,7 +5,7 @@ export const apiaries: Phrases['apiaries'] = {
   new: 'Nuevo colmenar',
   edit: 'Editar colmenar',
   yours: 'Tus colmenares',
-  addHive: 'Colmena',
+  addHive: 'Añadir colmena',
   hivesTitle: 'Colmenas',
   hives: { one: '%{count} colmena', other: '%{count} colmenas' },
   flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
@@ -15,6 +15,10 @@ export const apiaries: Phrases['apiaries'] = {
   empty: {
     title: 'Añade tu primer colmenar',
     message: 'Un colmenar es el lugar donde están tus colmenas, como el jardín o un huerto.',
+  },
+  firstHive: {
+    title: 'Ahora añade tus colmenas',
+    message: 'Cada colmena guarda la historia de la colonia que vive en ella.',
   },
   noHives: {
     title: 'No hay colmenas aquí',
@@ -32,6 +36,8 @@ export const apiaries: Phrases['apiaries'] = {
     usually: '%{weight} si se deja vacío',
   },
   location: {
+    title: 'Ubicación',
+    purpose: 'para el tiempo y las estaciones',
     use: 'Usar mi ubicación',
     stillSearching: '¿Guardar sin esperar a tu ubicación?',
     denied: 'La ubicación no está permitida. Puedes escribir o pegar las coordenadas.',
@@ -48,6 +54,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   reports: {
     title: 'Informes',
+    all: 'Temporada, tratamientos, miel, colonias',
     season: 'Resumen de temporada',
     register: 'Registro de tratamientos',
   },

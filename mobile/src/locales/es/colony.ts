@@ -5,10 +5,10 @@ export const colony: Phrases['colony'] = {
   print: 'Imprimir la ficha',
   season: 'Temporada %{name}',
   strength: {
-    title: 'Cuadros · %{season}',
+    title: 'Cuadros',
     earlier: 'Temporada anterior',
     later: 'Temporada siguiente',
     empty:
-      'Cuenta los cuadros de abejas, cría o reservas en una revisión y aquí verás su evolución.',
+      'Cuenta los cuadros de abejas, cría o reservas en dos revisiones y aquí verás su evolución.',
   },
 }

@@ -62,6 +62,7 @@ export const devices: Phrases['devices'] = {
   noReading: 'Aún sin lecturas',
   silent: 'Sin señal: revisa la batería',
   addDevice: 'Añadir báscula o sensor',
+  orWeigh: 'Los pesos que anotes también se ven aquí',
   days: { one: '1 día', other: '%{count} días' },
   weightKg: 'Peso',
   byHand: 'Pesada a mano',

@@ -3,6 +3,11 @@ import type { Phrases } from '../phrases'
 export const events: Phrases['events'] = {
   add: 'Evento',
   whatHappened: '¿Qué ha pasado?',
+  means: {
+    colonyChange: 'División, fusión, nueva reina, muerte',
+    varroaCount: 'En la bandeja, bajo la colmena',
+    miteWash: 'En una muestra de abejas',
+  },
   when: 'Cuándo',
   open: 'Abrir %{name}',
   underTreatment:
@@ -63,6 +68,8 @@ export const events: Phrases['events'] = {
     effect: '%{name} y su reina quedarán como vendidas. Su historial se conserva.',
   },
   restocked: {
+    notice: 'Esta colmena ya no tiene colonia. Su historial se conserva.',
+    offer: 'Repoblar la colmena',
     title: 'Repoblar',
     detail: 'Una colonia nueva ocupa esta colmena',
   },

@@ -53,8 +53,6 @@ export const settings: Phrases['settings'] = {
   diagnostics: 'Errores recientes, sin tus registros',
   links: {
     devices: 'Básculas y sensores',
-    register: 'Registro de tratamientos',
-    season: 'Resumen de temporada',
     export: 'Exportar',
     import: 'Importar',
   },

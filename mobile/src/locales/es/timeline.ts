@@ -19,8 +19,7 @@ export const timeline: Phrases['timeline'] = {
   older: 'Mostrar registros anteriores',
   empty: {
     title: 'Aún no hay registros',
-    message: 'Revisiones, tratamientos, cosechas y reinas formarán la historia de esta colonia.',
-    action: 'Revisarla ahora',
+    message: 'Añade una revisión para empezar la historia de esta colonia.',
   },
   none: {
     title: 'Nada de este tipo',

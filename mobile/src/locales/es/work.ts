@@ -9,7 +9,7 @@ export const work: Phrases['work'] = {
   lastDay: 'Último día',
   lastDayHint: 'vacío si es dosis única',
   withdrawal: 'Tiempo de espera',
-  withdrawalHint: 'desde el último día',
+  withdrawalHint: 'del último día a la cosecha',
   days: 'días',
   withdrawalEnds: 'O el fin del tiempo de espera',
   noHarvestThrough: 'Sin cosecha hasta el %{date}, incluido.',

@@ -5,7 +5,7 @@ export const apiaries: Phrases['apiaries'] = {
   new: 'Nouveau rucher',
   edit: 'Modifier le rucher',
   yours: 'Vos ruchers',
-  addHive: 'Ruche',
+  addHive: 'Ajouter une ruche',
   hivesTitle: 'Ruches',
   hives: { one: '%{count} ruche', other: '%{count} ruches' },
   flagged: { one: '%{count} avec repère', other: '%{count} avec repère' },
@@ -15,6 +15,10 @@ export const apiaries: Phrases['apiaries'] = {
   empty: {
     title: 'Ajoutez votre premier rucher',
     message: 'Un rucher est un lieu où se trouvent vos ruches, comme le jardin ou un verger.',
+  },
+  firstHive: {
+    title: 'Ajoutez maintenant vos ruches',
+    message: 'Chaque ruche garde l’histoire de la colonie qui l’habite.',
   },
   noHives: {
     title: 'Pas de ruche ici',
@@ -32,6 +36,8 @@ export const apiaries: Phrases['apiaries'] = {
     usually: '%{weight} par défaut',
   },
   location: {
+    title: 'Position',
+    purpose: 'pour la météo et les saisons',
     use: 'Utiliser ma position',
     stillSearching: 'Enregistrer sans attendre votre position ?',
     denied: 'La localisation n’est pas autorisée. Vous pouvez saisir ou coller les coordonnées.',
@@ -48,6 +54,7 @@ export const apiaries: Phrases['apiaries'] = {
   },
   reports: {
     title: 'Bilans',
+    all: 'Saison, traitements, miel, colonies',
     season: 'Bilan de la saison',
     register: 'Registre des traitements',
   },

@@ -5,10 +5,10 @@ export const colony: Phrases['colony'] = {
   print: 'Imprimer la fiche',
   season: 'Saison %{name}',
   strength: {
-    title: 'Cadres · %{season}',
+    title: 'Cadres',
     earlier: 'Saison précédente',
     later: 'Saison suivante',
     empty:
-      'Comptez les cadres d’abeilles, de couvain ou de réserves lors d’une visite pour voir ici leur évolution.',
+      'Comptez les cadres d’abeilles, de couvain ou de réserves lors de deux visites pour voir ici leur évolution.',
   },
 }

@@ -63,6 +63,7 @@ export const devices: Phrases['devices'] = {
   noReading: 'Pas encore de mesure',
   silent: 'Muet : vérifiez la pile',
   addDevice: 'Ajouter une balance ou un capteur',
+  orWeigh: 'Les poids que vous notez s’affichent aussi ici',
   days: { one: '%{count} jour', other: '%{count} jours' },
   weightKg: 'Poids',
   byHand: 'Pesée à la main',

@@ -3,6 +3,11 @@ import type { Phrases } from '../phrases'
 export const events: Phrases['events'] = {
   add: 'Événement',
   whatHappened: 'Que s’est-il passé ?',
+  means: {
+    colonyChange: 'Division, réunion, remérage, mort',
+    varroaCount: 'Sur le lange, sous la ruche',
+    miteWash: 'Sur un échantillon d’abeilles',
+  },
   when: 'Quand',
   open: 'Ouvrir %{name}',
   underTreatment:
@@ -64,6 +69,8 @@ export const events: Phrases['events'] = {
     effect: '%{name} et sa reine seront marquées comme vendues. Leur historique reste.',
   },
   restocked: {
+    notice: 'Cette ruche n’a plus de colonie. Son historique est conservé.',
+    offer: 'Repeupler la ruche',
     title: 'Repeupler',
     detail: 'Une nouvelle colonie s’installe dans cette ruche',
   },

@@ -53,8 +53,6 @@ export const settings: Phrases['settings'] = {
   diagnostics: 'Les erreurs récentes, sans vos données',
   links: {
     devices: 'Balances et capteurs',
-    register: 'Registre des traitements',
-    season: 'Bilan de la saison',
     export: 'Exporter',
     import: 'Importer',
   },

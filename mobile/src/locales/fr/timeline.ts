@@ -19,8 +19,7 @@ export const timeline: Phrases['timeline'] = {
   older: 'Afficher les plus anciens',
   empty: {
     title: 'Rien pour l’instant',
-    message: 'Visites, traitements, récoltes et reines formeront l’histoire de cette colonie.',
-    action: 'Faire une visite',
+    message: 'Ajoutez une visite pour commencer l’histoire de cette colonie.',
   },
   none: {
     title: 'Rien de ce type',

@@ -9,7 +9,7 @@ export const work: Phrases['work'] = {
   lastDay: 'Dernier jour',
   lastDayHint: 'vide si dose unique',
   withdrawal: 'Temps d’attente',
-  withdrawalHint: 'à partir du dernier jour',
+  withdrawalHint: 'du dernier jour à la récolte',
   days: 'jours',
   withdrawalEnds: 'Ou la fin du temps d’attente',
   noHarvestThrough: 'Pas de récolte jusqu’au %{date} inclus.',

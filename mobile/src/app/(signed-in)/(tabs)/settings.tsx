@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Contained } from '@/core/ui'
 import { AccountRows } from '@/features/account'
+import { AllReports } from '@/features/apiaries'
 import { ReminderSettings } from '@/features/reminders'
 import { SettingsScreen } from '@/features/settings'
 import { SyncRow } from '@/features/sync'
@@ -20,6 +21,7 @@ export default function SettingsRoute(): ReactNode {
           <ReminderSettings />
         </Contained>
       }
+      reports={<AllReports />}
       accountRows={<AccountRows />}
     />
   )

@@ -4,7 +4,7 @@ import { Contained, Page } from '@/core/ui'
 import { AskButton } from '@/features/assistant'
 import { HiveCard, StrengthChart } from '@/features/colony'
 import { HiveMonitoring } from '@/features/devices'
-import { AddEventButton, TreatmentNotice } from '@/features/events'
+import { AddEventButton, EmptyHiveNotice, TreatmentNotice } from '@/features/events'
 import { HiveScreen, type HiveTab } from '@/features/hives'
 import { AddInspectionButton } from '@/features/inspections'
 import { HiveMites } from '@/features/mites'
@@ -25,9 +25,11 @@ export default function HiveRoute(): ReactNode {
       timeline={(news) => (
         <Timeline
           hiveId={hiveId}
+          ask={<AskButton hiveId={hiveId} />}
           header={
             <>
               {news}
+              <EmptyHiveNotice hiveId={hiveId} />
               <PlanCard hiveId={hiveId} />
               <TreatmentNotice hiveId={hiveId} />
               <HiveCard hiveId={hiveId} />
@@ -38,19 +40,25 @@ export default function HiveRoute(): ReactNode {
       queen={<QueenAndColony hiveId={hiveId} />}
       monitoring={
         <Page>
-          <Contained>
-            <HiveMonitoring hiveId={hiveId} findings={<StrengthChart hiveId={hiveId} />} />
-          </Contained>
-          <Contained>
-            <HiveMites hiveId={hiveId} />
-          </Contained>
-          <Contained>
-            <HiveStores hiveId={hiveId} />
-          </Contained>
+          <HiveMonitoring
+            hiveId={hiveId}
+            findings={
+              <>
+                <Contained>
+                  <StrengthChart hiveId={hiveId} />
+                </Contained>
+                <Contained>
+                  <HiveMites hiveId={hiveId} />
+                </Contained>
+                <Contained>
+                  <HiveStores hiveId={hiveId} />
+                </Contained>
+              </>
+            }
+          />
         </Page>
       }
       tasks={<HiveTasks hiveId={hiveId} />}
-      ask={<AskButton hiveId={hiveId} />}
       footer={
         <>
           <AddEventButton hiveId={hiveId} />
