@@ -1,5 +1,6 @@
 import type { Apiary } from '@broodbook/domain/records'
 import { router } from 'expo-router'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Flag from 'lucide-react-native/icons/flag'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -7,7 +8,7 @@ import type { HiveView } from '@/core/data'
 import { routes } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { corner, size, space } from '@/core/theme'
-import { Card, Chip, Column, Row, Text, Touchable } from '@/core/ui'
+import { Card, Chip, Column, IconLine, Row, Text, Touchable } from '@/core/ui'
 import { RestLine } from './Resting'
 import { useText } from './useText'
 
@@ -20,6 +21,7 @@ interface Props {
 export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
   const t = useText()
   const flagged = hives.filter((hive) => hive.flag !== 'none').length
+  const needy = hives.filter((hive) => hive.reasons.length > 0).length
   return (
     <Card flush>
       {/* The card's button lies behind the rest: a screen reader cannot reach one inside another. */}
@@ -45,6 +47,11 @@ export function ApiaryCard({ apiary, hives, children }: Props): ReactNode {
         </View>
       </Row>
       <Column gap="xs" align="flex-start" style={styles.lines}>
+        {needy > 0 && (
+          <IconLine icon={CircleAlert} tone="attention">
+            {t('needy', { count: needy })}
+          </IconLine>
+        )}
         <RestLine apiary={apiary} />
         {children}
         <SyncChip id={apiary.id} />

@@ -84,7 +84,8 @@ function Charts({ hiveId, hasDevices }: { hiveId: string; hasDevices: boolean })
   return (
     <Loaded query={query}>
       {(monitoring) => {
-        const isEmpty = monitoring.sources.length === 0 && monitoring.weighings.length === 0
+        const isEmpty =
+          monitoring.sources.length === 0 && !monitoring.latest && monitoring.byHand.length === 0
         if (isEmpty && chosenDays === undefined) return null
         return (
           <>

@@ -8,6 +8,7 @@ export const apiaries: Phrases['apiaries'] = {
   addHive: 'Neues Volk',
   hivesTitle: 'Völker',
   hives: { one: '%{count} Volk', other: '%{count} Völker' },
+  needy: { one: '%{count} Volk braucht dich', other: '%{count} Völker brauchen dich' },
   flagged: { one: '%{count} markiert', other: '%{count} markiert' },
   winterRest: 'Winterruhe',
   winterRestNotice: 'Winterruhe: Hier wird keine Durchsicht fällig.',

@@ -6,6 +6,7 @@ export const apiaries = {
   addHive: 'Add hive',
   hivesTitle: 'Hives',
   hives: { one: '%{count} hive', other: '%{count} hives' },
+  needy: { one: '%{count} hive needs attention', other: '%{count} hives need attention' },
   flagged: { one: '%{count} flagged', other: '%{count} flagged' },
   winterRest: 'Winter rest',
   winterRestNotice: 'Winter rest: no inspections fall due here.',

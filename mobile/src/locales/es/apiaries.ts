@@ -8,6 +8,10 @@ export const apiaries: Phrases['apiaries'] = {
   addHive: 'Añadir colmena',
   hivesTitle: 'Colmenas',
   hives: { one: '%{count} colmena', other: '%{count} colmenas' },
+  needy: {
+    one: '%{count} colmena requiere atención',
+    other: '%{count} colmenas requieren atención',
+  },
   flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
   winterRest: 'Invernada',
   winterRestNotice: 'Invernada: aquí no toca ninguna revisión.',

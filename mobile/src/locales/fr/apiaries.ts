@@ -8,6 +8,7 @@ export const apiaries: Phrases['apiaries'] = {
   addHive: 'Ajouter une ruche',
   hivesTitle: 'Ruches',
   hives: { one: '%{count} ruche', other: '%{count} ruches' },
+  needy: { one: '%{count} ruche à surveiller', other: '%{count} ruches à surveiller' },
   flagged: { one: '%{count} avec repère', other: '%{count} avec repère' },
   winterRest: 'Hivernage',
   winterRestNotice: 'Hivernage : aucune visite n’est attendue ici.',
