@@ -17,18 +17,24 @@ export function Segments<Value>({ options, value, onChange, asTabs }: Props<Valu
   const colors = useColors()
   const hasLargeText = useWindowDimensions().fontScale > 1.2
   const paddingHorizontal = asTabs && !hasLargeText ? space.xxs : space.m
+  const chosen = { backgroundColor: colors.selected, borderColor: colors.action }
   return (
-    <View style={[styles.track, asTabs && styles.wide, { borderColor: colors.edge }]}>
+    <View
+      style={[
+        styles.track,
+        asTabs && styles.wide,
+        { backgroundColor: colors.card, borderColor: colors.edge },
+      ]}
+    >
       {options.map((option) => {
         const selected = option.value === value
-        const backgroundColor = selected ? colors.selected : colors.card
         return (
           <Touchable
             key={option.label}
             role={asTabs ? 'tab' : 'button'}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { paddingHorizontal, backgroundColor }]}
+            style={[styles.segment, { paddingHorizontal }, selected && chosen]}
           >
             <Text
               kind="label"
@@ -50,7 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderRadius: corner.pill,
     borderWidth: size.line,
-    overflow: 'hidden',
   },
   wide: { flexGrow: 1 },
   segment: {
@@ -59,5 +64,10 @@ const styles = StyleSheet.create({
     minWidth: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
+    // The edge of the chosen one lies on the track's.
+    margin: -size.line,
+    borderRadius: corner.pill,
+    borderWidth: size.line,
+    borderColor: 'transparent',
   },
 })

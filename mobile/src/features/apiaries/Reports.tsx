@@ -1,5 +1,6 @@
 import { declarationPhrases } from '@broodbook/domain/declarations'
-import { eq } from 'drizzle-orm'
+import type { EventKind } from '@broodbook/domain/records'
+import { inArray } from 'drizzle-orm'
 import { router } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
@@ -21,26 +22,29 @@ const REPORTS = ['season', 'register', 'honeyBook', 'declaration'] as const
 
 type Report = (typeof REPORTS)[number]
 
-async function readRecorded(db: Db): Promise<Record<'event' | 'treatment' | 'honey', boolean>> {
-  const [event] = await db.select({ id: events.id }).from(events).limit(1)
-  const [treatment] = await db
+async function hasEvent(db: Db, kinds: EventKind[]): Promise<boolean> {
+  const found = await db
     .select({ id: events.id })
     .from(events)
-    .where(eq(events.kind, 'treatment'))
+    .where(inArray(events.kind, kinds))
     .limit(1)
-  return { event: Boolean(event), treatment: Boolean(treatment), honey: await hasLotsOrTakes(db) }
+  return found.length > 0
 }
 
 /** The reports that the records call for. */
 export function Reports({ apiaries, colonies }: { apiaries: number; colonies: number }): ReactNode {
   const t = useText()
-  const has = useJournalQuery(['recorded'], readRecorded).data
+  const has = useJournalQuery(['recorded'], async (db) => ({
+    feedOrHarvest: await hasEvent(db, ['feeding', 'harvest']),
+    treatment: await hasEvent(db, ['treatment']),
+    lotOrTake: await hasLotsOrTakes(db),
+  })).data
   if (!has) return null
   const hasMany = colonies > A_FEW_COLONIES
   const isWanted: Record<Report, boolean> = {
-    season: hasMany || has.event || has.honey,
+    season: hasMany || has.feedOrHarvest || has.lotOrTake,
     register: hasMany || has.treatment,
-    honeyBook: hasMany || has.honey,
+    honeyBook: hasMany || has.lotOrTake,
     declaration: hasMany || apiaries > 1,
   }
   const wanted = REPORTS.filter((report) => isWanted[report])

@@ -9,8 +9,8 @@ export const apiaries: Phrases['apiaries'] = {
   hivesTitle: 'Colmenas',
   hives: { one: '%{count} colmena', other: '%{count} colmenas' },
   needy: {
-    one: '%{count} colmena requiere atención',
-    other: '%{count} colmenas requieren atención',
+    one: '%{count} colmena por atender',
+    other: '%{count} colmenas por atender',
   },
   flagged: { one: '%{count} marcada', other: '%{count} marcadas' },
   winterRest: 'Invernada',
