@@ -1,6 +1,5 @@
 import { dayOf } from '@broodbook/domain/dates'
 import {
-  expectGone,
   expectShown,
   goBack,
   launch,

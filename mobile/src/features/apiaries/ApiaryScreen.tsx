@@ -31,7 +31,6 @@ import {
   ViewSwitch,
   YardList,
   type ActionsFor,
-  type Yard,
 } from '@/core/yard'
 import { RestNotice } from './Resting'
 import { useText } from './useText'

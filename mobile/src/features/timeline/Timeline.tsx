@@ -12,10 +12,10 @@ import { useText } from './useText'
 
 const PAGE = 30
 
-type Row = Entry | { type: 'month'; id: string; at: string }
+type Item = Entry | { type: 'month'; id: string; at: string }
 
-function withMonths(entries: Entry[]): Row[] {
-  return entries.flatMap((entry, index): Row[] => {
+function withMonths(entries: Entry[]): Item[] {
+  return entries.flatMap((entry, index): Item[] => {
     const above = entries[index - 1]
     return above && isSameMonth(above.at, entry.at)
       ? [entry]
