@@ -60,3 +60,8 @@ export function isAlarming(
   // With the limits off no count raises attention, so the keeper's own thresholds decide.
   return isWorrying(mites) && !isOldFigure(mites, today)
 }
+
+/** Null for a figure from before the hive last got new bees. */
+export function ofColonySince(restockedAt: string, figure: Figure | null): Figure | null {
+  return figure && figure.at >= restockedAt ? figure : null
+}

@@ -1,5 +1,5 @@
 import { addSupers, UNKNOWN_BOXES, type Boxes, type BoxKind } from '@broodbook/domain/boxes'
-import type { Figure, Figures } from '@broodbook/domain/figures'
+import { ofColonySince, type Figure, type Figures } from '@broodbook/domain/figures'
 import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { boxChanges, hives, honeyTakes, inspections, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
@@ -51,10 +51,9 @@ export async function readBoxFigures(
 
   return new Map(
     found?.rows.map((row) => {
-      const ofThisColony = (figure: Figure | null): Figure | null =>
-        figure && figure.at >= row.since ? figure : null
-      const supers = row.added.filter(ofThisColony).reduce(withAdded, ofThisColony(row.supers))
-      return [row.id, { broodBoxes: ofThisColony(row.broodBoxes), supers }]
+      const added = row.added.filter((one) => ofColonySince(row.since, one))
+      const supers = added.reduce(withAdded, ofColonySince(row.since, row.supers))
+      return [row.id, { broodBoxes: ofColonySince(row.since, row.broodBoxes), supers }]
     }),
   )
 }

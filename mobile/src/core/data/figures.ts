@@ -1,4 +1,4 @@
-import type { Figure, Figures } from '@broodbook/domain/figures'
+import { ofColonySince, type Figure, type Figures } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { hives, inspections, type Db } from '@/core/journal'
@@ -41,12 +41,10 @@ export async function readFigures(
 
   return new Map(
     found?.rows.map((row): [string, Figures] => {
-      const ofThisColony = (figure: Figure | null): Figure | null =>
-        figure && figure.at >= row.since ? figure : null
       const figures = {
-        framesOfBees: ofThisColony(row.bees),
-        framesOfBrood: ofThisColony(row.brood),
-        framesOfStores: ofThisColony(row.stores),
+        framesOfBees: ofColonySince(row.since, row.bees),
+        framesOfBrood: ofColonySince(row.since, row.brood),
+        framesOfStores: ofColonySince(row.since, row.stores),
         broodBoxes: confirmedAt(row.visitedAt, boxes.get(row.id)?.broodBoxes),
         supers: confirmedAt(row.visitedAt, boxes.get(row.id)?.supers),
         mites: mites.get(row.id) ?? null,

@@ -1,12 +1,18 @@
+import type { DayRange } from '@broodbook/domain/dates'
 import { currentQueen, pastQueens } from '@broodbook/domain/queens'
 import type { EndReason, Queen } from '@broodbook/domain/records'
-import { eq } from 'drizzle-orm'
+import { and, eq, gte, isNull, lte, or, type SQL } from 'drizzle-orm'
 import { InvalidFields, queens, type Db } from '@/core/journal'
 import type { ActWriter } from './acts'
 
 export type QueenEnding = { endedOn: string } & (
   { endReason: EndReason | null } | { movedToHiveId: string }
 )
+
+/** A condition on the queens table. */
+export function reignedDuring({ from, to }: DayRange): SQL | undefined {
+  return and(lte(queens.startedOn, to), or(isNull(queens.endedOn), gte(queens.endedOn, from)))
+}
 
 export function readQueens(db: Db, hiveId: string): Promise<Queen[]> {
   return db.select().from(queens).where(eq(queens.hiveId, hiveId))

@@ -1,12 +1,7 @@
 import type { Work } from '@/core/data'
-import type { Binding } from '@/core/forms'
+import type { Binding, FormPart } from '@/core/forms'
 
-/** An editor over `Work`, or over values that extend it, is one. */
-export interface WorkForm {
-  values: Work
-  setValues(changed: Partial<Work>): void
-  bind(name: keyof Work): { error?: string }
-}
+export type WorkForm = FormPart<Work>
 
 export interface WorkFieldsProps {
   form: WorkForm
@@ -20,6 +15,7 @@ export interface WorkFieldsProps {
   unfolded?: boolean
 }
 
+/** As `bindPart`, but a text that is emptied becomes null. */
 export function bindWork<Name extends keyof Work>(form: WorkForm, name: Name): Binding<Work[Name]> {
   return {
     value: form.values[name],

@@ -4,7 +4,7 @@ import type { Visit } from '@broodbook/domain/inspections'
 import { levelsOf, type MiteLevel } from '@broodbook/domain/mites'
 import type { Inspection } from '@broodbook/domain/records'
 import { hemisphereAt, hemisphereOf, seasonOn, type Season } from '@broodbook/domain/season'
-import { and, eq, gte, isNotNull, isNull, lt, lte, max, or, type SQL } from 'drizzle-orm'
+import { and, eq, isNotNull, lt, max, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import {
   asVisits,
@@ -14,6 +14,7 @@ import {
   readLastVisits,
   readMiteSettings,
   readPortions,
+  reignedDuring,
 } from '@/core/data'
 import {
   boxChanges,
@@ -102,11 +103,7 @@ export async function readSeasonCard(
 ): Promise<SeasonCard> {
   const hive = await findPlacedHive(db, hiveId)
   if (!hive) throw new RecordGone()
-  const reigned = and(
-    eq(queens.hiveId, hiveId),
-    lte(queens.startedOn, season.to),
-    or(isNull(queens.endedOn), gte(queens.endedOn, season.from)),
-  )
+  const reigned = and(eq(queens.hiveId, hiveId), reignedDuring(season))
   const inspected = await db
     .select()
     .from(inspections)

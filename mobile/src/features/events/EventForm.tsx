@@ -2,7 +2,14 @@ import type { HiveEvent } from '@broodbook/domain/records'
 import type { ReactNode } from 'react'
 import { ScopeField, VisitNotice } from '@/core/acts'
 import type { PlacedHive } from '@/core/data'
-import { FormScreen, InstantField, TextField, type Binding, type Editor } from '@/core/forms'
+import {
+  bindPart,
+  FormScreen,
+  InstantField,
+  TextField,
+  type Editor,
+  type FormPart,
+} from '@/core/forms'
 import { fullName } from '@/core/hives'
 import { useCommonText } from '@/core/i18n'
 import { PhotosField } from '@/core/photos'
@@ -11,13 +18,8 @@ import { UndoEvent } from './UndoEvent'
 import type { SavedEvent } from './useSavedEvent'
 import { useText } from './useText'
 
-/** An editor over any values that include an event's details. */
-interface DetailsEditor extends Pick<
-  Editor<Details, unknown>,
-  'values' | 'setValues' | 'saving' | 'save' | 'remove'
-> {
-  bind(name: keyof Details): { error?: string }
-}
+type DetailsEditor = FormPart<Details> &
+  Pick<Editor<Details, unknown>, 'saving' | 'save' | 'remove'>
 
 interface Props {
   title: string
@@ -44,12 +46,6 @@ export function EventForm({
   const t = useText()
   const common = useCommonText()
 
-  const bind = <Name extends keyof Details>(name: Name): Binding<Details[Name]> => ({
-    value: editor.values[name],
-    onChange: (value) => editor.setValues({ [name]: value }),
-    error: editor.bind(name).error,
-  })
-
   function remove({ id, kind }: HiveEvent): void {
     const consequence = kind === 'treatment' || kind === 'colonyChange' ? kind : 'message'
     editor.remove({ title: t('delete.title'), message: t(`delete.${consequence}`) }, (writer) =>
@@ -70,11 +66,11 @@ export function EventForm({
     >
       {saved && <ScopeField {...saved.scope} />}
       {first}
-      <InstantField label={t('when')} notFuture {...bind('at')} />
+      <InstantField label={t('when')} notFuture {...bindPart(editor, 'at')} />
       {saved && <VisitNotice act={saved.act} record={saved.event} />}
       {children}
-      <TextField label={common('note')} multiline {...bind('note')} />
-      {!withoutPhotos && <PhotosField {...bind('photoKeys')} />}
+      <TextField label={common('note')} multiline {...bindPart(editor, 'note')} />
+      {!withoutPhotos && <PhotosField {...bindPart(editor, 'photoKeys')} />}
       {saved && <UndoEvent {...saved} editor={editor} />}
     </FormScreen>
   )

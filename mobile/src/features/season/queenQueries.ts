@@ -8,11 +8,11 @@ import {
   type ComparedQueen,
   type QueenTraits,
 } from '@broodbook/domain/season'
-import { and, getTableColumns, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm'
+import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
-import { allAsJson, during, readTreatments } from '@/core/data'
+import { allAsJson, during, readTreatments, reignedDuring } from '@/core/data'
 import { inspections, miteWashes, queens, varroaCounts, type Db } from '@/core/journal'
 
 export async function readQueensDuring(
@@ -23,13 +23,7 @@ export async function readQueensDuring(
   const [found] = await db
     .select(allAsJson(pick(getTableColumns(queens), COMPARED_FIELDS)))
     .from(queens)
-    .where(
-      and(
-        hiveIds && inArray(queens.hiveId, hiveIds),
-        lte(queens.startedOn, days.to),
-        or(isNull(queens.endedOn), gte(queens.endedOn, days.from)),
-      ),
-    )
+    .where(and(hiveIds && inArray(queens.hiveId, hiveIds), reignedDuring(days)))
   return found?.rows ?? []
 }
 
