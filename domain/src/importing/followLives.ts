@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { journalOf } from '../archive'
-import { dayOf } from '../dates'
+import { dayOf, latestOf } from '../dates'
 import {
   endingOf,
   ENDINGS,
@@ -95,10 +95,7 @@ export function followLives(planning: Planning): void {
   for (const hive of all.hive.filter(({ id }) => hiveIds.has(id))) {
     const [changes = [], queens = []] = [changesOf[hive.id], queensOf[hive.id]]
     const lastVisit = visitsOf[hive.id]?.at(-1)
-    const lastSeenOn = [
-      lastVisit ? dayOf(lastVisit.at) : '',
-      queens.at(-1)?.startedOn ?? '',
-    ].sort()[1]
+    const lastSeenOn = latestOf([lastVisit && dayOf(lastVisit.at), queens.at(-1)?.startedOn])
     const lives = livesOf(settleStatus(planning, hive, changes.at(-1), lastSeenOn))
     settleQueens(planning, { lives, changes, queens })
   }

@@ -1,3 +1,4 @@
+import { latestOf } from '@broodbook/domain/dates'
 import type { Address } from '@broodbook/domain/importing'
 import { terms } from '@broodbook/domain/language'
 import { MARK_COLORS, type AnyFields, type EndReason } from '@broodbook/domain/records'
@@ -55,8 +56,8 @@ export function addQueenOfHive(
   } = queen
   const markColor = MARK_COLORS.find((one) => one === color?.toLowerCase())
   const endReason = END_REASONS.get(status)
-  const earliest = [year && `${year}-01-01`, hiveSince].filter(Boolean).sort().at(-1)
-  const at = whenOf(installedAt || earliest || account.exportedAt)
+  const notBefore = latestOf([year ? `${year}-01-01` : null, hiveSince])
+  const at = whenOf(installedAt || notBefore || account.exportedAt)
   const rest = {
     status: !endReason && status !== 'ACTIVE' && status,
     color: !markColor && color,

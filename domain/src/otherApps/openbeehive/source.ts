@@ -1,3 +1,4 @@
+import { earliestOf } from '@broodbook/domain/dates'
 import { instantOf, type Source } from '@broodbook/domain/importing'
 import { sheetPhrases } from '@broodbook/domain/spreadsheet'
 import { add, addNote } from '../add'
@@ -73,7 +74,7 @@ function readTask(workspace: Workspace, row: Row): void {
     priority: PRIORITIES[Number(priority)],
     recurrence: repeat ? '' : recurrence,
   })
-  const doneAt = done === '1' && isWhen(date) ? [instantOf(date), workspace.now].sort()[0] : null
+  const doneAt = done === '1' && isWhen(date) ? earliestOf([instantOf(date), workspace.now]) : null
   add(workspace, 'task', item, { title, repeat, doneAt })
 }
 

@@ -1,7 +1,7 @@
+import { latestOf } from '@broodbook/domain/dates'
 import { areCellsPlannedFor, goneBy, sightingIn, type Sighting } from '@broodbook/domain/raising'
 import { and, inArray, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
-import { compact } from 'es-toolkit/array/compact'
 import { events, hives, inspections, queenPlans, queens, type Db } from '@/core/journal'
 import { restockedAt } from './lives'
 import { newestInspection } from './newestInspection'
@@ -55,7 +55,7 @@ export async function readSightings(
   return new Map(
     rows.map(({ hiveId, check, endedOn, enteredAt, ...row }) => {
       const endedAt = endedOn && enteredAt && goneBy(endedOn, enteredAt)
-      const queenLeftAt = compact([endedAt, row.splitAt, row.ownPlanAt]).sort().at(-1)
+      const queenLeftAt = latestOf([endedAt, row.splitAt, row.ownPlanAt])
       return [hiveId, sightingIn(check, queenLeftAt ?? null)]
     }),
   )

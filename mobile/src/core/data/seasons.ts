@@ -1,7 +1,6 @@
-import { dayOf } from '@broodbook/domain/dates'
+import { dayOf, earliestOf } from '@broodbook/domain/dates'
 import { hemisphereOf, seasonOf, seasonOn, type Both, type Season } from '@broodbook/domain/season'
 import { sql, type SQL } from 'drizzle-orm'
-import { compact } from 'es-toolkit/array/compact'
 import { range } from 'es-toolkit/math/range'
 import { apiaries, events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
 
@@ -20,9 +19,7 @@ export async function readSeasons(db: Db, today: string): Promise<Both<Season>[]
     ${firstTime(events, sql`kind = 'colonyChange' and change = 'died'`)},
     ${firstTime(honeyTakes)},
     (select min(extracted_on) from ${honeyLots})`)
-  const [firstDay] = compact(times)
-    .map((time) => dayOf(time))
-    .sort()
+  const firstDay = earliestOf(times.map((time) => time && dayOf(time)))
   if (!firstDay) return []
 
   const newest = seasonOn(today, hemisphere).year

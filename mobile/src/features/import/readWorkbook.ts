@@ -39,14 +39,16 @@ function cellText(cell: unknown): string {
   )
 }
 
+/** A is 1, Z is 26 and AA is 27. */
+function columnNumber(letters: string): number {
+  return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0)
+}
+
 /** The library fills a sheet up to its last cell, so one far-off cell could use up the memory. */
 function refuseIfFarFlung(xml: string): void {
   let [columns, rows] = [0, 0]
   for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
-    columns = Math.max(
-      columns,
-      [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
-    )
+    columns = Math.max(columns, columnNumber(letters))
     rows = Math.max(rows, Number(row))
   }
   if (rows > MAX_SHEET_ROWS + ROWS_ABOVE_HEADER || rows * columns > MAX_CELLS) {

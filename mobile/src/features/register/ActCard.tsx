@@ -1,3 +1,4 @@
+import { latestOf } from '@broodbook/domain/dates'
 import { dotted } from '@broodbook/domain/language'
 import { colonyName, legalFieldName, type RegisterAct } from '@broodbook/domain/register'
 import { uniq } from 'es-toolkit/array/uniq'
@@ -27,10 +28,7 @@ export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
     : routes.event(first.id, { complete: '1' })
   // A hive's entry may have been corrected alone.
   const durations = uniq(entries.map(({ durationDays }) => say('days', { count: durationDays })))
-  const lastEnd = entries
-    .flatMap(({ withdrawalEndsOn }) => withdrawalEndsOn ?? [])
-    .sort()
-    .at(-1)
+  const lastEnd = latestOf(entries.map(({ withdrawalEndsOn }) => withdrawalEndsOn))
   // An early pass's own withdrawal would read as leave to harvest while the series goes on.
   const isEarlyPass = pass !== null && pass < (passes ?? pass)
 
