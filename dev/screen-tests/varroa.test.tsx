@@ -126,6 +126,18 @@ describe('a new count', () => {
     ])
   })
 
+  it('offers no treatment task for a dead colony', async () => {
+    const { phone, hive } = await phoneWithHive()
+    const dead = await phone.add('hive', { apiaryId: hive.apiaryId, name: 'H2', status: 'dead' })
+    await launch(phone, `/varroa/new?hiveId=${dead.id}`)
+
+    await tap('Drop days: one more')
+    await type('Mites', '71')
+
+    await expectShown('High')
+    await expectGone('Add a task for tomorrow')
+  })
+
   it('says when it is taken during a treatment', async () => {
     const { phone, hive } = await phoneWithHive()
     await phone.add('event', {

@@ -37,14 +37,19 @@ import { useText } from './useText'
 
 const figures = varroaCountFields.pick({ finalCount: true, days: true })
 
-interface Props {
+export interface HiveChoice {
   hiveId: string
+  /** Of that hive. The others all have. */
+  hasBees: boolean
   hives: Option<string>[]
+}
+
+interface Props extends HiveChoice {
   /** The count being edited. */
   count?: VarroaCount
 }
 
-export function CountForm({ hiveId, hives, count }: Props): ReactNode {
+export function CountForm({ hiveId, hasBees, hives, count }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const thresholds = usePreferences()
@@ -123,7 +128,9 @@ export function CountForm({ hiveId, hives, count }: Props): ReactNode {
         </Column>
       </Row>
       <TotalNotes values={editor.values} board={board} />
-      {level && <Result form={editor} level={level} />}
+      {level && (
+        <Result form={editor} level={level} hasBees={hasBees || editor.values.hiveId !== hiveId} />
+      )}
       {treated ? <Notice icon={EVENT_ICONS.treatment} message={t(`${treated}Treatment`)} /> : null}
       <Section title={t('photos')}>
         {photosError ? <Notice status="danger" message={photosError} /> : null}

@@ -10,7 +10,13 @@ import { Card, Chip, Row, Text, ToggleRow } from '@/core/ui'
 import type { CountValues } from './countValues'
 import { useText } from './useText'
 
-export function Result({ form, level }: { form: Form<CountValues>; level: MiteLevel }): ReactNode {
+interface Props {
+  form: Form<CountValues>
+  level: MiteLevel
+  hasBees: boolean
+}
+
+export function Result({ form, level, hasBees }: Props): ReactNode {
   const t = useText()
   const term = useTerms()
   const say = useMiteWording()
@@ -41,7 +47,7 @@ export function Result({ form, level }: { form: Form<CountValues>; level: MiteLe
           </Text>
         )}
       </Card>
-      {level.severity === 'high' && !isProposal && (
+      {level.severity === 'high' && !isProposal && hasBees && (
         <Card flush>
           <ToggleRow icon={Flag} title={t('high.flag')} {...form.bind('setRedFlag')} />
           <ToggleRow icon={ListChecks} title={t('high.task')} {...form.bind('addTask')} />
