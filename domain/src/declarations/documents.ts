@@ -1,3 +1,4 @@
+import { listNames } from '../hives'
 import { dotted, formatsFor, phrasebook } from '../language'
 import { PHRASES } from '../locales'
 import {
@@ -29,10 +30,14 @@ function countsHtml({ day, apiaries, colonies }: Declaration, options: DocumentO
     { title: say('column.lat'), width: 15 },
     { title: say('column.lon'), width: 15 },
   ]
-  const rows = asCells([
-    ...apiaries.map((one) => [one.name, number(one.colonies), degrees(one.lat), degrees(one.lon)]),
-    [t('total'), number(colonies)],
+  const counts = apiaries.map((one) => [
+    one.name,
+    number(one.colonies),
+    degrees(one.lat),
+    degrees(one.lon),
   ])
+  const total = [t('total'), number(colonies)].map((text) => `<b>${paragraph(text)}</b>`)
+  const rows = [...asCells(counts), total]
   return tableHtml({ heading: t('on', { date: date(day) }), columns, rows }, options)
 }
 
@@ -44,7 +49,7 @@ function movementsHtml({ year, movements }: Declaration, options: DocumentOption
     { title: say('column.at'), width: 17 },
     { title: say('column.fromApiaryName'), width: 19 },
     { title: say('column.toApiaryName'), width: 19 },
-    { title: t('coloniesTitle'), width: 8 },
+    { title: t('howMany'), width: 8 },
     { title: say('sheet.hives'), width: 37 },
   ]
   const moved = movements.map(({ day, from, to, hives }) => [
@@ -52,7 +57,7 @@ function movementsHtml({ year, movements }: Declaration, options: DocumentOption
     from.name,
     to.name,
     number(hives.length),
-    hives.map(({ name }) => name).join(', '),
+    listNames(hives),
   ])
   const rows = asCells(moved.length > 0 ? moved : [[t('noMovements')]])
   return tableHtml({ heading: t('movements', { year }), columns, rows }, options)

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { nextFreeName, numberedNames, sameName, sortByName } from './names'
+import { listNames, nextFreeName, numberedNames, sameName, sortByName } from './names'
 
 const sorted = (...names) => sortByName(names.map((name) => ({ name }))).map(({ name }) => name)
 
@@ -32,4 +32,14 @@ it.each([
   ['Borage', ['Borage'], 'Borage 2'],
 ])('suggests a free name after %s', (name, taken, free) => {
   expect(nextFreeName(name, taken)).toBe(free)
+})
+
+it.each([
+  ['H10 H8 H9 H11 H13', 'H8–H11, H13'],
+  ['08 09 10 11', '08–11'],
+  ['1 2 3', '1, 2, 3'],
+  ['1 2 4 5', '1, 2, 4, 5'],
+  ['A1 A2 B3 B4', 'A1, A2, B3, B4'],
+])('lists %s as %s', (names, listed) => {
+  expect(listNames(names.split(' ').map((name) => ({ name })))).toBe(listed)
 })

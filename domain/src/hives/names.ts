@@ -32,6 +32,41 @@ export function numberedNames(first: string, count: number): string[] {
   )
 }
 
+/** Fewer names are as quickly read one by one. */
+const LEAST_IN_RANGE = 4
+
+/** One name, or a range such as "H1–H25". */
+export interface NameRange {
+  text: string
+  count: number
+}
+
+function countsOnFrom(earlier: string, name: string): boolean {
+  return /\d$/.test(earlier) && numberedNames(earlier, 2)[1] === name
+}
+
+/** The names in order. Those that count on with no gap become a range. */
+export function nameRanges(named: { name: string }[]): NameRange[] {
+  const runs: string[][] = []
+  for (const { name } of sortByName(named)) {
+    const run = runs.at(-1)
+    if (run && countsOnFrom(run.at(-1) ?? '', name)) run.push(name)
+    else runs.push([name])
+  }
+  return runs.flatMap((run) =>
+    run.length < LEAST_IN_RANGE
+      ? run.map((text) => ({ text, count: 1 }))
+      : { text: `${run[0]}–${run.at(-1)}`, count: run.length },
+  )
+}
+
+/** "H1–H25, H27". */
+export function listNames(named: { name: string }[]): string {
+  return nameRanges(named)
+    .map(({ text }) => text)
+    .join(', ')
+}
+
 /** The first name that counts on from this one and is not taken: H10 after H4, or Borage 2. */
 export function nextFreeName(name: string, taken: string[]): string {
   const keys = new Set(taken.map(nameKey))

@@ -1,4 +1,5 @@
-import { uniq } from 'es-toolkit/array/uniq'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { listNames } from '../hives'
 import { dotted, formatsFor } from '../language'
 import { documentHtml, tableHtml, type DocumentOptions } from '../register/documents'
 import { paragraph } from '../register/printedColumns'
@@ -9,7 +10,7 @@ import { byHiveName, haulsOf, type Haul, type Traced } from './trace'
 import { describeHoney, describeLotWeight, describeWater, honeyPhrases } from './wording'
 
 function namesOf(portions: Traced[]): string {
-  return uniq(byHiveName(portions).map(({ name }) => name)).join(', ')
+  return listNames(byHiveName(uniqBy(portions, ({ hiveId }) => hiveId)))
 }
 
 function haulHtml({ place, day, portions }: Haul<Traced>, options: DocumentOptions): string {
@@ -22,7 +23,8 @@ function haulHtml({ place, day, portions }: Haul<Traced>, options: DocumentOptio
   ].join('')
 }
 
-function lotCells(booked: BookedLot, season: string, options: DocumentOptions): string[] {
+/** Each apiary's day has a row, so that a large lot can go on over the page. */
+function lotRows(booked: BookedLot, season: string, options: DocumentOptions): string[][] {
   const t = honeyPhrases[options.locale]
   const { date } = formatsFor(options)
   const { lot, portions, ofSeason } = booked
@@ -31,17 +33,17 @@ function lotCells(booked: BookedLot, season: string, options: DocumentOptions): 
     .filter((warning) => warning !== 'withdrawal')
     .map((warning) => paragraph(t(`warning.${warning}`), 'missing'))
   const part = ofSeason && t('inSeason', { amount: describeHoney(ofSeason, options), season })
-  return [
-    paragraph(lot.lotNumber) + warnings.join(''),
-    haulsOf(portions)
-      .map((haul) => haulHtml(haul, options))
-      .join(''),
+  const [first = '', ...further] = haulsOf(portions).map((haul) => haulHtml(haul, options))
+  const facts = [
+    `<b>${paragraph(lot.lotNumber)}</b>${warnings.join('')}`,
+    first,
     paragraph(describeLotWeight(booked, options)) + paragraph(part, 'quiet'),
     paragraph(date(lot.extractedOn)),
     paragraph(lot.variety) + paragraph(lot.note, 'quiet'),
     paragraph(describeWater(lot, options)),
     paragraph(lot.bestBeforeOn && date(lot.bestBeforeOn)),
   ]
+  return [facts, ...further.map((haul) => [paragraph(lot.lotNumber, 'quiet'), haul])]
 }
 
 export function honeyBookHtml(book: HoneyBook, options: DocumentOptions): string {
@@ -58,7 +60,7 @@ export function honeyBookHtml(book: HoneyBook, options: DocumentOptions): string
     { title: heading('column.bestBeforeOn'), width: 10 },
   ]
   const rows = [
-    ...lots.map((lot) => lotCells(lot, season.name, options)),
+    ...lots.flatMap((lot) => lotRows(lot, season.name, options)),
     ...haulsOf(loose).map((haul) => [
       paragraph(t('inNoLot'), 'quiet'),
       haulHtml(haul, options),

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { listNames } from '../hives'
 import type { Language } from '../language'
 import type { Entry } from './entries'
 import { registerPhrases } from './phrases'
@@ -18,4 +20,13 @@ export function whereNow(
 export function colonyName(entry: Entry, language: Language): string {
   const now = whereNow(entry, language)
   return now ? `${entry.hiveName} (${now})` : entry.hiveName
+}
+
+/** The hives by their names of that day. Those that have gone one way since stand together. */
+export function colonyLists(entries: Entry[], language: Language): string[] {
+  const together = groupBy(entries, (entry) => whereNow(entry, language) ?? '')
+  return Object.entries(together).map(([now, some]) => {
+    const names = listNames(some.map(({ hiveName }) => ({ name: hiveName })))
+    return now ? `${names} (${now})` : names
+  })
 }

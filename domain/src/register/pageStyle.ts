@@ -32,8 +32,6 @@ th, td { padding: 4pt 5pt; text-align: left; vertical-align: top; overflow-wrap:
 th { background: #f3efe8; font-size: 7.5pt; }
 th.apiary { padding: 14pt 0 4pt; background: none; font-size: 12pt; }
 tbody { border-bottom: 0.5pt solid #d8d0c2; }
-.colony { display: inline-block; max-width: 100%; }
-.colony:not(:last-child)::after { content: ','; }
 .note { padding-block: 0; }
 .note p { margin-bottom: 4pt; font-style: italic; white-space: pre-wrap; }
 .missing { color: #854c00; font-weight: 700; }

@@ -88,7 +88,7 @@ describe('the printed register', () => {
     registerHtml(2026, register(treatments), DEFAULT_PREFERENCES)
 
   it('puts colonies that were treated alike in one row, the dead too', () => {
-    expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('H2</p> <p class="colony">H10')
+    expect(print([{ hiveId: h10.id }, { hiveId: h2.id }])).toContain('>H2, H10<')
   })
 
   it('names a hive as it was called then, and says where to find it now', () => {
@@ -104,6 +104,16 @@ describe('the printed register', () => {
     const page = registerHtml(2026, register([{}], [move]), DEFAULT_PREFERENCES)
 
     expect(page).toContain('>1 (now “H2” at North Field)<')
+  })
+
+  it('says once where the hives went that moved together', () => {
+    const way = { at: localTime('2026-09-01T12:00'), fromApiaryId: 'moor', fromApiaryName: 'Moor' }
+    const treated = [{ hiveId: h2.id }, { hiveId: h10.id }]
+    const moves = treated.map(({ hiveId }) => ({ ...way, hiveId, formerName: null }))
+
+    const page = registerHtml(2026, register(treated, moves), DEFAULT_PREFERENCES)
+
+    expect(page).toContain('>H2, H10 (now at North Field)<')
   })
 
   it.each([

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import type { Preferences } from '../accounts'
 import { dotted } from '../language'
 import { actsIn } from './acts'
-import { colonyName } from './colonyName'
+import { colonyLists } from './colonyName'
 import { documentHtml, type DocumentOptions } from './documents'
 import type { Entry, RegisterPart } from './entries'
 import { registerPhrases } from './phrases'
@@ -26,8 +26,8 @@ function table({ name, entries }: RegisterPart, options: PrintOptions): string {
   const widths = columns.map(({ width }) => `<col style="width: ${width}%">`)
   const alike = groupBy(entries, (entry) => allButTheColony(entry, columns))
   const rows = Object.entries(alike).map(([rest, treated]) => {
-    const colonies = treated.map((entry) => paragraph(colonyName(entry, options.locale), 'colony'))
-    return `<tbody><tr><td rowspan="2">${colonies.join(' ')}</td>${rest}</tr></tbody>`
+    const colonies = colonyLists(treated, options.locale).map((names) => paragraph(names))
+    return `<tbody><tr><td rowspan="2">${colonies.join('')}</td>${rest}</tr></tbody>`
   })
   return `<table>
     <colgroup><col>${widths.join('')}</colgroup>

@@ -4,6 +4,7 @@ export const declarations: Phrases['declarations'] = {
   title: 'Völkermeldung',
   colonies: { one: '%{count} Volk', other: '%{count} Völker' },
   coloniesTitle: 'Völker',
+  howMany: 'Anzahl',
   on: 'Völker am %{date}',
   total: 'Gesamt',
   highest: 'Höchstzahl im Jahr %{year}',

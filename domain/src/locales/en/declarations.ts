@@ -2,6 +2,7 @@ export const declarations = {
   title: 'Colony declaration',
   colonies: { one: '%{count} colony', other: '%{count} colonies' },
   coloniesTitle: 'Colonies',
+  howMany: 'Number',
   on: 'Colonies on %{date}',
   total: 'Total',
   highest: 'Highest number in %{year}',

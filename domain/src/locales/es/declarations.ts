@@ -4,6 +4,7 @@ export const declarations: Phrases['declarations'] = {
   title: 'Declaración de colonias',
   colonies: { one: '%{count} colonia', other: '%{count} colonias' },
   coloniesTitle: 'Colonias',
+  howMany: 'Número',
   on: 'Colonias el %{date}',
   total: 'Total',
   highest: 'Número máximo en %{year}',

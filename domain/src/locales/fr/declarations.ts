@@ -4,6 +4,7 @@ export const declarations: Phrases['declarations'] = {
   title: 'Déclaration des colonies',
   colonies: { one: '%{count} colonie', other: '%{count} colonies' },
   coloniesTitle: 'Colonies',
+  howMany: 'Nombre',
   on: 'Colonies au %{date}',
   total: 'Total',
   highest: 'Nombre le plus élevé en %{year}',

@@ -1,15 +1,17 @@
-import { sortByName } from '@broodbook/domain/hives'
+import { nameRanges } from '@broodbook/domain/hives'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { useText } from './useText'
 
-/** Lists hives by name, up to a number: "H1, H2 and 13 more". */
-export function useNameList(most: number): (hives: { name: string }[]) => string {
+/** Lists up to so many names or ranges: "H1–H25, H27 and 13 more". */
+export function useNameList(most: number): (named: { name: string }[]) => string {
   const t = useText()
-  return (hives) => {
-    const names = sortByName(hives)
+  return (named) => {
+    const ranges = nameRanges(named)
+    const names = ranges
       .slice(0, most)
-      .map(({ name }) => name)
+      .map(({ text }) => text)
       .join(', ')
-    const count = hives.length - most
+    const count = sumBy(ranges.slice(most), (range) => range.count)
     return count > 0 ? t('unfit.andMore', { names, count }) : names
   }
 }

@@ -86,7 +86,7 @@ export const work: Phrases['work'] = {
   change: {
     split: { to: 'Bienen an %{name} abgegeben', from: 'Bienen aus %{name} entnommen' },
     merge: { to: 'In %{name} aufgegangen', from: '%{name} aufgenommen' },
-    moved: 'Von %{from} nach %{to}',
+    moved: 'Vom Stand %{from} zum Stand %{to}',
     formerName: 'Bis dahin „%{name}“',
   },
   volume: {

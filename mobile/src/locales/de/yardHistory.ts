@@ -5,10 +5,13 @@ export const yardHistory: Phrases['yardHistory'] = {
   detail: 'Notizen, Arbeiten, Wanderungen und Honig',
   honey: 'Honig',
   seasonHoney: 'Honig: %{amount}',
-  arrival: { one: '%{count} Volk kam von %{apiary}', other: '%{count} Völker kamen von %{apiary}' },
+  arrival: {
+    one: '%{count} Volk kam vom Stand %{apiary}',
+    other: '%{count} Völker kamen vom Stand %{apiary}',
+  },
   departure: {
-    one: '%{count} Volk ging nach %{apiary}',
-    other: '%{count} Völker gingen nach %{apiary}',
+    one: '%{count} Volk ging zum Stand %{apiary}',
+    other: '%{count} Völker gingen zum Stand %{apiary}',
   },
   addNote: 'Notiz hinzufügen',
   when: 'Wann',
