@@ -11,6 +11,7 @@ import {
   IconTile,
   Row,
   Text,
+  useHasRoomForIcons,
   type Cell,
   type ChipProps,
 } from '@/core/ui'
@@ -47,11 +48,12 @@ export function RecordCard({
 }: Props): ReactNode {
   const format = useFormats()
   const isPreview = use(NotYetSaved)
+  const hasRoom = useHasRoomForIcons()
   const unsent = useSyncMark(record.id)
   return (
     <Card onPress={isPreview ? undefined : () => openRecord(record)}>
       <Row gap="m">
-        <IconTile icon={icon} />
+        {hasRoom && <IconTile icon={icon} />}
         <Column gap="hair" grow>
           <Row justify="space-between" gap="hair" wrap>
             <Text kind="strong">{title}</Text>

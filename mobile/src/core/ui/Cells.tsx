@@ -44,7 +44,9 @@ export function Cells({ cells }: { cells: Cell[] }): ReactNode {
     <View accessible role="img" aria-label={spokenCells(cells)} style={styles.cells}>
       {cells.map((cell) => (
         <View key={cell.label} style={[styles.cell, { minWidth }]}>
-          <CellValue {...cell} />
+          <View style={styles.value}>
+            <CellValue {...cell} />
+          </View>
           <Text kind="caption" tone="inkQuiet">
             {cell.label}
           </Text>
@@ -57,4 +59,5 @@ export function Cells({ cells }: { cells: Cell[] }): ReactNode {
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
   cell: { paddingRight: space.xs },
+  value: { paddingRight: space.gap },
 })

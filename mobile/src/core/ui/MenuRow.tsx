@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, Switch, View } from 'react-native'
 import { light, size, space, useColors, type Tone } from '@/core/theme'
 import { Icon } from './Icon'
-import { Column } from './layout'
+import { Column, useHasRoomForIcons } from './layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -20,9 +20,10 @@ interface Props {
 
 /** One row of a `<Card flush>`. */
 export function MenuRow({ title, detail, icon, tone, end, onPress }: Props): ReactNode {
+  const hasRoom = useHasRoomForIcons()
   const content = (
     <View style={styles.row}>
-      {icon && <Icon of={icon} tone={tone ?? 'inkSoft'} />}
+      {icon && hasRoom && <Icon of={icon} tone={tone ?? 'inkSoft'} />}
       <Column gap="hair" grow>
         <Text kind="strong" tone={tone}>
           {title}

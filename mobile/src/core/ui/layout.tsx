@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View, type FlexStyle, type ViewProps } from 'react-native'
+import { useWindowDimensions, View, type FlexStyle, type ViewProps } from 'react-native'
 import { space } from '@/core/theme'
 
 interface Props extends ViewProps {
@@ -8,6 +8,19 @@ interface Props extends ViewProps {
   justify?: FlexStyle['justifyContent']
   /** Takes the rest of its parent. */
   grow?: boolean
+}
+
+/** On less, a long German word beside an icon would break. */
+const WIDTH_FOR_ICONS = 240
+
+/** The screen's width as its text feels it: large text makes it narrow. */
+export function useWidthForText(): number {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale
+}
+
+export function useHasRoomForIcons(): boolean {
+  return useWidthForText() >= WIDTH_FOR_ICONS
 }
 
 export function Column({ gap = 'gap', align, justify, grow, style, ...rest }: Props): ReactNode {

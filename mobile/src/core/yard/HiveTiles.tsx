@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { Column, Row } from '@/core/ui'
+import { Column, Row, useWidthForText } from '@/core/ui'
 import { HiveTile } from './HiveTile'
 import type { Yard, YardHive } from './useYard'
 
@@ -8,8 +7,7 @@ import type { Yard, YardHive } from './useYard'
 const WIDTH_FOR_TWO_TILES = 345
 
 export function useTilesInRow(): number {
-  const { width, fontScale } = useWindowDimensions()
-  return width / fontScale < WIDTH_FOR_TWO_TILES ? 1 : 2
+  return useWidthForText() < WIDTH_FOR_TWO_TILES ? 1 : 2
 }
 
 /** One row of an apiary's hive grid. */

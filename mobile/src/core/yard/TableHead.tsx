@@ -18,29 +18,37 @@ interface Props {
 }
 
 export function TableHead({ yard, shape }: Props): ReactNode {
-  const t = useText()
-  const hive = useTerms()('record.hive')
+  // Where it costs a line, it is there only to undo another order.
+  const hasNameHeading = !shape.isStacked || yard.order !== null
   return (
     <View style={[shape.row, styles.head, { backgroundColor: useColors().card }]}>
-      <Touchable
-        aria-label={t('sortBy', { column: hive })}
-        aria-selected={!yard.order}
-        onPress={() => yard.setOrder(null)}
-        style={[shape.name, styles.heading]}
-      >
-        <Text kind="caption" tone={yard.order ? 'inkQuiet' : 'ink'}>
-          {hive}
-        </Text>
-        <Icon
-          of={yard.order ? ChevronsUpDown : ArrowUp}
-          tone={yard.order ? 'inkQuiet' : 'ink'}
-          size="iconSmall"
-        />
-      </Touchable>
+      {hasNameHeading && <NameHeading yard={yard} shape={shape} />}
       {TABLE_COLUMNS.map((column) => (
         <Heading key={column} column={column} yard={yard} shape={shape} />
       ))}
     </View>
+  )
+}
+
+function NameHeading({ yard, shape }: Props): ReactNode {
+  const t = useText()
+  const hive = useTerms()('record.hive')
+  return (
+    <Touchable
+      aria-label={t('sortBy', { column: hive })}
+      aria-selected={!yard.order}
+      onPress={() => yard.setOrder(null)}
+      style={[shape.name, styles.heading]}
+    >
+      <Text kind="caption" tone={yard.order ? 'inkQuiet' : 'ink'}>
+        {hive}
+      </Text>
+      <Icon
+        of={yard.order ? ChevronsUpDown : ArrowUp}
+        tone={yard.order ? 'inkQuiet' : 'ink'}
+        size="iconSmall"
+      />
+    </Touchable>
   )
 }
 

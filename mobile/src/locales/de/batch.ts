@@ -37,7 +37,7 @@ export const batch: Phrases['batch'] = {
     other: 'Das ersetzt %{count} Markierungen:',
   },
   more: 'Mehr',
-  feed: { one: '%{count} Volk füttern', other: '%{count} Völker füttern' },
+  feed: { one: '%{count} füttern', other: '%{count} füttern' },
   forHives: { one: 'Für %{count} Volk', other: 'Für %{count} Völker' },
   countsAsInspection: 'Jedes Volk erhält eine Durchsicht mit dieser Notiz und ohne Befunde.',
   weigh: 'Stand wiegen',

@@ -15,7 +15,7 @@ export const yard: Phrases['yard'] = {
   needsAttention: 'Braucht dich',
   age: {
     days: '%{count} T.',
-    months: '%{count} Mon.',
+    months: '%{count} M.',
   },
   treated: 'beh.',
   legend:

@@ -37,7 +37,7 @@ export const batch: Phrases['batch'] = {
     other: 'Cela remplace %{count} repères :',
   },
   more: 'Plus',
-  feed: { one: 'Nourrir %{count} ruche', other: 'Nourrir %{count} ruches' },
+  feed: { one: 'Nourrir %{count}', other: 'Nourrir %{count}' },
   forHives: { one: 'Pour %{count} ruche', other: 'Pour %{count} ruches' },
   countsAsInspection: 'Chaque ruche reçoit une visite avec cette note, sans observations.',
   weigh: 'Peser le rucher',

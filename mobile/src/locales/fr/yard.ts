@@ -15,7 +15,7 @@ export const yard: Phrases['yard'] = {
   needsAttention: 'À surveiller',
   age: {
     days: '%{count} j',
-    months: '%{count} mois',
+    months: '%{count} m.',
   },
   treated: 'traitée',
   legend:
