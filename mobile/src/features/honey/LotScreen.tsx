@@ -7,10 +7,11 @@ import { routes } from '@/core/navigation'
 import { SyncChip } from '@/core/records'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { Button, Card, Fact, List, Loaded, Row, Screen, SectionTitle, Text } from '@/core/ui'
+import { Foldable } from './Foldable'
 import { LotTreatments } from './LotTreatments'
 import { findLotTrace, type LotTrace } from './queries'
 import { Source } from './Source'
-import { sourceRows } from './sourceRows'
+import { useSourceRows } from './useSourceRows'
 import { Warning } from './Warning'
 
 export function LotScreen({ lotId }: { lotId: string }): ReactNode {
@@ -22,6 +23,7 @@ function Lot(found: LotTrace): ReactNode {
   const { lot, portions, warnings, treatments } = found
   const t = useHoneyText()
   const { nameOfLot } = useHoneyWording()
+  const rows = useSourceRows(haulsOf(portions))
   const edit = (): void => router.navigate(routes.editHoneyLot(lot.id))
   return (
     <Screen
@@ -31,10 +33,14 @@ function Lot(found: LotTrace): ReactNode {
     >
       <List
         syncs
-        items={sourceRows(haulsOf(portions))}
+        items={rows}
         keyOf={({ key }) => key}
         getItemType={({ portion }) => (portion ? 'hive' : 'apiary')}
-        render={({ haul, portion }) => <Source haul={haul} portion={portion} />}
+        render={(row) => (
+          <Foldable row={row}>
+            <Source haul={row.haul} portion={row.portion} />
+          </Foldable>
+        )}
         header={
           <>
             <Facts {...found} />

@@ -6,10 +6,11 @@ import { useHoneyWording } from '@/core/honey'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { Card, Chip, MenuRow, Row, Text } from '@/core/ui'
-import type { SourceRow } from './sourceRows'
+import { countHives } from './countHives'
+import type { SourceRow } from './useSourceRows'
 
 /** An apiary or a hive that a lot came from. A tap leads there. */
-export function Source({ haul, portion }: Omit<SourceRow, 'key'>): ReactNode {
+export function Source({ haul, portion }: Pick<SourceRow, 'haul' | 'portion'>): ReactNode {
   const format = useFormats()
   const { say, amountOf, takenIn } = useHoneyWording()
   if (!portion) {
@@ -17,7 +18,11 @@ export function Source({ haul, portion }: Omit<SourceRow, 'key'>): ReactNode {
       <MenuRow
         icon={MapPin}
         title={haul.place.name}
-        detail={dotted(format.date(haul.day), amountOf(haul.portions))}
+        detail={dotted(
+          format.date(haul.day),
+          say('hives', { count: countHives(haul.portions) }),
+          amountOf(haul.portions),
+        )}
         onPress={() => router.navigate(routes.apiaryTimeline(haul.place.id))}
       />
     )

@@ -38,6 +38,11 @@ export const honey: Phrases['honey'] = {
     edit: 'Los bearbeiten',
     members: 'Honig in diesem Los',
     noneChosen: 'Nichts gewählt',
+    chooseNone: 'Alle abwählen',
+    someChosen: { one: '%{count} gewählt', other: '%{count} gewählt' },
+    noMatch: 'Unter diesem Namen gibt es keinen Honig für das Los.',
+    showHives: 'Völker am Stand %{apiary} zeigen',
+    hideHives: 'Völker am Stand %{apiary} verbergen',
     noneLoose: 'Dein ganzer Honig ist schon in Losen. Trage zuerst eine Ernte ein.',
     chooseHoney: 'Wähle den Honig, der in dieses Los kam',
     number: 'Losnummer',
@@ -56,7 +61,7 @@ export const honey: Phrases['honey'] = {
     beforeExtraction: 'Das liegt vor dem Schleudern',
     sources: 'Herkunft',
     estimates:
-      '≈ steht für eine Schätzung: der Anteil eines Volkes am Gewicht, nach dem, was es gab.',
+      '≈ steht für eine Schätzung: Das Gewicht ist nach der entnommenen Menge auf die Völker verteilt.',
     treatments: 'Behandlungen im Jahr davor',
     noTreatments: 'Für diese Völker ist keine eingetragen.',
     delete: {
