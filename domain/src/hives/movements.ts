@@ -31,3 +31,10 @@ export function movementsIn(yards: Yards): Movement[] {
   )
   return sortBy(movements, ['at'])
 }
+
+/** For each hive's id, the apiary that it last came from, unless that has been deleted. */
+export function formerApiaries(yards: Yards): Map<string, Place> {
+  const elsewhere = staysIn(yards).filter(({ hive, place }) => place.id !== hive.apiaryId)
+  const last = new Map(elsewhere.map(({ hive, place }) => [hive.id, place]))
+  return new Map([...last].filter(([, place]) => yards.apiaries.some(({ id }) => id === place.id)))
+}

@@ -5,6 +5,7 @@ import { emptyTask, TaskFields, taskSchema } from '@/core/tasks'
 import { Loaded } from '@/core/ui'
 import { BatchForm } from './BatchForm'
 import { BoxBatch } from './BoxBatch'
+import { EndingBatch } from './EndingBatch'
 import { FlagBatch } from './FlagBatch'
 import type { Job } from './jobs'
 import { MoveBatch } from './MoveBatch'
@@ -33,6 +34,7 @@ function JobForm({ job, yard }: { job: Job; yard: Yard }): ReactNode {
   if (job === 'move') return <MoveBatch yard={yard} />
   if (job === 'flag') return <FlagBatch yard={yard} />
   if (job === 'task') return <TaskBatch yard={yard} />
+  if (job === 'ending') return <EndingBatch yard={yard} />
   return <WorkBatch kind={job} yard={yard} />
 }
 

@@ -12,6 +12,7 @@ import { useText } from './useText'
 export function JobSheet({ chosen, onClose }: { chosen: Chosen; onClose(): void }): ReactNode {
   const t = useText()
   const { apiaryId, hiveIds } = chosen
+  const jobs = JOBS.filter((job) => hiveIds || job !== 'ending')
 
   function go(route: Href): void {
     onClose()
@@ -24,7 +25,7 @@ export function JobSheet({ chosen, onClose }: { chosen: Chosen; onClose(): void 
       onClose={onClose}
     >
       <Card flush>
-        {JOBS.map((job) => (
+        {jobs.map((job) => (
           <MenuRow
             key={job}
             icon={JOB_DETAILS[job].icon}

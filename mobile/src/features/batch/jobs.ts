@@ -6,7 +6,7 @@ import Layers from 'lucide-react-native/icons/layers'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Truck from 'lucide-react-native/icons/truck'
-import { EVENT_ICONS } from '@/core/events'
+import { CHANGE_ICONS, EVENT_ICONS } from '@/core/events'
 
 export const JOBS = [
   'treatment',
@@ -19,6 +19,7 @@ export const JOBS = [
   'move',
   'flag',
   'task',
+  'ending',
 ] as const
 
 export type Job = (typeof JOBS)[number]
@@ -35,6 +36,7 @@ export const JOB_DETAILS: Record<Job, { icon: LucideIcon; type: RecordType }> = 
   move: { icon: Truck, type: 'event' },
   flag: { icon: Flag, type: 'event' },
   task: { icon: ListChecks, type: 'task' },
+  ending: { icon: CHANGE_ICONS.died, type: 'event' },
 }
 
 /** What a job starts with: a whole apiary, some of its hives, or hives from anywhere. */

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk'
 import { xor } from 'es-toolkit/array/xor'
 import { useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
@@ -26,18 +27,20 @@ export interface Yard {
 }
 
 interface BatchOptions<Values, Valid> extends FormOptions<Values, Valid> {
+  /** Makes each hive's part an act of its own, to be corrected as if it was entered alone. */
+  actForEach?: boolean
   confirm?(valid: Valid, chosen: HiveSummary[]): Promise<boolean>
   write(act: ActWriter, valid: Valid, chosen: HiveSummary[]): Promise<void>
 }
 
-export interface Batch<Values extends FieldValues> extends Editor<WithHives<Values>, string> {
+export interface Batch<Values extends FieldValues> extends Editor<WithHives<Values>, string[]> {
   job: Job
   choice: HiveChoice
   /** Set while a draft's hives stand in place of the selected ones. */
   restoreSelection?: () => void
 }
 
-/** An editor whose one save, for all of its chosen hives, is one act. */
+/** An editor that saves for all of its chosen hives or for none. */
 export function useBatch<Values extends FieldValues, Valid>(
   job: Job,
   { apiaryId = 'everywhere', hives, selectedIds }: Yard,
@@ -52,7 +55,7 @@ export function useBatch<Values extends FieldValues, Valid>(
     return hives.filter(({ id }) => ids.has(id))
   }
 
-  const editor = useEditor<WithHives<Values>, WithHives<Valid>, string>({
+  const editor = useEditor<WithHives<Values>, WithHives<Valid>, string[]>({
     schema: options.schema.and(choiceSchema),
     initial: { ...options.initial, hiveIds: selectedIds ?? hives.map(({ id }) => id) },
     draftKey: draftKeyOf(JOB_DETAILS[job].type, apiaryId, `batch-${job}`),
@@ -60,9 +63,14 @@ export function useBatch<Values extends FieldValues, Valid>(
     confirm: async ({ hiveIds, ...valid }) =>
       options.confirm?.(valid as Valid, hivesWith(hiveIds)) ?? true,
     async write(writer, { hiveIds, ...valid }) {
-      const act = startAct(writer)
-      await options.write(act, valid as Valid, hivesWith(hiveIds))
-      return act.actId
+      const all = hivesWith(hiveIds)
+      const actIds: string[] = []
+      for (const some of options.actForEach ? chunk(all, 1) : [all]) {
+        const act = startAct(writer)
+        await options.write(act, valid as Valid, some)
+        actIds.push(act.actId)
+      }
+      return actIds
     },
   })
   const chosen = hivesWith(editor.values.hiveIds)
@@ -74,10 +82,10 @@ export function useBatch<Values extends FieldValues, Valid>(
     editor.setValues({ hiveIds } as Partial<WithHives<Values>>)
   }
 
-  function leave(actId: string): void {
+  function leave(actIds: string[]): void {
     stopTicking()
     goBack()
-    offerUndo(t('saved', { count: chosen.length }), actId)
+    offerUndo(t('saved', { count: chosen.length }), ...actIds)
   }
 
   return {

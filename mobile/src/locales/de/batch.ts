@@ -13,6 +13,7 @@ export const batch: Phrases['batch'] = {
     move: 'Umstellen',
     flag: 'Markieren',
     task: 'Aufgabe für jedes Volk',
+    ending: 'Eingegangen oder verkauft',
     boxes: 'Honigräume und Zargen',
     checked: 'Nachgesehen, alles gut',
     note: 'Notiz hinzufügen',
@@ -29,8 +30,20 @@ export const batch: Phrases['batch'] = {
   inTotal: 'Insgesamt',
   eachAndTotal: '%{each} je Volk, %{total} insgesamt.',
   moveTo: 'Zum Stand',
+  back: { option: 'Zurück zum vorigen Stand', nowhere: 'Ohne vorigen Stand: %{names}.' },
   noOtherApiary: 'Lege zuerst einen weiteren Stand an.',
   clashes: 'Dort schon vergeben: %{names}. Benenne diese Völker um oder lass sie weg.',
+  ending: {
+    what: 'Was ist passiert',
+    dead: {
+      one: '%{count} Volk als eingegangen führen?',
+      other: '%{count} Völker als eingegangen führen?',
+    },
+    sold: {
+      one: '%{count} Volk als verkauft führen?',
+      other: '%{count} Völker als verkauft führen?',
+    },
+  },
   chooseFlag: 'Wähle eine Markierung',
   replacesFlags: {
     one: 'Das ersetzt %{count} Markierung:',

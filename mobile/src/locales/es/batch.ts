@@ -13,6 +13,7 @@ export const batch: Phrases['batch'] = {
     move: 'Trasladar',
     flag: 'Poner marca',
     task: 'Una tarea para cada una',
+    ending: 'Muertas o vendidas',
     boxes: 'Alzas y cámaras',
     checked: 'Revisado, todo bien',
     note: 'Añadir una nota',
@@ -29,8 +30,20 @@ export const batch: Phrases['batch'] = {
   inTotal: 'En total',
   eachAndTotal: '%{each} por colmena, %{total} en total.',
   moveTo: 'Al colmenar',
+  back: { option: 'De vuelta al colmenar anterior', nowhere: 'Sin colmenar anterior: %{names}.' },
   noOtherApiary: 'Añade primero otro colmenar.',
   clashes: 'Nombre ya usado allí: %{names}. Cambia el nombre de estas colmenas o déjalas fuera.',
+  ending: {
+    what: 'Qué ha pasado',
+    dead: {
+      one: '¿Marcar %{count} colonia como muerta?',
+      other: '¿Marcar %{count} colonias como muertas?',
+    },
+    sold: {
+      one: '¿Marcar %{count} colonia como vendida?',
+      other: '¿Marcar %{count} colonias como vendidas?',
+    },
+  },
   chooseFlag: 'Elige una marca',
   replacesFlags: {
     one: 'Esto sustituye %{count} marca:',

@@ -13,6 +13,7 @@ export const batch: Phrases['batch'] = {
     move: 'Déplacer',
     flag: 'Poser un repère',
     task: 'Une tâche pour chacune',
+    ending: 'Mortes ou vendues',
     boxes: 'Hausses et corps',
     checked: 'Vérifié, tout va bien',
     note: 'Ajouter une note',
@@ -29,8 +30,20 @@ export const batch: Phrases['batch'] = {
   inTotal: 'Au total',
   eachAndTotal: '%{each} par ruche, %{total} au total.',
   moveTo: 'Vers le rucher',
+  back: { option: 'Retour au rucher précédent', nowhere: 'Sans rucher précédent : %{names}.' },
   noOtherApiary: 'Ajoutez d’abord un autre rucher.',
   clashes: 'Nom déjà utilisé là-bas : %{names}. Renommez ces ruches ou retirez-les.',
+  ending: {
+    what: 'Ce qui s’est passé',
+    dead: {
+      one: 'Marquer %{count} colonie comme morte ?',
+      other: 'Marquer %{count} colonies comme mortes ?',
+    },
+    sold: {
+      one: 'Marquer %{count} colonie comme vendue ?',
+      other: 'Marquer %{count} colonies comme vendues ?',
+    },
+  },
   chooseFlag: 'Choisissez un repère',
   replacesFlags: {
     one: 'Cela remplace %{count} repère :',

@@ -1,0 +1,83 @@
+import { range } from 'es-toolkit/math/range'
+import { hives as hivesTable, honeyTakes } from '@/core/journal'
+import { inDays } from '../testing/records'
+import { expectShown, launch, phoneWithYard, pick, saved, tap, type, waitFor } from './support'
+
+const hivesOn = (phone) => phone.read((db) => db.select().from(hivesTable).orderBy(hivesTable.name))
+
+it('moves each hive back to where it came from, and leaves one that came from nowhere', async () => {
+  const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2', 'H3'])
+  const homes = [
+    await phone.add('apiary', { name: 'Moor' }),
+    await phone.add('apiary', { name: 'Orchard' }),
+  ]
+  for (const [index, home] of homes.entries()) {
+    await phone.add('event', {
+      hiveId: hives[index].id,
+      at: inDays(-20),
+      kind: 'colonyChange',
+      change: 'moved',
+      fromApiaryId: home.id,
+      toApiaryId: apiary.id,
+    })
+  }
+  await launch(phone, `/apiary/${apiary.id}`)
+
+  for (const control of ['Many hives at once', 'Move']) await tap(control)
+  await pick('To apiary', 'Back where each came from')
+  await expectShown('No earlier apiary to go back to: H3.')
+  for (const control of [/^Leave it out/, 'Save for 2 hives']) await tap(control)
+
+  await expectShown('Saved for 2 hives')
+  expect(await hivesOn(phone)).toMatchObject([...homes, apiary].map(({ id }) => ({ apiaryId: id })))
+})
+
+describe('the deaths of several colonies', () => {
+  async function loseTwo() {
+    const { phone, apiary } = await phoneWithYard(['H1', 'H2', 'H3', 'H4'])
+    await launch(phone, `/apiary/${apiary.id}`)
+    for (const control of ['Select', /^H1/, /^H3/, 'More', 'Died or sold']) await tap(control)
+    await pick('Cause', 'Varroa')
+    await tap('Save for 2 hives')
+    await expectShown('Saved for 2 hives')
+    return phone
+  }
+
+  it('are saved after a question, each as an act of its own', async () => {
+    const phone = await loseTwo()
+
+    const deaths = (await saved(phone)).filter(({ fields }) => fields.deathCause === 'varroa')
+    expect(new Set(deaths.map(({ fields }) => fields.actId)).size).toBe(2)
+    expect(phone.dialogs.asked).toMatchObject([
+      { title: 'Mark 2 colonies as dead?', message: 'H1, H3' },
+    ])
+  })
+
+  it('are undone together', async () => {
+    const phone = await loseTwo()
+
+    await tap('Undo')
+
+    await waitFor(async () =>
+      expect(await hivesOn(phone)).toMatchObject(Array(4).fill({ status: 'active' })),
+    )
+  })
+})
+
+it('makes a lot of two hives out of twenty, one unfolded and one searched for', async () => {
+  const { phone, hives } = await phoneWithYard(range(1, 21).map((number) => `H${number}`))
+  for (const { id } of hives) {
+    await phone.add('honeyTake', { hiveId: id, at: inDays(-1), supersTaken: 1 })
+  }
+  await launch(phone, '/lot/new')
+
+  for (const control of [/^Honey in this lot/, 'Select none', /^Show the hives of/, 'H2'])
+    await tap(control)
+  await type('Search by name', 'h19')
+  for (const control of ['H19', 'Done', 'Save']) await tap(control)
+
+  await expectShown('Where it came from')
+  const takes = await phone.read((db) => db.select().from(honeyTakes))
+  const inLot = takes.filter(({ lotId }) => lotId).map(({ hiveId }) => hiveId)
+  expect(new Set(inLot)).toEqual(new Set([hives[1].id, hives[18].id]))
+})
