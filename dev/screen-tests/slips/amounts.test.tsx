@@ -60,14 +60,35 @@ it('asks before it gives one hive 500 kg of pollen patty', async () => {
 })
 
 describe('syrup', () => {
-  it('keeps a figure that was typed before Litres was tapped, and shows it so', async () => {
+  it('starts in the keeper’s unit of volume', async () => {
+    await newEvent('Feeding', { unitWeight: 'lb', unitVolume: 'gal' })
+    await pick('Feed', 'Heavy syrup (2:1)')
+
+    await type('Amount', '2')
+    await tap('Save')
+
+    await expectShown('2 gal · Heavy syrup (2:1)')
+  })
+
+  it('keeps a figure that was typed before kg was tapped, and shows it so', async () => {
     await newEvent('Feeding')
     await pick('Feed', 'Heavy syrup (2:1)')
 
     await type('Amount', '2.5')
-    await tapAll('Measured in: Litres', 'Save')
+    await tapAll('Measured in: kg', 'Save')
 
-    await expectShown('2.5 L · Heavy syrup (2:1)')
+    await expectShown('2.5 kg · Heavy syrup (2:1)')
+  })
+
+  it('is totalled for an apiary in the unit that was typed', async () => {
+    const { phone, hive } = await phoneWithHive({ unitWeight: 'lb', unitVolume: 'gal' })
+    await phone.add('hive', { apiaryId: hive.apiaryId, name: 'H2' })
+    await launch(phone, `/apiary/${hive.apiaryId}/batch?job=feeding`)
+    await pick('Feed', 'Light syrup (1:1)')
+
+    await type('Amount', '1.5')
+
+    await expectShown('1.5 gal for each hive, 3 gal in total.')
   })
 
   it('reopens with its volume', async () => {

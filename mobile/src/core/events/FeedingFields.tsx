@@ -35,12 +35,14 @@ export function FeedingFields(props: WorkFieldsProps): ReactNode {
   const format = useFormats()
   const { unitWeight, unitVolume } = usePreferences()
   const measure = useMeasure(form)
-  const { feedType, volumeUnit } = form.values
+  const { feedType, amountKg, volumeUnit } = form.values
   const isOther = feedType !== null && !isKnownFeed(feedType)
   const units = uniq<VolumeUnit | null>([null, ...VOLUMES[unitVolume], volumeUnit])
 
   function chooseFeed(feed: string): void {
-    const amount = measure.amountIn(isSyrup(feed) ? volumeUnit : null)
+    // Syrup is poured, so it starts by volume unless a weight is there already.
+    const unit = volumeUnit ?? (amountKg === null ? unitVolume : null)
+    const amount = measure.amountIn(isSyrup(feed) ? unit : null)
     form.setValues({ feedType: feed === 'other' ? '' : feed, ...amount })
   }
 

@@ -42,8 +42,14 @@ export function WorkBatch({ kind, yard }: { kind: WorkKind; yard: Yard }): React
   })
 
   const { chosen } = batch.choice
-  const { amountKg, honeyKg } = eventFieldsOf(forHive(batch.values, 0, chosen.length))
+  const { amountKg, honeyKg, volume, volumeUnit } = eventFieldsOf(
+    forHive(batch.values, 0, chosen.length),
+  )
   const eachKg = amountKg ?? honeyKg ?? NaN
+  const amountFor = (hives: number): string =>
+    volume && volumeUnit
+      ? format.typedAmount(volume * hives, volumeUnit)
+      : format.weight(eachKg * hives)
   return (
     <BatchForm batch={batch}>
       {kind === 'treatment' ? (
@@ -62,10 +68,7 @@ export function WorkBatch({ kind, yard }: { kind: WorkKind; yard: Yard }): React
       />
       {Number.isFinite(eachKg) && (
         <Notice
-          message={t('eachAndTotal', {
-            each: format.weight(eachKg),
-            total: format.weight(eachKg * chosen.length),
-          })}
+          message={t('eachAndTotal', { each: amountFor(1), total: amountFor(chosen.length) })}
         />
       )}
       <InstantField label={t('when')} notFuture {...batch.bind('at')} />
