@@ -1,6 +1,6 @@
 import { isLiving } from '@broodbook/domain/hives'
 import { standingOf, type Standing } from '@broodbook/domain/mites'
-import { partition } from 'es-toolkit/array/partition'
+import { sortBy } from 'es-toolkit/array/sortBy'
 import type { ColonyMites, GivenTreatment, HiveView } from '@/core/data'
 import { useHives } from '@/core/hives'
 import { useToday } from '@/core/time'
@@ -15,7 +15,7 @@ type YardQuery = Pick<ReturnType<typeof useMites>, 'isError' | 'refetch'> & {
   data: HiveStanding[] | undefined
 }
 
-/** An apiary's living hives, those that are too high first. */
+/** An apiary's living hives, those that are too high first and those with no count last. */
 export function useYardMites(apiaryId: string): YardQuery {
   const today = useToday()
   const living = useHives(apiaryId).data?.filter(({ status }) => isLiving(status))
@@ -26,6 +26,7 @@ export function useYardMites(apiaryId: string): YardQuery {
       const mites = byHive.get(hive.id)
       return mites ? { hive, mites, ...standingOf(mites.levels, mites.courses, today) } : []
     })
-  const data = standings && partition(standings, ({ tooHigh }) => tooHigh !== null).flat()
+  const data =
+    standings && sortBy(standings, [({ tooHigh }) => !tooHigh, ({ counted }) => !counted])
   return { data, isError, refetch }
 }
