@@ -1,5 +1,5 @@
 import { isEnding } from '@broodbook/domain/hives'
-import { describeFindings, warningsOf } from '@broodbook/domain/inspections'
+import { warningsOf } from '@broodbook/domain/inspections'
 import { dotted } from '@broodbook/domain/language'
 import type { Colony } from '../colonies'
 import type { Details } from '../details'
@@ -8,6 +8,7 @@ import { cite, dated, quoted } from '../finding'
 import type { Entry, HiveMeasure } from '../measure'
 import { death, merge, sale } from './changes'
 import { bees, brood, stores } from './figures'
+import * as findings from './findings'
 import { mites } from './mites'
 import { attention } from './needs'
 import { queen, raising } from './queens'
@@ -15,18 +16,19 @@ import { withdrawal } from './treatments'
 
 const ENDS = { dead: death, sold: sale, merged: merge }
 
-/** The frames have lines of their own, since each may come from a different visit. */
-const NO_FRAMES = { framesOfBees: null, framesOfBrood: null, framesOfStores: null }
-
 function headed(heading: string, entries: Entry[]): Entry[] {
   return entries.map(({ text, citations }) => ({ heading, text, citations }))
 }
 
-function lastVisit({ inspections: [visit] }: Colony, facts: Facts): Entry[] {
+function lastVisit(hive: Colony, facts: Facts, asked: Details): Entry[] {
+  const [visit] = hive.inspections
   if (!visit) return []
-  const findings = describeFindings({ ...visit, ...NO_FRAMES }, facts.keeper)
+  const seen = (['queenSeen', 'eggs'] as const).map((name) => {
+    const holds = findings[name].entries(hive, facts, asked)[0]?.holds ?? null
+    return holds !== null && facts.measureName(`${name}.${holds ? 'name' : 'lack'}`)
+  })
   const warnings = warningsOf(visit, facts.term)
-  return [dated(facts, 'inspection', visit, findings, ...warnings, quoted(facts, visit.note))]
+  return [dated(facts, 'inspection', visit, ...warnings, ...seen, quoted(facts, visit.note))]
 }
 
 function needs(hive: Colony, facts: Facts, asked: Details): Entry[] {
@@ -54,13 +56,20 @@ export const overview: HiveMeasure = {
       return headed(term(`hiveStatus.${hive.status}`), newest(ENDS[hive.status]))
     }
     if (!asked.hiveIds?.includes(hive.id)) return inBrief(hive, facts, asked)
+    // A count from the last visit needs no date of its own.
+    const frames = (measure: HiveMeasure): Entry[] =>
+      newest(measure).map((count) =>
+        count.at === hive.inspections[0]?.at
+          ? { ...count, text: facts.t('frames', { count: count.value ?? 0 }) }
+          : count,
+      )
     const barring = withdrawal.entries(hive, facts, asked).filter(({ holds }) => holds !== false)
     return [
       ...headed(measureName('attention.name'), needs(hive, facts, asked)),
-      ...headed(term('record.inspection'), lastVisit(hive, facts)),
-      ...headed(term('figure.framesOfBees'), newest(bees)),
-      ...headed(term('figure.framesOfBrood'), newest(brood)),
-      ...headed(term('figure.framesOfStores'), newest(stores)),
+      ...headed(term('record.inspection'), lastVisit(hive, facts, asked)),
+      ...headed(term('figure.framesOfBees'), frames(bees)),
+      ...headed(term('figure.framesOfBrood'), frames(brood)),
+      ...headed(term('figure.framesOfStores'), frames(stores)),
       ...headed(term('record.queen'), newest(queen)),
       ...headed(measureName('raising.name'), newest(raising)),
       ...headed(term('figure.mites'), newest(mites)),

@@ -103,15 +103,12 @@ export const raising: HiveMeasure = {
     const standing = needsIn(hive, today, keeper.timeZone).raising
     if (!standing) return []
     const { plan, next, isOnCourse } = standing
-    return [
-      dated(
-        facts,
-        'queenPlan',
-        plan,
-        term(`leftWith.${plan.leftWith}`),
-        !isOnCourse && term('attention.planOverdue'),
-        next && `${term(`planStep.${next.name}`)} (${formats.date(next.on)})`,
-      ),
-    ]
+    const text = dotted(
+      next && `${term(`planStep.${next.name}`)} (${formats.date(next.on)})`,
+      !isOnCourse && term('attention.planOverdue'),
+      term(`leftWith.${plan.leftWith}`),
+      describePeriod(facts, { from: plan.at }),
+    )
+    return [{ at: plan.at, text, citations: cite('queenPlan', plan) }]
   },
 }

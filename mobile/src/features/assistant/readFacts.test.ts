@@ -84,7 +84,7 @@ it('gives a hive’s overview a labelled line for each figure, from the visit th
     'H1 — Overview',
     '• Needs attention: no',
     '• Inspection: DATE · Queen seen',
-    '• Bees: 12 frames · DATE',
+    '• Bees: 12 frames',
     '• Stores: 4 frames · DATE',
   ])
 })
