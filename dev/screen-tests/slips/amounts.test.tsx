@@ -80,6 +80,18 @@ describe('syrup', () => {
     await expectShown('2.5 kg · Heavy syrup (2:1)')
   })
 
+  it('stays by weight when its strength is corrected before the amount is typed', async () => {
+    await newEvent('Feeding')
+    await pick('Feed', 'Light syrup (1:1)')
+    await tap('Measured in: kg')
+
+    await pick('Feed', 'Heavy syrup (2:1)')
+    await type('Amount', '5')
+    await tap('Save')
+
+    await expectShown('5 kg · Heavy syrup (2:1)')
+  })
+
   it('is totalled for an apiary in the unit that was typed', async () => {
     const { phone, hive } = await phoneWithHive({ unitWeight: 'lb', unitVolume: 'gal' })
     await phone.add('hive', { apiaryId: hive.apiaryId, name: 'H2' })

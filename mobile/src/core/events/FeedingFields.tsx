@@ -40,8 +40,8 @@ export function FeedingFields(props: WorkFieldsProps): ReactNode {
   const units = uniq<VolumeUnit | null>([null, ...VOLUMES[unitVolume], volumeUnit])
 
   function chooseFeed(feed: string): void {
-    // Syrup is poured, so it starts by volume unless a weight is there already.
-    const unit = volumeUnit ?? (amountKg === null ? unitVolume : null)
+    // Syrup is poured, so it starts by volume unless a unit or a weight is there already.
+    const unit = isSyrup(feedType) || amountKg !== null ? volumeUnit : unitVolume
     const amount = measure.amountIn(isSyrup(feed) ? unit : null)
     form.setValues({ feedType: feed === 'other' ? '' : feed, ...amount })
   }
