@@ -1,35 +1,72 @@
+import { dayOf } from '@broodbook/domain/dates'
 import { range } from 'es-toolkit/math/range'
 import { hives as hivesTable, honeyTakes } from '@/core/journal'
-import { inDays } from '../testing/records'
-import { expectShown, launch, phoneWithYard, pick, saved, tap, type, waitFor } from './support'
+import { creation, inDays } from '../testing/records'
+import {
+  expectShown,
+  fromAnotherPhone,
+  launch,
+  phoneWithYard,
+  pick,
+  pickDate,
+  saved,
+  tap,
+  type,
+  waitFor,
+} from './support'
 
 const hivesOn = (phone) => phone.read((db) => db.select().from(hivesTable).orderBy(hivesTable.name))
 
-it('moves each hive back to where it came from, and leaves one that came from nowhere', async () => {
-  const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2', 'H3'])
-  const homes = [
-    await phone.add('apiary', { name: 'Moor' }),
-    await phone.add('apiary', { name: 'Orchard' }),
-  ]
-  for (const [index, home] of homes.entries()) {
-    await phone.add('event', {
-      hiveId: hives[index].id,
-      at: inDays(-20),
-      kind: 'colonyChange',
-      change: 'moved',
-      fromApiaryId: home.id,
-      toApiaryId: apiary.id,
-    })
+describe('moving hives back', () => {
+  async function chooseBack() {
+    const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2', 'H3'])
+    const homes = [
+      await phone.add('apiary', { name: 'Moor' }),
+      await phone.add('apiary', { name: 'Orchard' }),
+    ]
+    for (const [index, home] of homes.entries()) {
+      await phone.add('event', {
+        hiveId: hives[index].id,
+        at: inDays(-20),
+        kind: 'colonyChange',
+        change: 'moved',
+        fromApiaryId: home.id,
+        toApiaryId: apiary.id,
+      })
+    }
+    await launch(phone, `/apiary/${apiary.id}`)
+    for (const control of ['Many hives at once', 'Move']) await tap(control)
+    await pick('To apiary', 'Back where each came from')
+    await expectShown('No earlier apiary to go back to: H3.')
+    await tap(/^Leave it out/)
+    return { phone, hives, places: [...homes, apiary].map(({ id }) => ({ apiaryId: id })) }
   }
-  await launch(phone, `/apiary/${apiary.id}`)
 
-  for (const control of ['Many hives at once', 'Move']) await tap(control)
-  await pick('To apiary', 'Back where each came from')
-  await expectShown('No earlier apiary to go back to: H3.')
-  for (const control of [/^Leave it out/, 'Save for 2 hives']) await tap(control)
+  it('takes each to where it came from, and leaves one that came from nowhere', async () => {
+    const { phone, places } = await chooseBack()
 
-  await expectShown('Saved for 2 hives')
-  expect(await hivesOn(phone)).toMatchObject([...homes, apiary].map(({ id }) => ({ apiaryId: id })))
+    await tap('Save for 2 hives')
+
+    await expectShown('Saved for 2 hives')
+    expect(await hivesOn(phone)).toMatchObject(places)
+  })
+
+  it('does not send a hive out again that another phone has just taken home', async () => {
+    const { phone, hives, places } = await chooseBack()
+    const [hive] = hives
+    const move = { hiveId: hive.id, at: inDays(-1), fromApiaryId: hive.apiaryId }
+    fromAnotherPhone(phone, [
+      creation('hive', { ...hive, ...places[0] }, move.at),
+      creation('event', { ...move, kind: 'colonyChange', change: 'moved' }),
+    ])
+    phone.reconnect()
+    await waitFor(async () => expect((await hivesOn(phone))[0]).toMatchObject(places[0]))
+
+    await tap('Save for 2 hives')
+
+    await expectShown('Saved for 2 hives')
+    expect(await hivesOn(phone)).toMatchObject(places)
+  })
 })
 
 describe('the deaths of several colonies', () => {
@@ -61,6 +98,19 @@ describe('the deaths of several colonies', () => {
     await waitFor(async () =>
       expect(await hivesOn(phone)).toMatchObject(Array(4).fill({ status: 'active' })),
     )
+  })
+
+  it('name the hive that cannot have died that day, so that it can be left out', async () => {
+    const { phone, apiary, hives } = await phoneWithYard(['H1', 'H2', 'H3'])
+    await phone.add('queen', { hiveId: hives[1].id, startedOn: dayOf(inDays(-2)) })
+    await launch(phone, `/apiary/${apiary.id}/batch?job=ending`)
+    await pickDate('Date', new Date(inDays(-9)))
+
+    await tap('Save for 3 hives')
+    await expectShown('This concerns H2.')
+    for (const control of [/^Leave it out/, 'Save for 2 hives']) await tap(control)
+
+    await expectShown('Saved for 2 hives')
   })
 })
 

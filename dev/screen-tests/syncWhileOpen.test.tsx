@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import type { SyncedRecord, SyncReply } from '@broodbook/domain/sync'
 import { AxiosError } from 'axios'
 import { RefreshControl } from 'react-native'
 import { outbox } from '@/core/journal'
@@ -10,6 +9,7 @@ import { creation } from '../testing/records'
 import {
   expectShown,
   fireEventAsync,
+  fromAnotherPhone,
   launch,
   phoneWithHive,
   phoneWithYard,
@@ -17,16 +17,7 @@ import {
   tap,
   type,
   waitFor,
-  type Phone,
 } from './support'
-
-function fromAnotherPhone({ server }: Phone, records: SyncedRecord[]) {
-  const accept = server.handlers['POST /sync']
-  server.handlers['POST /sync'] = (call) => {
-    server.handlers['POST /sync'] = accept
-    return { ...(accept(call) as SyncReply), records }
-  }
-}
 
 it('hears of the other phone on a pull down', async () => {
   const { phone } = await phoneWithHive()

@@ -2,6 +2,7 @@ export { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 export * from './app'
 export * from './chooseFile'
 export * from './clock'
+export * from './fromAnotherPhone'
 export * from './gestures'
 export * from './phone'
 export * from './yard'

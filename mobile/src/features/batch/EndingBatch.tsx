@@ -1,5 +1,5 @@
 import { eventFields } from '@broodbook/domain/records'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { z } from 'zod'
 import { endColony } from '@/core/data'
 import { useNameList } from '@/core/events'
@@ -8,6 +8,7 @@ import { DeathCauseField } from '@/core/hives'
 import { useCommonText, useTerms } from '@/core/i18n'
 import { useConfirm } from '@/core/ui'
 import { BatchForm } from './BatchForm'
+import { LeaveOut } from './LeaveOut'
 import { useBatch, type Yard } from './useBatch'
 import { useText } from './useText'
 
@@ -24,6 +25,7 @@ export function EndingBatch({ yard }: { yard: Yard }): ReactNode {
   const term = useTerms()
   const confirm = useConfirm()
   const namesOf = useNameList(MAX_NAMES)
+  const [refusedId, setRefusedId] = useState<string>()
   const initial: z.output<typeof schema> = {
     status: 'dead',
     deathCause: null,
@@ -43,9 +45,17 @@ export function EndingBatch({ yard }: { yard: Yard }): ReactNode {
       }),
     async write(act, { status, ...details }, chosen) {
       const deathCause = status === 'dead' ? details.deathCause : null
-      for (const { id } of chosen) await endColony(act, id, status, { ...details, deathCause })
+      for (const { id } of chosen) {
+        try {
+          await endColony(act, id, status, { ...details, deathCause })
+        } catch (error) {
+          setRefusedId(id)
+          throw error
+        }
+      }
     },
   })
+  const when = batch.bind('at')
 
   return (
     <BatchForm batch={batch}>
@@ -55,7 +65,14 @@ export function EndingBatch({ yard }: { yard: Yard }): ReactNode {
         {...batch.bind('status')}
       />
       {batch.values.status === 'dead' && <DeathCauseField {...batch.bind('deathCause')} />}
-      <InstantField label={t('when')} notFuture {...batch.bind('at')} />
+      <InstantField label={t('when')} notFuture {...when} />
+      {when.error ? (
+        <LeaveOut
+          choice={batch.choice}
+          hives={batch.choice.chosen.filter(({ id }) => id === refusedId)}
+          why={(name) => t('ending.concerns', { name })}
+        />
+      ) : null}
       <TextField label={common('note')} multiline {...batch.bind('note')} />
     </BatchForm>
   )

@@ -9,7 +9,7 @@ import { moveHives, readYards, type HiveSummary } from '@/core/data'
 import { InstantField, PickerField } from '@/core/forms'
 import { apiaryOptions, FoulbroodCheck } from '@/core/hives'
 import { InvalidFields } from '@/core/journal'
-import { useJournalQuery } from '@/core/session'
+import { useJournalSnapshot } from '@/core/session'
 import { Loaded, Notice } from '@/core/ui'
 import { BatchForm } from './BatchForm'
 import { LeaveOut } from './LeaveOut'
@@ -46,7 +46,7 @@ function clashesOf({ to, movers }: Load, hives: Standing[]): Standing[] {
 }
 
 export function MoveBatch({ yard }: { yard: Yard }): ReactNode {
-  const query = useJournalQuery(['waysToMove'], async (db) => {
+  const query = useJournalSnapshot([], async (db) => {
     const yards = await readYards(db)
     return { apiaries: yards.apiaries, hives: yards.hives, cameFrom: formerApiaries(yards) }
   })

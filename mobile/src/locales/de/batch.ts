@@ -35,6 +35,7 @@ export const batch: Phrases['batch'] = {
   clashes: 'Dort schon vergeben: %{names}. Benenne diese Völker um oder lass sie weg.',
   ending: {
     what: 'Was ist passiert',
+    concerns: 'Das betrifft %{name}.',
     dead: {
       one: '%{count} Volk als eingegangen führen?',
       other: '%{count} Völker als eingegangen führen?',

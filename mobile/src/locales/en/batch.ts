@@ -36,6 +36,7 @@ export const batch = {
   clashes: 'Name already used there: %{names}. Rename these hives, or leave them out.',
   ending: {
     what: 'What happened',
+    concerns: 'This concerns %{name}.',
     dead: { one: 'Mark %{count} colony as dead?', other: 'Mark %{count} colonies as dead?' },
     sold: { one: 'Mark %{count} colony as sold?', other: 'Mark %{count} colonies as sold?' },
   },

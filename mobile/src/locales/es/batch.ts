@@ -35,6 +35,7 @@ export const batch: Phrases['batch'] = {
   clashes: 'Nombre ya usado allí: %{names}. Cambia el nombre de estas colmenas o déjalas fuera.',
   ending: {
     what: 'Qué ha pasado',
+    concerns: 'Esto afecta a %{name}.',
     dead: {
       one: '¿Marcar %{count} colonia como muerta?',
       other: '¿Marcar %{count} colonias como muertas?',

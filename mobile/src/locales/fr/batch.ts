@@ -35,6 +35,7 @@ export const batch: Phrases['batch'] = {
   clashes: 'Nom déjà utilisé là-bas : %{names}. Renommez ces ruches ou retirez-les.',
   ending: {
     what: 'Ce qui s’est passé',
+    concerns: 'Cela concerne %{name}.',
     dead: {
       one: 'Marquer %{count} colonie comme morte ?',
       other: 'Marquer %{count} colonies comme mortes ?',
