@@ -47,7 +47,11 @@ export const scenes: Scene[] = [
   {
     name: 'season-queens',
     path: '/season',
-    prepare: (page) => page.getByRole('tab').last().click(),
+    async prepare(page) {
+      const byQueen = page.getByRole('tab').last()
+      await byQueen.click()
+      await byQueen.evaluate((tab) => tab.scrollIntoView())
+    },
   },
   { name: 'season-empty', path: '/season', account: 'empty' },
   { name: 'export', path: '/export', prepare: tapMainButton },

@@ -12,7 +12,7 @@ const SYNC_CALLS = '**/sync'
 
 const nucleus = creation('hive', { apiaryId: demoId('North Field'), name: 'Nucleus 3' })
 const visit = creation('inspection', { hiveId: demoId('H1'), at: inDays(-3), broodPattern: 4 })
-const noted = creation('inspection', { hiveId: demoId('H2'), at: inDays(-2), note: 'Calm' })
+const noted = creation('inspection', { hiveId: demoId('H7'), at: inDays(-2), note: 'Calm' })
 
 /** Returns a function that sends changes to the page's account, as another phone would. */
 async function anotherPhone(page: Page): Promise<(changes: Change[]) => Promise<unknown>> {
