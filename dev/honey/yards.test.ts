@@ -88,3 +88,24 @@ it('lists no empty box among the movements', async () => {
     },
   ])
 })
+
+it.each([
+  ['this season and the last', '2027-05-01', ['2026']],
+  ['all of it, if those two are empty', '2029-05-01', ['2026', '2025']],
+])('opens an apiary’s timeline with %s', async (_what, today, names) => {
+  const { journal, add, moor } = await extraction()
+  await add('apiaryNote', { apiaryId: moor.id, at: noon('2026-01-01') })
+
+  const history = await journal.read((db) => findYardHistory(db, moor.id, today))
+
+  expect(history?.seasons.map(({ season }) => season.name)).toEqual(names)
+})
+
+it('declares one colony in a hive that got new bees with no end to the old ones', async () => {
+  const { declared, change, journal, hives } = await afterMigration()
+  await change('restocked', '2025-09-10')
+  await change('died', '2025-10-10')
+  await journal.write((writer) => writer.update('hive', hives[0].id, { status: 'dead' }))
+
+  expect(await declared('2025-11-01')).toMatchObject({ colonies: 2, highest: { colonies: 3 } })
+})

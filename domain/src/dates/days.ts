@@ -1,8 +1,8 @@
 import { tz } from '@date-fns/tz'
 import type { ContextOptions } from 'date-fns'
 import { millisecondsInDay } from 'date-fns/constants'
-import { format } from 'date-fns/format'
 import { formatISO } from 'date-fns/formatISO'
+import { formatRFC3339 } from 'date-fns/formatRFC3339'
 import { parseISO } from 'date-fns/parseISO'
 
 /** The server names the keeper's time zone. A phone names none, and gets its own. */
@@ -18,7 +18,7 @@ export function dayOf(when: Date | string, timeZone?: string): string {
 
 /** What the keeper's clock showed. Rules that know no time zone find the keeper's day in it. */
 export function wallTime(instant: string, timeZone?: string): string {
-  return format(instant, "yyyy-MM-dd'T'HH:mm:ss.SSS", inZone(timeZone))
+  return formatRFC3339(instant, { fractionDigits: 3, ...inZone(timeZone) }).slice(0, 23)
 }
 
 export function yearOf(day: string): number {

@@ -26,7 +26,10 @@ function daysWithBees(lives: Life[], within: DayRange): DayRange[] {
     const endBefore = lives[index - 1]?.end?.on
     const first = endBefore && endBefore >= startedOn ? shiftDay(endBefore, 1) : startedOn
     const from = first > within.from ? first : within.from
-    const to = end && end.on < within.to ? end.on : within.to
+    // A spreadsheet can give new bees to a hive without saying what became of the old ones.
+    const next = lives[index + 1]
+    const last = end?.on ?? (next ? shiftDay(next.startedOn, -1) : within.to)
+    const to = last < within.to ? last : within.to
     return from <= to ? { from, to } : []
   })
 }

@@ -64,7 +64,15 @@ export function livesOf(hive: HiveHistory): Life[] {
   return [...past, life]
 }
 
+/** Whether each end and new start has its one entry, so that `livesOf` need date none by records. */
+export function hasEveryEntry(hive: Pick<HiveHistory, 'status' | 'changes'>): boolean {
+  const changes = sortBy(hive.changes.filter(startsOrEndsLife), ['at'])
+  const takeTurns = changes.every((change, place) => isRestock(change) === (place % 2 === 1))
+  return takeTurns && isEnding(hive.status) === (changes.length % 2 === 1)
+}
+
 /** The colony that was in the hive on a day. Its first and last days count. */
 export function lifeOn(lives: Life[], day: string): Life | undefined {
-  return lives.filter(({ startedOn, end }) => startedOn <= day && day <= (end?.on ?? day)).at(-1)
+  const life = lives.filter(({ startedOn }) => startedOn <= day).at(-1)
+  return life?.end && life.end.on < day ? undefined : life
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize'
 import { mapValues } from 'es-toolkit/object/mapValues'
 import { I18n } from 'i18n-js'
 import { conventionsOf, type Language } from './languages'
@@ -31,7 +32,9 @@ function translator<Phrases extends object>(
       const isCount = name === 'count' && typeof value === 'number'
       return isCount ? formatNumber(value, locale) : String(value)
     })
-  return (key, values) => i18n.t(key, values)
+  // A long list says the same few words thousands of times, and i18n-js is slow to find them.
+  const plain = memoize((key: string) => i18n.t(key))
+  return (key, values) => (values ? i18n.t(key, values) : plain(key))
 }
 
 /**

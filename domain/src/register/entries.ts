@@ -27,14 +27,14 @@ function entryOf(treatment: Placed<HiveEvent>, { apiaries }: Yards, legalMarks: 
   const lastDayOn = lastDayOf(treatment)
   const withdrawalDays = daysOfWithdrawal(treatment)
   return {
-    ...treatment,
     firstDayOn,
-    lastDayOn,
     durationDays: daysBetween(firstDayOn, lastDayOn) + 1,
-    withdrawalDays,
-    withdrawalEndsOn: withdrawalDays === null ? null : withdrawalEnd(treatment),
     missing: legalMarks ? missingLegalFields(treatment) : [],
     apiaryNow: apiaries.find(({ id }) => id === treatment.hive.apiaryId)?.name ?? '',
+    ...treatment,
+    lastDayOn,
+    withdrawalDays,
+    withdrawalEndsOn: withdrawalDays === null ? null : withdrawalEnd(treatment),
   }
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize'
 import { escape } from 'es-toolkit/string/escape'
 import { formatsFor, type FormatOptions } from '../language'
 import type { Entry } from './entries'
@@ -19,7 +20,7 @@ export function paragraph(text: string | null, look = ''): string {
 /** Every column but that of the colonies, which takes the remaining width. */
 export function printedColumns(options: FormatOptions): PrintedColumn[] {
   const t = registerPhrases[options.locale]
-  const { date } = formatsFor(options)
+  const date = memoize(formatsFor(options).date)
   const quiet = (text: string | null): string => paragraph(text, 'quiet')
   const until = (day: string | null): string | null => day && t('until', { day: date(day) })
 

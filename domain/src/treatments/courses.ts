@@ -42,6 +42,6 @@ export function coursesOf<P extends Pass>(treatments: P[], openTasks: PlannedPas
   return Object.values(byCourse).flatMap((given) => {
     const [first] = given
     if (!first) return []
-    return first.pass ? seriesOf(first, given, openTasks) : { ...first, given, planned: [] }
+    return first.pass ? seriesOf(first, given, openTasks) : { given, planned: [], ...first }
   })
 }

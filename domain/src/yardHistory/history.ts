@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
-import { dayOf } from '../dates'
+import { dayOf, latestOf } from '../dates'
 import { movementsIn, placeRecords, type Movement, type Placed, type Yards } from '../hives'
 import { haulsOf, honeyTotal, type HoneyTotal, type Portion } from '../honey'
 import type { ApiaryNote, EventKind } from '../records'
@@ -67,7 +67,7 @@ function entriesOf(apiaryId: string, { yards, notes, work, portions }: YardRecor
     ...haulsOf(here(portions)).map((haul): YardEntry => ({
       ...haul,
       type: 'honey',
-      at: haul.portions[0]?.at ?? haul.day,
+      at: latestOf(haul.portions.map(({ at }) => at)) ?? haul.day,
     })),
   ]
 }

@@ -44,7 +44,8 @@ export function joinAct(writer: Writer, actId: string): ActWriter {
 export function hasItsParent(type: RecordType): SQL[] {
   return PARENT_LINKS.filter(({ child }) => child === type).map(({ field, parent }) => {
     const link = columnsOf(type)[field]
-    return sql`(${link} is null or ${link} in (select id from ${recordTables[parent]}))`
+    const parents = recordTables[parent]
+    return sql`(${link} is null or exists (select 1 from ${parents} where ${parents.id} = ${link}))`
   })
 }
 

@@ -1,15 +1,14 @@
 import { newDisorder, type Chronicle } from '@broodbook/domain/acts'
 import { and, eq, inArray } from 'drizzle-orm'
-import { events, InvalidFields, queens, type Db } from '@/core/journal'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { events, InvalidFields, queens, readRows, type Db } from '@/core/journal'
 
 export async function readChronicle(db: Db, hiveIds: string[]): Promise<Chronicle> {
+  const areChanges = and(inArray(events.hiveId, hiveIds), eq(events.kind, 'colonyChange'))
   return {
-    queens: await db.select().from(queens).where(inArray(queens.hiveId, hiveIds)),
-    changes: await db
-      .select()
-      .from(events)
-      .where(and(inArray(events.hiveId, hiveIds), eq(events.kind, 'colonyChange')))
-      .orderBy(events.at, events.id),
+    queens: await readRows(db, queens, inArray(queens.hiveId, hiveIds)),
+    // Asked for this order, SQLite would go through the changes of every hive.
+    changes: sortBy(await readRows(db, events, areChanges), ['at', 'id']),
   }
 }
 

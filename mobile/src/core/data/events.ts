@@ -7,11 +7,18 @@ import {
   type Course,
   type Treatment,
 } from '@broodbook/domain/treatments'
-import { and, desc, eq, getTableColumns, isNotNull, max, sql, type SQL } from 'drizzle-orm'
+import { and, desc, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { pick } from 'es-toolkit/object/pick'
-import { events, hives, tasks, type Db } from '@/core/journal'
-import { asJson } from './asJson'
+import {
+  events,
+  hives,
+  latestEndOfWithdrawal,
+  productOrFeed,
+  tasks,
+  toRows,
+  type Db,
+} from '@/core/journal'
 import { isAmong } from './isAmong'
 import { hivesAwaitingTask, isOpenTask } from './openTasks'
 import type { Work } from './work'
@@ -19,18 +26,24 @@ import type { Work } from './work'
 const MAX_CHOICES = 6
 
 /** The last use of each product or feed, in any hive, the most recent first. */
-export async function readLastUses(db: Db, kind: 'treatment' | 'feeding'): Promise<HiveEvent[]> {
-  const name = kind === 'treatment' ? events.product : events.feedType
-  // Beside max(), SQLite takes a group's other columns from the row that holds the maximum.
-  const rows = await db
-    .select({ event: events, lastAt: max(events.at) })
+export function readLastUses(db: Db, kind: 'treatment' | 'feeding'): Promise<HiveEvent[]> {
+  // It hops through the index from one name to the next, past all the uses of each.
+  const isLastUse = sql`events.rowid in (
+    with recursive names(used) as (
+      select ''
+      union all
+      select (select min(${productOrFeed}) from ${events} where ${productOrFeed} > used)
+      from names where used is not null
+    )
+    select (select events.rowid from ${events} cross join ${hives} on hives.id = hive_id
+      where kind = ${kind} and ${productOrFeed} = used order by at desc, events.rowid limit 1)
+    from names)`
+  return db
+    .select()
     .from(events)
-    .innerJoin(hives, eq(hives.id, events.hiveId))
-    .where(and(eq(events.kind, kind), isNotNull(name)))
-    .groupBy(sql`lower(${name})`)
-    .orderBy(({ lastAt }) => desc(lastAt))
+    .where(isLastUse)
+    .orderBy(desc(events.at), productOrFeed)
     .limit(MAX_CHOICES)
-  return rows.map(({ event }) => event)
 }
 
 const PASS_FIELDS = [
@@ -44,15 +57,18 @@ export type GivenTreatment = Course<Pick<HiveEvent, (typeof PASS_FIELDS)[number]
 export type CourseTask = Task & { hiveIds: string[] }
 
 /**
- * Whether a treatment or its withdrawal may last until a day. A pass lasts as long as its series.
- * It errs by a day, for time zones.
+ * Whether an event is a treatment of these hives that may last until a day, with its withdrawal. A
+ * pass lasts as long as its series. It errs by a day, for time zones.
  */
-export function mayLastUntil(day: string): SQL {
-  const byItself = sql`(withdrawal_ends_on >= ${day} or
-    julianday(coalesce(last_day_on, at)) + coalesce(withdrawal_days, 0) + 1 >= julianday(${day}))`
-  return sql`(${byItself} or course_id in (
-    select course_id from ${events} where course_id is not null and ${byItself}
-    union select course_id from ${tasks} where course_id is not null and ${isOpenTask}))`
+export function mayLastUntil(day: string, hiveIds: string[]): SQL {
+  // The plus keeps SQLite from going through each hive's history.
+  const ofHives = isAmong(sql`+hive_id`, hiveIds)
+  const lasts = sql`kind = 'treatment' and ${latestEndOfWithdrawal} >= julianday(${day})`
+  return sql`events.rowid in (
+    select rowid from ${events} where ${ofHives} and ${lasts}
+    union all select rowid from ${events} where ${ofHives} and course_id in (
+      select course_id from ${events} where +course_id is not null and ${lasts}
+      union all select course_id from ${tasks} where course_id is not null and ${isOpenTask}))`
 }
 
 export function readCourseTasks(db: Db): Promise<CourseTask[]> {
@@ -70,15 +86,16 @@ export async function readTreatments(
   fromDay: string,
 ): Promise<GivenTreatment[]> {
   if (hiveIds.length === 0) return []
+  const fields = pick(getTableColumns(events), PASS_FIELDS)
   const found = await db
-    .select(asJson(pick(getTableColumns(events), PASS_FIELDS)))
+    .select(fields)
     .from(events)
-    .where(
-      and(isAmong(events.hiveId, hiveIds), eq(events.kind, 'treatment'), mayLastUntil(fromDay)),
-    )
+    .where(mayLastUntil(fromDay, hiveIds))
     .orderBy(events.hiveId, events.at, events.id)
-  const passes = found.map(({ row }) => row)
-  const awaited = (await readCourseTasks(db)).flatMap((task) =>
+    .values()
+  const passes = toRows(fields, found)
+  const hasSeries = passes.some(({ pass }) => pass !== null)
+  const awaited = (hasSeries ? await readCourseTasks(db) : []).flatMap((task) =>
     task.hiveIds.map((hiveId) => ({ ...pick(task, ['id', 'courseId', 'pass', 'dueAt']), hiveId })),
   )
   const tasksOf = groupBy(awaited, ({ hiveId }) => hiveId)

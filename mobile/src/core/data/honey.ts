@@ -59,9 +59,9 @@ async function readGathered(db: Db, where: (table: HoneyTable) => SQL): Promise<
       .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
       .where(and(eq(hives.id, hiveId), where(table)))
     return (found?.rows ?? []).map((row) => ({
-      ...row,
       type,
       day: dayAt(row.at),
+      ...row,
       isEstimate: Boolean(row.isEstimate),
     }))
   }

@@ -1,10 +1,13 @@
-import { livesOf, type Life } from '@broodbook/domain/hives'
+import { startOf } from '@broodbook/domain/dates'
+import { hasEveryEntry, livesOf, type HiveHistory, type Life } from '@broodbook/domain/hives'
 import { PARENT_LINKS } from '@broodbook/domain/records'
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, getTableColumns, gt, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { groupBy } from 'es-toolkit/array/groupBy'
+import { pick } from 'es-toolkit/object/pick'
 import { apiaries, columnsOf, events, hives, queens, recordTables, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
+import { isAmong } from './isAmong'
 
 /** When a hive last got new bees, or `''`. Its records from before then are another colony's. */
 export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<string> {
@@ -30,36 +33,39 @@ function asList(times: SQL[]): SQL<(string | null)[]> {
   return sql`json_array(${sql.join(times, sql`, `)})`
 }
 
+const HIVE_FIELDS = pick(getTableColumns(hives), ['id', 'status', 'origin', 'establishedOn'])
+
+/** By hive id, each with the `times` that are selected for it. */
+async function readLifeChanges(
+  db: Db,
+  which: SQL | undefined,
+  times: SQL[],
+): Promise<Record<string, (HiveHistory['changes'][number] & { times: (string | null)[] })[]>> {
+  const { hiveId, at, change, direction, formerStatus, deathCause, origin } = events
+  const fields = { hiveId, at, change, direction, formerStatus, deathCause, origin }
+  const mayStartOrEndLife = inArray(change, ['died', 'sold', 'merge', 'restocked'])
+  const [found] = await db
+    .select(allAsJson({ ...fields, times: asList(times) }))
+    .from(hives)
+    .crossJoin(events)
+    .where(and(eq(hiveId, hives.id), eq(events.kind, 'colonyChange'), mayStartOrEndLife, which))
+  return groupBy(found?.rows ?? [], (one) => one.hiveId)
+}
+
 /** Each hive's colonies, oldest first, by its id. `which` is a condition on the hives table. */
 export async function readLives(db: Db, which?: SQL): Promise<Map<string, Life[]>> {
   const firstQueenOn = sql`(select min(started_on) from ${queens} where hive_id = ${hives.id})`
+  const times = asList([firstQueenOn, ...edgeTimes('min'), ...edgeTimes('max')])
   const [standing] = await db
-    .select(
-      allAsJson({
-        id: hives.id,
-        status: hives.status,
-        origin: hives.origin,
-        establishedOn: hives.establishedOn,
-        times: asList([firstQueenOn, ...edgeTimes('min'), ...edgeTimes('max')]),
-      }),
-    )
+    .select(allAsJson({ ...HIVE_FIELDS, times }))
     .from(hives)
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
     .where(which)
-
-  const { hiveId, at, change, direction, formerStatus, deathCause, origin } = events
-  const times = asList([
-    ...edgeTimes('max', sql`record.at < ${at}`),
-    ...edgeTimes('min', sql`record.at > ${at}`),
+  const changesOf = await readLifeChanges(db, which, [
+    ...edgeTimes('max', sql`record.at < ${events.at}`),
+    ...edgeTimes('min', sql`record.at > ${events.at}`),
   ])
-  const mayStartOrEndLife = inArray(change, ['died', 'sold', 'merge', 'restocked'])
-  const [allChanges] = await db
-    .select(allAsJson({ hiveId, at, change, direction, formerStatus, deathCause, origin, times }))
-    .from(events)
-    .innerJoin(hives, eq(hives.id, hiveId))
-    .where(and(eq(events.kind, 'colonyChange'), mayStartOrEndLife, which))
 
-  const changesOf = groupBy(allChanges?.rows ?? [], (one) => one.hiveId)
   return new Map(
     standing?.rows.map((hive) => {
       const changes = changesOf[hive.id] ?? []
@@ -67,6 +73,28 @@ export async function readLives(db: Db, which?: SQL): Promise<Map<string, Life[]
       return [hive.id, livesOf({ ...hive, changes, recordTimes })]
     }),
   )
+}
+
+/**
+ * Like `readLives` for every hive, but true only of the days from `fromDay` on: earlier colonies may
+ * run together as one. That spares most hives a search through their records and earlier years.
+ */
+export async function readLivesFrom(db: Db, fromDay: string): Promise<Map<string, Life[]>> {
+  const [standing] = await db
+    .select(allAsJson(HIVE_FIELDS))
+    .from(hives)
+    .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
+  const lastStart = restockedAt(hives.id, startOf(fromDay).toISOString())
+  const changesOf = await readLifeChanges(db, gt(events.at, lastStart), [])
+
+  const lives = new Map<string, Life[]>()
+  const unclear: string[] = []
+  for (const hive of standing?.rows ?? []) {
+    const history = { changes: changesOf[hive.id] ?? [], recordTimes: [], ...hive }
+    if (hive.establishedOn < fromDay && hasEveryEntry(history)) lives.set(hive.id, livesOf(history))
+    else unclear.push(hive.id)
+  }
+  return new Map([...lives, ...(await readLives(db, isAmong(hives.id, unclear)))])
 }
 
 export async function readLivesOfHive(db: Db, hiveId: string): Promise<Life[]> {

@@ -2,7 +2,7 @@ import { LIVING_STATUSES } from '@broodbook/domain/hives'
 import { sql } from 'drizzle-orm'
 import { events, hives, queenPlans, tasks } from '@/core/journal'
 import { restockedAt } from './lives'
-import { isRunningPlan } from './runningPlans'
+import { isRunningPlanOf } from './runningPlans'
 
 /** A repeat stays hidden while the task before it is open, as after an Undo, or repeats no more. */
 const isHiddenRepeat = sql`exists (
@@ -26,7 +26,7 @@ export const hivesAwaitingTask = sql`
 const isAwaited = sql`(${tasks}.course_id is null or exists (${hivesAwaitingTask}))`
 
 const isStillPlanned = sql`(${tasks}.plan_id is null or exists (
-  select 1 from ${queenPlans} where queen_plans.id = ${tasks}.plan_id and ${isRunningPlan}
+  select 1 from ${queenPlans} where queen_plans.id = ${tasks}.plan_id and ${isRunningPlanOf(queenPlans.hiveId)}
 ))`
 
 export const isOpenTask = sql`(${tasks.doneAt} is null and not ${isHiddenRepeat} and not ${isForGoneColony}

@@ -8,13 +8,12 @@ import {
   type HiveFacts,
 } from '@broodbook/domain/hives'
 import { currentQueen } from '@broodbook/domain/queens'
-import type { Hive, Inspection, Queen } from '@broodbook/domain/records'
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
+import type { Hive, Inspection } from '@broodbook/domain/records'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { countBy } from 'es-toolkit/array/countBy'
-import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
-import { apiaries, hives, inspections, queens, tasks, type Db } from '@/core/journal'
+import { apiaries, hives, inspections, tasks, type Db } from '@/core/journal'
 import { allAsJson, asJson } from './asJson'
 import { restockedAt } from './lives'
 import { readTooManyMites } from './mites'
@@ -22,8 +21,7 @@ import { newestInspection } from './newestInspection'
 import { isOpenTask } from './openTasks'
 import { readNeeds, type Needs } from './readNeeds'
 import { readSuspectedSwarms } from './scales'
-
-type QueenGlance = Pick<Queen, 'id' | 'hiveId' | 'year' | 'markColor' | 'startedOn' | 'endedOn'>
+import { readDecidingQueens, type QueenGlance } from './shownStatus'
 
 /** A hive with all that is worked out from the records of its present colony. */
 export interface HiveSummary
@@ -75,8 +73,6 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
         }).row,
         last: asJson({
           restockedAt: restockedAt(hives.id),
-          queenEndedOn: sql<string | null>`(select max(ended_on) from ${queens}
-        where ${queens.hiveId} = ${hives.id} and restock_act_id is null)`,
           sawEggs: sql<number | null>`${latest.eggsSeen}`,
           framesOfStores: latest.framesOfStores,
         }).row,
@@ -95,7 +91,7 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
     .where(which)
   const rows = found?.rows ?? []
 
-  const queensOf = groupBy(await readOpenQueens(db, which), (queen) => queen.hiveId)
+  const queensOf = await readDecidingQueens(db, which)
   const swarms = await readSuspectedSwarms(db, which)
   const mites = await readTooManyMites(db, which)
   const placeOf = (hive: Pick<Hive, 'apiaryId' | 'name'>): string =>
@@ -104,12 +100,11 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
 
   // Rows are added to in place, since copying each of them would take as long as the query.
   const glanced = rows.map(({ row, last }) => {
-    const open = queensOf[row.id] ?? []
-    const ended = last.queenEndedOn ? [{ endedOn: last.queenEndedOn }] : []
+    const itsQueens = queensOf[row.id] ?? []
     const hive = Object.assign(row, {
       establishedOn: last.restockedAt ? dayOf(last.restockedAt) : row.establishedOn,
-      status: hiveStatus(row.status, [...open, ...ended]),
-      queen: currentQueen(open),
+      status: hiveStatus(row.status, itsQueens),
+      queen: currentQueen(itsQueens),
       suspectedSwarm: swarms.get(row.id) ?? null,
       tooManyMites: mites.get(row.id) ?? null,
       nameClash: namesakes[placeOf(row)] !== 1,
@@ -119,15 +114,4 @@ export async function readHiveSummaries(db: Db, which?: SQL): Promise<HiveSummar
   const needsOf = await readNeeds(db, glanced, which)
   const all = glanced.map(({ hive }) => Object.assign(hive, needsOf(hive)))
   return partition(sortByName(all), (hive) => isLiving(hive.status)).flat()
-}
-
-/** Only the open ones, or the overview would slow down with each year of past queens. */
-async function readOpenQueens(db: Db, which?: SQL): Promise<QueenGlance[]> {
-  const { id, hiveId, year, markColor, startedOn, endedOn } = queens
-  const [found] = await db
-    .select(allAsJson({ id, hiveId, year, markColor, startedOn, endedOn }))
-    .from(queens)
-    .innerJoin(hives, eq(hives.id, hiveId))
-    .where(and(isNull(endedOn), which))
-  return found?.rows ?? []
 }

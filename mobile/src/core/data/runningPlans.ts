@@ -5,12 +5,9 @@ import {
   type StepTask,
 } from '@broodbook/domain/raising'
 import { LIVING_STATUSES } from '@broodbook/domain/hives'
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
+import { and, inArray, sql, type Column, type SQL } from 'drizzle-orm'
 import { events, hives, inspections, queenPlans, queens, tasks, type Db } from '@/core/journal'
 import { restockedAt } from './lives'
-
-const isReplaced = sql`exists (select 1 from ${queenPlans} as later
-  where later.hive_id = queen_plans.hive_id and (later.at, later.id) > (queen_plans.at, queen_plans.id))`
 
 const hasEggs = sql`exists (select 1 from ${inspections} as seen
   where seen.hive_id = queen_plans.hive_id and seen.eggs_seen
@@ -26,8 +23,12 @@ const hasQueenFromElsewhere = sql`exists (select 1 from ${queens} as came
       and joining.change in ('split', 'merge') and joining.at > queen_plans.at)))`
 
 /** The present colony's latest plan, unless `isPlanOver` holds for it. */
-export const isRunningPlan = sql`(not ${hasEggs} and not ${isReplaced} and not ${hasQueenFromElsewhere}
-  and queen_plans.at >= ${restockedAt(sql`queen_plans.hive_id`)})`
+export function isRunningPlanOf(hiveId: Column): SQL {
+  const latest = sql`select rowid from ${queenPlans} as own
+    where own.hive_id = ${hiveId} order by own.at desc, own.id desc limit 1`
+  return sql`(queen_plans.rowid = (${latest}) and not ${hasEggs} and not ${hasQueenFromElsewhere}
+    and queen_plans.at >= ${restockedAt(sql`queen_plans.hive_id`)})`
+}
 
 const itsTasks = sql`(select json_group_array(
     json_object('id', step.id, 'planStep', plan_step, 'dueAt', due_at, 'doneAt', done_at)
@@ -39,8 +40,8 @@ export async function readRunningPlans(db: Db, which?: SQL): Promise<Map<string,
   const { hiveId, id, at, leftWith } = queenPlans
   const rows = await db
     .select({ hiveId, id, at, leftWith, tasks: itsTasks })
-    .from(queenPlans)
-    .innerJoin(hives, eq(hives.id, hiveId))
-    .where(and(inArray(hives.status, LIVING_STATUSES), isRunningPlan, which))
+    .from(hives)
+    .crossJoin(queenPlans)
+    .where(and(inArray(hives.status, LIVING_STATUSES), isRunningPlanOf(hives.id), which))
   return new Map(rows.map((plan) => [plan.hiveId, plan]))
 }

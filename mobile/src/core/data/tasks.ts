@@ -1,6 +1,6 @@
 import type { Task } from '@broodbook/domain/records'
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
-import { apiaries, hives, tasks, type Db } from '@/core/journal'
+import { apiaries, hives, tasks, toRows, type Db } from '@/core/journal'
 import { isOpenTask } from './openTasks'
 
 export interface TaskPlace {
@@ -30,19 +30,22 @@ export function placeName({ hiveName, apiaryName }: TaskPlace): string {
 }
 
 /** `which` is a condition on a task, its hive and its apiary. */
-export function readTasks(
+export async function readTasks(
   db: Db,
   which: SQL | undefined,
   { order = SOONEST_FIRST, limit = NO_LIMIT } = {},
 ): Promise<PlacedTask[]> {
-  return db
-    .select({ ...getTableColumns(tasks), hiveName: hives.name, apiaryName: apiaries.name })
+  const fields = { ...getTableColumns(tasks), hiveName: hives.name, apiaryName: apiaries.name }
+  const found = await db
+    .select(fields)
     .from(tasks)
     .leftJoin(hives, ofItsHive)
     .innerJoin(apiaries, ofItsApiary)
     .where(which)
     .orderBy(...order)
     .limit(limit)
+    .values()
+  return toRows(fields, found)
 }
 
 /** Soonest first. */

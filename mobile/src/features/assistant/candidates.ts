@@ -1,7 +1,6 @@
 import type { Cutoff } from '@broodbook/domain/hives'
 import type { RecordType } from '@broodbook/domain/records'
 import { sql, type SQL } from 'drizzle-orm'
-import { compact } from 'es-toolkit/array/compact'
 import { isAmong, isOpenTask, mayLastUntil } from '@/core/data'
 import {
   events,
@@ -23,7 +22,7 @@ export interface Reach {
 }
 
 /**
- * Selects every record that may go with a question, with its `Series`.
+ * Selects every record that may go with a question, with its type and `Series`.
  * An open task, a reigning queen, a running treatment or a suspicion of foulbrood `is_current`, and
  * is taken however old.
  */
@@ -32,7 +31,7 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
   const ofApiaries = isAmong(sql`apiary_id`, apiaryIds)
   const isRecent = sql`at >= ${since.instant}`
   const isStepDone = sql`(plan_id is not null and done_at >= ${since.instant})`
-  const mayBeRunning = sql`(kind = 'treatment' and ${mayLastUntil(today)}) is true`
+  const mayBeRunning = mayLastUntil(today, hiveIds)
   const recent = (type: RecordType): SQL => sql`
     select id, hive_id, ${type} as series, at, false as is_current
     from ${recordTables[type]} where ${ofHives} and ${isRecent}`
@@ -51,7 +50,9 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
       from ${inspections} where ${ofHives} and ${suspectsFoulbrood} and not ${isRecent}`,
     event: sql`
       select id, hive_id, kind as series, at, ${mayBeRunning} as is_current
-      from ${events} where ${ofHives} and (${isRecent} or ${mayBeRunning})`,
+      from ${events} where ${ofHives} and ${isRecent}
+      union all select id, hive_id, 'treatment', at, true
+      from ${events} where ${mayBeRunning} and not ${isRecent}`,
     varroaCount: recent('varroaCount'),
     miteWash: recent('miteWash'),
     boxChange: recent('boxChange'),
@@ -77,5 +78,8 @@ export function candidates({ hiveIds, apiaryIds, since, today }: Reach): SQL {
       union all select id, hive_id, 'doneTask', done_at, false from ${tasks}
       where plan_id is null and done_at >= ${since.instant} and (${ofHives} or ${ofApiaries})`,
   }
-  return sql.join(compact(Object.values(selections)), sql` union all `)
+  const typed = Object.entries(selections).flatMap(([type, selection]) =>
+    selection ? sql`select ${type} as type, * from (${selection})` : [],
+  )
+  return sql.join(typed, sql` union all `)
 }

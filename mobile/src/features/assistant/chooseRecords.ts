@@ -1,6 +1,8 @@
 import type { LeftOut, Series } from '@broodbook/domain/assistant'
-import { dayOf } from '@broodbook/domain/dates'
+import { dayOf, latestOf } from '@broodbook/domain/dates'
+import type { RecordType } from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import type { Db } from '@/core/journal'
 import { candidates, type Reach } from './candidates'
 
@@ -20,13 +22,15 @@ const MOST_NEEDED_FIRST = sql`
   end,
   iif(series = 'task', at, null), at desc, id desc`
 
+type Row = [type: RecordType, ids: string, dropped: number, newestDropped: string | null]
+
 /** The ids of as many records as there is room for, and an account of the rest. */
 export async function chooseRecords(
   db: Db,
   choice: Choice,
-): Promise<{ ids: string[]; leftOut: LeftOut | null }> {
+): Promise<{ idsOf: Map<RecordType, string[]>; leftOut: LeftOut | null }> {
   const { series, room } = choice
-  const [ids, count, newestDropped] = await db.get<[string, number, string | null]>(sql`
+  const rows = await db.values<Row>(sql`
     with wanted as (
       select *, row_number() over (
         partition by hive_id, series, is_current order by at desc, id desc
@@ -34,15 +38,18 @@ export async function chooseRecords(
       from (${candidates(choice)})
       where series in ${series}
     ), placed as (
-      select id, at, is_current, row_number() over (order by ${MOST_NEEDED_FIRST}) <= ${room} as fits
+      select type, id, at, is_current,
+        row_number() over (order by ${MOST_NEEDED_FIRST}) <= ${room} as fits
       from wanted
     )
-    select json_group_array(id) filter (where fits),
+    select type, json_group_array(id) filter (where fits),
       count(*) filter (where not fits),
       max(at) filter (where not fits and not is_current)
-    from placed`)
+    from placed group by type`)
+  const count = sumBy(rows, ([, , dropped]) => dropped)
+  const newestDropped = latestOf(rows.map(([, , , at]) => at)) ?? null
   return {
-    ids: JSON.parse(ids),
+    idsOf: new Map(rows.map(([type, ids]) => [type, JSON.parse(ids)])),
     leftOut: count > 0 ? { count, through: newestDropped && dayOf(newestDropped) } : null,
   }
 }

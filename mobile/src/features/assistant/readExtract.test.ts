@@ -92,8 +92,8 @@ it('drops a recent note before an old open task or a reigning queen', async () =
     today: dayOf(new Date()),
   }
 
-  const { ids, leftOut } = await journal.read((db) => chooseRecords(db, { ...reach, room: 2 }))
+  const { idsOf, leftOut } = await journal.read((db) => chooseRecords(db, { ...reach, room: 2 }))
 
-  expect(ids).toEqual([queen.id, task.id])
+  expect([...idsOf.values()].flat()).toEqual([queen.id, task.id])
   expect(leftOut).toEqual({ count: 2, through: dayOf(inDays(-1)) })
 })

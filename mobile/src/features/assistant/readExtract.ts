@@ -10,29 +10,20 @@ import {
 } from '@broodbook/domain/assistant'
 import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
-import { RECORD_TYPES, type Apiary, type Hive, type RecordType } from '@broodbook/domain/records'
+import type { Apiary, Hive, RecordType } from '@broodbook/domain/records'
 import { hemisphereAt } from '@broodbook/domain/season'
-import { isAmong, readApiaries, readHiveSummaries, type HiveSummary } from '@/core/data'
-import { hives, recordTables, type Db } from '@/core/journal'
+import { isAmong, readApiaries, readHivesAsShown, readSuspectedSwarms } from '@/core/data'
+import { hives, readRows, recordTables, type Db } from '@/core/journal'
 import { chooseRecords } from './chooseRecords'
 
 type ChooseHives = (all: Places) => Partial<Scope>
 
-/** With the status that is shown, since the queen who decides it may have ended years ago. */
-async function readHives(db: Db, summaries: HiveSummary[]): Promise<Hive[]> {
-  const statuses = new Map(summaries.map(({ id, status }) => [id, status]))
-  return (await db.select().from(hives)).flatMap((hive) => {
-    const status = statuses.get(hive.id)
-    return status ? { ...hive, status } : []
-  })
-}
-
 async function readPlaces(
   db: Db,
   choose: ChooseHives,
-  summaries: HiveSummary[],
 ): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
-  const all = { apiary: await readApiaries(db), hive: await readHives(db, summaries) }
+  // The queen who decides a hive's status may have ended too long ago to be among the records.
+  const all = { apiary: await readApiaries(db), hive: await readHivesAsShown(db) }
   const scope = choose(all)
   if (isEverywhere(scope)) return all
   const hive = all.hive.filter(
@@ -49,10 +40,9 @@ export async function readExtract(
   now: Date,
   { series, days } = { series: SENT_SERIES, days: SUMMARY_DAYS },
 ): Promise<Extract> {
-  const summaries = await readHiveSummaries(db)
-  const places = await readPlaces(db, choose, summaries)
+  const places = await readPlaces(db, choose)
   const hiveIds = places.hive.map(({ id }) => id)
-  const { ids, leftOut } = await chooseRecords(db, {
+  const { idsOf, leftOut } = await chooseRecords(db, {
     hiveIds,
     apiaryIds: places.apiary.map(({ id }) => id),
     since: cutoffFor(days, now),
@@ -62,13 +52,12 @@ export async function readExtract(
     room: MAX_SUMMARY_RECORDS - places.apiary.length - places.hive.length,
   })
   const chosen = new Map<RecordType, AnyRecord[]>()
-  for (const type of RECORD_TYPES) {
+  for (const [type, ids] of idsOf) {
     const table = recordTables[type]
-    chosen.set(type, await db.select().from(table).where(isAmong(table.id, ids)))
+    chosen.set(type, await readRows(db, table, isAmong(table.id, ids)))
   }
-  const suspectedSwarms = summaries.flatMap(({ id, suspectedSwarm }) =>
-    suspectedSwarm && hiveIds.includes(id) ? { hiveId: id, ...suspectedSwarm } : [],
-  )
+  const swarms = await readSuspectedSwarms(db, isAmong(hives.id, hiveIds))
+  const suspectedSwarms = [...swarms].map(([hiveId, drop]) => ({ hiveId, ...drop }))
   const everyApiary = await readApiaries(db)
   const southern = places.apiary.filter((one) => hemisphereAt(one, everyApiary) === 'south')
   return {

@@ -19,6 +19,7 @@ import {
   honeyTakes,
   inspections,
   readings,
+  toRows,
   weighings,
   type Db,
 } from '@/core/journal'
@@ -88,12 +89,14 @@ async function readSources(db: Db, hiveId: string, since: string): Promise<Sourc
   const onHive = eq(assignments.hiveId, hiveId)
   const ids = db.select({ id: assignments.deviceId }).from(assignments).where(onHive)
   const found = await readDevices(db, inArray(devices.id, ids))
-  const rows = await db
+  const values = await db
     .select(getTableColumns(readings))
     .from(assignments)
     .innerJoin(readings, and(gte(readings.at, since), duringAssignment(readings)))
     .where(onHive)
     .orderBy(readings.at)
+    .values()
+  const rows = toRows(getTableColumns(readings), values)
   return found
     .map((device) => ({
       device,

@@ -11,7 +11,7 @@ import {
 import type { HoneyLot } from '@broodbook/domain/records'
 import type { Season } from '@broodbook/domain/season'
 import { withdrawalEnd } from '@broodbook/domain/treatments'
-import { and, eq, gte, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, gte, inArray, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import {
@@ -22,7 +22,7 @@ import {
   readYards,
   type GivenTreatment,
 } from '@/core/data'
-import { events, hives, honeyLots, type Db } from '@/core/journal'
+import { events, hives, honeyLots, readRows, type Db } from '@/core/journal'
 
 const DAYS_OF_TREATMENTS = 365
 
@@ -41,7 +41,7 @@ async function readTraces(db: Db, portions: Portion[]): Promise<Traced[]> {
 }
 
 export function readLots(db: Db): Promise<HoneyLot[]> {
-  return db.select().from(honeyLots)
+  return readRows(db, honeyLots)
 }
 
 export async function readHoneyBook(db: Db, season: Season): Promise<HoneyBook> {
@@ -82,12 +82,12 @@ export async function findLotTrace(db: Db, lotId: string): Promise<LotTrace | nu
 
 /** What a lot can be made of: its own honey, every take in no lot, and such harvests `since` a day. */
 export async function readOffered(db: Db, since: string, lotId = ''): Promise<Traced[]> {
-  const portions = await readPortions(db, {
+  const own = await readPortions(db, { where: (table) => eq(table.lotId, lotId) })
+  const loose = await readPortions(db, {
     where(table) {
       const isLoose = sql`coalesce(${table.lotId}, '') not in (select id from ${honeyLots})`
-      const isRecent = table === events ? gte(events.at, since) : undefined
-      return or(eq(table.lotId, lotId), and(isLoose, isRecent))
+      return and(isLoose, table === events ? gte(events.at, since) : undefined)
     },
   })
-  return readTraces(db, portions)
+  return readTraces(db, [...own, ...loose])
 }

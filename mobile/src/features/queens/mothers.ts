@@ -1,6 +1,7 @@
+import { wholeYear } from '@broodbook/domain/dates'
 import { sortByName } from '@broodbook/domain/hives'
 import { dotted } from '@broodbook/domain/language'
-import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm'
+import { and, desc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import { apiaries, hives, queens, type Db } from '@/core/journal'
 import type { QueenValues } from './queenValues'
 
@@ -9,7 +10,13 @@ export interface Mother {
   name: string
 }
 
-/** Every other queen who is no younger. One who has changed hives is listed under her last. */
+/** Her last eggs can become queens after the turn of the year. */
+function couldHaveDaughterOf(year: number): SQL | undefined {
+  const wasThere = or(isNull(queens.endedOn), gte(queens.endedOn, wholeYear(year - 1).from))
+  return and(lte(queens.year, year), wasThere)
+}
+
+/** One who has changed hives is listed under her last. */
 export async function readPossibleMothers(
   db: Db,
   { hiveId, startedOn, year }: Pick<QueenValues, 'hiveId' | 'startedOn' | 'year'>,
@@ -26,7 +33,9 @@ export async function readPossibleMothers(
     .from(queens)
     .innerJoin(hives, eq(hives.id, queens.hiveId))
     .innerJoin(apiaries, eq(apiaries.id, hives.apiaryId))
-    .where(and(isAnother, isNull(queens.movedToHiveId), year ? lte(queens.year, year) : undefined))
+    .where(
+      and(isAnother, isNull(queens.movedToHiveId), year ? couldHaveDaughterOf(year) : undefined),
+    )
     .orderBy(desc(queens.startedOn))
   return sortByName(
     rows.map((row) => ({

@@ -1,24 +1,23 @@
-import { dayOf, wholeYear, yearOf } from '@broodbook/domain/dates'
+import { dayOf, startOf, wholeYear, yearOf } from '@broodbook/domain/dates'
 import type { HiveEvent } from '@broodbook/domain/records'
 import { actsIn, registerOf, type RegisterAct, type RegisterPart } from '@broodbook/domain/register'
-import { eq, max, min, sql } from 'drizzle-orm'
-import { uniq } from 'es-toolkit/array/uniq'
+import { and, desc, eq, lt } from 'drizzle-orm'
 import { eventsDuring, readPasses, readYards } from '@/core/data'
-import { events, findRecord, hives, type Db } from '@/core/journal'
+import { events, findRecord, hives, readRows, type Db } from '@/core/journal'
 
 /** The years that have a treatment, newest first. */
-export async function readTreatedYears(db: Db): Promise<number[]> {
-  // A month's first and last treatments show every local year that the month reaches into.
-  const months = await db
-    .select({ first: min(events.at), last: max(events.at) })
+export async function readTreatedYears(db: Db, beforeYear?: number): Promise<number[]> {
+  const before = beforeYear && startOf(wholeYear(beforeYear).from).toISOString()
+  const [last] = await db
+    .select({ at: events.at })
     .from(events)
     .innerJoin(hives, eq(hives.id, events.hiveId))
-    .where(eq(events.kind, 'treatment'))
-    .groupBy(sql`substr(${events.at}, 1, 7)`)
-  const years = months
-    .flatMap(({ first, last }) => (first && last ? [first, last] : []))
-    .map((at) => yearOf(dayOf(at)))
-  return uniq(years).sort((a, b) => b - a)
+    .where(and(eq(events.kind, 'treatment'), before ? lt(events.at, before) : undefined))
+    .orderBy(desc(events.at))
+    .limit(1)
+  if (!last) return []
+  const year = yearOf(dayOf(last.at))
+  return [year, ...(await readTreatedYears(db, year))]
 }
 
 /** A treatment belongs to the year in which it was first given. */
@@ -27,8 +26,9 @@ export async function readRegister(
   year: number,
   legalMarks = true,
 ): Promise<RegisterPart[]> {
-  const inYear = eventsDuring('treatment', wholeYear(year))
-  return registerOf(await db.select().from(events).where(inYear), await readYards(db), legalMarks)
+  const days = wholeYear(year)
+  const treatments = await readRows(db, events, eventsDuring('treatment', days))
+  return registerOf(treatments, await readYards(db, { fromDay: days.from }), legalMarks)
 }
 
 export interface ToComplete extends RegisterAct {

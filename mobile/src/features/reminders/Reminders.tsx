@@ -8,8 +8,9 @@ import { usePermission } from '@/core/tasks'
 import { useNow, useOnForeground } from '@/core/time'
 import { showToast } from '@/core/ui'
 import { routeOfPath } from './paths'
+import { readTasksToRemindOf } from './queries'
 import { clearAll } from './reconcile'
-import { readTasksToRemindOf, setReminders } from './setReminders'
+import { setReminders } from './setReminders'
 import { useText } from './useText'
 
 /** Keeps the phone's notifications in step with the tasks, whichever phone changed them. */

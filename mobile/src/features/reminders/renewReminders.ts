@@ -3,8 +3,9 @@ import { formatsFor, phrasebook } from '@broodbook/domain/language'
 import type { Services } from '@/core/services'
 import { phonePreferences, type Session } from '@/core/session'
 import { PHRASES } from '@/locales'
+import { readTasksToRemindOf } from './queries'
 import { clearAll } from './reconcile'
-import { readTasksToRemindOf, setReminders } from './setReminders'
+import { setReminders } from './setReminders'
 
 /** Does once, with no screen, what `Reminders` keeps doing in the open app. */
 export async function renewReminders(

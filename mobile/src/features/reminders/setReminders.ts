@@ -1,14 +1,8 @@
 import { planReminders, remindAt } from '@broodbook/domain/tasks'
-import { and, isNotNull } from 'drizzle-orm'
-import { isOpenTask, readTasks, type PlacedTask } from '@/core/data'
-import { tasks, type Db } from '@/core/journal'
+import type { PlacedTask } from '@/core/data'
 import type { Notifications } from '@/core/services'
 import { reconcile } from './reconcile'
 import { notificationFor, type Words } from './wording'
-
-export function readTasksToRemindOf(db: Db): Promise<PlacedTask[]> {
-  return readTasks(db, and(isOpenTask, isNotNull(tasks.reminderOffsetMin)))
-}
 
 export function setReminders(
   phone: Notifications,

@@ -3,7 +3,7 @@ import { placeRecords, type Placed } from '@broodbook/domain/hives'
 import { hasDeletedHives, type Portion } from '@broodbook/domain/honey'
 import { winterLosses, type Both, type Season, type WinterLosses } from '@broodbook/domain/season'
 import { and, between, eq, gt, sql } from 'drizzle-orm'
-import { eventsDuring, isAmong, readLives, readPortions, readYards } from '@/core/data'
+import { eventsDuring, isAmong, readLivesFrom, readPortions, readYards } from '@/core/data'
 import { events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
 
 export interface SeasonRecords {
@@ -37,7 +37,7 @@ export async function readSeasonRecords(
   const days = { from: seasons.before.from, to: seasons.now.to }
   const yards = await readYards(db, { fromDay: days.from })
   const harvests = placeRecords(await readPortions(db, { days }), yards)
-  const lives = [...(await readLives(db)).values()]
+  const lives = [...(await readLivesFrom(db, seasons.before.winter.from)).values()]
 
   async function recordsOf(season: Season): Promise<SeasonRecords> {
     const feeds = await db

@@ -1,14 +1,16 @@
 import { describeHoney } from '@broodbook/domain/honey'
 import type { YardEntry, YardSeason } from '@broodbook/domain/yardHistory'
+import { keepPreviousData } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { routes } from '@/core/navigation'
 import { useJournalQuery, usePreferences } from '@/core/session'
 import { space } from '@/core/theme'
+import { useToday } from '@/core/time'
 import { Button, Card, EmptyPrompt, List, Loaded, MenuRow, Row, Screen, Text } from '@/core/ui'
-import { findYardHistory } from './queries'
+import { findYardHistory, type YardHistory } from './queries'
 import { useText } from './useText'
 import { YardEntryCard } from './YardEntryCard'
 
@@ -28,7 +30,13 @@ export function YardTimelineRow({ apiaryId }: { apiaryId: string }): ReactNode {
 
 export function YardTimelineScreen({ apiaryId }: { apiaryId: string }): ReactNode {
   const t = useText()
-  const query = useJournalQuery(['yardHistory', apiaryId], (db) => findYardHistory(db, apiaryId))
+  const today = useToday()
+  const [isWhole, setWhole] = useState(false)
+  const query = useJournalQuery<YardHistory | null>(
+    ['yardHistory', apiaryId, today, isWhole],
+    (db) => findYardHistory(db, apiaryId, isWhole ? undefined : today),
+    { placeholderData: keepPreviousData },
+  )
   const addNote = (): void => router.navigate(routes.newApiaryNote(apiaryId))
   return (
     <Loaded query={query}>
@@ -46,6 +54,7 @@ export function YardTimelineScreen({ apiaryId }: { apiaryId: string }): ReactNod
             render={(row) =>
               'season' in row ? <SeasonTitle {...row} /> : <YardEntryCard entry={row} />
             }
+            onEndReached={() => setWhole(true)}
             empty={
               <EmptyPrompt
                 icon={NotebookText}

@@ -15,6 +15,7 @@ export const boxChanges = sqliteTable(
   },
   (table) => [
     indexOfFilled('box_changes_of_act', table.actId),
+    indexOfFilled('box_changes_of_import', table.importId),
     index('box_changes_of_hive').on(table.hiveId, table.at, table.id),
     historyOfFilled('counted_brood_boxes_of_hive', table, table.broodBoxes),
     historyOfFilled('counted_supers_of_hive', table, table.supers),

@@ -19,6 +19,12 @@ export function indexOfFilled(name: string, column: SQLiteColumn): IndexBuilder 
   return index(name).on(column).where(isFilled(column))
 }
 
+export function indexOfPhotos(name: string, table: { updatedAt: SQLiteColumn }): IndexBuilder {
+  return index(name)
+    .on(table.updatedAt)
+    .where(sql`photo_keys <> '[]'`)
+}
+
 /** Finds a hive's last record with this column filled, however many have left it empty since. */
 export function historyOfFilled(
   name: string,

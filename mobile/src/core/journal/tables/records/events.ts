@@ -8,7 +8,20 @@ import {
 import { VOLUME_UNITS } from '@broodbook/domain/units'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { indexOfFilled, madeBy, photos, version } from './columns'
+import { indexOfFilled, indexOfPhotos, madeBy, photos, version } from './columns'
+
+// A query has to spell these expressions exactly so, or SQLite does not use their indexes.
+// They have no commas, at which drizzle-kit would split them.
+
+const lastDay = sql`case when last_day_on is null then at else last_day_on end`
+const wait = sql`case when withdrawal_days is null then 0 else withdrawal_days end`
+const endByDays = sql`julianday(${lastDay}) + ${wait} + 1`
+const endByDate = sql`julianday(withdrawal_ends_on)`
+
+/** As a Julian day. It errs by a day, for time zones. */
+export const latestEndOfWithdrawal = sql`case when ${endByDate} > ${endByDays} then ${endByDate} else ${endByDays} end`
+
+export const productOrFeed = sql`lower(case kind when 'treatment' then product else feed_type end)`
 
 export const events = sqliteTable(
   'events',
@@ -61,17 +74,24 @@ export const events = sqliteTable(
   },
   (table) => [
     indexOfFilled('events_of_act', table.actId),
+    indexOfFilled('events_of_import', table.importId),
     indexOfFilled('treatments_of_task', table.takeOutTaskId),
     indexOfFilled('treatments_of_course', table.courseId),
-    indexOfFilled('harvests_of_lot', table.lotId),
+    index('harvests_of_lot')
+      .on(table.lotId, table.kind)
+      .where(sql`lot_id is not null`),
     index('events_of_hive').on(table.hiveId, table.at, table.id),
     index('events_of_hive_by_kind').on(table.hiveId, table.kind, table.at, table.id),
-    index('events_with_photos')
-      .on(table.updatedAt)
-      .where(sql`photo_keys <> '[]'`),
+    indexOfPhotos('events_with_photos', table),
     index('restocks_of_hive')
       .on(table.hiveId, table.kind, table.change, table.at)
       .where(sql`change = 'restocked'`),
+    index('treatments_by_end')
+      .on(table.kind, latestEndOfWithdrawal, table.hiveId, table.courseId)
+      .where(sql`kind = 'treatment'`),
+    index('uses_of_product')
+      .on(productOrFeed, table.kind, table.at)
+      .where(sql`${productOrFeed} is not null`),
     index('events_of_kind').on(table.kind, table.at),
   ],
 )

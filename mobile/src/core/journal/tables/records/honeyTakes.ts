@@ -15,6 +15,7 @@ export const honeyTakes = sqliteTable(
   },
   (table) => [
     indexOfFilled('takes_of_act', table.actId),
+    indexOfFilled('takes_of_import', table.importId),
     indexOfFilled('takes_of_lot', table.lotId),
     index('takes_of_hive').on(table.hiveId, table.at, table.id),
     index('takes_by_time').on(table.at),

@@ -3,7 +3,7 @@ import { apiaries } from './apiaries'
 import { apiaryNotes } from './apiaryNotes'
 import { boxChanges } from './boxChanges'
 import { chatMessages } from './chatMessages'
-import { events } from './events'
+import { events, latestEndOfWithdrawal, productOrFeed } from './events'
 import { hives } from './hives'
 import { honeyLots } from './honeyLots'
 import { honeyTakes } from './honeyTakes'
@@ -26,7 +26,9 @@ export {
   honeyLots,
   honeyTakes,
   inspections,
+  latestEndOfWithdrawal,
   miteWashes,
+  productOrFeed,
   queenObservations,
   queenPlans,
   queens,

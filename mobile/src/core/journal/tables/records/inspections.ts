@@ -8,7 +8,7 @@ import {
 } from '@broodbook/domain/records'
 import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { historyOfFilled, indexOfFilled, madeBy, photos, version } from './columns'
+import { historyOfFilled, indexOfFilled, indexOfPhotos, madeBy, photos, version } from './columns'
 
 /** A query has to spell this condition exactly so, or SQLite does not use its index. */
 export const suspectsFoulbrood = sql`instr(health_signs, 'suspectedFoulbrood') > 0 and foulbrood_cleared_on is null`
@@ -41,10 +41,9 @@ export const inspections = sqliteTable(
   },
   (table) => [
     indexOfFilled('inspections_of_act', table.actId),
+    indexOfFilled('inspections_of_import', table.importId),
     index('inspections_of_hive').on(table.hiveId, table.at, table.id),
-    index('inspections_with_photos')
-      .on(table.updatedAt)
-      .where(sql`photo_keys <> '[]'`),
+    indexOfPhotos('inspections_with_photos', table),
     index('foulbrood_of_hive').on(table.hiveId, table.at).where(suspectsFoulbrood),
     historyOfFilled('weighings_of_hive', table, table.weightKg),
     historyOfFilled('eggs_of_hive', table, table.eggsSeen),

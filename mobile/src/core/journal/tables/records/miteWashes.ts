@@ -16,6 +16,7 @@ export const miteWashes = sqliteTable(
   },
   (table) => [
     indexOfFilled('washes_of_act', table.actId),
+    indexOfFilled('washes_of_import', table.importId),
     index('washes_of_hive').on(table.hiveId, table.at, table.id),
   ],
 )

@@ -1,6 +1,6 @@
 import { END_REASONS, MARK_COLORS, QUEEN_ORIGINS } from '@broodbook/domain/records'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { madeBy, photos, version } from './columns'
+import { indexOfFilled, indexOfPhotos, madeBy, photos, version } from './columns'
 
 export const queens = sqliteTable(
   'queens',
@@ -25,5 +25,12 @@ export const queens = sqliteTable(
     restockActId: text('restock_act_id'),
     ...photos,
   },
-  (table) => [index('queens_of_hive').on(table.hiveId, table.endedOn)],
+  (table) => [
+    indexOfFilled('queens_of_act', table.actId),
+    indexOfFilled('queens_of_import', table.importId),
+    indexOfFilled('queens_ended_by_act', table.endActId),
+    indexOfFilled('queens_of_restock', table.restockActId),
+    index('queens_of_hive').on(table.hiveId, table.endedOn),
+    indexOfPhotos('queens_with_photos', table),
+  ],
 )

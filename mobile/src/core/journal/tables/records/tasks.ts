@@ -26,6 +26,7 @@ export const tasks = sqliteTable(
   },
   (table) => [
     indexOfFilled('tasks_of_act', table.actId),
+    indexOfFilled('tasks_of_import', table.importId),
     indexOfFilled('tasks_of_restock', table.restockActId),
     indexOfFilled('tasks_of_course', table.courseId),
     indexOfFilled('tasks_of_plan', table.planId),

@@ -1,4 +1,5 @@
 import { SEVERITIES, type MitePoint } from '@broodbook/domain/records'
+import { sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { indexOfFilled, madeBy, version } from './columns'
 
@@ -25,6 +26,10 @@ export const varroaCounts = sqliteTable(
   },
   (table) => [
     indexOfFilled('counts_of_act', table.actId),
+    indexOfFilled('counts_of_import', table.importId),
+    index('counts_with_photos')
+      .on(table.updatedAt)
+      .where(sql`photo_key is not null or more_photo_keys <> '[]'`),
     index('counts_of_hive').on(table.hiveId, table.at, table.id),
   ],
 )

@@ -13,6 +13,7 @@ export const weighings = sqliteTable(
   },
   (table) => [
     indexOfFilled('weights_of_act', table.actId),
+    indexOfFilled('weights_of_import', table.importId),
     index('weights_of_hive').on(table.hiveId, table.at, table.id),
   ],
 )
