@@ -23,7 +23,7 @@ import type {
   VarroaCount,
 } from '../records'
 import type { Hemisphere } from '../season'
-import type { Extract } from './extract'
+import type { Extract, ShownNeeds } from './extract'
 import type { DailyWeight } from './summary'
 
 /** A hive with its shown status and its records, newest first. */
@@ -54,6 +54,7 @@ export interface Colony extends Hive {
   hemisphere: Hemisphere
   weights: DailyWeight[]
   suspectedSwarm: WeightDrop | null
+  shown: ShownNeeds | undefined
 }
 
 function byHive<T extends { hiveId: string; at: string; id?: string }>(
@@ -112,9 +113,6 @@ export function coloniesOf(
     const [washes, earlierWashes] = partition(washesOf[hive.id] ?? [], isPresent)
     const plan = plansOf[hive.id]?.find(isPresent)
     return {
-      ...hive,
-      establishedOn: restockedAt ? dayOf(restockedAt, timeZone) : hive.establishedOn,
-      status: hiveStatus(hive.status, queens),
       label: sharesName && apiary ? `${hive.name} (${apiary.name})` : hive.name,
       apiary,
       queens,
@@ -139,6 +137,10 @@ export function coloniesOf(
       hemisphere: southernApiaryIds.includes(hive.apiaryId) ? 'south' : 'north',
       weights: weightsOf[hive.id] ?? [],
       suspectedSwarm: swarmsOf[hive.id]?.[0] ?? null,
+      shown: onPhone?.needs?.get(hive.id),
+      ...hive,
+      establishedOn: restockedAt ? dayOf(restockedAt, timeZone) : hive.establishedOn,
+      status: hiveStatus(hive.status, queens),
     }
   })
 }

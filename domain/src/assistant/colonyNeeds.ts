@@ -15,6 +15,13 @@ export function lastSwarmCheck(hive: Colony): Inspection | undefined {
 
 /** What a colony's findings call for, by the same rules as on the phone's screens. */
 export function needsIn(hive: Colony, today: string, timeZone?: string): Needs {
+  if (hive.shown) {
+    const { plan, lastInspectionAt } = hive.shown
+    return {
+      ...hive.shown,
+      raising: plan && standingOf(plan, { today, lastInspectionAt, timeZone }),
+    }
+  }
   const { inspections, events, plan, plannedSplitAt } = hive
   const lastInspectionAt = inspections[0]?.at ?? null
   const check = lastSwarmCheck(hive)

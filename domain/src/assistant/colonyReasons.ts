@@ -12,16 +12,14 @@ import { cite, quoted } from './finding'
 import type { Entry } from './measure'
 
 function excessOf(hive: Colony, { keeper, today }: Facts): MiteLevel | null {
+  if (hive.shown) return hive.shown.tooManyMites
   const { levels, courses } = mitesIn(hive, keeper)
   return tooManyMites(levels, courses, today)
 }
 
-function overdueOf({ id }: Colony, { openTasks, today, keeper }: Facts): Task[] {
-  return openTasks.filter(
-    (task) =>
-      task.hiveId === id &&
-      taskGroup(task, keeper.now) === 'overdue' &&
-      !hasLapsed(task, today, keeper.timeZone),
+function overdueOf({ id }: Colony, { openTasksOf, today, keeper }: Facts): Task[] {
+  return (openTasksOf[id] ?? []).filter(
+    (task) => taskGroup(task, keeper.now) === 'overdue' && !hasLapsed(task, today, keeper.timeZone),
   )
 }
 
@@ -34,13 +32,14 @@ export function reasonsIn(hive: Colony, facts: Facts, day = facts.today): Attent
       ...hive,
       ...needsIn(hive, day, timeZone),
       tooManyMites: excessOf(hive, facts),
-      hasOverdueTask: overdueOf(hive, facts).length > 0,
+      hasOverdueTask: hive.shown?.hasOverdueTask ?? overdueOf(hive, facts).length > 0,
       winterRest: hive.apiary?.winterRest === true,
       winterRestUntil: hive.apiary?.winterRestUntil ?? null,
     },
     cutoffs,
   )
-  const mayHaveBeenDropped = !hive.inspections[0] && facts.knownFrom > cutoffs.inspection.day
+  const mayHaveBeenDropped =
+    !hive.shown && !hive.inspections[0] && facts.knownFrom > cutoffs.inspection.day
   return reasons.filter((reason) => reason !== 'inspectionDue' || !mayHaveBeenDropped)
 }
 

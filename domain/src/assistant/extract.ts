@@ -2,8 +2,9 @@ import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { pickBy } from 'es-toolkit/object/pickBy'
 import { journalOf, type AnyRecord, type WholeJournal } from '../archive'
 import type { Figure, Figures } from '../figures'
-import type { Life } from '../hives'
+import type { HiveFacts, Life } from '../hives'
 import type { Portion } from '../honey'
+import type { Plan } from '../raising'
 import {
   descriptionOf,
   field,
@@ -24,12 +25,17 @@ export interface WordedForecast {
   remark?: string
 }
 
+/** What a hive's findings and tasks call for, as the Hives tab has it. */
+export type ShownNeeds = HiveFacts & { plan: Plan | null }
+
 /** What the screens' own queries have worked out, by hive or apiary id. It is never sent. */
 export interface OnPhone {
   /** The first day whose records were read, if that is more than a year back. */
   since?: string
   figures?: Map<string, Figures>
   lives?: Map<string, Life[]>
+  /** Only when records were left out, since the rest would not show every need. */
+  needs?: Map<string, ShownNeeds>
   portions?: Portion[]
   tempC?: Map<string, Figure>
   humidityPct?: Map<string, Figure>

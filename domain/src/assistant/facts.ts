@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { memoize } from 'es-toolkit/function/memoize'
@@ -32,6 +33,8 @@ export interface Facts {
   apiaries: Apiary[]
   /** Soonest first. */
   openTasks: LabelledTask[]
+  /** By hive id. */
+  openTasksOf: Record<string, Task[]>
   doneTasks: LabelledTask[]
   onPhone: OnPhone
   /** The hives and apiaries that the question names. */
@@ -50,7 +53,7 @@ export interface Facts {
 function tasksOf(
   tasks: Task[],
   places: { id: string; label: string }[],
-): Pick<Facts, 'openTasks' | 'doneTasks'> {
+): Pick<Facts, 'openTasks' | 'openTasksOf' | 'doneTasks'> {
   const labels = new Map<string | null, string>(places.map(({ id, label }) => [id, label]))
   const labelled = sortBy(tasks, ['dueAt']).flatMap((task) => {
     const label = labels.get(task.hiveId ?? task.apiaryId)
@@ -59,9 +62,11 @@ function tasksOf(
   const undoneIds = new Set<string | null>(
     tasks.filter(({ doneAt }) => !doneAt).map(({ id }) => id),
   )
+  // A repeat stays hidden while the task before it is open.
+  const openTasks = labelled.filter((task) => !task.doneAt && !undoneIds.has(task.previousTaskId))
   return {
-    // A repeat stays hidden while the task before it is open.
-    openTasks: labelled.filter((task) => !task.doneAt && !undoneIds.has(task.previousTaskId)),
+    openTasks,
+    openTasksOf: groupBy(openTasks, ({ hiveId }) => hiveId ?? ''),
     doneTasks: labelled.filter(({ doneAt }) => doneAt),
   }
 }

@@ -11,14 +11,22 @@ import {
   type Facts,
   type OnPhone,
   type Query,
-  type Source,
   type WordedForecast,
 } from '@broodbook/domain/assistant'
 import { dayOf, daysBetween, shiftDay, startOf } from '@broodbook/domain/dates'
+import { LIVING_STATUSES } from '@broodbook/domain/hives'
 import type { Apiary } from '@broodbook/domain/records'
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, gte, isNull, notInArray } from 'drizzle-orm'
 import type { Api } from '@/core/api'
-import { isAmong, readFigures, readLives, readNewestReadings, readPortions } from '@/core/data'
+import {
+  isAmong,
+  readFigures,
+  readHiveSummaries,
+  readLives,
+  readNewestReadings,
+  readPortions,
+  withAttention,
+} from '@/core/data'
 import { assignments, events, hives, type Db, type Journal } from '@/core/journal'
 import { readExtract } from './readExtract'
 
@@ -40,22 +48,36 @@ export interface Means extends Readers {
 type LocalMeans = Omit<Means, 'api'>
 
 /** By the screens' own queries, so that an answer gives their figures. */
-async function workOut(means: LocalMeans, source: Source, { records }: Extract): Promise<OnPhone> {
+async function workOut(
+  means: LocalMeans,
+  query: Query,
+  { records, leftOut }: Extract,
+  { now, since }: { now: Date; since: string },
+): Promise<OnPhone> {
+  const measure = measureOf(query.measure)
   const { journal, preferences, readScales, readForecast } = means
-  if (source === 'forecast') {
+  if (measure.source === 'forecast') {
     const each = records.apiary.map(async (one) => [one.id, await readForecast(one)] as const)
     return { forecasts: new Map(await Promise.all(each)) }
   }
   const hiveIds = records.hive.map(({ id }) => id)
   const which = isAmong(hives.id, hiveIds)
+  // The last harvest may lie before the time that a sum covers.
+  const from = isTally(measure, query) ? startOf(since).toISOString() : ''
   return journal.read(async (db) => {
-    switch (source) {
+    switch (measure.source) {
       case 'hives':
-      case 'overview':
         return { lives: await readLives(db, which) }
+      case 'overview': {
+        const summaries = leftOut ? await readHiveSummaries(db, which) : []
+        return {
+          needs: new Map(withAttention(summaries, preferences, now).map((one) => [one.id, one])),
+          lives: await readLives(db, and(which, notInArray(hives.status, LIVING_STATUSES))),
+        }
+      }
       case 'harvests':
       case 'everything':
-        return { portions: await readPortions(db, { hiveIds }) }
+        return { portions: await readPortions(db, { hiveIds, where: ({ at }) => gte(at, from) }) }
       case 'sensors':
         return {
           tempC: await readNewestReadings(db, 'tempC', isNull(assignments.until)),
@@ -99,6 +121,6 @@ export async function readFacts(means: LocalMeans, query: Query, now: Date): Pro
   })
   const hiveIds = new Set(extract.records.hive.map(({ id }) => id))
   const weights = needsScaleDays(query) ? await readWeights(journal, startOf(since), hiveIds) : []
-  const onPhone = { ...(await workOut(means, source, extract)), since }
+  const onPhone = { ...(await workOut(means, query, extract, { now, since })), since }
   return factsOf({ ...extract, weights, onPhone }, query, { ...preferences, hour12, now })
 }
