@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { range } from 'es-toolkit'
 import { Refused } from '../memoryServer/calls'
 import {
   expectGone,
@@ -99,6 +100,18 @@ it('shows no severity for a doubtful count until the keeper has checked the boar
   await tap(CHECKED)
 
   await expectShown('Low')
+})
+
+it('does not call a doubtful count high, or offer a red flag for it', async () => {
+  const { phone } = await newCount()
+  const points = range(11).map((mite) => ({ x: mite / 11, y: 0.5, confidence: 0.9 }))
+  phone.server.handlers['POST /varroa/analyze'] = () => ({ points, count: 11, doubt: 'unclear' })
+
+  await tapAll('Take photo', 'Review 11 mites', 'Confirm 11 mites')
+
+  await expectShown('At least 11.0 mites a day')
+  await expectGone('High')
+  await expectGone('Set a red flag')
 })
 
 it('keeps what was tapped when the review is closed halfway', async () => {

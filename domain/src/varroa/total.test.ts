@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest'
-import { gapsIn, isSettled, withChecked, withMarks, withoutPhoto, withTypedTotal } from './total'
+import {
+  gapsIn,
+  isSettled,
+  withChecked,
+  withFindings,
+  withMarks,
+  withoutPhoto,
+  withTypedTotal,
+} from './total'
 
 const photo = (key: string, marks: number) => ({
   key,
@@ -106,6 +114,25 @@ describe('the gaps in a total', () => {
     const { photos } = withTypedTotal([doubted], 4)
 
     expect(isSettled(withTypedTotal(photos, typed).photos)).toBe(false)
+  })
+
+  it('open again when a photo that is counted late adds to a checked total', () => {
+    const tally = withTypedTotal([first, photo('b', 0), failed], 22)
+
+    expect(gapsIn(withFindings(tally, doubted).photos)).toMatchObject({ doubt: [2], whole: [3] })
+  })
+
+  it('stay closed when the typed total holds the mites of such a photo', () => {
+    const tally = withTypedTotal([first, photo('b', 0)], 42)
+
+    expect(isSettled(withFindings(tally, doubted).photos)).toBe(true)
+  })
+
+  it('stay closed when a new photo adds to a checked total', () => {
+    const checked = withTypedTotal([doubted], 5)
+    const tally = { ...checked, photos: [...checked.photos, photo('a', 0)] }
+
+    expect(isSettled(withFindings(tally, first).photos)).toBe(true)
   })
 
   it.each([0, 3])('open again when one photo alone has more than the %i typed', (typed) => {

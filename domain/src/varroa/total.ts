@@ -50,6 +50,15 @@ export function withMarks(tally: Tally, photos: BoardPhoto[]): Tally {
   }
 }
 
+/** If the detector adds to a total that the keeper had checked, that check no longer holds. */
+export function withFindings(tally: Tally, found: BoardPhoto): Tally {
+  const photos = tally.photos.map((one) => (one.key === found.key ? { ...one, ...found } : one))
+  const next = withMarks(tally, photos)
+  const wasChecked = photos.some(({ key, isChecked }) => key === found.key && isChecked)
+  const isOutdated = wasChecked && next.finalCount !== tally.finalCount
+  return isOutdated ? { ...next, photos: withChecked(photos, false) } : next
+}
+
 /** A photo takes its marks off the total, unless that was saved with it or typed over it. */
 export function withoutPhoto(tally: Tally, photo: BoardPhoto, wasSaved: boolean): Tally {
   const { finalCount, countedByEye } = tally

@@ -21,24 +21,23 @@ export function Result({ form, level, hasBees }: Props): ReactNode {
   const term = useTerms()
   const say = useMiteWording()
   const { isProposal, photos } = form.values
-  const mayBeMore = !isSettled(photos)
-  // What is high without some of the mites is high with them too.
-  const showsSeverity = !mayBeMore || level.severity === 'high'
+  const rate = say.figure(level)
+  if (!isSettled(photos)) {
+    return (
+      <Card>
+        <Text kind="title">{t('perDayAtLeast', { rate })}</Text>
+      </Card>
+    )
+  }
   return (
     <>
       <Card>
         <Row justify="space-between" wrap>
-          <Text kind="title">
-            {t(mayBeMore ? 'perDayAtLeast' : 'perDay', {
-              rate: say.figure(level),
-            })}
-          </Text>
-          {showsSeverity && (
-            <Chip
-              label={term(`severity.${level.severity}`)}
-              status={isProposal ? undefined : statusOf(level)}
-            />
-          )}
+          <Text kind="title">{t('perDay', { rate })}</Text>
+          <Chip
+            label={term(`severity.${level.severity}`)}
+            status={isProposal ? undefined : statusOf(level)}
+          />
         </Row>
         {level.treated === null && <LevelRemark level={level} />}
         {isProposal && (

@@ -4,6 +4,7 @@ import {
   isCounted,
   spotsOf,
   withChecked,
+  withFindings,
   withMarks,
   withoutPhoto,
   withTypedTotal,
@@ -38,9 +39,7 @@ export function useBoard(form: Form<CountValues>, saved?: VarroaCount): Board {
   }
 
   const [analysis, analyse] = useAnalysis((key, findings) => {
-    const latest = form.latestValues()
-    const photos = latest.photos.map((one) => (one.key === key ? { ...one, ...findings } : one))
-    const tally = withMarks(latest, photos)
+    const tally = withFindings(form.latestValues(), { ...findings, key })
     setTally(tally, tally.finalCount !== tally.countedByEye)
   })
 
