@@ -1,8 +1,9 @@
+import { isLiving } from '@broodbook/domain/hives'
 import type { VarroaCount } from '@broodbook/domain/records'
 import type { Thresholds } from '@broodbook/domain/varroa'
 import { addDays } from 'date-fns/addDays'
 import { flagHive } from '@/core/data'
-import type { Writer } from '@/core/journal'
+import { findRecord, type Writer } from '@/core/journal'
 import { countFields, type ValidCount } from './countValues'
 
 interface Context {
@@ -22,7 +23,9 @@ export async function saveCount(
   if (opened) await writer.edit('varroaCount', opened, fields)
   else await writer.create('varroaCount', fields)
 
-  if (fields.severity !== 'high') return
+  // The switches keep their values while they are hidden.
+  const hive = await findRecord(writer.db, 'hive', valid.hiveId)
+  if (fields.severity !== 'high' || !hive || !isLiving(hive.status)) return
   if (valid.setRedFlag) await flagHive(writer, valid.hiveId, { flag: 'red', flagNote })
   if (valid.addTask) {
     const dueAt = addDays(new Date(), 1).toISOString()
