@@ -1,5 +1,6 @@
 import { afterAll, expect, it } from 'vitest'
 import { readPortions, removeHive } from '@/core/data'
+import { retryFailures } from '@/core/sync'
 import { findLotTrace, readHoneyBook, readOffered } from '@/features/honey/queries'
 import { lotValues, saveLot } from '@/features/honey/saveLot'
 import { everywhere, honeyOnScreens, SEASON } from '../honey/screens'
@@ -67,6 +68,20 @@ it('leaves a lot whole when the delete of its hive is refused', async () => {
 
   expect((await shareOfH3()).kg).toBe(45)
   expect((await home.read((db) => findLotTrace(db, lot.id))).warnings).not.toContain('hiveDeleted')
+})
+
+it('keeps a hive’s share when another is deleted anyway, with a take that it got meanwhile', async () => {
+  const { yard, home, h1, lot, syncBoth, shareOfH3 } = await shareLot()
+  await home.add('honeyTake', { hiveId: h1.id, supersTaken: 3, lotId: lot.id })
+  await yard.write((writer) => removeHive(writer, h1.id))
+  await syncBoth()
+  const refused = await yard.failures()
+
+  await yard.write((writer) => retryFailures(writer, refused))
+  await syncBoth()
+
+  expect(await home.find('hive', h1.id)).toBeNull()
+  expect((await shareOfH3()).kg).toBe(30)
 })
 
 it('gives a deleted hive’s part to the others on every phone', async () => {

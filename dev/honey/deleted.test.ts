@@ -1,8 +1,10 @@
 import { honeyTotal } from '@broodbook/domain/honey'
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 import { readPortions, removeHive } from '@/core/data'
+import { readWholeJournal } from '@/core/journal'
 import { findLotTrace } from '@/features/honey/queries'
 import { readSeasonRecords } from '@/features/season/queries'
+import { accountWith } from '../archives/account'
 import { everywhere, honeyOnScreens, SEASON } from './screens'
 import { extraction, noon } from './yard'
 
@@ -58,4 +60,49 @@ it('tells the season of a lot that has lost all of its takes', async () => {
   for (const { id } of takes) await journal.write((writer) => writer.remove('honeyTake', id))
 
   expect(await uncountedLots(journal)).toBe(1)
+})
+
+describe('an archive', () => {
+  async function accountWithLot() {
+    const { journal } = await extraction()
+    const account = await accountWith(await journal.read(readWholeJournal))
+    async function removeH3() {
+      const { hive } = await account.records()
+      await remove(account.journal, [hive.find(({ name }) => name === 'H3')])
+    }
+    return { ...account, removeH3 }
+  }
+
+  async function restoreH3() {
+    const account = await accountWithLot()
+    const zip = await account.exportZip()
+    await account.removeH3()
+    await account.restore(zip)
+    return account
+  }
+
+  it('keeps a deleted hive’s part from the others', async () => {
+    const account = await accountWithLot()
+    await account.removeH3()
+    const other = await accountWith()
+
+    await other.restore(await account.exportZip())
+
+    expect(await other.journal.read(honeyOnScreens)).toEqual(everywhere(45))
+  })
+
+  it('makes the lot whole when it brings the hive back', async () => {
+    const { journal } = await restoreH3()
+
+    expect(await journal.read(honeyOnScreens)).toEqual(everywhere(90))
+    expect(await uncountedLots(journal)).toBe(0)
+  })
+
+  it('leaves one part out when that hive is deleted again', async () => {
+    const { journal, removeH3 } = await restoreH3()
+
+    await removeH3()
+
+    expect(await journal.read(honeyOnScreens)).toEqual(everywhere(45))
+  })
 })

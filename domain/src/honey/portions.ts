@@ -5,6 +5,7 @@ import { partition } from 'es-toolkit/array/partition'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { findKey } from 'es-toolkit/object/findKey'
 import { mapValues } from 'es-toolkit/object/mapValues'
+import { lineageOf } from '../archive/lineage'
 import type { HiveEvent, HoneyLot, HoneyTake, PartOfLot } from '../records'
 
 export const USUAL_FRAMES_PER_SUPER = 10
@@ -44,10 +45,11 @@ function asEntered(one: Gathered, lot: HoneyLot | null): Portion {
 type Given = Omit<PartOfLot, 'hiveId'>
 type DeletedParts = Pick<HoneyLot, 'deletedHives' | 'deletedFrames' | 'deletedKg'>
 
-/** A hive that is among the `members` is not deleted after all: the server has refused that. */
+/** A hive that is among the `members` is back: its delete was refused, or an archive restored it. */
 export function givenByDeleted(lot: DeletedParts, members: { hiveId: string }[]): Given {
-  const gone = lot.deletedHives.filter(
-    ({ hiveId }) => !members.some((one) => one.hiveId === hiveId),
+  const lastParts = keyBy(lot.deletedHives, ({ hiveId }) => lineageOf(hiveId))
+  const gone = Object.entries(lastParts).flatMap(([lineage, part]) =>
+    members.some(({ hiveId }) => hiveId === part.hiveId || hiveId.startsWith(lineage)) ? [] : part,
   )
   return {
     frames: (lot.deletedFrames ?? 0) + sumBy(gone, ({ frames }) => frames),

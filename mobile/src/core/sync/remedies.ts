@@ -1,7 +1,7 @@
 import type { Undo } from '@broodbook/domain/acts'
 import type { RecordRef } from '@broodbook/domain/records'
 import { eq, inArray } from 'drizzle-orm'
-import { applyUndo, readUndo } from '@/core/data'
+import { applyUndo, notePartsInLots, readUndo } from '@/core/data'
 import {
   followersOf,
   photoUploads,
@@ -33,6 +33,8 @@ export async function retryFailures(
   const following = new Set(chosen.flatMap((failure) => descendants(failure, all)))
   for (const failure of chosen) {
     if (following.has(failure)) continue
+    if (failure.type === 'hive' && failure.kind === 'deletion')
+      await notePartsInLots(writer, failure.id)
     const undo = await readUndoAgain(writer.db, failure)
     if (undo) await applyUndo(writer, undo)
     else await sendAgain(writer, failure, all, parent)

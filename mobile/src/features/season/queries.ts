@@ -3,7 +3,7 @@ import { placeRecords, type Placed } from '@broodbook/domain/hives'
 import { hasDeletedHives, type Portion } from '@broodbook/domain/honey'
 import { winterLosses, type Both, type Season, type WinterLosses } from '@broodbook/domain/season'
 import { and, between, eq, gt, sql } from 'drizzle-orm'
-import { eventsDuring, isAmong, readLivesFrom, readPortions, readYards } from '@/core/data'
+import { eventsDuring, readLivesFrom, readPortions, readYards } from '@/core/data'
 import { events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
 
 export interface SeasonRecords {
@@ -22,12 +22,9 @@ async function countUncountedLots(db: Db, { from, to }: Season): Promise<number>
     .select({ lot: honeyLots, hasHoney })
     .from(honeyLots)
     .where(and(between(honeyLots.extractedOn, from, to), gt(honeyLots.lotKg, 0)))
-  const deletedIds = weighed.flatMap(({ lot }) => lot.deletedHives.map(({ hiveId }) => hiveId))
-  const back = await db
-    .select({ hiveId: hives.id })
-    .from(hives)
-    .where(isAmong(hives.id, deletedIds))
-  return weighed.filter((one) => !one.hasHoney || hasDeletedHives(one.lot, back)).length
+  const namesHives = weighed.some(({ lot }) => lot.deletedHives.length > 0)
+  const held = namesHives ? await db.select({ hiveId: hives.id }).from(hives) : []
+  return weighed.filter((one) => !one.hasHoney || hasDeletedHives(one.lot, held)).length
 }
 
 export async function readSeasonRecords(
