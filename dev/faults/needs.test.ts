@@ -8,7 +8,9 @@ import {
   readQueens,
   startAct,
   startPlan,
+  undoAct,
 } from '@/core/data'
+import { retryFailures } from '@/core/sync'
 import { plainWording } from '../needs/colony'
 import { startServer } from '../testing/server'
 import { twoPhones } from './phones'
@@ -44,15 +46,36 @@ it('keeps a suspicion of foulbrood that the clearing phone had not heard of', as
   expect((await summaryOn(home, h1)).foulbrood.id).toBe(unheard.id)
 })
 
-it('makes one queen when each phone adds the profile of one that was seen', async () => {
-  const { yard, home, h1, syncBoth } = await twoPhones(server)
+async function shareSighting() {
+  const world = await twoPhones(server)
+  const { home, h1 } = world
   await home.write((writer) => writer.update('hive', h1.id, { status: 'queenless' }))
   await home.add('inspection', { hiveId: h1.id, queenSeen: 'yes' })
-  await syncBoth()
+  await world.syncBoth()
   const hive = await summaryOn(home, h1)
-  for (const phone of [home, yard]) await phone.write((writer) => addSightedQueen(writer, hive))
+  return { ...world, addProfile: (writer) => addSightedQueen(writer, hive) }
+}
+
+it('makes one queen when each phone adds the profile of one that was seen', async () => {
+  const { yard, home, h1, addProfile, syncBoth } = await shareSighting()
+  for (const phone of [home, yard]) await phone.write(addProfile)
 
   await syncBoth()
 
   expect(await home.read((db) => readQueens(db, h1.id))).toHaveLength(1)
+})
+
+it('lets that profile be saved as new when the other phone undid its own', async () => {
+  const { yard, home, h1, addProfile, syncBoth } = await shareSighting()
+  const actId = await home.write(addProfile)
+  await home.write((writer) => undoAct(writer, { actId }))
+  await yard.write(addProfile)
+  await syncBoth()
+  const listed = await yard.failures()
+
+  await yard.write((writer) => retryFailures(writer, listed))
+  await syncBoth()
+
+  expect(await home.read((db) => readQueens(db, h1.id))).toHaveLength(1)
+  expect(await home.failures()).toEqual([])
 })

@@ -45,5 +45,7 @@ export async function addSightedQueen(
   )
   const actId = derivedId(id, 'act')
   await writer.createOnce('queen', id, { hiveId, ...profile, actId })
+  // As the keeper's edit, she is listed if another phone has undone a profile of the same id.
+  await writer.overwrite('queen', id, { actId })
   return actId
 }
