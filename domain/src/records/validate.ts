@@ -1,4 +1,5 @@
-import type { z } from 'zod'
+import { memoize } from 'es-toolkit/function/memoize'
+import { z } from 'zod'
 import { recordSchemas } from './descriptions'
 import { fieldErrors, messageCode, type FieldErrors } from './fieldErrors'
 import type { AnyFields, RecordType } from './recordTypes'
@@ -15,6 +16,11 @@ const NEVER_SYNCED = new Set([
   'notificationId',
 ])
 
+/** The same checks, quick by the thousand. Each is compiled on first use, to spare the app's start. */
+export const compiledSchema = memoize((type: RecordType): z.ZodType<AnyFields> =>
+  z.compile(recordSchemas[type]),
+)
+
 function shapeOf(type: RecordType): Record<string, z.ZodType> {
   return recordSchemas[type].shape
 }
@@ -28,7 +34,7 @@ function unknownField(type: RecordType, fields: AnyFields): Validated | null {
 
 /** Checks a new record, and fills in the optional fields that it left out. */
 export function validateNew(type: RecordType, fields: AnyFields): Validated {
-  const parsed = recordSchemas[type].safeParse(fields)
+  const parsed = compiledSchema(type).safeParse(fields)
   if (!parsed.success) return { ok: false, errors: fieldErrors(parsed.error.issues) }
   return unknownField(type, fields) ?? { ok: true, fields: parsed.data }
 }

@@ -1,10 +1,12 @@
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject'
 import { z } from 'zod'
-import { field, RECORD_TYPES } from '../records'
+import { field, RECORD_TYPES, type AnyFields } from '../records'
 
 export const MAX_CHANGES = 1000
 export const MAX_SYNC_BYTES = 32 * 1024 * 1024
 
-const anyFields = z.record(z.string(), z.unknown())
+/** The record's own schema checks each field later. `z.record` would only copy them all. */
+const anyFields = z.custom<AnyFields>(isPlainObject, 'invalid').meta({ type: 'object' })
 
 /** A new record carries all its fields, an edit those that changed, a delete only `deletedAt`. */
 export const change = z.object({

@@ -1,4 +1,4 @@
-import { inconsistencies, isRecordType, recordSchemas, type AnyFields } from '../records'
+import { compiledSchema, inconsistencies, isRecordType, type AnyFields } from '../records'
 import type { SyncedRecord } from './contract'
 
 export interface Understanding {
@@ -15,7 +15,7 @@ export function understood(record: Pick<SyncedRecord, 'type' | 'fields'>): Under
 
 function validFields(type: string, given: AnyFields): AnyFields | null {
   if (!isRecordType(type)) return null
-  const { data } = recordSchemas[type].safeParse(given)
+  const { data } = compiledSchema(type).safeParse(given)
   return data && !inconsistencies(type, data) ? data : null
 }
 
@@ -23,6 +23,10 @@ function validFields(type: string, given: AnyFields): AnyFields | null {
 function losesNothing(given: unknown, read: unknown): boolean {
   if (given === null || given === undefined || given === '') return true
   if (typeof given !== 'object') return read !== undefined
-  const parts: AnyFields = Object(read)
-  return Object.entries(given).every(([key, part]) => losesNothing(part, parts[key]))
+  const parts: AnyFields = Object(given)
+  const kept: AnyFields = Object(read)
+  for (const key in parts) {
+    if (parts[key] !== kept[key] && !losesNothing(parts[key], kept[key])) return false
+  }
+  return true
 }

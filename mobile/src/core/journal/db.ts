@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName } from 'drizzle-orm'
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { chunk } from 'es-toolkit/array/chunk'
 import { memoize } from 'es-toolkit/function/memoize'
@@ -16,10 +16,13 @@ export function dbOn(connection: Pick<SqlConnection, 'query'>): Db {
   return Object.assign(db, { $client: connection })
 }
 
+function namesOf(columns: { column: SQLiteColumn }[]): string {
+  return columns.map(({ column }) => `"${column.name}"`).join(', ')
+}
+
 const layoutOf = memoize((table: SQLiteTable) => {
-  const columns = Object.entries(getTableColumns(table))
-  const names = columns.map(([, column]) => `"${column.name}"`).join(', ')
-  return { columns, names, placeholders: `(${columns.map(() => '?').join(', ')})` }
+  const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({ key, column }))
+  return { columns, names: namesOf(columns) }
 })
 
 /** Whole rows, for the selects of every save and sync. Drizzle builds one slower than SQLite runs it. */
@@ -33,7 +36,7 @@ export async function getRows<Table extends SQLiteTable>(
   const select = `select ${names} from "${getTableName(table)}" ${clauses}`
   return (await db.$client.query(select, params)).map((cells) => {
     const row: Record<string, unknown> = {}
-    columns.forEach(([key, column], place) => {
+    columns.forEach(({ key, column }, place) => {
       row[key] = cells[place] === null ? null : column.mapFromDriverValue(cells[place])
     })
     return row
@@ -48,18 +51,25 @@ export async function putRows(
   table: SQLiteTable,
   rows: Record<string, unknown>[],
 ): Promise<void> {
-  const { columns, names, placeholders } = layoutOf(table)
   for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-    const params = some.flatMap((row) =>
-      columns.map(([key, column]) => {
+    // Most of a record's columns are empty, and each parameter costs time.
+    const filled = layoutOf(table).columns.filter(({ key }) => isFilledInAny(some, key))
+    const params: SqlValue[] = []
+    for (const row of some) {
+      for (const { key, column } of filled) {
         const value = row[key] ?? null
-        return value === null ? null : (column.mapToDriverValue(value) as SqlValue)
-      }),
-    )
+        params.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue))
+      }
+    }
+    const placeholders = `(${filled.map(() => '?').join(', ')})`
     const values = some.map(() => placeholders).join(', ')
     await db.$client.query(
-      `replace into "${getTableName(table)}" (${names}) values ${values}`,
+      `replace into "${getTableName(table)}" (${namesOf(filled)}) values ${values}`,
       params,
     )
   }
+}
+
+function isFilledInAny(rows: Record<string, unknown>[], key: string): boolean {
+  return rows.some((row) => (row[key] ?? null) !== null)
 }

@@ -23,6 +23,8 @@ export interface Journal {
 async function prepare(connection: SqlConnection, newId: () => string): Promise<void> {
   await connection.query('pragma journal_mode = wal', [])
   await connection.query('pragma synchronous = full', [])
+  // Each page of a long pull changes much of every index. It takes 16 MB to hold them in memory.
+  await connection.query('pragma cache_size = -16000', [])
   await migrate(connection, migrations, newId)
 }
 

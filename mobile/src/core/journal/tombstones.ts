@@ -1,8 +1,9 @@
 import { isRecordType, type RecordRef } from '@broodbook/domain/records'
 import { isDeletion, type SyncReply } from '@broodbook/domain/sync'
-import { and, eq, inArray, isNull, notExists } from 'drizzle-orm'
+import { and, eq, isNull, notExists } from 'drizzle-orm'
 import { partition } from 'es-toolkit/array/partition'
 import { putRows, type Db } from './db'
+import { isAmong } from './isAmong'
 import { readVersion } from './rows'
 import { outbox, tombstones } from './tables'
 
@@ -30,5 +31,5 @@ export async function takeTombstones(db: Db, { records, cursor }: SyncReply): Pr
     .select({ id: outbox.id })
     .from(outbox)
     .where(and(eq(outbox.id, tombstones.id), eq(outbox.resent, true), isNull(outbox.refusal)))
-  await db.delete(tombstones).where(and(inArray(tombstones.id, ids), notExists(onItsWay)))
+  await db.delete(tombstones).where(and(isAmong(tombstones.id, ids), notExists(onItsWay)))
 }

@@ -6,15 +6,14 @@ import {
   understood,
   type SyncedRecord,
   type Understanding,
-  type Version,
 } from '@broodbook/domain/sync'
-import { inArray } from 'drizzle-orm'
 import { chunk } from 'es-toolkit/array/chunk'
 import { difference } from 'es-toolkit/array/difference'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { partition } from 'es-toolkit/array/partition'
 import {
   entriesFor,
+  isAmong,
   newerRecords,
   purgeRows,
   putRows,
@@ -25,27 +24,30 @@ import {
   type VersionWithId,
 } from '@/core/journal'
 
-type Pulled = SyncedRecord & { known: Understanding }
+interface Pulled {
+  record: SyncedRecord
+  known: Understanding
+}
 
 /** Stores the server's records, with this phone's unsent changes laid on top. */
 export async function takeRecords(db: Db, records: SyncedRecord[]): Promise<void> {
   if (records.length === 0) return
   const [markers, living] = partition(records, isDeletion)
-  const pulled = living.map((record): Pulled => ({ ...record, known: understood(record) }))
-  const newer = pulled.filter(({ known }) => !known.isComplete)
+  const pulled = living.map((record): Pulled => ({ record, known: understood(record) }))
+  const newer = pulled.filter(({ known }) => !known.isComplete).map(({ record }) => record)
 
-  await db.delete(newerRecords).where(inArray(newerRecords.id, idsOf(records)))
+  await db.delete(newerRecords).where(isAmong(newerRecords.id, idsOf(records)))
   await putRows(db, newerRecords, newer)
   await rememberPlaces(db, idsOf(markers))
 
   const unsent = await unsentChanges(db, living)
+  const namedByType = groupBy(records, ({ type }) => type)
+  const pulledByType = groupBy(pulled, ({ record }) => record.type)
   for (const type of RECORD_TYPES) {
-    const isOfType = (record: SyncedRecord): boolean => record.type === type
-    if (!records.some(isOfType)) continue
-    const shown = pulled
-      .filter(isOfType)
-      .flatMap((record) => versionToShow(type, record, unsent[`${type} ${record.id}`] ?? []) ?? [])
-    await purgeRows(db, type, difference(idsOf(records.filter(isOfType)), idsOf(shown)))
+    const shown = (pulledByType[type] ?? [])
+      .map((one) => versionToShow(type, one, unsent[one.record.id]))
+      .filter((version) => version !== null)
+    await purgeRows(db, type, difference(idsOf(namedByType[type] ?? []), idsOf(shown)))
     await putVersions(db, type, shown)
   }
 }
@@ -63,15 +65,14 @@ function idsOf(records: { id: string }[]): string[] {
 
 function versionToShow(
   type: RecordType,
-  { known, ...record }: Pulled,
-  unsent: OutboxEntry[],
+  { record, known }: Pulled,
+  unsentWithItsId: OutboxEntry[] = [],
 ): VersionWithId | null {
+  const unsent = unsentWithItsId.filter((entry) => entry.type === type)
   if (!known.fields || unsent.some(isDeletion)) return null
-  const pulled: Version = { ...record, fields: known.fields }
-  return {
-    ...unsent.reduce((version, edit) => mergeEdit(type, version, edit), pulled),
-    id: record.id,
-  }
+  const { id, updatedAt, fieldTimes } = record
+  const pulled: VersionWithId = { id, updatedAt, fieldTimes, fields: known.fields }
+  return unsent.reduce((version, edit) => ({ ...mergeEdit(type, version, edit), id }), pulled)
 }
 
 async function unsentChanges(
@@ -80,5 +81,5 @@ async function unsentChanges(
 ): Promise<Record<string, OutboxEntry[]>> {
   const entries = await entriesFor(db, idsOf(records))
   const unsent = entries.filter(({ refusal }) => !refusal)
-  return groupBy(unsent, ({ type, id }) => `${type} ${id}`)
+  return groupBy(unsent, ({ id }) => id)
 }
