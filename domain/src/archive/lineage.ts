@@ -1,6 +1,6 @@
-import { v5 } from 'uuid'
+import { parse, v5 } from 'uuid'
 
-const NAMESPACE = '6f1b6c0e-52d4-4b7e-9c53-0f6a3d1e8b27'
+const NAMESPACE = parse('6f1b6c0e-52d4-4b7e-9c53-0f6a3d1e8b27')
 const VERSION_DIGIT = 14
 const LINEAGE_LENGTH = 18
 
