@@ -1,11 +1,12 @@
 import { once } from 'node:events'
 import { createServer, type RequestListener } from 'node:http'
 import type { AddressInfo } from 'node:net'
-import { once as onlyOnce, retry } from 'es-toolkit'
+import { chunk, once as onlyOnce, retry } from 'es-toolkit'
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest'
 import { Unreachable } from '@/core/api'
 import { apiaries, events, readGap, readSyncState } from '@/core/journal'
 import { discardFailure, retryFailures } from '@/core/sync'
+import { newKeeper } from '../testing/keeper'
 import { creation } from '../testing/records'
 import { startServer } from '../testing/server'
 import { answering, atKbitPerSecond, beforeEachReply, overHttp } from './adapters'
@@ -153,6 +154,38 @@ it('takes a first sync up at the page where it was cut off', async () => {
   expect(await phone.read(readGap)).toBeNull()
   expect(pages).toEqual([1000, 3, 3])
   expect(await phone.read((db) => db.$count(apiaries))).toBe(1001)
+})
+
+describe('a first sync of 5,100 records', async () => {
+  const keeper = await newKeeper(server)
+  const records = Array.from({ length: 5100 }, () => creation('apiary'))
+  for (const some of chunk(records, 1000)) await keeper.sync(some)
+
+  it.each([
+    ['asks for long pages after a quick one', 1000, [1000, 4000, 100]],
+    ['keeps to short pages while they come slowly', 10_000, [1000, 1000, 1000, 1000, 1000, 100]],
+  ])('%s', async (_what, tripMs, expected) => {
+    const phone = await phoneOf(server, keeper)
+    const pages: number[] = []
+    const adapter = beforeEachReply((reply) => pages.push(reply.records.length))
+
+    await phone.sync({ adapter }, () => Date.UTC(2026, 0) + pages.length * tripMs)
+
+    expect(pages).toEqual(expected)
+    expect(await phone.read((db) => db.$count(apiaries))).toBe(5100)
+  })
+})
+
+it('takes a long page of nothing but deletes', async () => {
+  const { keeper, yard, home, h1, syncBoth } = await twoPhones(server)
+  const records = Array.from({ length: 5100 }, () => creation('event', { hiveId: h1.id }))
+  for (const some of chunk(records, 1000)) await keeper.sync(some)
+  await syncBoth()
+
+  await home.write((writer) => writer.remove('hive', h1.id))
+  await syncBoth()
+
+  expect(await yard.read((db) => db.$count(events))).toBe(0)
 })
 
 describe('900 treatments at 40 kbit/s', () => {

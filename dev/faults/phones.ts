@@ -8,6 +8,7 @@ import {
   lostTexts,
   outbox,
   readFailures,
+  type Clock,
   type Failure,
   type Journal,
   type LostText,
@@ -31,7 +32,7 @@ export interface Phone extends Journal {
   lostTexts(): Promise<LostText[]>
   countUnsent(): Promise<number>
   /** With the test's server, unless another address or adapter is given. */
-  sync(through?: Partial<Services['server']>): Promise<void>
+  sync(through?: Partial<Services['server']>, clock?: Clock): Promise<void>
 }
 
 export async function phoneOf(
@@ -63,9 +64,9 @@ export async function phoneOf(
     failures: () => journal.read(readFailures),
     lostTexts: () => journal.read((db) => db.select().from(lostTexts)),
     countUnsent: () => journal.read(async (db) => db.$count(outbox)),
-    async sync(through) {
+    async sync(through, clock) {
       const api = createApi({ url: server.url, adapter: overHttp, ...through }, signedIn)
-      await syncRecords(journal, api)
+      await syncRecords(journal, api, { clock })
       await uploadPhotos(journal, api, photos)
     },
   }

@@ -28,6 +28,7 @@ export const syncRequest = z.object({
   changes: z.array(z.unknown()).describe(`Up to ${MAX_CHANGES} of { type, id, updatedAt, fields }`),
   sender: field.id.optional().describe('The same on each request of one phone, to spot a repeat'),
   pageBytes: z.int().min(1).optional().describe('Asks for a smaller page, on a weak signal'),
+  longPage: z.boolean().optional().describe('Asks for more records in a page, on a good signal'),
   fromStart: z.boolean().optional().describe('Check the cursor, but pull from the start'),
   canRestamp: z.boolean().optional().describe('Answer a time in the future with clockAhead'),
 })
@@ -89,6 +90,7 @@ export interface SyncRequest {
   changes: Change[]
   sender?: string
   pageBytes?: number
+  longPage?: boolean
   fromStart?: boolean
   canRestamp?: boolean
 }

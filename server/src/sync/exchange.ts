@@ -24,7 +24,7 @@ export async function exchange(
   request: z.output<typeof syncRequest>,
   quota: Quota,
 ): Promise<Exchanged> {
-  const { cursor, sender, fromStart, pageBytes, canRestamp } = request
+  const { cursor, sender, fromStart, canRestamp } = request
   await lockAccount(sql, ownerId)
   const serverTime = new Date().toISOString()
   const before = await lastCommit(sql, ownerId)
@@ -47,7 +47,7 @@ export async function exchange(
   const page =
     position === before.seq && pushed.changed.length <= PAGE_SIZE
       ? { records: pushed.changed, position: head.seq }
-      : await readPage(sql, ownerId, position, pageBytes)
+      : await readPage(sql, ownerId, position, request)
 
   const reply: SyncReply = {
     records: uniqBy([...page.records, ...pushed.current], keyOf),

@@ -17,11 +17,11 @@ async function keeperWithLongAnswers(count) {
   return { ...keeper, answers }
 }
 
-async function pageLengths({ http }, pageBytes?, cursor = null) {
-  const { data } = await http.post('/sync', { cursor, changes: [], pageBytes })
+async function pageLengths({ http }, asked = {}, cursor = null) {
+  const { data } = await http.post('/sync', { cursor, changes: [], ...asked })
   return [
     data.records.length,
-    ...(data.more ? await pageLengths({ http }, pageBytes, data.cursor) : []),
+    ...(data.more ? await pageLengths({ http }, asked, data.cursor) : []),
   ]
 }
 
@@ -30,11 +30,13 @@ it('ends a page with the record that takes it past 2 MiB', async () => {
 })
 
 it('gives a phone that asks for tiny pages one record at a time', async () => {
-  expect(await pageLengths(await keeperWithLongAnswers(3), 1)).toEqual([1, 1, 1])
+  expect(await pageLengths(await keeperWithLongAnswers(3), { pageBytes: 1 })).toEqual([1, 1, 1])
 })
 
-it('gives no larger page to a phone that asks for one', async () => {
-  expect(await pageLengths(await keeperWithLongAnswers(22), 1e9)).toEqual([21, 1])
+it('gives no more bytes to a phone that asks for a larger page', async () => {
+  expect(
+    await pageLengths(await keeperWithLongAnswers(22), { pageBytes: 1e9, longPage: true }),
+  ).toEqual([21, 1])
 })
 
 describe('a request that names 43 MB of records', async () => {

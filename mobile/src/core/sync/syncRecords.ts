@@ -1,4 +1,4 @@
-import { syncReply, type SyncReply } from '@broodbook/domain/sync'
+import { syncReply, type SyncReply, type SyncRequest } from '@broodbook/domain/sync'
 import { ServerError, Unreachable, type Api } from '@/core/api'
 import {
   takeTombstones,
@@ -19,7 +19,7 @@ import { settleRivalTexts } from './rivalTexts'
 import { watchSeries } from './series'
 import { countFailed, failAll, settle } from './settle'
 import { takeRecords } from './takeRecords'
-import { shrinkTrips, sizeAfterTrip, TRIP_TIMEOUT_MS } from './tripSize'
+import { leavesTimeForLongPage, shrinkTrips, sizeAfterTrip, TRIP_TIMEOUT_MS } from './tripSize'
 
 interface Options {
   /** Hears how many records the server refused. */
@@ -35,10 +35,12 @@ export async function syncRecords(
   { onRoundTrip, reportError, clock = Date.now }: Options = {},
 ): Promise<void> {
   let more = true
+  let longPage = false
   while (more) {
     const batch = await journal.read(nextBatch)
+    const request: SyncRequest = { ...batch.request, longPage }
     const sentAt = clock()
-    const reply = await send(api, batch, reportError).catch(async (error: unknown) => {
+    const reply = await send(api, request, reportError).catch(async (error: unknown) => {
       if (mayBeTooLarge(error)) await journal.write(({ db }) => shrinkTrips(db))
       throw error
     })
@@ -54,6 +56,7 @@ export async function syncRecords(
       return isAllTaken ? 0 : countFailed(db, batch.entries)
     })
     onRoundTrip?.(refusals)
+    longPage = reply !== 'refused' && reply.more && leavesTimeForLongPage(receivedAt - sentAt)
     more = reply === 'refused' || reply.more || reply.reset || (await journal.read(hasMoreToSync))
   }
 }
@@ -65,7 +68,7 @@ function mayBeTooLarge(error: unknown): boolean {
 
 async function send(
   api: Api,
-  { request }: Batch,
+  request: SyncRequest,
   reportError?: ReportError,
 ): Promise<SyncReply | 'refused'> {
   try {

@@ -18,3 +18,8 @@ export function sizeAfterTrip(bytes: number | undefined, tookMs: number): number
   if (bytes === undefined || tookMs > TRIP_TIMEOUT_MS / 4) return bytes
   return bytes * 2 < LARGEST_TRIP_BYTES ? bytes * 2 : undefined
 }
+
+/** A long page holds up to four usual ones, and costs the phone much less than they do to store. */
+export function leavesTimeForLongPage(tookMs: number): boolean {
+  return tookMs < TRIP_TIMEOUT_MS / 16
+}
