@@ -13,13 +13,13 @@ import { pick } from 'es-toolkit/object/pick'
 import {
   events,
   hives,
+  isAmong,
   latestEndOfWithdrawal,
   productOrFeed,
   tasks,
   toRows,
   type Db,
 } from '@/core/journal'
-import { isAmong } from './isAmong'
 import { hivesAwaitingTask, isOpenTask } from './openTasks'
 import type { Work } from './work'
 

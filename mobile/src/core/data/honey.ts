@@ -10,9 +10,8 @@ import { and, eq, not, sql, type SQL } from 'drizzle-orm'
 import { compact } from 'es-toolkit/array/compact'
 import { uniq } from 'es-toolkit/array/uniq'
 import { memoize } from 'es-toolkit/function/memoize'
-import { apiaries, events, hives, honeyLots, honeyTakes, type Db } from '@/core/journal'
+import { apiaries, events, hives, honeyLots, honeyTakes, isAmong, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
-import { isAmong } from './isAmong'
 import { during } from './yards'
 
 type HoneyTable = typeof honeyTakes | typeof events

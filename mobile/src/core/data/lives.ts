@@ -5,9 +5,17 @@ import { and, eq, getTableColumns, gt, inArray, sql, type SQL, type SQLWrapper }
 import { compact } from 'es-toolkit/array/compact'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { pick } from 'es-toolkit/object/pick'
-import { apiaries, columnsOf, events, hives, queens, recordTables, type Db } from '@/core/journal'
+import {
+  apiaries,
+  columnsOf,
+  events,
+  hives,
+  isAmong,
+  queens,
+  recordTables,
+  type Db,
+} from '@/core/journal'
 import { allAsJson } from './asJson'
-import { isAmong } from './isAmong'
 
 /** When a hive last got new bees, or `''`. Its records from before then are another colony's. */
 export function restockedAt(hiveId: string | SQLWrapper, before?: string): SQL<string> {

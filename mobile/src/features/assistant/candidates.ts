@@ -1,10 +1,11 @@
 import type { Cutoff } from '@broodbook/domain/hives'
 import type { RecordType } from '@broodbook/domain/records'
 import { sql, type SQL } from 'drizzle-orm'
-import { isAmong, isOpenTask, mayLastUntil } from '@/core/data'
+import { isOpenTask, mayLastUntil } from '@/core/data'
 import {
   events,
   inspections,
+  isAmong,
   queenObservations,
   queenPlans,
   queens,

@@ -7,8 +7,7 @@ import {
 } from '@broodbook/domain/records'
 import { sql, type SQL } from 'drizzle-orm'
 import { uniq } from 'es-toolkit/array/uniq'
-import { isAmong } from '@/core/data'
-import { columnsOf, events, recordTables, type Db } from '@/core/journal'
+import { columnsOf, events, isAmong, recordTables, type Db } from '@/core/journal'
 
 export interface CitedRecord {
   /** Its hive's name, or its apiary's. Empty for a record that belongs to neither. */

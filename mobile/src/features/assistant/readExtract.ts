@@ -12,8 +12,8 @@ import { dayOf } from '@broodbook/domain/dates'
 import { cutoffFor } from '@broodbook/domain/hives'
 import type { Apiary, Hive, RecordType } from '@broodbook/domain/records'
 import { hemisphereAt } from '@broodbook/domain/season'
-import { isAmong, readApiaries, readHivesAsShown, readSuspectedSwarms } from '@/core/data'
-import { hives, readRows, recordTables, type Db } from '@/core/journal'
+import { readApiaries, readHivesAsShown, readSuspectedSwarms } from '@/core/data'
+import { hives, isAmong, readRows, recordTables, type Db } from '@/core/journal'
 import { chooseRecords } from './chooseRecords'
 
 type ChooseHives = (all: Places) => Partial<Scope>

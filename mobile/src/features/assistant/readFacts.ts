@@ -19,7 +19,6 @@ import type { Apiary } from '@broodbook/domain/records'
 import { and, eq, gte, isNull, notInArray } from 'drizzle-orm'
 import type { Api } from '@/core/api'
 import {
-  isAmong,
   readFigures,
   readHiveSummaries,
   readLives,
@@ -27,7 +26,7 @@ import {
   readPortions,
   withAttention,
 } from '@/core/data'
-import { assignments, events, hives, type Db, type Journal } from '@/core/journal'
+import { assignments, events, hives, isAmong, type Db, type Journal } from '@/core/journal'
 import { readExtract } from './readExtract'
 
 /** What other features know. The route hands them in. */

@@ -15,14 +15,13 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { uniq } from 'es-toolkit/array/uniq'
 import {
-  isAmong,
   readPortions,
   readTreatments,
   readWholeLots,
   readYards,
   type GivenTreatment,
 } from '@/core/data'
-import { events, hives, honeyLots, readRows, type Db } from '@/core/journal'
+import { events, hives, honeyLots, isAmong, readRows, type Db } from '@/core/journal'
 
 const DAYS_OF_TREATMENTS = 365
 

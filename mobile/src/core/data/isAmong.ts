@@ -1,1 +1,0 @@
-export { isAmong } from '@/core/journal'
