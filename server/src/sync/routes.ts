@@ -6,7 +6,6 @@ import { queueLargeBodies } from '../http/largeBodies'
 import { removeUnused } from '../media/removal'
 import type { Routes } from '../services'
 import { exchange } from './exchange'
-import { forFirstRelease, isFirstRelease } from './firstRelease'
 
 /** After this long the reply leaves, and the photos' removal goes on without it. */
 const REMOVAL_WAIT_MS = 1000
@@ -30,9 +29,7 @@ export const syncRoutes: Routes = async (app, services) => {
         )
         await Promise.race([removal, wait(REMOVAL_WAIT_MS)])
       }
-      return isFirstRelease(body)
-        ? { ...reply, records: reply.records.map(forFirstRelease) }
-        : reply
+      return reply
     },
   )
 }
