@@ -60,7 +60,13 @@ export function listed({ t }: Facts, names: string[]): string {
   return count > 0 ? t('moreNames', { names: some, count }) : some
 }
 
-type Gap = 'noRecord' | 'notChecked' | 'tooFewInspections' | 'nothingToCompare' | 'emptyScale'
+type Gap =
+  | 'noRecord'
+  | 'notChecked'
+  | 'tooFewInspections'
+  | 'nothingToCompare'
+  | 'emptyScale'
+  | 'belowTarget'
 
 /** Names the hives that the records say nothing about, so that silence is not taken for "no". */
 export function gap(facts: Facts, kind: Gap, hives: Colony[]): string[] {

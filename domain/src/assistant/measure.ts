@@ -69,6 +69,8 @@ export interface HiveMeasure extends Common {
   addsUp?: boolean
   /** Its entries have a `side`. */
   hasLimit?: boolean
+  /** Its limit is to be reached, so asking who has reached it also names those who have not. */
+  isTarget?: boolean
   /** Its kinds have figures that do not compare, and this one is meant unless another is named. */
   usualKind?: string
   /** Colonies that have died or gone count too. */

@@ -73,6 +73,7 @@ export const winterStores: HiveMeasure = {
   onPhone: 'only',
   unit: 'weight',
   hasLimit: true,
+  isTarget: true,
   amount: (kg, { formats }) => formats.weight(kg),
   entries(hive, { onPhone, today, t, formats, keeper: { unitWeight } }) {
     const figures = onPhone.figures?.get(hive.id) ?? NO_FIGURES

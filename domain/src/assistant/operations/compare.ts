@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { round } from 'es-toolkit/math/round'
 import type { Operation } from '../details'
-import { lineOf, type Finding, type Line } from '../finding'
+import { gap, lineOf, type Finding, type Line } from '../finding'
 import type { Entry } from '../measure'
 import { hasPeriod } from '../period'
 import { counted, unrecorded, valueOf, type Row, type Study } from './study'
@@ -54,6 +54,12 @@ export function rank(study: Study): Finding {
   return { lines, remarks: lines.length > 0 ? unrecorded(study) : [] }
 }
 
+function belowTarget({ facts, measure, asked, rows }: Study): string[] {
+  if (!measure.isTarget || asked.operation !== 'above' || asked.amount !== undefined) return []
+  const short = rows.filter(({ entries }) => entries[0]?.side === 'below').map(({ hive }) => hive)
+  return gap(facts, 'belowTarget', short)
+}
+
 export function compare(study: Study): Finding {
   const { operation, amount } = study.asked
   function isWanted(entry: Entry): boolean {
@@ -62,5 +68,5 @@ export function compare(study: Study): Finding {
     const sign = Math.sign(round(valueOf(entry) - amount, 6))
     return SIGNS[operation]?.includes(sign) === true
   }
-  return counted(study, furthest(study, isWanted), unrecorded(study))
+  return counted(study, furthest(study, isWanted), [...belowTarget(study), ...unrecorded(study)])
 }

@@ -169,6 +169,7 @@ export const assistant: Phrases['assistant'] = {
     everything: 'der Verlauf',
   },
   gap: {
+    belowTarget: 'Unter dem Winterziel: %{names}.',
     earlier: 'Einträge vor dem %{date} wurden nicht angesehen.',
     noRecord: 'Kein Eintrag gefunden: %{names}.',
     notChecked: 'Nicht geprüft, daher nicht gezählt: %{names}.',

@@ -160,6 +160,7 @@ export const assistant = {
     everything: 'the timeline',
   },
   gap: {
+    belowTarget: 'Below the winter target: %{names}.',
     earlier: 'Records before %{date} were not looked at.',
     noRecord: 'No record found: %{names}.',
     notChecked: 'Not checked, so not counted: %{names}.',

@@ -165,6 +165,7 @@ export const assistant: Phrases['assistant'] = {
     everything: 'el historial',
   },
   gap: {
+    belowTarget: 'Por debajo del objetivo de invierno: %{names}.',
     earlier: 'No se han consultado los registros anteriores al %{date}.',
     noRecord: 'Sin registros: %{names}.',
     notChecked: 'Sin comprobar, así que no cuentan: %{names}.',

@@ -166,6 +166,7 @@ export const assistant: Phrases['assistant'] = {
     everything: 'l’historique',
   },
   gap: {
+    belowTarget: 'Sous l’objectif d’hiver : %{names}.',
     earlier: 'Les fiches antérieures au %{date} n’ont pas été consultées.',
     noRecord: 'Aucune fiche trouvée : %{names}.',
     notChecked: 'Non vérifié, donc hors décompte : %{names}.',

@@ -54,6 +54,16 @@ it('counts the supers that went on since the last inspection', async () => {
   expect(await ask({ measure: 'supers', operation: 'latest' })).toContain('H1: 3 supers')
 })
 
+it('names the hives that are short when asked which are ready for winter', async () => {
+  const { add, h1, h2, ask } = await yard()
+  await add('inspection', { hiveId: h1, at: inDays(-2), framesOfStores: 2 })
+  await add('inspection', { hiveId: h2, at: inDays(-2), framesOfStores: 9 })
+
+  expect(await ask({ measure: 'winterStores', operation: 'above' })).toContain(
+    'Below the winter target: H1.',
+  )
+})
+
 it('counts honey at the apiary where it was taken, also after the hive has moved', async () => {
   const { add, apiaryId, h1, ask } = await yard()
   const { id: heath } = await add('apiary', { name: 'Heath' })
