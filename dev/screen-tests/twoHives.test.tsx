@@ -47,6 +47,15 @@ it('offers no table for two hives', async () => {
   await expectGone('Table')
 })
 
+it('names the hive that was selected on the form for several', async () => {
+  const { phone, apiary } = await phoneWithYard(['Rose', 'Thyme'])
+  await launch(phone, `/apiary/${apiary.id}`)
+
+  for (const control of ['Select', /^Thyme/, 'Feed 1 hive']) await tap(control)
+
+  await expectShown('Hives · Thyme')
+})
+
 it('compares a first season with no earlier one', async () => {
   setClock('2026-08-01T12:00')
   const { phone, apiary } = await phoneWithYard([])

@@ -2,6 +2,7 @@ import { searchByName } from '@broodbook/domain/hives'
 import { xor } from 'es-toolkit/array/xor'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import { useState, type ReactNode } from 'react'
+import { useNameList } from '@/core/events'
 import { FEW_TO_CHOOSE, Field, Opener, SearchBox } from '@/core/forms'
 import { useCommonText } from '@/core/i18n'
 import { space } from '@/core/theme'
@@ -11,19 +12,22 @@ import { TickHelpers } from './TickHelpers'
 import type { HiveChoice } from './useHiveChoice'
 import { useText } from './useText'
 
+const MAX_NAMES = 4
+
 export function HivesField(choice: HiveChoice): ReactNode {
-  const { hives, value } = choice
+  const { hives, value, chosen } = choice
   const t = useText()
   const common = useCommonText()
+  const namesOf = useNameList(MAX_NAMES)
   const [open, setOpen] = useState(false)
   const label = common('tabs.hives')
-  const text =
-    value.length === hives.length
-      ? t('chosen.all', { count: hives.length })
-      : t('chosen.some', { count: value.length, total: hives.length })
+  const hasAll = value.length === hives.length
+  const text = hasAll
+    ? t('chosen.all', { count: hives.length })
+    : t('chosen.some', { count: value.length, total: hives.length })
 
   return (
-    <Field label={label}>
+    <Field label={label} hint={hasAll ? undefined : namesOf(chosen)}>
       <Opener
         label={label}
         text={text}
