@@ -1,5 +1,5 @@
-import { startOf } from '../dates'
-import { attentionReasons, cutoffsFor, type AttentionReason } from '../hives'
+import { pick } from 'es-toolkit/object/pick'
+import { attentionReasons, type AttentionReason } from '../hives'
 import { miteWording, tooManyMites, type MiteLevel } from '../mites'
 import { hasLapsed } from '../raising'
 import type { Task } from '../records'
@@ -25,12 +25,11 @@ function overdueOf({ id }: Colony, { openTasksOf, today, keeper }: Facts): Task[
 
 /** The reasons that the Hives tab shows: today, or on a later day if nothing is done until then. */
 export function reasonsIn(hive: Colony, facts: Facts, day = facts.today): AttentionReason[] {
-  const { inspectionIntervalDays, timeZone } = facts.keeper
-  const cutoffs = cutoffsFor(inspectionIntervalDays, startOf(day, timeZone), timeZone)
+  const cutoffs = facts.cutoffsOn(day)
   const reasons = attentionReasons(
     {
-      ...hive,
-      ...needsIn(hive, day, timeZone),
+      ...pick(hive, ['status', 'flag', 'establishedOn', 'suspectedSwarm']),
+      ...needsIn(hive, day, facts.keeper.timeZone),
       tooManyMites: excessOf(hive, facts),
       hasOverdueTask: hive.shown?.hasOverdueTask ?? overdueOf(hive, facts).length > 0,
       winterRest: hive.apiary?.winterRest === true,

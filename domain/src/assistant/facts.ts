@@ -3,8 +3,8 @@ import { partition } from 'es-toolkit/array/partition'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { memoize } from 'es-toolkit/function/memoize'
 import type { Preferences } from '../accounts'
-import { dayOf, shiftDay } from '../dates'
-import { isLiving } from '../hives'
+import { dayOf, shiftDay, startOf } from '../dates'
+import { cutoffsFor, isLiving, type Cutoffs } from '../hives'
 import { formatsFor, terms, type Formats, type Terms } from '../language'
 import type { Apiary, Task } from '../records'
 import { coloniesOf, type Colony } from './colonies'
@@ -40,6 +40,7 @@ export interface Facts {
   /** The hives and apiaries that the question names. */
   named: string[]
   today: string
+  cutoffsOn(day: string): Cutoffs
   /** From this day on, no record is missing. */
   knownFrom: string
   leftOut: LeftOut | null
@@ -78,6 +79,7 @@ function knownFrom(today: string, { leftOut, onPhone }: Extract): string {
 
 export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper): Facts {
   const { hiveIds = [], apiaryIds = [] } = scope
+  const { inspectionIntervalDays, timeZone } = keeper
   const term = terms[keeper.locale]
   const everywhere = isEverywhere(scope)
   const isNamed = ({ id }: Colony): boolean => hiveIds.includes(id)
@@ -88,12 +90,12 @@ export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper)
       ? hive
       : { ...hive, label: `${hive.label} (${term(`hiveStatus.${hive.status}`)})` }
   const [colonies, others] = partition(
-    coloniesOf(extract, keeper.timeZone).map(labelled),
+    coloniesOf(extract, timeZone).map(labelled),
     (hive) => isNamed(hive) || covers(hive.apiaryId),
   )
   const apiaries = extract.records.apiary.filter(({ id }) => covers(id))
   const yards = apiaries.map(({ id, name }) => ({ id, label: name }))
-  const today = dayOf(keeper.now, keeper.timeZone)
+  const today = dayOf(keeper.now, timeZone)
   const formats = formatsFor(keeper)
   return {
     colonies,
@@ -106,6 +108,9 @@ export function factsOf(extract: Extract, scope: Partial<Scope>, keeper: Keeper)
     onPhone: extract.onPhone ?? {},
     named: everywhere ? [] : [...colonies.filter(isNamed), ...yards].map(({ label }) => label),
     today,
+    cutoffsOn: memoize((day: string) =>
+      cutoffsFor(inspectionIntervalDays, startOf(day, timeZone), timeZone),
+    ),
     knownFrom: knownFrom(today, extract),
     leftOut: extract.leftOut,
     keeper,

@@ -61,7 +61,7 @@ export function placeRecords<T extends { hiveId: string; at: string }>(
   const staysOf = groupBy(staysIn(yards), ({ hive }) => hive.id)
   return records.flatMap((record) => {
     const stay = staysOf[record.hiveId]?.find(({ until }) => until === null || record.at < until)
-    return stay ? { hive: stay.hive, hiveName: stay.hiveName, place: stay.place, ...record } : []
+    return stay ? { ...record, hive: stay.hive, hiveName: stay.hiveName, place: stay.place } : []
   })
 }
 

@@ -1,5 +1,6 @@
 import { scaleDays, signedWeight, weightChange, type ScaleDay } from '@broodbook/domain/devices'
 import { dotted } from '@broodbook/domain/language'
+import type { HiveWeighing, Inspection, RecordType } from '@broodbook/domain/records'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { uniqBy } from 'es-toolkit/array/uniqBy'
 import type { Colony } from '../colonies'
@@ -16,13 +17,12 @@ function weightOf({ formats }: Facts, weight: Omit<Weight, 'text'>, how?: string
 }
 
 function byHand({ inspections, weighings }: Colony, facts: Facts): Weight[] {
-  const records = [
-    ...inspections.map((one) => ({ ...one, citations: cite('inspection', one) })),
-    ...weighings.map((one) => ({ ...one, citations: cite('weighing', one) })),
-  ]
-  return orderBy(records, ['at'], ['desc']).flatMap(({ at, weightKg: value, citations }) =>
-    value === null ? [] : weightOf(facts, { at, value, citations }),
-  )
+  const weightsIn = (type: RecordType, records: (Inspection | HiveWeighing)[]): Weight[] =>
+    records.flatMap(({ id, at, weightKg: value }) =>
+      value === null ? [] : weightOf(facts, { at, value, citations: cite(type, { id }) }),
+    )
+  const all = [...weightsIn('inspection', inspections), ...weightsIn('weighing', weighings)]
+  return orderBy(all, ['at'], ['desc'])
 }
 
 /** The phone finds the steps in finer readings than these. Release 1.0 does not name them. */

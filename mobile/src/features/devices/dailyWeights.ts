@@ -12,15 +12,18 @@ export function weighedSince(since: Date): SQL | undefined {
 
 /** From the calibrated scale that read last on the hive, since two scales never quite agree. */
 export async function readScaleDays(db: Db, hiveId: string, since: Date): Promise<ScaleDay[]> {
-  const rows = await db
+  const query = db
     .select({ ...weighing, deviceId: readings.deviceId })
     .from(assignments)
     .innerJoin(devices, eq(devices.id, assignments.deviceId))
     .innerJoin(readings, and(weighedSince(since), duringAssignment(readings)))
     .where(and(eq(assignments.hiveId, hiveId), whileCalibrated(readings)))
     .orderBy(readings.at, readings.deviceId)
-  const scaleId = rows.at(-1)?.deviceId
-  return scaleDays(rows.filter(({ deviceId }) => deviceId === scaleId))
+  // A year can hold 17,000 readings, which Drizzle would be slow to make rows of.
+  const rows = await db.values<[string, number, string]>(query)
+  const all = rows.map(([at, weightKg, deviceId]) => ({ at, weightKg, deviceId }))
+  const scaleId = all.at(-1)?.deviceId
+  return scaleDays(all.filter(({ deviceId }) => deviceId === scaleId))
 }
 
 /** Each hive is a read of its own, so that a long history never holds up the rest of the app. */
