@@ -1,3 +1,4 @@
+import { inDays } from '../testing/records'
 import {
   expectGone,
   expectShown,
@@ -30,6 +31,17 @@ it('puts an empty apiary away with its notes, and brings it back', async () => {
   await expectGone('This apiary is put away.')
   await tap(/^Timeline/)
   await expectShown('Heather is over')
+})
+
+it('goes on to earlier seasons at the end of an apiary’s timeline', async () => {
+  const { phone, apiary } = await phoneWithYard([])
+  await phone.add('apiaryNote', { apiaryId: apiary.id, at: inDays(-1), note: 'Lime is out' })
+  await phone.add('apiaryNote', { apiaryId: apiary.id, at: inDays(-1200), note: 'New fence' })
+
+  await launch(phone, `/apiary/${apiary.id}/timeline`)
+
+  await expectShown('Lime is out')
+  await expectShown('New fence')
 })
 
 it('prints the colonies of each apiary', async () => {
