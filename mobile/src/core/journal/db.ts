@@ -4,6 +4,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { chunk } from 'es-toolkit/array/chunk'
 import { memoize } from 'es-toolkit/function/memoize'
 import type { SqlConnection, SqlValue } from '@/core/services'
+import { toRows } from './toRows'
 
 /** Drizzle, and the plain `query` beneath it. */
 export type Db = SqliteRemoteDatabase & { $client: Pick<SqlConnection, 'query'> }
@@ -32,15 +33,9 @@ export async function getRows<Table extends SQLiteTable>(
   clauses = '',
   params: SqlValue[] = [],
 ): Promise<Table['$inferSelect'][]> {
-  const { columns, names } = layoutOf(table)
+  const { names } = layoutOf(table)
   const select = `select ${names} from "${getTableName(table)}" ${clauses}`
-  return (await db.$client.query(select, params)).map((cells) => {
-    const row: Record<string, unknown> = {}
-    columns.forEach(({ key, column }, place) => {
-      row[key] = cells[place] === null ? null : column.mapFromDriverValue(cells[place])
-    })
-    return row
-  })
+  return toRows(getTableColumns(table), await db.$client.query(select, params))
 }
 
 const ROWS_PER_STATEMENT = 200

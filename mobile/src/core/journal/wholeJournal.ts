@@ -7,9 +7,9 @@ import {
 import { RECORD_TYPES, type RecordType } from '@broodbook/domain/records'
 import { omit } from 'es-toolkit/object/omit'
 import type { Db } from './db'
-import { toRows } from './readRows'
 import { columnsOf } from './rows'
 import { recordTables } from './tables'
+import { toRows } from './toRows'
 
 async function readAll(db: Db, type: RecordType): Promise<AnyRecord[]> {
   const fields = omit(columnsOf(type), ['updatedAt', 'fieldTimes'])
