@@ -8,9 +8,9 @@ it('keeps the table’s figures apart on a narrow phone', async () => {
   const { server, newDevice } = await startWorld()
   const keeper = await newKeeper(server)
   const apiary = creation('apiary')
-  const hive = creation('hive', { apiaryId: apiary.id, name: 'H1' })
-  const counted = { hiveId: hive.id, at: inDays(-1), framesOfBees: 14, framesOfBrood: 10 }
-  await keeper.sync([apiary, hive, creation('inspection', counted)])
+  const hives = ['H1', 'H2', 'H3'].map((name) => creation('hive', { apiaryId: apiary.id, name }))
+  const counted = { hiveId: hives[0].id, at: inDays(-1), framesOfBees: 14, framesOfBrood: 10 }
+  await keeper.sync([apiary, ...hives, creation('inspection', counted)])
   const page = await newDevice()
   await page.setViewportSize({ width: 320, height: 640 })
   await signIn(page, keeper)
