@@ -18,7 +18,7 @@ export function instantOf(when: string): string {
   return parseISO(when.includes('T') ? when : `${when}T12:00`).toISOString()
 }
 
-export function identify(entries: Entry[], now: string): Incoming[] {
+export function identify(entries: Entry[], now: string, hash = lineageOfText): Incoming[] {
   const timeOf = memoize((when: string) => ({ instant: instantOf(when), day: dayOf(when) }))
   const seen = new Map<string, number>()
   return entries.map((entry, index) => {
@@ -26,6 +26,6 @@ export function identify(entries: Entry[], now: string): Incoming[] {
     const repeat = seen.get(entry.identity) ?? 0
     seen.set(entry.identity, repeat + 1)
     const { instant, day } = timeOf(entry.at ?? now)
-    return { entry, index, instant, day, lineage: lineageOfText(`${repeat}\t${entry.identity}`) }
+    return { entry, index, instant, day, lineage: hash(`${repeat}\t${entry.identity}`) }
   })
 }

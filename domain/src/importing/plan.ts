@@ -18,6 +18,8 @@ export interface ImportOptions {
   newId(): string
   /** Adds a row although an earlier import has a record of its hive, kind and time. */
   addsAgain?: boolean
+  /** `lineageOfText`, remembered from the preview. Hashing is the slowest part of a plan. */
+  hash?: (text: string) => string
 }
 
 /** Values for the empty fields of a record that an earlier import made. */

@@ -99,7 +99,7 @@ export function planImport(
   const today = dayOf(options.now)
   const format = formatsFor(options.preferences)
 
-  const all = identify(entries.flatMap(withNotesBeside), options.now)
+  const all = identify(entries.flatMap(withNotesBeside), options.now, options.hash)
   const importedBefore = findImportedBefore(all, held)
   for (const [{ entry }, member] of importedBefore) planFill(planning, entry, member, entry.knownBy)
   const claimed = new Set<AnyRecord>([...importedBefore.values()].map(({ record }) => record))

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array/sortBy'
-import type { WholeJournal } from '../archive'
+import { memoize } from 'es-toolkit/function/memoize'
+import { lineageOfText, type WholeJournal } from '../archive'
 import type { Entry } from './entry'
 import { askingInto, hasNoValue, type Answers, type Ask, type Guess } from './guesses'
 import { importPhrases } from './phrases'
@@ -42,7 +43,11 @@ export function previewImport(
     ? { entries: [], problems: [] }
     : read
 
-  const options = { ...given, addsAgain: answers[SAME_TIME] === 'add' }
+  const options = {
+    ...given,
+    addsAgain: answers[SAME_TIME] === 'add',
+    hash: memoize(lineageOfText),
+  }
   const plan = planImport(entries, held, options)
   if (plan.atSameTime > 0) {
     ask({
