@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest'
 import {
   addWork,
   editWork,
+  emptyWork,
   endColony,
   isOpenTask,
   moveHives,
@@ -56,6 +57,32 @@ it('keeps a hive’s own note when all get another', async () => {
   await edit(0, 'all', { note: 'Warm day' })
 
   expect(await valuesOf('note')).toEqual(['Warm day', 'Fierce', 'Warm day'])
+})
+
+describe('syrup whose strength is corrected', () => {
+  beforeEach(async () => {
+    const feed: Work = {
+      ...emptyWork('feeding'),
+      feedType: 'heavySyrup',
+      volume: 2,
+      volumeUnit: 'L',
+    }
+    batch = await yard.act((act) => addWork(act, yard.hives.slice(0, 2), feed, TASK_TITLES))
+    await edit(1, 'one', { volume: 4 })
+  })
+
+  it('keeps a volume that was corrected since the form was opened', async () => {
+    await edit(1, 'one', { feedType: 'lightSyrup' })
+
+    expect(await valuesOf('amountKg')).toEqual([2 * 1.33, 4 * 1.23])
+  })
+
+  it('keeps each hive’s own volume when it is corrected for all', async () => {
+    await edit(0, 'all', { feedType: 'lightSyrup' })
+
+    expect(await valuesOf('volume')).toEqual([2, 4])
+    expect(await valuesOf('amountKg')).toEqual([2 * 1.23, 4 * 1.23])
+  })
 })
 
 it('no longer moves a hive that was given a date of its own', async () => {

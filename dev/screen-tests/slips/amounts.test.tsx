@@ -1,4 +1,5 @@
 import { events } from '@/core/journal'
+import { events } from '@/core/journal'
 import {
   expectShown,
   launch,
@@ -115,7 +116,9 @@ describe('syrup', () => {
     await pick('Feed', 'Light syrup (1:1)')
     await tap('Save')
 
-    expect(await saved(phone)).toMatchObject([{ fields: { amountKg: 3.075, volume: 2.5 } }])
+    await saved(phone)
+    const feeds = await phone.read((db) => db.select().from(events))
+    expect(feeds).toMatchObject([{ amountKg: 3.075, volume: 2.5 }])
   })
 
   it('that release 1.0 stored by weight turns into litres', async () => {

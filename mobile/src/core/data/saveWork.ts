@@ -54,6 +54,11 @@ export async function editWork(
     work.honeyKg === opened.honeyKg
       ? opened.isEstimate
       : (await isForMany(writer.db, opened, scope)) || null
-  const form = { ...eventFieldsOf(work), lastDayOn, isEstimate }
+  const fields = eventFieldsOf(work)
+  // The merge weighs another syrup. Sent from here, the weight would bring the old volume along.
+  const keepsVolume =
+    work.volume !== null && work.volume === opened.volume && work.volumeUnit === opened.volumeUnit
+  const { amountKg } = keepsVolume ? untouched : fields
+  const form = { ...fields, lastDayOn, isEstimate, amountKg }
   return editInAct(writer, 'event', untouched, form, scope)
 }
