@@ -40,7 +40,7 @@ it('takes a yard from a count through a series to the recount and the register',
   await launch(phone, `/apiary/${apiary.id}`)
   await washYard({ H1: 12, H2: 15, H3: 3 })
   await expectShown('Too many mites')
-  await tap('too high')
+  await tap('to treat')
 
   await tap('Treat 2 hives')
   await type('Product', 'Oxalic acid')
@@ -62,7 +62,7 @@ it('takes a yard from a count through a series to the recount and the register',
 
   await comeBack('21', `/apiary/${apiary.id}`)
   await washYard({ H1: 3, H2: 9 })
-  await tap('too high')
+  await tap('to treat')
   await expectShown('4% → 1%, within the limit')
   await expectShown('5% → 3%, over the limit')
   await expectShown('Treat 1 hive')

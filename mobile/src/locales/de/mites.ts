@@ -58,7 +58,7 @@ export const mites: Phrases['mites'] = {
     share: '%{count} von %{total}',
     counted: 'gezählt',
     treated: 'behandelt',
-    tooHigh: 'zu hoch',
+    tooHigh: 'zu behandeln',
     notCounted: 'Keine Zählung in %{count} Tagen',
     treat: 'Behandeln',
     treatSome: {

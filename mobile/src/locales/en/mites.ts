@@ -55,7 +55,7 @@ export const mites = {
     share: '%{count} of %{total}',
     counted: 'counted',
     treated: 'treated',
-    tooHigh: 'too high',
+    tooHigh: 'to treat',
     notCounted: 'No count in %{count} days',
     treat: 'Treat',
     treatSome: {

@@ -57,7 +57,7 @@ export const mites: Phrases['mites'] = {
     share: '%{count} de %{total}',
     counted: 'contadas',
     treated: 'tratadas',
-    tooHigh: 'sobre el límite',
+    tooHigh: 'por tratar',
     notCounted: 'Sin recuento en %{count} días',
     treat: 'Tratar',
     treatSome: {

@@ -58,7 +58,7 @@ export const mites: Phrases['mites'] = {
     share: '%{count} sur %{total}',
     counted: 'comptées',
     treated: 'traitées',
-    tooHigh: 'au-dessus du seuil',
+    tooHigh: 'à traiter',
     notCounted: 'Aucun comptage en %{count} jours',
     treat: 'Traiter',
     treatSome: {
