@@ -1,5 +1,4 @@
 import { events } from '@/core/journal'
-import { events } from '@/core/journal'
 import {
   expectShown,
   launch,
