@@ -114,6 +114,25 @@ describe('the deaths of several colonies', () => {
   })
 })
 
+it('says once in the register where a row of treated hives has gone', async () => {
+  const { phone, hives } = await phoneWithYard(['H1', 'H2', 'H3', 'H4'])
+  const { id: fromApiaryId } = await phone.add('apiary', { name: 'Moor' })
+  for (const { id: hiveId } of hives) {
+    await phone.add('event', { hiveId, kind: 'treatment', product: 'Thymol' })
+    await phone.add('event', {
+      hiveId,
+      at: inDays(-1),
+      kind: 'colonyChange',
+      change: 'moved',
+      fromApiaryId,
+    })
+  }
+
+  await launch(phone, '/register')
+
+  await expectShown('H1–H4 (now at North Field)')
+})
+
 it('makes a lot of two hives out of twenty, one unfolded and one searched for', async () => {
   const { phone, hives } = await phoneWithYard(range(1, 21).map((number) => `H${number}`))
   for (const { id } of hives) {

@@ -16,12 +16,6 @@ export function whereNow(
   return t(isRenamed ? 'now.both' : 'now.moved', now)
 }
 
-/** The hive's name on the day of its treatment: `1 (now “2” at Home)`. */
-export function colonyName(entry: Entry, language: Language): string {
-  const now = whereNow(entry, language)
-  return now ? `${entry.hiveName} (${now})` : entry.hiveName
-}
-
 /** The hives by their names of that day. Those that have gone one way since stand together. */
 export function colonyLists(entries: Entry[], language: Language): string[] {
   const together = groupBy(entries, (entry) => whereNow(entry, language) ?? '')

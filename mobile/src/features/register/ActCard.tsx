@@ -1,25 +1,24 @@
 import { latestOf } from '@broodbook/domain/dates'
 import { dotted } from '@broodbook/domain/language'
-import { colonyName, legalFieldName, type RegisterAct } from '@broodbook/domain/register'
+import { colonyLists, legalFieldName, type RegisterAct } from '@broodbook/domain/register'
 import { uniq } from 'es-toolkit/array/uniq'
 import { router } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
-import { useNameList, useWorkText } from '@/core/events'
+import { useWorkText } from '@/core/events'
 import { useFormats } from '@/core/i18n'
 import { routes } from '@/core/navigation'
 import { usePreferences } from '@/core/session'
 import { Card, Column, IconLine, Row, Text } from '@/core/ui'
 import { useRegisterWords, useText } from './useText'
 
-const MAX_NAMES = 20
+const MAX_LINES = 6
 
 export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
   const t = useText()
   const say = useRegisterWords()
   const work = useWorkText()
   const format = useFormats()
-  const namesOf = useNameList(MAX_NAMES)
   const { locale } = usePreferences()
   const { pass, passes } = first
   const lacking = missing.map((field) => legalFieldName(field, locale)).join(', ')
@@ -41,8 +40,8 @@ export function ActCard({ first, entries, missing }: RegisterAct): ReactNode {
             {format.dayAndMonth(first.firstDayOn)}
           </Text>
         </Row>
-        <Text kind="small">
-          {namesOf(entries.map((entry) => ({ name: colonyName(entry, locale) })))}
+        <Text kind="small" numberOfLines={MAX_LINES}>
+          {colonyLists(entries, locale).join(', ')}
         </Text>
         <Text kind="small" tone="inkSoft">
           {dotted(

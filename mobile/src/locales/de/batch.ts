@@ -13,7 +13,7 @@ export const batch: Phrases['batch'] = {
     move: 'Umstellen',
     flag: 'Markieren',
     task: 'Aufgabe für jedes Volk',
-    ending: 'Eingegangen oder verkauft',
+    ending: 'Tot oder verkauft',
     boxes: 'Honigräume und Zargen',
     checked: 'Nachgesehen, alles gut',
     note: 'Notiz hinzufügen',
