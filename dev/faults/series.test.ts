@@ -1,8 +1,10 @@
 import { nextTaskId } from '@broodbook/domain/tasks'
-import { afterAll, expect, it } from 'vitest'
+import { afterAll, describe, expect, it } from 'vitest'
 import { completeTask, editTask, readOpenTasksOfHive, removeTask, reopenTask } from '@/core/data'
+import { retryFailures } from '@/core/sync'
 import { localTime } from '../testing/records'
 import { startServer } from '../testing/server'
+import { answering } from './adapters'
 import { twoPhones, type Phone } from './phones'
 
 const server = await startServer()
@@ -89,4 +91,35 @@ it('shows one next task when the delete of the first one is refused', async () =
   await syncBoth()
 
   expect(await openAtHome()).toMatchObject([{ id: nextId }])
+})
+
+describe('a next task that is refused, while another phone writes a note in it', () => {
+  async function tryAgainWith(edit) {
+    const world = await shareWeeklyTask()
+    const { yard, home, task, tick } = world
+    const nextId = nextTaskId(task.id)
+    await tick(yard)
+    await yard.write((writer) => writer.update('task', nextId, edit))
+    await yard.sync({ adapter: answering(413) })
+    await tick(home)
+    await home.write((writer) => writer.update('task', nextId, { note: 'From home' }))
+    await home.sync()
+
+    const failures = await yard.failures()
+    await yard.write((writer) => retryFailures(writer, failures))
+    await yard.sync()
+    return { yard, next: await yard.find('task', nextId) }
+  }
+
+  it('keeps that note when it is tried again', async () => {
+    const { next } = await tryAgainWith({ title: 'Feed' })
+
+    expect(next).toMatchObject({ title: 'Feed', note: 'From home' })
+  })
+
+  it('lists that note when it is tried again with a note of its own', async () => {
+    const { yard } = await tryAgainWith({ note: 'From the yard' })
+
+    expect(await yard.lostTexts()).toMatchObject([{ text: 'From home' }])
+  })
 })

@@ -6,6 +6,7 @@ import {
   type RecordType,
 } from '@broodbook/domain/records'
 import {
+  BEFORE_ANY_EDIT,
   holdsText,
   isStampOfTheApp,
   PHOTO_FIELDS,
@@ -13,9 +14,11 @@ import {
   textOf,
   type FieldText,
 } from '@broodbook/domain/sync'
+import { intersection } from 'es-toolkit/array/intersection'
 import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
-import { enqueue } from './enqueue'
+import { saveNew } from './changes'
+import { enqueue, type OutboxEntry } from './enqueue'
 import { dropFailure, followersOf, isOnlyHere, type Failure } from './failures'
 import { keepLostTexts } from './lostTexts'
 import { checkEditable } from './newerRecords'
@@ -98,10 +101,29 @@ async function requeue({ db }: Writer, { entries }: Failure, link: AnyFields): P
 async function createAgain(writer: Writer, failure: Failure, whole: AnyFields): Promise<string> {
   const { type, id, refusal, entries } = failure
   const fields = whole as NewFields<RecordType>
-  const madeByTheApp = entries.every(({ updatedAt }) => isStampOfTheApp(updatedAt))
+  const [creation] = entries
 
   if (refusal.code === 'deleted') return writer.create(type, fields)
-  if (madeByTheApp) await writer.createOnce(type, id, fields)
+  if (entries.every(isByTheApp)) await writer.createOnce(type, id, fields)
+  else if (creation && isByTheApp(creation)) await createAndEdit(writer, creation, entries, whole)
   else await writer.createMany(type, [{ id, fields }])
   return id
+}
+
+function isByTheApp({ updatedAt }: OutboxEntry): boolean {
+  return isStampOfTheApp(updatedAt)
+}
+
+/** Another phone's app may have made the same record, so only this keeper's edits may win over it. */
+async function createAndEdit(
+  writer: Writer,
+  { type, id, fields: made }: OutboxEntry,
+  entries: OutboxEntry[],
+  whole: AnyFields,
+): Promise<void> {
+  const edited = entries.flatMap((entry) => (isByTheApp(entry) ? [] : Object.keys(entry.fields)))
+  const typedOver = pick(made, intersection(textFields(type), edited))
+  const fields = { ...whole, ...typedOver }
+  await saveNew(writer.db, type, [{ id, fields, updatedAt: BEFORE_ANY_EDIT }])
+  await writer.overwrite(type, id, pick(whole, edited))
 }
