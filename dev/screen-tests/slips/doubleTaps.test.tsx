@@ -24,7 +24,7 @@ it('saves nothing when the second tap on Add inspection lands on Save', async ()
 
 it('completes one week of a weekly task whose circle is tapped twice', async () => {
   const { phone, hive } = await phoneWithHive()
-  await phone.add('task', { hiveId: hive.id, title: 'Feed', dueAt: inDays(1), repeat: 'weekly' })
+  await phone.add('task', { hiveId: hive.id, title: 'Feed', dueAt: inDays(-2), repeat: 'weekly' })
   await launch(phone, `/inspection/new?hiveId=${hive.id}`)
   await tap('Done: Feed')
   await expectShown('Undo')
