@@ -131,7 +131,13 @@ function noteSyncScreen(diary: Diary, name: DeedName, before: View, after: View)
   for (const content of difference(listedIn(before), listedIn(after))) diary.givenUp.add(content)
   if (name !== 'discardFailed') return
   const discarded = differenceBy(before.failures, after.failures, ({ id, kind }) => id + kind)
-  for (const { id } of discarded) diary.removed.add(id)
+  for (const failure of discarded) {
+    diary.removed.add(failure.id)
+    // A task's text is given up even while the app's copy of it in the next task stays listed.
+    for (const content of contentsOf(failure)) {
+      if (diary.contents.get(content) === failure.id) diary.givenUp.add(content)
+    }
+  }
 }
 
 export function noteExchange(diary: Diary, request: SyncRequest, reply: SyncReply): void {
