@@ -19,7 +19,7 @@ it('rates 72 hours, and credits the source', async () => {
 
   await expectShown(/Open-Meteo\.com, CC BY 4\.0/)
   expect(
-    await screen.findAllByLabelText(/good, 20\s°C, chance of rain 5\s%, wind 8\skm\/h/),
+    await screen.findAllByLabelText(/good, 20\s°C, chance of rain 5 %, wind 8 km\/h/),
   ).toHaveLength(72)
 })
 
