@@ -11,6 +11,7 @@ import {
   pickDate,
   saved,
   tap,
+  tapAll,
   type,
   waitFor,
 } from './support'
@@ -35,7 +36,7 @@ describe('moving hives back', () => {
       })
     }
     await launch(phone, `/apiary/${apiary.id}`)
-    for (const control of ['Many hives at once', 'Move']) await tap(control)
+    await tapAll('Many hives at once', 'Move')
     await pick('To apiary', 'Back where each came from')
     await expectShown('No earlier apiary to go back to: H3.')
     await tap(/^Leave it out/)
@@ -73,7 +74,7 @@ describe('the deaths of several colonies', () => {
   async function loseTwo() {
     const { phone, apiary } = await phoneWithYard(['H1', 'H2', 'H3', 'H4'])
     await launch(phone, `/apiary/${apiary.id}`)
-    for (const control of ['Select', /^H1/, /^H3/, 'More', 'Died or sold']) await tap(control)
+    await tapAll('Select', /^H1/, /^H3/, 'More', 'Died or sold')
     await pick('Cause', 'Varroa')
     await tap('Save for 2 hives')
     await expectShown('Saved for 2 hives')
@@ -108,7 +109,7 @@ describe('the deaths of several colonies', () => {
 
     await tap('Save for 3 hives')
     await expectShown('This concerns H2.')
-    for (const control of [/^Leave it out/, 'Save for 2 hives']) await tap(control)
+    await tapAll(/^Leave it out/, 'Save for 2 hives')
 
     await expectShown('Saved for 2 hives')
   })
@@ -140,10 +141,9 @@ it('makes a lot of two hives out of twenty, one unfolded and one searched for', 
   }
   await launch(phone, '/lot/new')
 
-  for (const control of [/^Honey in this lot/, 'Select none', /^Show the hives of/, 'H2'])
-    await tap(control)
+  await tapAll(/^Honey in this lot/, 'Select none', /^Show the hives of/, 'H2')
   await type('Search by name', 'h19')
-  for (const control of ['H19', 'Done', 'Save']) await tap(control)
+  await tapAll('H19', 'Done', 'Save')
 
   await expectShown('Where it came from')
   const takes = await phone.read((db) => db.select().from(honeyTakes))

@@ -8,6 +8,7 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   type,
 } from './support'
 
@@ -33,7 +34,7 @@ it('takes three unequal harvests through a lot to the honey book and the season'
   await tap('Honey book')
   await expectShown('Honey from 3 hives waits to be weighed.')
   await tap('New lot')
-  for (const control of [/^Honey in this lot/, '30 kg', 'Done']) await tap(control)
+  await tapAll(/^Honey in this lot/, '30 kg', 'Done')
   await type('Weight', '90')
   await type('Water content', '19')
   await tap('Save')
@@ -88,8 +89,7 @@ it('asks before honey is taken during a treatment, and keeps it marked', async (
   })
   await launch(phone, `/hive/${hive.id}`)
 
-  for (const control of ['Add event', 'Harvest', /Weigh it later/, 'Supers: one more', 'Save'])
-    await tap(control)
+  await tapAll('Add event', 'Harvest', /Weigh it later/, 'Supers: one more', 'Save')
 
   await expectShown('During treatment or withdrawal')
   expect(phone.dialogs.asked[0].message).toMatch(/^H1 is under treatment or withdrawal/)
@@ -98,8 +98,7 @@ it('asks before honey is taken during a treatment, and keeps it marked', async (
 it('does not rank a total that was shared evenly as if it were weighed', async () => {
   const { phone, apiary } = await phoneWithYard(['H1', 'H2'])
   await launch(phone, `/apiary/${apiary.id}`)
-  for (const control of ['Many hives at once', 'Harvest', 'The amount is: In total'])
-    await tap(control)
+  await tapAll('Many hives at once', 'Harvest', 'The amount is: In total')
   await type('Honey', '50')
   await tap('Save for 2 hives')
   await expectShown('Saved for 2 hives')

@@ -7,6 +7,7 @@ import {
   phoneWithYard,
   setClock,
   tap,
+  tapAll,
   type,
 } from './support'
 
@@ -51,7 +52,7 @@ it('names the hive that was selected on the form for several', async () => {
   const { phone, apiary } = await phoneWithYard(['Rose', 'Thyme'])
   await launch(phone, `/apiary/${apiary.id}`)
 
-  for (const control of ['Select', /^Thyme/, 'Feed 1 hive']) await tap(control)
+  await tapAll('Select', /^Thyme/, 'Feed 1 hive')
 
   await expectShown('Hives · Thyme')
 })

@@ -142,8 +142,7 @@ it('counts a possible mite only once it is tapped', async () => {
   phone.server.handlers['POST /varroa/analyze'] = () => ({ ...ONE_MITE, maybe })
   await tap('Take photo')
 
-  for (const name of ['Review 1 mite', 'Possible mite 1', 'Confirm 2 mites', 'Save'])
-    await tap(name)
+  await tapAll('Review 1 mite', 'Possible mite 1', 'Confirm 2 mites', 'Save')
 
   expect(await saved(phone)).toMatchObject([
     { fields: { detectedCount: 1, finalCount: 2, points: [{ x: 0.5 }, { x: 0.4 }] } },
@@ -156,8 +155,7 @@ describe('a photo with more pixels than may be sent', () => {
   it('is counted in four pieces, and only the photo is kept', async () => {
     const { phone } = await newCount(CAMERA)
 
-    for (const name of ['Take photo', 'Review 12 mites', 'Confirm 12 mites', 'Save'])
-      await tap(name)
+    await tapAll('Take photo', 'Review 12 mites', 'Confirm 12 mites', 'Save')
 
     const [{ fields }] = await saved(phone)
     const folder = phone.services.photoFolder(phone.user.id)
@@ -168,8 +166,7 @@ describe('a photo with more pixels than may be sent', () => {
     const { phone } = await newCount(CAMERA)
     const crop = jest.spyOn(phone.services, 'crop').mockReturnValue(new Promise(() => undefined))
 
-    for (const name of ['Take photo', 'Review 12 mites', 'Mite 1', 'Close', 'Review 11 mites'])
-      await tap(name)
+    await tapAll('Take photo', 'Review 12 mites', 'Mite 1', 'Close', 'Review 11 mites')
 
     await waitFor(() => expect(crop).toHaveBeenCalledTimes(2))
   })

@@ -9,6 +9,7 @@ import {
   saved,
   screen,
   tap,
+  tapAll,
   waitFor,
 } from '../support'
 
@@ -65,10 +66,9 @@ it('says what kind of cells were found', async () => {
 it('puts a super on a whole apiary, and lets one hive’s be corrected', async () => {
   const { phone, apiary } = await phoneWithYard(['H1', 'H2'])
   await launch(phone, `/apiary/${apiary.id}`)
-  for (const name of ['Select', 'More', 'Supers and boxes', 'Save for 2 hives', /^H1/])
-    await tap(name)
+  await tapAll('Select', 'More', 'Supers and boxes', 'Save for 2 hives', /^H1/)
 
-  for (const name of [/1 super put on/, 'How many: one more', 'Save']) await tap(name)
+  await tapAll(/1 super put on/, 'How many: one more', 'Save')
 
   await expectShown('2 supers put on')
   const boxes = await phone.read((db) => readBoxes(db))

@@ -65,8 +65,7 @@ it('keeps a back-dated day for the next hives', async () => {
 
 it('makes an inspection again that was deleted from the summary', async () => {
   await openRound()
-  for (const name of ['Queen seen: Yes', 'End the round here', 'H1', 'Delete inspection'])
-    await tap(name)
+  await tapAll('Queen seen: Yes', 'End the round here', 'H1', 'Delete inspection')
   await expectShown('0 inspected · 3 skipped')
 
   await tap('H1')
@@ -96,8 +95,7 @@ describe('a round of three weeks ago', () => {
   it('can be finished for its day', async () => {
     const { phone } = await openOldRound()
 
-    for (const name of [/^Enter the rest for/, 'Queen seen: Yes', 'Save and go to H3'])
-      await tap(name)
+    await tapAll(/^Enter the rest for/, 'Queen seen: Yes', 'Save and go to H3')
 
     await expectShown('Inspect H3')
     expect(await saved(phone)).toMatchObject([{ fields: { at } }])
