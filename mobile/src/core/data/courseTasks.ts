@@ -1,5 +1,5 @@
 import { dayOf, daysBetween } from '@broodbook/domain/dates'
-import { derivedId, taskFields, type Task } from '@broodbook/domain/records'
+import { derivedId, taskFields, type Fields, type Task } from '@broodbook/domain/records'
 import { plannedDay } from '@broodbook/domain/treatments'
 import { addDays } from 'date-fns/addDays'
 import { and, eq, inArray, isNull, notExists } from 'drizzle-orm'
@@ -76,6 +76,10 @@ async function countAlike(db: Db, { courseId, pass }: Task, apiaryId: string): P
   return there.filter((one) => one.pass === pass).length
 }
 
+function copyFor(task: Task, apiaryId: string): Fields<'task'> {
+  return { ...taskFields.parse(task), apiaryId }
+}
+
 function idOfCopy({ courseId, pass }: Task, apiaryId: string, alike: number): string {
   return derivedId(courseId, pass, apiaryId, alike)
 }
@@ -93,10 +97,7 @@ async function followMovedHives(writer: Writer, before: Step[]): Promise<void> {
     const there = now[keyOf(step)]?.task
     if (!there) {
       const id = idOfCopy(task, apiaryId, await countAlike(db, task, apiaryId))
-      await writer.createOnce('task', await usableId(db, 'task', id), {
-        ...taskFields.parse(task),
-        apiaryId,
-      })
+      await writer.createOnce('task', await usableId(db, 'task', id), copyFor(task, apiaryId))
     } else if (!wereShown.has(there.id))
       await writer.update('task', there.id, { dueAt: task.dueAt })
   }
@@ -113,10 +114,7 @@ export async function watchCourses(writer: Writer): Promise<() => Promise<void>>
     for (const { apiaryId, ...step } of await readMoved(db, before)) {
       const task = await findRecord(db, 'task', step.task.id)
       if (task?.doneAt !== null || (await countAlike(db, task, apiaryId)) > 0) continue
-      await writer.createOnce('task', idOfCopy(task, apiaryId, 0), {
-        ...taskFields.parse(task),
-        apiaryId,
-      })
+      await writer.createOnce('task', idOfCopy(task, apiaryId, 0), copyFor(task, apiaryId))
     }
   }
 }

@@ -1,7 +1,8 @@
 import type { Task } from '@broodbook/domain/records'
 import { nextOccurrence, nextTaskId } from '@broodbook/domain/tasks'
 import { count, eq, gt } from 'drizzle-orm'
-import { findRecord, tasks, wasDeleted, type Db, type Writer } from '@/core/journal'
+import { findRecord, tasks, type Db, type Writer } from '@/core/journal'
+import { usableId } from './usableId'
 
 /** Not found by its derived id, since tasks restored from an archive have new ids. */
 export async function repeatOf(db: Db, taskId: string): Promise<Task | null> {
@@ -12,10 +13,8 @@ export async function repeatOf(db: Db, taskId: string): Promise<Task | null> {
   return found ? findRecord(db, 'task', found.id) : null
 }
 
-/** A deleted id can never be used again, so the series goes on with the id after it. */
-export async function nextUsableId(db: Db, taskId: string): Promise<string> {
-  const id = nextTaskId(taskId)
-  return (await wasDeleted(db, { type: 'task', id })) ? nextUsableId(db, id) : id
+export function nextUsableId(db: Db, taskId: string): Promise<string> {
+  return usableId(db, 'task', nextTaskId(taskId), nextTaskId)
 }
 
 /**

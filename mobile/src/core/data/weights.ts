@@ -1,5 +1,5 @@
 import { isEmptyScale } from '@broodbook/domain/devices'
-import type { Figure } from '@broodbook/domain/figures'
+import { ofColonySince, type Figure } from '@broodbook/domain/figures'
 import { sql, type SQL } from 'drizzle-orm'
 import { hives, inspections, readings, weighings, type Db } from '@/core/journal'
 import { allAsJson } from './asJson'
@@ -27,8 +27,8 @@ export async function readWeights(db: Db, which?: SQL): Promise<Map<string, Figu
   for (const { id, since, byHand } of found?.rows ?? []) {
     const onScale = scales.get(id)
     const isNewer = onScale && !isEmptyScale(onScale.value) && onScale.at > (byHand?.at ?? '')
-    const weight = isNewer ? onScale : byHand
-    if (weight && weight.at >= since) weights.set(id, weight)
+    const weight = ofColonySince(since, isNewer ? onScale : byHand)
+    if (weight) weights.set(id, weight)
   }
   return weights
 }
