@@ -95,11 +95,13 @@ function without(
   { reading, rows, problems }: Sheet,
   faultOf: (row: Row) => Fault | undefined,
 ): Sheet {
-  const leftOut = rows.flatMap((row) => {
+  const sheet: Sheet = { reading, rows: [], problems: [...problems] }
+  for (const row of rows) {
     const fault = faultOf(row)
-    return fault ? problemOf(row, 'leftOut', fault, reading) : []
-  })
-  return { reading, rows: rows.filter((row) => !faultOf(row)), problems: [...problems, ...leftOut] }
+    if (fault) sheet.problems.push(problemOf(row, 'leftOut', fault, reading))
+    else sheet.rows.push(row)
+  }
+  return sheet
 }
 
 function readCells(open: OpenTable): Sheet & Unspread {

@@ -23,8 +23,9 @@ function headed(heading: string, entries: Entry[]): Entry[] {
 function lastVisit(hive: Colony, facts: Facts, asked: Details): Entry[] {
   const [visit] = hive.inspections
   if (!visit) return []
+  const atLastVisit = { ...hive, inspections: [visit] }
   const seen = (['queenSeen', 'eggs'] as const).map((name) => {
-    const holds = findings[name].entries(hive, facts, asked)[0]?.holds ?? null
+    const holds = findings[name].entries(atLastVisit, facts, asked)[0]?.holds ?? null
     return holds !== null && facts.measureName(`${name}.${holds ? 'name' : 'lack'}`)
   })
   const warnings = warningsOf(visit, facts.term)

@@ -20,10 +20,11 @@ type ChooseHives = (all: Places) => Partial<Scope>
 
 async function readPlaces(
   db: Db,
+  everyApiary: Apiary[],
   choose: ChooseHives,
 ): Promise<{ apiary: Apiary[]; hive: Hive[] }> {
   // The queen who decides a hive's status may have ended too long ago to be among the records.
-  const all = { apiary: await readApiaries(db), hive: await readHivesAsShown(db) }
+  const all = { apiary: everyApiary, hive: await readHivesAsShown(db) }
   const scope = choose(all)
   if (isEverywhere(scope)) return all
   const hive = all.hive.filter(
@@ -40,7 +41,8 @@ export async function readExtract(
   now: Date,
   { series, days } = { series: SENT_SERIES, days: SUMMARY_DAYS },
 ): Promise<Extract> {
-  const places = await readPlaces(db, choose)
+  const everyApiary = await readApiaries(db)
+  const places = await readPlaces(db, everyApiary, choose)
   const hiveIds = places.hive.map(({ id }) => id)
   const { idsOf, leftOut } = await chooseRecords(db, {
     hiveIds,
@@ -58,7 +60,6 @@ export async function readExtract(
   }
   const swarms = await readSuspectedSwarms(db, isAmong(hives.id, hiveIds))
   const suspectedSwarms = [...swarms].map(([hiveId, drop]) => ({ hiveId, ...drop }))
-  const everyApiary = await readApiaries(db)
   const southern = places.apiary.filter((one) => hemisphereAt(one, everyApiary) === 'south')
   return {
     leftOut,
