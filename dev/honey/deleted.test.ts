@@ -1,4 +1,5 @@
-import { honeyTotal } from '@broodbook/domain/honey'
+import { describeLotWeight, honeyTotal } from '@broodbook/domain/honey'
+import { DEFAULT_PREFERENCES } from '@broodbook/domain/accounts'
 import { describe, expect, it } from 'vitest'
 import { readPortions, removeHive } from '@/core/data'
 import { readWholeJournal } from '@/core/journal'
@@ -60,6 +61,37 @@ it('tells the season of a lot that has lost all of its takes', async () => {
   for (const { id } of takes) await journal.write((writer) => writer.remove('honeyTake', id))
 
   expect(await uncountedLots(journal)).toBe(1)
+})
+
+describe('a lot with no weight of its own', () => {
+  async function unweighedLot() {
+    const yard = await extraction()
+    await yard.journal.write((writer) => writer.update('honeyLot', yard.lot.id, { lotKg: null }))
+    return yard
+  }
+
+  async function weightShown(journal, lot) {
+    const trace = await journal.read((db) => findLotTrace(db, lot.id))
+    return describeLotWeight(trace, DEFAULT_PREFERENCES)
+  }
+
+  it('still weighs what a deleted hive’s harvest did', async () => {
+    const { journal, add, hives, lot } = await unweighedLot()
+    await add('event', { kind: 'harvest', hiveId: hives[0].id, honeyKg: 10, lotId: lot.id })
+    await add('event', { kind: 'harvest', hiveId: hives[2].id, honeyKg: 20, lotId: lot.id })
+
+    await remove(journal, [hives[2]])
+
+    expect(await weightShown(journal, lot)).toMatch(/^30\skg so far$/)
+  })
+
+  it('still waits for the weight of deleted hives’ takes', async () => {
+    const { journal, hives, lot } = await unweighedLot()
+
+    await remove(journal, hives)
+
+    expect(await weightShown(journal, lot)).toBe('Not weighed yet')
+  })
 })
 
 describe('an archive', () => {

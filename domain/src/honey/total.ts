@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit/array/countBy'
 import { sumBy } from 'es-toolkit/math/sumBy'
-import type { Portion } from './portions'
+import type { HoneyLot } from '../records'
+import { givenByDeleted, type Portion } from './portions'
 
 export interface HoneyTotal {
   kg: number
@@ -22,6 +23,20 @@ export function honeyTotal(portions: Portion[]): HoneyTotal {
       shares.some(({ lotId, sharedBy }) => held[lotId ?? ''] !== sharedBy),
     records: portions.length,
     waiting: portions.filter(({ basis }) => basis === 'waiting').length,
+  }
+}
+
+/** All that went into a lot that was not weighed, also from hives that have since been deleted. */
+export function honeyInLot(lot: HoneyLot, portions: Portion[]): HoneyTotal {
+  const held = honeyTotal(portions)
+  const gone = givenByDeleted(lot, portions)
+  const goneHarvests = gone.kg > 0 ? 1 : 0
+  const goneTakes = gone.frames > 0 ? 1 : 0
+  return {
+    ...held,
+    kg: held.kg + gone.kg,
+    records: held.records + goneHarvests + goneTakes,
+    waiting: held.waiting + goneTakes,
   }
 }
 

@@ -3,7 +3,7 @@ import { formatsFor, phrasebook, type FormatOptions, type Language } from '../la
 import { PHRASES } from '../locales'
 import type { HoneyLot, HoneyTake } from '../records'
 import type { Portion } from './portions'
-import { honeyTotal, type HoneyTotal } from './total'
+import { honeyInLot, type HoneyTotal } from './total'
 
 export const honeyPhrases = phrasebook(PHRASES, 'honey')
 
@@ -37,7 +37,7 @@ export function describeLotWeight(
   options: FormatOptions,
 ): string {
   return lot.lotKg === null
-    ? describeHoney(honeyTotal(portions), options)
+    ? describeHoney(honeyInLot(lot, portions), options)
     : formatsFor(options).typedWeight(lot.lotKg)
 }
 
