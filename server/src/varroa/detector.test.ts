@@ -109,6 +109,14 @@ describe('doubting a count', () => {
 
     expect((await analyze(jpeg))?.doubt).toBe(doubt)
   })
+
+  it('doubts a board with a quarter in deep shadow', async () => {
+    const { jpeg } = await drawBoard({ mites: 12, width: 1000, height: 800 })
+    const shadow = { width: 500, height: 400, channels: 4, background: '#000000ee' } as const
+    const shaded = sharp(jpeg).composite([{ input: { create: shadow } }])
+
+    expect((await analyze(await shaded.toBuffer()))?.doubt).toBe('unclear')
+  })
 })
 
 describe('the worker', () => {

@@ -2,7 +2,7 @@ import type { Box } from '@broodbook/domain/varroaAnalysis'
 import { maxBy } from 'es-toolkit'
 import { measureFocus } from './focus'
 import type { Color, Picture } from './picture'
-import { measureSurface, patchesOf, type Surface } from './surface'
+import { measureSurface, patchesOf, shareDarkerThan, type Surface } from './surface'
 import { boardColor } from './whiteBalance'
 
 /** Short of `clear`, it may be a tray lying in grass or a grey sky. What lies on it must tell. */
@@ -11,6 +11,8 @@ export type Likeness = 'clear' | 'likely' | 'faint'
 export interface Board {
   color: Color
   likeness: Likeness
+  /** The share of the picture that is too dark to show a mite. */
+  unlit: number
 }
 
 type Ground = Surface & { color: Color }
@@ -36,8 +38,7 @@ function partsOf(picture: Picture): Box[] {
 }
 
 /** If the photo's own colour is a blend of board and surroundings, some part shows the board's. */
-async function groundOf(picture: Picture): Promise<Ground> {
-  const patches = await patchesOf(picture)
+function groundOf(picture: Picture, patches: Color[][]): Ground {
   const groundIn = (box: Box): Ground => {
     const color = boardColor(picture, box)
     return { color, ...measureSurface(patches, color) }
@@ -55,12 +56,14 @@ function isLit({ color }: Ground): boolean {
 /** Null when the picture is tiny, dark, blurred or nothing like a board. */
 export async function findBoard(picture: Picture): Promise<Board | null> {
   if (Math.min(picture.width, picture.height) < MIN_SIDE) return null
-  const ground = await groundOf(picture)
+  const patches = await patchesOf(picture)
+  const ground = groundOf(picture, patches)
   if (!isLit(ground)) return null
   const focus = await measureFocus(picture)
   const reached = LIKENESSES.find(
     (row) =>
       ground.boardColored >= row.boardColored && ground.even >= row.even && focus >= row.focus,
   )
-  return reached ? { color: ground.color, likeness: reached.likeness } : null
+  const unlit = shareDarkerThan(patches, MIN_BRIGHTNESS)
+  return reached ? { color: ground.color, likeness: reached.likeness, unlit } : null
 }

@@ -9,6 +9,7 @@ const view = (likeness: Likeness, ...groups: ReturnType<typeof spots>[]) => ({
   height: 1000,
   likeness,
   dots: 0,
+  unlit: 0,
   spots: groups.flat(),
 })
 

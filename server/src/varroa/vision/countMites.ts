@@ -1,6 +1,6 @@
 import { MAX_MITE_POINTS } from '@broodbook/domain/records'
 import type { Analysis, FoundMite, Size } from '@broodbook/domain/varroaAnalysis'
-import { clamp, orderBy, partition, round, sumBy } from 'es-toolkit'
+import { clamp, meanBy, orderBy, partition, round, sumBy } from 'es-toolkit'
 import { sigmoid, type Candidate } from './candidates'
 import { barAmong } from './clutter'
 import { doubtAbout, showsBoard } from './doubt'
@@ -36,7 +36,8 @@ export function countMites(views: (View | null)[]): (Analysis | null)[] {
     .slice(0, Math.max(MAYBES, mites.length))
   const likenesses = views.map((view) => view?.likeness)
   const dots = sumBy(views, (view) => view?.dots ?? 0)
-  const findings = { likenesses, judged, ranked, bar, miteLength, dots }
+  const unlit = meanBy(views, (view) => view?.unlit ?? 0)
+  const findings = { likenesses, judged, ranked, bar, miteLength, dots, unlit }
   if (showsBoard(findings) === 'no') return views.map(() => null)
   const doubt = doubtAbout(findings)
 

@@ -14,6 +14,8 @@ export interface Findings {
   miteLength: number | null
   /** How many dark specks are too small to be judged. */
   dots: number
+  /** The share of the photo that passed the gate, though it is too dark to show a mite. */
+  unlit: number
 }
 
 const CLEAR_SCORE = 3
@@ -28,6 +30,7 @@ const USUAL_NEAR_MISSES = 5
 const USUAL_RULED_OUT = 10
 const RULED_OUT_PER_MITE = 4
 const USUAL_DOTS = 15
+const USUAL_UNLIT = 0.15
 
 function countAbove(spots: Candidate[], bar: number): number {
   return spots.filter(({ score }) => score > bar).length
@@ -49,8 +52,8 @@ export function showsBoard(findings: Findings): 'yes' | 'perhaps' | 'no' {
 }
 
 function isUnclear(findings: Findings): boolean {
-  const { judged, ranked, bar, dots } = findings
-  if (bar > HIGHEST_SAFE_BAR) return true
+  const { judged, ranked, bar, dots, unlit } = findings
+  if (bar > HIGHEST_SAFE_BAR || unlit > USUAL_UNLIT) return true
   const mites = countAbove(ranked, 0)
   const nearMisses = countAbove(ranked, NEAR_MISS) - mites
   if (nearMisses > mites + USUAL_NEAR_MISSES) return true

@@ -47,6 +47,12 @@ export async function patchesOf(picture: Picture): Promise<Color[][]> {
   return corners.flatMap((top) => corners.map((left) => patchAt(small, left, top)))
 }
 
+/** The share of the patches whose ground has no channel as bright as `least`. */
+export function shareDarkerThan(patches: Color[][], least: number): number {
+  const dark = patches.filter((patch) => Math.max(...quantile(patch, 0.75)) < least)
+  return dark.length / patches.length
+}
+
 export function measureSurface(patches: Color[][], board: Color): Surface {
   const showing = patches.filter((patch) => showsBoard(patch, board))
   return {

@@ -12,6 +12,7 @@ import { whiteBalance } from './whiteBalance'
 /** What the networks saw on one piece of a photo. */
 export interface View extends Size {
   likeness: Likeness
+  unlit: number
   spots: Candidate[]
   dots: number
 }
@@ -26,5 +27,6 @@ export async function viewPiece(networks: Networks, piece: Buffer): Promise<View
   const candidates = await findCandidates(networks.finder, pyramid)
   const spots = await judgeCandidates(networks.judge, pyramid, candidates)
   const dots = countDots(pyramid[0].picture)
-  return { width: picture.width, height: picture.height, likeness: board.likeness, spots, dots }
+  const { likeness, unlit } = board
+  return { width: picture.width, height: picture.height, likeness, unlit, spots, dots }
 }
